@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import type { Logger } from 'pino';
+import type { AppContext } from '../src/context.js';
+import { HttpImageDownloader } from '../src/integrations/image-downloader.js';
+import type { StorageContext } from '../src/storage.js';
+import { FakeEmailSender, FakeSmsSender } from './fakes.js';
+
+export const DEV_DATA_DIRECTORY = fileURLToPath(new URL('data', import.meta.url));
+
+export interface DevContext extends AppContext {
+  smsSender: FakeSmsSender;
+  emailSender: FakeEmailSender;
+}
+
+export function createDevContext(storage: StorageContext, logger: Logger): DevContext {
+  return {
+    ...storage,
+    config: {
+      secretKey: 'development-only-secret-key',
+      trustProxy: false,
+      rateLimitPerMinute: 1_000_000,
+      imageDownloadConcurrency: Number(process.env.IMAGE_DOWNLOAD_CONCURRENCY ?? 4),
+    },
+    logger,
+    smsSender: new FakeSmsSender(logger),
+    emailSender: new FakeEmailSender(logger),
+    imageDownloader: new HttpImageDownloader(),
+  };
+}

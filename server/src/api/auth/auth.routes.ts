@@ -1,0 +1,100 @@
+import { defineRoute } from '../../http/route.js';
+import {
+  passwordResetRequestSchema,
+  passwordResetSchema,
+  passwordSignInSchema,
+  phoneCodeRequestSchema,
+  phoneSignInSchema,
+  refreshTokenBodySchema,
+  registrationSchema,
+  sessionSchema,
+} from './auth.schema.js';
+import {
+  createEmailUser,
+  resetPassword,
+  sendPasswordResetCode,
+  signInWithPassword,
+} from './passwords.service.js';
+import { sendPhoneCode, signInWithPhone } from './phone-sign-in.service.js';
+import { endSession, refreshSession, startSession } from './sessions.service.js';
+
+export const authRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/auth/register',
+    operationId: 'registerShopper',
+    summary: 'Create an account with an email and password',
+    access: 'public',
+    body: registrationSchema,
+    response: sessionSchema,
+    handler: async ({ context, body }) =>
+      startSession(context, await createEmailUser(context, 'shopper', body)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/password',
+    operationId: 'signInWithPassword',
+    summary: 'Sign in with an email and password',
+    access: 'public',
+    body: passwordSignInSchema,
+    response: sessionSchema,
+    handler: ({ context, body }) => signInWithPassword(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/phone/request',
+    operationId: 'requestPhoneCode',
+    summary: 'Send a sign-in code by SMS',
+    access: 'public',
+    body: phoneCodeRequestSchema,
+    handler: ({ context, body }) => sendPhoneCode(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/phone/verify',
+    operationId: 'signInWithPhone',
+    summary: 'Sign in with an SMS code, creating the account on first use',
+    access: 'public',
+    body: phoneSignInSchema,
+    response: sessionSchema,
+    handler: ({ context, body }) => signInWithPhone(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/password-reset/request',
+    operationId: 'requestPasswordReset',
+    summary: 'Email a password reset code',
+    access: 'public',
+    body: passwordResetRequestSchema,
+    handler: ({ context, body }) => sendPasswordResetCode(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/password-reset/confirm',
+    operationId: 'resetPassword',
+    summary: 'Set a new password with the emailed code, ending every other session',
+    access: 'public',
+    body: passwordResetSchema,
+    response: sessionSchema,
+    handler: ({ context, body }) => resetPassword(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/refresh',
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token for a new token pair',
+    access: 'public',
+    body: refreshTokenBodySchema,
+    response: sessionSchema,
+    handler: ({ context, body }) => refreshSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    operationId: 'endSession',
+    summary: "Revoke every token of a refresh token's session",
+    access: 'public',
+    body: refreshTokenBodySchema,
+    handler: ({ context, body }) => endSession(context, body.refreshToken),
+  }),
+];

@@ -1,0 +1,12 @@
+import { createHmac, hash } from 'node:crypto';
+import type { AppContext } from '../../context.js';
+
+/** For 256-bit random tokens, which need neither a salt nor a key. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/** For codes, phones and emails, which are few enough to enumerate unless the hash is keyed. */
+export function hashWithSecretKey({ config }: AppContext, value: string): string {
+  return createHmac('sha256', config.secretKey).update(value).digest('base64url');
+}

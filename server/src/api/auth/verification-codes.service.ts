@@ -1,0 +1,80 @@
+import { randomInt } from 'node:crypto';
+import { DAY_MS, getTimestamp, MINUTE_MS, SECOND_MS } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import { ApiError } from '../../http/api-error.js';
+import { hashWithSecretKey } from './hashes.js';
+import {
+  incrementCodeAttemptCount,
+  insertVerificationCode,
+  listRecipientCodes,
+  markCodeUsed,
+  type CodeChannel,
+} from './verification-codes.repository.js';
+
+const CODE_DIGIT_COUNT = 6;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const RESEND_DELAY_MS = 60 * SECOND_MS;
+const MAX_ATTEMPT_COUNT = 5;
+const MAX_DAILY_CODE_COUNT = 5;
+
+/** Creates a code for recipient, a phone or an email. It replaces the recipient's earlier code. */
+export function issueVerificationCode(
+  context: AppContext,
+  channel: CodeChannel,
+  recipient: string,
+): { id: string; code: string } {
+  const { database, clock } = context;
+  const recipientHash = hashWithSecretKey(context, recipient);
+  const recentCodes = listRecipientCodes(database, recipientHash, getTimestamp(clock, -DAY_MS));
+  if (recentCodes.length >= MAX_DAILY_CODE_COUNT) {
+    throw new ApiError(
+      'code_limit_reached',
+      `at most ${MAX_DAILY_CODE_COUNT} codes a day are sent to one recipient`,
+    );
+  }
+  const [latestCode] = recentCodes;
+  const remainingDelayMs = latestCode
+    ? Date.parse(latestCode.createdAt) + RESEND_DELAY_MS - clock.getTimeMs()
+    : 0;
+  if (remainingDelayMs > 0) {
+    const retryAfterSeconds = Math.ceil(remainingDelayMs / SECOND_MS);
+    throw new ApiError(
+      'code_requested_too_soon',
+      `the next code can be requested in ${retryAfterSeconds} s`,
+      {
+        retryAfterSeconds,
+      },
+    );
+  }
+
+  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
+  return {
+    id: insertVerificationCode(database, {
+      channel,
+      recipientHash,
+      codeHash,
+      createdAt: getTimestamp(clock),
+    }),
+    code,
+  };
+}
+
+/** Call it outside a transaction: a rollback would undo the count of a failed attempt. */
+export function consumeVerificationCode(context: AppContext, recipient: string, code: string): void {
+  const { database, clock } = context;
+  const recipientHash = hashWithSecretKey(context, recipient);
+  const [latestCode] = listRecipientCodes(database, recipientHash, getTimestamp(clock, -CODE_LIFETIME_MS));
+  if (latestCode !== undefined && latestCode.attemptCount < MAX_ATTEMPT_COUNT) {
+    if (latestCode.codeHash === hashWithSecretKey(context, `${recipient}:${code}`)) {
+      markCodeUsed(database, latestCode.id);
+      return;
+    }
+    incrementCodeAttemptCount(database, latestCode.id);
+  }
+  throw createInvalidCodeError();
+}
+
+export function createInvalidCodeError(): ApiError {
+  return new ApiError('invalid_code', `code is wrong, expired, used, or past ${MAX_ATTEMPT_COUNT} attempts`);
+}

@@ -1,0 +1,39 @@
+import type { Database } from '../../database/database.js';
+import type { Category } from './categories.schema.js';
+
+interface CategoryRow {
+  id: string;
+  parentId: string | null;
+  nameAr: string;
+  nameEn: string;
+  sizeSupported: number;
+  hasProducts: number;
+}
+
+const SELECT_CATEGORY_SQL = `
+  SELECT id, parent_id AS parentId, name_ar AS nameAr, name_en AS nameEn, size_supported AS sizeSupported,
+    EXISTS (SELECT 1 FROM products WHERE is_listed = 1 AND category_id = categories.id)
+      OR EXISTS (SELECT 1 FROM products WHERE is_listed = 1 AND root_category_id = categories.id) AS hasProducts
+  FROM categories`;
+
+function mapCategoryRow(row: CategoryRow): Category {
+  return {
+    id: row.id,
+    name: { ar: row.nameAr, en: row.nameEn },
+    parentId: row.parentId,
+    sizeSupported: row.sizeSupported === 1,
+    hasProducts: row.hasProducts === 1,
+  };
+}
+
+export function listCategories(database: Database): Category[] {
+  return database.listRows<CategoryRow>(`${SELECT_CATEGORY_SQL} ORDER BY position`).map(mapCategoryRow);
+}
+
+export function isRootCategory(database: Database, categoryId: string): boolean {
+  return (
+    database.findRow('SELECT 1 FROM categories WHERE id = @categoryId AND parent_id IS NULL', {
+      categoryId,
+    }) !== undefined
+  );
+}

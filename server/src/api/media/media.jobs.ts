@@ -1,0 +1,35 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { DAY_MS, getTimestamp, HOUR_MS } from '../../clock.js';
+import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
+import type { StorageContext } from '../../storage.js';
+import { deleteMediaIfUnused, findUnattachedMediaUrl, markMediaAttached } from './media.repository.js';
+
+export const deleteImageFilesJob: JobDefinition<{ url: string }> = {
+  type: 'delete_image_files',
+  runJob: ({ mediaStore }, { url }) => mediaStore.deleteImage(url),
+};
+
+/** Deletes the image unless a record uses it. The files go in a job, so a crash cannot orphan them. */
+export function discardMedia(context: StorageContext, url: string): void {
+  context.database.runTransaction(() => {
+    if (deleteMediaIfUnused(context.database, url)) {
+      enqueueJob(context, deleteImageFilesJob, { url });
+    } else {
+      markMediaAttached(context.database, url);
+    }
+  });
+}
+
+export const deleteUnusedMediaJob: JobDefinition = {
+  type: 'delete_unused_media',
+  intervalMs: HOUR_MS,
+  async runJob(context) {
+    const createdBefore = getTimestamp(context.clock, -DAY_MS);
+    let url = findUnattachedMediaUrl(context.database, createdBefore);
+    while (url !== undefined) {
+      discardMedia(context, url);
+      await yieldToEventLoop();
+      url = findUnattachedMediaUrl(context.database, createdBefore);
+    }
+  },
+};

@@ -1,0 +1,22 @@
+import type { Database } from '../../database/database.js';
+import type { Settings } from './settings.schema.js';
+
+export function getSettings(database: Database): Settings {
+  return database.getRow<Settings>(
+    `SELECT lbp_per_usd AS lbpPerUsd, max_placed_order_count AS maxPlacedOrderCount,
+       daily_sms_code_limit AS dailySmsCodeLimit, business_name AS businessName, business_address AS businessAddress,
+       business_phone AS businessPhone, business_registration_number AS businessRegistrationNumber
+     FROM settings`,
+  );
+}
+
+export function updateSettings(database: Database, update: Partial<Settings>): Settings {
+  const settings = { ...getSettings(database), ...update };
+  database.runStatement(
+    `UPDATE settings SET lbp_per_usd = @lbpPerUsd, max_placed_order_count = @maxPlacedOrderCount,
+       daily_sms_code_limit = @dailySmsCodeLimit, business_name = @businessName, business_address = @businessAddress,
+       business_phone = @businessPhone, business_registration_number = @businessRegistrationNumber`,
+    settings,
+  );
+  return settings;
+}

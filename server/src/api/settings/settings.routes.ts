@@ -1,0 +1,35 @@
+import { defineRoute } from '../../http/route.js';
+import { getSettings, updateSettings } from './settings.repository.js';
+import { exchangeRateSchema, settingsSchema } from './settings.schema.js';
+
+export const settingsRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/exchange-rate',
+    operationId: 'getExchangeRate',
+    summary: 'Get the rate at which cents are paid in Lebanese pounds',
+    access: 'public',
+    response: exchangeRateSchema,
+    handler: ({ context }) => ({ lbpPerUsd: getSettings(context.database).lbpPerUsd }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/settings',
+    operationId: 'getSettings',
+    summary: 'Get the settings',
+    access: 'operator',
+    response: settingsSchema,
+    handler: ({ context }) => getSettings(context.database),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/operator/settings',
+    operationId: 'updateSettings',
+    summary: 'Change the settings',
+    access: 'operator',
+    body: settingsSchema.partial(),
+    response: settingsSchema,
+    auditFields: Object.keys(settingsSchema.shape),
+    handler: ({ context, body }) => updateSettings(context.database, body),
+  }),
+];

@@ -1,0 +1,22 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { apiRoutes } from './api/routes.js';
+import type { AppContext } from './context.js';
+import { createConsoleRouter } from './http/console-router.js';
+import { createErrorHandler, rejectUnknownRoute } from './http/error-handler.js';
+import { mountRoutes } from './http/mount-routes.js';
+
+export function createApp(context: AppContext): Express {
+  const app = express();
+  app.set('trust proxy', context.config.trustProxy);
+  // API responses hold prices and stock and are never cached, so an ETag would only cost a hash.
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use('/console', createConsoleRouter());
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  mountRoutes(app, apiRoutes, context);
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

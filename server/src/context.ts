@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import type { EmailSender } from './integrations/email-sender.js';
+import type { ImageDownloader } from './integrations/image-downloader.js';
+import type { SmsSender } from './integrations/sms-sender.js';
+import type { StorageContext } from './storage.js';
+
+export interface AppConfig {
+  secretKey: string;
+  trustProxy: boolean | number | string;
+  rateLimitPerMinute: number;
+  imageDownloadConcurrency: number;
+}
+
+/** Every dependency of a route or job. An entry point builds it, with real or fake integrations. */
+export interface AppContext extends StorageContext {
+  config: AppConfig;
+  logger: Logger;
+  smsSender: SmsSender;
+  emailSender: EmailSender;
+  imageDownloader: ImageDownloader;
+}

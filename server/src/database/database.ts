@@ -1,0 +1,68 @@
+import Sqlite from 'better-sqlite3';
+
+const PAGE_CACHE_KIB = 32_768;
+
+/** A SQLite connection that prepares each SQL string once. Parameters are named: `@userId`. */
+export class Database {
+  readonly connection: Sqlite.Database;
+  private readonly statements = new Map<string, Sqlite.Statement>();
+  private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
+
+  constructor(databasePath: string, options?: Sqlite.Options) {
+    this.connection = new Sqlite(databasePath, options);
+    this.connection.pragma('journal_mode = WAL');
+    // In WAL mode better-sqlite3 defaults to NORMAL, which can lose a committed order on power failure.
+    this.connection.pragma('synchronous = FULL');
+    this.connection.pragma('foreign_keys = ON');
+    // Overwrites deleted content, so erased personal data does not stay in free pages.
+    this.connection.pragma('secure_delete = ON');
+    this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+    this.transaction = this.connection.transaction((operation) => operation());
+  }
+
+  findRow<Row>(sql: string, parameters: object = {}): Row | undefined {
+    return this.prepareStatement(sql).get(parameters) as Row | undefined;
+  }
+
+  /** For SQL that always returns a row, such as an aggregate or INSERT … RETURNING. */
+  getRow<Row>(sql: string, parameters: object = {}): Row {
+    const row = this.findRow<Row>(sql, parameters);
+    if (row === undefined) {
+      throw new Error(`expected one row, received none, from: ${sql}`);
+    }
+    return row;
+  }
+
+  listRows<Row>(sql: string, parameters: object = {}): Row[] {
+    return this.prepareStatement(sql).all(parameters) as Row[];
+  }
+
+  /** For SQL that selects `count(*) AS rowCount`. */
+  countRows(sql: string, parameters: object = {}): number {
+    return this.getRow<{ rowCount: number }>(sql, parameters).rowCount;
+  }
+
+  /** Returns the new row's id. */
+  insertRow(sql: string, parameters: object = {}): string {
+    return String(this.prepareStatement(sql).run(parameters).lastInsertRowid);
+  }
+
+  /** Returns the number of rows changed. */
+  runStatement(sql: string, parameters: object = {}): number {
+    return this.prepareStatement(sql).run(parameters).changes;
+  }
+
+  /** BEGIN IMMEDIATE acquires the write lock before operation reads. A nested call is a savepoint. */
+  runTransaction<Result>(operation: () => Result): Result {
+    return this.transaction.immediate(operation) as Result;
+  }
+
+  private prepareStatement(sql: string): Sqlite.Statement {
+    let statement = this.statements.get(sql);
+    if (statement === undefined) {
+      statement = this.connection.prepare(sql);
+      this.statements.set(sql, statement);
+    }
+    return statement;
+  }
+}

@@ -1,0 +1,80 @@
+/** Every error code, with its HTTP status. Clients translate the code; `detail` is for developers. */
+export const STATUS_BY_ERROR_CODE = {
+  validation_failed: 400,
+  invalid_image: 400,
+  invalid_import_file: 400,
+
+  unauthenticated: 401,
+  invalid_credentials: 401,
+  invalid_code: 401,
+
+  forbidden: 403,
+  account_suspended: 403,
+
+  not_found: 404,
+
+  invalid_state: 409,
+  email_taken: 409,
+  name_taken: 409,
+  cart_empty: 409,
+  cart_full: 409,
+  cart_changed: 409,
+  quantity_limit_reached: 409,
+  insufficient_stock: 409,
+  stock_changed: 409,
+  price_changed: 409,
+  total_changed: 409,
+  delivery_unavailable: 409,
+  placed_order_limit_reached: 409,
+  idempotency_key_reused: 409,
+  order_status_changed: 409,
+  invalid_transition: 409,
+  collection_limit_reached: 409,
+  wishlist_limit_reached: 409,
+  follow_limit_reached: 409,
+  application_active: 409,
+  reapplication_too_early: 409,
+  ticket_closed: 409,
+
+  payload_too_large: 413,
+
+  rate_limited: 429,
+  code_requested_too_soon: 429,
+  code_limit_reached: 429,
+  question_limit_reached: 429,
+
+  internal_error: 500,
+  sms_unavailable: 503,
+  assistant_unavailable: 503,
+  server_busy: 503,
+  storage_full: 507,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    detail: string,
+    /** Further members of the problem+json body; problemSchema lists them. */
+    readonly extensions: Record<string, unknown> = {},
+  ) {
+    super(detail);
+  }
+}
+
+export function createValidationError(path: string, message: string): ApiError {
+  return new ApiError('validation_failed', `${path}: ${message}`, { errors: [{ path, message }] });
+}
+
+/** Throws a 404 that names the resource by description, such as `order 12`. */
+export function assertFound(isFound: boolean, description: string): asserts isFound {
+  if (!isFound) {
+    throw new ApiError('not_found', `${description} was not found`);
+  }
+}
+
+export function requireFound<Resource>(resource: Resource | undefined, description: string): Resource {
+  assertFound(resource !== undefined, description);
+  return resource;
+}

@@ -1,0 +1,63 @@
+import type { Express, Request, RequestHandler, Response } from 'express';
+import { insertAuditEntry } from '../api/audit/audit.repository.js';
+import { getTimestamp } from '../clock.js';
+import type { AppContext } from '../context.js';
+import { authorizeRequest, createAuthenticator, createRateLimiter } from './access.js';
+import { parseInput } from './parse-input.js';
+import { parsePathParams, readBody } from './request-input.js';
+import type { FileResponse, Route } from './route.js';
+
+function sendResult(route: Route, response: Response, result: unknown): void {
+  response.setHeader('Cache-Control', 'private, no-store');
+  if (route.response === undefined) {
+    response.status(204).end();
+  } else if (typeof route.response === 'string') {
+    const { content, fileName, headers } = result as FileResponse;
+    if (fileName !== undefined) {
+      response.attachment(fileName);
+    }
+    response
+      .type(route.response)
+      .set(headers ?? {})
+      .send(content);
+  } else {
+    response.json(result);
+  }
+}
+
+function createRouteHandler(route: Route, context: AppContext): RequestHandler {
+  const isOperatorWrite = route.access === 'operator' && route.method !== 'get';
+
+  return async (request: Request, response: Response) => {
+    response.locals.operationId = route.operationId;
+    // Access is checked before the body is read, so an anonymous client cannot fill memory with an upload.
+    const user = authorizeRequest(route.access, request, response);
+    const params = parsePathParams(route, request);
+    const query = route.query && parseInput(route.query, request.query);
+    const headers = route.headers && parseInput(route.headers, request.headers);
+    const file = await readBody(route, request, response);
+    const body = route.body && parseInput(route.body, request.body ?? {});
+    const getOrigin = (): string => `${request.protocol}://${request.host}`;
+
+    const result = await route.handler({ context, user, params, query, headers, body, file, getOrigin });
+
+    if (isOperatorWrite && user !== undefined) {
+      insertAuditEntry(context.database, {
+        operatorId: user.id,
+        operationId: route.operationId,
+        summary: route.summary,
+        path: request.path,
+        details: Object.fromEntries((route.auditFields ?? []).map((field) => [field, body?.[field]])),
+        createdAt: getTimestamp(context.clock),
+      });
+    }
+    sendResult(route, response, result);
+  };
+}
+
+export function mountRoutes(app: Express, routes: Route[], context: AppContext): void {
+  const guards = [createAuthenticator(context), createRateLimiter(context.config.rateLimitPerMinute)];
+  for (const route of routes) {
+    app[route.method](route.path, route.isRateLimitExempt ? [] : guards, createRouteHandler(route, context));
+  }
+}

@@ -1,0 +1,52 @@
+import { promisify } from 'node:util';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+import { ApiError, createValidationError } from './api-error.js';
+import type { Route, UploadedFile } from './route.js';
+
+type BodyParser = (request: Request, response: Response) => Promise<void>;
+
+const parseShopperJson: BodyParser = promisify(express.json({ limit: '32kb' }));
+// A product with 2,048 variants is the largest JSON body.
+const parseOperatorJson: BodyParser = promisify(express.json({ limit: '2mb' }));
+
+/** A path with a malformed identifier names no resource, so it is a 404. */
+export function parsePathParams(route: Route, request: Request): Record<string, unknown> | undefined {
+  const result = route.params?.safeParse(request.params);
+  if (result?.success === false) {
+    throw new ApiError('not_found', `${request.path} was not found`);
+  }
+  return result?.data;
+}
+
+async function readUpload(request: Request, response: Response, maxBytes: number): Promise<UploadedFile> {
+  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+  try {
+    await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
+  } catch (error) {
+    if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
+      throw new ApiError('payload_too_large', `file must be at most ${maxBytes} bytes`);
+    }
+    throw createValidationError('file', `multipart body is malformed: ${(error as Error).message}`);
+  }
+  if (request.file === undefined) {
+    throw createValidationError('file', 'a multipart part named "file" is required');
+  }
+  return { name: request.file.originalname, content: request.file.buffer };
+}
+
+/** Fills request.body, and returns the uploaded file of a multipart route. */
+export async function readBody(
+  route: Route,
+  request: Request,
+  response: Response,
+): Promise<UploadedFile | undefined> {
+  if (route.upload !== undefined) {
+    return readUpload(request, response, route.upload.maxBytes);
+  }
+  if (route.body !== undefined) {
+    const parseJson = route.access === 'operator' ? parseOperatorJson : parseShopperJson;
+    await parseJson(request, response);
+  }
+  return undefined;
+}

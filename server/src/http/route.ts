@@ -1,0 +1,96 @@
+import type { z } from 'zod';
+import type { AuthenticatedUser } from '../api/auth/sessions.service.js';
+import type { AppContext } from '../context.js';
+
+/**
+ * public: needs no token. optional: uses the token if one is sent.
+ * shopper: any signed-in user. operator: a user with the operator role.
+ */
+export type Access = 'public' | 'optional' | 'shopper' | 'operator';
+
+interface UserByAccess {
+  public: undefined;
+  optional: AuthenticatedUser | undefined;
+  shopper: AuthenticatedUser;
+  operator: AuthenticatedUser;
+}
+
+export interface UploadedFile {
+  name: string;
+  content: Buffer;
+}
+
+export interface FileResponse {
+  content: Buffer | string;
+  /** Sends the file as an attachment. */
+  fileName?: string;
+  /** Overrides headers; Cache-Control defaults to `private, no-store`. */
+  headers?: Record<string, string>;
+}
+
+interface UploadLimit {
+  maxBytes: number;
+}
+
+type ObjectSchema = z.ZodObject | undefined;
+type Output<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+// eslint's no-invalid-void-type allows void only as a return type.
+type NoContent = ReturnType<() => void>;
+type HandlerResult<Response> = Response extends z.ZodType
+  ? z.output<Response>
+  : Response extends string
+    ? FileResponse
+    : NoContent;
+
+export interface Route<
+  RouteAccess extends Access = Access,
+  Params extends ObjectSchema = ObjectSchema,
+  Query extends ObjectSchema = ObjectSchema,
+  Headers extends ObjectSchema = ObjectSchema,
+  Body extends ObjectSchema = ObjectSchema,
+  Upload extends UploadLimit | undefined = UploadLimit | undefined,
+  Response extends z.ZodType | string | undefined = z.ZodType | string | undefined,
+> {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  operationId: string;
+  /** An imperative phrase. It documents the route, and labels an operator write in the audit log. */
+  summary: string;
+  access: RouteAccess;
+  params?: Params;
+  query?: Query;
+  /** Keys are lower case. */
+  headers?: Headers;
+  body?: Body;
+  /** Makes the request multipart: one part named `file`, and body's fields as text parts. */
+  upload?: Upload;
+  /** A schema for JSON, a content type for a FileResponse, or absent for 204 No Content. */
+  response?: Response;
+  /** The body fields that the audit log keeps for an operator write. Never a shopper's personal data. */
+  auditFields?: string[];
+  isRateLimitExempt?: boolean;
+  handler(input: {
+    context: AppContext;
+    user: UserByAccess[RouteAccess];
+    params: Output<Params>;
+    query: Output<Query>;
+    headers: Output<Headers>;
+    body: Output<Body>;
+    file: Upload extends UploadLimit ? UploadedFile : undefined;
+    /** Returns the scheme and host that the client used. */
+    getOrigin: () => string;
+  }): HandlerResult<Response> | Promise<HandlerResult<Response>>;
+}
+
+/** One declaration gives a route its access check, validation, handler types and OpenAPI operation. */
+export function defineRoute<
+  RouteAccess extends Access,
+  Params extends ObjectSchema = undefined,
+  Query extends ObjectSchema = undefined,
+  Headers extends ObjectSchema = undefined,
+  Body extends ObjectSchema = undefined,
+  Upload extends UploadLimit | undefined = undefined,
+  Response extends z.ZodType | string | undefined = undefined,
+>(route: Route<RouteAccess, Params, Query, Headers, Body, Upload, Response>): Route {
+  return route;
+}

@@ -1,0 +1,116 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { getTimestamp, HOUR_MS, SECOND_MS } from '../clock.js';
+import type { AppContext } from '../context.js';
+import { enqueueJob, getJobConcurrency, type JobDefinition } from './job.js';
+import { deleteJob, hasJob, listDueJobs, rescheduleJob, type JobRow } from './jobs.repository.js';
+
+const POLL_INTERVAL_MS = 250;
+const DEFAULT_MAX_ATTEMPT_COUNT = 8;
+const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
+
+interface RunningJob {
+  type: string;
+  completion: Promise<void>;
+}
+
+/** Runs queued jobs in the one server process. A row is deleted only after its job ends, so a crash repeats it. */
+export class JobRunner {
+  private readonly runningJobsById = new Map<number, RunningJob>();
+  private pollTimer: NodeJS.Timeout | undefined;
+  private isStopped = false;
+
+  constructor(
+    private readonly context: AppContext,
+    private readonly definitions: JobDefinition[],
+  ) {
+    for (const definition of definitions) {
+      if (definition.intervalMs !== undefined && !hasJob(context.database, definition.type)) {
+        enqueueJob(context, definition, null);
+      }
+    }
+  }
+
+  /** Polling also finds the jobs that a command-line import queued. */
+  startPolling(): void {
+    this.pollTimer = setInterval(() => this.startDueJobs(this.definitions), POLL_INTERVAL_MS);
+    this.startDueJobs(this.definitions);
+  }
+
+  async stopPolling(): Promise<void> {
+    this.isStopped = true;
+    clearInterval(this.pollTimer);
+    await this.waitForRunningJobs();
+  }
+
+  /** Resolves when no job is due or running. */
+  async runDueJobs(): Promise<void> {
+    this.startDueJobs(this.definitions);
+    while (this.runningJobsById.size > 0) {
+      await this.waitForRunningJobs();
+      this.startDueJobs(this.definitions);
+    }
+  }
+
+  private async waitForRunningJobs(): Promise<void> {
+    await Promise.all([...this.runningJobsById.values()].map((job) => job.completion));
+  }
+
+  private startDueJobs(definitions: JobDefinition[]): void {
+    if (this.isStopped) {
+      return;
+    }
+    const now = getTimestamp(this.context.clock);
+    for (const definition of definitions) {
+      const { type } = definition;
+      const concurrency = getJobConcurrency(this.context, definition);
+      const runningCount = [...this.runningJobsById.values()].filter((job) => job.type === type).length;
+      const startableJobs = listDueJobs(this.context.database, { type, now, limit: concurrency })
+        .filter((job) => !this.runningJobsById.has(job.id))
+        .slice(0, concurrency - runningCount);
+      for (const job of startableJobs) {
+        this.runningJobsById.set(job.id, { type, completion: this.superviseJob(definition, job) });
+      }
+    }
+  }
+
+  private async superviseJob(definition: JobDefinition, job: JobRow): Promise<void> {
+    try {
+      // Requests are served between consecutive jobs.
+      await yieldToEventLoop();
+      await this.attemptJob(definition, job);
+      this.runningJobsById.delete(job.id);
+      this.startDueJobs([definition]);
+    } catch (error) {
+      this.runningJobsById.delete(job.id);
+      this.context.logger.error({ jobType: definition.type, error }, 'job result could not be stored');
+    }
+  }
+
+  private async attemptJob(definition: JobDefinition, job: JobRow): Promise<void> {
+    const { database, clock, logger } = this.context;
+    const payload: unknown = JSON.parse(job.payload);
+    try {
+      await definition.runJob(this.context, payload);
+    } catch (error) {
+      const failureCount = job.failureCount + 1;
+      logger.warn({ jobType: definition.type, jobId: job.id, failureCount, error }, 'job failed');
+      if (failureCount < (definition.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT)) {
+        const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** job.failureCount, MAX_RETRY_DELAY_MS);
+        rescheduleJob(database, { id: job.id, runAt: getTimestamp(clock, retryDelayMs), failureCount });
+        return;
+      }
+      definition.handleFinalFailure?.(this.context, payload, error);
+    }
+
+    if (definition.intervalMs === undefined) {
+      deleteJob(database, job.id);
+    } else {
+      rescheduleJob(database, {
+        id: job.id,
+        runAt: getTimestamp(clock, definition.intervalMs),
+        failureCount: 0,
+      });
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { getTimestamp } from '../clock.js';
+import type { AppContext } from '../context.js';
+import type { StorageContext } from '../storage.js';
+import { insertJob } from './jobs.repository.js';
+
+/** A job runs again after a failure or a crash, so runJob must be safe to repeat. */
+export interface JobDefinition<Payload = unknown> {
+  /** Stored with each queued job: renaming it needs a migration. */
+  type: string;
+  /** Makes the job recurring: it runs at start-up and then at this interval, with a null payload. */
+  intervalMs?: number;
+  /** Defaults to 8, which with the doubling retry delay spans about an hour. */
+  maxAttemptCount?: number;
+  /** How many run at once. Defaults to 1; 0 pauses the type. */
+  getConcurrency?(context: AppContext): number;
+  runJob(context: AppContext, payload: Payload): void | Promise<void>;
+  handleFinalFailure?(context: AppContext, payload: Payload, error: unknown): void;
+}
+
+/** Call it in the transaction that makes the job necessary. payload holds identifiers, never personal data. */
+export function enqueueJob<Payload>(
+  { database, clock }: StorageContext,
+  definition: JobDefinition<Payload>,
+  payload: Payload,
+  delayMs = 0,
+): void {
+  insertJob(database, {
+    type: definition.type,
+    payload: JSON.stringify(payload),
+    runAt: getTimestamp(clock, delayMs),
+  });
+}
+
+export function getJobConcurrency(context: AppContext, definition: JobDefinition): number {
+  return definition.getConcurrency?.(context) ?? 1;
+}

@@ -1,0 +1,37 @@
+import { createApp } from './app.js';
+import { systemClock } from './clock.js';
+import { parseServerEnvironment } from './config.js';
+import type { AppContext } from './context.js';
+import { SmtpEmailSender } from './integrations/email-sender.js';
+import { HttpImageDownloader } from './integrations/image-downloader.js';
+import { KannelSmsSender } from './integrations/sms-sender.js';
+import { createLogger } from './logger.js';
+import { runEntryPoint } from './run-entry-point.js';
+import { startServer, waitForShutdownSignal } from './server.js';
+import { openStorage } from './storage.js';
+
+await runEntryPoint(async () => {
+  const environment = parseServerEnvironment(process.env);
+  const context: AppContext = {
+    ...(await openStorage({ dataDirectory: environment.DATA_DIRECTORY, clock: systemClock })),
+    config: {
+      secretKey: environment.SECRET_KEY,
+      trustProxy: environment.TRUST_PROXY,
+      rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
+      imageDownloadConcurrency: environment.IMAGE_DOWNLOAD_CONCURRENCY,
+    },
+    logger: createLogger('info'),
+    smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),
+    emailSender: new SmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
+    imageDownloader: new HttpImageDownloader(),
+  };
+
+  const server = await startServer(context, createApp(context), {
+    host: environment.HOST,
+    port: environment.PORT,
+  });
+  context.logger.info({ host: environment.HOST, port: server.port }, 'server started');
+  await waitForShutdownSignal();
+  await server.stopServer();
+  context.logger.info('server stopped');
+});

@@ -1,0 +1,40 @@
+export const CENTS_PER_USD = 100;
+const SMALLEST_LBP_NOTE = 5000;
+
+export interface CashAmount {
+  usd: number;
+  lbp: number;
+}
+
+export function convertUsdToCents(usd: number): number {
+  return Math.round(usd * CENTS_PER_USD);
+}
+
+export function convertCentsToUsd(cents: number): number;
+export function convertCentsToUsd(cents: number | null): number | null;
+export function convertCentsToUsd(cents: number | null): number | null {
+  return cents === null ? null : cents / CENTS_PER_USD;
+}
+
+/** US coins do not circulate in Lebanon, so the cents are paid in pounds, rounded down to a banknote. */
+export function calculateCashAmount(totalCents: number, lbpPerUsd: number | null): CashAmount {
+  if (lbpPerUsd === null) {
+    return { usd: convertCentsToUsd(totalCents), lbp: 0 };
+  }
+  const remainderLbp = ((totalCents % CENTS_PER_USD) * lbpPerUsd) / CENTS_PER_USD;
+  return {
+    usd: Math.floor(totalCents / CENTS_PER_USD),
+    lbp: Math.floor(remainderLbp / SMALLEST_LBP_NOTE) * SMALLEST_LBP_NOTE,
+  };
+}
+
+const usdFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
+export function formatUsd(usd: number): string {
+  return usdFormat.format(usd);
+}
+
+export function formatCashAmount({ usd, lbp }: CashAmount): string {
+  const dollars = formatUsd(usd).replace(/\.00$/, '');
+  return lbp === 0 ? dollars : `${dollars} + ${lbp.toLocaleString('en-US')} LBP`;
+}

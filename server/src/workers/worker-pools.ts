@@ -1,0 +1,46 @@
+import path from 'node:path';
+import { Piscina } from 'piscina';
+import type { Database } from '../database/database.js';
+import { executeWorkerTask, type WorkerFunction, type WorkerTask } from './worker-task.js';
+
+// The extension is .ts in the source tree and .js in the build.
+const WORKER_ENTRY_URL = new URL(`./worker-entry${path.extname(import.meta.url)}`, import.meta.url);
+
+/** Runs CPU-heavy functions off the request thread. Each module gets one thread, started on first use. */
+export class WorkerPools {
+  private readonly poolsByModuleUrl = new Map<string, Piscina<WorkerTask, unknown>>();
+
+  constructor(private readonly database: Database) {}
+
+  /** Import the function with `import type`, so that its module loads only in the worker thread. */
+  runTask<TaskFunction extends WorkerFunction>(
+    moduleUrl: URL,
+    functionName: string,
+    input: Parameters<TaskFunction>[1],
+  ): Promise<Awaited<ReturnType<TaskFunction>>> {
+    const task = { moduleUrl: moduleUrl.href, functionName, input };
+    // No second connection can open an in-memory database.
+    const result = this.database.connection.memory
+      ? executeWorkerTask(this.database, task)
+      : this.getPool(task.moduleUrl).run(task);
+    return result as Promise<Awaited<ReturnType<TaskFunction>>>;
+  }
+
+  async destroyPools(): Promise<void> {
+    await Promise.all([...this.poolsByModuleUrl.values()].map((pool) => pool.close()));
+  }
+
+  private getPool(moduleUrl: string): Piscina<WorkerTask, unknown> {
+    let pool = this.poolsByModuleUrl.get(moduleUrl);
+    if (pool === undefined) {
+      pool = new Piscina({
+        filename: WORKER_ENTRY_URL.href,
+        workerData: { databasePath: this.database.connection.name },
+        minThreads: 1,
+        maxThreads: 1,
+      });
+      this.poolsByModuleUrl.set(moduleUrl, pool);
+    }
+    return pool;
+  }
+}

@@ -1,0 +1,217 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createTestProduct,
+  createTestStore,
+  createTestVariant,
+  getVariantStock,
+  setVariantColumn,
+} from '../support/catalog.js';
+import { placeTestOrder, prepareCheckout, setDeliveryRate } from '../support/orders.js';
+import { createTestServer, type TestServer } from '../support/test-server.js';
+import { createOperator, createShopper } from '../support/users.js';
+
+function createVariantWithLeadTime(
+  server: TestServer,
+  minLeadTimeDays: number | null,
+  maxLeadTimeDays: number | null,
+) {
+  return createTestProduct(server, { storeId: createTestStore(server, { minLeadTimeDays, maxLeadTimeDays }) })
+    .variants[0];
+}
+
+describe('a placed order', () => {
+  it('decrements stock', async () => {
+    const server = await createTestServer();
+
+    const { variant } = await placeTestOrder(server, {
+      variant: createTestVariant(server, { stock: 5 }),
+      quantity: 2,
+    });
+
+    expect(getVariantStock(server, variant.id)).toBe(3);
+  });
+
+  it('empties the cart', async () => {
+    const { shopper } = await placeTestOrder(await createTestServer());
+
+    expect((await shopper.get('/cart')).body.lines).toEqual([]);
+  });
+
+  it('keeps its price after the variant changes', async () => {
+    const server = await createTestServer();
+    const { shopper, variant, order } = await placeTestOrder(server);
+
+    setVariantColumn(server, variant.id, 'price_cents', 9900);
+
+    expect((await shopper.get(`/orders/${order.id}`)).body).toMatchObject({
+      lines: [{ unitPriceUsd: 10 }],
+      totalUsd: 13,
+    });
+  });
+
+  it('rounds 3.00 + 1.05 × 0.5 kg half up to 3.53', async () => {
+    const server = await createTestServer();
+    const { submitOrder } = await prepareCheckout(server);
+    setDeliveryRate(server, { baseUsd: 3, perKgUsd: 1.05 });
+
+    const { body } = await submitOrder({ expectedTotalUsd: 13.53 });
+
+    expect(body.deliveryUsd).toBe(3.53);
+  });
+
+  it('locks the cash amount at the rate of the day', async () => {
+    const server = await createTestServer();
+    const operator = createOperator(server);
+    await operator.patch('/operator/settings').send({ lbpPerUsd: 89_500 });
+    const { shopper, order } = await placeTestOrder(server, {
+      variant: createTestVariant(server, { priceCents: 2040 }),
+    });
+
+    await operator.patch('/operator/settings').send({ lbpPerUsd: 150_000 });
+
+    expect((await shopper.get(`/orders/${order.id}`)).body.cashDue).toEqual({ usd: 23, lbp: 35_000 });
+  });
+
+  it('asks for dollars only until the rate is set', async () => {
+    const server = await createTestServer();
+
+    const { order } = await placeTestOrder(server, {
+      variant: createTestVariant(server, { priceCents: 2040 }),
+    });
+
+    expect(order.cashDue).toEqual({ usd: 23.4, lbp: 0 });
+  });
+
+  it("takes the slowest store's arrival window", async () => {
+    const server = await createTestServer();
+    const shopper = createShopper(server);
+    await shopper
+      .post('/cart/lines')
+      .send({ variantId: createVariantWithLeadTime(server, 10, 14).id, quantity: 1 });
+
+    const { order } = await placeTestOrder(server, {
+      shopper,
+      variant: createVariantWithLeadTime(server, 1, 2),
+    });
+
+    expect(order.arrivalWindow).toEqual({
+      earliestAt: '2027-01-18T08:00:00.000Z',
+      latestAt: '2027-01-22T08:00:00.000Z',
+    });
+  });
+
+  it('has no arrival window when a store has no lead time', async () => {
+    const server = await createTestServer();
+
+    const { order } = await placeTestOrder(server, {
+      variant: createVariantWithLeadTime(server, null, null),
+    });
+
+    expect(order.arrivalWindow).toBeNull();
+  });
+});
+
+describe('a rejected order', () => {
+  it('lists the line whose price rose', async () => {
+    const server = await createTestServer();
+    const { variant, submitOrder } = await prepareCheckout(server);
+    setVariantColumn(server, variant.id, 'price_cents', 1200);
+
+    const { body } = await submitOrder({ expectedTotalUsd: 15 });
+
+    expect(body).toMatchObject({ status: 409, lines: [{ variantId: variant.id, issue: 'price_changed' }] });
+  });
+
+  it('is placed at the new price once the shopper accepts it', async () => {
+    const server = await createTestServer();
+    const { shopper, variant, cart, submitOrder } = await prepareCheckout(server);
+    setVariantColumn(server, variant.id, 'price_cents', 1200);
+    await shopper.patch(`/cart/lines/${cart.lines[0].id}`).send({ acceptedPriceUsd: 12 });
+
+    const { body } = await submitOrder({ expectedTotalUsd: 15 });
+
+    expect(body).toMatchObject({ status: 'placed', lines: [{ unitPriceUsd: 12 }] });
+  });
+
+  it('names an unavailable governorate', async () => {
+    const server = await createTestServer();
+    const { submitOrder } = await prepareCheckout(server);
+    setDeliveryRate(server, { available: false });
+
+    expect((await submitOrder()).body).toMatchObject({ status: 409, code: 'delivery_unavailable' });
+  });
+
+  it('reports a total that the shopper did not see', async () => {
+    const server = await createTestServer();
+    const { submitOrder } = await prepareCheckout(server);
+    setDeliveryRate(server, { baseUsd: 4 });
+
+    expect((await submitOrder()).body).toMatchObject({ status: 409, code: 'total_changed' });
+  });
+
+  it('is the sixth unconfirmed order of a shopper', async () => {
+    const server = await createTestServer();
+    const shopper = createShopper(server);
+    for (let index = 0; index < 5; index++) {
+      await placeTestOrder(server, { shopper });
+    }
+    const { submitOrder } = await prepareCheckout(server, { shopper });
+
+    expect((await submitOrder()).body.code).toBe('placed_order_limit_reached');
+  });
+
+  it('leaves no gap in the invoice numbers', async () => {
+    const server = await createTestServer();
+    await placeTestOrder(server);
+    const { submitOrder } = await prepareCheckout(server);
+    await submitOrder({ expectedTotalUsd: 1 }).expect(409);
+
+    expect((await submitOrder()).body.invoice.number).toBe('INV-000002');
+  });
+});
+
+describe('concurrent and repeated requests', () => {
+  it('sells the last 5 units to 5 of 50 shoppers', async () => {
+    const server = await createTestServer();
+    const variant = createTestVariant(server, { stock: 5 });
+    const checkouts = await Promise.all(
+      Array.from({ length: 50 }, () => prepareCheckout(server, { variant })),
+    );
+
+    const responses = await Promise.all(checkouts.map((checkout) => checkout.submitOrder()));
+
+    expect(responses.map((response) => response.status).sort()).toEqual([
+      ...Array(5).fill(200),
+      ...Array(45).fill(409),
+    ]);
+    expect(getVariantStock(server, variant.id)).toBe(0);
+  });
+
+  it('returns the same order for a repeated Idempotency-Key', async () => {
+    const { submitOrder } = await prepareCheckout(await createTestServer());
+    const first = await submitOrder({ idempotencyKey: 'key' }).expect(200);
+
+    const second = await submitOrder({ idempotencyKey: 'key' });
+
+    expect(second.body).toEqual(first.body);
+  });
+
+  it('refuses an Idempotency-Key that was used with another total', async () => {
+    const { submitOrder } = await prepareCheckout(await createTestServer());
+    await submitOrder({ idempotencyKey: 'key' });
+
+    const { body } = await submitOrder({ idempotencyKey: 'key', expectedTotalUsd: 99 });
+
+    expect(body.code).toBe('idempotency_key_reused');
+  });
+
+  it('scopes an Idempotency-Key to its shopper', async () => {
+    const server = await createTestServer();
+    await (await prepareCheckout(server)).submitOrder({ idempotencyKey: 'key' });
+    const { shopper, submitOrder } = await prepareCheckout(server);
+
+    const { body } = await submitOrder({ idempotencyKey: 'key' });
+
+    expect(body.userId).toBe(shopper.id);
+  });
+});
