@@ -1,0 +1,10 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig(
+  ['mobile/src/api/generated', 'console/src/api/generated'].map((output) => ({
+    input: './server/openapi.json',
+    output,
+    logs: { file: false, level: 'error' },
+    plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@hey-api/typescript', '@hey-api/sdk'],
+  })),
+);
