@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
+import { BuiltInAssistant } from '../src/api/assistant/built-in/built-in-assistant.js';
+import { ASSISTANT_TIMEOUT_MS } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
 import { HttpImageDownloader } from '../src/integrations/image-downloader.js';
 import type { StorageContext } from '../src/storage.js';
@@ -20,10 +22,12 @@ export function createDevContext(storage: StorageContext, logger: Logger): DevCo
       trustProxy: false,
       rateLimitPerMinute: 1_000_000,
       imageDownloadConcurrency: Number(process.env.IMAGE_DOWNLOAD_CONCURRENCY ?? 4),
+      assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
     },
     logger,
     smsSender: new FakeSmsSender(logger),
     emailSender: new FakeEmailSender(logger),
     imageDownloader: new HttpImageDownloader(),
+    productAssistant: new BuiltInAssistant(),
   };
 }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { SECOND_MS } from './clock.js';
+
+export const ASSISTANT_TIMEOUT_MS = 15 * SECOND_MS;
 
 const requiredSchema = z.string({ error: 'is required' });
 

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { ProductAssistant } from './api/assistant/product-assistant.js';
 import type { EmailSender } from './integrations/email-sender.js';
 import type { ImageDownloader } from './integrations/image-downloader.js';
 import type { SmsSender } from './integrations/sms-sender.js';
@@ -9,6 +10,7 @@ export interface AppConfig {
   trustProxy: boolean | number | string;
   rateLimitPerMinute: number;
   imageDownloadConcurrency: number;
+  assistantTimeoutMs: number;
 }
 
 /** Every dependency of a route or job. An entry point builds it, with real or fake integrations. */
@@ -18,4 +20,5 @@ export interface AppContext extends StorageContext {
   smsSender: SmsSender;
   emailSender: EmailSender;
   imageDownloader: ImageDownloader;
+  productAssistant: ProductAssistant;
 }

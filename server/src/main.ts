@@ -1,6 +1,7 @@
+import { BuiltInAssistant } from './api/assistant/built-in/built-in-assistant.js';
 import { createApp } from './app.js';
 import { systemClock } from './clock.js';
-import { parseServerEnvironment } from './config.js';
+import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';
 import type { AppContext } from './context.js';
 import { SmtpEmailSender } from './integrations/email-sender.js';
 import { HttpImageDownloader } from './integrations/image-downloader.js';
@@ -19,11 +20,13 @@ await runEntryPoint(async () => {
       trustProxy: environment.TRUST_PROXY,
       rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
       imageDownloadConcurrency: environment.IMAGE_DOWNLOAD_CONCURRENCY,
+      assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
     },
     logger: createLogger('info'),
     smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),
     emailSender: new SmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
     imageDownloader: new HttpImageDownloader(),
+    productAssistant: new BuiltInAssistant(),
   };
 
   const server = await startServer(context, createApp(context), {

@@ -1,8 +1,7 @@
-import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { listProductSummaries } from './product-summaries.repository.js';
-import { productListQuerySchema, productSchema, productSummarySchema } from './products.schema.js';
+import { listProducts } from '../search/search.service.js';
+import { productListQuerySchema, productListSchema, productSchema } from './products.schema.js';
 import { getProduct } from './products.service.js';
 
 export const productRoutes = [
@@ -10,11 +9,11 @@ export const productRoutes = [
     method: 'get',
     path: '/products',
     operationId: 'listProducts',
-    summary: 'List the products for sale',
+    summary: 'List or search the products for sale',
     access: 'public',
     query: productListQuerySchema,
-    response: createPageSchema(productSummarySchema),
-    handler: ({ context, query }) => listProductSummaries(context.database, query),
+    response: productListSchema,
+    handler: ({ context, query }) => listProducts(context, query),
   }),
   defineRoute({
     method: 'get',

@@ -76,7 +76,10 @@ export type Product = z.infer<typeof productSchema>;
 
 const priceFilterSchema = z.coerce.number().min(0).max(MAX_PRICE_USD).optional();
 
+export const searchTextSchema = z.string().trim().max(200);
+
 export const productListQuerySchema = pageQuerySchema.extend({
+  q: searchTextSchema.optional().describe('Search text in Arabic, English, French or Arabizi.'),
   categoryId: categoryIdSchema.optional().describe('Includes its subcategories.'),
   storeId: idSchema.optional(),
   minPriceUsd: priceFilterSchema,
@@ -87,3 +90,15 @@ export const productListQuerySchema = pageQuerySchema.extend({
     .default('relevance'),
 });
 export type ProductListQuery = z.infer<typeof productListQuerySchema>;
+
+export const productListSchema = z
+  .object({
+    items: z.array(productSummarySchema),
+    nextCursor: z.string().nullable(),
+    interpretation: z
+      .object({ ar: z.string(), en: z.string() })
+      .nullable()
+      .describe('What q was understood as, when it was corrected, transliterated or translated.'),
+  })
+  .meta({ id: 'ProductList' });
+export type ProductList = z.infer<typeof productListSchema>;

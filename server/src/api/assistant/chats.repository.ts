@@ -1,0 +1,27 @@
+import type { Database } from '../../database/database.js';
+import type { AiChatMessage } from './assistant.schema.js';
+
+export interface ChatKey {
+  userId: string;
+  productId: string;
+}
+
+/** Returns the chat's last `limit` messages, oldest first. */
+export function listChatMessages(database: Database, chatKey: ChatKey, limit: number): AiChatMessage[] {
+  return database
+    .listRows<Omit<AiChatMessage, 'sources'> & { sources: string }>(
+      `SELECT role, text, sources, created_at AS at FROM ai_chat_messages
+       WHERE user_id = @userId AND product_id = @productId ORDER BY id DESC LIMIT @limit`,
+      { ...chatKey, limit },
+    )
+    .map((row) => ({ ...row, sources: JSON.parse(row.sources) as string[] }))
+    .reverse();
+}
+
+export function insertChatMessage(database: Database, chatKey: ChatKey, message: AiChatMessage): void {
+  database.insertRow(
+    `INSERT INTO ai_chat_messages (user_id, product_id, role, text, sources, created_at)
+     VALUES (@userId, @productId, @role, @text, @sources, @at)`,
+    { ...chatKey, ...message, sources: JSON.stringify(message.sources) },
+  );
+}
