@@ -21,6 +21,12 @@ export function findMedia(database: Database, url: string): MediaRecord | undefi
   );
 }
 
+export function listOwnedMediaUrls(database: Database, ownerId: string): string[] {
+  return database
+    .listRows<{ url: string }>('SELECT url FROM media WHERE owner_id = @ownerId', { ownerId })
+    .map((row) => row.url);
+}
+
 /** Call it when a record stops using url: the clean-up job then deletes the image unless another record uses it. */
 export function releaseMedia(database: Database, url: string): void {
   database.runStatement('UPDATE media SET is_attached = 0 WHERE url = @url', { url });

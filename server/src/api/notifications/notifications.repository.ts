@@ -14,6 +14,8 @@ export interface NewNotification extends Omit<Notification, 'id' | 'readAt'> {
   userId: string;
   /** The shopper whom the text names. Erasing that account deletes the notification. */
   actorId?: string;
+  /** A second notification with the same actorId and key is dropped. */
+  deduplicationKey?: string;
 }
 
 const SELECT_NOTIFICATION_SQL = `
@@ -31,11 +33,18 @@ function mapNotificationRow({ id, content, isSilent, ...fields }: NotificationRo
 }
 
 export function insertNotification(database: Database, notification: NewNotification): void {
-  const { title, body, isSilent, actorId, ...fields } = notification;
+  const { title, body, isSilent, actorId, deduplicationKey, ...fields } = notification;
   database.insertRow(
-    `INSERT INTO notifications (user_id, actor_id, kind, target, is_silent, sent_at, content)
-     VALUES (@userId, @actorId, @kind, @target, @isSilent, @sentAt, @content)`,
-    { ...fields, actorId, isSilent: Number(isSilent), content: JSON.stringify({ title, body }) },
+    `INSERT INTO notifications (user_id, actor_id, kind, target, is_silent, sent_at, content, deduplication_key)
+     VALUES (@userId, @actorId, @kind, @target, @isSilent, @sentAt, @content, @deduplicationKey)
+     ON CONFLICT DO NOTHING`,
+    {
+      ...fields,
+      actorId,
+      deduplicationKey,
+      isSilent: Number(isSilent),
+      content: JSON.stringify({ title, body }),
+    },
   );
 }
 
@@ -86,4 +95,15 @@ export function markAllNotificationsRead(database: Database, userId: string, rea
       readAt,
     },
   );
+}
+
+export function deleteTargetNotifications(database: Database, userId: string, target: string): void {
+  database.runStatement('DELETE FROM notifications WHERE user_id = @userId AND target = @target', {
+    userId,
+    target,
+  });
+}
+
+export function deleteActorNotifications(database: Database, actorId: string): void {
+  database.runStatement('DELETE FROM notifications WHERE actor_id = @actorId', { actorId });
 }

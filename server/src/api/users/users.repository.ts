@@ -57,6 +57,10 @@ export function getUser(database: Database, userId: string): User {
   };
 }
 
+export function hasUser(database: Database, userId: string): boolean {
+  return database.findRow('SELECT 1 FROM users WHERE id = @userId', { userId }) !== undefined;
+}
+
 export function findCredentialsByEmail(database: Database, email: string): Credentials | undefined {
   return database.findRow<Credentials>(`${SELECT_CREDENTIALS_SQL} WHERE email = @email`, { email });
 }

@@ -1,0 +1,49 @@
+import type { Database } from '../../database/database.js';
+
+const CHECKPOINT_TIMEOUT_MS = 200;
+
+/** Anonymises the user's orders, except those in retainedOrderIds. Amounts, lines and the governorate stay. */
+export function anonymizeOrders(database: Database, userId: string, retainedOrderIds: string[]): void {
+  const orderIdsSql = `
+    SELECT id FROM orders WHERE user_id = @userId AND id NOT IN (SELECT value FROM json_each(@retainedOrderIds))`;
+  const parameters = { userId, retainedOrderIds: JSON.stringify(retainedOrderIds.map(Number)) };
+  database.runStatement(
+    `UPDATE order_status_changes SET reason = NULL WHERE order_id IN (${orderIdsSql})`,
+    parameters,
+  );
+  database.runStatement(
+    `UPDATE orders SET user_id = NULL, idempotency_key = NULL, request_fingerprint = '', recipient_name = '',
+       city = '', street = '', building = '', floor = '', landmark = '', phone = ''
+     WHERE id IN (${orderIdsSql})`,
+    parameters,
+  );
+}
+
+/** The deletion cascades to every table that holds personal data, except orders and media. */
+export function deleteUserRow(database: Database, userId: string): void {
+  database.runStatement('DELETE FROM users WHERE id = @userId', { userId });
+}
+
+/** Deletes the user as deleteUserRow does, and leaves an empty row for the open orders to reference. */
+export function replaceUserWithTombstone(database: Database, userId: string): void {
+  // REPLACE runs the ON DELETE actions, and SQLite checks orders.user_id only once the new row exists.
+  database.runStatement(
+    `INSERT OR REPLACE INTO users (id, auth_id, role, display_name, locale, deletion_requested_at, created_at)
+     SELECT id, '', role, '', locale, deletion_requested_at, deletion_requested_at FROM users WHERE id = @userId`,
+    { userId },
+  );
+}
+
+/** Empties the write-ahead log, which holds earlier versions of erased rows. Throws while a reader still needs it. */
+export function truncateWriteAheadLog({ connection }: Database): void {
+  const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true }) as number;
+  // The wait blocks the request thread, and a backup can read for minutes.
+  connection.pragma(`busy_timeout = ${CHECKPOINT_TIMEOUT_MS}`);
+  try {
+    if (connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) !== 0) {
+      throw new Error(`a reader held the write-ahead log for more than ${CHECKPOINT_TIMEOUT_MS} ms`);
+    }
+  } finally {
+    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+  }
+}

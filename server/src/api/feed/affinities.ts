@@ -1,0 +1,31 @@
+import type { InterestSignal } from './interests.repository.js';
+
+const WEIGHT_BY_SIGNAL_KIND: Record<InterestSignal['kind'], number> = {
+  view: 1,
+  save: 3,
+  order: 5,
+  follow: 5,
+};
+// The summed weight that earns the full affinity, so that a single view does not take over the feed.
+const MIN_FULL_AFFINITY_WEIGHT = 3;
+
+/** Returns the affinity, from 0 to 1, for each store or category that getKey names, strongest first. */
+export function calculateAffinities<Key>(
+  signals: InterestSignal[],
+  getKey: (signal: InterestSignal) => Key | null,
+): Map<Key, number> {
+  const weightsByKey = new Map<Key, number>();
+  for (const signal of signals) {
+    const key = getKey(signal);
+    if (key !== null) {
+      weightsByKey.set(key, (weightsByKey.get(key) ?? 0) + WEIGHT_BY_SIGNAL_KIND[signal.kind]);
+    }
+  }
+  const maxWeight = Math.max(MIN_FULL_AFFINITY_WEIGHT, ...weightsByKey.values());
+  return new Map(
+    [...weightsByKey]
+      .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
+      // The square root keeps a lesser interest visible beside a dominant one.
+      .map(([key, weight]) => [key, Math.sqrt(weight / maxWeight)]),
+  );
+}
