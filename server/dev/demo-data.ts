@@ -5,6 +5,9 @@ import { updateSettings } from '../src/api/settings/settings.repository.js';
 import { findCredentialsByEmail } from '../src/api/users/users.repository.js';
 import type { AppContext } from '../src/context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
+import { createDemoOperations } from './demo-operations.js';
+import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';
+import { createDemoPosts, createTestShopperInterests } from './demo-social.js';
 import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
 
 // Baalbek-Hermel stays unavailable, to show that state.
@@ -31,12 +34,20 @@ export async function loadDemoData(context: AppContext): Promise<void> {
   logger.info('Loading the demo catalogue');
   const products = await prepareDemoProducts(context);
   await createTestOperator(context);
-  await createEmailUser(context, 'shopper', { ...TEST_SHOPPER, locale: 'en' });
+  const testShopperId = await createEmailUser(context, 'shopper', { ...TEST_SHOPPER, locale: 'en' });
   database.runTransaction(() => {
-    createDemoCatalog(context, products);
     for (const rate of DELIVERY_RATES) {
       updateDeliveryRate(database, { ...rate, available: true });
     }
     updateSettings(database, { lbpPerUsd: 89_500, businessAddress: 'Beirut, Lebanon' });
+    const demoContext: DemoContext = {
+      ...context,
+      productIdsByHandle: createDemoCatalog(context, products),
+      shopperIds: createDemoShoppers(context),
+      testShopperId,
+    };
+    createDemoOperations(demoContext);
+    createDemoPosts(demoContext);
+    createTestShopperInterests(demoContext);
   });
 }

@@ -18,7 +18,7 @@ import { listInterestSignals } from './interests.repository.js';
 const CANDIDATE_COUNTS = { popular: 40, newest: 20, sampled: 120, perInterest: 20 };
 const MAX_INTEREST_COUNT = 5;
 // Stock and an image each outweigh all the other terms and the repetition penalty together.
-const SCORE_WEIGHTS = { inStock: 40, hasImage: 20, category: 3, store: 2.5, popularity: 1.5, newness: 0.5 };
+const SCORE_WEIGHTS = { inStock: 40, hasImage: 20, category: 2, store: 2, popularity: 1.5, newness: 0.5 };
 
 interface RankingInputs {
   /** Fixes the random choices for one shopper and day, so that a refresh does not reorder the feed. */

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { createAddress } from '../src/api/addresses/addresses.service.js';
+import { addCartLine } from '../src/api/cart/cart.service.js';
+import { getDeliveryRate } from '../src/api/delivery/delivery.repository.js';
+import type { Governorate } from '../src/api/delivery/delivery.schema.js';
+import { calculateDeliveryCents } from '../src/api/delivery/delivery.service.js';
+import { placeOrder } from '../src/api/orders/checkout.service.js';
+import { changeOrderStatus } from '../src/api/orders/order-status.service.js';
+import { orderStatusSchema, type Order, type OrderStatus } from '../src/api/orders/orders.schema.js';
+import { submitApplication } from '../src/api/sellers/sellers.service.js';
+import { createTicket } from '../src/api/tickets/tickets.service.js';
+import { getUser } from '../src/api/users/users.repository.js';
+import { requireFound } from '../src/http/api-error.js';
+import { convertCentsToUsd } from '../src/money.js';
+import { getDemoProduct, rewindClock, type DemoContext, type DemoShopperKey } from './demo-shoppers.js';
+
+const DEMO_PHONE = '+9613000000';
+
+interface DemoOrder {
+  shopper: DemoShopperKey;
+  productHandle: string;
+  status: OrderStatus;
+  ageHours: number;
+  ticketMessage?: string;
+}
+
+const LOCATIONS: Record<
+  DemoShopperKey,
+  { governorate: Governorate; city: string; street: string; building: string }
+> = {
+  closet: { governorate: 'mount_lebanon', city: 'Jbeil', street: 'Old Souk Road', building: 'Block B' },
+  balcony: { governorate: 'north', city: 'طرابلس', street: 'شارع الميناء', building: 'بناية الياسمين' },
+  runner: { governorate: 'beirut', city: 'Ain El Mreisseh', street: 'Paris Avenue', building: 'Block A' },
+  film: { governorate: 'beirut', city: 'Gemmayze', street: 'Gouraud Street', building: 'Yellow house' },
+  home: { governorate: 'south', city: 'صيدا', street: 'الكورنيش البحري', building: 'بناية الليمون' },
+};
+
+// Oldest first.
+const ORDERS: DemoOrder[] = [
+  { shopper: 'runner', productHandle: 'knit-running-shoes', status: 'delivered', ageHours: 620 },
+  { shopper: 'closet', productHandle: 'linen-shirt', status: 'delivered', ageHours: 560 },
+  { shopper: 'home', productHandle: 'wooden-bar-stool', status: 'out_for_delivery', ageHours: 260 },
+  {
+    shopper: 'film',
+    productHandle: 'tabletop-tripod',
+    status: 'in_transit',
+    ageHours: 150,
+    ticketMessage: "I'm at work until 5 pm on weekdays. Can the courier come after that?",
+  },
+  { shopper: 'balcony', productHandle: 'garden-hand-scoop', status: 'confirmed', ageHours: 30 },
+  { shopper: 'runner', productHandle: 'skipping-rope', status: 'placed', ageHours: 3 },
+];
+
+function placeDemoOrder(context: DemoContext, { shopper, productHandle }: DemoOrder): Order {
+  const { database } = context;
+  const userId = context.shopperIds[shopper];
+  const address = createAddress(database, userId, {
+    ...LOCATIONS[shopper],
+    recipientName: getUser(database, userId).displayName,
+    floor: '2',
+    landmark: '',
+    phone: DEMO_PHONE,
+    isDefault: true,
+  });
+  const { variants } = getDemoProduct(context, productHandle);
+  const variant = requireFound(
+    variants.find(({ stock }) => stock > 0),
+    `stock of ${productHandle}`,
+  );
+  const cart = addCartLine(context, userId, { variantId: variant.id, quantity: 1 });
+  const deliveryCents = calculateDeliveryCents(
+    getDeliveryRate(database, address.governorate),
+    cart.totalWeightGrams,
+  );
+  return placeOrder(context, {
+    userId,
+    addressId: address.id,
+    expectedTotalUsd: cart.subtotalUsd + convertCentsToUsd(deliveryCents),
+    idempotencyKey: randomUUID(),
+  });
+}
+
+/** Spreads the status changes evenly over the order's age. */
+function advanceDemoOrder(context: DemoContext, orderId: string, demoOrder: DemoOrder): void {
+  const statuses = orderStatusSchema.options.slice(
+    1,
+    orderStatusSchema.options.indexOf(demoOrder.status) + 1,
+  );
+  let expectedStatus: OrderStatus = 'placed';
+  for (const [index, status] of statuses.entries()) {
+    const changeContext = rewindClock(
+      context,
+      demoOrder.ageHours * (1 - (index + 1) / (statuses.length + 1)),
+    );
+    changeOrderStatus(changeContext, 'operator', orderId, { status, expectedStatus });
+    expectedStatus = status;
+  }
+}
+
+/** Creates what waits for an operator: orders, a support ticket and a seller application. */
+export function createDemoOperations(context: DemoContext): void {
+  for (const demoOrder of ORDERS) {
+    const order = placeDemoOrder(rewindClock(context, demoOrder.ageHours), demoOrder);
+    advanceDemoOrder(context, order.id, demoOrder);
+    if (demoOrder.ticketMessage !== undefined) {
+      const ticket = { orderId: order.id, message: demoOrder.ticketMessage, photos: [] };
+      createTicket(rewindClock(context, 5), context.shopperIds[demoOrder.shopper], ticket);
+    }
+  }
+  submitApplication(rewindClock(context, 26), context.shopperIds.balcony, {
+    businessName: 'مشتل البلكونة',
+    category: 'home',
+    governorate: 'north',
+    phone: DEMO_PHONE,
+    socialLink: null,
+    description: 'شتول حبق وزعتر وغاردينيا بأحواض فخار، نزرعها في طرابلس.',
+    logoUrl: null,
+  });
+}
