@@ -1,7 +1,9 @@
 import { Command } from 'commander';
+import { DEFAULT_STOCK } from '../api/catalog-import/catalog-import.schema.js';
 import { systemClock } from '../clock.js';
 import { closeStorage, openStorage, type StorageContext } from '../storage.js';
 import { createOperator } from './create-operator.js';
+import { importCatalog, type ImportFlags } from './import-catalog.js';
 
 /** getDataDirectory is called only when a command runs, so `--help` needs no configuration. */
 export function createProgram(getDataDirectory: () => string): Command {
@@ -23,6 +25,19 @@ export function createProgram(getDataDirectory: () => string): Command {
     )
     .argument('<email>')
     .action((email: string) => runWithStorage((context) => createOperator(context, email)));
+
+  program
+    .command('import-catalog')
+    .description("create or update a store's products from a Shopify or WooCommerce product CSV")
+    .argument('<file>')
+    .requiredOption('--store <name>', 'the store; it is created if no store has this name')
+    .requiredOption('--category <id>', 'for new products whose type or category column names no category')
+    .requiredOption('--price-multiplier <number>', "US dollars charged per unit of the file's currency")
+    .option('--default-stock <count>', 'for new variants whose stock is not tracked', String(DEFAULT_STOCK))
+    .option('--dry-run', 'print the report and write nothing')
+    .action((filePath: string, flags: ImportFlags) =>
+      runWithStorage((context) => importCatalog(context, filePath, flags)),
+    );
 
   return program;
 }

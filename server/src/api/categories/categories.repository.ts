@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database.js';
-import type { Category } from './categories.schema.js';
+import type { Category, CategoryInput, CategoryUpdate } from './categories.schema.js';
 
 interface CategoryRow {
   id: string;
@@ -35,5 +35,30 @@ export function isRootCategory(database: Database, categoryId: string): boolean 
     database.findRow('SELECT 1 FROM categories WHERE id = @categoryId AND parent_id IS NULL', {
       categoryId,
     }) !== undefined
+  );
+}
+
+export function findCategoryById(database: Database, categoryId: string): Category | undefined {
+  const row = database.findRow<CategoryRow>(`${SELECT_CATEGORY_SQL} WHERE id = @categoryId`, { categoryId });
+  return row && mapCategoryRow(row);
+}
+
+export function insertCategory(database: Database, categoryId: string, category: CategoryInput): void {
+  database.insertRow(
+    `INSERT INTO categories (id, parent_id, name_ar, name_en, size_supported, position)
+     VALUES (@categoryId, @parentId, @ar, @en, @sizeSupported, (SELECT max(position) + 1 FROM categories))`,
+    {
+      ...category.name,
+      categoryId,
+      parentId: category.parentId,
+      sizeSupported: Number(category.sizeSupported),
+    },
+  );
+}
+
+export function updateCategoryFields(database: Database, categoryId: string, update: CategoryUpdate): void {
+  database.runStatement(
+    'UPDATE categories SET name_ar = @ar, name_en = @en, size_supported = @sizeSupported WHERE id = @categoryId',
+    { ...update.name, categoryId, sizeSupported: Number(update.sizeSupported) },
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { localizedTextSchema } from '../../http/schemas.js';
+import { createTextSchema, localizedTextSchema } from '../../http/schemas.js';
 
 export const categoryIdSchema = z
   .string()
@@ -15,3 +15,16 @@ export const categorySchema = z
   })
   .meta({ id: 'Category' });
 export type Category = z.infer<typeof categorySchema>;
+
+export const categoryUpdateSchema = z.object({
+  name: z.object({ ar: createTextSchema(1, 50), en: createTextSchema(1, 50) }),
+  sizeSupported: z.boolean(),
+});
+export type CategoryUpdate = z.infer<typeof categoryUpdateSchema>;
+
+export const categoryInputSchema = categoryUpdateSchema
+  .extend({
+    parentId: categoryIdSchema.nullable().default(null).describe('A root category. It never changes.'),
+  })
+  .meta({ id: 'CategoryInput' });
+export type CategoryInput = z.infer<typeof categoryInputSchema>;

@@ -47,24 +47,25 @@ export function isProductListed(database: Database, productId: string): boolean 
   );
 }
 
+export function encodeProductFields(fields: ProductFields): object {
+  return {
+    categoryId: fields.categoryId,
+    active: Number(fields.active),
+    titleAr: fields.title.ar,
+    titleEn: fields.title.en,
+    descriptionAr: fields.description.ar,
+    descriptionEn: fields.description.en,
+    attributes: JSON.stringify(fields.attributes),
+  };
+}
+
 export function insertProduct(database: Database, product: NewProduct, createdAt: string): string {
   return database.insertRow(
     `INSERT INTO products (store_id, handle, category_id, active, title_ar, title_en, description_ar, description_en,
        attributes, created_at)
      VALUES (@storeId, @handle, @categoryId, @active, @titleAr, @titleEn, @descriptionAr, @descriptionEn,
        @attributes, @createdAt)`,
-    {
-      storeId: product.storeId,
-      handle: product.handle,
-      categoryId: product.categoryId,
-      active: Number(product.active),
-      titleAr: product.title.ar,
-      titleEn: product.title.en,
-      descriptionAr: product.description.ar,
-      descriptionEn: product.description.en,
-      attributes: JSON.stringify(product.attributes),
-      createdAt,
-    },
+    { ...encodeProductFields(product), storeId: product.storeId, handle: product.handle, createdAt },
   );
 }
 

@@ -4,7 +4,8 @@ import { convertCentsToUsd } from '../../money.js';
 import { findStoreById } from '../stores/stores.repository.js';
 import { listProductImageUrls } from './product-images.repository.js';
 import { findListedProductRow } from './products.repository.js';
-import type { Product, ProductAttribute, SizeChartRow, Variant, VariantOptions } from './products.schema.js';
+import type { Product, ProductAttribute, Variant, VariantOptions } from './products.schema.js';
+import { buildSizeChart } from './size-charts.service.js';
 import { listActiveVariantRows, type VariantRow } from './variants.repository.js';
 
 function mapVariantRow(productId: string, row: VariantRow): Variant {
@@ -18,19 +19,6 @@ function mapVariantRow(productId: string, row: VariantRow): Variant {
     sku: row.sku,
     weightGrams: row.weightGrams,
   };
-}
-
-function buildSizeChart(variantRows: VariantRow[]): SizeChartRow[] | null {
-  const sizeChart = variantRows
-    .filter((row) => (row.chestCm ?? row.waistCm ?? row.hipsCm ?? row.footCm) !== null)
-    .map((row) => ({
-      variantId: String(row.id),
-      chestCm: row.chestCm ?? undefined,
-      waistCm: row.waistCm ?? undefined,
-      hipsCm: row.hipsCm ?? undefined,
-      footCm: row.footCm ?? undefined,
-    }));
-  return sizeChart.length === 0 ? null : sizeChart;
 }
 
 /** Returns the product as shoppers see it, or throws a 404 if it is not for sale. */

@@ -30,16 +30,30 @@ export interface Measurements {
   footCm?: number | null;
 }
 
+export interface StoredVariant {
+  id: string;
+  active: boolean;
+  stock: number;
+  fields: VariantFields;
+  measurements: Required<Measurements>;
+}
+
+const VARIANT_COLUMNS_SQL = `
+  id, options, price_cents AS priceCents, compare_at_price_cents AS compareAtPriceCents, stock, sku,
+  weight_grams AS weightGrams, chest_cm AS chestCm, waist_cm AS waistCm, hips_cm AS hipsCm, foot_cm AS footCm`;
+
 /** Two variants of a product are the same if their options differ only in order or letter case. */
 export function getOptionsKey(options: VariantOptions): string {
   return JSON.stringify(Object.entries(options).sort()).toLowerCase();
 }
 
+function encodeVariantFields(fields: VariantFields): object {
+  return { ...fields, options: JSON.stringify(fields.options), optionsKey: getOptionsKey(fields.options) };
+}
+
 export function listActiveVariantRows(database: Database, productId: string): VariantRow[] {
   return database.listRows<VariantRow>(
-    `SELECT id, options, price_cents AS priceCents, compare_at_price_cents AS compareAtPriceCents, stock, sku,
-       weight_grams AS weightGrams, chest_cm AS chestCm, waist_cm AS waistCm, hips_cm AS hipsCm, foot_cm AS footCm
-     FROM variants WHERE product_id = @productId AND active = 1 ORDER BY id`,
+    `SELECT ${VARIANT_COLUMNS_SQL} FROM variants WHERE product_id = @productId AND active = 1 ORDER BY id`,
     { productId },
   );
 }
@@ -49,12 +63,7 @@ export function insertVariant(database: Database, productId: string, variant: Va
   return database.insertRow(
     `INSERT INTO variants (product_id, active, price_cents, compare_at_price_cents, weight_grams, sku, options, options_key)
      VALUES (@productId, 1, @priceCents, @compareAtPriceCents, @weightGrams, @sku, @options, @optionsKey)`,
-    {
-      ...variant,
-      productId,
-      options: JSON.stringify(variant.options),
-      optionsKey: getOptionsKey(variant.options),
-    },
+    { ...encodeVariantFields(variant), productId },
   );
 }
 
@@ -68,5 +77,46 @@ export function updateVariantMeasurements(
     `UPDATE variants SET chest_cm = @chestCm, waist_cm = @waistCm, hips_cm = @hipsCm, foot_cm = @footCm
      WHERE id = @variantId`,
     { variantId, chestCm, waistCm, hipsCm, footCm },
+  );
+}
+
+/** Includes the inactive variants. */
+export function listStoredVariants(database: Database, productId: string): StoredVariant[] {
+  return database
+    .listRows<VariantRow & { active: number }>(
+      `SELECT ${VARIANT_COLUMNS_SQL}, active FROM variants WHERE product_id = @productId ORDER BY id`,
+      { productId },
+    )
+    .map(({ id, active, stock, options, chestCm, waistCm, hipsCm, footCm, ...fields }) => ({
+      id: String(id),
+      active: active === 1,
+      stock,
+      fields: { ...fields, options: JSON.parse(options) as VariantOptions },
+      measurements: { chestCm, waistCm, hipsCm, footCm },
+    }));
+}
+
+export function findVariantIdByOptions(
+  database: Database,
+  productId: string,
+  options: VariantOptions,
+): string | undefined {
+  return database.findRow<{ id: string }>(
+    'SELECT CAST(id AS TEXT) AS id FROM variants WHERE product_id = @productId AND options_key = @optionsKey',
+    { productId, optionsKey: getOptionsKey(options) },
+  )?.id;
+}
+
+export function updateVariant(
+  database: Database,
+  variantId: string,
+  fields: VariantFields,
+  active: boolean,
+): void {
+  database.runStatement(
+    `UPDATE variants SET active = @active, price_cents = @priceCents, compare_at_price_cents = @compareAtPriceCents,
+       weight_grams = @weightGrams, sku = @sku, options = @options, options_key = @optionsKey
+     WHERE id = @variantId`,
+    { ...encodeVariantFields(fields), variantId, active: Number(active) },
   );
 }

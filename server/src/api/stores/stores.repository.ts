@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import type { Store, StoreFields } from './stores.schema.js';
+import type { Store, StoreFields, StoreListQuery } from './stores.schema.js';
 
 export interface StoreRow extends Omit<Store, 'id' | 'isLocal'> {
   id: number;
@@ -41,4 +41,29 @@ export function listStoresWithProducts(database: Database, query: PageQuery): Pa
     getPageBounds(query),
   );
   return createPage(rows, query.limit, mapStoreRow);
+}
+
+export function listAllStores(database: Database, query: StoreListQuery): Page<Store> {
+  const rows = database.listRows<StoreRow>(
+    `SELECT ${STORE_COLUMNS_SQL} FROM stores
+     WHERE id < @beforeId AND instr(lower(name), lower(@q)) > 0 ORDER BY id DESC LIMIT @limit + 1`,
+    { ...getPageBounds(query), q: query.q },
+  );
+  return createPage(rows, query.limit, mapStoreRow);
+}
+
+/** Names are compared without letter case. */
+export function findStoreIdByName(database: Database, name: string): string | undefined {
+  return database.findRow<{ id: string }>('SELECT CAST(id AS TEXT) AS id FROM stores WHERE name = @name', {
+    name,
+  })?.id;
+}
+
+export function updateStoreFields(database: Database, storeId: string, store: StoreFields): void {
+  database.runStatement(
+    `UPDATE stores SET name = @name, logo_url = @logoUrl, country = @country, is_local = @isLocal,
+       min_lead_time_days = @minLeadTimeDays, max_lead_time_days = @maxLeadTimeDays
+     WHERE id = @storeId`,
+    { ...store, storeId, isLocal: Number(store.isLocal) },
+  );
 }

@@ -1,9 +1,9 @@
-import { requireFound } from '../../http/api-error.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { findStoreById, listStoresWithProducts } from './stores.repository.js';
+import { listStoresWithProducts } from './stores.repository.js';
 import { storeSchema } from './stores.schema.js';
+import { getStore } from './stores.service.js';
 
 export const storeRoutes = [
   defineRoute({
@@ -24,7 +24,6 @@ export const storeRoutes = [
     access: 'public',
     params: idParamsSchema,
     response: storeSchema,
-    handler: ({ context, params }) =>
-      requireFound(findStoreById(context.database, params.id), `store ${params.id}`),
+    handler: ({ context, params }) => getStore(context.database, params.id),
   }),
 ];

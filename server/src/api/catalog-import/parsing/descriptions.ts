@@ -1,0 +1,34 @@
+import { compile, type HtmlToTextOptions } from 'html-to-text';
+import { MAX_DESCRIPTION_LENGTH } from '../../products/product-limits.js';
+
+const SKIPPED_SELECTORS = ['img', 'script', 'style', 'iframe', 'noscript', 'svg', 'title', 'hr'];
+const BLOCK_SELECTORS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote'];
+
+const OPTIONS: HtmlToTextOptions = {
+  wordwrap: false,
+  limits: { maxDepth: 100 },
+  selectors: [
+    { selector: 'a', format: 'inline' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    {
+      selector: 'table',
+      format: 'dataTable',
+      options: { uppercaseHeaderCells: false, maxColumnWidth: Infinity },
+    },
+    ...SKIPPED_SELECTORS.map((selector) => ({ selector, format: 'skip' })),
+    ...BLOCK_SELECTORS.map((selector) => ({ selector, format: 'paragraph' })),
+  ],
+};
+
+const convertIgnoringNewlines = compile(OPTIONS);
+const convertKeepingNewlines = compile({ ...OPTIONS, preserveNewlines: true });
+
+/** Returns plain text with line breaks. */
+export function convertDescription(html: string, { keepNewlines }: { keepNewlines: boolean }): string {
+  return (keepNewlines ? convertKeepingNewlines(html) : convertIgnoringNewlines(html))
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .slice(0, MAX_DESCRIPTION_LENGTH)
+    .trim();
+}

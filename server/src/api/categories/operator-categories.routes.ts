@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { defineRoute } from '../../http/route.js';
+import {
+  categoryIdSchema,
+  categoryInputSchema,
+  categorySchema,
+  categoryUpdateSchema,
+} from './categories.schema.js';
+import { createCategory, updateCategory } from './categories.service.js';
+
+export const operatorCategoryRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/operator/categories',
+    operationId: 'createCategory',
+    summary: 'Create a category',
+    access: 'operator',
+    body: categoryInputSchema,
+    response: categorySchema,
+    auditFields: ['name'],
+    handler: ({ context, body }) => createCategory(context.database, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/operator/categories/:id',
+    operationId: 'updateCategory',
+    summary: 'Edit a category',
+    access: 'operator',
+    params: z.object({ id: categoryIdSchema }),
+    body: categoryUpdateSchema,
+    response: categorySchema,
+    auditFields: ['name', 'sizeSupported'],
+    handler: ({ context, params, body }) => updateCategory(context.database, params.id, body),
+  }),
+];

@@ -1,0 +1,26 @@
+import { formatBeirutDate, getTimestamp } from '../../clock.js';
+import type { StorageContext } from '../../storage.js';
+import { addDays } from '../orders/beirut-days.js';
+import { OPEN_STATUSES } from '../orders/order-transitions.js';
+import { countProductsWithIssue } from '../products/operator-products.repository.js';
+import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
+import type { Dashboard } from './dashboard.schema.js';
+
+const SALES_DAY_COUNT = 30;
+
+export function getDashboard({ database, clock }: StorageContext): Dashboard {
+  const firstDate = addDays(formatBeirutDate(getTimestamp(clock)), 1 - SALES_DAY_COUNT);
+  return {
+    openOrders: OPEN_STATUSES.map((status) => ({
+      status,
+      orderCount: countOrdersInStatus(database, status),
+    })),
+    ...getQueueCounts(database),
+    missingTranslationCount: countProductsWithIssue(database, 'missing_translation'),
+    missingImageCount: countProductsWithIssue(database, 'missing_image'),
+    failedImageCount: countProductsWithIssue(database, 'failed_image'),
+    dailySales: Array.from({ length: SALES_DAY_COUNT }, (_, index) =>
+      getDailySales(database, addDays(firstDate, index)),
+    ),
+  };
+}

@@ -1,0 +1,42 @@
+import { createPageSchema } from '../../http/pagination.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { listAllStores } from './stores.repository.js';
+import { storeInputSchema, storeListQuerySchema, storeSchema } from './stores.schema.js';
+import { createStore, updateStore } from './stores.service.js';
+
+export const operatorStoreRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/operator/stores',
+    operationId: 'listOperatorStores',
+    summary: 'List every store, newest first',
+    access: 'operator',
+    query: storeListQuerySchema,
+    response: createPageSchema(storeSchema),
+    handler: ({ context, query }) => listAllStores(context.database, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/operator/stores',
+    operationId: 'createStore',
+    summary: 'Create a store',
+    access: 'operator',
+    body: storeInputSchema,
+    response: storeSchema,
+    auditFields: ['name'],
+    handler: ({ context, user, body }) => createStore(context.database, user.id, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/operator/stores/:id',
+    operationId: 'updateStore',
+    summary: 'Edit a store',
+    access: 'operator',
+    params: idParamsSchema,
+    body: storeInputSchema,
+    response: storeSchema,
+    auditFields: ['name'],
+    handler: ({ context, user, params, body }) => updateStore(context.database, user.id, params.id, body),
+  }),
+];

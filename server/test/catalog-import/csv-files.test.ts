@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+import { createImportFixture, importIntoNewShop } from './import-helpers.js';
+
+const HEADER = 'Handle,Title,Variant Price';
+
+describe('a file as a spreadsheet saves it', () => {
+  it.each([
+    ['a byte order mark', `\ufeff${HEADER}\nmug,Mug,19.99`],
+    ['semicolons and decimal commas', 'Handle;Title;Variant Price\nmug;Mug;19,99'],
+    ['CRLF line endings', `${HEADER}\r\nmug,Mug,19.99\r\n`],
+    ['blank rows', `\n${HEADER}\n\n,,\nmug,Mug,19.99\n\n`],
+    ['a title row', `Products, spring\n${HEADER}\nmug,Mug,19.99`],
+    ['an upper-case header', `${HEADER.toUpperCase()}\nmug,Mug,19.99`],
+    ['a currency sign', `${HEADER}\nmug,Mug,$19.99`],
+  ])('imports with %s', async (_description, csv) => {
+    const { products } = await importIntoNewShop(csv);
+
+    expect(products).toMatchObject([{ title: { en: 'Mug' }, priceUsd: 19.99 }]);
+  });
+
+  it('has its rows numbered as the spreadsheet shows them', async () => {
+    const { report } = await importIntoNewShop(`Products\n${HEADER}\nmug,"Two\nlines",5\n\ncup,Cup,0`);
+
+    expect(report.skippedRows).toMatchObject([{ rowNumbers: [5] }]);
+  });
+});
+
+describe('an unreadable file', () => {
+  it.each([
+    ['not UTF-8', Buffer.from(`${HEADER}\nmug,Café,5`, 'latin1')],
+    ['no header row', 'Product,Cost\nMug,5'],
+    ['no product rows', HEADER],
+    ['Row 3 has a quote that is not closed', `${HEADER}\nmug,Mug,5\ncup,"Cup`],
+    ['Row 2 has 4 cells', `${HEADER}\nmug,Mug,19,99`],
+    ['cut off', `${HEADER}\nmug,Mug,5\ncup,Cu`],
+    ['two "Variant Price" columns', `${HEADER},Variant Price\nmug,Mug,5,6`],
+  ])('is refused with "%s"', async (expectedCause, csv) => {
+    const { previewCsv } = await createImportFixture();
+
+    const { body } = await previewCsv(csv);
+
+    expect(body).toMatchObject({
+      code: 'invalid_import_file',
+      detail: expect.stringContaining(expectedCause),
+    });
+  });
+});
