@@ -1,4 +1,10 @@
 import type { Logger } from 'pino';
+import {
+  createUnknownReply,
+  type AssistantReply,
+  type ProductAssistant,
+  type ProductQuestion,
+} from '../src/api/assistant/product-assistant.js';
 import type { Email, EmailSender } from '../src/integrations/email-sender.js';
 import type { SmsSender } from '../src/integrations/sms-sender.js';
 
@@ -25,5 +31,14 @@ export class FakeEmailSender implements EmailSender {
     this.sentMessages.push(email);
     this.logger.info(`Email to ${email.to}: ${email.text}`);
     return Promise.resolve();
+  }
+}
+
+/** Gives the canned reply to a question that has one, and "I don't know" to any other. */
+export class FakeProductAssistant implements ProductAssistant {
+  constructor(private readonly repliesByQuestion = new Map<string, AssistantReply>()) {}
+
+  answerQuestion({ text, interfaceLocale }: ProductQuestion): Promise<AssistantReply> {
+    return Promise.resolve(this.repliesByQuestion.get(text) ?? createUnknownReply(interfaceLocale));
   }
 }

@@ -5,6 +5,7 @@ import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';
 import type { AppContext } from './context.js';
 import { SmtpEmailSender } from './integrations/email-sender.js';
 import { HttpImageDownloader } from './integrations/image-downloader.js';
+import { ModelServerAssistant } from './integrations/model-server-assistant.js';
 import { KannelSmsSender } from './integrations/sms-sender.js';
 import { createLogger } from './logger.js';
 import { runEntryPoint } from './run-entry-point.js';
@@ -26,7 +27,10 @@ await runEntryPoint(async () => {
     smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),
     emailSender: new SmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
     imageDownloader: new HttpImageDownloader(),
-    productAssistant: new BuiltInAssistant(),
+    productAssistant:
+      environment.ASSISTANT_BASE_URL === undefined
+        ? new BuiltInAssistant()
+        : new ModelServerAssistant(environment.ASSISTANT_BASE_URL, environment.ASSISTANT_MODEL),
   };
 
   const server = await startServer(context, createApp(context), {

@@ -28,12 +28,12 @@ function getRemainingQuestionCount({ database, clock }: AppContext, userId: stri
 }
 
 /** The race enforces the timeout even if the implementation ignores the signal. */
-function requestReply(
+async function requestReply(
   { productAssistant, config }: AppContext,
   question: ProductQuestion,
 ): Promise<AssistantReply> {
   const signal = AbortSignal.timeout(config.assistantTimeoutMs);
-  return Promise.race([
+  return await Promise.race([
     productAssistant.answerQuestion(question, signal),
     once(signal, 'abort').then(() => {
       throw new Error(`the assistant did not answer within ${config.assistantTimeoutMs} ms`);

@@ -1,0 +1,134 @@
+import type { AssistantReply } from '../product-assistant.js';
+import { ANSWER_MESSAGES } from './answer.messages.js';
+import { listOptionNames, namesOption } from './option-mentions.js';
+import { hasConcept, type QuestionTerm } from './question-analysis.js';
+import type { ParsedQuestion } from './question-parsing.js';
+import { answerSizeChart } from './size-chart-answers.js';
+import { answerDiscount, answerOptions, answerPrice, answerStock, answerWeight } from './variant-answers.js';
+
+/** A structured field answers a question that has one of its topics and no other subject. The ids are concepts. */
+interface FieldRule {
+  source: string;
+  /** If absent, the name or a value of an option is the topic. */
+  topicIds?: string[];
+  /** Concepts that may accompany the topic without changing it. */
+  companionIds: string[];
+  /** How many unknown words and numbers the question may have. */
+  maxUnknownCount: number;
+  getAnswer: (question: ParsedQuestion) => string | undefined;
+}
+
+function answerStore({ product: { store }, locale }: ParsedQuestion): string {
+  const countryName = store.country && new Intl.DisplayNames(locale, { type: 'region' }).of(store.country);
+  return ANSWER_MESSAGES[locale].describeStore(store.name, countryName ?? '');
+}
+
+function answerLeadTime({ product: { store }, terms, locale }: ParsedQuestion): string | undefined {
+  const asksForCharge =
+    terms.some((term) => hasConcept(term, 'how much')) &&
+    !terms.some((term) => hasConcept(term, 'duration', 'time'));
+  return store.minLeadTimeDays === null || store.maxLeadTimeDays === null || asksForCharge
+    ? undefined
+    : ANSWER_MESSAGES[locale].describeLeadTime(store.minLeadTimeDays, store.maxLeadTimeDays);
+}
+
+const COMMON_COMPANION_IDS = ['how much', 'how many', 'stock', 'size', 'colour', 'option'];
+
+// The first rule that applies and has an answer wins.
+const FIELD_RULES: FieldRule[] = [
+  {
+    source: 'sizeChart',
+    topicIds: ['chest', 'waist', 'hips', 'foot', 'size chart', 'dimensions'],
+    companionIds: ['length', 'compatible', 'work'],
+    maxUnknownCount: 4,
+    getAnswer: answerSizeChart,
+  },
+  {
+    source: 'price',
+    topicIds: ['discount'],
+    companionIds: ['price'],
+    maxUnknownCount: 0,
+    getAnswer: answerDiscount,
+  },
+  {
+    source: 'price',
+    topicIds: ['price'],
+    companionIds: ['results'],
+    maxUnknownCount: 1,
+    getAnswer: answerPrice,
+  },
+  {
+    source: 'weight',
+    topicIds: ['weight', 'gram'],
+    companionIds: ['carry'],
+    maxUnknownCount: 0,
+    getAnswer: answerWeight,
+  },
+  {
+    source: 'store',
+    topicIds: ['store'],
+    companionIds: ['origin', 'lebanon'],
+    maxUnknownCount: 0,
+    getAnswer: answerStore,
+  },
+  {
+    source: 'store',
+    topicIds: ['delivery'],
+    companionIds: ['duration', 'day', 'days', 'lebanon'],
+    maxUnknownCount: 0,
+    getAnswer: answerLeadTime,
+  },
+  { source: 'options', companionIds: [], maxUnknownCount: 0, getAnswer: answerOptions },
+  { source: 'stock', topicIds: ['stock'], companionIds: [], maxUnknownCount: 0, getAnswer: answerStock },
+  {
+    source: 'price',
+    topicIds: ['how much', 'dollar'],
+    companionIds: [],
+    maxUnknownCount: 0,
+    getAnswer: answerPrice,
+  },
+  { source: 'stock', companionIds: [], maxUnknownCount: 0, getAnswer: answerStock },
+];
+
+function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm): boolean {
+  return (
+    hasConcept(term, 'option') ||
+    mentions.some((mention) => mention.terms.includes(term)) ||
+    listOptionNames(product.variants).some((name) => namesOption(term, name))
+  );
+}
+
+export function answerFromFields(question: ParsedQuestion): AssistantReply | undefined {
+  const { terms, productTerms, mentions } = question;
+  const optionTerms = terms.filter((term) => isOptionTerm(question, term));
+  const contentTerms = terms.filter(
+    (term) =>
+      term.kind !== 'stopword' &&
+      term.kind !== 'generic' &&
+      !productTerms.includes(term) &&
+      !optionTerms.includes(term),
+  );
+  // "The 50 ml bottle" names a variant; "what size is it" without a size option asks for the dimensions.
+  const companionIds =
+    mentions.length > 0
+      ? [...COMMON_COMPANION_IDS, 'bottle', 'box', 'set', 'version', 'capacity']
+      : ['how much', 'how many', 'stock'];
+
+  for (const rule of FIELD_RULES) {
+    const { topicIds = [] } = rule;
+    const hasTopic = rule.topicIds
+      ? terms.some((term) => term.kind !== 'stopword' && hasConcept(term, ...topicIds))
+      : optionTerms.length > 0;
+    const otherTerms = contentTerms.filter(
+      (term) => !hasConcept(term, ...topicIds, ...rule.companionIds, ...companionIds),
+    );
+    const isOnTopic =
+      otherTerms.length <= rule.maxUnknownCount &&
+      otherTerms.every(({ kind }) => kind === 'unknown' || kind === 'number');
+    const answer = hasTopic && isOnTopic ? rule.getAnswer(question) : undefined;
+    if (answer !== undefined) {
+      return { answer, sources: [rule.source] };
+    }
+  }
+  return undefined;
+}

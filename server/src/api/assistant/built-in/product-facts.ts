@@ -1,0 +1,108 @@
+import type { LocalizedText } from '../../../http/schemas.js';
+import type { Concept } from '../../../text/concepts.js';
+import { Dictionary } from '../../../text/dictionary.js';
+import { stemWord } from '../../../text/morphology.js';
+import { splitQuantity, splitWords } from '../../../text/words.js';
+import type { Product } from '../../products/products.schema.js';
+import { getAssistantLexicon } from '../assistant-lexicon.js';
+
+const MAX_SENTENCE_COUNT = 80;
+const MAX_SENTENCE_LENGTH = 600;
+const MAX_INFLECTION_COST = 0.45;
+const COST_MARGIN = 0.1;
+const SENTENCE_BOUNDARY_PATTERN =
+  /\n+|(?<=[.!?؟])(?<!\b(?:approx|e\.g|i\.e|no|vs|oz|fl|[A-Z])\.)\s+(?![a-z])/;
+
+export interface AnalyzedText {
+  words: string[];
+  stems: Set<string>;
+  concepts: Set<Concept>;
+}
+
+/** A statement that can be quoted as an answer: the title, an attribute or a sentence of the description. */
+export interface Fact extends AnalyzedText {
+  source: string;
+  text: LocalizedText;
+  attributeName?: AnalyzedText;
+}
+
+export interface ProductFacts {
+  product: Product;
+  title: Fact;
+  details: Fact[];
+  /** The words of the facts and of the options. */
+  dictionary: Dictionary;
+}
+
+/** Also splits a quantity, so that `12V` matches "12 volts". */
+export function splitWordsAndUnits(text: string): string[] {
+  const { dictionary } = getAssistantLexicon();
+  return splitWords(text.replace(/[%٪]/g, ' percent ').replaceAll('°', ' degrees ')).flatMap((word) =>
+    dictionary.hasWord(word) ? word : splitQuantity(word),
+  );
+}
+
+export function analyzeText(text: string): AnalyzedText {
+  const lexicon = getAssistantLexicon();
+  const words = splitWordsAndUnits(/\d\W* ?[x×] ?\d/.test(text) ? `${text} dimensions` : text);
+  const readingsByIndex = words.map((word) =>
+    lexicon.dictionary.findBaseWords(word).filter((reading) => reading.cost <= MAX_INFLECTION_COST),
+  );
+  const names = readingsByIndex.flatMap((readings, index) => [
+    ...lexicon.matchBestNames(readingsByIndex, index, COST_MARGIN),
+    ...lexicon.matchBestNames([readings], 0, COST_MARGIN),
+  ]);
+  return { words, stems: new Set(words.map(stemWord)), concepts: new Set(names.map((name) => name.concept)) };
+}
+
+function createFact(source: string, text: LocalizedText): Fact {
+  return { source, text, ...analyzeText(`${text.en}\n${text.ar}`) };
+}
+
+function splitSentences(text: string): string[] {
+  return text
+    .split(SENTENCE_BOUNDARY_PATTERN, MAX_SENTENCE_COUNT)
+    .map((sentence) =>
+      sentence
+        .replace(/^\s*[-*•]\s/, '')
+        .trim()
+        .slice(0, MAX_SENTENCE_LENGTH),
+    )
+    .filter(Boolean);
+}
+
+/** Descriptions with equally many sentences are taken for translations, so that each language helps the other. */
+function alignSentences(description: LocalizedText): LocalizedText[] {
+  const englishSentences = splitSentences(description.en);
+  const arabicSentences = splitSentences(description.ar);
+  return englishSentences.length === arabicSentences.length
+    ? englishSentences.map((en, index) => ({ en, ar: arabicSentences[index] ?? '' }))
+    : [...englishSentences.map((en) => ({ en, ar: '' })), ...arabicSentences.map((ar) => ({ en: '', ar }))];
+}
+
+function listDetailFacts({ attributes, description }: Product): Fact[] {
+  const attributeFacts = attributes.map(({ name, value }, index) => ({
+    ...createFact(`attributes.${index}`, {
+      en: `${name.en || name.ar}: ${value.en || value.ar}`,
+      ar: `${name.ar || name.en}: ${value.ar || value.en}`,
+    }),
+    attributeName: analyzeText(`${name.en}\n${name.ar}`),
+  }));
+  return [
+    ...attributeFacts,
+    ...alignSentences(description).map((sentence) => createFact('description', sentence)),
+  ];
+}
+
+export function extractProductFacts(product: Product): ProductFacts {
+  const title = createFact('title', product.title);
+  const details = listDetailFacts(product);
+  const optionTexts = new Set(product.variants.flatMap((variant) => Object.entries(variant.options).flat()));
+  const dictionary = new Dictionary();
+  for (const word of [title, ...details]
+    .flatMap((fact) => fact.words)
+    .concat([...optionTexts].flatMap(splitWordsAndUnits))) {
+    dictionary.addWord(word);
+  }
+  return { product, title, details, dictionary };
+}

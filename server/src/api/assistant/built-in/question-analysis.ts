@@ -1,0 +1,128 @@
+import type { Locale } from '../../../http/schemas.js';
+import { findTransliterations } from '../../../text/arabizi.js';
+import type { Concept, ConceptKind } from '../../../text/concepts.js';
+import type { Dictionary } from '../../../text/dictionary.js';
+import type { NameMatch } from '../../../text/lexicon.js';
+import { stemWord } from '../../../text/morphology.js';
+import { rankReadings, type Reading } from '../../../text/reading.js';
+import { getAssistantLexicon } from '../assistant-lexicon.js';
+import { detectLocale } from '../question-language.js';
+import { splitWordsAndUnits, type AnalyzedText } from './product-facts.js';
+
+const COST_MARGIN = 0.15;
+const MAX_CERTAIN_COST = 0.1;
+// The vocabulary lacks most English words, so a short unknown word is more often correct than mistyped.
+const MAX_TYPO_COST_PER_LETTER = 0.092;
+const MIN_REMOTE_COST = 0.55;
+const LEBANESE_VERB_PATTERN = /^(?:بي|بت|by|bt).{3}/;
+// An ambiguous word takes the first of its kinds in this list.
+const KIND_PRECEDENCE = [
+  'stopword',
+  'field',
+  'generic',
+  'relation',
+  'property',
+] as const satisfies ConceptKind[];
+
+/** One word of a question, or the words of one name such as `made in`. */
+export interface QuestionTerm {
+  words: string[];
+  kind: (typeof KIND_PRECEDENCE)[number] | 'subject' | 'number' | 'unknown';
+  concepts: Concept[];
+  /** The stems of the product's own words that the term stands for. */
+  stems: string[];
+  /** True if the term is a remote guess, or part of a remark such as "because it is a gift". */
+  isIncidental: boolean;
+}
+
+export interface AnalyzedQuestion {
+  terms: QuestionTerm[];
+  /** undefined for Arabizi and French, and for a question without words. */
+  locale: Locale | undefined;
+}
+
+export function hasConcept(term: QuestionTerm | undefined, ...conceptIds: string[]): boolean {
+  return term?.concepts.some((concept) => conceptIds.includes(concept.id)) ?? false;
+}
+
+export function occursIn(
+  { stems, concepts }: Pick<QuestionTerm, 'stems' | 'concepts'>,
+  text: AnalyzedText,
+): boolean {
+  return stems.some((stem) => text.stems.has(stem)) || concepts.some((concept) => text.concepts.has(concept));
+}
+
+function readWord(word: string, dictionaries: Dictionary[], isEnglish: boolean): Reading[] {
+  const baseWords = dictionaries.flatMap((dictionary) => dictionary.findBaseWords(word));
+  const transliterations = isEnglish
+    ? []
+    : dictionaries.flatMap((dictionary) => findTransliterations(word, dictionary));
+  const corrections =
+    baseWords.length > 0 ? [] : dictionaries.flatMap((dictionary) => dictionary.findCorrections(word));
+  return rankReadings([
+    ...baseWords,
+    ...transliterations,
+    ...corrections.filter(({ cost }) => cost <= word.length * MAX_TYPO_COST_PER_LETTER),
+  ]);
+}
+
+function getKind(words: string[], names: NameMatch[], stems: string[]): QuestionTerm['kind'] {
+  if (words.every((word) => /^[\d./]+$/.test(word))) {
+    return 'number';
+  }
+  const maxCost = (names[0]?.cost ?? 0) + MAX_CERTAIN_COST / 2;
+  const kind = KIND_PRECEDENCE.find((candidate) =>
+    names.some(({ concept, cost }) => concept.kind === candidate && cost <= maxCost),
+  );
+  if (names.length + stems.length > 0) {
+    return kind ?? 'subject';
+  }
+  // An unknown verb is most likely what the shopper is asking about.
+  return LEBANESE_VERB_PATTERN.test(words.join(' ')) ? 'property' : 'unknown';
+}
+
+function isInSubordinateClause(precedingTerms: QuestionTerm[]): boolean {
+  const firstKeyIndex = precedingTerms.findIndex(({ kind }) => kind !== 'stopword' && kind !== 'generic');
+  return firstKeyIndex !== -1 && precedingTerms.slice(firstKeyIndex).some((term) => hasConcept(term, 'if'));
+}
+
+export function analyzeQuestion(text: string, productWords: Dictionary): AnalyzedQuestion {
+  const lexicon = getAssistantLexicon();
+  const questionWords = splitWordsAndUnits(text);
+  const locale = detectLocale(text);
+  const readingsByIndex = questionWords.map((word) =>
+    readWord(word, [lexicon.dictionary, productWords], locale === 'en'),
+  );
+
+  const terms: QuestionTerm[] = [];
+  let index = 0;
+  while (index < questionWords.length) {
+    const productReadings = (readingsByIndex[index] ?? []).filter((reading) =>
+      productWords.hasWord(reading.word),
+    );
+    const bestNames = lexicon
+      .matchBestNames(readingsByIndex, index, COST_MARGIN)
+      .filter(({ language }) => locale !== 'en' || language === 'en');
+    const words = questionWords.slice(index, index + (bestNames[0]?.words.length ?? 1));
+    const isSingleWord = words.length === 1;
+    const maxCost =
+      Math.min(bestNames[0]?.cost ?? Infinity, productReadings[0]?.cost ?? Infinity) + 3 * COST_MARGIN;
+    const names = bestNames.filter(({ cost }) => !isSingleWord || cost <= maxCost);
+    const stems = productReadings
+      .filter(
+        ({ cost, method }) =>
+          isSingleWord && cost <= maxCost - (method === 'inflection' ? 0 : 2 * COST_MARGIN),
+      )
+      .map(({ word }) => stemWord(word));
+    const isIncidental = (names[0]?.cost ?? 0) >= MIN_REMOTE_COST || isInSubordinateClause(terms);
+    terms.push({
+      words,
+      stems,
+      isIncidental,
+      kind: getKind(words, names, stems),
+      concepts: [...new Set(names.map((name) => name.concept))],
+    });
+    index += words.length;
+  }
+  return { terms, locale };
+}

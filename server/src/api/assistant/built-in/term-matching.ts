@@ -1,0 +1,54 @@
+import { listAncestors, listDescendants, type Concept } from '../../../text/concepts.js';
+import { stemWord } from '../../../text/morphology.js';
+import { getAssistantLexicon } from '../assistant-lexicon.js';
+import type { AnalyzedText } from './product-facts.js';
+import { hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
+
+/** How surely a text speaks of a term, by what the text contains. */
+export const STRENGTH = {
+  sameWord: 1.1,
+  sameConcept: 1,
+  narrowerConcept: 0.9,
+  evidence: 0.75,
+  broaderConcept: 0.7,
+};
+const EVIDENCE_BONUS = 0.04;
+const MAX_EVIDENCE_COUNT = 3;
+
+function hasEvidence(text: AnalyzedText, evidence: string): boolean {
+  const concept = getAssistantLexicon().conceptsById.get(evidence);
+  return concept === undefined ? text.stems.has(stemWord(evidence)) : text.concepts.has(concept);
+}
+
+function getConceptStrength(concept: Concept, text: AnalyzedText): number {
+  const evidenceCount = concept.evidence.filter((evidence) => hasEvidence(text, evidence)).length;
+  const evidenceBonus = Math.min(evidenceCount, MAX_EVIDENCE_COUNT) * EVIDENCE_BONUS;
+  if (text.concepts.has(concept)) {
+    return STRENGTH.sameConcept + evidenceBonus;
+  }
+  if (listDescendants(concept).some((narrower) => text.concepts.has(narrower))) {
+    return STRENGTH.narrowerConcept;
+  }
+  if (evidenceCount > 0) {
+    return STRENGTH.evidence + evidenceBonus;
+  }
+  const hasBroaderConcept =
+    listAncestors(concept).some((broader) => text.concepts.has(broader)) ||
+    (concept.kind === 'colour' && hasEvidence(text, 'colour'));
+  return hasBroaderConcept ? STRENGTH.broaderConcept : 0;
+}
+
+/** Returns 0 if text does not speak of term. */
+export function getStrength(term: QuestionTerm, text: AnalyzedText): number {
+  const wordStrength = term.stems.some((stem) => text.stems.has(stem)) ? STRENGTH.sameWord : 0;
+  return Math.max(wordStrength, ...term.concepts.map((concept) => getConceptStrength(concept, text)));
+}
+
+/** True for a term that only names the product, such as `shirt` in "does the shirt have pockets". */
+export function isProductReference(term: QuestionTerm, title: AnalyzedText): boolean {
+  const concepts = term.concepts.flatMap((concept) =>
+    concept.kind === 'product' ? [concept, ...listDescendants(concept), ...concept.broaderConcepts] : concept,
+  );
+  const isNoun = term.kind === 'subject' || term.concepts.some((concept) => concept.kind === 'product');
+  return hasConcept(term, 'machine') || (isNoun && occursIn({ stems: term.stems, concepts }, title));
+}

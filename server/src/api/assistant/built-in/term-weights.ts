@@ -1,0 +1,70 @@
+import { hasConcept, type QuestionTerm } from './question-analysis.js';
+
+/** What a term adds to the support for a fact that has it, and to the objection to a fact that lacks it. */
+interface TermWeight {
+  matched: number;
+  missing: number;
+}
+
+const WEIGHTS: Record<QuestionTerm['kind'] | 'context', TermWeight> = {
+  property: { matched: 1.6, missing: 2.2 },
+  field: { matched: 1.6, missing: 1.5 },
+  subject: { matched: 1, missing: 1.1 },
+  unknown: { matched: 1, missing: 0.9 },
+  relation: { matched: 1, missing: 0.3 },
+  number: { matched: 0.7, missing: 0.3 },
+  context: { matched: 0.3, missing: 0 },
+  generic: { matched: 0.15, missing: 0 },
+  stopword: { matched: 0, missing: 0 },
+};
+const INCIDENTAL_FACTOR = 0.8;
+// A list of compatible models answers "does it work with X" even if X is not in it.
+const UNLISTED_MODEL_FACTOR = 0.5;
+// A longer question has more words that its answer need not repeat.
+const SHORT_QUESTION_WORD_COUNT = 5;
+const LENGTH_EXPONENT = 0.35;
+
+export interface WeightedTerm extends TermWeight {
+  term: QuestionTerm;
+  /** The other side of "or": a fact that has either one answers the question. */
+  alternative: QuestionTerm | undefined;
+  /** The adjacent terms that it forms a compound with, as in "sleeve length". */
+  neighbours: QuestionTerm[];
+}
+
+/** contextTerms name the product or one of its options; a fact need not repeat them. */
+export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]): WeightedTerm[] {
+  const isFirstUse = (term: QuestionTerm): boolean =>
+    terms.find((other) => other.words.join() === term.words.join()) === term;
+  const keyTerms = terms.filter(
+    (term) => hasConcept(term, 'or') || (term.kind !== 'stopword' && isFirstUse(term)),
+  );
+  // "Is it linen?" asks about a word of the title.
+  const isAboutContext = keyTerms.every(
+    (term) => WEIGHTS[term.kind].missing === 0 || contextTerms.includes(term),
+  );
+  const wordCount = terms.flatMap((term) => term.words).length;
+  const lengthFactor = Math.min(1, SHORT_QUESTION_WORD_COUNT / wordCount) ** LENGTH_EXPONENT;
+
+  return keyTerms.map((term, index) => {
+    const isProductName = term.concepts.some((concept) => concept.kind === 'product');
+    const isContext = contextTerms.includes(term) && (isProductName || !isAboutContext);
+    const kind = hasConcept(term, 'stock', 'how much') ? 'generic' : term.kind;
+    const { matched, missing } = WEIGHTS[isContext ? 'context' : kind];
+    const factor = term.isIncidental ? INCIDENTAL_FACTOR : 1;
+    const isModelName =
+      kind === 'unknown' && keyTerms.slice(0, index).some((other) => hasConcept(other, 'compatible', 'work'));
+    const orOffset = [-1, 1].find((offset) => hasConcept(keyTerms[index + offset], 'or'));
+    return {
+      term,
+      matched: matched * factor,
+      missing: missing * factor * lengthFactor * (isModelName ? UNLISTED_MODEL_FACTOR : 1),
+      alternative: orOffset === undefined ? undefined : keyTerms[index + 2 * orOffset],
+      neighbours: [-1, 1]
+        .flatMap((offset) => terms[terms.indexOf(term) + offset] ?? [])
+        .filter(
+          (other) => ['subject', 'property', 'field'].includes(other.kind) && !contextTerms.includes(other),
+        ),
+    };
+  });
+}

@@ -1,0 +1,105 @@
+import { listDescendants, type Concept } from '../../text/concepts.js';
+import { hasDigit, splitQuantity } from '../../text/words.js';
+import type { CatalogIndex } from './catalog-index.js';
+import { getSearchLexicon } from './query-terms.js';
+
+const WEIGHT = {
+  firstName: 0.95,
+  otherName: 0.88,
+  narrowerConcept: 0.85,
+  broaderConcept: 0.35,
+  respelling: 0.9,
+};
+const MAX_NAME_INFLECTION_COST = 0.05;
+const MIN_COMPOUND_PART_LENGTH = 3;
+
+/** Consecutive words of the catalogue. weight is 1 for what the shopper typed, and less for a looser equivalent. */
+export interface Phrase {
+  words: string[];
+  weight: number;
+}
+
+export function scalePhrases(phrases: Phrase[], factor: number): Phrase[] {
+  return phrases.map(({ words, weight }) => ({ words, weight: weight * factor }));
+}
+
+/** Lists every combination of the inflections that the catalogue has of words. */
+export function inflectPhrase(
+  index: CatalogIndex,
+  words: string[],
+  maxCost = MAX_NAME_INFLECTION_COST,
+): Phrase[] {
+  let phrases: Phrase[] = [{ words: [], weight: 1 }];
+  for (const word of words) {
+    const forms = hasDigit(word)
+      ? [{ word, cost: 0 }]
+      : index.dictionary.findInflections(word).filter((form) => form.cost <= maxCost);
+    phrases = phrases.flatMap((phrase) =>
+      forms.map((form) => ({ words: [...phrase.words, form.word], weight: phrase.weight * (1 - form.cost) })),
+    );
+  }
+  return phrases;
+}
+
+/** `firestick` also matches "fire stick", and `128gb` "128 GB". `5g` does not match "5 g". */
+export function listSplitPhrases(index: CatalogIndex, word: string): Phrase[] {
+  const splits = [splitQuantity(word)].filter(([, unit = '']) => unit.length > 1);
+  for (let length = MIN_COMPOUND_PART_LENGTH; length <= word.length - MIN_COMPOUND_PART_LENGTH; length++) {
+    if (!hasDigit(word) && index.dictionary.hasWord(word.slice(0, length))) {
+      splits.push([word.slice(0, length), word.slice(length)]);
+    }
+  }
+  return scalePhrases(
+    splits.flatMap((words) => inflectPhrase(index, words)),
+    WEIGHT.respelling,
+  );
+}
+
+/** `air pods` also matches "AirPods". */
+export function listJoinedPhrases(index: CatalogIndex, firstWord?: string, secondWord?: string): Phrase[] {
+  return firstWord === undefined || secondWord === undefined
+    ? []
+    : scalePhrases(inflectPhrase(index, [firstWord + secondWord]), WEIGHT.respelling);
+}
+
+const namePhraseCache = new WeakMap<Concept, { index: CatalogIndex; revision: number; phrases: Phrase[] }>();
+
+export function listNamePhrases(index: CatalogIndex, concept: Concept): Phrase[] {
+  const cached = namePhraseCache.get(concept);
+  if (cached?.index === index && cached.revision === index.revision) {
+    return cached.phrases;
+  }
+  const phrases = getSearchLexicon()
+    .namesByConcept.get(concept)
+    .flatMap(({ words, text, language }) =>
+      scalePhrases(
+        inflectPhrase(index, words),
+        text === concept.names[language][0] ? WEIGHT.firstName : WEIGHT.otherName,
+      ),
+    );
+  namePhraseCache.set(concept, { index, revision: index.revision, phrases });
+  return phrases;
+}
+
+/** `shoes` matches sneakers well; `sneakers` matches other shoes weakly. */
+export function listConceptPhrases(index: CatalogIndex, concept: Concept): Phrase[] {
+  const listPhrases = (concepts: Concept[]): Phrase[] =>
+    concepts.flatMap((other) => listNamePhrases(index, other));
+  return [
+    ...listNamePhrases(index, concept),
+    ...scalePhrases(listPhrases(listDescendants(concept)), WEIGHT.narrowerConcept),
+    ...scalePhrases(listPhrases(concept.broaderConcepts), WEIGHT.broaderConcept),
+  ];
+}
+
+/** Drops repeated phrases, and those that end in a word that matches at least as well alone. */
+export function removeRedundantPhrases(phrases: Phrase[]): Phrase[] {
+  const phrasesByText = new Map<string, Phrase>();
+  for (const phrase of phrases.toSorted((first, second) => second.weight - first.weight)) {
+    const text = phrase.words.join(' ');
+    if (!phrasesByText.has(text) && !phrasesByText.has(phrase.words.at(-1) ?? '')) {
+      phrasesByText.set(text, phrase);
+    }
+  }
+  return [...phrasesByText.values()];
+}

@@ -1,0 +1,82 @@
+import { stem } from 'porter2';
+import { hasArabicLetter, hasDigit } from './words.js';
+
+const ARTICLE_PATTERN = /^(?:و?[بعك]?ال|و?لل)(?=..)/;
+const NOUN_SUFFIX_PATTERN = /(?<=...)(?:يات|ات|ان|ين|ون|يه|ه|ي|ا)$/;
+
+// Conjunctions and prepositions, then the standard and Lebanese imperfect-tense prefixes.
+const ARABIC_PREFIXES =
+  'و ب ل ع ف وب ول هال ي ت ن ا م بي بت من يت تت ين تن مت وي وت لي لت لا بيت بتت بين بتن لتت ليت'.split(' ');
+// Plural, dual and feminine endings, then the standard and Lebanese pronouns.
+const ARABIC_SUFFIXES = 'ه ات ين ون ان ي يه ا و ها هن هم ن ك كن كم نا وا وه وها وني لي لو لا ني'.split(' ');
+// The endings that replace a final ة.
+const FEMININE_SUFFIXES = 'ات ي ا ت تو تا ته تها تي تك تن تهن تهم تين تان'.split(' ');
+
+const AFFIX_COST = 0.15;
+const AFFIX_LETTER_COST = 0.05;
+const TWO_LETTER_BASE_COST = 0.25;
+
+export interface BaseForm {
+  word: string;
+  cost: number;
+}
+
+export function removeArticle(word: string): string {
+  return word.replace(ARTICLE_PATTERN, '');
+}
+
+/** Words with one stem are inflections of each other: Porter2 for English, light stemming for Arabic. */
+export function stemWord(word: string): string {
+  if (hasArabicLetter(word)) {
+    return removeArticle(word).replace(NOUN_SUFFIX_PATTERN, '');
+  }
+  return hasDigit(word) ? word : stem(word);
+}
+
+function removePluralEnding(word: string): string {
+  return word.replace(/(?:ies|es|(?<!s)s|[ey])$/, '');
+}
+
+/** For two words with one stem. `bags` is closer to `bag` than `leggings` is to `leg`. */
+export function getInflectionCost(word: string, otherWord: string): number {
+  if (removeArticle(word) === removeArticle(otherWord)) {
+    return 0;
+  }
+  if (hasArabicLetter(word)) {
+    return 0.3;
+  }
+  return removePluralEnding(word) === removePluralEnding(otherWord) ? 0.05 : 0.4;
+}
+
+function getAffixCost(affix: string): number {
+  return AFFIX_COST + affix.length * AFFIX_LETTER_COST;
+}
+
+function removeSuffixes({ word, cost }: BaseForm, suffixes: string[], replacement: string): BaseForm[] {
+  return suffixes
+    .filter((suffix) => word.endsWith(suffix))
+    .map((suffix) => ({
+      word: word.slice(0, -suffix.length) + replacement,
+      cost: cost + getAffixCost(suffix),
+    }));
+}
+
+/** Lists what may remain of an Arabic word without its affixes. Most are not words: check them in a dictionary. */
+export function listArabicBaseForms(word: string): BaseForm[] {
+  const unprefixedForms = [
+    { word, cost: 0 },
+    { word: removeArticle(word), cost: AFFIX_LETTER_COST },
+    ...ARABIC_PREFIXES.filter((prefix) => word.startsWith(prefix)).map((prefix) => ({
+      word: word.slice(prefix.length),
+      cost: getAffixCost(prefix),
+    })),
+  ];
+  return unprefixedForms
+    .flatMap((form) => [
+      form,
+      ...removeSuffixes(form, ARABIC_SUFFIXES, ''),
+      ...removeSuffixes(form, FEMININE_SUFFIXES, 'ه'),
+    ])
+    .filter((form) => form.word.length >= 2)
+    .map((form) => (form.word.length === 2 ? { ...form, cost: form.cost + TWO_LETTER_BASE_COST } : form));
+}
