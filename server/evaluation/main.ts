@@ -3,12 +3,14 @@ import { Argument, Command } from 'commander';
 import { runEntryPoint } from '../src/run-entry-point.js';
 import { evaluateAssistant } from './assistant.js';
 import { startEvaluationServer, type Evaluator } from './evaluation-server.js';
+import { evaluateImageSearch } from './image-search.js';
 import { evaluateSearch } from './search.js';
 
-const EVALUATORS = { search: evaluateSearch, assistant: evaluateAssistant } satisfies Record<
-  string,
-  Evaluator
->;
+const EVALUATORS = {
+  search: evaluateSearch,
+  'image-search': evaluateImageSearch,
+  assistant: evaluateAssistant,
+} satisfies Record<string, Evaluator>;
 
 async function runEvaluation(
   name: keyof typeof EVALUATORS,

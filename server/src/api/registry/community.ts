@@ -7,6 +7,8 @@ import { sendBroadcastJob } from '../broadcasts/broadcasts.jobs.js';
 import { broadcastRoutes } from '../broadcasts/broadcasts.routes.js';
 import { commentRoutes } from '../comments/comments.routes.js';
 import { feedRoutes } from '../feed/feed.routes.js';
+import { indexProductImageJob } from '../image-search/image-search.jobs.js';
+import { imageSearchRoutes } from '../image-search/image-search.routes.js';
 import { postRoutes } from '../posts/posts.routes.js';
 import { reportRoutes } from '../reports/reports.routes.js';
 import { sellerRoutes } from '../sellers/sellers.routes.js';
@@ -20,6 +22,7 @@ import { wishlistRoutes } from '../wishlist/wishlist.routes.js';
 
 export const communityRoutes: Route[] = [
   ...feedRoutes,
+  ...imageSearchRoutes,
   ...wishlistRoutes,
   ...storeFollowRoutes,
   ...postRoutes,
@@ -36,4 +39,4 @@ export const communityRoutes: Route[] = [
   ...broadcastRoutes,
 ];
 
-export const communityJobs: JobDefinition[] = [eraseAccountJob, sendBroadcastJob];
+export const communityJobs: JobDefinition[] = [eraseAccountJob, indexProductImageJob, sendBroadcastJob];

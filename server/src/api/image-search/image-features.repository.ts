@@ -1,0 +1,49 @@
+import type { Database } from '../../database/database.js';
+
+export interface ImageSignature {
+  /** An int8 vector of the embedding and the colour histogram; SQLite returns its bytes as a Buffer. */
+  descriptor: Int8Array | Buffer;
+  /** The descriptor's SimHash. */
+  hash: Uint8Array;
+}
+
+export interface ImageFeatures extends ImageSignature {
+  patches: Int8Array;
+}
+
+export function isImageIndexed(database: Database, url: string): boolean {
+  return database.findRow('SELECT 1 FROM image_features WHERE media_url = @url', { url }) !== undefined;
+}
+
+/** Inserts nothing if the image was deleted while its features were computed. */
+export function insertImageFeatures(database: Database, url: string, features: ImageFeatures): void {
+  database.runTransaction(() => {
+    database.runStatement(
+      `INSERT INTO image_features (media_url, descriptor, patches)
+       SELECT url, @descriptor, @patches FROM media WHERE url = @url`,
+      { url, ...features },
+    );
+    database.runStatement(
+      'INSERT INTO image_hashes (image_id, hash) SELECT id, @hash FROM image_features WHERE media_url = @url',
+      { url, ...features },
+    );
+  });
+}
+
+export function findImagePatches(database: Database, url: string): Int8Array | undefined {
+  const row = database.findRow<{ patches: Buffer }>(
+    'SELECT patches FROM image_features WHERE media_url = @url',
+    { url },
+  );
+  return row && new Int8Array(row.patches);
+}
+
+/** Returns undefined if the product has no image, or its first image is not indexed yet. */
+export function findProductSignature(database: Database, productId: string): ImageSignature | undefined {
+  return database.findRow<ImageSignature>(
+    `SELECT descriptor, hash FROM products
+     JOIN image_features ON media_url = image_url JOIN image_hashes ON image_id = image_features.id
+     WHERE products.id = @productId`,
+    { productId },
+  );
+}

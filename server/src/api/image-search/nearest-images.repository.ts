@@ -1,0 +1,45 @@
+import { load as loadVectorFunctions } from 'sqlite-vec';
+import type { Database } from '../../database/database.js';
+import type { ImageSignature } from './image-features.repository.js';
+
+const connectionsWithVectorFunctions = new WeakSet<Database>();
+
+export interface ScoredImage {
+  url: string;
+  score: number;
+}
+
+/** Finds the limit nearest hashes, and scores those images that are for sale by cosine similarity, best first. */
+export function listNearestImages(
+  database: Database,
+  { descriptor, hash }: ImageSignature,
+  limit: number,
+): ScoredImage[] {
+  if (!connectionsWithVectorFunctions.has(database)) {
+    loadVectorFunctions(database.connection);
+    connectionsWithVectorFunctions.add(database);
+  }
+  return database.listRows<ScoredImage>(
+    `SELECT media_url AS url, 1 - vec_distance_cosine(vec_int8(descriptor), vec_int8(@descriptor)) AS score
+     FROM image_features
+     WHERE id IN (
+       SELECT image_id FROM image_hashes ORDER BY vec_distance_hamming(vec_bit(hash), vec_bit(@hash)) LIMIT @limit
+     ) AND EXISTS (
+       SELECT 1 FROM product_images CROSS JOIN products ON products.id = product_id
+       WHERE product_images.media_url = image_features.media_url AND is_listed = 1
+     )
+     ORDER BY score DESC`,
+    { descriptor, hash, limit },
+  );
+}
+
+/** Returns the ids of up to limit distinct products for sale, in the order of their first image in images. */
+export function listPicturedProductIds(database: Database, images: ScoredImage[], limit: number): number[] {
+  const rows = database.listRows<{ id: number }>(
+    `SELECT DISTINCT products.id FROM json_each(@urls)
+     CROSS JOIN product_images ON media_url = value CROSS JOIN products ON products.id = product_id
+     WHERE is_listed = 1 LIMIT @limit`,
+    { urls: JSON.stringify(images.map((image) => image.url)), limit },
+  );
+  return rows.map((row) => row.id);
+}
