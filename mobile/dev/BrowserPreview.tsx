@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, StyleSheet, TextInput, View } from 'react-native';
+import { App } from '../src/App';
+import { i18n, parseLocale } from '../src/i18n/i18n';
+import { getDirection, type Direction } from '../src/i18n/useLocale';
+import type { Services } from '../src/services/Services';
+
+/** Mirrors `textAlign: 'left'` in text under RTL, as React Native does and react-native-web does not. */
+function createMirroringCss(): string {
+  return Array.from(document.styleSheets)
+    .flatMap((sheet) => Array.from(sheet.cssRules))
+    .filter((rule) => rule instanceof CSSStyleRule)
+    .filter((rule) => rule.style.length === 1 && rule.style.textAlign === 'left')
+    .map((rule) => `html[dir='rtl'] ${rule.selectorText} { text-align: right; }`)
+    .join('\n');
+}
+
+/** Fills the gaps between react-native-web and a phone. */
+export function installBrowserShims(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
+  const style = document.createElement('style');
+  style.textContent = `input, textarea, select { outline: none; } * { scrollbar-width: none; } ${createMirroringCss()}`;
+  document.head.append(style);
+}
+
+/** Stands in for I18nManager: the browser takes its direction from the `dir` attribute. */
+export function BrowserPreview({ services }: { services: Services }): ReactElement {
+  const [direction, setDirection] = useState<Direction>('ltr');
+
+  useEffect(() => {
+    function applyLanguage(language: string): void {
+      document.documentElement.dir = getDirection(parseLocale(language));
+      setDirection(getDirection(parseLocale(language)));
+    }
+    i18n.on('languageChanged', applyLanguage);
+    return () => void i18n.off('languageChanged', applyLanguage);
+  }, []);
+
+  return (
+    <View {...{ dir: direction }} style={styles.root}>
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import type { StoredTokens, TokenStorage } from '../services/TokenStorage';
+import { UserStorage } from '../storage/UserStorage';
+import type { Session } from './generated/types.gen';
+
+export interface SessionState {
+  userId: string | null;
+  userStorage: UserStorage;
+  /** The app remounts when it changes, which drops every screen and cached response of the previous user. */
+  signOutCount: number;
+  /** The server ended the last session, so the app asks for sign-in. */
+  isExpired: boolean;
+}
+
+/** Holds the tokens outside React, because the API client and the background task need them too. */
+export class SessionStore {
+  private tokens: StoredTokens | null = null;
+  private state: SessionState = {
+    userId: null,
+    userStorage: new UserStorage(null),
+    signOutCount: 0,
+    isExpired: false,
+  };
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly tokenStorage: TokenStorage) {}
+
+  readonly getState = (): SessionState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  getTokens(): StoredTokens | null {
+    return this.tokens;
+  }
+
+  /** A read can fail while the keychain is locked. The app then starts signed out, and deletes nothing. */
+  async restoreSession(): Promise<void> {
+    const tokens = await this.tokenStorage.readTokens().catch(() => null);
+    if (tokens !== null && this.tokens === null) {
+      this.applyTokens(tokens);
+    }
+  }
+
+  /** Stores the tokens before their first use, which revokes the previous pair on the server. */
+  async saveSession({ accessToken, refreshToken, user }: Session): Promise<void> {
+    const tokens = { accessToken, refreshToken, userId: user.id };
+    await this.tokenStorage.writeTokens(tokens);
+    this.applyTokens(tokens);
+  }
+
+  async clearSession(reason: 'signed_out' | 'expired'): Promise<void> {
+    const { userStorage, signOutCount } = this.state;
+    this.tokens = null;
+    this.setState({
+      userId: null,
+      userStorage: new UserStorage(null),
+      signOutCount: signOutCount + 1,
+      isExpired: reason === 'expired',
+    });
+    await Promise.all([this.tokenStorage.deleteTokens(), userStorage.eraseItems()]);
+  }
+
+  private applyTokens(tokens: StoredTokens): void {
+    this.tokens = tokens;
+    if (tokens.userId !== this.state.userId) {
+      this.setState({
+        ...this.state,
+        userId: tokens.userId,
+        userStorage: new UserStorage(tokens.userId),
+        isExpired: false,
+      });
+    }
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,18 @@
+import { isAxiosError } from 'axios';
+import type { ErrorCode, Problem } from './generated/types.gen';
+
+/** Returns the API's error body, or undefined for a network failure or a proxy's own error page. */
+export function findProblem(error: unknown): Problem | undefined {
+  const body = isAxiosError<Problem | undefined>(error) ? error.response?.data : undefined;
+  return typeof body?.code === 'string' ? body : undefined;
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return findProblem(error)?.code === code;
+}
+
+/** A 4xx response: repeating the same request cannot succeed. */
+export function isClientError(error: unknown): boolean {
+  const problem = findProblem(error);
+  return problem !== undefined && problem.status < 500;
+}

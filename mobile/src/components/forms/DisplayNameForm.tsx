@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRenameUserMutation } from '../../queries/account';
+import { FormTextField } from './FormTextField';
+import { SubmitFooter } from './SubmitFooter';
+
+export function DisplayNameForm({
+  displayName,
+  onSaved,
+}: {
+  displayName: string;
+  onSaved?: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { displayName } });
+  const mutation = useRenameUserMutation();
+  const submitForm = handleSubmit((values) =>
+    mutation.mutate(values.displayName, { onSuccess: () => onSaved?.() }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('signIn.name')}
+        hint={t('signIn.nameHint')}
+        autoComplete="name"
+        maxLength={60}
+        autoFocus
+      />
+      <SubmitFooter label={t('common.save')} mutation={mutation} onSubmit={submitForm} />
+    </>
+  );
+}

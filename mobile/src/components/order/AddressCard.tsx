@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { AddressFields } from '../../api/generated/types.gen';
+import { AppText } from '../ui/AppText';
+import { IconCircle } from '../ui/IconCircle';
+import { Card, Column, Row } from '../ui/layout';
+import { AddressLines } from './AddressLines';
+
+/** children are shown at the end of the title's row. */
+export function AddressCard({
+  title,
+  address,
+  children,
+}: PropsWithChildren<{ title: string; address: AddressFields }>): ReactElement {
+  return (
+    <Card>
+      <Row align="flex-start">
+        <IconCircle icon="map-marker-outline" />
+        <Column gap="none" isFlexible>
+          <Row gap="sm">
+            <AppText variant="bodyStrong" isFlexible>
+              {title}
+            </AppText>
+            {children}
+          </Row>
+          <AddressLines address={address} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { convertGramsToKg } from '../../domain/money';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { DeliveryQuote } from '../../queries/delivery';
+import { AppText } from '../ui/AppText';
+import { Column, Divider, Row } from '../ui/layout';
+
+interface OrderTotalsProps {
+  subtotalUsd: number;
+  delivery: DeliveryQuote;
+  totalUsd: number;
+  weightGrams?: number;
+}
+
+function TotalsRow({
+  label,
+  value,
+  isTotal,
+}: {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}): ReactElement {
+  return (
+    <Row accessible aria-label={`${label}: ${value}`} style={styles.row}>
+      <AppText variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
+        {label}
+      </AppText>
+      <AppText variant={isTotal ? 'priceLarge' : 'body'}>{value}</AppText>
+    </Row>
+  );
+}
+
+export function OrderTotals({
+  subtotalUsd,
+  delivery,
+  totalUsd,
+  weightGrams,
+}: OrderTotalsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+
+  return (
+    <Column gap="sm">
+      <TotalsRow label={t('totals.subtotal')} value={formatPrice(subtotalUsd)} />
+      <TotalsRow
+        label={
+          weightGrams
+            ? t('totals.deliveryWithWeight', { weightKg: convertGramsToKg(weightGrams) })
+            : t('totals.delivery')
+        }
+        value={
+          delivery.status === 'available'
+            ? formatPrice(delivery.deliveryUsd)
+            : t(`totals.deliveryStatus.${delivery.status}`)
+        }
+      />
+      <TotalsRow label={t('totals.customs')} value={t('totals.included')} />
+      <Divider />
+      <TotalsRow label={t('totals.total')} value={formatPrice(totalUsd)} isTotal />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,83 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../queries/core/usePagedQuery';
+import { colors, spacing } from '../../theme/tokens';
+import { Button } from './Button';
+import { QueryFallback } from './QueryBoundary';
+import { CardListSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  skeleton?: ReactElement;
+  columnCount?: number;
+  /** Lower it for rows with large images: every rendered row costs mobile data. */
+  initialRowCount?: number;
+  /** Runs on a pull, beside the list's own refetch. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (!query.hasNextPage || query.fetchStatus === 'paused') {
+    return null;
+  }
+  return query.fetchStatus === 'fetching' ? (
+    <ActivityIndicator color={colors.primary} style={styles.spinner} />
+  ) : (
+    <Button variant="text" label={t('common.showMore')} requiresConnection onPress={query.loadNextPage} />
+  );
+}
+
+/** A list with its four states, pull to refresh and infinite loading. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+  const {
+    query,
+    renderItem,
+    emptyState,
+    header,
+    skeleton = <CardListSkeleton />,
+    columnCount = 1,
+    initialRowCount,
+    onRefresh,
+  } = props;
+  const listRef = useRef<FlatList<Item>>(null);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  useScrollToTop(listRef);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
+      }
+      ListFooterComponent={<ListFooter query={query} />}
+      onEndReached={query.hasNextPage && query.error === null ? query.loadNextPage : undefined}
+      onEndReachedThreshold={1}
+      initialNumToRender={initialRowCount}
+      windowSize={3}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  columns: { gap: spacing.md },
+  spinner: { padding: spacing.lg },
+});

@@ -1,0 +1,109 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './layout';
+import type { SheetController } from './useSheet';
+
+const TALL_SNAP_POINTS = ['94%'];
+
+interface SheetProps extends PropsWithChildren {
+  controller: SheetController;
+  title: string;
+  headerEnd?: ReactNode;
+  /** A tall sheet has a fixed height and brings its own scroll view; any other fits its content. */
+  isTall?: boolean;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function OpenSheet({ controller, title, headerEnd, isTall = false, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { state, closeSheet, handleClosed } = controller;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  useEffect(() => {
+    if (state === 'closing') {
+      modalRef.current?.dismiss();
+      return undefined;
+    }
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [state, closeSheet]);
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      testID="sheet"
+      style={[
+        styles.content,
+        isTall && styles.tall,
+        { paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md },
+      ]}
+    >
+      <Row gap="sm">
+        <AppText variant="title" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {headerEnd}
+        <IconButton icon="close" shape="small" label={t('common.close')} onPress={() => closeSheet()} />
+      </Row>
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default a screen reader sees the whole sheet as one element.
+      accessible={false}
+      topInset={insets.top + spacing.sm}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      // The pan gesture would take drags from chip rows and picker wheels.
+      enableContentPanningGesture={false}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleClosed}
+    >
+      {isTall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+/** children are mounted only while the sheet is open, so their queries and state start with it. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.controller.state === 'closed' ? null : <OpenSheet {...props} />;
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  tall: { flex: 1 },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { WishlistCollection } from '../../api/generated/types.gen';
+import { useSaveCollectionMutation } from '../../queries/wishlist';
+import { FormTextField } from '../forms/FormTextField';
+import { SubmitFooter } from '../forms/SubmitFooter';
+
+interface CollectionNameFormProps {
+  /** The collection to rename; without one, the form creates a collection. */
+  collection?: WishlistCollection;
+  onSaved: (collection: WishlistCollection) => void;
+}
+
+export function CollectionNameForm({ collection, onSaved }: CollectionNameFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: collection?.name ?? '' } });
+  const mutation = useSaveCollectionMutation(collection?.id);
+  const submitForm = handleSubmit(({ name }) => mutation.mutate(name, { onSuccess: onSaved }));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('wishlist.collectionName')}
+        maxLength={40}
+        autoFocus
+      />
+      <SubmitFooter
+        label={t(collection ? 'common.save' : 'wishlist.create')}
+        mutation={mutation}
+        onSubmit={submitForm}
+      />
+    </>
+  );
+}

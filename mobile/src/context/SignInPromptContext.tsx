@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+interface SignInPrompt {
+  /** Runs action now if the shopper is signed in; otherwise opens Welcome and runs it after sign-in. */
+  runSignedIn: (action: () => void) => void;
+  /** Welcome calls it when it has closed. */
+  settlePendingAction: () => void;
+}
+
+const SignInPromptContext = createContext<SignInPrompt | null>(null);
+
+export function SignInPromptProvider({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const { sessionStore } = useServices();
+  const pendingActionRef = useRef<() => void>(undefined);
+
+  const prompt = useMemo<SignInPrompt>(
+    () => ({
+      runSignedIn(action) {
+        if (sessionStore.getTokens() === null) {
+          pendingActionRef.current = action;
+          navigation.navigate('Welcome');
+        } else {
+          action();
+        }
+      },
+      settlePendingAction() {
+        const action = pendingActionRef.current;
+        pendingActionRef.current = undefined;
+        if (sessionStore.getTokens() !== null) {
+          action?.();
+        }
+      },
+    }),
+    [navigation, sessionStore],
+  );
+
+  return <SignInPromptContext value={prompt}>{children}</SignInPromptContext>;
+}
+
+export function useSignInPrompt(): SignInPrompt {
+  return useRequiredContext(SignInPromptContext, 'SignInPromptProvider');
+}

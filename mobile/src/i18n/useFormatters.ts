@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import type { CashAmount, LocalizedText, VariantOptions } from '../api/generated/types.gen';
+import { selectTranslation } from '../domain/localizedText';
+import { formatCashAmount, formatUsd } from '../domain/money';
+import { formatInternationalPhone } from '../domain/phoneNumbers';
+import { convertFromMetric, type Unit } from '../domain/units';
+import { findSwatchName } from '../theme/swatches';
+import { getCountryName } from './countryNames';
+import { useLocale } from './useLocale';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+interface Formatters {
+  localizeText: (text: LocalizedText) => string;
+  /** Keeps an order number or an email left-to-right inside Arabic text. */
+  isolateText: (text: string) => string;
+  /** Joins short facts with a dot, in the interface's direction whatever their own script. */
+  joinFacts: (facts: string[]) => string;
+  formatPrice: (usd: number) => string;
+  formatCash: (amount: CashAmount) => string;
+  formatPhone: (phone: string) => string;
+  formatCountry: (countryCode: string) => string;
+  /** A shopper who signed up by phone may not have chosen a name. */
+  formatShopperName: (shopper: { displayName: string }) => string;
+  formatMeasurement: (metricValue: number, unit: Unit) => string;
+  formatOptionValue: (name: string, value: string) => string;
+  listOptionValues: (options: VariantOptions) => string[];
+}
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const locale = useLocale();
+
+  function isolateText(text: string): string {
+    return locale === 'ar' ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text;
+  }
+
+  function joinFacts(facts: string[]): string {
+    const presentFacts = facts.filter((fact) => fact !== '');
+    return locale === 'ar'
+      ? RIGHT_TO_LEFT_MARK +
+          presentFacts.map((fact) => `${FIRST_STRONG_ISOLATE}${fact}${POP_ISOLATE}`).join(' · ')
+      : presentFacts.join(' · ');
+  }
+
+  function formatOptionValue(name: string, value: string): string {
+    const swatchName = name === 'colour' ? findSwatchName(value) : undefined;
+    return swatchName === undefined ? value || t('product.standardOption') : t(`colours.${swatchName}`);
+  }
+
+  return {
+    localizeText: (text) => selectTranslation(text, locale),
+    isolateText,
+    joinFacts,
+    formatPrice: (usd) => isolateText(formatUsd(usd)),
+    formatCash: (amount) => isolateText(formatCashAmount(amount)),
+    formatPhone: (phone) => isolateText(formatInternationalPhone(phone)),
+    formatCountry: (countryCode) => getCountryName(countryCode, locale),
+    formatShopperName: (shopper) => shopper.displayName || t('social.shopper'),
+    formatMeasurement: (metricValue, unit) => `${convertFromMetric(metricValue, unit)} ${t(`units.${unit}`)}`,
+    formatOptionValue,
+    listOptionValues: (options) =>
+      Object.entries(options).map(([name, value]) => formatOptionValue(name, value)),
+  };
+}

@@ -1,0 +1,17 @@
+import { useInboxSubscription } from './useInboxSubscription';
+import { useLocaleSync } from './useLocaleSync';
+import { useOrderRecovery } from './useOrderRecovery';
+import { usePhotoRecovery } from './usePhotoRecovery';
+import { useSignOutCleanup } from './useSignOutCleanup';
+import { useWelcomePrompt } from './useWelcomePrompt';
+
+/** The work that belongs to no screen. It mounts once navigation is ready. */
+export function AppLifecycle(): null {
+  useWelcomePrompt();
+  useSignOutCleanup();
+  useInboxSubscription();
+  useLocaleSync();
+  useOrderRecovery();
+  usePhotoRecovery();
+  return null;
+}

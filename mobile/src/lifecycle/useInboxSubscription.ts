@@ -1,0 +1,40 @@
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import type { NotificationKind } from '../api/generated/types.gen';
+import { useIsSignedIn, useServices } from '../context/ServicesContext';
+import { queryKeys } from '../queries/queryKeys';
+import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';
+
+const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
+  order: [queryKeys.orders],
+  update: [queryKeys.tickets, queryKeys.sellerApplication],
+  offer: [],
+  social: [],
+};
+
+async function getInstallationId(): Promise<string> {
+  const installationId = (await readDeviceSetting('installationId')) ?? randomUUID();
+  await writeDeviceSetting('installationId', installationId);
+  return installationId;
+}
+
+/** While a shopper is signed in, raises each new notification and refreshes the data that it is about. */
+export function useInboxSubscription(): void {
+  const { pushGateway, localNotifier } = useServices();
+  const isSignedIn = useIsSignedIn();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    if (!isSignedIn) {
+      return undefined;
+    }
+    void getInstallationId().then((installationId) => pushGateway.register(installationId));
+    return pushGateway.onMessage((notification) => {
+      void localNotifier.showNotification(notification);
+      for (const queryKey of [queryKeys.notifications, ...STALE_KEYS_BY_KIND[notification.kind]]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    });
+  }, [isSignedIn, pushGateway, localNotifier, queryClient]);
+}

@@ -1,0 +1,83 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
+import { AddressFormScreen } from '../screens/addresses/AddressFormScreen';
+import { BodyProfileScreen } from '../screens/bodyProfile/BodyProfileScreen';
+import { CartScreen } from '../screens/cart/CartScreen';
+import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
+import { OrderConfirmationScreen } from '../screens/checkout/OrderConfirmationScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { InvoiceScreen } from '../screens/orders/InvoiceScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { ProductDetailScreen } from '../screens/product/ProductDetailScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
+import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
+import { BlockedShoppersScreen } from '../screens/social/BlockedShoppersScreen';
+import { ChooseProductScreen } from '../screens/social/ChooseProductScreen';
+import { CreatePostScreen } from '../screens/social/CreatePostScreen';
+import { PostScreen } from '../screens/social/PostScreen';
+import { ShopperScreen } from '../screens/social/ShopperScreen';
+import { StoreScreen } from '../screens/stores/StoreScreen';
+import { StoresScreen } from '../screens/stores/StoresScreen';
+import { NewTicketScreen } from '../screens/support/NewTicketScreen';
+import { TicketScreen } from '../screens/support/TicketScreen';
+import { TicketsScreen } from '../screens/support/TicketsScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { CollectionScreen } from '../screens/wishlist/CollectionScreen';
+import { SignInGate } from './SignInGate';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Welcome"
+        component={WelcomeScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
+      {/* With getId, opening another record pushes a new screen instead of reusing the current one and its state. */}
+      <Stack.Screen
+        name="ProductDetail"
+        component={ProductDetailScreen}
+        getId={({ params }) => params.productId}
+      />
+      <Stack.Screen name="PhotoSearch" component={PhotoSearchScreen} />
+      <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="Stores" component={StoresScreen} />
+      <Stack.Group screenLayout={({ children }) => <SignInGate>{children}</SignInGate>}>
+        <Stack.Screen name="Collection" component={CollectionScreen} />
+        <Stack.Screen name="Cart" component={CartScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="OrderConfirmation" component={OrderConfirmationScreen} />
+        <Stack.Screen name="Orders" component={OrdersScreen} />
+        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+        <Stack.Screen name="Invoice" component={InvoiceScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Addresses" component={AddressesScreen} />
+        <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+        <Stack.Screen name="BodyProfile" component={BodyProfileScreen} />
+        <Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
+        <Stack.Screen name="Shopper" component={ShopperScreen} />
+        <Stack.Screen name="ChooseProduct" component={ChooseProductScreen} />
+        <Stack.Screen name="CreatePost" component={CreatePostScreen} />
+        <Stack.Screen name="BlockedShoppers" component={BlockedShoppersScreen} />
+        <Stack.Screen name="SellWithUs" component={SellWithUsScreen} />
+        <Stack.Screen name="Tickets" component={TicketsScreen} />
+        <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+        <Stack.Screen name="Ticket" component={TicketScreen} getId={({ params }) => params.ticketId} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

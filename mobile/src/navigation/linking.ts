@@ -1,0 +1,46 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import type { LocalNotifier } from '../services/LocalNotifier';
+import type { RootStackParamList } from './types';
+
+const SCHEME_PREFIX = 'wislet://';
+
+/** Links and notification taps share one table of paths. */
+export function createLinking(localNotifier: LocalNotifier): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: [SCHEME_PREFIX],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: { Home: '', Search: 'search', Wishlist: 'wishlist', Social: 'social', Profile: 'profile' },
+        },
+        ProductDetail: 'products/:productId',
+        Store: 'stores/:storeId',
+        Cart: 'cart',
+        Orders: 'orders',
+        OrderDetail: 'orders/:orderId',
+        Notifications: 'notifications',
+        Post: 'posts/:postId',
+        Shopper: 'shoppers/:shopperId',
+        SellWithUs: 'sell',
+        Tickets: 'tickets',
+        Ticket: 'tickets/:ticketId',
+      },
+    },
+    // A query string would let any link set parameters that only the app may set, such as photoUri.
+    getStateFromPath: (path, options) => getStateFromPath(path.replace(/\?.*/, ''), options),
+    async getInitialURL() {
+      const target = localNotifier.takeLaunchTarget();
+      return target === undefined ? Linking.getInitialURL() : SCHEME_PREFIX + target;
+    },
+    subscribe(listener) {
+      const linkSubscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      const removeTapHandler = localNotifier.onTap((target) => listener(SCHEME_PREFIX + target));
+      return () => {
+        linkSubscription.remove();
+        removeTapHandler();
+      };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { Address, ProductSummary } from '../api/generated/types.gen';
+
+export type TabParamList = {
+  Home: undefined;
+  /** Home's search bar sets intent. */
+  Search: { intent?: 'text' | 'photo' } | undefined;
+  Wishlist: undefined;
+  Social: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Welcome: undefined;
+  /** preview is the card's data, shown while the product loads. Body profile sets opensSizeSheet on its way back. */
+  ProductDetail: { productId: string; preview?: ProductSummary; opensSizeSheet?: boolean };
+  PhotoSearch: { photoUri: string };
+  Store: { storeId: string };
+  Stores: undefined;
+  Collection: { collectionId: string };
+  Cart: undefined;
+  Checkout: { addressId?: string };
+  OrderConfirmation: { orderId: string };
+  Orders: undefined;
+  OrderDetail: { orderId: string };
+  Invoice: { orderId: string };
+  Notifications: undefined;
+  Addresses: undefined;
+  AddressForm: { address?: Address; isForCheckout?: boolean };
+  BodyProfile: { productId?: string } | undefined;
+  Post: { postId: string };
+  ChooseProduct: undefined;
+  CreatePost: { productId: string; photoUri?: string };
+  Shopper: { shopperId: string };
+  BlockedShoppers: undefined;
+  SellWithUs: { photoUri?: string } | undefined;
+  Tickets: undefined;
+  NewTicket: { orderId?: string; photoUri?: string };
+  Ticket: { ticketId: string };
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<RootStackParamList>
+>;
+
+/** A screen that accepts a photoUri parameter. */
+export interface PhotoDestination {
+  name: 'PhotoSearch' | 'CreatePost' | 'SellWithUs' | 'NewTicket';
+  params?: object;
+}

@@ -1,0 +1,79 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { deleteAccount, endSession, getCurrentUser, updateCurrentUser } from '../api/generated/sdk.gen';
+import type { Locale, NotificationSettings, User } from '../api/generated/types.gen';
+import { useIsSignedIn, useServices } from '../context/ServicesContext';
+import { staleTimesMs } from './core/createQueryClient';
+import { keepOffline } from './core/persistence';
+import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useWriteMutation } from './core/useWriteMutation';
+import { queryKeys } from './queryKeys';
+
+export function useCurrentUserQuery(): UseQueryResult<User> {
+  return useQuery({
+    queryKey: queryKeys.currentUser,
+    queryFn: async () => (await getCurrentUser()).data,
+    enabled: useIsSignedIn(),
+    staleTime: staleTimesMs.reference,
+    ...keepOffline(),
+  });
+}
+
+export function useNotificationSettingsMutation(): Mutation<Partial<NotificationSettings>> {
+  return useOptimisticMutation({
+    queryKey: queryKeys.currentUser,
+    sendRequest: (notificationSettings) => updateCurrentUser({ body: { notificationSettings } }),
+    updateCache: (queryClient, update) =>
+      queryClient.setQueryData<User>(
+        queryKeys.currentUser,
+        (user) => user && { ...user, notificationSettings: { ...user.notificationSettings, ...update } },
+      ),
+    staleQueryKeys: [],
+  });
+}
+
+export function useSaveLocaleMutation(): Mutation<Locale> {
+  return useWriteMutation({
+    sendRequest: (locale) => updateCurrentUser({ body: { locale } }),
+    staleQueryKeys: [queryKeys.currentUser],
+  });
+}
+
+export function useRenameUserMutation(): Mutation<string> {
+  return useWriteMutation({
+    sendRequest: (displayName) => updateCurrentUser({ body: { displayName } }),
+    staleQueryKeys: [queryKeys.currentUser, queryKeys.social],
+    isErrorShownInline: true,
+  });
+}
+
+/** Signing out works offline too, so the server's answer is not awaited. */
+export function useSignOut(): () => Promise<void> {
+  const { sessionStore, pushGateway } = useServices();
+
+  return async () => {
+    try {
+      await pushGateway.unregister();
+    } finally {
+      const refreshToken = sessionStore.getTokens()?.refreshToken;
+      if (refreshToken !== undefined) {
+        void endSession({ body: { refreshToken }, throwOnError: false });
+        await sessionStore.clearSession('signed_out');
+      }
+    }
+  };
+}
+
+/** Signing out unmounts the caller, so onDeleted is passed here instead of to mutate. */
+export function useDeleteAccountMutation(onDeleted: () => void): Mutation {
+  const { sessionStore } = useServices();
+
+  return useWriteMutation({
+    sendRequest: async () => {
+      const response = await deleteAccount();
+      await sessionStore.clearSession('signed_out');
+      onDeleted();
+      return response;
+    },
+    staleQueryKeys: [],
+  });
+}

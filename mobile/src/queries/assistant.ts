@@ -1,0 +1,35 @@
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { askProductQuestion, getProductChat } from '../api/generated/sdk.gen';
+import type { AiChat } from '../api/generated/types.gen';
+import type { Mutation } from './core/useOptimisticMutation';
+import { queryKeys } from './queryKeys';
+
+export function useProductChatQuery(productId: string): UseQueryResult<AiChat> {
+  return useQuery({
+    queryKey: queryKeys.productChat(productId),
+    queryFn: async () => (await getProductChat({ path: { id: productId } })).data,
+  });
+}
+
+export function useAskQuestionMutation(productId: string): Mutation<string> {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: async (text: string) => {
+      const { answer, sources, remainingQuestionCount } = (
+        await askProductQuestion({ path: { id: productId }, body: { text } })
+      ).data;
+      const at = new Date().toISOString();
+      queryClient.setQueryData<AiChat>(queryKeys.productChat(productId), (chat) => ({
+        suggestedQuestions: chat?.suggestedQuestions ?? [],
+        messages: [
+          ...(chat?.messages ?? []),
+          { role: 'user', text, sources: [], at },
+          { role: 'assistant', text: answer, sources, at },
+        ],
+        remainingQuestionCount,
+      }));
+    },
+    meta: { isErrorShownInline: true },
+  });
+}

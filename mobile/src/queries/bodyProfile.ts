@@ -1,0 +1,38 @@
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { deleteBodyProfile, getBodyProfile, saveBodyProfile } from '../api/generated/sdk.gen';
+import type { BodyProfile, BodyProfileInput } from '../api/generated/types.gen';
+import type { Mutation } from './core/useOptimisticMutation';
+import { useWriteMutation } from './core/useWriteMutation';
+import { queryKeys } from './queryKeys';
+
+const bodyProfileQueryOptions = {
+  queryKey: queryKeys.bodyProfile,
+  queryFn: async (): Promise<BodyProfile | null> => (await getBodyProfile()).data.profile,
+};
+
+export function useBodyProfileQuery(): UseQueryResult<BodyProfile | null> {
+  return useQuery(bodyProfileQueryOptions);
+}
+
+/** Loads the profile on a tap, to decide between the size sheet and the Body profile screen. */
+export function useLoadBodyProfileMutation(): Mutation<undefined, BodyProfile | null> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => queryClient.ensureQueryData({ ...bodyProfileQueryOptions, networkMode: 'always' }),
+  });
+}
+
+export function useSaveBodyProfileMutation(): Mutation<BodyProfileInput> {
+  return useWriteMutation({
+    sendRequest: (body) => saveBodyProfile({ body }),
+    staleQueryKeys: [queryKeys.bodyProfile],
+    isErrorShownInline: true,
+  });
+}
+
+export function useDeleteBodyProfileMutation(): Mutation {
+  return useWriteMutation({
+    sendRequest: () => deleteBodyProfile(),
+    staleQueryKeys: [queryKeys.bodyProfile],
+  });
+}

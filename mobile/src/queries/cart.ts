@@ -1,0 +1,63 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { addCartLine, getCart, removeCartLine, updateCartLine } from '../api/generated/sdk.gen';
+import type { Cart, CartLine } from '../api/generated/types.gen';
+import { useIsSignedIn } from '../context/ServicesContext';
+import { keepOffline } from './core/persistence';
+import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useWriteMutation } from './core/useWriteMutation';
+import { queryKeys } from './queryKeys';
+
+export function useCartQuery(): UseQueryResult<Cart> {
+  return useQuery({
+    queryKey: queryKeys.cart,
+    queryFn: async () => (await getCart()).data,
+    enabled: useIsSignedIn(),
+    ...keepOffline(),
+  });
+}
+
+export function useAddToCartMutation(): Mutation<string> {
+  const queryClient = useQueryClient();
+
+  return useWriteMutation({
+    sendRequest: async (variantId) => {
+      const response = await addCartLine({ body: { variantId, quantity: 1 } });
+      // A read that started before the add would overwrite the new cart.
+      await queryClient.cancelQueries({ queryKey: queryKeys.cart });
+      queryClient.setQueryData(queryKeys.cart, response.data);
+      return response;
+    },
+    staleQueryKeys: [],
+  });
+}
+
+/** Quantity 0 removes the line. */
+export function useSetQuantityMutation(lineId: string): Mutation<number> {
+  const path = { id: lineId };
+
+  return useOptimisticMutation({
+    queryKey: queryKeys.cart,
+    sendRequest: (quantity) =>
+      quantity === 0 ? removeCartLine({ path }) : updateCartLine({ path, body: { quantity } }),
+    updateCache: (queryClient, quantity) =>
+      queryClient.setQueryData<Cart>(
+        queryKeys.cart,
+        (cart) =>
+          cart && {
+            ...cart,
+            lines: cart.lines
+              .map((line) => (line.id === lineId ? { ...line, quantity } : line))
+              .filter((line) => line.quantity > 0),
+          },
+      ),
+    staleQueryKeys: [queryKeys.cart],
+  });
+}
+
+export function useAcceptPriceMutation(line: CartLine): Mutation {
+  return useWriteMutation({
+    sendRequest: () =>
+      updateCartLine({ path: { id: line.id }, body: { acceptedPriceUsd: line.unitPriceUsd } }),
+    staleQueryKeys: [queryKeys.cart],
+  });
+}

@@ -1,0 +1,76 @@
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { listOrders, placeOrder } from '../api/generated/sdk.gen';
+import type { Order, PlaceOrderData } from '../api/generated/types.gen';
+import { hasErrorCode, isClientError } from '../api/problem';
+import { useSession } from '../context/ServicesContext';
+import type { UserStorage } from '../storage/UserStorage';
+import type { Mutation } from './core/useOptimisticMutation';
+import { queryKeys } from './queryKeys';
+
+// The key is stored before the request is sent and removed only when its order is known,
+// so a retry after a lost response, even after a restart, cannot create a second order.
+const PENDING_KEY_NAME = 'pendingIdempotencyKey';
+
+async function findPendingOrder(userStorage: UserStorage): Promise<Order | undefined> {
+  const idempotencyKey = await userStorage.getItem(PENDING_KEY_NAME);
+  return idempotencyKey === null
+    ? undefined
+    : (await listOrders({ query: { idempotencyKey } })).data.items[0];
+}
+
+async function submitOrder(userStorage: UserStorage, body: PlaceOrderData['body']): Promise<Order> {
+  const idempotencyKey = (await userStorage.getItem(PENDING_KEY_NAME)) ?? randomUUID();
+  await userStorage.setItem(PENDING_KEY_NAME, idempotencyKey);
+  try {
+    return (await placeOrder({ body, headers: { 'idempotency-key': idempotencyKey } })).data;
+  } catch (error) {
+    const mayHaveBeenPlaced = !isClientError(error) || hasErrorCode(error, 'idempotency_key_reused');
+    const order = mayHaveBeenPlaced ? await findPendingOrder(userStorage) : undefined;
+    if (order === undefined) {
+      throw error;
+    }
+    return order;
+  }
+}
+
+async function completeCheckout(
+  queryClient: QueryClient,
+  userStorage: UserStorage,
+  order: Order,
+): Promise<void> {
+  await userStorage.removeItem(PENDING_KEY_NAME);
+  for (const queryKey of [queryKeys.cart, queryKeys.orders, queryKeys.notifications]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+  queryClient.setQueryData(queryKeys.order(order.id), order);
+}
+
+export function usePlaceOrderMutation(): Mutation<PlaceOrderData['body'], Order> {
+  const queryClient = useQueryClient();
+  const { userStorage } = useSession();
+
+  return useMutation({
+    mutationFn: (body: PlaceOrderData['body']) => submitOrder(userStorage, body),
+    meta: { isErrorShownInline: true },
+    onSuccess: (order) => completeCheckout(queryClient, userStorage, order),
+    onError: async (error) => {
+      if (isClientError(error)) {
+        const staleKeys = [queryKeys.cart, queryKeys.deliveryRates, queryKeys.addresses];
+        await Promise.all(staleKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+      }
+    },
+  });
+}
+
+/** Resolves to the order of an earlier request whose response was lost, if the server placed it. */
+export function useRecoverOrderMutation(): Mutation<undefined, Order | undefined> {
+  const queryClient = useQueryClient();
+  const { userStorage } = useSession();
+
+  return useMutation({
+    mutationFn: () => findPendingOrder(userStorage),
+    meta: { isErrorShownInline: true },
+    onSuccess: (order) => order && completeCheckout(queryClient, userStorage, order),
+  });
+}

@@ -1,0 +1,41 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { isClientError } from '../../api/problem';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
+
+const MAX_RETRY_COUNT = 1;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { offlinePageCount?: number };
+    mutationMeta: { isErrorShownInline?: boolean };
+  }
+}
+
+export const staleTimesMs = {
+  /** Categories and stores. */
+  reference: HOUR_MS,
+  /** Product lists and posts. */
+  catalog: 5 * MINUTE_MS,
+  /** Stock, prices, and the shopper's own data. */
+  live: 10 * SECOND_MS,
+} as const;
+
+export function createQueryClient(showError: (error: Error) => void): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: staleTimesMs.live,
+        retry: (failureCount, error) => !isClientError(error) && failureCount < MAX_RETRY_COUNT,
+      },
+      // Offline, a write fails at once; by default it would be sent later, when the shopper has moved on.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, mutation) => {
+        if (!mutation.meta?.isErrorShownInline) {
+          showError(error);
+        }
+      },
+    }),
+  });
+}

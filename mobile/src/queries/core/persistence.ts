@@ -1,0 +1,65 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { DAY_MS } from '../../domain/time';
+import type { UserStorage } from '../../storage/UserStorage';
+
+// A character takes at most 3 bytes in UTF-8, which keeps the value under Android's 2 MB row limit.
+const MAX_CACHE_LENGTH = 650_000;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
+
+type StoredQuery = DehydratedState['queries'][number];
+
+/** Spread it into a query's options to make the query readable offline. A list keeps its first pageCount pages. */
+export function keepOffline(pageCount = 2): { meta: { offlinePageCount: number }; gcTime: number } {
+  return { meta: { offlinePageCount: pageCount }, gcTime: Infinity };
+}
+
+function trimPages(query: StoredQuery): StoredQuery {
+  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
+  const pageCount = query.meta?.offlinePageCount;
+  const data = pages
+    ? { pages: pages.slice(0, pageCount), pageParams: pageParams?.slice(0, pageCount) }
+    : query.state.data;
+  // An axios error serialises its request, bearer token included, so a failed refetch is stored as its last data.
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Keeps the most recently updated queries that fit. */
+export function serializeCache(client: PersistedClient): string {
+  const newestFirst = client.clientState.queries
+    .map(trimPages)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (length <= remainingLength) {
+      queries.push(query);
+      remainingLength -= length;
+    }
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export function createPersistOptions(
+  queryClient: QueryClient,
+  storage: UserStorage,
+): PersistQueryClientOptions {
+  return {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache }),
+    maxAge: MAX_CACHE_AGE_MS,
+    // Another version of the app may expect other response shapes.
+    buster: Constants.expoConfig?.version,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.offlinePageCount !== undefined && query.state.data !== undefined,
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { Mutation } from './useOptimisticMutation';
+
+interface WriteMutationOptions<Variables, Result> {
+  sendRequest: (variables: Variables) => Promise<{ data: Result }>;
+  /** The queries that the write makes stale. */
+  staleQueryKeys: QueryKey[];
+  /** By default an error is shown as a toast. */
+  isErrorShownInline?: boolean;
+}
+
+/** A write that stays pending until the lists that it changes have been fetched again. */
+export function useWriteMutation<Result, Variables = void>({
+  sendRequest,
+  staleQueryKeys,
+  isErrorShownInline,
+}: WriteMutationOptions<Variables, Result>): Mutation<Variables, Result> {
+  const queryClient = useQueryClient();
+  const refetchStaleQueries = (): Promise<unknown> =>
+    Promise.all(staleQueryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
+  return useMutation({
+    mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
+    meta: { isErrorShownInline },
+    onSuccess: refetchStaleQueries,
+    // A conflict means that the screen showed an outdated state.
+    onError: () => void refetchStaleQueries(),
+  });
+}

@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { getExchangeRate, listDeliveryRates } from '../api/generated/sdk.gen';
+import type { Governorate } from '../api/generated/types.gen';
+import { calculateDeliveryUsd } from '../domain/money';
+import { queryKeys } from './queryKeys';
+
+export interface DeliveryQuote {
+  status: 'available' | 'no_address' | 'loading' | 'unavailable_area' | 'request_failed';
+  /** 0 unless status is available. */
+  deliveryUsd: number;
+}
+
+export function useDeliveryQuote(
+  governorate: Governorate | undefined,
+  weightGrams: number,
+): DeliveryQuote & { refetch: () => void } {
+  const {
+    data: rates,
+    fetchStatus,
+    refetch,
+  } = useQuery({
+    queryKey: queryKeys.deliveryRates,
+    queryFn: async () => (await listDeliveryRates()).data.items,
+  });
+  const rate = rates?.find((candidate) => candidate.governorate === governorate);
+
+  function getStatus(): DeliveryQuote['status'] {
+    if (governorate === undefined) {
+      return 'no_address';
+    }
+    if (rate === undefined) {
+      return fetchStatus === 'fetching' ? 'loading' : 'request_failed';
+    }
+    return rate.available ? 'available' : 'unavailable_area';
+  }
+
+  return {
+    status: getStatus(),
+    deliveryUsd: rate?.available ? calculateDeliveryUsd(rate, weightGrams) : 0,
+    refetch: () => void refetch(),
+  };
+}
+
+/** Returns null until an operator has set the rate and it has loaded. */
+export function useLbpPerUsd(): number | null {
+  const { data } = useQuery({
+    queryKey: queryKeys.exchangeRate,
+    queryFn: async () => (await getExchangeRate()).data,
+  });
+  return data?.lbpPerUsd ?? null;
+}

@@ -1,0 +1,47 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getInboxUpdate,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../api/generated/sdk.gen';
+import type { Notification } from '../api/generated/types.gen';
+import { useIsSignedIn } from '../context/ServicesContext';
+import { keepOffline } from './core/persistence';
+import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { updateCachedItems, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { queryKeys } from './queryKeys';
+
+export function useNotificationListQuery(): PagedQuery<Notification> {
+  return usePagedQuery({
+    queryKey: queryKeys.notificationList,
+    fetchPage: (cursor) => listNotifications({ query: { cursor } }),
+    ...keepOffline(1),
+  });
+}
+
+export function useUnreadCountQuery(): UseQueryResult<number> {
+  return useQuery({
+    queryKey: queryKeys.unreadCount,
+    queryFn: async () => (await getInboxUpdate()).data.unreadCount,
+    enabled: useIsSignedIn(),
+  });
+}
+
+/** Without notificationId it marks the whole inbox. */
+export function useMarkReadMutation(): Mutation<{ notificationId?: string }> {
+  return useOptimisticMutation({
+    queryKey: queryKeys.notifications,
+    sendRequest: ({ notificationId }) =>
+      notificationId === undefined
+        ? markAllNotificationsRead()
+        : markNotificationRead({ path: { id: notificationId } }),
+    updateCache: (queryClient, { notificationId }) =>
+      updateCachedItems<Notification>(queryClient, queryKeys.notificationList, (item) =>
+        notificationId === undefined || item.id === notificationId
+          ? { ...item, readAt: new Date().toISOString() }
+          : item,
+      ),
+    staleQueryKeys: [queryKeys.unreadCount],
+  });
+}

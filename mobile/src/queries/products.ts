@@ -1,0 +1,88 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  getProduct,
+  listCategories,
+  listFeed,
+  listProducts,
+  listSimilarProducts,
+  recordProductView,
+} from '../api/generated/sdk.gen';
+import type {
+  Category,
+  ListProductsData,
+  Product,
+  ProductList,
+  ProductSummary,
+} from '../api/generated/types.gen';
+import { useIsSignedIn } from '../context/ServicesContext';
+import { staleTimesMs } from './core/createQueryClient';
+import { keepOffline } from './core/persistence';
+import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { queryKeys } from './queryKeys';
+
+export type ProductFilters = Omit<NonNullable<ListProductsData['query']>, 'cursor' | 'limit'>;
+
+export function useCategoriesQuery(): UseQueryResult<Category[]> {
+  return useQuery({
+    queryKey: queryKeys.categories,
+    queryFn: async () => (await listCategories()).data.items,
+    staleTime: staleTimesMs.reference,
+    ...keepOffline(),
+  });
+}
+
+/** Returns the categories under parentId, or the roots for null, that have something to show. */
+export function useBrowsableCategories(parentId: string | null): Category[] {
+  return (
+    useCategoriesQuery().data?.filter((category) => category.parentId === parentId && category.hasProducts) ??
+    []
+  );
+}
+
+export function useFeedQuery(): PagedQuery<ProductSummary> {
+  return usePagedQuery({
+    queryKey: queryKeys.feed,
+    fetchPage: (cursor) => listFeed({ query: { cursor } }),
+    staleTime: staleTimesMs.catalog,
+    ...keepOffline(),
+  });
+}
+
+export function useProductListQuery(
+  filters: ProductFilters,
+  enabled = true,
+): PagedQuery<ProductSummary, ProductList> {
+  return usePagedQuery({
+    queryKey: queryKeys.productList(filters),
+    fetchPage: (cursor) => listProducts({ query: { ...filters, cursor } }),
+    staleTime: staleTimesMs.catalog,
+    enabled,
+  });
+}
+
+export function useProductQuery(productId: string): UseQueryResult<Product> {
+  return useQuery({
+    queryKey: queryKeys.product(productId),
+    queryFn: async () => (await getProduct({ path: { id: productId } })).data,
+  });
+}
+
+export function useSimilarProductsQuery(productId: string): UseQueryResult<ProductSummary[]> {
+  return useQuery({
+    queryKey: queryKeys.similarProducts(productId),
+    queryFn: async () => (await listSimilarProducts({ path: { id: productId } })).data.items,
+    staleTime: staleTimesMs.catalog,
+  });
+}
+
+/** Feeds the "For you" ranking. A view that fails to send is not worth an error message. */
+export function useRecordProductView(productId: string): void {
+  const isSignedIn = useIsSignedIn();
+
+  useEffect(() => {
+    if (isSignedIn) {
+      void recordProductView({ path: { id: productId }, throwOnError: false });
+    }
+  }, [isSignedIn, productId]);
+}

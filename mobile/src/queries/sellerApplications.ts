@@ -1,0 +1,50 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { listSellerApplications, submitSellerApplication } from '../api/generated/sdk.gen';
+import type { Governorate, SellerApplication } from '../api/generated/types.gen';
+import type { Mutation } from './core/useOptimisticMutation';
+import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { useWriteMutation } from './core/useWriteMutation';
+import { queryKeys } from './queryKeys';
+
+export interface ApplicationDraft {
+  businessName: string;
+  category: string;
+  governorate: Governorate;
+  phone: string;
+  socialLink: string;
+  description: string;
+  photoUris: string[];
+}
+
+interface ApplicationState {
+  application: SellerApplication | null;
+  canReapply: boolean;
+}
+
+export function useLatestApplicationQuery(): UseQueryResult<ApplicationState> {
+  return useQuery({
+    queryKey: queryKeys.sellerApplication,
+    queryFn: async () => {
+      const [application = null] = (await listSellerApplications({ query: { limit: 1 } })).data.items;
+      const reapplyAt = application?.reapplyAt;
+      return {
+        application,
+        canReapply: typeof reapplyAt === 'string' && Date.parse(reapplyAt) <= Date.now(),
+      };
+    },
+  });
+}
+
+export function useSubmitApplicationMutation(): Mutation<ApplicationDraft, SellerApplication> &
+  UploadProgress {
+  const { uploadPhotos, uploadProgress } = usePhotoUpload('logo');
+  const mutation = useWriteMutation({
+    sendRequest: async ({ photoUris, socialLink, ...fields }: ApplicationDraft) => {
+      const [logoUrl] = await uploadPhotos(photoUris);
+      return submitSellerApplication({ body: { ...fields, socialLink: socialLink.trim() || null, logoUrl } });
+    },
+    staleQueryKeys: [queryKeys.sellerApplication],
+    isErrorShownInline: true,
+  });
+  return { ...mutation, uploadProgress };
+}

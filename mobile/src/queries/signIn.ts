@@ -1,0 +1,77 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  registerShopper,
+  requestPasswordReset,
+  requestPhoneCode,
+  resetPassword,
+  signInWithPassword,
+  signInWithPhone,
+} from '../api/generated/sdk.gen';
+import type { Session, User } from '../api/generated/types.gen';
+import { hasErrorCode } from '../api/problem';
+import { useServices } from '../context/ServicesContext';
+import { useLocale } from '../i18n/useLocale';
+import type { Mutation } from './core/useOptimisticMutation';
+import { queryKeys } from './queryKeys';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+function useSessionMutation<Fields>(
+  requestSession: (fields: Fields) => Promise<{ data: Session }>,
+): Mutation<Fields> {
+  const { sessionStore } = useServices();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: async (fields: Fields) => {
+      const { data: session } = await requestSession(fields);
+      await sessionStore.saveSession(session);
+      queryClient.setQueryData<User>(queryKeys.currentUser, session.user);
+    },
+    meta: { isErrorShownInline: true },
+  });
+}
+
+function useCodeRequestMutation(requestCode: (recipient: string) => Promise<unknown>): Mutation<string> {
+  return useMutation({
+    mutationFn: (recipient: string) =>
+      requestCode(recipient).catch((error: unknown) => {
+        // The code that was sent less than a minute ago still works.
+        if (!hasErrorCode(error, 'code_requested_too_soon')) {
+          throw error;
+        }
+      }),
+    meta: { isErrorShownInline: true },
+  });
+}
+
+export function usePasswordSignInMutation(): Mutation<Credentials> {
+  return useSessionMutation((body) => signInWithPassword({ body }));
+}
+
+export function useRegisterMutation(): Mutation<Credentials & { displayName: string }> {
+  const locale = useLocale();
+  return useSessionMutation((fields) => registerShopper({ body: { ...fields, locale } }));
+}
+
+export function useRequestPhoneCodeMutation(): Mutation<string> {
+  const locale = useLocale();
+  return useCodeRequestMutation((phone) => requestPhoneCode({ body: { phone, locale } }));
+}
+
+export function usePhoneSignInMutation(): Mutation<{ phone: string; code: string }> {
+  const locale = useLocale();
+  return useSessionMutation((fields) => signInWithPhone({ body: { ...fields, locale } }));
+}
+
+export function useRequestResetCodeMutation(): Mutation<string> {
+  const locale = useLocale();
+  return useCodeRequestMutation((email) => requestPasswordReset({ body: { email, locale } }));
+}
+
+export function useResetPasswordMutation(): Mutation<Credentials & { code: string }> {
+  return useSessionMutation((body) => resetPassword({ body }));
+}

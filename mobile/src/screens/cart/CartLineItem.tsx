@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CartLine } from '../../api/generated/types.gen';
+import { Thumbnail } from '../../components/product/Thumbnail';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Row } from '../../components/ui/layout';
+import { QuantityStepper } from '../../components/ui/QuantityStepper';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useSetQuantityMutation } from '../../queries/cart';
+import { spacing } from '../../theme/tokens';
+import { CartLineIssue } from './CartLineIssue';
+
+const MAX_LINE_QUANTITY = 10;
+
+export function CartLineItem({ line }: { line: CartLine }): ReactElement {
+  const navigation = useNavigation();
+  const { localizeText, joinFacts, listOptionValues, formatPrice } = useFormatters();
+  const { mutate: setQuantity } = useSetQuantityMutation(line.id);
+  const title = localizeText(line.title);
+  const optionValues = listOptionValues(line.options);
+  const isOrderable = line.issue !== 'unavailable' && line.stock > 0;
+
+  return (
+    <Column gap="sm">
+      <Row align="flex-start">
+        <Touchable
+          label={title}
+          disabled={!isOrderable}
+          onPress={() => navigation.navigate('ProductDetail', { productId: line.productId })}
+        >
+          <Thumbnail url={line.imageUrl} size={68} />
+        </Touchable>
+        <Column gap="none" isFlexible>
+          <AppText variant="label" numberOfLines={2}>
+            {title}
+          </AppText>
+          {optionValues.length > 0 && (
+            <AppText variant="caption" color="textMuted">
+              {joinFacts(optionValues)}
+            </AppText>
+          )}
+          {isOrderable && (
+            <Row gap="xs" isWrapping style={styles.priceRow}>
+              <AppText variant="priceSmall">{formatPrice(line.unitPriceUsd * line.quantity)}</AppText>
+              <QuantityStepper
+                quantity={line.quantity}
+                maxQuantity={Math.min(MAX_LINE_QUANTITY, line.stock)}
+                onChange={setQuantity}
+              />
+            </Row>
+          )}
+        </Column>
+      </Row>
+      <CartLineIssue line={line} onRemove={() => setQuantity(0)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  priceRow: { justifyContent: 'space-between', paddingTop: spacing.xs },
+});

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '../../api/generated/types.gen';
+import { ProductGrid } from '../../components/product/ProductGrid';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Column } from '../../components/ui/layout';
+import { Screen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useRefreshHome } from '../../queries/home';
+import { useFeedQuery, useProductListQuery } from '../../queries/products';
+import { RootCategoryChips, SubcategoryChips } from './CategoryChips';
+import { HomeHeader } from './HomeHeader';
+import { HomeHero } from './HomeHero';
+import { SearchShortcut } from './SearchShortcut';
+import { StoreStrip } from './StoreStrip';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<Category>();
+  const feedQuery = useFeedQuery();
+  const categoryQuery = useProductListQuery({ categoryId: category?.id }, category !== undefined);
+  const query = category === undefined ? feedQuery : categoryQuery;
+  const refreshHome = useRefreshHome();
+
+  const header = (
+    <Column>
+      <SearchShortcut />
+      <RootCategoryChips category={category} onChange={setCategory} />
+      {category === undefined ? (
+        <>
+          <HomeHero />
+          <StoreStrip />
+          <SectionHeader title={t('home.forYou')} />
+        </>
+      ) : (
+        <SubcategoryChips category={category} onChange={setCategory} />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <ProductGrid
+        query={query}
+        header={header}
+        onRefresh={refreshHome}
+        emptyState={
+          <EmptyState
+            icon="storefront-outline"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+            action={{ label: t('common.refresh'), onPress: () => void query.refetch() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Notification, NotificationKind } from '../../api/generated/types.gen';
+import { AppText } from '../../components/ui/AppText';
+import type { IconName } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Card, Column, Row } from '../../components/ui/layout';
+import { Touchable } from '../../components/ui/Touchable';
+import { useDateFormatters } from '../../i18n/useDateFormatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import { colors, radii, type Tone } from '../../theme/tokens';
+
+const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  order: { icon: 'package-variant-closed', tone: 'primary' },
+  offer: { icon: 'tag-outline', tone: 'accent' },
+  update: { icon: 'information-outline', tone: 'warning' },
+  social: { icon: 'account-heart-outline', tone: 'accent' },
+};
+
+export function NotificationCard({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const { formatAge } = useDateFormatters();
+  const title = localizeText(notification.title);
+  const body = localizeText(notification.body);
+  const isUnread = notification.readAt === null;
+
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={body}
+      aria-valuetext={isUnread ? t('notifications.unread') : undefined}
+      onPress={onPress}
+    >
+      <Card>
+        <Row align="flex-start">
+          <IconCircle {...APPEARANCE_BY_KIND[notification.kind]} />
+          <Column gap="none" isFlexible>
+            <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
+            <AppText color="textMuted">{body}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {formatAge(notification.sentAt)}
+            </AppText>
+          </Column>
+          {isUnread && <View style={styles.unreadDot} />}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useStartShoppingAction } from '../../navigation/actions';
+import { useOrderListQuery } from '../../queries/orders';
+import { OrderCard } from './OrderCard';
+
+export function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const ordersQuery = useOrderListQuery();
+  const startShoppingAction = useStartShoppingAction();
+
+  return (
+    <Screen header={<ScreenHeader title={t('orders.title')} />}>
+      <PagedList
+        query={ordersQuery}
+        renderItem={(order) => <OrderCard order={order} />}
+        emptyState={
+          <EmptyState
+            icon="package-variant-closed"
+            title={t('orders.emptyTitle')}
+            message={t('orders.emptyMessage')}
+            action={startShoppingAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

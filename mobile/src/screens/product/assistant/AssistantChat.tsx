@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Product } from '../../../api/generated/types.gen';
+import { hasErrorCode } from '../../../api/problem';
+import { ChatBubble } from '../../../components/chat/ChatBubble';
+import { Conversation } from '../../../components/chat/Conversation';
+import { MessageComposer } from '../../../components/chat/MessageComposer';
+import { Chip, ChipRow } from '../../../components/ui/Chip';
+import { Notice } from '../../../components/ui/Notice';
+import { OfflineBanner } from '../../../components/ui/OfflineBanner';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useAskQuestionMutation, useProductChatQuery } from '../../../queries/assistant';
+import { spacing } from '../../../theme/tokens';
+import { AnswerSources } from './AnswerSources';
+import { TypingIndicator } from './TypingIndicator';
+
+export function AssistantChat({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const chat = useProductChatQuery(product.id).data;
+  const askMutation = useAskQuestionMutation(product.id);
+  const [text, setText] = useState('');
+  const messages = chat?.messages ?? [];
+  const isLimitReached =
+    chat?.remainingQuestionCount === 0 || hasErrorCode(askMutation.error, 'question_limit_reached');
+  const suggestions = (chat?.suggestedQuestions ?? [])
+    .map(localizeText)
+    .filter((question) => !messages.some((message) => message.text === question));
+
+  function askQuestion(question: string): void {
+    setText('');
+    // A question that fails returns to the input, unless the shopper has started another.
+    askMutation.mutate(question, { onError: () => setText((currentText) => currentText || question) });
+  }
+
+  return (
+    <>
+      <Notice message={t('assistant.disclaimer')} />
+      <Conversation style={styles.conversation}>
+        <ChatBubble isOwn={false} text={t('assistant.greeting')} />
+        {messages.map((message, index) => (
+          <ChatBubble key={index} isOwn={message.role === 'user'} text={message.text}>
+            <AnswerSources sources={message.sources} attributes={product.attributes} />
+          </ChatBubble>
+        ))}
+        {askMutation.isPending && (
+          <>
+            <ChatBubble isOwn text={askMutation.variables} />
+            <TypingIndicator />
+          </>
+        )}
+      </Conversation>
+      {isLimitReached && <Notice message={t('errors.question_limit_reached')} />}
+      {!isLimitReached && askMutation.isError && (
+        <Notice tone="accent" icon="alert-circle-outline" message={t('errors.assistant_unavailable')} />
+      )}
+      {!isLimitReached && text === '' && suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((question) => (
+            <Chip
+              key={question}
+              label={question}
+              disabled={askMutation.isPending}
+              requiresConnection
+              onPress={() => askQuestion(question)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <OfflineBanner isRounded />
+      <MessageComposer
+        placeholder={t('assistant.placeholder')}
+        text={text}
+        maxLength={500}
+        isSending={askMutation.isPending}
+        disabled={isLimitReached}
+        onChangeText={setText}
+        onSend={askQuestion}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1, marginHorizontal: -spacing.screen },
+});

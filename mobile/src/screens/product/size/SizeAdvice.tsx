@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Product, VariantOptions } from '../../../api/generated/types.gen';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { QueryBoundary } from '../../../components/ui/QueryBoundary';
+import { CardListSkeleton } from '../../../components/ui/Skeleton';
+import { listChartSizes, recommendSize } from '../../../domain/sizeRecommendation';
+import { LENGTH_UNITS } from '../../../domain/units';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useBodyProfileQuery } from '../../../queries/bodyProfile';
+import { RecommendedSize } from './RecommendedSize';
+import { SizeChartComparison } from './SizeChartComparison';
+
+interface SizeAdviceProps {
+  product: Product;
+  onSelect: (options: VariantOptions) => void;
+  onEditProfile: () => void;
+}
+
+export function SizeAdvice({ product, onSelect, onEditProfile }: SizeAdviceProps): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const profileQuery = useBodyProfileQuery();
+  const chartSizes = listChartSizes(product);
+  const recommendation = profileQuery.data ? recommendSize(profileQuery.data, chartSizes) : undefined;
+  const unit = LENGTH_UNITS[profileQuery.data?.unitPref ?? 'metric'];
+
+  return (
+    <>
+      <QueryBoundary query={profileQuery} skeleton={<CardListSkeleton cardCount={2} />}>
+        {(profile) =>
+          recommendation ? (
+            <RecommendedSize
+              recommendation={recommendation}
+              productTitle={localizeText(product.title)}
+              unit={unit}
+            />
+          ) : (
+            profile && (
+              <SizeChartComparison chartSizes={chartSizes} body={profile} unit={unit} onSelect={onSelect} />
+            )
+          )
+        }
+      </QueryBoundary>
+      <Notice message={t('size.disclaimer')} />
+      {recommendation?.size.isInStock && (
+        <Button
+          label={t('size.choose', { size: recommendation.size.label })}
+          onPress={() => onSelect(recommendation.size.options)}
+        />
+      )}
+      <Button variant="text" label={t('size.editMeasurements')} onPress={onEditProfile} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NotificationSettings } from '../../api/generated/types.gen';
+import { Card } from '../../components/ui/layout';
+import { SwitchRow } from '../../components/ui/ListRow';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useServices } from '../../context/ServicesContext';
+import { useNotificationSettingsMutation } from '../../queries/account';
+import { useIsOnline } from '../../queries/core/connectivity';
+
+const SETTING_NAMES: (keyof NotificationSettings)[] = ['orders', 'offers', 'social'];
+
+export function NotificationToggles({ settings }: { settings: NotificationSettings }): ReactElement {
+  const { t } = useTranslation();
+  const { localNotifier } = useServices();
+  const isOnline = useIsOnline();
+  const { mutate: updateSettings } = useNotificationSettingsMutation();
+
+  function changeSetting(name: keyof NotificationSettings, isEnabled: boolean): void {
+    updateSettings({ [name]: isEnabled });
+    if (isEnabled) {
+      void localNotifier.requestPermission();
+    }
+  }
+
+  return (
+    <Card gap="sm">
+      <SectionHeader title={t('notifications.title')} />
+      {SETTING_NAMES.map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`profile.toggles.${name}`)}
+          subtitle={t(`profile.toggleHints.${name}`)}
+          value={settings[name]}
+          disabled={!isOnline}
+          onChange={(isEnabled) => changeSetting(name, isEnabled)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CartButton } from '../../components/CartButton';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Card } from '../../components/ui/layout';
+import { LinkRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { TitleRow } from '../../components/ui/TitleRow';
+import { useIsSignedIn } from '../../context/ServicesContext';
+import { useSignInPrompt } from '../../context/SignInPromptContext';
+import { useCurrentUserQuery } from '../../queries/account';
+import { AccountActions } from './AccountActions';
+import { AccountCard } from './AccountCard';
+import { NotificationToggles } from './NotificationToggles';
+
+const SHOPPING_LINKS = [
+  { screen: 'Orders', icon: 'package-variant-closed', titleKey: 'orders.title' },
+  { screen: 'Addresses', icon: 'map-marker-outline', titleKey: 'address.title' },
+  { screen: 'BodyProfile', icon: 'tape-measure', titleKey: 'bodyProfile.title' },
+] as const;
+
+const SERVICE_LINKS = [
+  { screen: 'SellWithUs', icon: 'storefront-outline', titleKey: 'sell.title' },
+  { screen: 'Tickets', icon: 'lifebuoy', titleKey: 'support.title' },
+  { screen: 'BlockedShoppers', icon: 'account-cancel-outline', titleKey: 'social.blockedTitle' },
+] as const;
+
+function LinkCard({ links }: { links: typeof SHOPPING_LINKS | typeof SERVICE_LINKS }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { runSignedIn } = useSignInPrompt();
+
+  return (
+    <Card>
+      {links.map(({ screen, icon, titleKey }) => (
+        <LinkRow
+          key={screen}
+          title={t(titleKey)}
+          start={<IconCircle icon={icon} />}
+          onPress={() => runSignedIn(() => navigation.navigate(screen))}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const user = useCurrentUserQuery().data;
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('tabs.Profile')}>
+          <CartButton />
+        </TabHeader>
+      }
+    >
+      <ScrollContent>
+        <AccountCard />
+        <LinkCard links={SHOPPING_LINKS} />
+        <Card>
+          <TitleRow title={t('profile.language')}>
+            <LanguageSwitch />
+          </TitleRow>
+        </Card>
+        {user && <NotificationToggles settings={user.notificationSettings} />}
+        <LinkCard links={SERVICE_LINKS} />
+        {isSignedIn && <AccountActions />}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PhotoSourcePrompt } from '../../components/photos/PhotoSourcePrompt';
+import { usePhotoSelection } from '../../components/photos/usePhotoSelection';
+import { ProductGrid } from '../../components/product/ProductGrid';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Card, Column, Row } from '../../components/ui/layout';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import type { ScreenProps } from '../../navigation/types';
+import { usePhotoSearchQuery } from '../../queries/search';
+import { colors, radii } from '../../theme/tokens';
+
+export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearch'>): ReactElement {
+  const { t } = useTranslation();
+  const { photoUri } = route.params;
+  const query = usePhotoSearchQuery(photoUri);
+  const photoSelection = usePhotoSelection({ name: 'PhotoSearch' }, (uri) =>
+    navigation.setParams({ photoUri: uri }),
+  );
+
+  const header = (
+    <Column>
+      <Card>
+        <Row gap="lg">
+          <Image
+            accessible
+            accessibilityLabel={t('search.yourPhoto')}
+            source={{ uri: photoUri }}
+            style={styles.preview}
+          />
+          <Column gap="sm" align="flex-start" isFlexible>
+            <AppText variant="caption" color="textMuted">
+              {t('search.photoTip')}
+            </AppText>
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('search.changePhoto')}
+              onPress={photoSelection.sourceSheet.openSheet}
+            />
+          </Column>
+        </Row>
+      </Card>
+      <PhotoSourcePrompt title={t('search.byPhoto')} selection={photoSelection} />
+      <SectionHeader title={t('product.similar')} />
+    </Column>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('search.byPhoto')} />}>
+      <ProductGrid
+        query={query}
+        header={header}
+        emptyState={
+          <EmptyState
+            icon="image-search-outline"
+            title={t('search.noMatches')}
+            message={t('search.noPhotoMatchesMessage')}
+            action={{
+              label: t('search.browseCategories'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: 104, height: 104, borderRadius: radii.image, backgroundColor: colors.placeholder },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProductGrid } from '../../components/product/ProductGrid';
+import { AppText } from '../../components/ui/AppText';
+import { ChipRow } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Column } from '../../components/ui/layout';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useProductListQuery, type ProductFilters } from '../../queries/products';
+import { CategoryFilter, SortFilter, StoreFilter } from './choiceFilters';
+import { PriceFilter } from './PriceFilter';
+
+interface SearchResultsProps {
+  filters: ProductFilters;
+  onFiltersChange: (filters: ProductFilters) => void;
+  onBrowseCategories: () => void;
+}
+
+export function SearchResults({
+  filters,
+  onFiltersChange,
+  onBrowseCategories,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const query = useProductListQuery(filters);
+  const interpretation = query.firstPage?.interpretation;
+  const filterProps = {
+    filters,
+    onChange: (change: ProductFilters) => onFiltersChange({ ...filters, ...change }),
+  };
+
+  const header = (
+    <Column>
+      <ChipRow>
+        <SortFilter {...filterProps} />
+        <PriceFilter {...filterProps} />
+        <CategoryFilter {...filterProps} />
+        <StoreFilter {...filterProps} />
+      </ChipRow>
+      {interpretation && (
+        <AppText color="textMuted">
+          {t('search.showingResultsFor')}
+          <AppText variant="bodyStrong">{localizeText(interpretation)}</AppText>
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <ProductGrid
+      query={query}
+      header={header}
+      emptyState={
+        <EmptyState
+          icon="magnify-close"
+          title={t('search.noMatches')}
+          message={t('search.noMatchesMessage')}
+          action={{ label: t('search.browseCategories'), onPress: onBrowseCategories }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import isURL from 'validator/lib/isURL';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { GovernorateField } from '../../components/forms/GovernorateField';
+import { PhoneField } from '../../components/forms/PhoneField';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
+import { HeroCard } from '../../components/ui/HeroCard';
+import { PickerField } from '../../components/ui/PickerField';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCategoriesQuery } from '../../queries/products';
+import { useSubmitApplicationMutation, type ApplicationDraft } from '../../queries/sellerApplications';
+
+export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const categories = useCategoriesQuery().data ?? [];
+  const categoryOptions = categories
+    .filter(({ parentId }) => parentId === null)
+    .map(({ id, name }) => ({ value: id, label: localizeText(name) }));
+  const { control, handleSubmit, formState } = useForm<ApplicationDraft>({
+    defaultValues: {
+      businessName: '',
+      category: 'fashion',
+      governorate: 'beirut',
+      phone: '',
+      socialLink: '',
+      description: '',
+      photoUris: logoUri ? [logoUri] : [],
+    },
+  });
+  useDiscardGuard(formState.isDirty);
+  const mutation = useSubmitApplicationMutation();
+  const submitForm = handleSubmit((draft) => mutation.mutate(draft));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('sell.title')} />}
+      footer={<SubmitFooter label={t('sell.submit')} mutation={mutation} onSubmit={submitForm} />}
+    >
+      <ScrollContent>
+        <HeroCard icon="storefront-outline" title={t('sell.pitchTitle')} subtitle={t('sell.pitchMessage')} />
+        <FormTextField
+          control={control}
+          name="businessName"
+          label={t('sell.businessName')}
+          autoComplete="organization"
+          maxLength={80}
+        />
+        <Controller
+          control={control}
+          name="category"
+          render={({ field }) => (
+            <PickerField
+              label={t('search.category')}
+              options={categoryOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <GovernorateField control={control} name="governorate" />
+        <PhoneField control={control} name="phone" label={t('sell.phone')} />
+        <FormTextField
+          control={control}
+          name="socialLink"
+          label={t('sell.socialLink')}
+          placeholder="instagram.com/yourshop"
+          validateText={(link) =>
+            isURL(link, { protocols: ['http', 'https'] }) ? undefined : t('validation.link')
+          }
+          keyboardType="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={290}
+          isLeftToRight
+          isOptional
+        />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('sell.description')}
+          maxLength={1000}
+          multiline
+        />
+        <Controller
+          control={control}
+          name="photoUris"
+          render={({ field }) => (
+            <PhotoAttachments
+              label={t('sell.logo')}
+              uris={field.value}
+              maxCount={1}
+              destination={{ name: 'SellWithUs' }}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SellerApplication, SellerApplicationStatus } from '../../api/generated/types.gen';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { FactRow } from '../../components/ui/FactRow';
+import type { IconName } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Card } from '../../components/ui/layout';
+import { Notice } from '../../components/ui/Notice';
+import { useDateFormatters } from '../../i18n/useDateFormatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Tone } from '../../theme/tokens';
+
+const APPEARANCE_BY_STATUS: Record<SellerApplicationStatus, { icon: IconName; tone: Tone }> = {
+  submitted: { icon: 'email-check-outline', tone: 'primary' },
+  under_review: { icon: 'file-search-outline', tone: 'warning' },
+  approved: { icon: 'check-bold', tone: 'primary' },
+  rejected: { icon: 'close', tone: 'accent' },
+};
+
+export function ApplicationStatus({ application }: { application: SellerApplication }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPhone } = useFormatters();
+  const { formatDate } = useDateFormatters();
+  const { status, reviewerNote, reapplyAt, storeId } = application;
+
+  return (
+    <>
+      <Card gap="sm" align="center">
+        <IconCircle {...APPEARANCE_BY_STATUS[status]} size={72} />
+        <AppText variant="title" role="heading" isCentered>
+          {t(`sell.statusTitles.${status}`)}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {t(`sell.statusMessages.${status}`)}
+        </AppText>
+      </Card>
+      {Boolean(reviewerNote) && (
+        <Card gap="xs">
+          <AppText variant="bodyStrong">{t('sell.reviewerNote')}</AppText>
+          <AppText selectable>{reviewerNote}</AppText>
+        </Card>
+      )}
+      {reapplyAt !== null && (
+        <Notice icon="calendar-outline" message={t('sell.reapplyFrom', { date: formatDate(reapplyAt) })} />
+      )}
+      <Card gap="sm">
+        <FactRow label={t('sell.businessName')} value={application.businessName} />
+        <FactRow label={t('address.governorate')} value={t(`governorates.${application.governorate}`)} />
+        <FactRow label={t('sell.phone')} value={formatPhone(application.phone)} />
+        <FactRow label={t('sell.sentOn')} value={formatDate(application.createdAt)} />
+      </Card>
+      {storeId !== null && (
+        <Button
+          variant="secondary"
+          icon="storefront-outline"
+          label={t('sell.viewStore')}
+          onPress={() => navigation.navigate('Store', { storeId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '../../api/generated/types.gen';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
+import { Thumbnail } from '../../components/product/Thumbnail';
+import { Card } from '../../components/ui/layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { CardListSkeleton } from '../../components/ui/Skeleton';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { ScreenProps } from '../../navigation/types';
+import { useCreatePostMutation, type PostDraft } from '../../queries/posts';
+import { useProductQuery } from '../../queries/products';
+
+export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'>): ReactElement {
+  const { t } = useTranslation();
+  const { localizeText } = useFormatters();
+  const { productId, photoUri } = route.params;
+  const productQuery = useProductQuery(productId);
+  const { control, handleSubmit, formState } = useForm<PostDraft>({
+    defaultValues: { caption: '', photoUris: photoUri ? [photoUri] : [] },
+  });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const mutation = useCreatePostMutation(productId);
+  const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showPost }));
+
+  function showPost(post: Post): void {
+    allowLeaving();
+    navigation.replace('Post', { postId: post.id });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('social.newPost')} />}
+      footer={<SubmitFooter label={t('social.publish')} mutation={mutation} onSubmit={submitForm} />}
+    >
+      <ScrollContent>
+        <QueryBoundary query={productQuery} skeleton={<CardListSkeleton cardCount={1} />}>
+          {(product) => (
+            <Card>
+              <ListRow
+                start={<Thumbnail url={product.images[0] ?? null} />}
+                title={localizeText(product.title)}
+                subtitle={product.store.name}
+              />
+            </Card>
+          )}
+        </QueryBoundary>
+        <FormTextField
+          control={control}
+          name="caption"
+          label={t('social.caption')}
+          placeholder={t('social.captionPlaceholder')}
+          maxLength={500}
+          multiline
+          isOptional
+        />
+        <Controller
+          control={control}
+          name="photoUris"
+          render={({ field }) => (
+            <PhotoAttachments
+              label={t('social.photo')}
+              uris={field.value}
+              maxCount={1}
+              destination={{ name: 'CreatePost', params: { productId } }}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

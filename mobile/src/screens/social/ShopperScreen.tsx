@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ShopperProfile } from '../../api/generated/types.gen';
+import { FollowButton } from '../../components/FollowButton';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Card, Column, Row } from '../../components/ui/layout';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useSession } from '../../context/ServicesContext';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { ScreenProps } from '../../navigation/types';
+import { usePostListQuery } from '../../queries/posts';
+import { useFollowShopperMutation, useShopperQuery } from '../../queries/shoppers';
+import { PostList } from './PostList';
+import { useBlockPrompt } from './useBlockPrompt';
+
+const COUNT_NAMES = ['postCount', 'followerCount', 'followingCount'] as const;
+
+function ShopperCard({ shopper }: { shopper: ShopperProfile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = useFormatters().formatShopperName(shopper);
+  const { mutate: setFollowed } = useFollowShopperMutation(shopper.id);
+  const promptBlock = useBlockPrompt(shopper, () => navigation.goBack());
+  const isSelf = useSession().userId === shopper.id;
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={name} size={56} />
+        <AppText variant="heading" role="heading" isFlexible>
+          {name}
+        </AppText>
+        {!isSelf && (
+          <IconButton
+            icon="account-cancel-outline"
+            label={t('social.blockShopper')}
+            requiresConnection
+            onPress={promptBlock}
+          />
+        )}
+      </Row>
+      <Row>
+        {COUNT_NAMES.map((countName) => (
+          <Column key={countName} gap="none" align="center" isFlexible accessible>
+            <AppText variant="price">{shopper[countName]}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t(`social.counts.${countName}`)}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+      {!isSelf && <FollowButton isFollowed={shopper.isFollowed} onChange={setFollowed} />}
+    </Card>
+  );
+}
+
+export function ShopperScreen({ navigation, route }: ScreenProps<'Shopper'>): ReactElement {
+  const { t } = useTranslation();
+  const { shopperId } = route.params;
+  const shopperQuery = useShopperQuery(shopperId);
+  const postsQuery = usePostListQuery({ authorId: shopperId });
+
+  return (
+    <Screen header={<ScreenHeader title={t('social.shopper')} />}>
+      <QueryBoundary query={shopperQuery}>
+        {(shopper) => (
+          <PostList
+            query={postsQuery}
+            onRefresh={shopperQuery.refetch}
+            header={<ShopperCard shopper={shopper} />}
+            emptyState={
+              <EmptyState
+                icon="image-multiple-outline"
+                title={t('social.emptyTitle')}
+                message={t('social.emptyMessages.shopper')}
+                action={{
+                  label: t('social.explorePosts'),
+                  onPress: () => navigation.popTo('Tabs', { screen: 'Social' }),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

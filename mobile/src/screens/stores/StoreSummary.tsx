@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Store } from '../../api/generated/types.gen';
+import { FollowButton } from '../../components/FollowButton';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Badge } from '../../components/ui/Badge';
+import { Card, Column, Row } from '../../components/ui/layout';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useFollowedStoresQuery, useFollowStoreMutation } from '../../queries/stores';
+
+export function StoreSummary({ store }: { store: Store }): ReactElement {
+  const { t } = useTranslation();
+  const { joinFacts, formatCountry } = useFormatters();
+  const isFollowed = useFollowedStoresQuery().data?.some(({ id }) => id === store.id) ?? false;
+  const { mutate: setFollowed } = useFollowStoreMutation(store);
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={store.name} imageUrl={store.logoUrl} size={64} />
+        <Column gap="none" isFlexible>
+          <AppText variant="title" role="heading">
+            {store.name}
+          </AppText>
+          <AppText color="textMuted">
+            {joinFacts([
+              formatCountry(store.country),
+              t('common.followerCount', { count: store.followerCount }),
+            ])}
+          </AppText>
+        </Column>
+      </Row>
+      {(store.isLocal || store.maxLeadTimeDays !== null) && (
+        <Row gap="sm" isWrapping>
+          {store.isLocal && <Badge icon="map-marker-outline" label={t('stores.local')} />}
+          {store.maxLeadTimeDays !== null && (
+            <Badge icon="truck-outline" label={t('stores.arrivesWithin', { count: store.maxLeadTimeDays })} />
+          )}
+        </Row>
+      )}
+      <FollowButton isFollowed={isFollowed} onChange={setFollowed} />
+    </Card>
+  );
+}

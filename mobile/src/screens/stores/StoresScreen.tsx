@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Store } from '../../api/generated/types.gen';
+import { StoreRow } from '../../components/store/StoreRow';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Card, Column } from '../../components/ui/layout';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useStartShoppingAction } from '../../navigation/actions';
+import { useFollowedStoresQuery, useStoreListQuery } from '../../queries/stores';
+
+function renderStore(store: Store): ReactElement {
+  return (
+    <Card key={store.id}>
+      <StoreRow store={store} />
+    </Card>
+  );
+}
+
+export function StoresScreen(): ReactElement {
+  const { t } = useTranslation();
+  const storesQuery = useStoreListQuery();
+  const followedStores = useFollowedStoresQuery().data ?? [];
+  const startShoppingAction = useStartShoppingAction();
+
+  const followedSection = (
+    <Column>
+      <SectionHeader title={t('stores.followed')} />
+      {followedStores.map(renderStore)}
+      <SectionHeader title={t('stores.all')} />
+    </Column>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('stores.title')} />}>
+      <PagedList
+        query={storesQuery}
+        header={followedStores.length > 0 ? followedSection : undefined}
+        renderItem={renderStore}
+        emptyState={
+          <EmptyState
+            icon="storefront-outline"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+            action={startShoppingAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

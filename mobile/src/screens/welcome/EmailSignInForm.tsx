@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { Row } from '../../components/ui/layout';
+import { ErrorNotice } from '../../components/ui/Notice';
+import { TextLink } from '../../components/ui/TextLink';
+import { usePasswordSignInMutation, useRequestResetCodeMutation } from '../../queries/signIn';
+import { spacing } from '../../theme/tokens';
+import { EmailField, PasswordField } from './credentialFields';
+import type { SignInFormProps } from './WelcomeStep';
+
+export function EmailSignInForm({ recipient, onStepChange }: SignInFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, getValues, trigger } = useForm({
+    defaultValues: { email: recipient, password: '' },
+  });
+  const signInMutation = usePasswordSignInMutation();
+  const resetCodeMutation = useRequestResetCodeMutation();
+  const submitForm = handleSubmit((credentials) => signInMutation.mutate(credentials));
+
+  async function startPasswordReset(): Promise<void> {
+    if (await trigger('email', { shouldFocus: true })) {
+      const email = getValues('email');
+      resetCodeMutation.mutate(email, {
+        onSuccess: () => onStepChange({ name: 'passwordReset', recipient: email }),
+      });
+    }
+  }
+
+  return (
+    <>
+      <EmailField control={control} name="email" />
+      <PasswordField control={control} name="password" label={t('signIn.password')} onSubmit={submitForm} />
+      <ErrorNotice error={resetCodeMutation.error} />
+      <SubmitFooter label={t('signIn.signIn')} mutation={signInMutation} onSubmit={submitForm} />
+      <Row gap="xl" isWrapping style={styles.links}>
+        <TextLink
+          color="primary"
+          label={t('signIn.createAccount')}
+          onPress={() => onStepChange({ name: 'registration', recipient: getValues('email') })}
+        />
+        <TextLink
+          color="textMuted"
+          label={t('signIn.forgotPassword')}
+          requiresConnection
+          onPress={() => void startPasswordReset()}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'space-between', paddingTop: spacing.xs },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Row } from '../../components/ui/layout';
+import { RemoteImage } from '../../components/ui/RemoteImage';
+import { useFeedQuery } from '../../queries/products';
+import { radii } from '../../theme/tokens';
+
+const MIN_WINDOW_HEIGHT = 700;
+const TILE_HEIGHTS = [160, 200, 160];
+
+/** The first products of Home, which are loading anyway. A short screen keeps its room for the form. */
+export function ProductCollage(): ReactElement | null {
+  const products = useFeedQuery().data;
+
+  return useWindowDimensions().height < MIN_WINDOW_HEIGHT ? null : (
+    <Row gap="sm" aria-hidden>
+      {TILE_HEIGHTS.map((height, index) => (
+        <RemoteImage
+          key={index}
+          url={products?.[index]?.imageUrl ?? null}
+          size="medium"
+          style={[styles.tile, { height }]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: radii.sheet },
+});

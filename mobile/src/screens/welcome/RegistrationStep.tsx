@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useRegisterMutation } from '../../queries/signIn';
+import { EmailField, PasswordField } from './credentialFields';
+import { StepHeading } from './StepHeading';
+
+export function RegistrationStep({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { displayName: '', email, password: '' } });
+  const mutation = useRegisterMutation();
+  const submitForm = handleSubmit((values) => mutation.mutate(values));
+
+  return (
+    <>
+      <StepHeading
+        icon="account-plus-outline"
+        title={t('signIn.registrationTitle')}
+        message={t('signIn.registrationMessage')}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('signIn.name')}
+        hint={t('signIn.nameHint')}
+        autoComplete="name"
+        maxLength={60}
+      />
+      <EmailField control={control} name="email" />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('signIn.password')}
+        isNew
+        onSubmit={submitForm}
+      />
+      <SubmitFooter label={t('signIn.createAccount')} mutation={mutation} onSubmit={submitForm} />
+    </>
+  );
+}

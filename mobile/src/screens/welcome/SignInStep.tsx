@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandMark } from '../../components/BrandMark';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { EmailSignInForm } from './EmailSignInForm';
+import { PhoneSignInForm } from './PhoneSignInForm';
+import { ProductCollage } from './ProductCollage';
+import type { SignInFormProps } from './WelcomeStep';
+
+export function SignInStep({
+  method,
+  ...formProps
+}: SignInFormProps & { method: 'phone' | 'email' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <ProductCollage />
+      <BrandMark />
+      <AppText variant="display" role="heading">
+        {t('signIn.headline')}
+      </AppText>
+      <SegmentedControl
+        options={[
+          { value: 'phone', label: t('signIn.phone') },
+          { value: 'email', label: t('signIn.email') },
+        ]}
+        value={method}
+        onChange={(name) => formProps.onStepChange({ name, recipient: '' })}
+      />
+      {method === 'phone' ? <PhoneSignInForm {...formProps} /> : <EmailSignInForm {...formProps} />}
+      <Button variant="text" label={t('signIn.browse')} onPress={() => navigation.goBack()} />
+    </>
+  );
+}

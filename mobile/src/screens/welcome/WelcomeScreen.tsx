@@ -1,0 +1,95 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DisplayNameForm } from '../../components/forms/DisplayNameForm';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { IconButton } from '../../components/ui/IconButton';
+import { Spacer } from '../../components/ui/layout';
+import { Screen } from '../../components/ui/Screen';
+import { HeaderBar } from '../../components/ui/ScreenHeader';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useSignInPrompt } from '../../context/SignInPromptContext';
+import type { ScreenProps } from '../../navigation/types';
+import { useCurrentUserQuery } from '../../queries/account';
+import { writeDeviceSetting } from '../../storage/deviceSettings';
+import { PasswordResetStep } from './PasswordResetStep';
+import { PhoneCodeStep } from './PhoneCodeStep';
+import { RegistrationStep } from './RegistrationStep';
+import { SignInStep } from './SignInStep';
+import { StepHeading } from './StepHeading';
+import type { WelcomeStep } from './WelcomeStep';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const { settlePendingAction } = useSignInPrompt();
+  const [step, setStep] = useState<WelcomeStep>({ name: 'phone', recipient: '' });
+  const displayName = useCurrentUserQuery().data?.displayName;
+  const isComplete = Boolean(displayName);
+  const canStepBack = displayName === undefined && step.name !== 'phone' && step.name !== 'email';
+
+  // Android's back button returns to the first step before it closes the screen.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (canStepBack) {
+          event.preventDefault();
+          setStep({ ...step, name: step.name === 'phoneCode' ? 'phone' : 'email' });
+        } else {
+          void writeDeviceSetting('hasSeenWelcome', 'true');
+        }
+      }),
+    [navigation, canStepBack, step],
+  );
+
+  useEffect(() => {
+    if (isComplete) {
+      navigation.goBack();
+    }
+  }, [isComplete, navigation]);
+
+  useEffect(() => settlePendingAction, [settlePendingAction]);
+
+  function renderStep(): ReactElement {
+    if (displayName === '') {
+      return (
+        <>
+          <StepHeading
+            icon="account-outline"
+            title={t('signIn.nameTitle')}
+            message={t('signIn.nameMessage')}
+          />
+          <DisplayNameForm displayName="" />
+        </>
+      );
+    }
+    switch (step.name) {
+      case 'phone':
+      case 'email':
+        return <SignInStep method={step.name} recipient={step.recipient} onStepChange={setStep} />;
+      case 'phoneCode':
+        return <PhoneCodeStep phone={step.recipient} />;
+      case 'registration':
+        return <RegistrationStep email={step.recipient} />;
+      case 'passwordReset':
+        return <PasswordResetStep email={step.recipient} />;
+    }
+  }
+
+  const header = (
+    <HeaderBar>
+      <IconButton
+        icon={canStepBack ? 'arrow-left' : 'close'}
+        tone="surface"
+        label={t(canStepBack ? 'common.back' : 'common.close')}
+        onPress={() => navigation.goBack()}
+      />
+      <Spacer />
+      <LanguageSwitch />
+    </HeaderBar>
+  );
+
+  return (
+    <Screen header={header}>
+      <ScrollContent>{renderStep()}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import isEmail from 'validator/lib/isEmail';
+import { FormTextField, type FormFieldProps } from '../../components/forms/FormTextField';
+import { IconButton } from '../../components/ui/IconButton';
+import { convertToLatinDigits } from '../../domain/numbers';
+
+const MIN_PASSWORD_LENGTH = 8;
+
+export function EmailField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <FormTextField
+      {...props}
+      label={t('signIn.emailAddress')}
+      validateText={(email) => (isEmail(email) ? undefined : t('validation.email'))}
+      keyboardType="email-address"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={254}
+      isLeftToRight
+    />
+  );
+}
+
+interface PasswordFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
+  label: string;
+  isNew?: boolean;
+  onSubmit: () => Promise<void>;
+}
+
+export function PasswordField<Values extends FieldValues>({
+  isNew,
+  onSubmit,
+  ...props
+}: PasswordFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  const lengthRule = isNew ? t('validation.passwordLength') : undefined;
+
+  return (
+    <FormTextField
+      {...props}
+      hint={lengthRule}
+      validateText={(password) => (password.length < MIN_PASSWORD_LENGTH ? lengthRule : undefined)}
+      secureTextEntry={!isVisible}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={200}
+      returnKeyType="go"
+      onSubmitEditing={() => void onSubmit()}
+      isLeftToRight
+      end={
+        <IconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          shape="small"
+          label={t(isVisible ? 'signIn.hidePassword' : 'signIn.showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+    />
+  );
+}
+
+export function CodeField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <FormTextField
+      {...props}
+      label={t('signIn.code')}
+      validateText={(code) => (/^\d{6}$/.test(convertToLatinDigits(code)) ? undefined : t('validation.code'))}
+      keyboardType="number-pad"
+      autoComplete="one-time-code"
+      maxLength={6}
+      autoFocus
+      isLeftToRight
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Values that belong to the installation and survive sign-out. */
+type DeviceSettingName =
+  'locale' | 'hasSeenWelcome' | 'hasAskedNotificationPermission' | 'installationId' | 'photoDestination';
+
+export function readDeviceSetting(name: DeviceSettingName): Promise<string | null> {
+  return AsyncStorage.getItem(`device:${name}`);
+}
+
+export function writeDeviceSetting(name: DeviceSettingName, value: string): Promise<void> {
+  return AsyncStorage.setItem(`device:${name}`, value);
+}

@@ -1,0 +1,62 @@
+// Writes every screen, in both languages, to screenshots/. Usage: npm run screenshots -- [--small] [NAME_PATTERN]
+import { execSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+import { preview } from 'vite';
+import { spawnInMemoryServer } from '../../server/dev/spawn-in-memory-server.js';
+import { launchChromium } from '../launch-chromium.js';
+import { AppDriver } from './app-driver.js';
+import { createFixtures } from './fixtures.js';
+import { screenScenarios } from './screen-scenarios.js';
+import { stateScenarios } from './state-scenarios.js';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const PREVIEW_DIRECTORY = 'mobile/dev/dist';
+// The port is fixed because the bundle, and Metro's cache of it, contains the API's URL.
+const API_PORT = '3910';
+
+const { values, positionals } = parseArgs({
+  options: { small: { type: 'boolean' } },
+  allowPositionals: true,
+});
+const viewport = values.small ? { width: 320, height: 568 } : { width: 390, height: 844 };
+const namePattern = new RegExp(positionals[0] ?? '');
+const scenarios = Object.entries({ ...screenScenarios, ...stateScenarios }).filter(([name]) =>
+  namePattern.test(name),
+);
+
+process.env.PORT = API_PORT;
+const pendingServer = spawnInMemoryServer('server', ['--demo']);
+execSync('npx expo export --platform web', {
+  cwd: 'mobile/dev',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
+});
+const server = await pendingServer;
+const previewServer = await preview({
+  configFile: false,
+  build: { outDir: PREVIEW_DIRECTORY },
+  preview: { host: '127.0.0.1' },
+});
+const browser = await launchChromium();
+
+try {
+  const fixtures = await createFixtures(server.url);
+  const baseURL = previewServer.resolvedUrls?.local[0];
+  for (const [name, runScenario] of scenarios) {
+    const captures = (['en', 'ar'] as const).map(async (locale) => {
+      const context = await browser.newContext({ baseURL, viewport, deviceScaleFactor: 2 });
+      const app = new AppDriver(await context.newPage(), locale, server.url);
+      try {
+        await runScenario(app, fixtures);
+      } catch (error) {
+        console.error(`${name} (${locale}) failed:`, (error as Error).message);
+        process.exitCode = 1;
+      }
+      await app.saveScreenshot(`${OUTPUT_DIRECTORY}/${viewport.width}/${name}.${locale}.png`);
+      await context.close();
+    });
+    await Promise.all(captures);
+  }
+  console.log(`Wrote ${2 * scenarios.length} screenshots to ${OUTPUT_DIRECTORY}/${viewport.width}/`);
+} finally {
+  await Promise.all([browser.close(), previewServer.close(), server.stopServer()]);
+}

@@ -1,0 +1,30 @@
+import type { AppDriver } from './app-driver.js';
+import type { Fixtures } from './fixtures.js';
+
+export type Scenario = (app: AppDriver, fixtures: Fixtures) => Promise<void>;
+
+/** path may name a fixture, as in `/orders/:placedOrderId`. */
+export function resolvePath(path: string, fixtures: Fixtures): string {
+  return path.replace(/:(\w+Id)/, (_match, name: Extract<keyof Fixtures, `${string}Id`>) => fixtures[name]);
+}
+
+/** Opens path as the given user, then presses each button in turn. */
+export function openScreen(
+  user: 'guest' | 'shopper' | 'newShopper',
+  path: string,
+  ...buttonKeys: string[]
+): Scenario {
+  return async (app, fixtures) => {
+    const session = user === 'newShopper' ? await fixtures.registerShopper() : fixtures.shopper;
+    await app.openPath(resolvePath(path, fixtures), user === 'guest' ? undefined : session);
+    await app.pressButtons(...buttonKeys);
+  };
+}
+
+export function chainSteps(...steps: Scenario[]): Scenario {
+  return async (app, fixtures) => {
+    for (const runStep of steps) {
+      await runStep(app, fixtures);
+    }
+  };
+}

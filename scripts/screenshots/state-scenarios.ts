@@ -1,0 +1,47 @@
+import { chainSteps, openScreen, type Scenario } from './scenario.js';
+
+const PATHS_BY_SCREEN = {
+  home: '/',
+  product: '/products/:shoesId',
+  store: '/stores/6',
+  cart: '/cart',
+  orders: '/orders',
+  order: '/orders/:shippedOrderId',
+  notifications: '/notifications',
+  wishlist: '/wishlist',
+  social: '/social',
+  support: '/tickets',
+};
+const SCREENS_WITH_EMPTY_STATE = ['cart', 'orders', 'notifications', 'wishlist', 'support'];
+const SERVER_ERROR = {
+  status: 500,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { status: 500, code: 'internal_error' },
+};
+
+function createStateScenarios(screen: string, path: string): [string, Scenario][] {
+  const openPath = openScreen('shopper', path);
+  // The reachability probe must succeed, or the app would show its offline state instead.
+  const isDataRequest = (apiUrl: string) => (url: URL) => url.origin === apiUrl && url.pathname !== '/health';
+  const holdRequests: Scenario = async (app) =>
+    void (await app.page.route(isDataRequest(app.apiUrl), () => undefined));
+  const failRequests: Scenario = async (app) =>
+    void (await app.page.route(isDataRequest(app.apiUrl), (route) => route.fulfill(SERVER_ERROR)));
+  const disconnect: Scenario = async (app) => {
+    await app.waitForLoading();
+    await app.page.context().setOffline(true);
+  };
+
+  const scenarios: [string, Scenario][] = [
+    [`loading-${screen}`, chainSteps(holdRequests, openPath)],
+    [`error-${screen}`, chainSteps(failRequests, openPath, (app) => app.waitForText('common.loadFailed'))],
+    [`offline-${screen}`, chainSteps(openPath, disconnect)],
+  ];
+  return SCREENS_WITH_EMPTY_STATE.includes(screen)
+    ? [...scenarios, [`empty-${screen}`, openScreen('newShopper', path)]]
+    : scenarios;
+}
+
+export const stateScenarios = Object.fromEntries(
+  Object.entries(PATHS_BY_SCREEN).flatMap(([screen, path]) => createStateScenarios(screen, path)),
+);
