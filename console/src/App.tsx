@@ -1,0 +1,74 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Admin, memoryStore, Resource } from 'react-admin';
+import { authProvider } from './api/authProvider';
+import { dataProvider } from './api/dataProvider';
+import { ConsoleLayout } from './layout/ConsoleLayout';
+import { SignInPage } from './layout/SignInPage';
+import { AuditLogPage } from './pages/audit/AuditLogPage';
+import { BroadcastListPage } from './pages/broadcasts/BroadcastListPage';
+import { NewBroadcastPage } from './pages/broadcasts/NewBroadcastPage';
+import { CategoryListPage } from './pages/categories/CategoryListPage';
+import { DashboardPage } from './pages/dashboard/DashboardPage';
+import { ImportListPage } from './pages/imports/ImportListPage';
+import { ImportPage } from './pages/imports/ImportPage';
+import { NewImportPage } from './pages/imports/NewImportPage';
+import { OrderListPage } from './pages/orders/OrderListPage';
+import { OrderPage } from './pages/orders/OrderPage';
+import { PurchaseListPage } from './pages/orders/PurchaseListPage';
+import { ReportedPostsPage } from './pages/posts/ReportedPostsPage';
+import { NewProductPage } from './pages/products/NewProductPage';
+import { ProductListPage } from './pages/products/ProductListPage';
+import { ProductPage } from './pages/products/ProductPage';
+import { ApplicationListPage } from './pages/sellers/ApplicationListPage';
+import { ApplicationPage } from './pages/sellers/ApplicationPage';
+import { DeliveryRatesPage } from './pages/settings/DeliveryRatesPage';
+import { SettingsPage } from './pages/settings/SettingsPage';
+import { DeletionListPage } from './pages/shoppers/DeletionListPage';
+import { ShopperListPage } from './pages/shoppers/ShopperListPage';
+import { ShopperPage } from './pages/shoppers/ShopperPage';
+import { StoreListPage } from './pages/stores/StoreListPage';
+import { TicketListPage } from './pages/tickets/TicketListPage';
+import { TicketPage } from './pages/tickets/TicketPage';
+import { theme } from './theme';
+
+const store = memoryStore();
+
+// Offline, a request fails with a message instead of being sent unnoticed when the connection returns.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
+
+export function App(): ReactElement {
+  return (
+    <Admin
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      queryClient={queryClient}
+      store={store}
+      theme={theme}
+      darkTheme={null}
+      layout={ConsoleLayout}
+      loginPage={SignInPage}
+      dashboard={DashboardPage}
+      requireAuth
+      disableTelemetry
+    >
+      <Resource name="orders" list={OrderListPage} edit={OrderPage} />
+      <Resource name="purchase-list" list={PurchaseListPage} />
+      <Resource name="products" list={ProductListPage} edit={ProductPage} create={NewProductPage} />
+      <Resource name="catalog-imports" list={ImportListPage} edit={ImportPage} create={NewImportPage} />
+      <Resource name="stores" list={StoreListPage} />
+      <Resource name="categories" list={CategoryListPage} />
+      <Resource name="shoppers" list={ShopperListPage} edit={ShopperPage} />
+      <Resource name="tickets" list={TicketListPage} edit={TicketPage} />
+      <Resource name="seller-applications" list={ApplicationListPage} edit={ApplicationPage} />
+      <Resource name="reported-posts" list={ReportedPostsPage} />
+      <Resource name="broadcasts" list={BroadcastListPage} create={NewBroadcastPage} />
+      <Resource name="pending-deletions" list={DeletionListPage} />
+      <Resource name="delivery-rates" list={DeliveryRatesPage} />
+      <Resource name="settings" list={SettingsPage} />
+      <Resource name="audit-entries" list={AuditLogPage} />
+    </Admin>
+  );
+}

@@ -1,0 +1,44 @@
+import { isAxiosError } from 'axios';
+import { capitalizeText } from '../domain/formats';
+import type { ErrorCode, Problem } from './generated/types.gen';
+
+const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
+  validation_failed: 'Some values are not valid. Check the form and try again.',
+  invalid_image: 'That file is not a JPEG, PNG, WebP, GIF or AVIF image.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  invalid_credentials: 'The email or password is wrong.',
+  not_found: 'This no longer exists.',
+  invalid_state: 'That is not possible right now: something has changed or is still running.',
+  name_taken: 'That name is already in use. Choose another.',
+  order_status_changed: 'Someone else has just changed this order. Check its new status.',
+  ticket_closed: 'This ticket is already closed.',
+  payload_too_large: 'The file is too large.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  storage_full: "The server's disk is full. Nothing was saved.",
+};
+
+/** A failure in the operator's words. fieldErrors is keyed by an input's source. */
+export class RequestError extends Error {
+  constructor(
+    message: string,
+    readonly code?: ErrorCode,
+    readonly fieldErrors: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function convertToRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) {
+    return error;
+  }
+  if (isAxiosError(error) && error.response === undefined) {
+    return new RequestError('The server cannot be reached. Check your connection and try again.');
+  }
+  // A proxy's own error page has none of these members.
+  const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
+  const { code, detail, errors = [] } = problem ?? {};
+  const message = code === 'invalid_import_file' ? detail : code && MESSAGES_BY_CODE[code];
+  const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));
+  return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors);
+}

@@ -1,0 +1,33 @@
+import type { AuthProvider } from 'react-admin';
+import { endSession, signInWithPassword } from './generated/sdk.gen';
+import type { SignInWithPasswordData } from './generated/types.gen';
+import { convertToRequestError, RequestError } from './RequestError';
+import { clearSession, findSession, saveSession } from './session';
+
+export const authProvider: AuthProvider = {
+  async login(credentials: SignInWithPasswordData['body']) {
+    const { data: session } = await signInWithPassword({ body: credentials });
+    if (session.user.role !== 'operator') {
+      await endSession({ body: { refreshToken: session.refreshToken } });
+      throw new RequestError('The console is for operators only.');
+    }
+    saveSession(session);
+  },
+  async logout() {
+    const session = findSession();
+    clearSession();
+    if (session !== undefined) {
+      // This browser is signed out even if the server cannot be reached.
+      await Promise.allSettled([endSession({ body: { refreshToken: session.refreshToken } })]);
+    }
+  },
+  checkAuth: () => (findSession() ? Promise.resolve() : Promise.reject(new Error('Sign in to continue.'))),
+  checkError(error) {
+    const requestError = convertToRequestError(error);
+    return requestError.code === 'unauthenticated' ? Promise.reject(requestError) : Promise.resolve();
+  },
+  getIdentity() {
+    const user = findSession()?.user;
+    return Promise.resolve({ id: user?.id ?? '', fullName: user?.email ?? '' });
+  },
+};

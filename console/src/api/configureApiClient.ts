@@ -1,0 +1,42 @@
+import axios, { isAxiosError, type AxiosResponse } from 'axios';
+import { client } from './generated/client.gen';
+import { refreshSession } from './generated/sdk.gen';
+import { convertToRequestError } from './RequestError';
+import { findSession, saveSession } from './session';
+
+let pendingRefresh: Promise<void> | undefined;
+
+async function refreshTokens(refreshToken: string): Promise<void> {
+  try {
+    const { data: session } = await refreshSession({ body: { refreshToken } });
+    // The operator may have signed out, or another tab refreshed, while the request was in flight.
+    if (findSession()?.refreshToken === refreshToken) {
+      saveSession(session);
+    }
+  } finally {
+    pendingRefresh = undefined;
+  }
+}
+
+async function retryAfterRefresh(error: unknown): Promise<AxiosResponse> {
+  const session = findSession();
+  const request = isAxiosError(error) && error.response?.status === 401 ? error.config : undefined;
+  if (session === undefined || request?.headers.Authorization === undefined) {
+    throw error;
+  }
+  if (request.headers.Authorization === `Bearer ${session.accessToken}`) {
+    pendingRefresh ??= refreshTokens(session.refreshToken);
+    await pendingRefresh;
+  }
+  request.headers.Authorization = `Bearer ${findSession()?.accessToken ?? ''}`;
+  return axios.request(request);
+}
+
+/** A 401 is retried once, after a refresh that concurrent requests share. Every failure is a RequestError. */
+export function configureApiClient(): void {
+  client.setConfig({ auth: () => findSession()?.accessToken });
+  client.instance.interceptors.response.use(undefined, retryAfterRefresh);
+  client.instance.interceptors.response.use(undefined, (error) =>
+    Promise.reject(convertToRequestError(error)),
+  );
+}

@@ -1,0 +1,52 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useGetOne,
+  useGetRecordId,
+  useResourceContext,
+  type RaRecord,
+  type UseGetOneOptions,
+} from 'react-admin';
+import { getDashboard, listCategories, listDeliveryRates } from './generated/sdk.gen';
+import type { Category, Dashboard, DeliveryRate } from './generated/types.gen';
+
+const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
+
+/** New data resets a form, so a form's data is never cached or refetched while the operator types. */
+export const FORM_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false };
+
+/** Reads the record that the page's URL names. */
+export function useRecordQuery<Item extends RaRecord>(
+  options?: UseGetOneOptions<Item>,
+): UseQueryResult<Item> {
+  // react-admin seeds this query with a list's row, which can be only a summary; meta gives it a key of its own.
+  return useGetOne<Item>(useResourceContext() ?? '', { id: useGetRecordId(), meta: 'page' }, options);
+}
+
+export function useDashboardQuery(): UseQueryResult<Dashboard> {
+  return useQuery({
+    queryKey: ['dashboard'],
+    queryFn: async () => (await getDashboard()).data,
+    refetchInterval: DASHBOARD_REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Each root category is followed by its subcategories. */
+export function useCategoriesQuery(): UseQueryResult<Category[]> {
+  return useQuery({
+    queryKey: ['categories'],
+    queryFn: async () => {
+      const { items } = (await listCategories()).data;
+      return items
+        .filter(({ parentId }) => parentId === null)
+        .flatMap((root) => [root, ...items.filter(({ parentId }) => parentId === root.id)]);
+    },
+  });
+}
+
+export function useDeliveryRatesQuery(): UseQueryResult<DeliveryRate[]> {
+  return useQuery({
+    ...FORM_QUERY_OPTIONS,
+    queryKey: ['delivery-rates'],
+    queryFn: async () => (await listDeliveryRates()).data.items,
+  });
+}

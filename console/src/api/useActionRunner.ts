@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
+import type { ErrorCode } from './generated/types.gen';
+import { convertToRequestError, type RequestError } from './RequestError';
+
+const STALE_DATA_CODES: (ErrorCode | undefined)[] = ['order_status_changed', 'invalid_state', 'not_found'];
+
+/** Calls the API, and returns the message that confirms it, if the result is not already on screen. */
+export type Action = () => Promise<string | undefined>;
+
+/** Returns a function that runs an action, reloads the page's data, and resolves to the failure, if any. */
+export function useActionRunner(): (action: Action) => Promise<RequestError | undefined> {
+  const queryClient = useQueryClient();
+  const notify = useNotify();
+  const logoutIfAccessDenied = useLogoutIfAccessDenied();
+
+  return async (action) => {
+    try {
+      const successMessage = await action();
+      await queryClient.invalidateQueries();
+      if (successMessage !== undefined) {
+        notify(successMessage, { type: 'success' });
+      }
+      return undefined;
+    } catch (error) {
+      const requestError = convertToRequestError(error);
+      await logoutIfAccessDenied(requestError);
+      if (STALE_DATA_CODES.includes(requestError.code)) {
+        void queryClient.invalidateQueries();
+      }
+      return requestError;
+    }
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { AutocompleteInput, required } from 'react-admin';
+import { useCategoriesQuery } from '../../api/queries';
+
+interface CategoryInputProps {
+  isRequired?: boolean;
+  helperText?: string;
+}
+
+export function CategoryInput({ isRequired, helperText }: CategoryInputProps): ReactElement {
+  const { data: categories = [], isPending } = useCategoriesQuery();
+  const choices = categories.map(({ id, name, parentId }) => {
+    const parent = categories.find((category) => category.id === parentId);
+    return { id, name: parent === undefined ? name.en : `${parent.name.en} › ${name.en}` };
+  });
+
+  return (
+    <AutocompleteInput
+      source="categoryId"
+      label="Category"
+      choices={choices}
+      isPending={isPending}
+      validate={isRequired ? required() : undefined}
+      helperText={helperText ?? false}
+      autoHighlight
+    />
+  );
+}

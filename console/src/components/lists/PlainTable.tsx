@@ -1,0 +1,47 @@
+import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
+import type { ReactElement } from 'react';
+import type { Column } from './RecordTable';
+
+const TABLE_STYLES = {
+  minWidth: 400,
+  tableLayout: 'fixed',
+  '& tr > :first-of-type': { paddingLeft: 0, width: '45%' },
+  '& tr > :last-of-type': { paddingRight: 0 },
+  '& tr:last-of-type td': { border: 0 },
+};
+
+/** A table of items that are already loaded, for use inside a Section. */
+export function PlainTable<Item>({
+  items,
+  columns,
+}: {
+  items: Item[];
+  columns: Column<Item>[];
+}): ReactElement {
+  return (
+    <TableContainer>
+      <Table size="small" sx={TABLE_STYLES}>
+        <TableHead>
+          <TableRow>
+            {columns.map(({ label, align }) => (
+              <TableCell key={label} align={align}>
+                {label}
+              </TableCell>
+            ))}
+          </TableRow>
+        </TableHead>
+        <TableBody>
+          {items.map((item, index) => (
+            <TableRow key={index}>
+              {columns.map(({ label, align, render }) => (
+                <TableCell key={label} align={align}>
+                  {render(item)}
+                </TableCell>
+              ))}
+            </TableRow>
+          ))}
+        </TableBody>
+      </Table>
+    </TableContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { AppBar, Layout } from 'react-admin';
+import { Brand } from './Brand';
+import { ConsoleMenu } from './ConsoleMenu';
+
+const LAYOUT_STYLES = {
+  minWidth: 0,
+  '& .RaLayout-content': { minWidth: 0, padding: { xs: 2, md: 3 } },
+  '@media print': {
+    '& header, & .RaSidebar-docked, & button': { display: 'none' },
+    '& .RaLayout-appFrame': { marginTop: 0 },
+  },
+};
+
+function ConsoleAppBar(): ReactElement {
+  return (
+    <AppBar color="inherit" elevation={0} alwaysOn sx={{ borderBottom: 1, borderColor: 'divider' }}>
+      <Brand />
+    </AppBar>
+  );
+}
+
+export function ConsoleLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Layout appBar={ConsoleAppBar} menu={ConsoleMenu} appBarAlwaysOn sx={LAYOUT_STYLES}>
+      {children}
+    </Layout>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  CampaignOutlined,
+  CategoryOutlined,
+  ChecklistOutlined,
+  FlagOutlined,
+  GroupOutlined,
+  HandshakeOutlined,
+  HistoryOutlined,
+  LocalShippingOutlined,
+  PersonRemoveOutlined,
+  ReceiptLongOutlined,
+  SellOutlined,
+  SettingsOutlined,
+  SpaceDashboardOutlined,
+  StorefrontOutlined,
+  SupportOutlined,
+  UploadFileOutlined,
+} from '@mui/icons-material';
+import { Divider, Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { Menu } from 'react-admin';
+import { useDashboardQuery } from '../api/queries';
+import { StatusChip } from '../components/StatusChip';
+import { formatNumber } from '../domain/formats';
+
+const MENU_STYLES = {
+  paddingBlock: 2,
+  '& .RaMenuItemLink-active': {
+    backgroundColor: 'primary.light',
+    borderRadius: '0 12px 12px 0',
+    fontWeight: 'bold',
+    '& *:not(.MuiChip-root, .MuiChip-label)': { color: 'primary.main' },
+  },
+};
+
+interface MenuEntryProps {
+  to: string;
+  label: string;
+  icon: ReactElement;
+  waitingCount?: number;
+}
+
+function MenuEntry({ to, label, icon, waitingCount = 0 }: MenuEntryProps): ReactElement {
+  return (
+    <Menu.Item to={to} leftIcon={icon} primaryText={label}>
+      <Stack component="span" direction="row" sx={{ justifyContent: 'space-between', alignItems: 'center' }}>
+        {label}
+        {waitingCount > 0 && <StatusChip label={formatNumber(waitingCount)} tone="error" />}
+      </Stack>
+    </Menu.Item>
+  );
+}
+
+export function ConsoleMenu(): ReactElement {
+  const { data: dashboard } = useDashboardQuery();
+  const placedOrders = dashboard?.openOrders.find(({ status }) => status === 'placed');
+
+  return (
+    <Menu sx={MENU_STYLES}>
+      <MenuEntry to="/" label="Dashboard" icon={<SpaceDashboardOutlined />} />
+      <MenuEntry
+        to="/orders"
+        label="Orders"
+        icon={<ReceiptLongOutlined />}
+        waitingCount={placedOrders?.orderCount}
+      />
+      <MenuEntry to="/purchase-list" label="Purchase list" icon={<ChecklistOutlined />} />
+      <Divider />
+      <MenuEntry to="/products" label="Products" icon={<SellOutlined />} />
+      <MenuEntry to="/catalog-imports" label="Imports" icon={<UploadFileOutlined />} />
+      <MenuEntry to="/stores" label="Stores" icon={<StorefrontOutlined />} />
+      <MenuEntry to="/categories" label="Categories" icon={<CategoryOutlined />} />
+      <Divider />
+      <MenuEntry to="/shoppers" label="Shoppers" icon={<GroupOutlined />} />
+      <MenuEntry
+        to="/tickets"
+        label="Support"
+        icon={<SupportOutlined />}
+        waitingCount={dashboard?.openTicketCount}
+      />
+      <MenuEntry
+        to="/seller-applications"
+        label="Seller applications"
+        icon={<HandshakeOutlined />}
+        waitingCount={dashboard?.activeApplicationCount}
+      />
+      <MenuEntry
+        to="/reported-posts"
+        label="Reported posts"
+        icon={<FlagOutlined />}
+        waitingCount={dashboard?.reportedPostCount}
+      />
+      <MenuEntry to="/broadcasts" label="Offers and updates" icon={<CampaignOutlined />} />
+      <MenuEntry to="/pending-deletions" label="Account deletions" icon={<PersonRemoveOutlined />} />
+      <Divider />
+      <MenuEntry to="/delivery-rates" label="Delivery rates" icon={<LocalShippingOutlined />} />
+      <MenuEntry to="/settings" label="Settings" icon={<SettingsOutlined />} />
+      <MenuEntry to="/audit-entries" label="Audit log" icon={<HistoryOutlined />} />
+    </Menu>
+  );
+}

@@ -1,0 +1,74 @@
+import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from '../../api/generated/types.gen';
+import { formatCount, formatNumber, formatUsd } from '../../domain/formats';
+import { GOVERNORATE_CHOICES } from '../../domain/governorates';
+import { ORDER_STATUSES } from '../../domain/statuses';
+
+const MAX_LISTED_VARIANT_COUNT = 3;
+
+/** The request fields that routes keep in the audit log and that are worth showing. */
+interface AuditDetails {
+  name: string | LocalizedText;
+  title: Partial<LocalizedText>;
+  storeName: string;
+  orderIds: string[];
+  productIds: string[];
+  variants: VariantChange[];
+  status: OrderStatus;
+  active: boolean;
+  available: boolean;
+  baseUsd: number;
+  perKgUsd: number;
+  priceMultiplier: number;
+  lbpPerUsd: number | null;
+  maxPlacedOrderCount: number;
+  dailySmsCodeLimit: number;
+  businessName: string;
+  businessAddress: string;
+  businessPhone: string;
+  businessRegistrationNumber: string;
+}
+
+function describeVariantChange({ id, priceUsd, stock }: VariantChange): string {
+  const price = priceUsd === undefined ? '' : `, price ${formatUsd(priceUsd)}`;
+  return `${id === undefined ? 'New variant' : 'Variant edited'}${price}${stock === undefined ? '' : `, stock ${stock}`}`;
+}
+
+const FORMATTERS: { [Name in keyof AuditDetails]: (value: AuditDetails[Name]) => string } = {
+  name: (name) => (typeof name === 'string' ? name : name.en),
+  title: ({ en, ar = '' }) => en || ar,
+  storeName: (storeName) => storeName,
+  orderIds: ({ length }) => formatCount(length, 'order'),
+  productIds: ({ length }) => formatCount(length, 'product'),
+  variants: (variants) =>
+    variants.length > MAX_LISTED_VARIANT_COUNT
+      ? formatCount(variants.length, 'variant')
+      : variants.map(describeVariantChange).join('; '),
+  status: (status) => ORDER_STATUSES[status].label,
+  active: (active) => (active ? 'Shown to shoppers' : 'Hidden from shoppers'),
+  available: (available) => (available ? 'Delivery on' : 'Delivery off'),
+  baseUsd: (usd) => `${formatUsd(usd)} base`,
+  perKgUsd: (usd) => `${formatUsd(usd)} per kg`,
+  priceMultiplier: (multiplier) => `Prices × ${multiplier}`,
+  lbpPerUsd: (rate) => (rate === null ? 'No exchange rate' : `${formatNumber(rate)} LBP per $1`),
+  maxPlacedOrderCount: (count) => `${formatCount(count, 'unconfirmed order')} per shopper`,
+  dailySmsCodeLimit: (count) => `${formatCount(count, 'SMS code')} per day`,
+  businessName: () => 'Legal name',
+  businessAddress: () => 'Business address',
+  businessPhone: () => 'Business phone',
+  businessRegistrationNumber: () => 'Registration number',
+};
+
+function formatDetail<Name extends keyof AuditDetails>(
+  name: Name,
+  value: AuditDetails[Name] | undefined,
+): string {
+  return value === undefined ? '' : FORMATTERS[name](value);
+}
+
+/** Returns a phrase for each recorded field, and '' for each absent one. */
+export function describeAuditDetails(entry: AuditEntry): string[] {
+  const details: Partial<AuditDetails> = entry.details;
+  const governorate = GOVERNORATE_CHOICES.find(({ id }) => entry.path === `/operator/delivery-rates/${id}`);
+  const names = Object.keys(FORMATTERS) as (keyof AuditDetails)[];
+  return [governorate?.name ?? '', ...names.map((name) => formatDetail(name, details[name]))];
+}

@@ -1,0 +1,107 @@
+import { Stack } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { required, SelectInput, useRedirect } from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { countBroadcastRecipients, createBroadcast } from '../../api/generated/sdk.gen';
+import type { Broadcast } from '../../api/generated/types.gen';
+import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import { Columns } from '../../components/Columns';
+import { LocalizedInput } from '../../components/inputs/LocalizedInput';
+import { StoreInput } from '../../components/inputs/StoreInput';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { formatCount } from '../../domain/formats';
+import { buildTarget, TargetInputs, type TargetValues } from './TargetInputs';
+
+type BroadcastValues = Pick<Broadcast, 'kind' | 'storeId' | 'title' | 'body'> & TargetValues;
+
+const INITIAL_VALUES: BroadcastValues = {
+  kind: 'offer',
+  storeId: null,
+  title: { ar: '', en: '' },
+  body: { ar: '', en: '' },
+  targetKind: 'none',
+  targetProductId: '',
+  targetStoreId: '',
+};
+
+const KIND_CHOICES = [
+  { id: 'offer', name: 'Offer' },
+  { id: 'update', name: 'Update' },
+];
+
+/** A message cannot be recalled, so Enter in a text field must not send it. */
+function preventImplicitSubmit(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && event.target instanceof HTMLInputElement) {
+    event.preventDefault();
+  }
+}
+
+function SendBar(): ReactElement {
+  const [kind, storeId] = useWatch<BroadcastValues, ['kind', 'storeId']>({ name: ['kind', 'storeId'] });
+  const query = { kind, storeId: storeId ?? undefined };
+  const countQuery = useQuery({
+    queryKey: ['recipient-count', query],
+    queryFn: async () => (await countBroadcastRecipients({ query })).data.recipientCount,
+  });
+
+  return (
+    <QueryBoundary query={countQuery}>
+      {(recipientCount) => (
+        <SubmitBar
+          label={`Send to ${formatCount(recipientCount, 'shopper')}`}
+          disabled={recipientCount === 0}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+export function NewBroadcastPage(): ReactElement {
+  const redirect = useRedirect();
+
+  async function sendBroadcast({
+    kind,
+    storeId,
+    title,
+    body,
+    ...targetValues
+  }: BroadcastValues): Promise<string> {
+    await createBroadcast({ body: { kind, storeId, title, body, target: buildTarget(targetValues) } });
+    redirect('list', 'broadcasts');
+    return 'The message is on its way.';
+  }
+
+  return (
+    <Page
+      title="New message"
+      subtitle="Each shopper reads it in their own language. It cannot be recalled."
+      hasBackLink
+    >
+      <ActionForm initialValues={INITIAL_VALUES} onSubmit={sendBroadcast} warnWhenUnsavedChanges>
+        <Stack spacing={2} sx={{ maxWidth: 880 }} onKeyDown={preventImplicitSubmit}>
+          <Section title="Audience">
+            <Columns>
+              <SelectInput
+                source="kind"
+                label="Kind"
+                choices={KIND_CHOICES}
+                validate={required()}
+                helperText="An offer skips the shoppers who turned offers off."
+              />
+              <StoreInput label="Only followers of" helperText="Leave empty to send to everyone." />
+            </Columns>
+          </Section>
+          <Section title="Message">
+            <LocalizedInput source="title" label="Title" maxLength={80} isRequired />
+            <LocalizedInput source="body" label="Text" maxLength={500} isRequired multiline />
+            <TargetInputs />
+          </Section>
+          <SendBar />
+        </Stack>
+      </ActionForm>
+    </Page>
+  );
+}

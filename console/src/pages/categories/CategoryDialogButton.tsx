@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { BooleanInput, SelectInput } from 'react-admin';
+import { createCategory, updateCategory } from '../../api/generated/sdk.gen';
+import type { Category, CategoryInput } from '../../api/generated/types.gen';
+import { useCategoriesQuery } from '../../api/queries';
+import { EditDialogButton } from '../../components/EditDialogButton';
+import { LocalizedInput } from '../../components/inputs/LocalizedInput';
+
+const NEW_CATEGORY: CategoryInput = { name: { ar: '', en: '' }, parentId: null, sizeSupported: false };
+
+/** Edits category, or creates one if it is absent. */
+export function CategoryDialogButton({ category }: { category?: Category }): ReactElement {
+  const { data: categories = [] } = useCategoriesQuery();
+
+  async function saveCategory(body: CategoryInput): Promise<string> {
+    await (category ? updateCategory({ path: { id: category.id }, body }) : createCategory({ body }));
+    return 'Category saved.';
+  }
+
+  return (
+    <EditDialogButton
+      noun="category"
+      isNew={!category}
+      initialValues={category ?? NEW_CATEGORY}
+      onSubmit={saveCategory}
+    >
+      <LocalizedInput source="name" label="Name" maxLength={50} isRequired />
+      {!category && (
+        <SelectInput
+          source="parentId"
+          label="Inside"
+          choices={categories.filter(({ parentId }) => parentId === null)}
+          optionText="name.en"
+          emptyText="None"
+          helperText="Leave empty for a top-level category. It cannot be moved later."
+        />
+      )}
+      <BooleanInput source="sizeSupported" label="Offer Find my size" helperText={false} />
+    </EditDialogButton>
+  );
+}

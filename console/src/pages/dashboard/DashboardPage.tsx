@@ -1,0 +1,95 @@
+import { Skeleton, Typography } from '@mui/material';
+import { lazy, Suspense, type ReactElement } from 'react';
+import type { OrderStatus } from '../../api/generated/types.gen';
+import { useDashboardQuery, useDeliveryRatesQuery } from '../../api/queries';
+import { CountTile, CountTileGrid } from '../../components/CountTile';
+import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { getListPath } from '../../domain/paths';
+import { ORDER_STATUSES } from '../../domain/statuses';
+
+// The chart library is a fifth of the console's code, and only this page needs it.
+const SalesCharts = lazy(() => import('./SalesCharts'));
+
+const TASK_LABELS: Partial<Record<OrderStatus, string>> = {
+  placed: 'To confirm by phone',
+  confirmed: 'To purchase',
+  purchased_from_supplier: 'To ship',
+  arrived_lebanon: 'To give the courier',
+};
+
+export function DashboardPage(): ReactElement {
+  const dashboardQuery = useDashboardQuery();
+  const { data: rates } = useDeliveryRatesQuery();
+
+  return (
+    <Page title="Dashboard">
+      {rates?.every(({ available }) => !available) && (
+        <Notice action={<LinkButton label="Set delivery rates" to="/delivery-rates" />}>
+          Nobody can order yet, because no governorate has delivery.
+        </Notice>
+      )}
+      <QueryBoundary query={dashboardQuery}>
+        {(dashboard) => (
+          <>
+            <Typography variant="h2">Open orders</Typography>
+            <CountTileGrid>
+              {dashboard.openOrders.map(({ status, orderCount }) => (
+                <CountTile
+                  key={status}
+                  label={TASK_LABELS[status] ?? ORDER_STATUSES[status].label}
+                  count={orderCount}
+                  to={getListPath('orders', { status })}
+                  isHighlighted={status === 'placed' && orderCount > 0}
+                />
+              ))}
+            </CountTileGrid>
+            <Typography variant="h2">Also waiting</Typography>
+            <CountTileGrid>
+              <CountTile
+                label="Support tickets to answer"
+                count={dashboard.openTicketCount}
+                to={getListPath('tickets', { status: 'open' })}
+              />
+              <CountTile
+                label="Seller applications to review"
+                count={dashboard.activeApplicationCount}
+                to={getListPath('seller-applications', {})}
+              />
+              <CountTile
+                label="Reported posts to review"
+                count={dashboard.reportedPostCount}
+                to="/reported-posts"
+              />
+              <CountTile
+                label="Account deletions in progress"
+                count={dashboard.pendingDeletionCount}
+                to="/pending-deletions"
+              />
+              <CountTile
+                label="Products without a translation"
+                count={dashboard.missingTranslationCount}
+                to={getListPath('products', { issue: 'missing_translation' })}
+              />
+              <CountTile
+                label="Products without an image"
+                count={dashboard.missingImageCount}
+                to={getListPath('products', { issue: 'missing_image' })}
+              />
+              <CountTile
+                label="Products with a failed download"
+                count={dashboard.failedImageCount}
+                to={getListPath('products', { issue: 'failed_image' })}
+              />
+            </CountTileGrid>
+            <Suspense fallback={<Skeleton variant="rounded" height={340} />}>
+              <SalesCharts dailySales={dashboard.dailySales} />
+            </Suspense>
+          </>
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

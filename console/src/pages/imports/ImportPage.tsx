@@ -1,0 +1,102 @@
+import { LinearProgress } from '@mui/material';
+import type { ReactElement } from 'react';
+import { startCatalogImport } from '../../api/generated/sdk.gen';
+import type { CatalogImport } from '../../api/generated/types.gen';
+import { useRecordQuery } from '../../api/queries';
+import { ActionButton } from '../../components/ActionButton';
+import { CountTile, CountTileGrid } from '../../components/CountTile';
+import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { formatCount, formatDateTime, formatNumber } from '../../domain/formats';
+import { getListPath } from '../../domain/paths';
+import { IMPORT_STATUSES } from '../../domain/statuses';
+import { ImportReportSections } from './ImportReportSections';
+
+const PROGRESS_POLL_INTERVAL_MS = 500;
+
+function ImportState({ id, status, processedCount, totalCount }: CatalogImport): ReactElement {
+  const progress = `${formatNumber(processedCount)} of ${formatCount(totalCount, 'product')}`;
+
+  async function startImport(): Promise<undefined> {
+    await startCatalogImport({ path: { id } });
+  }
+
+  switch (status) {
+    case 'previewed':
+      return (
+        <Notice action={<ActionButton label="Start import" variant="contained" onClick={startImport} />}>
+          Nothing has changed yet. Check the prices below, then start the import.
+        </Notice>
+      );
+    case 'running':
+      return (
+        <Section title={progress} hint="You can leave this page. The import continues on the server.">
+          <LinearProgress
+            variant="determinate"
+            aria-label="Import progress"
+            value={(100 * processedCount) / Math.max(totalCount, 1)}
+            sx={{ height: 8, borderRadius: 1 }}
+          />
+        </Section>
+      );
+    case 'completed':
+      return (
+        <Notice tone="primary" action={<LinkButton label="View products" to={getListPath('products', {})} />}>
+          The import is complete. Images appear as they are downloaded.
+        </Notice>
+      );
+    case 'failed':
+      return (
+        <Notice tone="error" action={<LinkButton label="Import again" to="/catalog-imports/create" />}>
+          The import stopped after {progress}. Importing the file again adds the rest.
+        </Notice>
+      );
+  }
+}
+
+function ImportDetails(catalogImport: CatalogImport): ReactElement {
+  const { fileName, status, options, createdAt, changes, report } = catalogImport;
+
+  return (
+    <Page
+      title={fileName}
+      subtitle={
+        <>
+          <bdi>{options.storeName}</bdi> · {formatDateTime(createdAt)}
+        </>
+      }
+      status={IMPORT_STATUSES[status]}
+      hasBackLink
+    >
+      <ImportState {...catalogImport} />
+      {report.ignoredImageCount > 0 && (
+        <Notice>Left out {formatCount(report.ignoredImageCount, 'image')} without a web address.</Notice>
+      )}
+      <CountTileGrid>
+        <CountTile label="New products" count={changes.createdProductCount} />
+        <CountTile label="Updated products" count={changes.updatedProductCount} />
+        <CountTile label="Unchanged products" count={changes.unchangedProductCount} />
+        <CountTile label="Withdrawn variants" count={changes.deactivatedVariantCount} />
+        <CountTile
+          label="Skipped rows"
+          count={report.skippedRows.flatMap(({ rowNumbers }) => rowNumbers).length}
+        />
+      </CountTileGrid>
+      <ImportReportSections report={report} options={options} />
+    </Page>
+  );
+}
+
+export function ImportPage(): ReactElement {
+  const importQuery = useRecordQuery<CatalogImport>({
+    refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_POLL_INTERVAL_MS,
+  });
+  return (
+    <QueryBoundary query={importQuery}>
+      {(catalogImport) => <ImportDetails {...catalogImport} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Link } from 'react-admin';
+import { correctOrderAddress } from '../../api/generated/sdk.gen';
+import type { AddressFields, OperatorOrder } from '../../api/generated/types.gen';
+import { Columns } from '../../components/Columns';
+import { DialogButton } from '../../components/DialogButton';
+import { FactList } from '../../components/FactList';
+import { ContentInput } from '../../components/inputs/ContentInput';
+import { PhoneLink } from '../../components/PhoneLink';
+import { Section } from '../../components/Section';
+import { GOVERNORATE_NAMES } from '../../domain/governorates';
+
+function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement {
+  async function saveAddress(body: AddressFields): Promise<string> {
+    await correctOrderAddress({ path: { id: order.id }, body });
+    return 'Address corrected.';
+  }
+
+  return (
+    <DialogButton
+      label="Correct"
+      variant="text"
+      size="small"
+      title="Correct the address"
+      message={`The address stays in ${GOVERNORATE_NAMES[order.addressSnapshot.governorate]}, which set the delivery charge.`}
+      submitLabel="Save"
+      initialValues={order.addressSnapshot}
+      onSubmit={saveAddress}
+    >
+      <Columns>
+        <ContentInput source="recipientName" label="Recipient" maxLength={80} isRequired />
+        <ContentInput source="phone" label="Phone" maxLength={40} isRequired />
+        <ContentInput source="city" label="City" maxLength={80} isRequired />
+        <ContentInput source="street" label="Street" maxLength={160} isRequired />
+        <ContentInput source="building" label="Building" maxLength={80} isRequired />
+        <ContentInput source="floor" label="Floor" maxLength={40} />
+      </Columns>
+      <ContentInput source="landmark" label="Landmark" maxLength={160} />
+    </DialogButton>
+  );
+}
+
+export function OrderAddress({ order }: { order: OperatorOrder }): ReactElement {
+  const address = order.addressSnapshot;
+  const isCorrectable = order.nextStatuses.length > 0 && order.userId !== null;
+
+  return (
+    <Section title="Deliver to" action={isCorrectable && <CorrectAddressButton order={order} />}>
+      <FactList
+        facts={{
+          Recipient: address.recipientName || 'Deleted account',
+          Phone: address.phone && (
+            <strong>
+              <PhoneLink phone={address.phone} />
+            </strong>
+          ),
+          Governorate: GOVERNORATE_NAMES[address.governorate],
+          City: address.city,
+          Street: address.street,
+          Building: address.building,
+          Floor: address.floor,
+          Landmark: address.landmark,
+          Shopper: order.userId && <Link to={`/shoppers/${order.userId}`}>Account and other orders</Link>,
+        }}
+      />
+    </Section>
+  );
+}

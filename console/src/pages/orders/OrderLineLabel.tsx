@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { OrderLine, PurchaseLine } from '../../api/generated/types.gen';
+import { ItemLabel } from '../../components/ItemLabel';
+import { getPreferredText } from '../../domain/formats';
+
+export function OrderLineLabel({ line }: { line: OrderLine | PurchaseLine }): ReactElement {
+  return (
+    <ItemLabel
+      imageUrl={line.imageUrl}
+      title={getPreferredText(line.title)}
+      to={`/products/${line.productId}`}
+      details={[...Object.values(line.options), line.sku && `SKU ${line.sku}`]}
+    />
+  );
+}

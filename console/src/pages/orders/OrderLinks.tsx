@@ -1,0 +1,16 @@
+import { Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { Link } from 'react-admin';
+import type { Order } from '../../api/generated/types.gen';
+
+export function OrderLinks({ orders }: { orders: Pick<Order, 'id' | 'number'>[] }): ReactElement {
+  return (
+    <Stack direction="row" sx={{ flexWrap: 'wrap', columnGap: 1.5 }}>
+      {orders.map(({ id, number }) => (
+        <Link key={id} to={`/orders/${id}`}>
+          {number}
+        </Link>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,86 @@
+import { Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import { DateInput, SelectInput, useListFilterContext } from 'react-admin';
+import type { OperatorOrder } from '../../api/generated/types.gen';
+import { FilterTabs } from '../../components/lists/FilterTabs';
+import { RecordTable } from '../../components/lists/RecordTable';
+import { ResourceList } from '../../components/lists/ResourceList';
+import { SearchFilter } from '../../components/lists/SearchFilter';
+import { SelectionBar } from '../../components/lists/SelectionBar';
+import { Page } from '../../components/Page';
+import { formatCount } from '../../domain/formats';
+import { GOVERNORATE_CHOICES } from '../../domain/governorates';
+import { ORDER_STATUSES } from '../../domain/statuses';
+import { changeManyStatuses } from './changeManyStatuses';
+import { CourierSheetButton } from './DownloadButtons';
+import { ORDER_COLUMNS } from './orderColumns';
+import { StatusButtons } from './StatusButtons';
+
+function OrderFilters(): ReactElement {
+  const filterValues = useListFilterContext().filterValues as object;
+
+  return (
+    <>
+      <SearchFilter label="Order number or phone" />
+      <SelectInput
+        source="governorate"
+        label="Governorate"
+        choices={GOVERNORATE_CHOICES}
+        emptyText="All"
+        helperText={false}
+      />
+      <DateInput source="fromDate" label="From" helperText={false} />
+      <DateInput source="toDate" label="To" helperText={false} />
+      <div>
+        <CourierSheetButton query={filterValues} />
+      </div>
+    </>
+  );
+}
+
+function renderSelectionActions(orders: OperatorOrder[], clearSelection: () => void): ReactElement {
+  const orderIds = orders.map(({ id }) => id);
+  const [firstOrder] = orders;
+
+  return (
+    <>
+      <CourierSheetButton query={{ orderIds: orderIds.join(',') }} />
+      {firstOrder && orders.every(({ status }) => status === firstOrder.status) ? (
+        <StatusButtons
+          subject={formatCount(orders.length, 'order')}
+          nextStatuses={firstOrder.nextStatuses}
+          onChange={async (status, reason) => {
+            const message = await changeManyStatuses({
+              orderIds,
+              expectedStatus: firstOrder.status,
+              status,
+              reason,
+            });
+            clearSelection();
+            return message;
+          }}
+        />
+      ) : (
+        <Typography color="textSecondary">To change status, select orders that have the same one.</Typography>
+      )}
+    </>
+  );
+}
+
+export function OrderListPage(): ReactElement {
+  return (
+    <Page title="Orders">
+      <ResourceList
+        tabs={<FilterTabs source="status" choices={ORDER_STATUSES} />}
+        filterInputs={<OrderFilters />}
+        emptyMessage="Orders appear here as shoppers place them."
+      >
+        <RecordTable
+          columns={ORDER_COLUMNS}
+          hasRecordPage
+          selectionBar={<SelectionBar>{renderSelectionActions}</SelectionBar>}
+        />
+      </ResourceList>
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { PrintOutlined } from '@mui/icons-material';
+import { Button, Card } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getPurchaseList } from '../../api/generated/sdk.gen';
+import type { PurchaseLine, StorePurchases } from '../../api/generated/types.gen';
+import { FORM_QUERY_OPTIONS } from '../../api/queries';
+import { DialogButton } from '../../components/DialogButton';
+import { EmptyState } from '../../components/EmptyState';
+import { PlainTable } from '../../components/lists/PlainTable';
+import type { Column } from '../../components/lists/RecordTable';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { formatCount } from '../../domain/formats';
+import { changeManyStatuses } from './changeManyStatuses';
+import { OrderLineLabel } from './OrderLineLabel';
+import { OrderLinks } from './OrderLinks';
+
+const COLUMNS: Column<PurchaseLine>[] = [
+  { label: 'Item', render: (line) => <OrderLineLabel line={line} /> },
+  { label: 'For orders', render: (line) => <OrderLinks orders={line.orders} /> },
+  { label: 'Quantity', align: 'right', render: (line) => <strong>{line.quantity}</strong> },
+];
+
+function PurchaseActions({ stores }: { stores: StorePurchases[] }): ReactElement {
+  const orders = stores.flatMap(({ lines }) => lines.flatMap((line) => line.orders));
+  const orderIds = [...new Set(orders.map(({ id }) => id))];
+
+  return (
+    <>
+      <Button variant="outlined" startIcon={<PrintOutlined />} onClick={() => window.print()}>
+        Print
+      </Button>
+      <DialogButton
+        variant="contained"
+        label={`Mark ${formatCount(orderIds.length, 'order')} as purchased`}
+        title="Have you bought everything on this list?"
+        message="Each shopper is notified, and their order leaves the list."
+        initialValues={{}}
+        onSubmit={() =>
+          changeManyStatuses({ orderIds, expectedStatus: 'confirmed', status: 'purchased_from_supplier' })
+        }
+      />
+    </>
+  );
+}
+
+export function PurchaseListPage(): ReactElement {
+  // An order confirmed while the operator is on a supplier's site must not join the list unseen.
+  const purchasesQuery = useQuery({
+    ...FORM_QUERY_OPTIONS,
+    queryKey: ['purchase-list'],
+    queryFn: async () => (await getPurchaseList()).data.items,
+  });
+  const { data: loadedStores = [] } = purchasesQuery;
+
+  return (
+    <Page
+      title="Purchase list"
+      subtitle="What to buy from each store for the confirmed orders"
+      actions={loadedStores.length > 0 && <PurchaseActions stores={loadedStores} />}
+    >
+      <QueryBoundary query={purchasesQuery}>
+        {(stores) =>
+          stores.length === 0 ? (
+            <Card>
+              <EmptyState message="Nothing to buy. Items appear here when you confirm an order." />
+            </Card>
+          ) : (
+            stores.map(({ storeId, storeName, lines }) => (
+              <Section key={storeId} title={storeName}>
+                <PlainTable items={lines} columns={COLUMNS} />
+              </Section>
+            ))
+          )
+        }
+      </QueryBoundary>
+    </Page>
+  );
+}

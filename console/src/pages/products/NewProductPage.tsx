@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useRedirect } from 'react-admin';
+import { createProduct } from '../../api/generated/sdk.gen';
+import { ActionForm } from '../../components/ActionForm';
+import { Page } from '../../components/Page';
+import { ProductFields } from './ProductFields';
+import { buildProductInput, NEW_PRODUCT_VALUES, type ProductValues } from './productValues';
+
+export function NewProductPage(): ReactElement {
+  const redirect = useRedirect();
+
+  async function saveProduct(values: ProductValues): Promise<string> {
+    const { data: product } = await createProduct({ body: buildProductInput(values) });
+    redirect('edit', 'products', product.id);
+    return 'Product created.';
+  }
+
+  return (
+    <Page title="New product" hasBackLink>
+      <ActionForm initialValues={NEW_PRODUCT_VALUES} onSubmit={saveProduct} warnWhenUnsavedChanges>
+        <ProductFields />
+      </ActionForm>
+    </Page>
+  );
+}

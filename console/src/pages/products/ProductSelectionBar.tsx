@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useListFilterContext } from 'react-admin';
+import { applySizeChart, moveProductsToCategory } from '../../api/generated/sdk.gen';
+import type { OperatorProductSummary, ProductIssue, SizeLabelRow } from '../../api/generated/types.gen';
+import { RequestError } from '../../api/RequestError';
+import { DialogButton } from '../../components/DialogButton';
+import { CategoryInput } from '../../components/inputs/CategoryInput';
+import { SelectionBar } from '../../components/lists/SelectionBar';
+import { formatCount } from '../../domain/formats';
+import { RetryDownloadsButton } from './RetryDownloadsButton';
+import { SizeChartInput } from './SizeChartInput';
+import { createSizeRow, hasMeasurement } from './sizeRows';
+
+const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL'];
+
+function CategoryButton({ productIds }: { productIds: string[] }): ReactElement {
+  async function moveProducts({ categoryId }: { categoryId: string }): Promise<string> {
+    const { changedCount } = (await moveProductsToCategory({ body: { productIds, categoryId } })).data;
+    return `${formatCount(changedCount, 'product')} moved.`;
+  }
+
+  return (
+    <DialogButton
+      label="Set category"
+      title={`Category of ${formatCount(productIds.length, 'product')}`}
+      initialValues={{ categoryId: '' }}
+      onSubmit={moveProducts}
+    >
+      <CategoryInput isRequired />
+    </DialogButton>
+  );
+}
+
+function SizeChartButton({ productIds }: { productIds: string[] }): ReactElement {
+  async function applyRows({ sizeRows }: { sizeRows: SizeLabelRow[] }): Promise<string> {
+    const rows = sizeRows.filter(hasMeasurement);
+    if (rows.length === 0) {
+      throw new RequestError('Enter at least one measurement.');
+    }
+    const { changedCount } = (await applySizeChart({ body: { productIds, rows } })).data;
+    return `The sizes matched ${changedCount} of ${formatCount(productIds.length, 'product')}.`;
+  }
+
+  return (
+    <DialogButton
+      label="Apply size chart"
+      title={`Size chart for ${formatCount(productIds.length, 'product')}`}
+      message="Body measurements in cm. M also matches Medium, and 2XL matches XXL. Sizes that you leave empty stay as they are."
+      initialValues={{ sizeRows: COMMON_SIZES.map((size) => createSizeRow(size)) }}
+      onSubmit={applyRows}
+    >
+      <SizeChartInput hasEditableSizes />
+    </DialogButton>
+  );
+}
+
+export function ProductSelectionBar(): ReactElement {
+  const { issue } = useListFilterContext().filterValues as { issue?: ProductIssue };
+
+  return (
+    <SelectionBar<OperatorProductSummary>>
+      {(products) => {
+        const productIds = products.map(({ id }) => id);
+        return (
+          <>
+            {issue === 'failed_image' && <RetryDownloadsButton productIds={productIds} />}
+            <CategoryButton productIds={productIds} />
+            <SizeChartButton productIds={productIds} />
+          </>
+        );
+      }}
+    </SelectionBar>
+  );
+}

@@ -1,0 +1,126 @@
+import { Add, DeleteOutline } from '@mui/icons-material';
+import { Box, Button, IconButton, Pagination, Stack } from '@mui/material';
+import { useState, type ReactElement } from 'react';
+import { BooleanInput } from 'react-admin';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { ContentInput } from '../../components/inputs/ContentInput';
+import { DecimalInput } from '../../components/inputs/DecimalInput';
+import { Section } from '../../components/Section';
+import { NEW_VARIANT_VALUES, type ProductValues } from './productValues';
+
+// A product can have 2,048 variants, far more inputs than a form renders quickly.
+const PAGE_SIZE = 20;
+const PRICE_RULES = { min: 0.01, max: 1_000_000, decimalCount: 2 };
+
+interface VariantRowProps {
+  index: number;
+  optionNames: string[];
+  /** Only a variant that is not yet saved can be removed. */
+  onRemove?: () => void;
+}
+
+function VariantRow({ index, optionNames, onRemove }: VariantRowProps): ReactElement {
+  const source = `variants.${index}`;
+  const gridTemplateColumns = `${'minmax(96px, 1fr) '.repeat(optionNames.length + 4)} minmax(140px, 2fr) 116px`;
+
+  return (
+    <Box
+      role="group"
+      aria-label={`Variant ${index + 1}`}
+      sx={{ display: 'grid', gap: 1, gridTemplateColumns, alignItems: 'start' }}
+    >
+      {optionNames.map((name, optionIndex) => (
+        <ContentInput
+          key={optionIndex}
+          source={`${source}.optionValues.${optionIndex}`}
+          label={name || `Option ${optionIndex + 1}`}
+          maxLength={255}
+        />
+      ))}
+      <DecimalInput source={`${source}.priceUsd`} label="Price ($)" {...PRICE_RULES} isRequired />
+      <DecimalInput source={`${source}.compareAtPriceUsd`} label="Was ($)" {...PRICE_RULES} />
+      <DecimalInput source={`${source}.stock`} label="Stock" max={1_000_000_000} isRequired />
+      <DecimalInput source={`${source}.weightGrams`} label="Weight (g)" min={1} max={10_000_000} />
+      <ContentInput source={`${source}.sku`} label="SKU" maxLength={255} />
+      <Box sx={{ paddingInlineStart: 1, whiteSpace: 'nowrap' }}>
+        {onRemove ? (
+          <IconButton aria-label="Remove the variant" onClick={onRemove}>
+            <DeleteOutline />
+          </IconButton>
+        ) : (
+          <BooleanInput source={`${source}.active`} label="Active" helperText={false} />
+        )}
+      </Box>
+    </Box>
+  );
+}
+
+export function VariantsSection(): ReactElement {
+  const { control, getValues, setValue } = useFormContext<ProductValues>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'variants' });
+  const optionNames = useWatch({ control, name: 'optionNames' });
+  const [requestedPage, setRequestedPage] = useState(1);
+  const pageCount = Math.ceil(fields.length / PAGE_SIZE);
+  const page = Math.min(requestedPage, pageCount);
+
+  function addVariant(): void {
+    const { priceUsd, weightGrams } = getValues('variants').at(-1) ?? NEW_VARIANT_VALUES;
+    append({ ...NEW_VARIANT_VALUES, priceUsd, weightGrams });
+    setRequestedPage(pageCount + 1);
+  }
+
+  return (
+    <Section
+      title="Variants and stock"
+      hint="Was is shown struck through when it is above the price. A blank weight counts as 500 g."
+    >
+      <Stack
+        direction="row"
+        spacing={1}
+        sx={{
+          flexWrap: 'wrap',
+          paddingBottom: 2,
+          borderBottom: 1,
+          borderColor: 'divider',
+          '& .MuiTextField-root': { width: 160 },
+        }}
+      >
+        {optionNames.map((_, index) => (
+          <ContentInput
+            key={index}
+            source={`optionNames.${index}`}
+            label={`Option ${index + 1} name`}
+            maxLength={255}
+          />
+        ))}
+        <Button
+          size="small"
+          startIcon={<Add />}
+          onClick={() => setValue('optionNames', [...optionNames, ''])}
+        >
+          Add option
+        </Button>
+      </Stack>
+      <Stack spacing={2} sx={{ overflowX: 'auto', paddingTop: 1 }}>
+        {[...fields.entries()]
+          .slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)
+          .map(([index, { id, variantId }]) => (
+            <VariantRow
+              key={id}
+              index={index}
+              optionNames={optionNames}
+              onRemove={variantId === null && fields.length > 1 ? () => remove(index) : undefined}
+            />
+          ))}
+      </Stack>
+      <Stack direction="row" sx={{ justifyContent: 'space-between' }}>
+        <Button size="small" startIcon={<Add />} onClick={addVariant}>
+          Add variant
+        </Button>
+        {pageCount > 1 && (
+          <Pagination count={pageCount} page={page} onChange={(_event, value) => setRequestedPage(value)} />
+        )}
+      </Stack>
+    </Section>
+  );
+}

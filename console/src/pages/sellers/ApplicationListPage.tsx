@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { SellerApplication } from '../../api/generated/types.gen';
+import { CategoryName } from '../../components/CategoryName';
+import { ItemLabel } from '../../components/ItemLabel';
+import { FilterTabs } from '../../components/lists/FilterTabs';
+import { RecordTable, type Column } from '../../components/lists/RecordTable';
+import { ResourceList } from '../../components/lists/ResourceList';
+import { Page } from '../../components/Page';
+import { StatusChip } from '../../components/StatusChip';
+import { formatDate, formatPhone } from '../../domain/formats';
+import { GOVERNORATE_NAMES } from '../../domain/governorates';
+import { APPLICATION_STATUSES } from '../../domain/statuses';
+
+const COLUMNS: Column<SellerApplication>[] = [
+  {
+    label: 'Business',
+    render: ({ id, businessName, logoUrl, phone }) => (
+      <ItemLabel
+        imageUrl={logoUrl}
+        title={businessName}
+        to={`/seller-applications/${id}`}
+        details={[formatPhone(phone)]}
+      />
+    ),
+  },
+  { label: 'Sells', render: ({ category }) => <CategoryName categoryId={category} /> },
+  { label: 'Governorate', render: ({ governorate }) => GOVERNORATE_NAMES[governorate] },
+  { label: 'Applied', render: ({ createdAt }) => formatDate(createdAt) },
+  { label: 'Status', render: ({ status }) => <StatusChip {...APPLICATION_STATUSES[status]} /> },
+];
+
+export function ApplicationListPage(): ReactElement {
+  return (
+    <Page title="Seller applications">
+      <ResourceList
+        tabs={<FilterTabs source="status" choices={APPLICATION_STATUSES} />}
+        emptyMessage="Applications from Sell With Us in the app appear here."
+      >
+        <RecordTable columns={COLUMNS} hasRecordPage />
+      </ResourceList>
+    </Page>
+  );
+}

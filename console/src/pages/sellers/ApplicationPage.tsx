@@ -1,0 +1,83 @@
+import { Avatar, Link } from '@mui/material';
+import type { ReactElement } from 'react';
+import type { SellerApplication } from '../../api/generated/types.gen';
+import { useRecordQuery } from '../../api/queries';
+import { CategoryName } from '../../components/CategoryName';
+import { Columns } from '../../components/Columns';
+import { FactList } from '../../components/FactList';
+import { LinkButton } from '../../components/LinkButton';
+import { Page } from '../../components/Page';
+import { PhoneLink } from '../../components/PhoneLink';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { UserText } from '../../components/UserText';
+import { formatDate, formatDateTime } from '../../domain/formats';
+import { GOVERNORATE_NAMES } from '../../domain/governorates';
+import { getListPath } from '../../domain/paths';
+import { APPLICATION_STATUSES } from '../../domain/statuses';
+import { ReviewActions } from './ReviewActions';
+
+function ApplicationDetails({ application }: { application: SellerApplication }): ReactElement {
+  const { logoUrl, socialLink, decidedAt, reapplyAt, storeId } = application;
+
+  return (
+    <Page
+      hasBackLink
+      title={application.businessName}
+      subtitle={`Applied ${formatDateTime(application.createdAt)}`}
+      status={APPLICATION_STATUSES[application.status]}
+      actions={
+        <>
+          {decidedAt === null && <ReviewActions application={application} />}
+          {storeId !== null && (
+            <LinkButton
+              label="View the store's products"
+              to={getListPath('products', { storeId })}
+              variant="outlined"
+            />
+          )}
+        </>
+      }
+    >
+      <Columns weights={[3, 2]}>
+        <Section title="About the business">
+          {logoUrl && (
+            <Avatar
+              variant="rounded"
+              src={`${logoUrl}?size=medium`}
+              alt="Logo"
+              sx={{ width: 120, height: 120 }}
+            />
+          )}
+          <UserText text={application.description || 'The applicant gave no description.'} />
+        </Section>
+        <Section title="Details">
+          <FactList
+            facts={{
+              Sells: <CategoryName categoryId={application.category} />,
+              Governorate: GOVERNORATE_NAMES[application.governorate],
+              Phone: <PhoneLink phone={application.phone} />,
+              'Social link': socialLink && (
+                <Link href={socialLink} target="_blank" rel="noreferrer">
+                  {socialLink}
+                </Link>
+              ),
+              Decided: decidedAt && formatDateTime(decidedAt),
+              Note: application.reviewerNote,
+              'May reapply': reapplyAt && formatDate(reapplyAt),
+            }}
+          />
+        </Section>
+      </Columns>
+    </Page>
+  );
+}
+
+export function ApplicationPage(): ReactElement {
+  const applicationQuery = useRecordQuery<SellerApplication>();
+  return (
+    <QueryBoundary query={applicationQuery}>
+      {(application) => <ApplicationDetails application={application} />}
+    </QueryBoundary>
+  );
+}

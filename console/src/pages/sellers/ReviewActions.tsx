@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import {
+  approveSellerApplication,
+  rejectSellerApplication,
+  reviewSellerApplication,
+} from '../../api/generated/sdk.gen';
+import type { SellerApplication } from '../../api/generated/types.gen';
+import { ActionButton } from '../../components/ActionButton';
+import { DialogButton } from '../../components/DialogButton';
+import { ContentInput } from '../../components/inputs/ContentInput';
+
+const NOTE_INPUT = {
+  source: 'reviewerNote',
+  label: 'Note to the applicant',
+  maxLength: 500,
+  multiline: true,
+};
+
+export function ReviewActions({ application }: { application: SellerApplication }): ReactElement {
+  const path = { id: application.id };
+
+  return (
+    <>
+      {application.status === 'submitted' && (
+        <ActionButton
+          label="Start review"
+          onClick={() => reviewSellerApplication({ path }).then(() => undefined)}
+        />
+      )}
+      <DialogButton
+        label="Reject"
+        color="error"
+        title="Reject this application?"
+        message="The applicant is notified and may apply again in 30 days."
+        initialValues={{ reviewerNote: '' }}
+        onSubmit={(body) => rejectSellerApplication({ path, body }).then(() => 'Application rejected.')}
+      >
+        <ContentInput {...NOTE_INPUT} isRequired autoFocus />
+      </DialogButton>
+      <DialogButton
+        label="Approve"
+        variant="contained"
+        title="Approve this application?"
+        message="This creates a local store and notifies the applicant."
+        initialValues={{ storeName: application.businessName, reviewerNote: '' }}
+        onSubmit={(body) => approveSellerApplication({ path, body }).then(() => 'Store created.')}
+      >
+        <ContentInput source="storeName" label="Store name" maxLength={80} isRequired />
+        <ContentInput {...NOTE_INPUT} />
+      </DialogButton>
+    </>
+  );
+}

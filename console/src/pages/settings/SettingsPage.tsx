@@ -1,0 +1,82 @@
+import { Stack } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getSettings, updateSettings } from '../../api/generated/sdk.gen';
+import type { Settings } from '../../api/generated/types.gen';
+import { FORM_QUERY_OPTIONS } from '../../api/queries';
+import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import { Columns } from '../../components/Columns';
+import { ContentInput } from '../../components/inputs/ContentInput';
+import { DecimalInput } from '../../components/inputs/DecimalInput';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { pickChangedFields } from '../../domain/changes';
+
+function SettingsForm({ settings }: { settings: Settings }): ReactElement {
+  async function saveSettings(values: Settings): Promise<string> {
+    await updateSettings({ body: pickChangedFields(settings, values) });
+    return 'Settings saved.';
+  }
+
+  return (
+    <ActionForm initialValues={settings} onSubmit={saveSettings} warnWhenUnsavedChanges>
+      <Stack spacing={2} sx={{ maxWidth: 880 }}>
+        <Section title="Cash and limits">
+          <Columns weights={[1, 1, 1]}>
+            <DecimalInput
+              source="lbpPerUsd"
+              label="Exchange rate"
+              unit="LBP per $1"
+              min={1}
+              max={10_000_000}
+              helperText="Cents are paid in pounds at this rate. Orders already placed keep theirs."
+            />
+            <DecimalInput
+              source="maxPlacedOrderCount"
+              label="Unconfirmed orders"
+              unit="per shopper"
+              min={1}
+              max={1_000_000}
+              isRequired
+              helperText="A shopper at this limit waits for your call before ordering again."
+            />
+            <DecimalInput
+              source="dailySmsCodeLimit"
+              label="Sign-in codes by SMS"
+              unit="per day"
+              max={1_000_000}
+              isRequired
+              helperText="For all shoppers together. It caps the SMS bill."
+            />
+          </Columns>
+        </Section>
+        <Section title="Business details" hint="Printed on every invoice">
+          <Columns weights={[1, 1, 1]}>
+            <ContentInput source="businessName" label="Legal name" maxLength={120} isRequired />
+            <ContentInput source="businessPhone" label="Phone" maxLength={40} />
+            <ContentInput source="businessRegistrationNumber" label="Registration number" maxLength={60} />
+          </Columns>
+          <ContentInput source="businessAddress" label="Address" maxLength={300} multiline />
+        </Section>
+        <SubmitBar label="Save settings" />
+      </Stack>
+    </ActionForm>
+  );
+}
+
+export function SettingsPage(): ReactElement {
+  const settingsQuery = useQuery({
+    ...FORM_QUERY_OPTIONS,
+    queryKey: ['settings'],
+    queryFn: async () => (await getSettings()).data,
+  });
+
+  return (
+    <Page title="Settings">
+      <QueryBoundary query={settingsQuery}>
+        {(settings) => <SettingsForm settings={settings} />}
+      </QueryBoundary>
+    </Page>
+  );
+}

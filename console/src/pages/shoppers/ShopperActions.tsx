@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useRedirect } from 'react-admin';
+import { deleteShopperAccount, reinstateShopper, suspendShopper } from '../../api/generated/sdk.gen';
+import type { OperatorShopper } from '../../api/generated/types.gen';
+import { ActionButton } from '../../components/ActionButton';
+import { DialogButton } from '../../components/DialogButton';
+
+export function ShopperActions({ shopper }: { shopper: OperatorShopper }): ReactElement {
+  const redirect = useRedirect();
+  const path = { id: shopper.id };
+
+  async function deleteAccount(): Promise<string> {
+    await deleteShopperAccount({ path });
+    redirect('list', 'shoppers');
+    return 'Account deleted.';
+  }
+
+  return (
+    <>
+      <DialogButton
+        label="Delete account"
+        color="error"
+        variant="text"
+        title="Delete this account?"
+        message="Do this only at the shopper's request. Unconfirmed orders are cancelled and personal data is erased. Orders and invoices are kept without it. This cannot be undone."
+        initialValues={{}}
+        onSubmit={deleteAccount}
+      />
+      {shopper.suspendedAt === null ? (
+        <DialogButton
+          label="Suspend"
+          color="error"
+          title="Suspend this shopper?"
+          message="They are signed out and cannot sign in. Their unconfirmed orders are cancelled and their reports are discarded."
+          initialValues={{}}
+          onSubmit={() => suspendShopper({ path }).then(() => 'Shopper suspended.')}
+        />
+      ) : (
+        <ActionButton
+          label="Reinstate"
+          onClick={() => reinstateShopper({ path }).then(() => 'Shopper reinstated.')}
+        />
+      )}
+    </>
+  );
+}

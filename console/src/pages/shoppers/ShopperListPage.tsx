@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { OperatorShopper } from '../../api/generated/types.gen';
+import { ItemLabel } from '../../components/ItemLabel';
+import { FilterTabs } from '../../components/lists/FilterTabs';
+import { RecordTable, type Column } from '../../components/lists/RecordTable';
+import { ResourceList } from '../../components/lists/ResourceList';
+import { SearchFilter } from '../../components/lists/SearchFilter';
+import { Page } from '../../components/Page';
+import { StatusChip } from '../../components/StatusChip';
+import { formatDate, formatNumber, formatPhone, formatShopperName } from '../../domain/formats';
+import { getShopperStatus } from '../../domain/statuses';
+
+const STATES = { active: { label: 'Active' }, suspended: { label: 'Suspended' } };
+
+const COLUMNS: Column<OperatorShopper>[] = [
+  {
+    label: 'Shopper',
+    render: (shopper) => (
+      <ItemLabel
+        title={formatShopperName(shopper)}
+        to={`/shoppers/${shopper.id}`}
+        details={[shopper.email, shopper.phone && formatPhone(shopper.phone)]}
+      />
+    ),
+  },
+  { label: 'Joined', render: ({ createdAt }) => formatDate(createdAt) },
+  { label: 'Status', render: (shopper) => <StatusChip {...getShopperStatus(shopper)} /> },
+  { label: 'Orders', align: 'right', render: ({ orderCount }) => formatNumber(orderCount) },
+  {
+    label: 'Failed deliveries',
+    align: 'right',
+    render: ({ failedDeliveryCount }) => formatNumber(failedDeliveryCount),
+  },
+];
+
+export function ShopperListPage(): ReactElement {
+  return (
+    <Page title="Shoppers">
+      <ResourceList
+        tabs={<FilterTabs source="state" choices={STATES} />}
+        filterInputs={<SearchFilter label="Name, email or phone" />}
+        emptyMessage="Shoppers appear here when they create an account in the app."
+      >
+        <RecordTable columns={COLUMNS} hasRecordPage />
+      </ResourceList>
+    </Page>
+  );
+}

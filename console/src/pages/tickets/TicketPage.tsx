@@ -1,0 +1,67 @@
+import { Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { Link } from 'react-admin';
+import { closeTicket } from '../../api/generated/sdk.gen';
+import type { OperatorTicket } from '../../api/generated/types.gen';
+import { useRecordQuery } from '../../api/queries';
+import { Columns } from '../../components/Columns';
+import { DialogButton } from '../../components/DialogButton';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Section } from '../../components/Section';
+import { formatDate, formatDateTime, formatShopperName } from '../../domain/formats';
+import { ORDER_STATUSES, TICKET_STATUSES } from '../../domain/statuses';
+import { OrderItems } from '../orders/OrderItems';
+import { ShopperContact } from '../shoppers/ShopperContact';
+import { TicketConversation } from './TicketConversation';
+
+function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
+  const { id, shopper, order, status } = ticket;
+
+  return (
+    <Page
+      hasBackLink
+      title={formatShopperName(shopper)}
+      subtitle={`Ticket opened ${formatDateTime(ticket.createdAt)}`}
+      status={TICKET_STATUSES[status]}
+      actions={
+        status !== 'closed' && (
+          <DialogButton
+            label="Close ticket"
+            title="Close this ticket?"
+            message="Neither you nor the shopper can reply to a closed ticket."
+            initialValues={{}}
+            onSubmit={() => closeTicket({ path: { id } }).then(() => 'Ticket closed.')}
+          />
+        )
+      }
+    >
+      <Columns weights={[3, 2]}>
+        <TicketConversation ticket={ticket} />
+        <Stack spacing={2}>
+          <Section title="Shopper" action={<Link to={`/shoppers/${shopper.id}`}>View account</Link>}>
+            <ShopperContact {...shopper} />
+          </Section>
+          {order && (
+            <Section
+              title={`Order ${order.number}`}
+              hint={`${ORDER_STATUSES[order.status].label} · ordered ${formatDate(order.createdAt)}`}
+              action={<Link to={`/orders/${order.id}`}>View order</Link>}
+            >
+              <OrderItems order={order} />
+            </Section>
+          )}
+        </Stack>
+      </Columns>
+    </Page>
+  );
+}
+
+export function TicketPage(): ReactElement {
+  const ticketQuery = useRecordQuery<OperatorTicket>();
+  return (
+    <QueryBoundary query={ticketQuery}>
+      {(ticket) => <TicketDetails key={ticket.id} ticket={ticket} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import axios, { type AxiosInstance } from 'axios';
+import { inject } from 'vitest';
+import { TEST_OPERATOR } from '../../../server/dev/test-logins';
+
+function createClient(accessToken?: string) {
+  return axios.create({
+    baseURL: inject('serverUrl'),
+    headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+    proxy: false,
+  });
+}
+
+export const guest = createClient();
+
+const operator = createClient((await guest.post('/auth/password', TEST_OPERATOR)).data.accessToken);
+
+export async function registerShopper() {
+  const credentials = { email: `${randomUUID()}@wislet.test`, password: 'test-password' };
+  const { data: session } = await guest.post('/auth/register', {
+    ...credentials,
+    displayName: 'Test Shopper',
+  });
+  return Object.assign(createClient(session.accessToken), { id: session.user.id, credentials });
+}
+
+/** The product has its own store and one $10 variant, size M, with stock 10. */
+export async function createProduct() {
+  const { data: store } = await operator.post('/operator/stores', { name: `Store ${randomUUID()}` });
+  const { data: product } = await operator.post('/operator/products', {
+    storeId: store.id,
+    categoryId: 'tops',
+    title: { en: 'Linen shirt', ar: 'قميص كتان' },
+    variants: [{ options: { size: 'M' }, priceUsd: 10, stock: 10 }],
+  });
+  return product;
+}
+
+export async function getProduct(productId: string) {
+  return (await guest.get(`/products/${productId}`)).data;
+}
+
+export async function placeOrder(shopper: AxiosInstance, variantId: string, quantity = 1) {
+  await operator.put('/operator/delivery-rates/beirut', { baseUsd: 3, perKgUsd: 0, available: true });
+  const { data: address } = await shopper.post('/addresses', {
+    recipientName: 'Test Recipient',
+    governorate: 'beirut',
+    city: 'Mar Mikhael',
+    street: 'Armenia Street',
+    building: 'Olive building',
+    phone: '03 123 456',
+  });
+  const { data: cart } = await shopper.post('/cart/lines', { variantId, quantity });
+  const body = { addressId: address.id, expectedTotalUsd: cart.subtotalUsd + 3 };
+  return (await shopper.post('/orders', body, { headers: { 'Idempotency-Key': randomUUID() } })).data;
+}
