@@ -39,16 +39,16 @@ const LOCATIONS: Record<
 const ORDERS: DemoOrder[] = [
   { shopper: 'runner', productHandle: 'knit-running-shoes', status: 'delivered', ageHours: 620 },
   { shopper: 'closet', productHandle: 'linen-shirt', status: 'delivered', ageHours: 560 },
-  { shopper: 'home', productHandle: 'wooden-bar-stool', status: 'out_for_delivery', ageHours: 260 },
+  { shopper: 'home', productHandle: 'moulded-armchair', status: 'out_for_delivery', ageHours: 260 },
   {
     shopper: 'film',
-    productHandle: 'tabletop-tripod',
+    productHandle: 'instant-camera',
     status: 'in_transit',
     ageHours: 150,
     ticketMessage: "I'm at work until 5 pm on weekdays. Can the courier come after that?",
   },
-  { shopper: 'balcony', productHandle: 'garden-hand-scoop', status: 'confirmed', ageHours: 30 },
-  { shopper: 'runner', productHandle: 'skipping-rope', status: 'placed', ageHours: 3 },
+  { shopper: 'balcony', productHandle: 'cactus-in-a-clay-pot', status: 'confirmed', ageHours: 30 },
+  { shopper: 'runner', productHandle: 'colour-block-sneakers', status: 'placed', ageHours: 3 },
 ];
 
 function placeDemoOrder(context: DemoContext, { shopper, productHandle }: DemoOrder): Order {

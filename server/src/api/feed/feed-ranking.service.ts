@@ -15,7 +15,7 @@ import {
 import { MAX_RANKED_COUNT } from './feed.schema.js';
 import { listInterestSignals } from './interests.repository.js';
 
-const CANDIDATE_COUNTS = { popular: 40, newest: 20, sampled: 120, perInterest: 20 };
+const CANDIDATE_COUNTS = { popular: 40, newest: 20, sampled: 100, perInterest: 15 };
 const MAX_INTEREST_COUNT = 5;
 // Stock and an image each outweigh all the other terms and the repetition penalty together.
 const SCORE_WEIGHTS = { inStock: 40, hasImage: 20, category: 2, store: 2, popularity: 1.5, newness: 0.5 };

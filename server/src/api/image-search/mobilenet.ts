@@ -17,7 +17,7 @@ const OUTPUT_LAYERS = [`${LAYER_PREFIX}/expanded_conv_12/add`, `${LAYER_PREFIX}/
 const LAST_GRID_SIDE = 7;
 const POOLING_WEIGHTS = createCenterWeights(LAST_GRID_SIDE, 0.3);
 
-export interface Activations {
+interface Activations {
   /** The last convolution, pooled over the image. */
   embedding: Float32Array;
   /** PATCH_COUNT rows of PATCH_DIMENSION_COUNT values from a middle layer. */

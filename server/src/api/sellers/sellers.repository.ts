@@ -68,11 +68,3 @@ export function updateApplicationReview(
     review,
   );
 }
-
-export function hasCategory(database: Database, categoryId: string): boolean {
-  return database.findRow('SELECT 1 FROM categories WHERE id = @categoryId', { categoryId }) !== undefined;
-}
-
-export function isStoreNameTaken(database: Database, name: string): boolean {
-  return database.findRow('SELECT 1 FROM stores WHERE name = @name', { name }) !== undefined;
-}

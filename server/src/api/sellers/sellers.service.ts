@@ -2,15 +2,14 @@ import { getTimestamp } from '../../clock.js';
 import type { Database } from '../../database/database.js';
 import { ApiError, createValidationError, requireFound } from '../../http/api-error.js';
 import type { StorageContext } from '../../storage.js';
+import { findCategoryById } from '../categories/categories.repository.js';
 import { attachMedia } from '../media/media.service.js';
 import { sendNotification } from '../notifications/notifications.service.js';
-import { insertStore } from '../stores/stores.repository.js';
+import { findStoreIdByName, insertStore } from '../stores/stores.repository.js';
 import { DECISION_MESSAGES } from './sellers.messages.js';
 import {
   findApplication,
-  hasCategory,
   insertApplication,
-  isStoreNameTaken,
   listApplications,
   updateApplicationReview,
 } from './sellers.repository.js';
@@ -45,7 +44,7 @@ export function submitApplication(
   const { database, clock } = context;
   return database.runTransaction(() => {
     assertCanApply(context, userId);
-    if (!hasCategory(database, input.category)) {
+    if (findCategoryById(database, input.category) === undefined) {
       throw createValidationError('category', `must be a category id, received ${input.category}`);
     }
     if (input.logoUrl !== null) {
@@ -99,7 +98,7 @@ export function approveApplication(
   return database.runTransaction(() => {
     const application = getUndecidedApplication(database, applicationId);
     const name = approval.storeName ?? application.businessName;
-    if (isStoreNameTaken(database, name)) {
+    if (findStoreIdByName(database, name) !== undefined) {
       throw new ApiError('name_taken', `a store named "${name}" exists; pass another storeName`);
     }
     const storeId = insertStore(database, {
