@@ -58,6 +58,14 @@ describe('a Shopify product', () => {
     expect(product.description.en).toBe('Care\n\nWash & dry\nIron\n\n• Linen');
   });
 
+  it('has a line for each row of a table in its description', async () => {
+    const html = '<table><tr><th>Size</th> <th>Chest</th></tr><tr><td>M</td>\n<td>96</td></tr></table>';
+
+    const { product } = await importIntoNewShop(buildShopifyCsv({ 'Body (HTML)': html }));
+
+    expect(product.description.en).toBe('Size | Chest\nM | 96');
+  });
+
   it('has Arabic text in ar', async () => {
     const { product } = await importIntoNewShop(buildShopifyCsv({ Title: 'غطاء iPhone 15 Pro Max' }));
 

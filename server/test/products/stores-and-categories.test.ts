@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
@@ -57,6 +58,19 @@ describe('a category', () => {
       .post('/operator/categories')
       .send({ ...BELTS, parentId: 'bags' })
       .expect(400);
+  });
+
+  it('makes its products searchable by its new name', async () => {
+    const server = await createTestServer();
+    const product = createTestProduct(server, { categoryId: 'hats' });
+
+    await createOperator(server)
+      .put('/operator/categories/hats')
+      .send({ name: { en: 'Millinery', ar: 'قبعات' }, sizeSupported: false })
+      .expect(200);
+    await server.runDueJobs();
+
+    expect((await server.guest.get('/products?q=millinery')).body.items).toMatchObject([{ id: product.id }]);
   });
 
   it('keeps its id when it is renamed', async () => {

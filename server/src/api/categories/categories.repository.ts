@@ -62,3 +62,17 @@ export function updateCategoryFields(database: Database, categoryId: string, upd
     { ...update.name, categoryId, sizeSupported: Number(update.sizeSupported) },
   );
 }
+
+/** Includes the products of its subcategories. */
+export function listCategoryProductIds(
+  database: Database,
+  query: { categoryId: string; afterId: string; limit: number },
+): string[] {
+  const column = isRootCategory(database, query.categoryId) ? 'root_category_id' : 'category_id';
+  return database
+    .listRows<{ id: number }>(
+      `SELECT id FROM products WHERE ${column} = @categoryId AND id > @afterId ORDER BY id LIMIT @limit`,
+      query,
+    )
+    .map(({ id }) => String(id));
+}

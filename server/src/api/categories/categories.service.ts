@@ -1,5 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/database.js';
 import { ApiError, createValidationError, requireFound } from '../../http/api-error.js';
+import { enqueueJob } from '../../jobs/job.js';
+import type { StorageContext } from '../../storage.js';
+import { republishCategoryProductsJob } from './categories.jobs.js';
 import {
   findCategoryById,
   insertCategory,
@@ -58,10 +62,19 @@ export function createCategory(database: Database, category: CategoryInput): Cat
   });
 }
 
-export function updateCategory(database: Database, categoryId: string, update: CategoryUpdate): Category {
+export function updateCategory(
+  context: StorageContext,
+  categoryId: string,
+  update: CategoryUpdate,
+): Category {
+  const { database } = context;
   return database.runTransaction(() => {
-    assertNameAvailable(database, { ...getCategory(database, categoryId), ...update });
+    const category = getCategory(database, categoryId);
+    assertNameAvailable(database, { ...category, ...update });
     updateCategoryFields(database, categoryId, update);
+    if (!isDeepStrictEqual(category.name, update.name)) {
+      enqueueJob(context, republishCategoryProductsJob, { categoryId, afterId: '0' });
+    }
     return getCategory(database, categoryId);
   });
 }

@@ -30,6 +30,6 @@ export const operatorCategoryRoutes = [
     body: categoryUpdateSchema,
     response: categorySchema,
     auditFields: ['name', 'sizeSupported'],
-    handler: ({ context, params, body }) => updateCategory(context.database, params.id, body),
+    handler: ({ context, params, body }) => updateCategory(context, params.id, body),
   }),
 ];

@@ -2,7 +2,7 @@ import { formatBeirutDate, getTimestamp } from '../../clock.js';
 import type { StorageContext } from '../../storage.js';
 import { addDays } from '../orders/beirut-days.js';
 import { OPEN_STATUSES } from '../orders/order-transitions.js';
-import { countProductsWithIssue } from '../products/operator-products.repository.js';
+import { countProductIssues } from '../products/operator-products.repository.js';
 import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
 import type { Dashboard } from './dashboard.schema.js';
 
@@ -16,9 +16,7 @@ export function getDashboard({ database, clock }: StorageContext): Dashboard {
       orderCount: countOrdersInStatus(database, status),
     })),
     ...getQueueCounts(database),
-    missingTranslationCount: countProductsWithIssue(database, 'missing_translation'),
-    missingImageCount: countProductsWithIssue(database, 'missing_image'),
-    failedImageCount: countProductsWithIssue(database, 'failed_image'),
+    ...countProductIssues(database),
     dailySales: Array.from({ length: SALES_DAY_COUNT }, (_, index) =>
       getDailySales(database, addDays(firstDate, index)),
     ),

@@ -6,7 +6,7 @@ import { governorateSchema } from '../delivery/delivery.schema.js';
 import { variantOptionsSchema } from '../products/products.schema.js';
 import { orderSchema, orderStatusSchema, statusUpdateSchema } from './orders.schema.js';
 
-const MAX_BULK_ORDER_COUNT = 1000;
+const MAX_BULK_ORDER_COUNT = 10_000;
 
 const orderIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_ORDER_COUNT);
 

@@ -9,6 +9,8 @@ import type {
   ProductIssue,
 } from './operator-products.schema.js';
 
+const NO_LIMIT = -1;
+
 interface SummaryRow extends Pick<
   OperatorProductSummary,
   'storeName' | 'categoryId' | 'imageUrl' | 'variantCount' | 'stock'
@@ -26,15 +28,16 @@ const CONDITION_SQL_BY_ISSUE: Record<ProductIssue, string> = {
   missing_translation: `is_listed = 1
     AND (title_en = '' OR title_ar = '' OR (description_en = '') <> (description_ar = ''))`,
   missing_image: 'is_listed = 1 AND image_url IS NULL',
-  failed_image: `is_listed = 1
-    AND products.id IN (SELECT product_id FROM product_images WHERE download_error IS NOT NULL)`,
+  failed_image: `products.id IN (
+    SELECT DISTINCT product_id FROM product_images WHERE download_error IS NOT NULL AND product_id < @beforeId
+    ORDER BY product_id DESC LIMIT @subqueryLimit)`,
   inactive: 'is_listed = 0',
 };
 
 const MATCHES_TEXT_SQL = `products.id IN (
   SELECT * FROM (
     SELECT rowid FROM product_titles WHERE product_titles MATCH @titleQuery AND rowid < CAST(@beforeId AS INTEGER)
-    ORDER BY rowid DESC LIMIT iif(@hasOtherFilter, -1, @limit + 1)
+    ORDER BY rowid DESC LIMIT @subqueryLimit
   )
   UNION ALL SELECT product_id FROM variants WHERE sku = @q COLLATE NOCASE)`;
 
@@ -82,14 +85,23 @@ export function listOperatorProducts(
       titleQuery: buildTitleQuery(q),
       storeId,
       categoryId,
-      hasOtherFilter: Number((storeId ?? categoryId ?? issue) !== undefined),
+      // With no other filter to reject rows, a subquery can stop after one page.
+      subqueryLimit:
+        [q, storeId, categoryId, issue].filter(Boolean).length === 1 ? query.limit + 1 : NO_LIMIT,
     },
   );
   return createPage(rows, query.limit, mapSummaryRow);
 }
 
-export function countProductsWithIssue(database: Database, issue: ProductIssue): number {
-  return database.countRows(
-    `SELECT count(*) AS rowCount FROM products WHERE ${CONDITION_SQL_BY_ISSUE[issue]}`,
+export function countProductIssues(database: Database): {
+  missingTranslationCount: number;
+  missingImageCount: number;
+  failedImageCount: number;
+} {
+  return database.getRow(
+    `SELECT
+       (SELECT count(*) FROM products WHERE ${CONDITION_SQL_BY_ISSUE.missing_translation}) AS missingTranslationCount,
+       (SELECT count(*) FROM products WHERE ${CONDITION_SQL_BY_ISSUE.missing_image}) AS missingImageCount,
+       (SELECT count(DISTINCT product_id) FROM product_images WHERE download_error IS NOT NULL) AS failedImageCount`,
   );
 }

@@ -6,7 +6,7 @@ import { attributeSchema, sizeChartRowSchema, variantSchema } from './products.s
 
 const productIssueSchema = z.enum(['missing_translation', 'missing_image', 'failed_image', 'inactive']).meta({
   id: 'ProductIssue',
-  description: 'inactive is a product that is not for sale; the others are for sale.',
+  description: 'The two missing_ issues apply only to products for sale; inactive is any that is not.',
 });
 export type ProductIssue = z.infer<typeof productIssueSchema>;
 

@@ -2,6 +2,7 @@ import type { Route } from '../../http/route.js';
 import type { JobDefinition } from '../../jobs/job.js';
 import { cleanUpCatalogImportJob, runCatalogImportJob } from '../catalog-import/catalog-import.jobs.js';
 import { catalogImportRoutes } from '../catalog-import/catalog-import.routes.js';
+import { republishCategoryProductsJob } from '../categories/categories.jobs.js';
 import { operatorCategoryRoutes } from '../categories/operator-categories.routes.js';
 import { dashboardRoutes } from '../dashboard/dashboard.routes.js';
 import { invoiceRoutes } from '../invoices/invoices.routes.js';
@@ -22,4 +23,5 @@ export const operationsJobs: JobDefinition[] = [
   runCatalogImportJob,
   cleanUpCatalogImportJob,
   downloadProductImageJob,
+  republishCategoryProductsJob,
 ];

@@ -3,6 +3,7 @@ import { MAX_DESCRIPTION_LENGTH } from '../../products/product-limits.js';
 
 const SKIPPED_SELECTORS = ['img', 'script', 'style', 'iframe', 'noscript', 'svg', 'title', 'hr'];
 const BLOCK_SELECTORS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote'];
+const LATER_CELL_SELECTORS = ['td + td', 'th + td', 'th + th'];
 
 const OPTIONS: HtmlToTextOptions = {
   wordwrap: false,
@@ -10,11 +11,12 @@ const OPTIONS: HtmlToTextOptions = {
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'ul', options: { itemPrefix: '• ' } },
-    {
-      selector: 'table',
-      format: 'dataTable',
-      options: { uppercaseHeaderCells: false, maxColumnWidth: Infinity },
-    },
+    { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
+    ...LATER_CELL_SELECTORS.map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { prefix: ' | ' },
+    })),
     ...SKIPPED_SELECTORS.map((selector) => ({ selector, format: 'skip' })),
     ...BLOCK_SELECTORS.map((selector) => ({ selector, format: 'paragraph' })),
   ],

@@ -29,7 +29,7 @@ export interface SourceProduct {
 }
 
 /** Both counts include what is not for sale. */
-export interface SourceCatalog {
+interface SourceCatalog {
   products: SourceProduct[];
   productCount: number;
   variantCount: number;
