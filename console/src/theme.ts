@@ -40,6 +40,7 @@ export const theme = createTheme({
     MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: 16 } } },
     MuiTextField: { defaultProps: INPUT_DEFAULTS },
     MuiFormControl: { defaultProps: INPUT_DEFAULTS },
+    RaSelectInput: { defaultProps: { margin: 'none' } },
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
     MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: '#FFFFFF' } } },
     MuiStack: { defaultProps: { useFlexGap: true } },

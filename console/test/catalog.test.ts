@@ -48,6 +48,16 @@ describe('an operator', () => {
     expect(await searchProducts('صابون غار')).toMatchObject([{ priceUsd: 4.5 }]);
   });
 
+  it('is told when a new variant repeats the options of another', async () => {
+    const page = await openConsole(`/products/${(await createProduct()).id}`);
+
+    await clickButton(page, 'Add variant');
+    await page.getByRole('group', { name: 'Variant 2' }).getByLabel('Size').fill('m');
+    await clickButton(page, 'Save product');
+
+    await waitForText(page, 'Variants 1 and 2 have the same options.');
+  });
+
   it('applies a size chart to the selected products', async () => {
     const product = await createProduct();
     const page = await openConsole(getListPath('products', { storeId: product.storeId }));

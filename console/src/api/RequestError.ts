@@ -38,7 +38,10 @@ export function convertToRequestError(error: unknown): RequestError {
   // A proxy's own error page has none of these members.
   const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
   const { code, detail, errors = [] } = problem ?? {};
-  const message = code === 'invalid_import_file' ? detail : code && MESSAGES_BY_CODE[code];
+  if (code === 'invalid_import_file' && detail !== undefined) {
+    return new RequestError('The file cannot be imported. Nothing was changed.', code, { file: detail });
+  }
+  const message = code && MESSAGES_BY_CODE[code];
   const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));
   return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors);
 }

@@ -1,7 +1,7 @@
-import { Button, Card, type ButtonProps } from '@mui/material';
+import { Box, Button, type ButtonProps } from '@mui/material';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Form, RecordContextProvider } from 'react-admin';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { useActionRunner, type Action } from '../api/useActionRunner';
 
 export interface ActionFormProps<Values> extends PropsWithChildren {
@@ -45,8 +45,10 @@ interface SubmitButtonProps extends Pick<ButtonProps, 'color' | 'disabled'> {
 
 export function SubmitButton({ label, ...props }: SubmitButtonProps): ReactElement {
   const { isSubmitting } = useFormState();
+  const { clearErrors } = useFormContext();
+  // A server error whose path names no input would otherwise block every later submit.
   return (
-    <Button {...props} type="submit" variant="contained" loading={isSubmitting}>
+    <Button {...props} type="submit" variant="contained" loading={isSubmitting} onClick={() => clearErrors()}>
       {label}
     </Button>
   );
@@ -55,8 +57,17 @@ export function SubmitButton({ label, ...props }: SubmitButtonProps): ReactEleme
 /** Keeps a page's submit button in view while the form scrolls. */
 export function SubmitBar(props: SubmitButtonProps): ReactElement {
   return (
-    <Card sx={{ position: 'sticky', bottom: 8, zIndex: 2, padding: 1.5, textAlign: 'end' }}>
+    <Box
+      sx={{
+        position: 'sticky',
+        bottom: 0,
+        zIndex: 2,
+        paddingBlock: 1.5,
+        textAlign: 'end',
+        backgroundColor: 'background.default',
+      }}
+    >
       <SubmitButton {...props} />
-    </Card>
+    </Box>
   );
 }

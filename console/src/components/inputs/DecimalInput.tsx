@@ -18,6 +18,8 @@ interface DecimalInputProps extends NumberRules {
   source: string;
   label: string;
   unit?: string;
+  /** Pads the shown number to decimalCount places. */
+  isMoney?: boolean;
   helperText?: string;
 }
 
@@ -37,8 +39,21 @@ function validateNumber(
   return value > max ? `At most ${formatNumber(max)}` : undefined;
 }
 
+function formatValue(value: FieldValue, minimumFractionDigits = 0): FieldValue {
+  return typeof value === 'number'
+    ? value.toLocaleString('en-US', { minimumFractionDigits, maximumFractionDigits: 20 })
+    : value;
+}
+
 /** Accepts Arabic-Indic digits and commas, and shows the number that it read once it loses focus. */
-export function DecimalInput({ source, label, unit, helperText, ...rules }: DecimalInputProps): ReactElement {
+export function DecimalInput({
+  source,
+  label,
+  unit,
+  isMoney,
+  helperText,
+  ...rules
+}: DecimalInputProps): ReactElement {
   const [typedText, setTypedText] = useState<string>();
   const {
     id,
@@ -55,7 +70,7 @@ export function DecimalInput({ source, label, unit, helperText, ...rules }: Deci
       id={id}
       inputRef={ref}
       label={label}
-      value={typedText ?? (field.value as FieldValue)}
+      value={typedText ?? formatValue(field.value as FieldValue, isMoney ? rules.decimalCount : 0)}
       onChange={({ target }) => {
         setTypedText(target.value);
         field.onChange(target.value);

@@ -70,7 +70,8 @@ export function ResourceList({
       disableSyncWithLocation={filter !== undefined}
       storeKey={filter === undefined ? undefined : false}
     >
-      <Card sx={{ overflow: 'clip' }}>
+      {/* The margin lets the last rows scroll clear of the selection bar. */}
+      <Card sx={{ '&:has([role=toolbar])': { marginBottom: 10 } }}>
         {tabs}
         {filterInputs && (
           <FilterLiveForm debounce={300}>

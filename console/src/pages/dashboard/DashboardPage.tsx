@@ -54,7 +54,7 @@ export function DashboardPage(): ReactElement {
                 to={getListPath('tickets', { status: 'open' })}
               />
               <CountTile
-                label="Seller applications to review"
+                label="Applications to review"
                 count={dashboard.activeApplicationCount}
                 to={getListPath('seller-applications', {})}
               />
@@ -64,7 +64,7 @@ export function DashboardPage(): ReactElement {
                 to="/reported-posts"
               />
               <CountTile
-                label="Account deletions in progress"
+                label="Accounts being deleted"
                 count={dashboard.pendingDeletionCount}
                 to="/pending-deletions"
               />

@@ -1,7 +1,8 @@
 import { LinearProgress } from '@mui/material';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useGetList } from 'react-admin';
 import { startCatalogImport } from '../../api/generated/sdk.gen';
-import type { CatalogImport } from '../../api/generated/types.gen';
+import type { CatalogImport, Store } from '../../api/generated/types.gen';
 import { useRecordQuery } from '../../api/queries';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
@@ -17,7 +18,13 @@ import { ImportReportSections } from './ImportReportSections';
 
 const PROGRESS_POLL_INTERVAL_MS = 500;
 
-function ImportState({ id, status, processedCount, totalCount }: CatalogImport): ReactElement {
+function StoreProductsButton({ storeName }: { storeName: string }): ReactNode {
+  const { data: stores } = useGetList<Store>('stores', { filter: { q: storeName } });
+  const store = stores?.find(({ name }) => name.toLowerCase() === storeName.toLowerCase());
+  return store && <LinkButton label="View products" to={getListPath('products', { storeId: store.id })} />;
+}
+
+function ImportState({ id, status, options, processedCount, totalCount }: CatalogImport): ReactElement {
   const progress = `${formatNumber(processedCount)} of ${formatCount(totalCount, 'product')}`;
 
   async function startImport(): Promise<undefined> {
@@ -44,7 +51,7 @@ function ImportState({ id, status, processedCount, totalCount }: CatalogImport):
       );
     case 'completed':
       return (
-        <Notice tone="primary" action={<LinkButton label="View products" to={getListPath('products', {})} />}>
+        <Notice tone="primary" action={<StoreProductsButton storeName={options.storeName} />}>
           The import is complete. Images appear as they are downloaded.
         </Notice>
       );

@@ -18,7 +18,7 @@ function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement
 
   return (
     <DialogButton
-      label="Correct"
+      label="Edit address"
       variant="text"
       size="small"
       title="Correct the address"

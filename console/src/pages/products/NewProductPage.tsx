@@ -3,6 +3,7 @@ import { useRedirect } from 'react-admin';
 import { createProduct } from '../../api/generated/sdk.gen';
 import { ActionForm } from '../../components/ActionForm';
 import { Page } from '../../components/Page';
+import { assertValidOptions } from './assertValidOptions';
 import { ProductFields } from './ProductFields';
 import { buildProductInput, NEW_PRODUCT_VALUES, type ProductValues } from './productValues';
 
@@ -10,6 +11,7 @@ export function NewProductPage(): ReactElement {
   const redirect = useRedirect();
 
   async function saveProduct(values: ProductValues): Promise<string> {
+    assertValidOptions(values);
     const { data: product } = await createProduct({ body: buildProductInput(values) });
     redirect('edit', 'products', product.id);
     return 'Product created.';

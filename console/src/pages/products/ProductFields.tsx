@@ -1,7 +1,7 @@
 import { Box, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import type { OperatorProduct } from '../../api/generated/types.gen';
 import { useCategoriesQuery } from '../../api/queries';
 import { SubmitBar } from '../../components/ActionForm';
@@ -20,6 +20,8 @@ import { SizeChartInput } from './SizeChartInput';
 import { VariantsSection } from './VariantsSection';
 
 function PendingImageNotices({ product }: { product: OperatorProduct }): ReactElement {
+  // Retrying reloads the product, which could discard unsaved edits.
+  const { isDirty } = useFormState();
   const failedImages = product.pendingImages.filter(({ downloadError }) => downloadError !== null);
   const queuedCount = product.pendingImages.length - failedImages.length;
 
@@ -29,7 +31,7 @@ function PendingImageNotices({ product }: { product: OperatorProduct }): ReactEl
         <Notice tone="info">Waiting to download {formatCount(queuedCount, 'image')} from the store.</Notice>
       )}
       {failedImages.length > 0 && (
-        <Notice action={<RetryDownloadsButton productIds={[product.id]} />}>
+        <Notice action={!isDirty && <RetryDownloadsButton productIds={[product.id]} />}>
           <strong>{formatCount(failedImages.length, 'image')} could not be downloaded.</strong> Retry, or add
           your own.
           {failedImages.map(({ sourceUrl, downloadError }) => (

@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { getPreferredText } from '../../domain/formats';
 import { getSaleStatus } from '../../domain/statuses';
+import { assertValidOptions } from './assertValidOptions';
 import { ProductFields } from './ProductFields';
 import {
   buildProductUpdate,
@@ -52,6 +53,7 @@ function ProductEditor({ product }: { product: OperatorProduct }): ReactElement 
   }
 
   async function saveProduct(values: ProductValues): Promise<string> {
+    assertValidOptions(values);
     // The product goes first: its request is safe to repeat if the variants are refused.
     const update = buildProductUpdate(product, values);
     if (Object.keys(update).length > 0) {

@@ -34,8 +34,8 @@ function CategoryButton({ productIds }: { productIds: string[] }): ReactElement 
 function SizeChartButton({ productIds }: { productIds: string[] }): ReactElement {
   async function applyRows({ sizeRows }: { sizeRows: SizeLabelRow[] }): Promise<string> {
     const rows = sizeRows.filter(hasMeasurement);
-    if (rows.length === 0) {
-      throw new RequestError('Enter at least one measurement.');
+    if (rows.length === 0 || rows.some(({ size }) => size.trim() === '')) {
+      throw new RequestError('Enter a size and at least one measurement for it.');
     }
     const { changedCount } = (await applySizeChart({ body: { productIds, rows } })).data;
     return `The sizes matched ${changedCount} of ${formatCount(productIds.length, 'product')}.`;

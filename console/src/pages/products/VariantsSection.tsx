@@ -10,7 +10,7 @@ import { NEW_VARIANT_VALUES, type ProductValues } from './productValues';
 
 // A product can have 2,048 variants, far more inputs than a form renders quickly.
 const PAGE_SIZE = 20;
-const PRICE_RULES = { min: 0.01, max: 1_000_000, decimalCount: 2 };
+const PRICE_RULES = { min: 0.01, max: 1_000_000, decimalCount: 2, isMoney: true };
 
 interface VariantRowProps {
   index: number;
@@ -21,7 +21,7 @@ interface VariantRowProps {
 
 function VariantRow({ index, optionNames, onRemove }: VariantRowProps): ReactElement {
   const source = `variants.${index}`;
-  const gridTemplateColumns = `${'minmax(96px, 1fr) '.repeat(optionNames.length + 4)} minmax(140px, 2fr) 116px`;
+  const gridTemplateColumns = `${'minmax(96px, 1fr) '.repeat(optionNames.length)} repeat(4, 104px) minmax(140px, 1fr) 116px`;
 
   return (
     <Box

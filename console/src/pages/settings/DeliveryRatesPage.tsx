@@ -12,7 +12,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 
-const CHARGE_RULES = { unit: 'USD', max: 1000, decimalCount: 2, isRequired: true };
+const CHARGE_RULES = { unit: 'USD', max: 1000, decimalCount: 2, isMoney: true, isRequired: true };
 
 function DeliveryRatesForm({ storedRates }: { storedRates: DeliveryRate[] }): ReactElement {
   async function saveRates({ rates }: { rates: DeliveryRate[] }): Promise<string> {
