@@ -1,4 +1,5 @@
 import { BuiltInAssistant } from './api/assistant/built-in/built-in-assistant.js';
+import { preloadSearchIndex } from './api/search/search.service.js';
 import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';
@@ -38,7 +39,7 @@ await runEntryPoint(async () => {
     port: environment.PORT,
   });
   context.logger.info({ host: environment.HOST, port: server.port }, 'server started');
-  await waitForShutdownSignal();
+  await Promise.all([preloadSearchIndex(context), waitForShutdownSignal()]);
   await server.stopServer();
   context.logger.info('server stopped');
 });

@@ -62,11 +62,18 @@ export function findTransliterations(word: string, arabicWords: ArabicWordSet): 
       .concat(rules.get('')),
   );
   const readings: Reading[] = [];
+  const lowestCostsByState = new Map<string, number>();
 
   function extendPrefix(index: number, arabicPrefix: string, cost: number): void {
     if (cost > MAX_COST || (arabicPrefix !== '' && !arabicWords.hasArabicPrefix(arabicPrefix))) {
       return;
     }
+    // Without this check, a run of vowels has exponentially many paths to each prefix.
+    const stateKey = `${index} ${arabicPrefix}`;
+    if (cost >= (lowestCostsByState.get(stateKey) ?? Infinity)) {
+      return;
+    }
+    lowestCostsByState.set(stateKey, cost);
     if (index === word.length && arabicWords.hasWord(arabicPrefix)) {
       readings.push({ word: arabicPrefix, cost, method: 'transliteration' });
     }

@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import { readVocabularyDirectory } from './vocabulary-files.js';
 
 // The section names of the vocabulary files; docs/search.md and docs/assistant.md describe them.
-const conceptKindSchema = z.enum([
+const CONCEPT_KINDS = [
   'product',
   'colour',
   'size',
@@ -14,8 +13,8 @@ const conceptKindSchema = z.enum([
   'subject',
   'property',
   'field',
-]);
-export type ConceptKind = z.infer<typeof conceptKindSchema>;
+] as const;
+export type ConceptKind = (typeof CONCEPT_KINDS)[number];
 
 export const LANGUAGES = ['en', 'ar', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -31,6 +30,14 @@ export interface Concept {
   evidence: string[];
 }
 
+function parseConceptKind(section: string): ConceptKind {
+  const kind = CONCEPT_KINDS.find((candidate) => candidate === section);
+  if (kind === undefined) {
+    throw new Error(`vocabulary section must be one of ${CONCEPT_KINDS.join(', ')}, received "${section}"`);
+  }
+  return kind;
+}
+
 /** A row that repeats an id adds its names to that concept and replaces its kind. */
 export function loadConcepts(directoryNames: string[]): Map<string, Concept> {
   const conceptsById = new Map<string, Concept>();
@@ -39,7 +46,7 @@ export function loadConcepts(directoryNames: string[]): Map<string, Concept> {
   for (const { section, columns } of directoryNames.flatMap(readVocabularyDirectory)) {
     const [en = [], ar = [], fr = [], broaderIds = [], evidence = []] = columns;
     const [id = ''] = en;
-    const kind = conceptKindSchema.parse(section);
+    const kind = parseConceptKind(section);
     const concept: Concept = conceptsById.get(id) ?? {
       id,
       kind,

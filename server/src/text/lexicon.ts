@@ -4,7 +4,7 @@ import { Multimap } from './multimap.js';
 import type { Reading } from './reading.js';
 import { splitWords } from './words.js';
 
-export interface ConceptName {
+interface ConceptName {
   concept: Concept;
   language: Language;
   text: string;
@@ -16,12 +16,21 @@ export interface NameMatch extends ConceptName {
   isCorrected: boolean;
 }
 
+const MAX_EXTRA_COST = 0.45;
+
+/** readings are sorted by cost. A longer name must not win through a remote reading of one of its words. */
+function findLikelyReading(readings: Reading[], word: string): Reading | undefined {
+  const maxCost = (readings[0]?.cost ?? 0) + MAX_EXTRA_COST;
+  return readings.find((reading) => reading.word === word && reading.cost <= maxCost);
+}
+
 /** The concepts of some vocabulary directories, indexed by their names. */
 export class Lexicon {
   readonly dictionary = new Dictionary();
   readonly conceptsById: Map<string, Concept>;
   readonly namesByConcept = new Multimap<Concept, ConceptName>();
   readonly namesByFirstLetter = new Multimap<string, ConceptName>();
+  readonly namesByLastWord = new Multimap<string, ConceptName>();
   private readonly namesByFirstWord = new Multimap<string, ConceptName>();
 
   constructor(directoryNames: string[]) {
@@ -47,7 +56,7 @@ export class Lexicon {
     for (const firstReading of readingsByIndex[startIndex] ?? []) {
       for (const name of this.namesByFirstWord.get(firstReading.word)) {
         const readings = name.words.map((word, offset) =>
-          readingsByIndex[startIndex + offset]?.find((reading) => reading.word === word),
+          findLikelyReading(readingsByIndex[startIndex + offset] ?? [], word),
         );
         if (readings.every((reading) => reading !== undefined)) {
           matches.push({
@@ -79,6 +88,7 @@ export class Lexicon {
     const [firstWord = ''] = name.words;
     this.namesByConcept.add(name.concept, name);
     this.namesByFirstWord.add(firstWord, name);
+    this.namesByLastWord.add(name.words.at(-1) ?? '', name);
     this.namesByFirstLetter.add(firstWord.charAt(0), name);
     for (const word of name.words) {
       this.dictionary.addWord(word);

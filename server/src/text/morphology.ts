@@ -12,16 +12,17 @@ const ARABIC_SUFFIXES = 'ه ات ين ون ان ي يه ا و ها هن هم ن 
 // The endings that replace a final ة.
 const FEMININE_SUFFIXES = 'ات ي ا ت تو تا ته تها تي تك تن تهن تهم تين تان'.split(' ');
 
+export const INFLECTION_COST = { plural: 0.05, arabicEnding: 0.3, englishDerivation: 0.4 };
 const AFFIX_COST = 0.15;
 const AFFIX_LETTER_COST = 0.05;
 const TWO_LETTER_BASE_COST = 0.25;
 
-export interface BaseForm {
+interface BaseForm {
   word: string;
   cost: number;
 }
 
-export function removeArticle(word: string): string {
+function removeArticle(word: string): string {
   return word.replace(ARTICLE_PATTERN, '');
 }
 
@@ -34,7 +35,9 @@ export function stemWord(word: string): string {
 }
 
 function removePluralEnding(word: string): string {
-  return word.replace(/(?:ies|es|(?<!s)s|[ey])$/, '');
+  return removeArticle(word)
+    .replace(/(?:ies|es|(?<!s)s|[ey])$/, '')
+    .replace(/ات$/, 'ه');
 }
 
 /** For two words with one stem. `bags` is closer to `bag` than `leggings` is to `leg`. */
@@ -42,10 +45,10 @@ export function getInflectionCost(word: string, otherWord: string): number {
   if (removeArticle(word) === removeArticle(otherWord)) {
     return 0;
   }
-  if (hasArabicLetter(word)) {
-    return 0.3;
+  if (removePluralEnding(word) === removePluralEnding(otherWord)) {
+    return INFLECTION_COST.plural;
   }
-  return removePluralEnding(word) === removePluralEnding(otherWord) ? 0.05 : 0.4;
+  return hasArabicLetter(word) ? INFLECTION_COST.arabicEnding : INFLECTION_COST.englishDerivation;
 }
 
 function getAffixCost(affix: string): number {

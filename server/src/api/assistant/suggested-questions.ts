@@ -25,8 +25,11 @@ export function listSuggestedQuestions(product: Product): LocalizedText[] {
   const answerQuestion = createProductAnswerer(product);
   const isAnswered = (text: string): boolean =>
     answerQuestion({ text, history: [], interfaceLocale: 'en' }).sources.length > 0;
-  return CANDIDATE_QUESTIONS.filter(({ en, ar }) => isAnswered(en) && isAnswered(ar)).slice(
-    0,
-    SUGGESTION_COUNT,
-  );
+  const questions: LocalizedText[] = [];
+  for (const question of CANDIDATE_QUESTIONS) {
+    if (questions.length < SUGGESTION_COUNT && isAnswered(question.en) && isAnswered(question.ar)) {
+      questions.push(question);
+    }
+  }
+  return questions;
 }

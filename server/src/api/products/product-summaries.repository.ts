@@ -56,6 +56,13 @@ function mapSummaryRow(row: ProductSummaryRow): ProductSummary {
   };
 }
 
+export function getPriceBounds(query: ProductListQuery): { minPriceCents: number; maxPriceCents: number } {
+  return {
+    minPriceCents: convertUsdToCents(query.minPriceUsd ?? 0),
+    maxPriceCents: convertUsdToCents(query.maxPriceUsd ?? MAX_PRICE_USD),
+  };
+}
+
 export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {
   const { categoryId, storeId } = query;
   const conditions = joinConditions([
@@ -68,11 +75,10 @@ export function listProductSummaries(database: Database, query: ProductListQuery
     `${SELECT_SUMMARY_SQL} WHERE ${conditions} AND ${RANGE_SQL_BY_SORT[query.sort]} LIMIT @limit + 1`,
     {
       ...getPageBounds(query),
+      ...getPriceBounds(query),
       categoryId,
       storeId,
       cursorPriceCents: query.cursor?.[1],
-      minPriceCents: convertUsdToCents(query.minPriceUsd ?? 0),
-      maxPriceCents: convertUsdToCents(query.maxPriceUsd ?? MAX_PRICE_USD),
     },
   );
   return createPage(rows, query.limit, mapSummaryRow, (row) => [row.id, row.priceCents]);

@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.js';
 import { Dictionary } from '../../text/dictionary.js';
 import { Multimap } from '../../text/multimap.js';
 import { hasDigit, splitWords } from '../../text/words.js';
-import type { Occurrences } from './occurrences.js';
+import { encodeOccurrence, isInTitle, replaceOccurrences, type Occurrences } from './occurrences.js';
 import {
   findSearchableText,
   getLatestRevision,
@@ -13,20 +13,28 @@ import {
   type SearchDocument,
 } from './search-index.repository.js';
 
-const OCCURRENCE_CACHE_BYTES = 32 * 1024 * 1024;
-const CACHE_ENTRY_OVERHEAD_BYTES = 256;
-// Above this share of changed products, reading the index's words is faster than splitting the products' text.
+const OCCURRENCE_CACHE_BYTES = 40 * 1024 * 1024;
+const CACHE_ENTRY_OVERHEAD_BYTES = 2048;
+// Reading a rarer word from SQLite takes well under a millisecond.
+const MIN_PRELOADED_FIELD_COUNT = 700;
+const REVISION_BATCH_SIZE = 500;
+// Above this share of changed products, reading the whole index is faster than splitting the products' text.
 const MAX_INCREMENTAL_SHARE = 0.1;
 
-/** The part of the search index that is kept in memory: its words, and each product's filter and sort keys. */
+/** The part of the search index that is kept in memory: words, frequent occurrences, and filter and sort keys. */
 export class CatalogIndex {
   /** Indexed by product id. */
   readonly documents: (SearchDocument | undefined)[] = [];
+  /** Copies of document fields that are read for every match, where an object per product would be slow. */
+  readonly titleEnWordCounts: number[] = [];
+  readonly titleArWordCounts: number[] = [];
+  readonly headPositions: number[] = [];
   /** Omits words with digits. It may hold words that no product has any longer; those have no occurrences. */
   readonly dictionary = new Dictionary();
   readonly titleWordsByFirstLetter = new Multimap<string, string>();
   revision = 0;
   private readonly titleCountsByWord = new Map<string, number>();
+  private readonly scratchArraysByName = new Map<string, Int32Array>();
   private readonly occurrencesByWord = new LRUCache<string, Occurrences>({
     maxSize: OCCURRENCE_CACHE_BYTES,
     sizeCalculation: (occurrences) => occurrences.byteLength + CACHE_ENTRY_OVERHEAD_BYTES,
@@ -38,23 +46,18 @@ export class CatalogIndex {
   /** Reads the changes that any connection has committed since the last call. */
   applyChanges(): void {
     const latestRevision = getLatestRevision(this.database);
-    if (latestRevision === this.revision) {
-      return;
-    }
-    const changedDocuments = listSearchDocuments(this.database, this.revision);
-    for (const document of changedDocuments) {
-      this.documents[document.productId] = document;
-    }
-    if (changedDocuments.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
-      for (const { word, titleCount } of listIndexedWords(this.database)) {
-        this.addWord(word, titleCount);
-      }
-    } else {
-      for (const { productId } of changedDocuments) {
-        this.addProductWords(String(productId));
+    const changedProductIds: number[] = [];
+    for (let revision = this.revision; revision < latestRevision; revision += REVISION_BATCH_SIZE) {
+      for (const document of listSearchDocuments(this.database, revision, REVISION_BATCH_SIZE)) {
+        this.setDocument(document);
+        changedProductIds.push(document.productId);
       }
     }
-    this.occurrencesByWord.clear();
+    if (changedProductIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
+      this.reloadWords();
+    } else if (changedProductIds.length > 0) {
+      this.updateWords([...new Set(changedProductIds)].sort((first, second) => first - second));
+    }
     this.revision = latestRevision;
   }
 
@@ -65,6 +68,25 @@ export class CatalogIndex {
   /** An estimate, for ordering words by frequency: an edited product counts again. */
   getTitleCount(word: string): number {
     return this.titleCountsByWord.get(word) ?? 0;
+  }
+
+  /** Returns zeros, one per product id. The next call with the same name reuses the array. */
+  resetScratchArray(name: string): Int32Array {
+    const previousArray = this.scratchArraysByName.get(name);
+    const array =
+      previousArray?.length === this.documents.length
+        ? previousArray.fill(0)
+        : new Int32Array(this.documents.length);
+    this.scratchArraysByName.set(name, array);
+    return array;
+  }
+
+  private setDocument(document: SearchDocument): void {
+    const { productId } = document;
+    this.documents[productId] = document;
+    this.titleEnWordCounts[productId] = document.titleEnWordCount;
+    this.titleArWordCounts[productId] = document.titleArWordCount;
+    this.headPositions[productId] = document.headPosition;
   }
 
   private addWord(word: string, titleCount: number): void {
@@ -80,16 +102,33 @@ export class CatalogIndex {
     }
   }
 
-  private addProductWords(productId: string): void {
-    const text = findSearchableText(this.database, productId);
-    if (text === undefined) {
-      return;
+  private reloadWords(): void {
+    this.occurrencesByWord.clear();
+    for (const { word, titleCount, fieldCount } of listIndexedWords(this.database)) {
+      this.addWord(word, titleCount);
+      if (fieldCount >= MIN_PRELOADED_FIELD_COUNT) {
+        this.getOccurrences(word);
+      }
     }
-    for (const word of splitWords(`${text.titleEn} ${text.titleAr}`)) {
-      this.addWord(word, this.getTitleCount(word) + 1);
+  }
+
+  private updateWords(productIds: number[]): void {
+    const newOccurrencesByWord = new Multimap<string, number>();
+    for (const productId of productIds) {
+      const text = findSearchableText(this.database, String(productId));
+      const fieldTexts =
+        text === undefined ? [] : [text.titleEn, text.titleAr, text.details, text.description];
+      for (const [field, fieldText] of fieldTexts.entries()) {
+        for (const [position, word] of splitWords(fieldText).entries()) {
+          const occurrence = encodeOccurrence(productId, field, position);
+          newOccurrencesByWord.add(word, occurrence);
+          this.addWord(word, this.getTitleCount(word) + Number(isInTitle(occurrence)));
+        }
+      }
     }
-    for (const word of splitWords(`${text.details} ${text.description}`)) {
-      this.addWord(word, 0);
+    for (const [word, occurrences] of [...this.occurrencesByWord.entries()].reverse()) {
+      const replacements = new Uint32Array(newOccurrencesByWord.get(word));
+      this.occurrencesByWord.set(word, replaceOccurrences(occurrences, productIds, replacements));
     }
   }
 }

@@ -1,38 +1,85 @@
 export const FIELD = { titleEn: 0, titleAr: 1, details: 2, description: 3 };
-export const FIELD_COUNT = 4;
-export const POSITION_COUNT = 4096;
+export const FIELD_SHIFT = 8;
+export const PRODUCT_ID_SHIFT = 10;
+/** Every later word of a field also has this position, so it matches alone but not as part of a phrase. */
+export const MAX_POSITION = 255;
 
-/** Where a word occurs, in ascending order. Each is `(productId * FIELD_COUNT + field) * POSITION_COUNT + position`. */
-export type Occurrences = Float64Array;
+/** Where a word occurs, in ascending order. Each holds a 22-bit product id, a 2-bit field and an 8-bit position. */
+export type Occurrences = Uint32Array;
+
+export function encodeOccurrence(productId: number, field: number, position: number): number {
+  return ((productId << PRODUCT_ID_SHIFT) | (field << FIELD_SHIFT) | Math.min(position, MAX_POSITION)) >>> 0;
+}
 
 export function getProductId(occurrence: number): number {
-  return Math.floor(occurrence / (FIELD_COUNT * POSITION_COUNT));
+  return occurrence >>> PRODUCT_ID_SHIFT;
 }
 
 export function getField(occurrence: number): number {
-  return Math.floor(occurrence / POSITION_COUNT) - getProductId(occurrence) * FIELD_COUNT;
+  return (occurrence >>> FIELD_SHIFT) & 0b11;
 }
 
 export function getPosition(occurrence: number): number {
-  return occurrence - Math.floor(occurrence / POSITION_COUNT) * POSITION_COUNT;
+  return occurrence & MAX_POSITION;
 }
 
-/** Keeps each occurrence that has one of neighbours between minOffset and maxOffset positions from it. */
-export function filterByNeighbour(
-  occurrences: Occurrences,
-  neighbours: Occurrences,
-  minOffset: number,
-  maxOffset: number,
-): Occurrences {
-  const keptOccurrences: number[] = [];
-  let neighbourIndex = 0;
-  for (const occurrence of occurrences) {
-    while ((neighbours[neighbourIndex] ?? Infinity) < occurrence + minOffset) {
-      neighbourIndex++;
-    }
-    if ((neighbours[neighbourIndex] ?? Infinity) <= occurrence + maxOffset) {
-      keptOccurrences.push(occurrence);
+export function isInTitle(occurrence: number): boolean {
+  return getField(occurrence) <= FIELD.titleAr;
+}
+
+/** Returns the index of the first occurrence that is not less than value, by binary search. */
+function findLowerBound(occurrences: Occurrences, value: number): number {
+  let low = 0;
+  let high = occurrences.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((occurrences[middle] ?? 0) < value) {
+      low = middle + 1;
+    } else {
+      high = middle;
     }
   }
-  return Float64Array.from(keptOccurrences);
+  return low;
+}
+
+/** Returns Infinity if every occurrence is less than min. */
+export function findNextOccurrence(occurrences: Occurrences, min: number): number {
+  return occurrences[findLowerBound(occurrences, min)] ?? Infinity;
+}
+
+export function hasOccurrenceBetween(occurrences: Occurrences, min: number, max: number): boolean {
+  return findNextOccurrence(occurrences, min) <= max;
+}
+
+/** Returns occurrences in which each of productIds, which must be ascending, has those of replacements instead. */
+export function replaceOccurrences(
+  occurrences: Occurrences,
+  productIds: number[],
+  replacements: Occurrences,
+): Occurrences {
+  const findStart = (list: Occurrences, productId: number): number =>
+    findLowerBound(list, encodeOccurrence(productId, 0, 0));
+  const segments: Occurrences[] = [];
+  let copiedCount = 0;
+  for (const productId of productIds) {
+    const [start, end] = [findStart(occurrences, productId), findStart(occurrences, productId + 1)];
+    const [newStart, newEnd] = [findStart(replacements, productId), findStart(replacements, productId + 1)];
+    if (start < end || newStart < newEnd) {
+      segments.push(occurrences.subarray(copiedCount, start), replacements.subarray(newStart, newEnd));
+      copiedCount = end;
+    }
+  }
+  return segments.length === 0
+    ? occurrences
+    : concatenateOccurrences([...segments, occurrences.subarray(copiedCount)]);
+}
+
+function concatenateOccurrences(segments: Occurrences[]): Occurrences {
+  const occurrences = new Uint32Array(segments.reduce((length, segment) => length + segment.length, 0));
+  let offset = 0;
+  for (const segment of segments) {
+    occurrences.set(segment, offset);
+    offset += segment.length;
+  }
+  return occurrences;
 }

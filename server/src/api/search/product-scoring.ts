@@ -1,44 +1,47 @@
 import type { CatalogIndex } from './catalog-index.js';
 import { ClauseMatches, GRADE } from './clause-matching.js';
-import type { Clause } from './query-clauses.js';
+import { isRequiredClause, type Clause } from './query-clauses.js';
 
 const WEIGHT_BY_ROLE: Record<Clause['role'], number> = {
   subject: 1,
+  qualifier: 0.6,
   modifier: 0.8,
   excluded: -0.3,
   absent: 0.7,
 };
-const ADJACENCY_WEIGHT = 0.2;
+const ADJACENCY_SCORE = 2000;
 
-/** How each product matches a whole query. The typed arrays are indexed by product id. */
+/** How each product matches a whole query. Its arrays, indexed by product id, are valid until the next instance is created. */
 export class ProductScores {
-  /** The products that match a subject: a red mug is no result for "red dress". */
-  readonly productIds: number[] = [];
-  private readonly isResult: Uint8Array;
-  private readonly scores: Float32Array;
-  private readonly matchedWordCounts: Uint8Array;
-  private readonly hasWeakSubject: Uint8Array;
+  /** The products that match a noun: a red mug is no result for "red dress". */
+  readonly productIds: Int32Array;
+  private readonly isResult: Int32Array;
+  private readonly scores: Int32Array;
+  private readonly matchedWordCounts: Int32Array;
+  private readonly hasWeakNoun: Int32Array;
   private readonly wordCount: number;
+  private resultCount = 0;
 
   constructor(index: CatalogIndex, clauses: Clause[]) {
-    const { length } = index.documents;
-    this.isResult = new Uint8Array(length);
-    this.scores = new Float32Array(length);
-    this.matchedWordCounts = new Uint8Array(length);
-    this.hasWeakSubject = new Uint8Array(length);
-    const requiredClauses = clauses.filter(({ role }) => role === 'subject' || role === 'modifier');
+    this.productIds = index.resetScratchArray('resultIds');
+    this.isResult = index.resetScratchArray('isResult');
+    this.scores = index.resetScratchArray('scores');
+    this.matchedWordCounts = index.resetScratchArray('matchedWordCounts');
+    this.hasWeakNoun = index.resetScratchArray('hasWeakNoun');
+    const requiredClauses = clauses.filter(isRequiredClause);
     this.wordCount = requiredClauses.length;
 
-    const subjectRole = clauses.some(({ role }) => role === 'subject') ? 'subject' : 'modifier';
-    let previousMatches: ClauseMatches | undefined;
+    const hasSubject = clauses.some(({ role }) => role === 'subject');
+    const previousTitleMasks = index.resetScratchArray('previousTitleMasks');
     for (const clause of clauses) {
       const matches = new ClauseMatches(index, clause);
-      this.addScores(matches, WEIGHT_BY_ROLE[clause.role], previousMatches);
+      this.addScores(matches, WEIGHT_BY_ROLE[clause.role], previousTitleMasks);
       if (requiredClauses.includes(clause)) {
-        this.countMatches(matches, clause.role === subjectRole);
-        previousMatches = matches;
+        this.countMatches(matches, clause.role !== 'modifier' || !hasSubject);
+        previousTitleMasks.set(matches.titleMasks);
       }
     }
+    this.productIds = this.productIds.subarray(0, this.resultCount);
   }
 
   getScore(productId: number): number {
@@ -49,37 +52,38 @@ export class ProductScores {
     return this.matchedWordCounts[productId] === this.wordCount;
   }
 
-  /** Lists the products that match the most words; if any has the subjects in its title or details, only those. */
-  listBestMatchIds(): number[] {
-    const getTier = (productId: number): number =>
-      2 * (this.matchedWordCounts[productId] ?? 0) - (this.hasWeakSubject[productId] ?? 0);
-    const bestTier = this.productIds.reduce((tier, productId) => Math.max(tier, getTier(productId)), 0);
-    return this.productIds.filter((productId) => getTier(productId) === bestTier);
+  /** Rises with the number of words matched, and is one lower if a noun is matched only weakly. */
+  getTier(productId: number): number {
+    return 2 * (this.matchedWordCounts[productId] ?? 0) - (this.hasWeakNoun[productId] ?? 0);
   }
 
-  private addScores(matches: ClauseMatches, roleWeight: number, previousMatches?: ClauseMatches): void {
+  findBestTier(): number {
+    return this.productIds.reduce((tier, productId) => Math.max(tier, this.getTier(productId)), 0);
+  }
+
+  private addScores(matches: ClauseMatches, roleWeight: number, previousTitleMasks: Int32Array): void {
     const weight = roleWeight * matches.calculateRarity();
     for (const productId of matches.productIds) {
-      const previousMask = previousMatches?.titleMasks[productId] ?? 0;
+      const previousMask = previousTitleMasks[productId] ?? 0;
       const neighbourMask = previousMask | (previousMask << 1) | (previousMask >> 1);
       const isAdjacent = ((matches.titleMasks[productId] ?? 0) & neighbourMask) !== 0;
-      const score = matches.getScore(productId) + (isAdjacent ? ADJACENCY_WEIGHT : 0);
+      const score = matches.getScore(productId) + (isAdjacent ? ADJACENCY_SCORE : 0);
       this.scores[productId] = (this.scores[productId] ?? 0) + weight * score;
     }
   }
 
-  private countMatches(matches: ClauseMatches, isSubject: boolean): void {
+  private countMatches(matches: ClauseMatches, isNoun: boolean): void {
     for (const productId of matches.productIds) {
       const grade = matches.grades[productId];
       if (grade !== GRADE.related) {
         this.matchedWordCounts[productId] = (this.matchedWordCounts[productId] ?? 0) + 1;
       }
-      if (isSubject && grade === GRADE.weak) {
-        this.hasWeakSubject[productId] = 1;
+      if (isNoun && grade === GRADE.weak) {
+        this.hasWeakNoun[productId] = 1;
       }
-      if (isSubject && this.isResult[productId] === 0) {
+      if (isNoun && this.isResult[productId] === 0) {
         this.isResult[productId] = 1;
-        this.productIds.push(productId);
+        this.productIds[this.resultCount++] = productId;
       }
     }
   }

@@ -4,6 +4,7 @@ import {
   inflectPhrase,
   listConceptPhrases,
   listJoinedPhrases,
+  listOtherSensePhrases,
   listSplitPhrases,
   removeRedundantPhrases,
   scalePhrases,
@@ -12,13 +13,19 @@ import {
 import { isEnglishTerm, type QueryTerm, type QueryWord } from './query-terms.js';
 
 const FRENCH_HOMOGRAPH_WEIGHT = 0.55;
+const COST_PENALTY = 2;
 const PART_OF_NAME_WEIGHT = 0.85;
 
 /** One word of the query, which a product matches by containing any of phrases. */
 export interface Clause {
   phrases: Phrase[];
-  /** excluded: the word follows "without". absent: phrases such as "no straw", which say that the product lacks it. */
-  role: 'subject' | 'modifier' | 'excluded' | 'absent';
+  /** A title with one of these has the word, but names another kind of product. */
+  otherSensePhrases?: Phrase[];
+  /**
+   * subject: names the product. qualifier: another noun. modifier: a colour, material, audience or style.
+   * excluded: follows "without". absent: phrases such as "no straw", which say that the product lacks it.
+   */
+  role: 'subject' | 'qualifier' | 'modifier' | 'excluded' | 'absent';
 }
 
 function listLiteralPhrases(index: CatalogIndex, word: QueryWord, queryWords: QueryWord[]): Phrase[] {
@@ -39,7 +46,7 @@ function listSynonymPhrases(index: CatalogIndex, names: NameMatch[], isEnglishQu
   return names.flatMap(({ concept, language, cost }) =>
     scalePhrases(
       listConceptPhrases(index, concept),
-      isEnglishQuery && language === 'fr' ? FRENCH_HOMOGRAPH_WEIGHT : 1 - (cost - lowestCost),
+      isEnglishQuery && language === 'fr' ? FRENCH_HOMOGRAPH_WEIGHT : 1 - COST_PENALTY * (cost - lowestCost),
     ),
   );
 }
@@ -55,36 +62,68 @@ function listAbsencePhrases(index: CatalogIndex, { text, catalogReading }: Query
   ].flatMap((words) => inflectPhrase(index, words));
 }
 
-export function buildClauses(index: CatalogIndex, terms: QueryTerm[]): Clause[] {
-  const queryWords = terms.flatMap((term) => term.words);
+function buildTermClauses(
+  index: CatalogIndex,
+  term: QueryTerm,
+  terms: QueryTerm[],
+  role: Clause['role'],
+): Clause[] {
+  const { words, names } = term;
+  const queryWords = terms.flatMap((other) => other.words);
   const isEnglishQuery = terms.every(isEnglishTerm);
+  const termPhrases = listSynonymPhrases(index, names, isEnglishQuery);
+  const productName = names.find(({ concept }) => concept.kind === 'product');
+  const otherSensePhrases =
+    productName && words.length === 1 ? listOtherSensePhrases(index, productName.concept) : [];
+  const contentWords = words.filter((word) => word.names[0]?.concept.kind !== 'stopword');
+
+  return (contentWords.length > 0 ? contentWords : words).flatMap((word): Clause[] => {
+    const wordPhrases = words.length > 1 ? listSynonymPhrases(index, word.names, isEnglishQuery) : [];
+    const phrases = removeRedundantPhrases([
+      ...listLiteralPhrases(index, word, queryWords),
+      ...termPhrases,
+      ...scalePhrases(wordPhrases, PART_OF_NAME_WEIGHT),
+    ]);
+    const clause = { phrases, otherSensePhrases, role };
+    return role === 'excluded'
+      ? [{ phrases: listAbsencePhrases(index, word), role: 'absent' }, clause]
+      : [clause];
+  });
+}
+
+/** Arabic and French name the product first: "chargeur téléphone" asks for a charger. */
+function findHeadTerm(terms: QueryTerm[]): QueryTerm | undefined {
+  return terms.every(isEnglishTerm)
+    ? undefined
+    : terms.find(({ names }) => names.some(({ concept }) => concept.kind === 'product'));
+}
+
+export function buildClauses(index: CatalogIndex, terms: QueryTerm[]): Clause[] {
+  const headTerm = findHeadTerm(terms.filter(({ role }) => role === 'subject' || role === 'modifier'));
   const clauses: Clause[] = [];
   let isNegated = false;
 
-  for (const { words, names, role } of terms) {
-    if (role === 'stopword' || role === 'negation') {
+  for (const term of terms) {
+    if (term.role === 'negation') {
+      isNegated = clauses.length > 0;
+    } else if (term.role === 'stopword') {
       // A stop word after the excluded words ends the negation: "without straw for kids".
-      isNegated = role === 'negation' ? clauses.length > 0 : isNegated && clauses.at(-1)?.role !== 'excluded';
-      continue;
-    }
-    const termPhrases = listSynonymPhrases(index, names, isEnglishQuery);
-    const contentWords = words.filter((word) => word.names[0]?.concept.kind !== 'stopword');
-    for (const word of contentWords.length > 0 ? contentWords : words) {
-      const wordPhrases = words.length > 1 ? listSynonymPhrases(index, word.names, isEnglishQuery) : [];
-      const phrases = removeRedundantPhrases([
-        ...listLiteralPhrases(index, word, queryWords),
-        ...termPhrases,
-        ...scalePhrases(wordPhrases, PART_OF_NAME_WEIGHT),
-      ]);
-      if (isNegated) {
-        clauses.push({ phrases: listAbsencePhrases(index, word), role: 'absent' });
-      }
-      clauses.push({ phrases, role: isNegated ? 'excluded' : role });
+      isNegated &&= clauses.at(-1)?.role !== 'excluded';
+    } else {
+      const otherRole = term.role === 'subject' && headTerm !== undefined ? 'qualifier' : term.role;
+      const role = term === headTerm ? 'subject' : otherRole;
+      clauses.push(...buildTermClauses(index, term, terms, isNegated ? 'excluded' : role));
     }
   }
 
   // A query of stop words alone, such as `AND`, is searched as it is.
   return clauses.length > 0
     ? clauses
-    : queryWords.map(({ text }) => ({ phrases: inflectPhrase(index, [text]), role: 'subject' }));
+    : terms
+        .flatMap((term) => term.words)
+        .map(({ text }) => ({ phrases: inflectPhrase(index, [text]), role: 'subject' }));
+}
+
+export function isRequiredClause({ role }: Clause): boolean {
+  return role !== 'excluded' && role !== 'absent';
 }

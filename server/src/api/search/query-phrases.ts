@@ -1,4 +1,5 @@
 import { listDescendants, type Concept } from '../../text/concepts.js';
+import { INFLECTION_COST } from '../../text/morphology.js';
 import { hasDigit, splitQuantity } from '../../text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { getSearchLexicon } from './query-terms.js';
@@ -10,7 +11,6 @@ const WEIGHT = {
   broaderConcept: 0.35,
   respelling: 0.9,
 };
-const MAX_NAME_INFLECTION_COST = 0.05;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 /** Consecutive words of the catalogue. weight is 1 for what the shopper typed, and less for a looser equivalent. */
@@ -27,7 +27,7 @@ export function scalePhrases(phrases: Phrase[], factor: number): Phrase[] {
 export function inflectPhrase(
   index: CatalogIndex,
   words: string[],
-  maxCost = MAX_NAME_INFLECTION_COST,
+  maxCost = INFLECTION_COST.plural,
 ): Phrase[] {
   let phrases: Phrase[] = [{ words: [], weight: 1 }];
   for (const word of words) {
@@ -90,6 +90,15 @@ export function listConceptPhrases(index: CatalogIndex, concept: Concept): Phras
     ...scalePhrases(listPhrases(listDescendants(concept)), WEIGHT.narrowerConcept),
     ...scalePhrases(listPhrases(concept.broaderConcepts), WEIGHT.broaderConcept),
   ];
+}
+
+/** Lists the names of other products that end in a name of concept: "coffee pot" for `pot`. */
+export function listOtherSensePhrases(index: CatalogIndex, concept: Concept): Phrase[] {
+  const relatedConcepts = [concept, ...listDescendants(concept)];
+  return concept.names.en
+    .flatMap((name) => getSearchLexicon().namesByLastWord.get(name))
+    .filter((name) => name.words.length > 1 && !relatedConcepts.includes(name.concept))
+    .flatMap((name) => inflectPhrase(index, name.words));
 }
 
 /** Drops repeated phrases, and those that end in a word that matches at least as well alone. */

@@ -1,89 +1,85 @@
-import { createPage, type Page } from '../../http/pagination.js';
-import { MAX_PRICE_USD } from '../../http/schemas.js';
-import { convertUsdToCents } from '../../money.js';
 import type { ProductListQuery } from '../products/products.schema.js';
 import type { CatalogIndex } from './catalog-index.js';
 import type { ProductScores } from './product-scoring.js';
 import type { SearchDocument } from './search-index.repository.js';
 
-// A cursor holds integers, so a score is scaled. The bonus is above any scaled score.
-const SCORE_SCALE = 10_000;
-const EVERY_WORD_BONUS = 1_000_000_000;
+// A cursor holds non-negative integers. The offset is above any score and any price.
+const RANK_OFFSET = 200_000_000;
+
+export interface SearchQuery extends Omit<ProductListQuery, 'minPriceUsd' | 'maxPriceUsd'> {
+  q: string;
+  minPriceCents: number;
+  maxPriceCents: number;
+}
 
 /** Results are ordered by descending rank, then by descending id. */
-interface RankedProduct {
+export interface SearchResult {
   id: number;
   rank: number;
 }
 
-const RANK_GETTERS: Record<
-  ProductListQuery['sort'],
-  (document: SearchDocument, scores: ProductScores) => number
-> = {
-  relevance: ({ productId }, scores) =>
-    Math.round(scores.getScore(productId) * SCORE_SCALE) +
-    (scores.matchesEveryWord(productId) ? EVERY_WORD_BONUS : 0),
-  newest: () => 0,
-  price_asc: ({ priceCents }) => convertUsdToCents(MAX_PRICE_USD) - priceCents,
-  price_desc: ({ priceCents }) => priceCents,
-};
-
-function isBefore(first: RankedProduct, second: RankedProduct): boolean {
-  return first.rank === second.rank ? first.id > second.id : first.rank > second.rank;
+function createRankGetter(
+  { documents }: CatalogIndex,
+  scores: ProductScores,
+  { sort }: SearchQuery,
+): (id: number) => number {
+  switch (sort) {
+    case 'relevance':
+      return (id) => scores.getScore(id) + (scores.matchesEveryWord(id) ? RANK_OFFSET : 0);
+    case 'newest':
+      return () => 0;
+    case 'price_asc':
+      return (id) => RANK_OFFSET - (documents[id]?.priceCents ?? 0);
+    case 'price_desc':
+      return (id) => documents[id]?.priceCents ?? 0;
+  }
 }
 
-function createFilter(query: ProductListQuery): (document: SearchDocument) => boolean {
-  const minPriceCents = convertUsdToCents(query.minPriceUsd ?? 0);
-  const maxPriceCents = convertUsdToCents(query.maxPriceUsd ?? MAX_PRICE_USD);
-  return ({ priceCents, storeId, categoryId, rootCategoryId }) =>
-    priceCents >= minPriceCents &&
-    priceCents <= maxPriceCents &&
-    (query.storeId === undefined || Number(query.storeId) === storeId) &&
+function isBefore(first: SearchResult, id: number, rank: number): boolean {
+  return first.rank === rank ? first.id > id : first.rank > rank;
+}
+
+function matchesFilters(query: SearchQuery, document: SearchDocument | undefined): boolean {
+  return (
+    document !== undefined &&
+    document.priceCents >= query.minPriceCents &&
+    document.priceCents <= query.maxPriceCents &&
+    (query.storeId === undefined || Number(query.storeId) === document.storeId) &&
     (query.categoryId === undefined ||
-      query.categoryId === categoryId ||
-      query.categoryId === rootCategoryId);
+      query.categoryId === document.categoryId ||
+      query.categoryId === document.rootCategoryId)
+  );
 }
 
-function decodeCursor(index: CatalogIndex, scores: ProductScores, query: ProductListQuery): RankedProduct {
-  const [id = 0, rank = Infinity] = query.cursor ?? [];
-  const document = index.documents[id];
-  // Any change to the catalogue shifts every score, so the page continues from the product's current one.
-  return query.sort === 'relevance' && document !== undefined && scores.getScore(id) > 0
-    ? { id, rank: RANK_GETTERS.relevance(document, scores) }
-    : { id, rank };
-}
-
-/** Returns a page of product ids. */
-export function selectResultPage(
+/** Returns the first limit + 1 results after the cursor, which is cheaper than sorting all of them. */
+export function selectResults(
   index: CatalogIndex,
   scores: ProductScores,
-  query: ProductListQuery,
-): Page<number> {
-  const matchesFilters = createFilter(query);
-  const getRank = RANK_GETTERS[query.sort];
-  const cursor = decodeCursor(index, scores, query);
-  // Holds the first limit + 1 results in order, which is cheaper than sorting all of them.
-  const results: RankedProduct[] = [];
+  query: SearchQuery,
+): SearchResult[] {
+  const getRank = createRankGetter(index, scores, query);
+  const isByRelevance = query.sort === 'relevance';
+  const [cursorId = 0, cursorRank = Infinity] = query.cursor ?? [];
+  // Any change to the catalogue shifts every score, so a page continues from the last product's current one.
+  const cursor = {
+    id: cursorId,
+    rank: isByRelevance && scores.getScore(cursorId) > 0 ? getRank(cursorId) : cursorRank,
+  };
+  // Without this, the cheapest weak match would come before every good one.
+  const minTier = isByRelevance ? 0 : scores.findBestTier();
+  const results: SearchResult[] = [];
 
-  for (const id of (query.sort === 'relevance'
-    ? scores.productIds
-    : scores.listBestMatchIds()
-  ).toReversed()) {
-    const document = index.documents[id];
-    if (document === undefined || !matchesFilters(document)) {
-      continue;
-    }
-    const product = { id, rank: getRank(document, scores) };
+  // The ids mostly ascend, and a tie goes to the higher id, so the reverse order needs fewer insertions.
+  for (let position = scores.productIds.length - 1; position >= 0; position--) {
+    const id = scores.productIds[position] ?? 0;
+    const rank = getRank(id);
     const lastResult = results[query.limit];
-    if (isBefore(cursor, product) && (lastResult === undefined || isBefore(product, lastResult))) {
-      results.splice(results.findLastIndex((result) => isBefore(result, product)) + 1, 0, product);
+    const isOnPage =
+      isBefore(cursor, id, rank) && (lastResult === undefined || !isBefore(lastResult, id, rank));
+    if (isOnPage && scores.getTier(id) >= minTier && matchesFilters(query, index.documents[id])) {
+      results.splice(results.findLastIndex((result) => isBefore(result, id, rank)) + 1, 0, { id, rank });
       results.splice(query.limit + 1);
     }
   }
-  return createPage(
-    results,
-    query.limit,
-    ({ id }) => id,
-    ({ id, rank }) => [id, rank],
-  );
+  return results;
 }

@@ -1,8 +1,8 @@
 import type { Database } from '../../database/database.js';
 import type { LocalizedText } from '../../http/schemas.js';
-import { FIELD, FIELD_COUNT, POSITION_COUNT, type Occurrences } from './occurrences.js';
+import { FIELD, FIELD_SHIFT, MAX_POSITION, PRODUCT_ID_SHIFT, type Occurrences } from './occurrences.js';
 
-export interface SearchableText {
+interface SearchableText {
   titleEn: string;
   titleAr: string;
   details: string;
@@ -73,52 +73,52 @@ export function getLatestRevision(database: Database): number {
   ).revision;
 }
 
-export function listSearchDocuments(database: Database, afterRevision: number): SearchDocument[] {
-  return database.listRows<SearchDocument>(
-    `SELECT product_id AS productId, store_id AS storeId, category_id AS categoryId,
-       root_category_id AS rootCategoryId, price_cents AS priceCents, head_position AS headPosition,
-       title_en_word_count AS titleEnWordCount, title_ar_word_count AS titleArWordCount
+export function listSearchDocuments(
+  database: Database,
+  afterRevision: number,
+  revisionCount: number,
+): SearchDocument[] {
+  // Objects from JSON.parse share their layout and short strings, so they need less memory than rows.
+  const { documents } = database.getRow<{ documents: string }>(
+    `SELECT json_group_array(json_object(
+       'productId', product_id, 'storeId', store_id, 'categoryId', category_id,
+       'rootCategoryId', root_category_id, 'priceCents', price_cents, 'headPosition', head_position,
+       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count
+     )) AS documents
      FROM product_search_documents CROSS JOIN products ON products.id = product_id
-     WHERE revision > @afterRevision`,
-    { afterRevision },
+     WHERE revision > @afterRevision AND revision <= @afterRevision + @revisionCount`,
+    { afterRevision, revisionCount },
   );
+  return JSON.parse(documents) as SearchDocument[];
 }
 
-export function listIndexedWords(database: Database): { word: string; titleCount: number }[] {
+export function listIndexedWords(
+  database: Database,
+): { word: string; titleCount: number; fieldCount: number }[] {
   return database.listRows(
-    `SELECT term AS word, sum(iif(col IN ('title_en', 'title_ar'), doc, 0)) AS titleCount
-     FROM product_search_words WHERE term NOT GLOB '*[0-9]*' GROUP BY term`,
+    `SELECT term AS word, sum(iif(col IN ('title_en', 'title_ar'), doc, 0)) AS titleCount, sum(doc) AS fieldCount
+     FROM product_search_words GROUP BY term`,
   );
 }
 
+/** The SQL expression equals encodeOccurrence. */
 export function listOccurrences(database: Database, word: string): Occurrences {
-  // One JSON array crosses into JavaScript several times faster than a row per occurrence.
+  // One JSON array crosses into JavaScript faster than a row per occurrence.
   const { occurrences } = database.getRow<{ occurrences: string }>(
     `SELECT json_group_array(
-       (doc * ${FIELD_COUNT} + CASE col
+       (doc << ${PRODUCT_ID_SHIFT}) + (CASE col
          WHEN 'description' THEN ${FIELD.description} WHEN 'title_en' THEN ${FIELD.titleEn}
          WHEN 'details' THEN ${FIELD.details} ELSE ${FIELD.titleAr}
-       END) * ${POSITION_COUNT} + min(offset, ${POSITION_COUNT - 1})
+       END << ${FIELD_SHIFT}) + min(offset, ${MAX_POSITION})
      ) AS occurrences
      FROM product_search_occurrences WHERE term = @word`,
     { word },
   );
-  return Float64Array.from(JSON.parse(occurrences) as number[]);
+  return new Uint32Array(JSON.parse(occurrences) as number[]);
 }
 
-/** Lists the titles of products that contain a phrase of every group. A phrase holds words from splitWords. */
-export function listMatchingTitles(
-  database: Database,
-  phraseGroups: string[][],
-  { isTitleOnly, limit }: { isTitleOnly: boolean; limit: number },
-): LocalizedText[] {
-  if (phraseGroups.length === 0 || phraseGroups.some((phrases) => phrases.length === 0)) {
-    return [];
-  }
-  const expression = phraseGroups.map((phrases) => `("${phrases.join('" OR "')}")`).join(' AND ');
-  return database.listRows<LocalizedText>(
-    `SELECT products.title_ar AS ar, products.title_en AS en
-     FROM product_search(@expression) CROSS JOIN products ON products.id = product_search.rowid LIMIT @limit + 0`,
-    { expression: isTitleOnly ? `{title_en title_ar}: (${expression})` : expression, limit },
-  );
+export function getProductTitle(database: Database, productId: number): LocalizedText {
+  return database.getRow('SELECT title_ar AS ar, title_en AS en FROM products WHERE id = @productId', {
+    productId,
+  });
 }

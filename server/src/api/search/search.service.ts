@@ -1,8 +1,13 @@
+import { createPage } from '../../http/pagination.js';
 import type { StorageContext } from '../../storage.js';
-import { listProductSummaries, listProductSummariesByIds } from '../products/product-summaries.repository.js';
+import {
+  getPriceBounds,
+  listProductSummaries,
+  listProductSummariesByIds,
+} from '../products/product-summaries.repository.js';
 import type { ProductList, ProductListQuery } from '../products/products.schema.js';
 import type { SearchSuggestion } from './search.schema.js';
-import type { searchProductIds, suggestQueries } from './search.worker.js';
+import type { searchProducts, suggestQueries } from './search.worker.js';
 
 const WORKER_URL = new URL('./search.worker.js', import.meta.url);
 
@@ -13,8 +18,22 @@ export async function listProducts(
   if (query.q === undefined || query.q === '') {
     return { ...listProductSummaries(database, query), interpretation: null };
   }
-  const page = await workerPools.runTask<typeof searchProductIds>(WORKER_URL, 'searchProductIds', query);
-  return { ...page, items: listProductSummariesByIds(database, page.items) };
+  const { results, interpretation } = await workerPools.runTask<typeof searchProducts>(
+    WORKER_URL,
+    'searchProducts',
+    {
+      ...query,
+      ...getPriceBounds(query),
+      q: query.q,
+    },
+  );
+  const { items: productIds, nextCursor } = createPage(
+    results,
+    query.limit,
+    ({ id }) => id,
+    ({ id, rank }) => [id, rank],
+  );
+  return { items: listProductSummariesByIds(database, productIds), nextCursor, interpretation };
 }
 
 export async function listSearchSuggestions(
@@ -23,4 +42,9 @@ export async function listSearchSuggestions(
 ): Promise<SearchSuggestion[]> {
   const texts = await workerPools.runTask<typeof suggestQueries>(WORKER_URL, 'suggestQueries', queryText);
   return texts.map((text) => ({ text }));
+}
+
+/** Starts the worker thread and loads the index, so that the first shopper who searches does not wait for it. */
+export async function preloadSearchIndex(context: StorageContext): Promise<void> {
+  await listSearchSuggestions(context, '');
 }

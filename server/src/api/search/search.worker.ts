@@ -1,31 +1,40 @@
 import type { Database } from '../../database/database.js';
-import type { Page } from '../../http/pagination.js';
-import type { ProductList, ProductListQuery } from '../products/products.schema.js';
+import type { LocalizedText } from '../../http/schemas.js';
 import { CatalogIndex } from './catalog-index.js';
 import { ProductScores } from './product-scoring.js';
 import { buildClauses } from './query-clauses.js';
 import { describeInterpretation } from './query-interpretation.js';
 import { parseQueryTerms } from './query-terms.js';
-import { selectResultPage } from './result-paging.js';
+import { selectResults, type SearchQuery, type SearchResult } from './result-paging.js';
 import { buildSuggestions } from './suggestions.js';
+
+const PAGE_CACHE_KIB = 2048;
 
 const indexesByDatabase = new WeakMap<Database, CatalogIndex>();
 
 function getCurrentIndex(database: Database): CatalogIndex {
-  const index = indexesByDatabase.get(database) ?? new CatalogIndex(database);
-  indexesByDatabase.set(database, index);
+  let index = indexesByDatabase.get(database);
+  if (index === undefined) {
+    // CatalogIndex caches what it reads, so a large page cache would hold the same data twice.
+    database.connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+    index = new CatalogIndex(database);
+    indexesByDatabase.set(database, index);
+  }
   index.applyChanges();
   return index;
 }
 
-export function searchProductIds(
+export function searchProducts(
   database: Database,
-  query: ProductListQuery,
-): Page<number> & Pick<ProductList, 'interpretation'> {
+  query: SearchQuery,
+): { results: SearchResult[]; interpretation: LocalizedText | null } {
   const index = getCurrentIndex(database);
-  const terms = parseQueryTerms(index, query.q ?? '');
+  const terms = parseQueryTerms(index, query.q);
   const scores = new ProductScores(index, buildClauses(index, terms));
-  return { ...selectResultPage(index, scores, query), interpretation: describeInterpretation(index, terms) };
+  return {
+    results: selectResults(index, scores, query),
+    interpretation: describeInterpretation(index, terms),
+  };
 }
 
 export function suggestQueries(database: Database, text: string): string[] {

@@ -1,35 +1,35 @@
-import { hasArabicLetter, splitWords } from '../../text/words.js';
 import { stemWord } from '../../text/morphology.js';
+import { hasArabicLetter, splitWords } from '../../text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
-import { buildClauses } from './query-clauses.js';
+import { sampleProductIds } from './phrase-matching.js';
+import { buildClauses, isRequiredClause } from './query-clauses.js';
 import { listNamePhrases, type Phrase } from './query-phrases.js';
 import { getSearchLexicon, parseQueryTerms } from './query-terms.js';
-import { listMatchingTitles } from './search-index.repository.js';
+import { getProductTitle } from './search-index.repository.js';
 
 const SUGGESTION_COUNT = 8;
 const COMPLETION_COUNT = 5;
-const MAX_CANDIDATE_COUNT = 12;
+const MAX_CANDIDATE_COUNT = 10;
 const MAX_PHRASE_COUNT = 5;
 const MAX_TITLE_WORD_COUNT = 7;
+const MIN_WORD_LENGTH = 3;
+// A shorter prefix in Latin letters is more likely the start of an English word.
+const MIN_FRENCH_PREFIX_LENGTH = 4;
 
 interface Completion {
   text: string;
   /** A product that has one of these is a result for text. */
-  phrases: string[];
+  phrases: Phrase[];
   titleCount: number;
 }
 
-function formatPhrases(phrases: Phrase[]): string[] {
-  return phrases.slice(0, MAX_PHRASE_COUNT).map((phrase) => phrase.words.join(' '));
-}
-
-function listPhraseGroups(index: CatalogIndex, text: string): string[][] {
+function listPhraseGroups(index: CatalogIndex, text: string): Phrase[][] {
   return buildClauses(index, parseQueryTerms(index, text))
-    .filter(({ role }) => role === 'subject' || role === 'modifier')
-    .map(({ phrases }) => formatPhrases(phrases));
+    .filter(isRequiredClause)
+    .map(({ phrases }) => phrases.slice(0, MAX_PHRASE_COUNT));
 }
 
-/** Lists the concept names and title words that start with prefix, the most frequent in titles first. */
+/** Lists the Arabic and French concept names and the title words that start with prefix, the most frequent first. */
 function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
   const names = getSearchLexicon()
     .namesByFirstLetter.get(prefix.charAt(0))
@@ -37,27 +37,24 @@ function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
   const stopwords = new Set(
     names.filter(({ concept }) => concept.kind === 'stopword').map(({ words }) => words[0]),
   );
-  // English words come from the titles. A concept's other names would repeat the same results.
+  const languages = prefix.length < MIN_FRENCH_PREFIX_LENGTH ? ['ar'] : ['ar', 'fr'];
   const nameCompletions = names
-    .filter(
-      ({ concept, language }) =>
-        concept.kind !== 'stopword' && (language === 'ar' || (language === 'fr' && prefix.length > 3)),
-    )
+    .filter(({ words, language }) => languages.includes(language) && !stopwords.has(words[0]))
+    // A concept's other names would lead to the same results.
     .filter(({ concept }, nameIndex, others) => others[nameIndex - 1]?.concept !== concept)
-    .map(({ concept, text }) => {
-      const phrases = formatPhrases(listNamePhrases(index, concept));
-      return {
-        text,
-        phrases,
-        titleCount: hasArabicLetter(text)
-          ? Math.max(0, ...phrases.map((phrase) => index.getTitleCount(phrase)))
-          : 0,
-      };
+    .map(({ concept, text, language }) => {
+      const phrases = listNamePhrases(index, concept);
+      const titleCounts = phrases.map(({ words }) => index.getTitleCount(words.join(' ')));
+      return { text, phrases, titleCount: language === 'ar' ? Math.max(0, ...titleCounts) : 0 };
     });
   const wordCompletions = index.titleWordsByFirstLetter
     .get(prefix.charAt(0))
-    .filter((word) => word.startsWith(prefix) && word.length > 2 && !stopwords.has(word))
-    .map((word) => ({ text: word, phrases: [word], titleCount: index.getTitleCount(word) }));
+    .filter((word) => word.startsWith(prefix) && word.length >= MIN_WORD_LENGTH && !stopwords.has(word))
+    .map((word) => ({
+      text: word,
+      phrases: [{ words: [word], weight: 1 }],
+      titleCount: index.getTitleCount(word),
+    }));
   return [...nameCompletions, ...wordCompletions]
     .filter(({ phrases }) => phrases.length > 0)
     .sort((first, second) => second.titleCount - first.titleCount)
@@ -75,25 +72,24 @@ export function buildSuggestions(index: CatalogIndex, text: string): string[] {
     suggestionsByStems.set(stems, suggestionsByStems.get(stems) ?? suggestion);
   }
 
-  let titleGroups: string[][] | undefined;
+  let titleGroups: Phrase[][] | undefined;
   for (const completion of listCompletions(index, prefix)) {
     const groups = [...precedingGroups, completion.phrases];
-    if (
-      suggestionsByStems.size < COMPLETION_COUNT &&
-      listMatchingTitles(index.database, groups, { isTitleOnly: false, limit: 1 }).length > 0
-    ) {
+    if (suggestionsByStems.size < COMPLETION_COUNT && sampleProductIds(index, groups, 1).length > 0) {
       addSuggestion(precedingText + completion.text);
       titleGroups ??= groups;
     }
   }
 
-  titleGroups ??= listPhraseGroups(index, text);
-  for (const { ar, en } of listMatchingTitles(index.database, titleGroups, {
-    isTitleOnly: true,
-    limit: SUGGESTION_COUNT,
-  })) {
-    const title = hasArabicLetter(text) ? ar || en : en || ar;
-    addSuggestion(title.split(/\s+/, MAX_TITLE_WORD_COUNT).join(' '));
+  const productIds = sampleProductIds(
+    index,
+    titleGroups ?? listPhraseGroups(index, text),
+    SUGGESTION_COUNT - suggestionsByStems.size,
+  );
+  for (const productId of productIds) {
+    const title = getProductTitle(index.database, productId);
+    const titleText = hasArabicLetter(text) ? title.ar || title.en : title.en || title.ar;
+    addSuggestion(titleText.split(/\s+/, MAX_TITLE_WORD_COUNT).join(' '));
   }
-  return [...suggestionsByStems.values()].slice(0, SUGGESTION_COUNT);
+  return [...suggestionsByStems.values()];
 }

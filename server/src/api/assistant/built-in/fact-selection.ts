@@ -11,7 +11,8 @@ const INDIRECT_SUPPORT_FACTOR = 0.65;
 const PARTIAL_COMPOUND_FACTOR = 1.6;
 const FURTHER_MISSING_TERM_FACTOR = 0.3;
 const ATTRIBUTE_NAME_BONUS = 0.4;
-const LOCALE_BONUS = 0.15;
+const UNASKED_ATTRIBUTE_PENALTY = 0.05;
+const LOCALE_BONUS = 0.04;
 
 interface Assessment {
   support: number;
@@ -49,10 +50,10 @@ function calculateNameBonus({ attributeName }: Fact, weightedTerms: WeightedTerm
   if (attributeName === undefined || attributeName.words.length === 0) {
     return 0;
   }
-  return (
-    (ATTRIBUTE_NAME_BONUS * assessText(attributeName, weightedTerms).support) /
-    Math.sqrt(attributeName.words.length)
-  );
+  const { support } = assessText(attributeName, weightedTerms);
+  return support === 0
+    ? -UNASKED_ATTRIBUTE_PENALTY
+    : (ATTRIBUTE_NAME_BONUS * support) / Math.sqrt(attributeName.words.length);
 }
 
 /** Returns the fact that covers the question best, unless it leaves too much of the question uncovered. */

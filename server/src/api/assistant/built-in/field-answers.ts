@@ -43,6 +43,7 @@ const FIELD_RULES: FieldRule[] = [
     maxUnknownCount: 4,
     getAnswer: answerSizeChart,
   },
+  { source: 'sizeChart', topicIds: ['cm'], companionIds: [], maxUnknownCount: 1, getAnswer: answerSizeChart },
   {
     source: 'price',
     topicIds: ['discount'],

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { LocalizedText } from '../../../http/schemas.js';
 import type { Concept } from '../../../text/concepts.js';
 import { Dictionary } from '../../../text/dictionary.js';
@@ -7,11 +8,11 @@ import type { Product } from '../../products/products.schema.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 
 const MAX_SENTENCE_COUNT = 80;
+const CACHED_ANALYSIS_COUNT = 1000;
 const MAX_SENTENCE_LENGTH = 600;
 const MAX_INFLECTION_COST = 0.45;
 const COST_MARGIN = 0.1;
-const SENTENCE_BOUNDARY_PATTERN =
-  /\n+|(?<=[.!?؟])(?<!\b(?:approx|e\.g|i\.e|no|vs|oz|fl|[A-Z])\.)\s+(?![a-z])/;
+const SENTENCE_BOUNDARY_PATTERN = /\n+|(?<=[.!?؟])(?<!\b(?:approx|e\.g|i\.e|no|vs|fl)\.)\s+(?![a-z])/;
 
 export interface AnalyzedText {
   words: string[];
@@ -42,7 +43,7 @@ export function splitWordsAndUnits(text: string): string[] {
   );
 }
 
-export function analyzeText(text: string): AnalyzedText {
+function computeAnalysis(text: string): AnalyzedText {
   const lexicon = getAssistantLexicon();
   const words = splitWordsAndUnits(/\d\W* ?[x×] ?\d/.test(text) ? `${text} dimensions` : text);
   const readingsByIndex = words.map((word) =>
@@ -53,6 +54,15 @@ export function analyzeText(text: string): AnalyzedText {
     ...lexicon.matchBestNames([readings], 0, COST_MARGIN),
   ]);
   return { words, stems: new Set(words.map(stemWord)), concepts: new Set(names.map((name) => name.concept)) };
+}
+
+const analysesByText = new LRUCache<string, AnalyzedText>({
+  max: CACHED_ANALYSIS_COUNT,
+  memoMethod: computeAnalysis,
+});
+
+export function analyzeText(text: string): AnalyzedText {
+  return analysesByText.memo(text);
 }
 
 function createFact(source: string, text: LocalizedText): Fact {

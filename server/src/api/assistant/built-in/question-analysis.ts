@@ -9,12 +9,14 @@ import { getAssistantLexicon } from '../assistant-lexicon.js';
 import { detectLocale } from '../question-language.js';
 import { splitWordsAndUnits, type AnalyzedText } from './product-facts.js';
 
-const COST_MARGIN = 0.15;
-const MAX_CERTAIN_COST = 0.1;
+// A long message ends in its question.
+const MAX_WORD_COUNT = 40;
+const COST_MARGIN = 0.2;
+const WIDE_COST_MARGIN = 0.6;
+const KIND_COST_MARGIN = 0.05;
 // The vocabulary lacks most English words, so a short unknown word is more often correct than mistyped.
 const MAX_TYPO_COST_PER_LETTER = 0.092;
 const MIN_REMOTE_COST = 0.55;
-const LEBANESE_VERB_PATTERN = /^(?:بي|بت|by|bt).{3}/;
 // An ambiguous word takes the first of its kinds in this list.
 const KIND_PRECEDENCE = [
   'stopword',
@@ -70,15 +72,11 @@ function getKind(words: string[], names: NameMatch[], stems: string[]): Question
   if (words.every((word) => /^[\d./]+$/.test(word))) {
     return 'number';
   }
-  const maxCost = (names[0]?.cost ?? 0) + MAX_CERTAIN_COST / 2;
+  const maxCost = (names[0]?.cost ?? 0) + KIND_COST_MARGIN;
   const kind = KIND_PRECEDENCE.find((candidate) =>
     names.some(({ concept, cost }) => concept.kind === candidate && cost <= maxCost),
   );
-  if (names.length + stems.length > 0) {
-    return kind ?? 'subject';
-  }
-  // An unknown verb is most likely what the shopper is asking about.
-  return LEBANESE_VERB_PATTERN.test(words.join(' ')) ? 'property' : 'unknown';
+  return kind ?? (names.length + stems.length > 0 ? 'subject' : 'unknown');
 }
 
 function isInSubordinateClause(precedingTerms: QuestionTerm[]): boolean {
@@ -86,9 +84,25 @@ function isInSubordinateClause(precedingTerms: QuestionTerm[]): boolean {
   return firstKeyIndex !== -1 && precedingTerms.slice(firstKeyIndex).some((term) => hasConcept(term, 'if'));
 }
 
+/** Of a word's readings as a concept and as a word of the product, drops those that are much less likely. */
+function selectReadings(
+  names: NameMatch[],
+  productReadings: Reading[],
+): { names: NameMatch[]; stems: string[] } {
+  const lowestCost = Math.min(...[...names, ...productReadings].map(({ cost }) => cost));
+  return {
+    names: names.filter(({ cost }) => cost <= lowestCost + WIDE_COST_MARGIN),
+    stems: productReadings
+      .filter(
+        ({ cost, method }) => cost <= lowestCost + (method === 'inflection' ? WIDE_COST_MARGIN : COST_MARGIN),
+      )
+      .map(({ word }) => stemWord(word)),
+  };
+}
+
 export function analyzeQuestion(text: string, productWords: Dictionary): AnalyzedQuestion {
   const lexicon = getAssistantLexicon();
-  const questionWords = splitWordsAndUnits(text);
+  const questionWords = splitWordsAndUnits(text).slice(-MAX_WORD_COUNT);
   const locale = detectLocale(text);
   const readingsByIndex = questionWords.map((word) =>
     readWord(word, [lexicon.dictionary, productWords], locale === 'en'),
@@ -97,30 +111,21 @@ export function analyzeQuestion(text: string, productWords: Dictionary): Analyze
   const terms: QuestionTerm[] = [];
   let index = 0;
   while (index < questionWords.length) {
-    const productReadings = (readingsByIndex[index] ?? []).filter((reading) =>
-      productWords.hasWord(reading.word),
-    );
     const bestNames = lexicon
       .matchBestNames(readingsByIndex, index, COST_MARGIN)
       .filter(({ language }) => locale !== 'en' || language === 'en');
     const words = questionWords.slice(index, index + (bestNames[0]?.words.length ?? 1));
-    const isSingleWord = words.length === 1;
-    const maxCost =
-      Math.min(bestNames[0]?.cost ?? Infinity, productReadings[0]?.cost ?? Infinity) + 3 * COST_MARGIN;
-    const names = bestNames.filter(({ cost }) => !isSingleWord || cost <= maxCost);
-    const stems = productReadings
-      .filter(
-        ({ cost, method }) =>
-          isSingleWord && cost <= maxCost - (method === 'inflection' ? 0 : 2 * COST_MARGIN),
-      )
-      .map(({ word }) => stemWord(word));
-    const isIncidental = (names[0]?.cost ?? 0) >= MIN_REMOTE_COST || isInSubordinateClause(terms);
+    const wordReadings = words.length === 1 ? (readingsByIndex[index] ?? []) : [];
+    const { names, stems } = selectReadings(
+      bestNames,
+      wordReadings.filter(({ word }) => productWords.hasWord(word)),
+    );
     terms.push({
       words,
       stems,
-      isIncidental,
       kind: getKind(words, names, stems),
       concepts: [...new Set(names.map((name) => name.concept))],
+      isIncidental: (names[0]?.cost ?? 0) >= MIN_REMOTE_COST || isInSubordinateClause(terms),
     });
     index += words.length;
   }
