@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 const VOCABULARY_URL = new URL('../../vocabulary/', import.meta.url);
 
-export interface VocabularyRow {
+interface VocabularyRow {
   section: string;
   columns: string[][];
 }

@@ -8,6 +8,7 @@ import type { CatalogIndex } from './catalog-index.js';
 const MAX_WORD_COUNT = 16;
 // Up to this cost an inflection is an article or a plural, which leaves no doubt about the word.
 const MAX_CERTAIN_COST = 0.3;
+const MIN_GUESSED_WORD_LENGTH = 3;
 const COST_MARGIN = 0.12;
 // A shopper more likely means a shopping concept than another word of the catalogue.
 const CATALOG_GUESS_COST = 0.1;
@@ -58,7 +59,8 @@ function readWord(
   const baseWords = dictionary.findBaseWords(word);
   const certainReadings = baseWords.filter((reading) => reading.cost <= MAX_CERTAIN_COST);
   const catalogWord = findCatalogWord(index, word);
-  if (certainReadings.length > 0 || (catalogWord !== undefined && catalogWord.cost <= MAX_CERTAIN_COST)) {
+  const isKnown = certainReadings.length > 0 || (catalogWord?.cost ?? Infinity) <= MAX_CERTAIN_COST;
+  if (isKnown || word.length < MIN_GUESSED_WORD_LENGTH) {
     return { lexiconReadings: certainReadings, catalogReading: catalogWord };
   }
 
