@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     // Worker threads load TypeScript outside Vitest's transform.
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', './dev/register-tsx-in-workers.mjs'],
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,

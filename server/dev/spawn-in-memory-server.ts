@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+const LOADER_FLAGS = ['--import', 'tsx', '--import', './dev/register-tsx-in-workers.mjs'];
+
 export interface InMemoryServer {
   url: string;
   stopServer: () => Promise<void>;
@@ -12,7 +14,7 @@ export async function spawnInMemoryServer(
   serverDirectory: string,
   flags: '--demo'[] = [],
 ): Promise<InMemoryServer> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/in-memory-server.ts', ...flags], {
+  const child = spawn(process.execPath, [...LOADER_FLAGS, 'dev/in-memory-server.ts', ...flags], {
     cwd: serverDirectory,
     stdio: ['pipe', 'pipe', 'inherit'],
   });
