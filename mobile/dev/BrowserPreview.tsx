@@ -34,7 +34,7 @@ export function BrowserPreview({ services }: { services: Services }): ReactEleme
       setDirection(getDirection(parseLocale(language)));
     }
     i18n.on('languageChanged', applyLanguage);
-    return () => void i18n.off('languageChanged', applyLanguage);
+    return () => i18n.off('languageChanged', applyLanguage);
   }, []);
 
   return (

@@ -10,11 +10,13 @@ import { ServicesContext, useServices, useSession } from './context/ServicesCont
 import { useDirection } from './i18n/useLocale';
 import { prepareApp } from './lifecycle/prepareApp';
 import { AppNavigation } from './navigation/AppNavigation';
+import { createLinking } from './navigation/linking';
 import { CrashScreen } from './screens/crash/CrashScreen';
 import type { Services } from './services/Services';
 
 function AppContent(): ReactElement {
-  const { crashReporter } = useServices();
+  const { crashReporter, localNotifier } = useServices();
+  const [linking] = useState(() => createLinking(localNotifier));
   const { signOutCount } = useSession();
   // Expo Go ignores I18nManager.forceRTL, so the root view carries the direction too.
   const direction = useDirection();
@@ -30,7 +32,7 @@ function AppContent(): ReactElement {
           >
             <FeedbackProvider>
               <QueryProvider key={signOutCount}>
-                <AppNavigation />
+                <AppNavigation linking={linking} />
               </QueryProvider>
             </FeedbackProvider>
           </ErrorBoundary>

@@ -42,6 +42,7 @@ export class AppDriver {
     for (const key of keys) {
       const options = { name: this.i18n.t(key), exact: true };
       await this.page.getByRole('button', options).or(this.page.getByRole('radio', options)).last().click();
+      await this.waitForAnimations();
     }
   }
 

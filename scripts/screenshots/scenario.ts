@@ -1,10 +1,10 @@
 import type { AppDriver } from './app-driver.js';
 import type { Fixtures } from './fixtures.js';
 
-export type Scenario = (app: AppDriver, fixtures: Fixtures) => Promise<void>;
+export type Scenario = (app: AppDriver, fixtures: Fixtures) => Promise<unknown>;
 
 /** path may name a fixture, as in `/orders/:placedOrderId`. */
-export function resolvePath(path: string, fixtures: Fixtures): string {
+function resolvePath(path: string, fixtures: Fixtures): string {
   return path.replace(/:(\w+Id)/, (_match, name: Extract<keyof Fixtures, `${string}Id`>) => fixtures[name]);
 }
 

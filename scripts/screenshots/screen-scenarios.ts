@@ -49,6 +49,7 @@ export const screenScenarios: Record<string, Scenario> = {
     await app.waitForLoading();
   }),
   product: openScreen('shopper', '/products/:shoesId', 'colours.black', '42'),
+  'product-photos': openScreen('guest', '/products/:shoesId', 'product.viewPhoto'),
   'product-details': chainSteps(openScreen('shopper', '/products/:shoesId'), scrollToEnd),
   'product-choose-variant': openScreen('guest', '/products/:shirtId', 'product.addToCart'),
   'ask-ai': chainSteps(openScreen('newShopper', '/products/:shoesId', 'assistant.button'), async (app) => {

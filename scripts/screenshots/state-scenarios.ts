@@ -23,10 +23,9 @@ function createStateScenarios(screen: string, path: string): [string, Scenario][
   const openPath = openScreen('shopper', path);
   // The reachability probe must succeed, or the app would show its offline state instead.
   const isDataRequest = (apiUrl: string) => (url: URL) => url.origin === apiUrl && url.pathname !== '/health';
-  const holdRequests: Scenario = async (app) =>
-    void (await app.page.route(isDataRequest(app.apiUrl), () => undefined));
-  const failRequests: Scenario = async (app) =>
-    void (await app.page.route(isDataRequest(app.apiUrl), (route) => route.fulfill(SERVER_ERROR)));
+  const holdRequests: Scenario = (app) => app.page.route(isDataRequest(app.apiUrl), () => undefined);
+  const failRequests: Scenario = (app) =>
+    app.page.route(isDataRequest(app.apiUrl), (route) => route.fulfill(SERVER_ERROR));
   const disconnect: Scenario = async (app) => {
     await app.waitForLoading();
     await app.page.context().setOffline(true);

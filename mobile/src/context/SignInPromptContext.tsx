@@ -6,8 +6,8 @@ import { useRequiredContext } from './useRequiredContext';
 interface SignInPrompt {
   /** Runs action now if the shopper is signed in; otherwise opens Welcome and runs it after sign-in. */
   runSignedIn: (action: () => void) => void;
-  /** Welcome calls it when it has closed. */
-  settlePendingAction: () => void;
+  /** Welcome calls it when it opens, and calls the result when it has closed. */
+  takePendingAction: () => () => void;
 }
 
 const SignInPromptContext = createContext<SignInPrompt | null>(null);
@@ -27,12 +27,14 @@ export function SignInPromptProvider({ children }: PropsWithChildren): ReactElem
           action();
         }
       },
-      settlePendingAction() {
+      takePendingAction() {
         const action = pendingActionRef.current;
         pendingActionRef.current = undefined;
-        if (sessionStore.getTokens() !== null) {
-          action?.();
-        }
+        return () => {
+          if (sessionStore.getTokens() !== null) {
+            action?.();
+          }
+        };
       },
     }),
     [navigation, sessionStore],

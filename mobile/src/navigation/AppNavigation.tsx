@@ -1,13 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useServices } from '../context/ServicesContext';
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { SignInPromptProvider } from '../context/SignInPromptContext';
 import { useDirection } from '../i18n/useLocale';
 import { AppLifecycle } from '../lifecycle/AppLifecycle';
 import { colors } from '../theme/tokens';
-import { createLinking } from './linking';
 import { RootStack } from './RootStack';
+import type { RootStackParamList } from './types';
 
 const navigationTheme: Theme = {
   ...DefaultTheme,
@@ -21,10 +20,8 @@ const navigationTheme: Theme = {
   },
 };
 
-export function AppNavigation(): ReactElement {
-  const { localNotifier } = useServices();
+export function AppNavigation({ linking }: { linking: LinkingOptions<RootStackParamList> }): ReactElement {
   const direction = useDirection();
-  const linking = useMemo(() => createLinking(localNotifier), [localNotifier]);
   const [isReady, setIsReady] = useState(false);
 
   return (

@@ -12,6 +12,7 @@ import { InvoiceScreen } from '../screens/orders/InvoiceScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProductDetailScreen } from '../screens/product/ProductDetailScreen';
+import { ProductPhotosScreen } from '../screens/product/ProductPhotosScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
@@ -48,6 +49,7 @@ export function RootStack(): ReactElement {
         component={ProductDetailScreen}
         getId={({ params }) => params.productId}
       />
+      <Stack.Screen name="ProductPhotos" component={ProductPhotosScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="PhotoSearch" component={PhotoSearchScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Stores" component={StoresScreen} />

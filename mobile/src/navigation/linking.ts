@@ -7,6 +7,8 @@ const SCHEME_PREFIX = 'wislet://';
 
 /** Links and notification taps share one table of paths. */
 export function createLinking(localNotifier: LocalNotifier): LinkingOptions<RootStackParamList> {
+  let isLaunchHandled = false;
+
   return {
     prefixes: [SCHEME_PREFIX],
     config: {
@@ -31,6 +33,11 @@ export function createLinking(localNotifier: LocalNotifier): LinkingOptions<Root
     // A query string would let any link set parameters that only the app may set, such as photoUri.
     getStateFromPath: (path, options) => getStateFromPath(path.replace(/\?.*/, ''), options),
     async getInitialURL() {
+      // Navigation mounts again after sign-out and after a crash, and must not reopen the launch link.
+      if (isLaunchHandled) {
+        return null;
+      }
+      isLaunchHandled = true;
       const target = localNotifier.takeLaunchTarget();
       return target === undefined ? Linking.getInitialURL() : SCHEME_PREFIX + target;
     },

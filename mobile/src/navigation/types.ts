@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   /** preview is the card's data, shown while the product loads. Body profile sets opensSizeSheet on its way back. */
   ProductDetail: { productId: string; preview?: ProductSummary; opensSizeSheet?: boolean };
+  ProductPhotos: { imageUrls: string[]; initialIndex: number };
   PhotoSearch: { photoUri: string };
   Store: { storeId: string };
   Stores: undefined;

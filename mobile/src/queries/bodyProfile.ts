@@ -18,7 +18,8 @@ export function useBodyProfileQuery(): UseQueryResult<BodyProfile | null> {
 export function useLoadBodyProfileMutation(): Mutation<undefined, BodyProfile | null> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => queryClient.ensureQueryData({ ...bodyProfileQueryOptions, networkMode: 'always' }),
+    mutationFn: () =>
+      queryClient.query({ ...bodyProfileQueryOptions, staleTime: Infinity, networkMode: 'always' }),
   });
 }
 

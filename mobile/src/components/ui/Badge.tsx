@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { colors, radii, tones, type Tone } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';

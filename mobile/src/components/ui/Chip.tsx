@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minWidth: sizes.control,
+    minWidth: 48,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     borderWidth: 1,

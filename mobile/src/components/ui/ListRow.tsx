@@ -94,8 +94,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-          thumbColor={colors.surface}
+          trackColor={{ false: colors.borderStrong, true: colors.primarySoft }}
+          thumbColor={value ? colors.primary : colors.surface}
         />
       }
     />

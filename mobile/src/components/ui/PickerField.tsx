@@ -16,6 +16,7 @@ interface PickerFieldProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
+  errorMessage?: string;
   onChange: (value: Value) => void;
 }
 
@@ -24,6 +25,7 @@ export function PickerField<Value extends string>({
   label,
   options,
   value,
+  errorMessage,
   onChange,
 }: PickerFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -47,13 +49,13 @@ export function PickerField<Value extends string>({
 
   if (Platform.OS !== 'ios') {
     return (
-      <FieldFrame label={label}>
+      <FieldFrame label={label} errorMessage={errorMessage}>
         <View style={styles.box}>{picker}</View>
       </FieldFrame>
     );
   }
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} errorMessage={errorMessage}>
       <Touchable
         label={label}
         aria-valuetext={selectedLabel}

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -21,7 +21,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen(props: ScreenProps): ReactElement {
   const { header, footer, isEdgeToEdge, isHeaderOpaque, resizesForKeyboard = false, children } = props;
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (

@@ -19,10 +19,9 @@ import { useCurrentUserQuery } from '../../queries/account';
 import { useAddressesQuery, useSaveAddressMutation } from '../../queries/addresses';
 import { DeleteAddressButton } from './DeleteAddressButton';
 
-function getDefaultValues(address: Address | undefined, user: User | undefined): Required<AddressInput> {
+function getDefaultValues(address: Address | undefined, user: User | undefined): Partial<AddressInput> {
   return {
     recipientName: user?.displayName ?? '',
-    governorate: 'beirut',
     city: '',
     street: '',
     building: '',
@@ -39,7 +38,9 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
   const { address, isForCheckout } = route.params;
   const user = useCurrentUserQuery().data;
   const canBecomeDefault = Boolean(useAddressesQuery().data?.length) && !address?.isDefault;
-  const { control, handleSubmit, formState } = useForm({ defaultValues: getDefaultValues(address, user) });
+  const { control, handleSubmit, formState } = useForm<Required<AddressInput>>({
+    defaultValues: getDefaultValues(address, user),
+  });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const saveMutation = useSaveAddressMutation(address?.id);
   const submitForm = handleSubmit((values) =>

@@ -72,6 +72,14 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
 
   const header = (
     <HeaderBar>
+      {filters !== null && filters.q === undefined && (
+        <IconButton
+          icon="arrow-left"
+          tone="surface"
+          label={t('common.back')}
+          onPress={() => submitSearch('')}
+        />
+      )}
       <Column isFlexible>
         <SearchField
           ref={inputRef}

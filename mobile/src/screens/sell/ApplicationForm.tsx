@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isURL from 'validator/lib/isURL';
+import { FormPickerField } from '../../components/forms/FormPickerField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { GovernorateField } from '../../components/forms/GovernorateField';
 import { PhoneField } from '../../components/forms/PhoneField';
@@ -9,7 +10,6 @@ import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
 import { HeroCard } from '../../components/ui/HeroCard';
-import { PickerField } from '../../components/ui/PickerField';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -27,8 +27,6 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
   const { control, handleSubmit, formState } = useForm<ApplicationDraft>({
     defaultValues: {
       businessName: '',
-      category: 'fashion',
-      governorate: 'beirut',
       phone: '',
       socialLink: '',
       description: '',
@@ -53,17 +51,11 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
           autoComplete="organization"
           maxLength={80}
         />
-        <Controller
+        <FormPickerField
           control={control}
           name="category"
-          render={({ field }) => (
-            <PickerField
-              label={t('search.category')}
-              options={categoryOptions}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('search.category')}
+          options={categoryOptions}
         />
         <GovernorateField control={control} name="governorate" />
         <PhoneField control={control} name="phone" label={t('sell.phone')} />

@@ -20,7 +20,7 @@ import type { WelcomeStep } from './WelcomeStep';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
-  const { settlePendingAction } = useSignInPrompt();
+  const { takePendingAction } = useSignInPrompt();
   const [step, setStep] = useState<WelcomeStep>({ name: 'phone', recipient: '' });
   const displayName = useCurrentUserQuery().data?.displayName;
   const isComplete = Boolean(displayName);
@@ -46,7 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     }
   }, [isComplete, navigation]);
 
-  useEffect(() => settlePendingAction, [settlePendingAction]);
+  useEffect(() => takePendingAction(), [takePendingAction]);
 
   function renderStep(): ReactElement {
     if (displayName === '') {

@@ -1,0 +1,137 @@
+import NetInfo from '@react-native-community/netinfo';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { pressButtons, pressControl } from '../support/actions';
+import { addToCart, API_URL, createOrder, createProduct, registerShopper } from '../support/api';
+import { setAirplaneMode, setConnectivity } from '../support/network';
+import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
+
+describe('language', () => {
+  it('acceptance check 10: lays Home out right-to-left with Arabic labels', async () => {
+    await createProduct();
+
+    await renderApp({ locale: 'ar' });
+
+    expect(screen.root).toHaveStyle({ direction: 'rtl' });
+    expect(await screen.findByText('اخترنا لك')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'أزياء' })).toBeOnTheScreen();
+  });
+
+  it('leaves the order of the Arabic category chips to the layout direction, first item first', async () => {
+    await createProduct();
+    await renderApp({ locale: 'ar' });
+    await screen.findByText('أزياء');
+
+    expect(screen.getAllByText(/^(الكل|أزياء)$/).map((text) => text.props.children)).toEqual([
+      'الكل',
+      'أزياء',
+    ]);
+  });
+
+  it('falls back to English product text', async () => {
+    const product = await createProduct({ title: { en: 'Untranslated lamp' } });
+
+    await renderApp({ locale: 'ar', path: `products/${product.id}` });
+
+    expect(await screen.findByRole('heading', { name: 'Untranslated lamp' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['ar', 'English', 'ltr'],
+    ['en', 'العربية', 'rtl'],
+  ])(
+    'on a phone in %s, switching to %s changes direction once and never again at start-up',
+    async (languageCode, label, direction) => {
+      jest.mocked(getLocales).mockReturnValueOnce([{ languageCode }]);
+      const { device } = await renderApp({ path: 'profile' });
+      await pressControl(label, 'radio');
+      await waitFor(() => expect(device.deviceSystem.applyLayoutDirection).toHaveBeenCalled());
+
+      await restartApp(device, 'profile');
+
+      expect(screen.root).toHaveStyle({ direction });
+      expect(device.deviceSystem.applyLayoutDirection.mock.calls).toEqual([[direction]]);
+    },
+  );
+
+  it("saves the interface's language to the account", async () => {
+    const shopper = await registerShopper();
+
+    await renderApp({ shopper, locale: 'ar', path: 'profile' });
+
+    await waitFor(async () => expect((await shopper.get('/me')).locale).toBe('ar'));
+  });
+});
+
+describe('offline', () => {
+  it('shows the cached Home with the banner after a restart', async () => {
+    await createProduct();
+    const { device } = await renderApp();
+    await waitUntilStored('"feed"');
+    setAirplaneMode(true);
+
+    await restartApp(device);
+
+    expect(await screen.findAllByRole('button', { name: 'Save to wishlist' })).not.toHaveLength(0);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Offline/);
+  });
+
+  it('opens a cached order', async () => {
+    const { shopper, order } = await createOrder();
+    const { device } = await renderApp({ shopper, path: 'orders' });
+    await waitUntilStored('"orders","list","all"');
+    setAirplaneMode(true);
+    await restartApp(device, 'orders');
+
+    await pressButtons(`Order ${order.number}`);
+
+    expect(await screen.findByLabelText('Total: $14.00')).toBeOnTheScreen();
+  });
+
+  it('opens a wishlist collection that was only seen in the list', async () => {
+    const [shopper, product] = await Promise.all([
+      registerShopper(),
+      createProduct({ title: { en: 'Saved lamp' } }),
+    ]);
+    await shopper.put(`/wishlist/items/${product.id}`, {});
+    const { device } = await renderApp({ shopper, path: 'wishlist' });
+    await waitUntilStored('Saved lamp');
+    setAirplaneMode(true);
+    await restartApp(device, 'wishlist');
+
+    await pressButtons('Saved');
+
+    expect(await screen.findByText('Saved lamp')).toBeOnTheScreen();
+  });
+
+  it('disables cart edits and checkout until the connection returns', async () => {
+    const shopper = await registerShopper();
+    await addToCart(shopper, await createProduct());
+    await renderApp({ shopper, path: 'cart' });
+    const writeControls = await screen.findAllByRole('button', {
+      name: /^(Remove|Increase quantity|Go to checkout)$/,
+    });
+
+    setAirplaneMode(true);
+    writeControls.forEach((control) => expect(control).toBeDisabled());
+
+    setAirplaneMode(false);
+    writeControls.forEach((control) => expect(control).toBeEnabled());
+  });
+
+  it('is not offline while reachability is unknown', async () => {
+    await renderApp({ path: 'profile' });
+
+    setConnectivity({ isConnected: true, isInternetReachable: null });
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('probes reachability against the API', async () => {
+    await renderApp({ path: 'profile' });
+
+    expect(NetInfo.configure).toHaveBeenCalledWith(
+      expect.objectContaining({ reachabilityUrl: `${API_URL}/health`, useNativeReachability: false }),
+    );
+  });
+});

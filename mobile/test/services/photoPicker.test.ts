@@ -1,0 +1,63 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { expoPhotoPicker } from '../../src/services/PhotoPicker';
+
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///original.heic' }] };
+
+function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 } } = {}) {
+  const image = { width, height, saveAsync: async ({ compress }) => ({ uri: String(compress) }) };
+  const context = { resize: jest.fn(() => context), renderAsync: async () => image };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+  jest.mocked(File).mockImplementation((uri) => ({ size: bytesByQuality[uri] }));
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKER_RESULT);
+  return context;
+}
+
+it.each([
+  [4000, 3000, [[{ width: 1024 }]]],
+  [3000, 4000, [[{ height: 1024 }]]],
+  [800, 600, []],
+])('resizes a %i × %i photo with %j', async (width, height, expectedCalls) => {
+  const context = stubPhoto({ width, height });
+
+  await expoPhotoPicker.pickPhoto('gallery');
+
+  expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+it('lowers the JPEG quality until the photo is at most 1 MB', async () => {
+  stubPhoto({ bytesByQuality: { 0.8: 1_200_000, 0.6: 900_000 } });
+
+  expect(await expoPhotoPicker.pickPhoto('gallery')).toEqual({ status: 'picked', uri: '0.6' });
+});
+
+it('reports a denied permission without opening the camera', async () => {
+  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+
+  expect(await expoPhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  [PICKER_RESULT, 'picked'],
+  [{ code: 'ERR_FAILED', message: 'failure' }, 'cancelled'],
+  [null, 'cancelled'],
+])('recovers the pending result %j as %s', async (pendingResult, status) => {
+  stubPhoto();
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(pendingResult);
+
+  expect(await expoPhotoPicker.recoverPendingPhoto()).toMatchObject({ status });
+});

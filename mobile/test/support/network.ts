@@ -1,0 +1,59 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+type Interceptor = (
+  sendRequest: () => Promise<AxiosResponse>,
+  request: InternalAxiosRequestConfig,
+) => Promise<AxiosResponse>;
+type Connectivity = { isConnected: boolean; isInternetReachable: boolean | null };
+
+const ONLINE = { isConnected: true, isInternetReachable: true };
+const sendHttpRequest = axios.getAdapter('http');
+const interceptorsByRoute = new Map<string, Interceptor>();
+let sentRoutes: string[] = [];
+let connectivity: Connectivity = ONLINE;
+let connectivityListener: ((state: Connectivity) => void) | undefined;
+
+export function rejectWithNetworkError(): Promise<never> {
+  return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+}
+
+// The app's requests reach the real server through this adapter, which stands in for the phone's connection.
+axios.defaults.adapter = (request) => {
+  const route = `${request.method.toUpperCase()} ${new URL(request.url).pathname}`;
+  sentRoutes.push(route);
+  const sendRequest = () => (connectivity.isConnected ? sendHttpRequest(request) : rejectWithNetworkError());
+  return interceptorsByRoute.get(route)?.(sendRequest, request) ?? sendRequest();
+};
+
+export function resetNetwork() {
+  interceptorsByRoute.clear();
+  sentRoutes = [];
+  connectivity = ONLINE;
+  connectivityListener = undefined;
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    connectivityListener = listener;
+    listener(connectivity);
+    return () => undefined;
+  });
+}
+
+/** route is a method and path, such as `POST /orders`. Returns a function that removes interceptor. */
+export function interceptRequests(route: string, interceptor: Interceptor) {
+  interceptorsByRoute.set(route, interceptor);
+  return () => interceptorsByRoute.delete(route);
+}
+
+export function countRequests(route: string) {
+  return sentRoutes.filter((sentRoute) => sentRoute === route).length;
+}
+
+export function setConnectivity(state: Connectivity) {
+  connectivity = state;
+  act(() => connectivityListener?.(state));
+}
+
+export function setAirplaneMode(isEnabled: boolean) {
+  setConnectivity({ isConnected: !isEnabled, isInternetReachable: !isEnabled });
+}
