@@ -1,17 +1,24 @@
 import type { JobDefinition } from '../jobs/job.js';
+import { eraseAccountJob } from './account-deletion/account-deletion.jobs.js';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs.js';
+import { sendBroadcastJob } from './broadcasts/broadcasts.jobs.js';
+import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog-import/catalog-import.jobs.js';
+import { republishCategoryProductsJob } from './categories/categories.jobs.js';
+import { indexProductImageJob } from './image-search/image-search.jobs.js';
 import { deleteImageFilesJob, deleteUnusedMediaJob } from './media/media.jobs.js';
 import { sendDeliverySmsJob } from './orders/orders.jobs.js';
-import { communityJobs } from './registry/community.js';
-import { discoveryJobs } from './registry/discovery.js';
-import { operationsJobs } from './registry/operations.js';
+import { downloadProductImageJob } from './products/product-images.jobs.js';
 
 export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
   deleteImageFilesJob,
   deleteUnusedMediaJob,
   sendDeliverySmsJob,
-  ...discoveryJobs,
-  ...communityJobs,
-  ...operationsJobs,
+  eraseAccountJob,
+  indexProductImageJob,
+  sendBroadcastJob,
+  runCatalogImportJob,
+  cleanUpCatalogImportJob,
+  downloadProductImageJob,
+  republishCategoryProductsJob,
 ];
