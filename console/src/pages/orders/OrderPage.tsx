@@ -43,7 +43,11 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
       hasBackLink
       title={`Order ${order.number}`}
       status={ORDER_STATUSES[order.status]}
-      subtitle={order.arrivalWindow && `Promised by ${formatDate(order.arrivalWindow.latestAt)}`}
+      subtitle={
+        order.nextStatuses.length > 0 &&
+        order.arrivalWindow &&
+        `Promised by ${formatDate(order.arrivalWindow.latestAt)}`
+      }
       actions={
         <>
           <InvoiceButton orderId={order.id} />

@@ -21,7 +21,7 @@ interface VariantRowProps {
 
 function VariantRow({ index, optionNames, onRemove }: VariantRowProps): ReactElement {
   const source = `variants.${index}`;
-  const gridTemplateColumns = `${'minmax(96px, 1fr) '.repeat(optionNames.length)} repeat(4, 104px) minmax(140px, 1fr) 116px`;
+  const gridTemplateColumns = `${'minmax(96px, 1fr) '.repeat(optionNames.length)} repeat(4, 104px) minmax(140px, 1.6fr) 116px`;
 
   return (
     <Box
