@@ -1,5 +1,5 @@
 import type { Express, Request, RequestHandler, Response } from 'express';
-import { insertAuditEntry } from '../api/audit/audit.repository.js';
+import { runAuditedAsyncWrite, runAuditedWrite } from '../api/audit/audit.service.js';
 import { getTimestamp } from '../clock.js';
 import type { AppContext } from '../context.js';
 import { authorizeRequest, createAuthenticator, createRateLimiter } from './access.js';
@@ -27,6 +27,7 @@ function sendResult(route: Route, response: Response, result: unknown): void {
 
 function createRouteHandler(route: Route, context: AppContext): RequestHandler {
   const isOperatorWrite = route.access === 'operator' && route.method !== 'get';
+  const runOperatorWrite = route.isAsyncWrite ? runAuditedAsyncWrite : runAuditedWrite;
 
   return async (request: Request, response: Response) => {
     response.locals.operationId = route.operationId;
@@ -38,20 +39,22 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
     const file = await readBody(route, request, response);
     const body = route.body && parseInput(route.body, request.body ?? {});
     const getOrigin = (): string => `${request.protocol}://${request.host}`;
-
-    const result = await route.handler({ context, user, params, query, headers, body, file, getOrigin });
+    const runHandler = (): unknown =>
+      route.handler({ context, user, params, query, headers, body, file, getOrigin });
 
     if (isOperatorWrite && user !== undefined) {
-      insertAuditEntry(context.database, {
+      const auditEntry = {
         operatorId: user.id,
         operationId: route.operationId,
         summary: route.summary,
         path: request.path,
         details: Object.fromEntries((route.auditFields ?? []).map((field) => [field, body?.[field]])),
         createdAt: getTimestamp(context.clock),
-      });
+      };
+      sendResult(route, response, await runOperatorWrite(context.database, auditEntry, runHandler));
+    } else {
+      sendResult(route, response, await runHandler());
     }
-    sendResult(route, response, result);
   };
 }
 

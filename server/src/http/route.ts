@@ -68,6 +68,8 @@ export interface Route<
   response?: Response;
   /** The body fields that the audit log keeps for an operator write. Never a shopper's personal data. */
   auditFields?: string[];
+  /** Required if an operator write's handler returns a promise; any other runs in one transaction. */
+  isAsyncWrite?: boolean;
   isRateLimitExempt?: boolean;
   handler(input: {
     context: AppContext;

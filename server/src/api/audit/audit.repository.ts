@@ -7,16 +7,20 @@ interface AuditEntryRow extends Omit<AuditEntry, 'id' | 'details'> {
   details: string;
 }
 
-interface NewAuditEntry extends Omit<AuditEntry, 'id' | 'operatorEmail'> {
+export interface NewAuditEntry extends Omit<AuditEntry, 'id' | 'operatorEmail'> {
   operatorId: string;
 }
 
-export function insertAuditEntry(database: Database, entry: NewAuditEntry): void {
-  database.insertRow(
+export function insertAuditEntry(database: Database, entry: NewAuditEntry): string {
+  return database.insertRow(
     `INSERT INTO audit_entries (operator_id, operation_id, summary, path, details, created_at)
      VALUES (@operatorId, @operationId, @summary, @path, @details, @createdAt)`,
     { ...entry, details: JSON.stringify(entry.details) },
   );
+}
+
+export function deleteAuditEntry(database: Database, entryId: string): void {
+  database.runStatement('DELETE FROM audit_entries WHERE id = @entryId', { entryId });
 }
 
 export function listAuditEntries(database: Database, query: PageQuery): Page<AuditEntry> {

@@ -21,6 +21,7 @@ export const catalogImportRoutes = [
     body: importOptionsInputSchema,
     response: catalogImportSchema,
     auditFields: ['storeName', 'priceMultiplier'],
+    isAsyncWrite: true,
     handler: ({ context, file, body }) => previewCatalogImport(context, file, body),
   }),
   defineRoute({

@@ -63,6 +63,7 @@ export const operatorOrderRoutes = [
     body: bulkStatusUpdateSchema,
     response: bulkStatusResultSchema,
     auditFields: ['orderIds', 'expectedStatus', 'status'],
+    isAsyncWrite: true,
     handler: ({ context, body }) => changeOrderStatuses(context, body),
   }),
   defineRoute({

@@ -90,6 +90,7 @@ export const operatorProductRoutes = [
     body: bulkCategorySchema,
     response: bulkResultSchema,
     auditFields: ['productIds', 'categoryId'],
+    isAsyncWrite: true,
     handler: async ({ context, body }) => ({
       changedCount: await moveProductsToCategory(context.database, body.productIds, body.categoryId),
     }),
@@ -103,6 +104,7 @@ export const operatorProductRoutes = [
     body: bulkSizeChartSchema,
     response: bulkResultSchema,
     auditFields: ['productIds'],
+    isAsyncWrite: true,
     handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context.database, body) }),
   }),
   defineRoute({
