@@ -14,9 +14,13 @@ interface RunningJob {
   completion: Promise<void>;
 }
 
+type JobOutcome = { status: 'succeeded' } | { status: 'failed'; error: unknown };
+
 /** Runs queued jobs in the one server process. A row is deleted only after its job ends, so a crash repeats it. */
 export class JobRunner {
   private readonly runningJobsById = new Map<number, RunningJob>();
+  /** On a full disk a finished job keeps its row. Each poll then retries the write, not the job. */
+  private readonly unstoredOutcomesByJobId = new Map<number, JobOutcome>();
   private pollTimer: NodeJS.Timeout | undefined;
   private isStopped = false;
 
@@ -75,32 +79,47 @@ export class JobRunner {
   }
 
   private async superviseJob(definition: JobDefinition, job: JobRow): Promise<void> {
+    // Requests are served between consecutive jobs.
+    await yieldToEventLoop();
+    const outcome = this.unstoredOutcomesByJobId.get(job.id) ?? (await this.attemptJob(definition, job));
+    this.runningJobsById.delete(job.id);
     try {
-      // Requests are served between consecutive jobs.
-      await yieldToEventLoop();
-      await this.attemptJob(definition, job);
-      this.runningJobsById.delete(job.id);
-      this.startDueJobs([definition]);
+      this.context.database.runTransaction(() => this.storeOutcome(definition, job, outcome));
     } catch (error) {
-      this.runningJobsById.delete(job.id);
-      this.context.logger.error({ jobType: definition.type, error }, 'job result could not be stored');
+      if (!this.unstoredOutcomesByJobId.has(job.id)) {
+        this.context.logger.error({ jobType: definition.type, error }, 'job outcome could not be stored');
+      }
+      this.unstoredOutcomesByJobId.set(job.id, outcome);
+      return;
+    }
+    this.unstoredOutcomesByJobId.delete(job.id);
+    this.startDueJobs([definition]);
+  }
+
+  private async attemptJob(definition: JobDefinition, job: JobRow): Promise<JobOutcome> {
+    try {
+      await definition.runJob(this.context, JSON.parse(job.payload));
+      return { status: 'succeeded' };
+    } catch (error) {
+      const failureCount = job.failureCount + 1;
+      this.context.logger.warn(
+        { jobType: definition.type, jobId: job.id, failureCount, error },
+        'job failed',
+      );
+      return { status: 'failed', error };
     }
   }
 
-  private async attemptJob(definition: JobDefinition, job: JobRow): Promise<void> {
-    const { database, clock, logger } = this.context;
-    const payload: unknown = JSON.parse(job.payload);
-    try {
-      await definition.runJob(this.context, payload);
-    } catch (error) {
+  private storeOutcome(definition: JobDefinition, job: JobRow, outcome: JobOutcome): void {
+    const { database, clock } = this.context;
+    if (outcome.status === 'failed') {
       const failureCount = job.failureCount + 1;
-      logger.warn({ jobType: definition.type, jobId: job.id, failureCount, error }, 'job failed');
       if (failureCount < (definition.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT)) {
         const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** job.failureCount, MAX_RETRY_DELAY_MS);
         rescheduleJob(database, { id: job.id, runAt: getTimestamp(clock, retryDelayMs), failureCount });
         return;
       }
-      definition.handleFinalFailure?.(this.context, payload, error);
+      definition.handleFinalFailure?.(this.context, JSON.parse(job.payload), outcome.error);
     }
 
     if (definition.intervalMs === undefined) {
