@@ -11,10 +11,14 @@ import { KannelSmsSender } from './integrations/sms-sender.js';
 import { createLogger } from './logger.js';
 import { runEntryPoint } from './run-entry-point.js';
 import { startServer, waitForShutdownSignal } from './server.js';
-import { openStorage } from './storage.js';
+import { acquireLock } from './storage-locks.js';
+import { createDataDirectory, openStorage } from './storage.js';
 
 await runEntryPoint(async () => {
   const environment = parseServerEnvironment(process.env);
+  createDataDirectory(environment.DATA_DIRECTORY);
+  // A second server would run every job twice, and could migrate the database under the first.
+  const lock = acquireLock(environment.DATA_DIRECTORY, 'server');
   const context: AppContext = {
     ...(await openStorage({ dataDirectory: environment.DATA_DIRECTORY, clock: systemClock })),
     config: {
@@ -38,8 +42,10 @@ await runEntryPoint(async () => {
     host: environment.HOST,
     port: environment.PORT,
   });
+  const shutdownSignal = waitForShutdownSignal();
   context.logger.info({ host: environment.HOST, port: server.port }, 'server started');
-  await Promise.all([preloadSearchIndex(context), waitForShutdownSignal()]);
+  await Promise.all([preloadSearchIndex(context), shutdownSignal]);
   await server.stopServer();
+  lock.releaseLock();
   context.logger.info('server stopped');
 });

@@ -25,12 +25,16 @@ interface StorageOptions {
   databasePath?: string;
 }
 
+export function createDataDirectory(dataDirectory: string): void {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+}
+
 export async function openStorage({
   dataDirectory,
   clock,
   databasePath,
 }: StorageOptions): Promise<StorageContext> {
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  createDataDirectory(dataDirectory);
   const database = new Database(databasePath ?? path.join(dataDirectory, DATABASE_FILE_NAME));
   await runMigrations(database);
   return {

@@ -2,8 +2,10 @@ import { Command } from 'commander';
 import { DEFAULT_STOCK } from '../api/catalog-import/catalog-import.schema.js';
 import { systemClock } from '../clock.js';
 import { closeStorage, openStorage, type StorageContext } from '../storage.js';
+import { createBackup } from './create-backup.js';
 import { createOperator } from './create-operator.js';
 import { importCatalog, type ImportFlags } from './import-catalog.js';
+import { restoreBackup } from './restore-backup.js';
 
 /** getDataDirectory is called only when a command runs, so `--help` needs no configuration. */
 export function createProgram(getDataDirectory: () => string): Command {
@@ -38,6 +40,18 @@ export function createProgram(getDataDirectory: () => string): Command {
     .action((filePath: string, flags: ImportFlags) =>
       runWithStorage((context) => importCatalog(context, filePath, flags)),
     );
+
+  program
+    .command('create-backup')
+    .description('copy the database and media into a new or empty directory; the server may keep running')
+    .argument('<directory>')
+    .action((backupDirectory: string) => createBackup(getDataDirectory(), backupDirectory));
+
+  program
+    .command('restore-backup')
+    .description('copy a backup into DATA_DIRECTORY, which must be absent or empty')
+    .argument('<directory>')
+    .action((backupDirectory: string) => restoreBackup(getDataDirectory(), backupDirectory));
 
   return program;
 }

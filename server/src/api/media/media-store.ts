@@ -47,6 +47,17 @@ export class MediaStore {
     }
   }
 
+  /** Skips a missing file: an upload has its row before it has its files. */
+  async copyImage(url: string, outputStore: MediaStore): Promise<void> {
+    await mkdir(path.dirname(outputStore.getFilePath(url, 'large')), { recursive: true });
+    for (const size of IMAGE_SIZES) {
+      const webp = await this.readImage(url, size);
+      if (webp !== undefined) {
+        await writeFile(outputStore.getFilePath(url, size), webp);
+      }
+    }
+  }
+
   async deleteImage(url: string): Promise<void> {
     await Promise.all(IMAGE_SIZES.map((size) => rm(this.getFilePath(url, size), { force: true })));
   }

@@ -1,12 +1,21 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { DAY_MS, getTimestamp, HOUR_MS } from '../../clock.js';
+import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS } from '../../clock.js';
 import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
+import { isLockHeld } from '../../storage-locks.js';
 import type { StorageContext } from '../../storage.js';
 import { deleteMediaIfUnused, findUnattachedMediaUrl, markMediaAttached } from './media.repository.js';
 
 export const deleteImageFilesJob: JobDefinition<{ url: string }> = {
   type: 'delete_image_files',
-  runJob: ({ mediaStore }, { url }) => mediaStore.deleteImage(url),
+  maxAttemptCount: Infinity,
+  async runJob(context, { url }) {
+    // The snapshot of a running backup may still name the image.
+    if (isLockHeld(context.dataDirectory, 'backup')) {
+      enqueueJob(context, deleteImageFilesJob, { url }, MINUTE_MS);
+    } else {
+      await context.mediaStore.deleteImage(url);
+    }
+  },
 };
 
 /** Deletes the image unless a record uses it. The files go in a job, so a crash cannot orphan them. */

@@ -3,10 +3,16 @@ import type { Database } from '../../database/database.js';
 import { ApiError, assertFound, createValidationError, requireFound } from '../../http/api-error.js';
 import type { StorageContext } from '../../storage.js';
 import type { AuthenticatedUser } from '../auth/sessions.service.js';
-import { findMedia, insertMedia, markMediaAttached, type MediaRecord } from './media.repository.js';
+import {
+  deleteMediaIfUnused,
+  findMedia,
+  insertMedia,
+  markMediaAttached,
+  type MediaRecord,
+} from './media.repository.js';
 import type { ImageSize, MediaPurpose } from './media.schema.js';
 
-/** Returns the image's URL. The row is written first, so the clean-up job finds the files of a failed write. */
+/** Returns the image's URL. The row is written first, so the clean-up job finds the files after a crash. */
 export async function storeImage(
   { database, mediaStore, clock }: StorageContext,
   media: Omit<MediaRecord, 'url'>,
@@ -14,7 +20,13 @@ export async function storeImage(
 ): Promise<string> {
   const url = mediaStore.createUrl(media.purpose === 'support' ? 'private' : 'public');
   insertMedia(database, { ...media, url, createdAt: getTimestamp(clock) });
-  await mediaStore.writeImage(url, content);
+  try {
+    await mediaStore.writeImage(url, content);
+  } catch (error) {
+    await mediaStore.deleteImage(url);
+    deleteMediaIfUnused(database, url);
+    throw error;
+  }
   return url;
 }
 
