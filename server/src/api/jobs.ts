@@ -1,5 +1,6 @@
 import type { JobDefinition } from '../jobs/job.js';
 import { eraseAccountJob } from './account-deletion/account-deletion.jobs.js';
+import { truncateWriteAheadLogJob, vacuumDatabaseJob } from './account-deletion/vacuum.jobs.js';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs.js';
 import { sendBroadcastJob } from './broadcasts/broadcasts.jobs.js';
 import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog-import/catalog-import.jobs.js';
@@ -15,6 +16,8 @@ export const jobDefinitions: JobDefinition[] = [
   deleteUnusedMediaJob,
   sendDeliverySmsJob,
   eraseAccountJob,
+  vacuumDatabaseJob,
+  truncateWriteAheadLogJob,
   indexProductImageJob,
   sendBroadcastJob,
   runCatalogImportJob,

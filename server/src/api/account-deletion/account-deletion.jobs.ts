@@ -4,13 +4,9 @@ import type { StorageContext } from '../../storage.js';
 import { discardMedia } from '../media/media.jobs.js';
 import { listOwnedMediaUrls } from '../media/media.repository.js';
 import type { PendingDeletion } from './account-deletion.schema.js';
-import {
-  anonymizeOrders,
-  deleteUserRow,
-  replaceUserWithTombstone,
-  truncateWriteAheadLog,
-} from './erasure.repository.js';
+import { anonymizeOrders, deleteUserRow, replaceUserWithTombstone } from './erasure.repository.js';
 import { findPendingDeletion } from './pending-deletions.repository.js';
+import { scheduleVacuum, truncateWriteAheadLogJob } from './vacuum.jobs.js';
 
 const OPEN_ORDER_CHECK_INTERVAL_MS = HOUR_MS;
 
@@ -34,6 +30,8 @@ function eraseAccount(
   for (const url of mediaUrls) {
     discardMedia(context, url);
   }
+  enqueueJob(context, truncateWriteAheadLogJob, null);
+  scheduleVacuum(context);
 }
 
 export const eraseAccountJob: JobDefinition<{ userId: string }> = {
@@ -45,6 +43,5 @@ export const eraseAccountJob: JobDefinition<{ userId: string }> = {
     if (deletion !== undefined) {
       database.runTransaction(() => eraseAccount(context, deletion));
     }
-    truncateWriteAheadLog(database);
   },
 };

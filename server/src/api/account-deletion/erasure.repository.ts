@@ -34,6 +34,11 @@ export function replaceUserWithTombstone(database: Database, userId: string): vo
   );
 }
 
+/** Rewrites every page. secure_delete misses the copy that moving a row between pages leaves in unused space. */
+export function vacuumDatabase({ connection }: Database): void {
+  connection.exec('VACUUM');
+}
+
 /** Empties the write-ahead log, which holds earlier versions of erased rows. Throws while a reader still needs it. */
 export function truncateWriteAheadLog({ connection }: Database): void {
   const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true }) as number;
