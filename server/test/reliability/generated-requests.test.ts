@@ -1,0 +1,92 @@
+import { inspect } from 'node:util';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { apiRoutes } from '../../src/api/routes.js';
+import { buildShopifyCsv } from '../catalog-import/import-helpers.js';
+import { createTestImage } from '../support/images.js';
+import { OPERATIONS, type Operation } from './openapi.js';
+import { createPopulatedShop, type PopulatedShop } from './populated-shop.js';
+import {
+  buildInvalidInputArbitrary,
+  buildValidInputArbitrary,
+  type FieldExamples,
+} from './request-arbitraries.js';
+import { sendRequest, type RequestInput } from './send-request.js';
+import { REQUEST_COUNT, SEED } from './settings.js';
+
+const SESSION_ENDING_OPERATION_IDS = ['endSession', 'suspendShopper'];
+
+async function buildFieldExamples(shop: PopulatedShop): Promise<FieldExamples> {
+  const mediaKeys = [shop.photoUrl, shop.supportPhotoUrl].map((url) => url.split('/').at(-1));
+  const image = await createTestImage().toBuffer();
+  const narrowImage = await createTestImage({ width: 1, height: 2000 }).toBuffer();
+  return [
+    [/\.(category|categoryId|parentId)$|^updateCategory\.path/, ['fashion', 'home', 'tops', 'constructor']],
+    [/\.id$|Ids?$/, ['1', '1', '1', '2', '2', '3', '9'.repeat(15)]],
+    [/\.key$/, mediaKeys],
+    [/\.token$/, [shop.deviceToken, '__proto__']],
+    [/\.refreshToken$/, [shop.owner.refreshToken, '__proto__']],
+    [/\.photoUrl$/, [shop.photoUrl]],
+    [/\.photos$/, [shop.supportPhotoUrl]],
+    [/\.logoUrl$/, [shop.logoUrl]],
+    [/\.images$/, [shop.productImageUrl]],
+    [/\.file$/, [image, narrowImage, image.subarray(0, 200), Buffer.from(buildShopifyCsv({}))]],
+    [/\.email$/, ['shopper@wislet.test']],
+    [/phone$/i, ['03 123 456', '٧٠١٢٣٤٥٦']],
+    [/\.socialLink$/, ['instagram.com/name']],
+    [/Date$/, ['2027-01-08', '2027-03-28', '0000-01-01', '9999-12-31']],
+    [/\.(priceMultiplier|defaultStock)$/, ['1', '2', '1000']],
+    [/\.expectedTotalUsd$/, [13, 13, 0]],
+  ];
+}
+
+function generateInputs(operation: Operation, examples: FieldExamples): RequestInput[] {
+  const inputs = [buildValidInputArbitrary, buildInvalidInputArbitrary].flatMap((buildArbitrary) =>
+    fc.sample(buildArbitrary(operation, examples), { seed: SEED, numRuns: REQUEST_COUNT }),
+  );
+  const inputsByJson = new Map(inputs.map((input) => [JSON.stringify(input), input]));
+  return [...inputsByJson.values()];
+}
+
+/** Returns whether the server accepted the request. */
+async function checkResponse(shop: PopulatedShop, operation: Operation, input: RequestInput) {
+  const { accessToken } = operation.access === 'operator' ? shop.operator : shop.owner;
+  const { status, text } = await sendRequest(shop.server.url, operation, input, accessToken);
+  const request = `${operation.operationId} ${inspect(input, { depth: 5, maxStringLength: 80 })}`;
+  expect.soft(status, `${request}\n${shop.server.logLines.at(-1)}`).not.toBe(500);
+
+  const { response: schema } = apiRoutes.find((route) => route.operationId === operation.operationId)!;
+  if (status === 200 && typeof schema === 'object') {
+    // Parsing drops the fields that the schema does not declare.
+    const result = schema.safeParse(JSON.parse(text));
+    expect.soft(JSON.parse(text), request).toEqual(result.success ? result.data : result.error.issues);
+  }
+  return status < 300;
+}
+
+it('answers generated requests with a client error or the declared response', async () => {
+  const shop = await createPopulatedShop();
+  const examples = await buildFieldExamples(shop);
+  const acceptedInputs = new Map<Operation, RequestInput>();
+
+  async function checkOperations(operations: Operation[]) {
+    for (const operation of operations) {
+      for (const input of generateInputs(operation, examples)) {
+        if (await shop.runAndRollBack(() => checkResponse(shop, operation, input))) {
+          acceptedInputs.set(operation, input);
+        }
+      }
+    }
+  }
+
+  await checkOperations(OPERATIONS.filter(({ method }) => method !== 'get'));
+  // One write of each kind is committed, so that the reads return generated values too.
+  for (const [operation, input] of acceptedInputs) {
+    if (operation.method !== 'delete' && !SESSION_ENDING_OPERATION_IDS.includes(operation.operationId)) {
+      await checkResponse(shop, operation, input);
+    }
+  }
+  await checkOperations(OPERATIONS.filter(({ method }) => method === 'get'));
+
+  expect(acceptedInputs.size, 'operations that accepted a request').toBeGreaterThan(0.85 * OPERATIONS.length);
+});

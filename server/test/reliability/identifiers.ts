@@ -1,0 +1,110 @@
+// Classifies every identifier that a shopper or guest can send, keyed by `operationId location.field`.
+import { TEST_ADDRESS } from '../support/orders.js';
+import { SELLER_APPLICATION, type PopulatedShop } from './populated-shop.js';
+import type { RequestInput } from './send-request.js';
+
+interface OwnedIdentifier {
+  /** Returns a request that names a record of `shop.owner`. A path parameter defaults to record 1. */
+  buildInput?: (shop: PopulatedShop) => RequestInput;
+  /** What another shopper receives. Defaults to a 404. */
+  expectedResponse?: { status: number; text?: string };
+}
+
+const INVALID_FIELD = { status: 400 };
+const EMPTY_PAGE = { status: 200, text: '{"items":[],"nextCursor":null}' };
+
+export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
+  'getPrivateImage path.key': {
+    buildInput: ({ supportPhotoUrl }) => ({ path: { key: supportPhotoUrl.split('/').at(-1) } }),
+  },
+  'markNotificationRead path.id': {},
+  'unregisterDeviceToken path.token': { buildInput: ({ deviceToken }) => ({ path: { token: deviceToken } }) },
+  'updateCartLine path.id': {
+    buildInput: ({ cartLineId }) => ({ path: { id: cartLineId }, body: { quantity: 2 } }),
+  },
+  'removeCartLine path.id': { buildInput: ({ cartLineId }) => ({ path: { id: cartLineId } }) },
+  'updateAddress path.id': { buildInput: () => ({ body: TEST_ADDRESS }) },
+  'deleteAddress path.id': {},
+  'placeOrder body.addressId': {
+    buildInput: () => ({
+      header: { 'idempotency-key': 'new-key' },
+      body: { addressId: '1', expectedTotalUsd: 13 },
+    }),
+  },
+  'placeOrder header.idempotency-key': {
+    buildInput: ({ idempotencyKey }) => ({
+      header: { 'idempotency-key': idempotencyKey },
+      body: { addressId: '1', expectedTotalUsd: 13 },
+    }),
+  },
+  'listOrders query.idempotencyKey': {
+    buildInput: ({ idempotencyKey }) => ({ query: { idempotencyKey } }),
+    expectedResponse: EMPTY_PAGE,
+  },
+  'getOrder path.id': {},
+  'cancelOrder path.id': {},
+  'getInvoicePdf path.id': {},
+  'renameWishlistCollection path.id': {
+    buildInput: ({ collectionId }) => ({ path: { id: collectionId }, body: { name: 'Winter' } }),
+  },
+  'deleteWishlistCollection path.id': { buildInput: ({ collectionId }) => ({ path: { id: collectionId } }) },
+  'listWishlistItems path.id': { buildInput: ({ collectionId }) => ({ path: { id: collectionId } }) },
+  'saveWishlistItem body.collectionId': { buildInput: ({ collectionId }) => ({ body: { collectionId } }) },
+  'createPost body.photoUrl': {
+    buildInput: ({ photoUrl }) => ({ body: { productId: '1', photoUrl } }),
+    expectedResponse: INVALID_FIELD,
+  },
+  'deletePost path.id': {},
+  'deleteComment path.id': {},
+  'createTicket body.orderId': { buildInput: () => ({ body: { message: 'Help', orderId: '1' } }) },
+  'createTicket body.photos': {
+    buildInput: ({ supportPhotoUrl }) => ({ body: { message: 'Help', photos: [supportPhotoUrl] } }),
+    expectedResponse: INVALID_FIELD,
+  },
+  'getTicket path.id': {},
+  'replyToTicket path.id': { buildInput: () => ({ body: { text: 'Any news?' } }) },
+  'submitSellerApplication body.logoUrl': {
+    buildInput: ({ logoUrl }) => ({ body: { ...SELLER_APPLICATION, logoUrl } }),
+    expectedResponse: INVALID_FIELD,
+  },
+};
+
+export const UNOWNED_IDENTIFIERS = [
+  // The catalogue is the same for everyone.
+  'listProducts query.categoryId',
+  'listProducts query.storeId',
+  'getProduct path.id',
+  'getProductSharePage path.id',
+  'getPublicImage path.key',
+  'listSimilarProducts path.id',
+  'recordProductView path.id',
+  'askProductQuestion path.id',
+  'getProductChat path.id',
+  'addCartLine body.variantId',
+  'saveWishlistItem path.productId',
+  'saveWishlistItem body.variantId',
+  'removeWishlistItem path.productId',
+  'getStore path.id',
+  'followStore path.id',
+  'unfollowStore path.id',
+  'createPost body.productId',
+  // These are meant for another shopper's post or profile. test/social covers blocks and hidden posts.
+  'listPosts query.authorId',
+  'getPost path.id',
+  'likePost path.id',
+  'unlikePost path.id',
+  'reportPost path.id',
+  'listComments path.id',
+  'createComment path.id',
+  'getShopperProfile path.id',
+  'followShopper path.id',
+  'unfollowShopper path.id',
+  'blockShopper path.id',
+  'unblockShopper path.id',
+  // Holding the token is what authorises these.
+  'refreshSession body.refreshToken',
+  'endSession body.refreshToken',
+  'registerDeviceToken body.token',
+  // A lower bound within the sender's own inbox.
+  'getInboxUpdate query.afterId',
+];

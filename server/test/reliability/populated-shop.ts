@@ -1,0 +1,89 @@
+import { buildShopifyCsv, createImportFixture } from '../catalog-import/import-helpers.js';
+import { createTestProduct } from '../support/catalog.js';
+import { uploadTestImage } from '../support/images.js';
+import { prepareCheckout } from '../support/orders.js';
+import { createTestComment, createTestPost, reportTestPost } from '../support/posts.js';
+import type { TestServer } from '../support/test-server.js';
+import { createShopper, type TestUser } from '../support/users.js';
+
+export const SELLER_APPLICATION = {
+  businessName: 'Cedar Soap',
+  category: 'beauty',
+  governorate: 'north',
+  phone: '03 123 456',
+  description: 'Olive oil soap',
+};
+
+async function createShopperRecords(server: TestServer, shopper: TestUser) {
+  const [variant] = createTestProduct(server, { variants: [{ options: { size: 'M' } }] }).variants;
+  const { submitOrder } = await prepareCheckout(server, { shopper, variant });
+  const idempotencyKey = `key-${shopper.id}`;
+  const { body: order } = await submitOrder({ idempotencyKey }).expect(200);
+  const { body: cart } = await shopper
+    .post('/cart/lines')
+    .send({ variantId: variant.id, quantity: 1 })
+    .expect(200);
+  const { body: collection } = await shopper
+    .post('/wishlist/collections')
+    .send({ name: 'Summer' })
+    .expect(200);
+  await shopper.put(`/wishlist/items/${variant.productId}`).send({ collectionId: collection.id }).expect(204);
+  await shopper.put('/stores/1/follow').expect(204);
+  await shopper.put('/body-profile').send({ heightCm: 180, weightKg: 75 }).expect(200);
+  await shopper.post('/products/1/ask').send({ text: 'How much is it?' }).expect(200);
+  const deviceToken = `device-${shopper.id}`;
+  await shopper.post('/device-tokens').send({ token: deviceToken, platform: 'ios' }).expect(204);
+
+  const [photoUrl, supportPhotoUrl, logoUrl] = await Promise.all(
+    (['post', 'support', 'logo'] as const).map((purpose) => uploadTestImage(shopper, purpose)),
+  );
+  const { post } = await createTestPost(server, shopper, { photoUrl });
+  await createTestComment(shopper, post.id);
+  await shopper
+    .post('/tickets')
+    .send({ orderId: order.id, message: 'Where is it?', photos: [supportPhotoUrl] })
+    .expect(200);
+  return {
+    idempotencyKey,
+    cartLineId: cart.lines[0].id,
+    deviceToken,
+    collectionId: collection.id,
+    photoUrl,
+    supportPhotoUrl,
+    logoUrl,
+  };
+}
+
+async function fillOperatorQueues(server: TestServer, operator: TestUser) {
+  await createShopper(server).post('/seller-applications').send(SELLER_APPLICATION).expect(200);
+  await reportTestPost(server, (await createTestPost(server)).post.id, 3);
+  await createShopper(server).delete('/me').expect(204);
+  const text = { en: 'Sale', ar: 'تخفيضات' };
+  await operator.post('/operator/broadcasts').send({ kind: 'offer', title: text, body: text }).expect(200);
+}
+
+/** A shop with records of every kind. `owner` has the returned identifiers, and record 1 of any other kind. */
+export async function createPopulatedShop() {
+  const { server, operator, previewCsv } = await createImportFixture();
+  const [owner, otherShopper] = [createShopper(server), createShopper(server)];
+  const ownerRecords = await createShopperRecords(server, owner);
+  await createShopperRecords(server, otherShopper);
+  await fillOperatorQueues(server, operator);
+  await previewCsv(buildShopifyCsv({})).expect(200);
+  const productImageUrl = await uploadTestImage(operator, 'product');
+
+  /** Undoes the writes of sendRequests. The server's own transactions become savepoints meanwhile. */
+  async function runAndRollBack<Result>(sendRequests: () => Promise<Result>) {
+    const { connection } = server.context.database;
+    connection.exec('BEGIN');
+    try {
+      return await sendRequests();
+    } finally {
+      connection.exec('ROLLBACK');
+    }
+  }
+
+  return { server, operator, owner, otherShopper, ...ownerRecords, productImageUrl, runAndRollBack };
+}
+
+export type PopulatedShop = Awaited<ReturnType<typeof createPopulatedShop>>;
