@@ -25,7 +25,7 @@ function createClient(accessToken?: string) {
   return client;
 }
 
-export const guest = createClient();
+const guest = createClient();
 export const operator = createClient(process.env.TEST_OPERATOR_TOKEN);
 
 /** A word that no other test's data contains. */

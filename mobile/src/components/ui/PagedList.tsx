@@ -18,7 +18,7 @@ export interface PagedListProps<Item> {
   columnCount?: number;
   /** Lower it for rows with large images: every rendered row costs mobile data. */
   initialRowCount?: number;
-  /** Runs on a pull, beside the list's own refetch. */
+  /** Runs on a pull or a retry, beside the list's own refetch. */
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -48,7 +48,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     onRefresh,
   } = props;
   const listRef = useRef<FlatList<Item>>(null);
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), onRefresh?.()]);
+  const refreshControl = useRefreshControl(refetch);
   useScrollToTop(listRef);
 
   return (
@@ -61,7 +62,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
+        query.data === undefined ? (
+          <QueryFallback query={{ ...query, refetch }} skeleton={skeleton} />
+        ) : (
+          emptyState
+        )
       }
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={query.hasNextPage && query.error === null ? query.loadNextPage : undefined}

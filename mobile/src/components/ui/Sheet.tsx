@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
@@ -32,6 +33,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 function OpenSheet({ controller, title, headerEnd, isTall = false, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { state, closeSheet, handleClosed } = controller;
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -48,6 +50,9 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
     });
     return () => subscription.remove();
   }, [state, closeSheet]);
+
+  // A link or a notification can open another screen while the sheet is up.
+  useEffect(() => navigation.addListener('blur', () => closeSheet()), [navigation, closeSheet]);
 
   const content = (
     <View

@@ -18,7 +18,13 @@ export function trackConnectivity(apiUrl: string): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      if (state === 'active') {
+        // A probe that the OS suspended with the app ends as a failure.
+        recheckConnectivity();
+      }
+    });
     return () => subscription.remove();
   });
 }

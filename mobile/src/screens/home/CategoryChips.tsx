@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Category } from '../../api/generated/types.gen';
 import { getCategoryIcon } from '../../components/product/categoryIcons';
 import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useBrowsableCategories } from '../../queries/products';
+import { useBrowsableCategories, useCategoriesQuery } from '../../queries/products';
+import { radii } from '../../theme/tokens';
+
+const SKELETON_CHIP_WIDTHS = [104, 132, 120];
 
 interface CategoryChipsProps<Selection> {
   category: Selection;
@@ -22,10 +26,13 @@ export function RootCategoryChips({
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
   const roots = useBrowsableCategories(null);
+  const { isLoading } = useCategoriesQuery();
 
   return (
     <ChipRow>
       <Chip label={t('common.all')} isSelected={category === undefined} onPress={() => onChange(undefined)} />
+      {isLoading &&
+        SKELETON_CHIP_WIDTHS.map((width) => <Skeleton key={width} width={width} borderRadius={radii.pill} />)}
       {roots.map((root) => (
         <Chip
           key={root.id}

@@ -38,7 +38,7 @@ export function SearchResults({
         <CategoryFilter {...filterProps} />
         <StoreFilter {...filterProps} />
       </ChipRow>
-      {interpretation && (
+      {interpretation && localizeText(interpretation) !== filters.q && (
         <AppText color="textMuted">
           {t('search.showingResultsFor')}
           <AppText variant="bodyStrong">{localizeText(interpretation)}</AppText>
