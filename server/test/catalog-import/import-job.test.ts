@@ -47,6 +47,18 @@ describe('a preview', () => {
     expect(readdirSync(getStagingRoot(server))).toEqual([]);
   });
 
+  it('leaves no staged file after a day when it was interrupted', async () => {
+    const { server, previewCsv } = await createImportFixture();
+    server.context.database.connection.exec(`CREATE TRIGGER write_failure BEFORE INSERT ON catalog_imports
+      BEGIN SELECT raise(ABORT, 'write failure'); END`);
+    await previewCsv(buildShopifyCsv({})).expect(500);
+
+    server.clock.advanceTime(DAY_MS);
+    await server.runDueJobs();
+
+    expect(readdirSync(getStagingRoot(server))).toEqual([]);
+  });
+
   it.each([
     ['priceMultiplier', '0'],
     ['priceMultiplier', ''],

@@ -3,6 +3,7 @@ import type { StorageContext } from '../../storage.js';
 import {
   deleteImportPreview,
   findCatalogImport,
+  isImportRunning,
   updateImportProgress,
   updateImportStatus,
 } from './catalog-import.repository.js';
@@ -15,11 +16,11 @@ interface ImportPayload {
 }
 
 /** Discards a preview that was never started, and the staged products of any import that is not running. */
-export const cleanUpCatalogImportJob: JobDefinition<ImportPayload> = {
+export const cleanUpCatalogImportJob: JobDefinition<{ stagingKey: string }> = {
   type: 'clean_up_catalog_import',
-  async runJob({ database, dataDirectory }, { importId, stagingKey }) {
-    deleteImportPreview(database, importId);
-    if (findCatalogImport(database, importId)?.status !== 'running') {
+  async runJob({ database, dataDirectory }, { stagingKey }) {
+    deleteImportPreview(database, stagingKey);
+    if (!isImportRunning(database, stagingKey)) {
       await deleteStagedProducts(getStagingDirectory(dataDirectory, stagingKey));
     }
   },

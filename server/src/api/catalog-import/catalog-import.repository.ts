@@ -86,10 +86,19 @@ export function updateImportProgress(database: Database, importId: string, progr
   );
 }
 
-export function deleteImportPreview(database: Database, importId: string): void {
-  database.runStatement(`DELETE FROM catalog_imports WHERE id = @importId AND status = 'previewed'`, {
-    importId,
-  });
+export function deleteImportPreview(database: Database, stagingKey: string): void {
+  database.runStatement(
+    `DELETE FROM catalog_imports WHERE staging_key = @stagingKey AND status = 'previewed'`,
+    { stagingKey },
+  );
+}
+
+export function isImportRunning(database: Database, stagingKey: string): boolean {
+  return (
+    database.findRow(`SELECT 1 FROM catalog_imports WHERE staging_key = @stagingKey AND status = 'running'`, {
+      stagingKey,
+    }) !== undefined
+  );
 }
 
 export function hasRunningImport(database: Database, storeName: string): boolean {

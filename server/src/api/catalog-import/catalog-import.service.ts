@@ -35,6 +35,8 @@ export async function previewCatalogImport(
   const { database, dataDirectory, workerPools, clock } = context;
   assertCategoryExists(database, options.categoryId);
   const stagingKey = randomUUID();
+  // Queued first, so that a crash during staging leaves no files behind.
+  enqueueJob(context, cleanUpCatalogImportJob, { stagingKey }, DAY_MS);
   const result = await workerPools.runTask<typeof stageCatalog>(WORKER_URL, 'stageCatalog', {
     content: file.content,
     options,
@@ -43,17 +45,14 @@ export async function previewCatalogImport(
   if ('fileError' in result) {
     throw new ApiError('invalid_import_file', result.fileError);
   }
-  return database.runTransaction(() => {
-    const importId = insertCatalogImport(database, {
-      ...result,
-      options,
-      stagingKey,
-      fileName: file.name,
-      createdAt: getTimestamp(clock),
-    });
-    enqueueJob(context, cleanUpCatalogImportJob, { importId, stagingKey }, DAY_MS);
-    return getCatalogImport(database, importId);
+  const importId = insertCatalogImport(database, {
+    ...result,
+    options,
+    stagingKey,
+    fileName: file.name,
+    createdAt: getTimestamp(clock),
   });
+  return getCatalogImport(database, importId);
 }
 
 export function startCatalogImport(context: StorageContext, importId: string): CatalogImport {
