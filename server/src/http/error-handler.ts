@@ -15,7 +15,7 @@ function convertToApiError(error: LibraryError): ApiError {
     return error;
   }
   if (error.code === 'SQLITE_FULL' || error.code === 'ENOSPC') {
-    return new ApiError('storage_full', 'the data directory has no free space; nothing was written');
+    return new ApiError('storage_full', 'the data directory has no free space; the write was rolled back');
   }
   if (error.code === 'SQLITE_BUSY') {
     return new ApiError('server_busy', 'another process holds the database write lock; retry the request');

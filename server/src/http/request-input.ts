@@ -10,6 +10,9 @@ const parseShopperJson: BodyParser = promisify(express.json({ limit: '32kb' }));
 // A product with 2,048 variants is the largest JSON body.
 const parseOperatorJson: BodyParser = promisify(express.json({ limit: '2mb' }));
 
+// Room for a multipart body's text fields, part headers and boundaries.
+const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
 /** A path with a malformed identifier names no resource, so it is a 404. */
 export function parsePathParams(route: Route, request: Request): Record<string, unknown> | undefined {
   const result = route.params?.safeParse(request.params);
@@ -19,13 +22,21 @@ export function parsePathParams(route: Route, request: Request): Record<string, 
   return result?.data;
 }
 
+function createFileSizeError(maxBytes: number): ApiError {
+  return new ApiError('payload_too_large', `file must be at most ${maxBytes} bytes`);
+}
+
 async function readUpload(request: Request, response: Response, maxBytes: number): Promise<UploadedFile> {
+  // multer reads an oversized body to its end before it reports the limit.
+  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
+    throw createFileSizeError(maxBytes);
+  }
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   try {
     await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
-      throw new ApiError('payload_too_large', `file must be at most ${maxBytes} bytes`);
+      throw createFileSizeError(maxBytes);
     }
     throw createValidationError('file', `multipart body is malformed: ${(error as Error).message}`);
   }

@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { Piscina } from 'piscina';
 import type { Database } from '../database/database.js';
-import { executeWorkerTask, type WorkerFunction, type WorkerTask } from './worker-task.js';
+import { executeWorkerTask, type WorkerFunction, type WorkerReply, type WorkerTask } from './worker-task.js';
 
 // The extension is .ts in the source tree and .js in the build.
 const WORKER_ENTRY_URL = new URL(`./worker-entry${path.extname(import.meta.url)}`, import.meta.url);
 
 /** Runs CPU-heavy functions off the request thread. Each module gets one thread, started on first use. */
 export class WorkerPools {
-  private readonly poolsByModuleUrl = new Map<string, Piscina<WorkerTask, unknown>>();
+  private readonly poolsByModuleUrl = new Map<string, Piscina<WorkerTask, WorkerReply>>();
 
   constructor(private readonly database: Database) {}
 
@@ -22,7 +22,7 @@ export class WorkerPools {
     // No second connection can open an in-memory database.
     const result = this.database.connection.memory
       ? executeWorkerTask(this.database, task)
-      : this.getPool(task.moduleUrl).run(task);
+      : this.runTaskInThread(task);
     return result as Promise<Awaited<ReturnType<TaskFunction>>>;
   }
 
@@ -30,7 +30,15 @@ export class WorkerPools {
     await Promise.all([...this.poolsByModuleUrl.values()].map((pool) => pool.close()));
   }
 
-  private getPool(moduleUrl: string): Piscina<WorkerTask, unknown> {
+  private async runTaskInThread(task: WorkerTask): Promise<unknown> {
+    const reply = await this.getPool(task.moduleUrl).run(task);
+    if ('errorFields' in reply) {
+      throw Object.assign(new Error(), reply.errorFields);
+    }
+    return reply.result;
+  }
+
+  private getPool(moduleUrl: string): Piscina<WorkerTask, WorkerReply> {
     let pool = this.poolsByModuleUrl.get(moduleUrl);
     if (pool === undefined) {
       pool = new Piscina({

@@ -9,6 +9,10 @@ export interface WorkerTask {
   input: unknown;
 }
 
+/** An error loses its `code`, such as ENOSPC, when it is copied between threads, so its fields are sent instead. */
+export type WorkerReply =
+  { result: unknown } | { errorFields: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> };
+
 export async function executeWorkerTask(database: Database, task: WorkerTask): Promise<unknown> {
   const workerModule = (await import(task.moduleUrl)) as Record<string, WorkerFunction>;
   const workerFunction = workerModule[task.functionName];

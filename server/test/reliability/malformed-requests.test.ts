@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import { createTestServer } from '../support/test-server.js';
@@ -63,6 +65,17 @@ it.each([
   ],
 ])('refuses a multipart body that %s', async (_description, contentType, rawBody) => {
   await expectStatus(MULTIPART_OPERATIONS, { header: { 'content-type': contentType }, rawBody }, 400);
+});
+
+it('refuses an oversized upload before its body is sent', async () => {
+  const { url } = await createTestServer();
+  const headers = { 'content-type': MULTIPART_TYPE, 'content-length': 2_000_000 };
+  const upload = request(`${url}/search/image`, { method: 'POST', headers });
+
+  upload.flushHeaders();
+
+  const [response] = await once(upload, 'response');
+  expect(response.statusCode).toBe(413);
 });
 
 it.each(['/products/%E0%A4%A', '/console/%00', '/console/%E0%A4%A'])('refuses the path %s', async (path) => {
