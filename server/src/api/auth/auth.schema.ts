@@ -6,13 +6,13 @@ import { displayNameSchema, userSchema } from '../users/users.schema.js';
 
 const MAX_PASSWORD_LENGTH = 200;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
   .regex(z.regexes.email, 'must be an email address');
-export const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 const mobilePhoneSchema = phoneSchema.refine(
   isMobileNumber,
   'must be a mobile number that can receive an SMS',
