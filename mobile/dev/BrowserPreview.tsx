@@ -5,13 +5,18 @@ import { i18n, parseLocale } from '../src/i18n/i18n';
 import { getDirection, type Direction } from '../src/i18n/useLocale';
 import type { Services } from '../src/services/Services';
 
-/** Mirrors `textAlign: 'left'` in text under RTL, as React Native does and react-native-web does not. */
+const MIRRORED_ALIGNMENTS: Record<string, string> = { left: 'right', right: 'left' };
+
+/** Mirrors `textAlign` in text under RTL, as React Native does and react-native-web does not. */
 function createMirroringCss(): string {
   return Array.from(document.styleSheets)
     .flatMap((sheet) => Array.from(sheet.cssRules))
     .filter((rule) => rule instanceof CSSStyleRule)
-    .filter((rule) => rule.style.length === 1 && rule.style.textAlign === 'left')
-    .map((rule) => `html[dir='rtl'] ${rule.selectorText} { text-align: right; }`)
+    .filter((rule) => rule.style.length === 1 && rule.style.textAlign in MIRRORED_ALIGNMENTS)
+    .map(
+      (rule) =>
+        `html[dir='rtl'] ${rule.selectorText} { text-align: ${MIRRORED_ALIGNMENTS[rule.style.textAlign] ?? ''}; }`,
+    )
     .join('\n');
 }
 

@@ -20,7 +20,6 @@ export interface Fixtures {
   registerShopper: () => Promise<Session>;
   /** Returns a new shopper with an address and a cart. */
   prepareCheckout: () => Promise<Session>;
-  waitForJobs: () => Promise<void>;
 }
 
 async function findProduct(title: string): Promise<Product> {
@@ -80,6 +79,8 @@ async function waitForJobs(): Promise<void> {
 
 export async function createFixtures(apiUrl: string): Promise<Fixtures> {
   client.setConfig({ baseURL: apiUrl });
+  // Photo search and similar products need the demo images indexed.
+  await waitForJobs();
   const shopper = (await api.signInWithPassword({ body: TEST_SHOPPER })).data;
   const operatorToken = (await api.signInWithPassword({ body: TEST_OPERATOR })).data.accessToken;
   const [shirt, shoes, cactus] = await Promise.all([
@@ -130,6 +131,5 @@ export async function createFixtures(apiUrl: string): Promise<Fixtures> {
       await fillCart(session, [shirt]);
       return session;
     },
-    waitForJobs,
   };
 }

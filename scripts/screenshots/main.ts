@@ -5,6 +5,7 @@ import { preview } from 'vite';
 import { spawnInMemoryServer } from '../../server/dev/spawn-in-memory-server.js';
 import { launchChromium } from '../launch-chromium.js';
 import { AppDriver } from './app-driver.js';
+import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
@@ -56,7 +57,12 @@ try {
     });
     await Promise.all(captures);
   }
-  console.log(`Wrote ${2 * scenarios.length} screenshots to ${OUTPUT_DIRECTORY}/${viewport.width}/`);
+  const consolePages = listConsolePages(namePattern);
+  if (consolePages.length > 0) {
+    execSync('npm run build --workspace wislet-console');
+    await captureConsolePages(browser, server.url, consolePages, `${OUTPUT_DIRECTORY}/console`);
+  }
+  console.log(`Wrote ${2 * scenarios.length + consolePages.length} screenshots to ${OUTPUT_DIRECTORY}/`);
 } finally {
   await Promise.all([browser.close(), previewServer.close(), server.stopServer()]);
 }

@@ -1,3 +1,4 @@
+import type { Request } from 'playwright-core';
 import type { AppDriver } from './app-driver.js';
 import type { Fixtures } from './fixtures.js';
 
@@ -26,5 +27,20 @@ export function chainSteps(...steps: Scenario[]): Scenario {
     for (const runStep of steps) {
       await runStep(app, fixtures);
     }
+  };
+}
+
+/** Runs scenario, and prints how many bytes it downloaded from the API, images and headers included. */
+export function printTraffic(label: string, scenario: Scenario): Scenario {
+  return async (app, fixtures) => {
+    const requests: Request[] = [];
+    app.page.on('requestfinished', (request) => requests.push(request));
+    await scenario(app, fixtures);
+    await app.page.waitForLoadState('networkidle');
+    const sizes = await Promise.all(
+      requests.filter((request) => request.url().startsWith(app.apiUrl)).map((request) => request.sizes()),
+    );
+    const byteCount = sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
+    console.log(`${label} (${app.locale}): ${byteCount} bytes in ${sizes.length} requests`);
   };
 }

@@ -1,4 +1,4 @@
-import { chainSteps, openScreen, type Scenario } from './scenario.js';
+import { chainSteps, openScreen, printTraffic, type Scenario } from './scenario.js';
 
 const scrollToEnd: Scenario = (app) => app.scrollToEnd();
 const openWelcome = openScreen('guest', '/profile', 'signIn.signIn');
@@ -21,7 +21,7 @@ export const screenScenarios: Record<string, Scenario> = {
     await app.fillField('signIn.emailAddress', 'shopper@wislet.test');
     await app.pressButtons('signIn.forgotPassword');
   }),
-  home: openScreen('shopper', '/'),
+  home: printTraffic('Home', openScreen('shopper', '/')),
   'home-guest': openScreen('guest', '/'),
   'home-category': chainSteps(openScreen('guest', '/'), (app) =>
     app.pressButtons({ en: 'Fashion', ar: 'أزياء' }[app.locale]),
@@ -44,7 +44,6 @@ export const screenScenarios: Record<string, Scenario> = {
     (app) => app.waitForText('photos.openSettings'),
   ),
   'search-photo': chainSteps(openScreen('guest', '/search', 'search.byPhoto'), async (app, fixtures) => {
-    await fixtures.waitForJobs();
     await app.pickPhoto(fixtures.photo);
     await app.waitForLoading();
   }),

@@ -4,3 +4,8 @@ import type { Locale, LocalizedText } from '../api/generated/types.gen';
 export function selectTranslation(text: LocalizedText, locale: Locale): string {
   return text[locale] || text.en || text.ar;
 }
+
+/** The first letter decides a paragraph's direction. */
+export function startsWithArabicLetter(text: string): boolean {
+  return /^[^a-z]*[ء-ي]/i.test(text);
+}

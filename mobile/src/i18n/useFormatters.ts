@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CashAmount, LocalizedText, VariantOptions } from '../api/generated/types.gen';
-import { selectTranslation } from '../domain/localizedText';
+import { selectTranslation, startsWithArabicLetter } from '../domain/localizedText';
 import { formatCashAmount, formatUsd } from '../domain/money';
 import { formatInternationalPhone } from '../domain/phoneNumbers';
 import { convertFromMetric, type Unit } from '../domain/units';
@@ -11,7 +11,8 @@ import { useLocale } from './useLocale';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
-const RIGHT_TO_LEFT_MARK = '\u200f';
+const DIRECTION_MARKS = { en: '\u200e', ar: '\u200f' };
+const NO_BREAK_SPACE = '\u00a0';
 
 interface Formatters {
   localizeText: (text: LocalizedText) => string;
@@ -40,10 +41,13 @@ export function useFormatters(): Formatters {
 
   function joinFacts(facts: string[]): string {
     const presentFacts = facts.filter((fact) => fact !== '');
-    return locale === 'ar'
-      ? RIGHT_TO_LEFT_MARK +
-          presentFacts.map((fact) => `${FIRST_STRONG_ISOLATE}${fact}${POP_ISOLATE}`).join(' · ')
-      : presentFacts.join(' · ');
+    if (locale === 'en' && !presentFacts.some(startsWithArabicLetter)) {
+      return presentFacts.join(' · ');
+    }
+    return (
+      DIRECTION_MARKS[locale] +
+      presentFacts.map((fact) => `${FIRST_STRONG_ISOLATE}${fact}${POP_ISOLATE}`).join(' · ')
+    );
   }
 
   function formatOptionValue(name: string, value: string): string {
@@ -57,7 +61,7 @@ export function useFormatters(): Formatters {
     joinFacts,
     formatPrice: (usd) => isolateText(formatUsd(usd)),
     formatCash: (amount) => isolateText(formatCashAmount(amount)),
-    formatPhone: (phone) => isolateText(formatInternationalPhone(phone)),
+    formatPhone: (phone) => isolateText(formatInternationalPhone(phone).replace(/ /g, NO_BREAK_SPACE)),
     formatCountry: (countryCode) => getCountryName(countryCode, locale),
     formatShopperName: (shopper) => shopper.displayName || t('social.shopper'),
     formatMeasurement: (metricValue, unit) => `${convertFromMetric(metricValue, unit)} ${t(`units.${unit}`)}`,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '../../api/generated/types.gen';
-import { AppText } from '../../components/ui/AppText';
 import { FactRow } from '../../components/ui/FactRow';
 import { Card, Column } from '../../components/ui/layout';
+import { Paragraph } from '../../components/ui/Paragraph';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -15,7 +15,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement | 
   return description === '' && product.attributes.length === 0 ? null : (
     <Column gap="sm">
       <SectionHeader title={t('product.details')} />
-      {description !== '' && <AppText selectable>{description}</AppText>}
+      {description !== '' && <Paragraph text={description} />}
       {product.attributes.length > 0 && (
         <Card gap="sm">
           {product.attributes.map(({ name, value }, index) => (

@@ -6,6 +6,7 @@ import type { Post } from '../../api/generated/types.gen';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Card, Column, Row } from '../../components/ui/layout';
+import { Paragraph } from '../../components/ui/Paragraph';
 import { RemoteImage } from '../../components/ui/RemoteImage';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -71,7 +72,7 @@ export const PostCard = memo(function PostCard({ post, onRemoved }: PostCardProp
             <AppText variant="bodyStrong">{post.commentCount}</AppText>
           </Touchable>
         </Row>
-        {post.caption !== '' && <AppText style={styles.caption}>{post.caption}</AppText>}
+        {post.caption !== '' && <Paragraph text={post.caption} style={styles.caption} />}
       </Column>
     </Card>
   );
