@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
-const PHOTO_DIRECTORY = path.join(
+export const PHOTO_DIRECTORY = path.join(
   path.dirname(require.resolve('@vendure/create/package.json')),
   'assets/images',
 );

@@ -38,7 +38,7 @@ const LOCATIONS: Record<
 // Oldest first.
 const ORDERS: DemoOrder[] = [
   { shopper: 'runner', productHandle: 'knit-running-shoes', status: 'delivered', ageHours: 620 },
-  { shopper: 'closet', productHandle: 'linen-shirt', status: 'delivered', ageHours: 560 },
+  { shopper: 'closet', productHandle: 'canvas-high-tops', status: 'delivered', ageHours: 560 },
   { shopper: 'home', productHandle: 'moulded-armchair', status: 'out_for_delivery', ageHours: 260 },
   {
     shopper: 'film',

@@ -98,7 +98,7 @@ const FOLLOWED_STORE_PRODUCT_HANDLES = [
   'succulent-set',
 ];
 const SAVED_HANDLES = ['moulded-armchair', '35-mm-slr-camera', 'cactus-in-a-clay-pot', 'canvas-high-tops'];
-const WEEKEND_HANDLES = ['hiking-boots', 'three-person-tent', 'road-bike'];
+const WEEKEND_HANDLES = ['mesh-walking-shoes', 'three-person-tent', 'road-bike'];
 
 /** Those who like a post also follow its author and its product's store. */
 export function createDemoPosts(context: DemoContext): void {

@@ -42,6 +42,7 @@ export const STATUS_BY_ERROR_CODE = {
   code_requested_too_soon: 429,
   code_limit_reached: 429,
   question_limit_reached: 429,
+  upload_limit_reached: 429,
 
   internal_error: 500,
   sms_unavailable: 503,

@@ -9,9 +9,9 @@ import { listAllIds, withdrawProduct } from '../support/listings.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 
-async function createPicturedProduct(server: TestServer, content: Buffer) {
+async function createPicturedProduct(server: TestServer, content: Buffer, categoryId = 'bags') {
   const url = await uploadTestImage(createOperator(server), 'product', content);
-  return createTestProduct(server, { images: [url] }).id;
+  return createTestProduct(server, { images: [url], categoryId }).id;
 }
 
 /** A catalogue of three indexed products, of which the tests look for the handbag. */
@@ -131,4 +131,12 @@ it('lists nothing similar for a product without an image', async () => {
   const server = await createTestServer();
 
   expect(await listAllIds(server.guest, `/products/${createTestProduct(server).id}/similar`)).toEqual([]);
+});
+
+it('does not list a look-alike from an unrelated category as similar', async () => {
+  const { server, handbag, handbagId } = await createCatalog();
+  const furnitureId = await createPicturedProduct(server, handbag, 'furniture');
+  await server.runDueJobs();
+
+  expect(await listAllIds(server.guest, `/products/${handbagId}/similar`)).not.toContain(furnitureId);
 });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock.js';
+import { insertMedia } from '../../src/api/media/media.repository.js';
+import { DAY_MS, getTimestamp } from '../../src/clock.js';
 import { createTestProduct } from '../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../support/images.js';
 import { createTestServer } from '../support/test-server.js';
@@ -56,6 +57,26 @@ it.each([
   const { body } = await shopper.post('/media').field('purpose', 'post').attach('file', content, 'photo.jpg');
 
   expect(body.code).toBe(expectedCode);
+});
+
+it("refuses a shopper's 101st upload in a day", async () => {
+  const server = await createTestServer();
+  const shopper = createShopper(server);
+  for (let index = 0; index < 100; index++) {
+    insertMedia(server.context.database, {
+      url: String(index),
+      ownerId: shopper.id,
+      purpose: 'post',
+      createdAt: getTimestamp(server.clock),
+    });
+  }
+
+  const { body } = await shopper
+    .post('/media')
+    .field('purpose', 'post')
+    .attach('file', await createTestImage().toBuffer(), 'photo.jpg');
+
+  expect(body).toMatchObject({ status: 429, code: 'upload_limit_reached' });
 });
 
 it('refuses a product image from a shopper', async () => {

@@ -43,3 +43,20 @@ export function listPicturedProductIds(database: Database, images: ScoredImage[]
   );
   return rows.map((row) => row.id);
 }
+
+/** Keeps the other candidates in productId's root category, in order, with those of its own category first. */
+export function listRelatedProductIds(
+  database: Database,
+  productId: string,
+  candidateIds: number[],
+): number[] {
+  const rows = database.listRows<{ id: number }>(
+    `SELECT candidate.id FROM products AS product
+     CROSS JOIN json_each(@candidateIds) CROSS JOIN products AS candidate ON candidate.id = value
+     WHERE product.id = @productId AND candidate.id <> product.id
+       AND candidate.root_category_id = product.root_category_id
+     ORDER BY candidate.category_id <> product.category_id, key`,
+    { productId, candidateIds: JSON.stringify(candidateIds) },
+  );
+  return rows.map((row) => row.id);
+}

@@ -1,6 +1,10 @@
 import type { Database } from '../../database/database.js';
 import { findProductSignature } from './image-features.repository.js';
-import { listNearestImages, listPicturedProductIds } from './nearest-images.repository.js';
+import {
+  listNearestImages,
+  listPicturedProductIds,
+  listRelatedProductIds,
+} from './nearest-images.repository.js';
 
 const SHORTLIST_IMAGE_COUNT = 200;
 const RESULT_COUNT = 12;
@@ -12,7 +16,6 @@ export function findSimilarProductIds(database: Database, productId: string): nu
     return [];
   }
   const images = listNearestImages(database, signature, SHORTLIST_IMAGE_COUNT);
-  return listPicturedProductIds(database, images, RESULT_COUNT + 1)
-    .filter((id) => String(id) !== productId)
-    .slice(0, RESULT_COUNT);
+  const candidateIds = listPicturedProductIds(database, images, SHORTLIST_IMAGE_COUNT);
+  return listRelatedProductIds(database, productId, candidateIds).slice(0, RESULT_COUNT);
 }

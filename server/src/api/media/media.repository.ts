@@ -27,6 +27,13 @@ export function listOwnedMediaUrls(database: Database, ownerId: string): string[
     .map((row) => row.url);
 }
 
+export function countOwnedMediaSince(database: Database, ownerId: string, since: string): number {
+  return database.countRows(
+    'SELECT count(*) AS rowCount FROM media WHERE owner_id = @ownerId AND created_at > @since',
+    { ownerId, since },
+  );
+}
+
 /** Call it when a record stops using url: the clean-up job then deletes the image unless another record uses it. */
 export function releaseMedia(database: Database, url: string): void {
   database.runStatement('UPDATE media SET is_attached = 0 WHERE url = @url', { url });

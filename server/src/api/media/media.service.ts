@@ -1,4 +1,4 @@
-import { getTimestamp } from '../../clock.js';
+import { DAY_MS, getTimestamp } from '../../clock.js';
 import type { Database } from '../../database/database.js';
 import { ApiError, assertFound, createValidationError, requireFound } from '../../http/api-error.js';
 import type { StorageContext } from '../../storage.js';
@@ -11,6 +11,8 @@ import {
   type MediaRecord,
 } from './media.repository.js';
 import type { ImageSize, MediaPurpose } from './media.schema.js';
+
+const MAX_DAILY_UPLOAD_COUNT = 100;
 
 /** Returns the image's URL. The row is written first, so the clean-up job finds the files after a crash. */
 export async function storeImage(
@@ -38,6 +40,13 @@ export function uploadImage(
 ): Promise<string> {
   if (purpose === 'product' && user.role !== 'operator') {
     throw new ApiError('forbidden', 'purpose "product" requires the operator role');
+  }
+  const recentCount = countOwnedMediaSince(context.database, user.id, getTimestamp(context.clock, -DAY_MS));
+  if (user.role === 'shopper' && recentCount >= MAX_DAILY_UPLOAD_COUNT) {
+    throw new ApiError(
+      'upload_limit_reached',
+      `a shopper can upload at most ${MAX_DAILY_UPLOAD_COUNT} images a day`,
+    );
   }
   // Product images belong to the shop, and outlive the operator's account.
   return storeImage(context, { ownerId: purpose === 'product' ? null : user.id, purpose }, content);

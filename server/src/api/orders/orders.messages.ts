@@ -18,8 +18,8 @@ const TITLES: Record<OrderStatus, LocalizedText> = {
 
 function createEnglishBodies(number: string, cash: string): Record<OrderStatus, string> {
   return {
-    placed: `We'll call you to confirm order ${number}.`,
-    confirmed: `We're buying the items of order ${number}.`,
+    placed: `Order ${number} is in. We'll call you to confirm it.`,
+    confirmed: `Order ${number} is confirmed. We're buying its items.`,
     purchased_from_supplier: `Order ${number} is being packed.`,
     in_transit: `Order ${number} has shipped.`,
     arrived_lebanon: `Order ${number} goes to the courier next.`,
