@@ -11,6 +11,9 @@ const ARABIC_PREFIXES =
 const ARABIC_SUFFIXES = 'ه ات ين ون ان ي يه ا و ها هن هم ن ك كن كم نا وا وه وها وني لي لو لا ني'.split(' ');
 // The endings that replace a final ة.
 const FEMININE_SUFFIXES = 'ات ي ا ت تو تا ته تها تي تك تن تهن تهم تين تان'.split(' ');
+// The imperfect-tense prefixes for he and she, standard and Lebanese.
+const VERB_PREFIXES = ['ي', 'ت', 'بي', 'بت'];
+const VERB_PREFIX_PATTERN = /^[بل]?[يت](?=..)/;
 
 export const INFLECTION_COST = { plural: 0.05, arabicEnding: 0.3, englishDerivation: 0.4 };
 const AFFIX_COST = 0.15;
@@ -82,4 +85,11 @@ export function listArabicBaseForms(word: string): BaseForm[] {
     ])
     .filter((form) => form.word.length >= 2)
     .map((form) => (form.word.length === 2 ? { ...form, cost: form.cost + TWO_LETTER_BASE_COST } : form));
+}
+
+/** Lists an Arabic verb with each third-person prefix: `بيصغر` is also `يصغر` and `تصغر`. Any other word has none. */
+export function listConjugations(word: string): string[] {
+  return VERB_PREFIX_PATTERN.test(word)
+    ? VERB_PREFIXES.map((prefix) => word.replace(VERB_PREFIX_PATTERN, prefix))
+    : [];
 }

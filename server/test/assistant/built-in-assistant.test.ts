@@ -3,21 +3,30 @@ import { expect, it } from 'vitest';
 import { createShirtChat } from './assistant-helpers.js';
 
 it.each([
-  ['How much is the blue one?', 'price', 'In Blue, it costs $36.50.'],
-  ['do you have medium in white', 'stock', 'It is in stock in size M, White: 8 left.'],
-  ['do you have large in white', 'stock', 'It is out of stock in size L, White.'],
-  ['does it come in red', 'stock', 'That option is not available. It comes in White, Blue.'],
-  ['which colours are there', 'options', 'It comes in White, Blue.'],
-  ['chest of size L?', 'sizeChart', 'The size chart gives chest 102 cm for L.'],
-  ['my chest is 99, which size', 'sizeChart', 'The closest size in the chart is L (chest 102 cm).'],
+  ['How much is the blue one?', 'price', 'Blue costs $36.50.'],
+  ['do you have medium in white', 'stock', 'Yes. White in size M is in stock: 8 left, at $34.00.'],
+  ['do you have large in white', 'stock', 'No. White in size L is out of stock.'],
+  ['is large in white sold out', 'stock', 'White in size L is out of stock.'],
+  ['how many are left in blue', 'stock', 'Blue is in stock: 3 left, at $36.50.'],
+  [
+    'do you have white in M or L',
+    'stock',
+    'White in size M is in stock: 8 left, at $34.00. White in size L is out of stock.',
+  ],
+  ['عندكن لارج ابيض', 'stock', 'للأسف، الأبيض (White) مقاس L غير متوفر حالياً.'],
+  ['does it come in red', 'stock', 'That option is not available. It comes in White and Blue.'],
+  ['which colours are there', 'options', 'It comes in White and Blue.'],
+  ['chest of size L?', 'sizeChart', 'Size L: chest 102 cm.'],
+  ['my chest is 99, which size', 'sizeChart', 'Size L is the closest match: chest 102 cm.'],
   ['how heavy is it', 'weight', 'It weighs 210 g.'],
   ['who sells it', 'store', 'It is sold by Khayt, based in Türkiye.'],
   ['when will it arrive', 'store', 'Orders from this store usually arrive in 10 to 14 days.'],
-  ['what is the matrial', 'attributes.0', 'Material: 100% linen.'],
+  ['what is the matrial', 'attributes.0', '100% linen.'],
   ['does it have pockets', 'description', 'It has one pocket on the chest.'],
+  ['is there a pocket for my phone', 'description', 'It has one pocket on the chest.'],
   ['هل يحتوي على جيوب؟', 'description', 'له جيب واحد على الصدر.'],
-  ['شو قماشتو', 'attributes.0', 'الخامة: كتان 100%.'],
-  ['adde se3er l azra2', 'price', 'In Blue, it costs $36.50.'],
+  ['شو قماشتو', 'attributes.0', 'كتان 100%.'],
+  ['adde se3er l azra2', 'price', 'Blue costs $36.50.'],
 ])('answers "%s" from %s', async (text, expectedSource, expectedAnswer) => {
   const { askQuestion } = await createShirtChat();
 
@@ -43,10 +52,10 @@ it.each([
 });
 
 it.each([
-  ['how much is the white one', 'and in blue?', 'In Blue, it costs $36.50.'],
-  ['is large in stock in white', 'and in blue?', 'It is in stock in size L, Blue: 3 left.'],
-  ['how much is the white one', 'do you have blue', 'It is in stock in Blue: 3 left.'],
-  ['قديش وزن الابيض', 'وبالازرق؟', 'وزن الخيار أزرق (Blue) هو 210 غرام.'],
+  ['how much is the white one', 'and in blue?', 'Blue costs $36.50.'],
+  ['is large in stock in white', 'and in blue?', 'Yes. Blue in size L is in stock: 3 left, at $36.50.'],
+  ['how much is the white one', 'do you have blue', 'Yes. Blue is in stock: 3 left, at $36.50.'],
+  ['قديش وزن الابيض', 'وبالازرق؟', 'الأزرق (Blue) وزنه 210 غرام.'],
 ])('after "%s", answers "%s"', async (firstText, secondText, expectedAnswer) => {
   const { askQuestion } = await createShirtChat();
   await askQuestion(firstText);

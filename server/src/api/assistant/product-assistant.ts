@@ -22,7 +22,7 @@ export interface ProductAssistant {
 }
 
 const UNKNOWN_ANSWER: Record<Locale, string> = {
-  en: "I don't know. The product's details don't say.",
+  en: "I don't know. The product details don't say.",
   ar: 'لا أعرف. تفاصيل المنتج لا تذكر ذلك.',
 };
 

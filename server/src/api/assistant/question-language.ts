@@ -4,6 +4,7 @@ import { hasArabicLetter, hasDigit, splitWords } from '../../text/words.js';
 import { getAssistantLexicon } from './assistant-lexicon.js';
 
 const MAX_ARABIZI_EVIDENCE_COST = 0.5;
+const ENGLISH_NOUN_VOTE = 0.4;
 
 /** Returns a positive number for an English word, a negative one for Arabizi or French, and 0 if unsure. */
 function getEnglishVote(word: string): number {
@@ -14,7 +15,9 @@ function getEnglishVote(word: string): number {
       Number(names.some((name) => name.language === 'en')) -
       Number(names.some((name) => name.language === 'fr'));
     // Arabizi borrows English nouns freely, but not English function words.
-    return names.some(({ concept }) => concept.kind === 'stopword') ? vote : vote / 2;
+    return vote < 0 || names.some(({ concept }) => concept.kind === 'stopword')
+      ? vote
+      : vote * ENGLISH_NOUN_VOTE;
   }
   const [transliteration] = findTransliterations(word, lexicon.dictionary);
   if (transliteration !== undefined && hasDigit(word)) {

@@ -1,29 +1,30 @@
 import type { Locale } from '../../../http/schemas.js';
 
+// A selection names option values, such as "Black in size 42". It is empty for the product as a whole.
 const ENGLISH_MESSAGES = {
+  yes: 'Yes.',
+  no: 'No.',
   separator: ', ',
+  optionSeparator: ' in ',
   measurementNames: { chestCm: 'chest', waistCm: 'waist', hipsCm: 'hips', footCm: 'foot length' },
-  formatSize: (size: string) => `size ${size}`,
+  formatSizes: (sizes: string, count: number) => `${count === 1 ? 'size' : 'sizes'} ${sizes}`,
   formatCentimeters: (value: number) => `${value} cm`,
   formatGrams: (value: number) => `${value} g`,
   formatKilograms: (value: number) => `${value} kg`,
-  formatRange: (min: string, max: string) => `${min} to ${max}, depending on the option`,
-  describePrice: (selection: string, price: string) =>
-    selection ? `In ${selection}, it costs ${price}.` : `It costs ${price}.`,
+  formatRange: (min: string, max: string) => `${min} to ${max}, depending on your choice`,
+  describePrice: (selection: string, price: string) => `${selection || 'It'} costs ${price}.`,
   describeDiscount: (price: string, formerPrice: string) =>
     `It is on sale for ${price}, down from ${formerPrice}.`,
-  describeWeight: (selection: string, weight: string) =>
-    selection ? `In ${selection}, it weighs ${weight}.` : `It weighs ${weight}.`,
-  describeStock: (selection: string, stock: number) =>
-    `It is in stock${selection && ` in ${selection}`}: ${stock} left.`,
-  describeSoldOut: (selection: string) => `It is out of stock${selection && ` in ${selection}`}.`,
+  describeWeight: (selection: string, weight: string) => `${selection || 'It'} weighs ${weight}.`,
+  describeStock: (selection: string, values: string, stock: number, price: string) =>
+    `${selection || 'It'} is in stock${values && ` in ${values}`}: ${stock} left${price && `, at ${price}`}.`,
+  describeSoldOut: (selection: string) => `${selection || 'It'} is out of stock.`,
   describeMissingOption: () => 'That option is not available.',
-  describeOptions: (values: string) => `It comes in ${values}.`,
+  describeOptions: (selection: string, values: string) => `${selection || 'It'} comes in ${values}.`,
   describeSoldOutValues: (values: string) => `Sold out for now: ${values}.`,
-  describeSizeChart: (rows: string) => `The size chart gives ${rows}.`,
-  formatSizeRow: (size: string, measurements: string) => `${measurements} for ${size}`,
+  describeSize: (size: string, measurements: string) => `Size ${size}: ${measurements}.`,
   describeClosestSize: (size: string, measurements: string) =>
-    `The closest size in the chart is ${size} (${measurements}).`,
+    `Size ${size} is the closest match: ${measurements}.`,
   describeStore: (name: string, country: string) =>
     `It is sold by ${name}${country && `, based in ${country}`}.`,
   describeLeadTime: (minDays: number, maxDays: number) =>
@@ -33,29 +34,30 @@ const ENGLISH_MESSAGES = {
 export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
   en: ENGLISH_MESSAGES,
   ar: {
+    yes: 'نعم،',
+    no: 'للأسف،',
     separator: '، ',
+    optionSeparator: ' ',
     measurementNames: { chestCm: 'الصدر', waistCm: 'الخصر', hipsCm: 'الورك', footCm: 'طول القدم' },
-    formatSize: (size) => `مقاس ${size}`,
+    formatSizes: (sizes) => `مقاس ${sizes}`,
     formatCentimeters: (value) => `${value} سم`,
     formatGrams: (value) => `${value} غرام`,
     formatKilograms: (value) => `${value} كغ`,
-    formatRange: (min, max) => `من ${min} إلى ${max} بحسب الخيار`,
-    describePrice: (selection, price) =>
-      selection ? `سعر الخيار ${selection} هو ${price}.` : `السعر ${price}.`,
-    describeDiscount: (price, formerPrice) => `عليه تخفيض: ${price} بدلاً من ${formerPrice}.`,
-    describeWeight: (selection, weight) =>
-      selection ? `وزن الخيار ${selection} هو ${weight}.` : `الوزن ${weight}.`,
-    describeStock: (selection, stock) =>
-      `${selection ? `الخيار ${selection}` : 'المنتج'} متوفر، والكمية المتبقية ${stock}.`,
-    describeSoldOut: (selection) => `${selection ? `الخيار ${selection}` : 'المنتج'} غير متوفر حالياً.`,
+    formatRange: (min, max) => `بين ${min} و${max} حسب اختيارك`,
+    describePrice: (selection, price) => (selection ? `${selection} سعره ${price}.` : `السعر ${price}.`),
+    describeDiscount: (price, formerPrice) => `عليه حسم: ${price} بدلاً من ${formerPrice}.`,
+    describeWeight: (selection, weight) => (selection ? `${selection} وزنه ${weight}.` : `الوزن ${weight}.`),
+    describeStock: (selection, values, stock, price) =>
+      `${selection || 'المنتج'} متوفر${values && ` في ${values}`}${price && ` بسعر ${price}`}، وبقي منه ${stock}.`,
+    describeSoldOut: (selection) => `${selection || 'المنتج'} غير متوفر حالياً.`,
     describeMissingOption: () => 'هذا الخيار غير متوفر.',
-    describeOptions: (values) => `يأتي بهذه الخيارات: ${values}.`,
+    describeOptions: (selection, values) => `يوجد ${selection ? `من ${selection}` : 'منه'} ${values}.`,
     describeSoldOutValues: (values) => `نفد حالياً: ${values}.`,
-    describeSizeChart: (rows) => `بحسب جدول المقاسات: ${rows}.`,
-    formatSizeRow: (size, measurements) => `${measurements} لمقاس ${size}`,
-    describeClosestSize: (size, measurements) => `أقرب مقاس في الجدول هو ${size} (${measurements}).`,
+    describeSize: (size, measurements) => `مقاس ${size}: ${measurements}.`,
+    describeClosestSize: (size, measurements) => `الأقرب لك مقاس ${size}: ${measurements}.`,
     describeStore: (name, country) => `يبيعه متجر ${name}${country && `، ومقرّه ${country}`}.`,
+    // Arabic counts 3 to 10 with a plural noun, and larger numbers with a singular one.
     describeLeadTime: (minDays, maxDays) =>
-      `مدة وصول طلبات هذا المتجر بالأيام: من ${minDays} إلى ${maxDays} عادةً.`,
+      `تصل طلبات هذا المتجر عادةً خلال ${minDays} إلى ${maxDays} ${maxDays > 10 ? 'يوماً' : 'أيام'}.`,
   },
 };

@@ -1,6 +1,7 @@
 import type { Locale } from '../../../http/schemas.js';
+import { hasDigit } from '../../../text/words.js';
 import type { AnalyzedText, Fact } from './product-facts.js';
-import type { QuestionTerm } from './question-analysis.js';
+import { hasConcept, type QuestionTerm } from './question-analysis.js';
 import { getStrength, STRENGTH } from './term-matching.js';
 import type { WeightedTerm } from './term-weights.js';
 
@@ -8,16 +9,20 @@ const MIN_SUPPORT = 0.65;
 const MIN_SUPPORT_RATIO = 1.15;
 const INDIRECT_SUPPORT_FACTOR = 0.65;
 // A fact about the length is no answer about the sleeve length.
-const PARTIAL_COMPOUND_FACTOR = 1.6;
-const FURTHER_MISSING_TERM_FACTOR = 0.3;
+const PARTIAL_COMPOUND_FACTOR = 2;
+const FURTHER_MISSING_TERM_FACTOR = 0.6;
+// An attribute states one thing, so it seldom answers in other words than the question's.
+const ATTRIBUTE_RATIO_FACTOR = 1.3;
 const ATTRIBUTE_NAME_BONUS = 0.4;
 const UNASKED_ATTRIBUTE_PENALTY = 0.05;
+const NUMBER_BONUS = 0.3;
 const LOCALE_BONUS = 0.04;
 
 interface Assessment {
   support: number;
+  /** The support with less weight on indirect matches. */
+  reliableSupport: number;
   objection: number;
-  isAnswer: boolean;
 }
 
 function assessText(text: AnalyzedText, weightedTerms: WeightedTerm[]): Assessment {
@@ -38,11 +43,12 @@ function assessText(text: AnalyzedText, weightedTerms: WeightedTerm[]): Assessme
   const objection = missingWeights
     .sort((first, second) => second - first)
     .reduce((sum, weight, index) => sum + weight * FURTHER_MISSING_TERM_FACTOR ** index, 0);
-  return {
-    support,
-    objection,
-    isAnswer: support >= MIN_SUPPORT && reliableSupport >= objection * MIN_SUPPORT_RATIO,
-  };
+  return { support, reliableSupport, objection };
+}
+
+function isAnswer(fact: Fact, { support, reliableSupport, objection }: Assessment): boolean {
+  const minRatio = MIN_SUPPORT_RATIO * (fact.attributeName === undefined ? 1 : ATTRIBUTE_RATIO_FACTOR);
+  return support >= MIN_SUPPORT && reliableSupport >= objection * minRatio;
 }
 
 /** Prefers the attribute that the question names: for "weight", Weight over Package weight. */
@@ -58,11 +64,17 @@ function calculateNameBonus({ attributeName }: Fact, weightedTerms: WeightedTerm
 
 /** Returns the fact that covers the question best, unless it leaves too much of the question uncovered. */
 export function selectFact(facts: Fact[], weightedTerms: WeightedTerm[], locale: Locale): Fact | undefined {
+  const asksForNumber = weightedTerms.some(
+    ({ term }) => term.kind === 'quantity' || hasConcept(term, 'how much', 'how many', 'amount'),
+  );
   const answers = facts.flatMap((fact) => {
-    const { support, objection, isAnswer } = assessText(fact, weightedTerms);
-    const localeBonus = fact.text[locale] === '' ? 0 : LOCALE_BONUS;
-    return isAnswer
-      ? { fact, score: support - objection + localeBonus + calculateNameBonus(fact, weightedTerms) }
+    const assessment = assessText(fact, weightedTerms);
+    const bonus =
+      calculateNameBonus(fact, weightedTerms) +
+      (asksForNumber && fact.words.some(hasDigit) ? NUMBER_BONUS : 0) +
+      (fact.text[locale] === '' ? 0 : LOCALE_BONUS);
+    return isAnswer(fact, assessment)
+      ? { fact, score: assessment.support - assessment.objection + bonus }
       : [];
   });
   return answers.sort((first, second) => second.score - first.score)[0]?.fact;

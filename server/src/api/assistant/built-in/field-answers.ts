@@ -1,3 +1,4 @@
+import { getAssistantLexicon } from '../assistant-lexicon.js';
 import type { AssistantReply } from '../product-assistant.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
 import { listOptionNames, namesOption } from './option-mentions.js';
@@ -11,8 +12,6 @@ interface FieldRule {
   source: string;
   /** If absent, the name or a value of an option is the topic. */
   topicIds?: string[];
-  /** Concepts that may accompany the topic without changing it. */
-  companionIds: string[];
   /** How many unknown words and numbers the question may have. */
   maxUnknownCount: number;
   getAnswer: (question: ParsedQuestion) => string | undefined;
@@ -39,57 +38,24 @@ const FIELD_RULES: FieldRule[] = [
   {
     source: 'sizeChart',
     topicIds: ['chest', 'waist', 'hips', 'foot', 'size chart', 'dimensions'],
-    companionIds: ['length', 'compatible', 'work'],
     maxUnknownCount: 4,
     getAnswer: answerSizeChart,
   },
-  { source: 'sizeChart', topicIds: ['cm'], companionIds: [], maxUnknownCount: 1, getAnswer: answerSizeChart },
-  {
-    source: 'price',
-    topicIds: ['discount'],
-    companionIds: ['price'],
-    maxUnknownCount: 0,
-    getAnswer: answerDiscount,
-  },
-  {
-    source: 'price',
-    topicIds: ['price'],
-    companionIds: ['results'],
-    maxUnknownCount: 1,
-    getAnswer: answerPrice,
-  },
-  {
-    source: 'weight',
-    topicIds: ['weight', 'gram'],
-    companionIds: ['carry'],
-    maxUnknownCount: 0,
-    getAnswer: answerWeight,
-  },
-  {
-    source: 'store',
-    topicIds: ['store'],
-    companionIds: ['origin', 'lebanon'],
-    maxUnknownCount: 0,
-    getAnswer: answerStore,
-  },
-  {
-    source: 'store',
-    topicIds: ['delivery'],
-    companionIds: ['duration', 'day', 'days', 'lebanon'],
-    maxUnknownCount: 0,
-    getAnswer: answerLeadTime,
-  },
-  { source: 'options', companionIds: [], maxUnknownCount: 0, getAnswer: answerOptions },
-  { source: 'stock', topicIds: ['stock'], companionIds: [], maxUnknownCount: 0, getAnswer: answerStock },
-  {
-    source: 'price',
-    topicIds: ['how much', 'dollar'],
-    companionIds: [],
-    maxUnknownCount: 0,
-    getAnswer: answerPrice,
-  },
-  { source: 'stock', companionIds: [], maxUnknownCount: 0, getAnswer: answerStock },
+  { source: 'sizeChart', topicIds: ['cm'], maxUnknownCount: 1, getAnswer: answerSizeChart },
+  { source: 'price', topicIds: ['discount'], maxUnknownCount: 0, getAnswer: answerDiscount },
+  { source: 'price', topicIds: ['price'], maxUnknownCount: 1, getAnswer: answerPrice },
+  { source: 'weight', topicIds: ['weight', 'gram'], maxUnknownCount: 0, getAnswer: answerWeight },
+  { source: 'store', topicIds: ['store'], maxUnknownCount: 0, getAnswer: answerStore },
+  { source: 'store', topicIds: ['delivery'], maxUnknownCount: 0, getAnswer: answerLeadTime },
+  { source: 'options', maxUnknownCount: 0, getAnswer: answerOptions },
+  { source: 'stock', topicIds: ['stock', 'sold out'], maxUnknownCount: 0, getAnswer: answerStock },
+  { source: 'price', topicIds: ['how much', 'dollar'], maxUnknownCount: 0, getAnswer: answerPrice },
+  { source: 'stock', maxUnknownCount: 0, getAnswer: answerStock },
 ];
+
+function listCompanionIds(conceptId: string): string[] {
+  return getAssistantLexicon().conceptsById.get(conceptId)?.companionIds ?? [];
+}
 
 function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm): boolean {
   return (
@@ -102,11 +68,17 @@ function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm)
 export function answerFromFields(question: ParsedQuestion): AssistantReply | undefined {
   const { terms, productTerms, mentions } = question;
   const optionTerms = terms.filter((term) => isOptionTerm(question, term));
+  // `linen` names the product in "the linen shirt", but is the subject of "how much linen?".
+  const namesProduct = productTerms.some(
+    (term) =>
+      !term.concepts.some(({ kind }) => kind === 'modifier') ||
+      term.concepts.some(({ kind }) => kind === 'product'),
+  );
   const contentTerms = terms.filter(
     (term) =>
       term.kind !== 'stopword' &&
       term.kind !== 'generic' &&
-      !productTerms.includes(term) &&
+      !(namesProduct && productTerms.includes(term)) &&
       !optionTerms.includes(term),
   );
   // "The 50 ml bottle" names a variant; "what size is it" without a size option asks for the dimensions.
@@ -118,10 +90,12 @@ export function answerFromFields(question: ParsedQuestion): AssistantReply | und
   for (const rule of FIELD_RULES) {
     const { topicIds = [] } = rule;
     const hasTopic = rule.topicIds
-      ? terms.some((term) => term.kind !== 'stopword' && hasConcept(term, ...topicIds))
+      ? terms.some(
+          (term) => term.kind !== 'stopword' && term.kind !== 'subject' && hasConcept(term, ...topicIds),
+        )
       : optionTerms.length > 0;
     const otherTerms = contentTerms.filter(
-      (term) => !hasConcept(term, ...topicIds, ...rule.companionIds, ...companionIds),
+      (term) => !hasConcept(term, ...topicIds, ...topicIds.flatMap(listCompanionIds), ...companionIds),
     );
     const isOnTopic =
       otherTerms.length <= rule.maxUnknownCount &&

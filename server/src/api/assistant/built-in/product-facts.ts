@@ -13,6 +13,9 @@ const MAX_SENTENCE_LENGTH = 600;
 const MAX_INFLECTION_COST = 0.45;
 const COST_MARGIN = 0.1;
 const SENTENCE_BOUNDARY_PATTERN = /\n+|(?<=[.!?؟])(?<!\b(?:approx|e\.g|i\.e|no|vs|fl)\.)\s+(?![a-z])/;
+const SELF_EVIDENT_NAME_PATTERN =
+  /^(?:care|care instructions|material|how to use|العناية|الخامة|طريقة الاستخدام)$/i;
+const FINAL_PREPOSITION_PATTERN = / (?:in|of|for|with|في|من|مع)$/;
 
 export interface AnalyzedText {
   words: string[];
@@ -90,16 +93,29 @@ function alignSentences(description: LocalizedText): LocalizedText[] {
     : [...englishSentences.map((en) => ({ en, ar: '' })), ...arabicSentences.map((ar) => ({ en: '', ar }))];
 }
 
-function listDetailFacts({ attributes, description }: Product): Fact[] {
-  const attributeFacts = attributes.map(({ name, value }, index) => ({
-    ...createFact(`attributes.${index}`, {
-      en: `${name.en || name.ar}: ${value.en || value.ar}`,
-      ar: `${name.ar || name.en}: ${value.ar || value.en}`,
-    }),
+/** Drops the name where the value speaks for itself: "Machine wash cold", but "Warranty: 2 years". */
+function formatAttribute(name: string, value: string): string {
+  if (SELF_EVIDENT_NAME_PATTERN.test(name)) {
+    return value.charAt(0).toUpperCase() + value.slice(1);
+  }
+  return FINAL_PREPOSITION_PATTERN.test(name) ? `${name} ${value}` : `${name}: ${value}`;
+}
+
+function createAttributeFact({ name, value }: Product['attributes'][number], index: number): Fact {
+  return {
+    source: `attributes.${index}`,
+    text: {
+      en: formatAttribute(name.en || name.ar, value.en || value.ar),
+      ar: formatAttribute(name.ar || name.en, value.ar || value.en),
+    },
     attributeName: analyzeText(`${name.en}\n${name.ar}`),
-  }));
+    ...analyzeText(`${name.en}: ${value.en}\n${name.ar}: ${value.ar}`),
+  };
+}
+
+function listDetailFacts({ attributes, description }: Product): Fact[] {
   return [
-    ...attributeFacts,
+    ...attributes.map(createAttributeFact),
     ...alignSentences(description).map((sentence) => createFact('description', sentence)),
   ];
 }

@@ -1,28 +1,31 @@
 import type { Locale } from '../../../http/schemas.js';
-import { findTransliterations } from '../../../text/arabizi.js';
 import type { Concept, ConceptKind } from '../../../text/concepts.js';
 import type { Dictionary } from '../../../text/dictionary.js';
 import type { NameMatch } from '../../../text/lexicon.js';
 import { stemWord } from '../../../text/morphology.js';
-import { rankReadings, type Reading } from '../../../text/reading.js';
+import type { Reading } from '../../../text/reading.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import { detectLocale } from '../question-language.js';
 import { splitWordsAndUnits, type AnalyzedText } from './product-facts.js';
+import { readWords } from './word-readings.js';
 
 // A long message ends in its question.
 const MAX_WORD_COUNT = 40;
 const COST_MARGIN = 0.2;
 const WIDE_COST_MARGIN = 0.6;
 const KIND_COST_MARGIN = 0.05;
-// The vocabulary lacks most English words, so a short unknown word is more often correct than mistyped.
-const MAX_TYPO_COST_PER_LETTER = 0.092;
 const MIN_REMOTE_COST = 0.55;
+// The object inside a phrasal verb: "take it off" is `take off`.
+const PHRASAL_OBJECT_PATTERN =
+  /(?<!\b(?:is|are|does|do)) (?:it|them|me|this)(?= (?:off|out|up|down|apart|together|back)\b)/gi;
+const ARABIZI_ARTICLE_PATTERN = /^[aei]?l$/;
 // An ambiguous word takes the first of its kinds in this list.
 const KIND_PRECEDENCE = [
   'stopword',
   'field',
   'generic',
   'relation',
+  'quantity',
   'property',
 ] as const satisfies ConceptKind[];
 
@@ -52,20 +55,6 @@ export function occursIn(
   text: AnalyzedText,
 ): boolean {
   return stems.some((stem) => text.stems.has(stem)) || concepts.some((concept) => text.concepts.has(concept));
-}
-
-function readWord(word: string, dictionaries: Dictionary[], isEnglish: boolean): Reading[] {
-  const baseWords = dictionaries.flatMap((dictionary) => dictionary.findBaseWords(word));
-  const transliterations = isEnglish
-    ? []
-    : dictionaries.flatMap((dictionary) => findTransliterations(word, dictionary));
-  const corrections =
-    baseWords.length > 0 ? [] : dictionaries.flatMap((dictionary) => dictionary.findCorrections(word));
-  return rankReadings([
-    ...baseWords,
-    ...transliterations,
-    ...corrections.filter(({ cost }) => cost <= word.length * MAX_TYPO_COST_PER_LETTER),
-  ]);
 }
 
 function getKind(words: string[], names: NameMatch[], stems: string[]): QuestionTerm['kind'] {
@@ -100,31 +89,46 @@ function selectReadings(
   };
 }
 
+/** Arabizi writes the article as a word, which the names omit: `da2at l aleb` is a name of two words. */
+function matchNamesAt(
+  words: string[],
+  readingsByIndex: Reading[][],
+  index: number,
+): { names: NameMatch[]; wordCount: number } {
+  const hasArticle = ARABIZI_ARTICLE_PATTERN.test(words[index + 1] ?? '');
+  const readings = hasArticle ? readingsByIndex.toSpliced(index + 1, 1) : readingsByIndex;
+  const names = getAssistantLexicon().matchBestNames(readings, index, COST_MARGIN);
+  const nameLength = names[0]?.words.length ?? 1;
+  return { names, wordCount: hasArticle && nameLength > 1 ? nameLength + 1 : nameLength };
+}
+
 export function analyzeQuestion(text: string, productWords: Dictionary): AnalyzedQuestion {
   const lexicon = getAssistantLexicon();
-  const questionWords = splitWordsAndUnits(text).slice(-MAX_WORD_COUNT);
+  const questionWords = splitWordsAndUnits(text.replace(PHRASAL_OBJECT_PATTERN, '')).slice(-MAX_WORD_COUNT);
   const locale = detectLocale(text);
-  const readingsByIndex = questionWords.map((word) =>
-    readWord(word, [lexicon.dictionary, productWords], locale === 'en'),
-  );
+  const readingsByIndex = readWords(questionWords, [lexicon.dictionary, productWords], locale === 'en');
 
   const terms: QuestionTerm[] = [];
   let index = 0;
   while (index < questionWords.length) {
-    const bestNames = lexicon
-      .matchBestNames(readingsByIndex, index, COST_MARGIN)
-      .filter(({ language }) => locale !== 'en' || language === 'en');
-    const words = questionWords.slice(index, index + (bestNames[0]?.words.length ?? 1));
+    const match = matchNamesAt(questionWords, readingsByIndex, index);
+    const bestNames = match.names.filter(({ language }) => locale !== 'en' || language === 'en');
+    const words = questionWords.slice(index, index + (bestNames.length > 0 ? match.wordCount : 1));
     const wordReadings = words.length === 1 ? (readingsByIndex[index] ?? []) : [];
     const { names, stems } = selectReadings(
       bestNames,
       wordReadings.filter(({ word }) => productWords.hasWord(word)),
     );
+    const kind = getKind(words, names, stems);
+    // Every sentence has stopwords, so a remote reading as one would match them all.
+    const concepts = names
+      .map((name) => name.concept)
+      .filter((concept) => kind === 'stopword' || concept.kind !== 'stopword');
     terms.push({
       words,
       stems,
-      kind: getKind(words, names, stems),
-      concepts: [...new Set(names.map((name) => name.concept))],
+      kind,
+      concepts: [...new Set(concepts)],
       isIncidental: (names[0]?.cost ?? 0) >= MIN_REMOTE_COST || isInSubordinateClause(terms),
     });
     index += words.length;

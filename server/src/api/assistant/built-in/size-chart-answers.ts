@@ -74,9 +74,7 @@ export function answerSizeChart(question: ParsedQuestion): string | undefined {
   }
   const askedSizes = question.mentions.find(({ name }) => name === 'size')?.values ?? [];
   const askedRows = rows.filter(([size]) => askedSizes.includes(size));
-  return messages.describeSizeChart(
-    (askedRows.length > 0 ? askedRows : rows)
-      .map(([size, row]) => messages.formatSizeRow(size, formatRow(row)))
-      .join('; '),
-  );
+  return (askedRows.length > 0 ? askedRows : rows)
+    .map(([size, row]) => messages.describeSize(size, formatRow(row)))
+    .join(' ');
 }

@@ -15,9 +15,16 @@ export const STRENGTH = {
 const EVIDENCE_BONUS = 0.04;
 const MAX_EVIDENCE_COUNT = 3;
 
+function hasConceptOrNarrower(text: AnalyzedText, concept: Concept): boolean {
+  return (
+    text.concepts.has(concept) ||
+    concept.narrowerConcepts.some((narrower) => hasConceptOrNarrower(text, narrower))
+  );
+}
+
 function hasEvidence(text: AnalyzedText, evidence: string): boolean {
   const concept = getAssistantLexicon().conceptsById.get(evidence);
-  return concept === undefined ? text.stems.has(stemWord(evidence)) : text.concepts.has(concept);
+  return concept === undefined ? text.stems.has(stemWord(evidence)) : hasConceptOrNarrower(text, concept);
 }
 
 function getConceptStrength(concept: Concept, text: AnalyzedText): number {
@@ -26,14 +33,17 @@ function getConceptStrength(concept: Concept, text: AnalyzedText): number {
   if (text.concepts.has(concept)) {
     return STRENGTH.sameConcept + evidenceBonus;
   }
-  if (listDescendants(concept).some((narrower) => text.concepts.has(narrower))) {
+  if (hasConceptOrNarrower(text, concept)) {
     return STRENGTH.narrowerConcept;
   }
   if (evidenceCount > 0) {
     return STRENGTH.evidence + evidenceBonus;
   }
+  // Another material answers too: "the wooden wick" for "is the wick cotton?".
   const hasBroaderConcept =
-    listAncestors(concept).some((broader) => text.concepts.has(broader)) ||
+    listAncestors(concept).some((broader) =>
+      broader.id === 'material' ? hasConceptOrNarrower(text, broader) : text.concepts.has(broader),
+    ) ||
     (concept.kind === 'colour' && hasEvidence(text, 'colour'));
   return hasBroaderConcept ? STRENGTH.broaderConcept : 0;
 }
@@ -46,9 +56,18 @@ export function getStrength(term: QuestionTerm, text: AnalyzedText): number {
 
 /** True for a term that only names the product, such as `shirt` in "does the shirt have pockets". */
 export function isProductReference(term: QuestionTerm, title: AnalyzedText): boolean {
-  const concepts = term.concepts.flatMap((concept) =>
-    concept.kind === 'product' ? [concept, ...listDescendants(concept), ...concept.broaderConcepts] : concept,
+  const productConcepts = term.concepts.filter((concept) => concept.kind === 'product');
+  if (term.kind !== 'subject') {
+    return occursIn({ stems: [], concepts: productConcepts }, title);
+  }
+  // `heel` may be a kind of shoe, but in a question about boots it is a part.
+  const isPart = term.concepts.some((concept) => concept.kind === 'subject');
+  const relatedConcepts = productConcepts.flatMap((concept) => [
+    ...listDescendants(concept),
+    ...concept.broaderConcepts,
+  ]);
+  return (
+    occursIn(term, title) ||
+    (!isPart && (hasConcept(term, 'machine') || occursIn({ stems: [], concepts: relatedConcepts }, title)))
   );
-  const isNoun = term.kind === 'subject' || term.concepts.some((concept) => concept.kind === 'product');
-  return hasConcept(term, 'machine') || (isNoun && occursIn({ stems: term.stems, concepts }, title));
 }

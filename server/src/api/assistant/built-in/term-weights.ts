@@ -8,9 +8,10 @@ interface TermWeight {
 
 const WEIGHTS: Record<QuestionTerm['kind'] | 'context', TermWeight> = {
   property: { matched: 1.6, missing: 2.2 },
+  quantity: { matched: 1.6, missing: 2.2 },
   field: { matched: 1.6, missing: 1.5 },
   subject: { matched: 1, missing: 1.1 },
-  unknown: { matched: 1, missing: 0.9 },
+  unknown: { matched: 1, missing: 0.7 },
   relation: { matched: 1, missing: 0.3 },
   number: { matched: 0.7, missing: 0.3 },
   context: { matched: 0.3, missing: 0 },
@@ -32,6 +33,13 @@ export interface WeightedTerm extends TermWeight {
   neighbours: QuestionTerm[];
 }
 
+/** True if term adds nothing to the topic of one of topicTerms, as `water` adds nothing to `leak`. */
+function isCompanion(term: QuestionTerm, topicTerms: QuestionTerm[]): boolean {
+  return topicTerms.some(
+    (topic) => topic !== term && topic.concepts.some((concept) => hasConcept(term, ...concept.companionIds)),
+  );
+}
+
 /** contextTerms name the product or one of its options; a fact need not repeat them. */
 export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]): WeightedTerm[] {
   const isFirstUse = (term: QuestionTerm): boolean =>
@@ -48,7 +56,10 @@ export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]):
 
   return keyTerms.map((term, index) => {
     const isProductName = term.concepts.some((concept) => concept.kind === 'product');
-    const isContext = contextTerms.includes(term) && (isProductName || !isAboutContext);
+    // A field's companions apply only to the answer from that field.
+    const topicTerms = keyTerms.filter((other) => other.kind !== 'field' && !isCompanion(other, [term]));
+    const isContext =
+      isCompanion(term, topicTerms) || (contextTerms.includes(term) && (isProductName || !isAboutContext));
     const kind = hasConcept(term, 'stock', 'how much') ? 'generic' : term.kind;
     const { matched, missing } = WEIGHTS[isContext ? 'context' : kind];
     const factor = term.isIncidental ? INCIDENTAL_FACTOR : 1;
@@ -63,7 +74,9 @@ export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]):
       neighbours: [-1, 1]
         .flatMap((offset) => terms[terms.indexOf(term) + offset] ?? [])
         .filter(
-          (other) => ['subject', 'property', 'field'].includes(other.kind) && !contextTerms.includes(other),
+          (other) =>
+            ['subject', 'property', 'quantity', 'field'].includes(other.kind) &&
+            !contextTerms.includes(other),
         ),
     };
   });

@@ -3,49 +3,34 @@ import type { Locale } from '../../../http/schemas.js';
 import { formatUsd } from '../../../money.js';
 import type { Variant } from '../../products/products.schema.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
-import {
-  filterVariants,
-  listOptionNames,
-  listOptionValues,
-  namesOption,
-  type OptionMention,
-} from './option-mentions.js';
-import { analyzeText } from './product-facts.js';
+import { formatOptions, formatSelection, joinSentences } from './option-formatting.js';
+import { filterVariants, listOptionNames, listOptionValues, namesOption } from './option-mentions.js';
 import { hasConcept } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';
 
 const GRAMS_PER_KILOGRAM = 1000;
-const MAX_LISTED_VALUE_COUNT = 20;
+const MAX_SELECTION_COUNT = 4;
 
-/** An Arabic answer keeps the store's own name of a colour, because the product's selector shows that one. */
-function formatColour(value: string, locale: Locale): string {
-  const { words, concepts } = analyzeText(value);
-  const arabicName = [...concepts].find(
-    ({ kind, names }) => kind === 'colour' && names.en.includes(words.join(' ')),
-  )?.names.ar[0];
-  return locale === 'ar' && arabicName !== undefined ? `${arabicName} (${value})` : value;
+interface Selection {
+  label: string;
+  variants: Variant[];
 }
 
-function formatValues(name: string, values: string[], locale: Locale): string {
-  const { separator, formatSize } = ANSWER_MESSAGES[locale];
-  const labels = values
-    .slice(0, MAX_LISTED_VALUE_COUNT)
-    .map((value) => (name === 'colour' ? formatColour(value, locale) : value));
-  const text = labels.join(separator) + (values.length > labels.length ? '…' : '');
-  return name === 'size' ? formatSize(text) : text;
-}
-
-function formatSelection(mentions: Pick<OptionMention, 'name' | 'values'>[], locale: Locale): string {
-  return mentions
-    .map(({ name, values }) => formatValues(name, values, locale))
-    .join(ANSWER_MESSAGES[locale].separator);
-}
-
-function formatOptions(variants: Variant[], names: string[], locale: Locale): string {
-  return formatSelection(
-    names.map((name) => ({ name, values: listOptionValues(variants, name) })),
-    locale,
-  );
+/** "Is M or L in stock in black?" has two selections. A question without option values has one, of all variants. */
+function listSelections({ product, mentions, locale }: ParsedQuestion): Selection[] {
+  const selectionsByLabel = new Map<string, Selection>();
+  for (const variant of filterVariants(product.variants, mentions)) {
+    const label = formatOptions(
+      [variant],
+      mentions.map(({ name }) => name),
+      locale,
+    );
+    selectionsByLabel.set(label, {
+      label,
+      variants: [...(selectionsByLabel.get(label)?.variants ?? []), variant],
+    });
+  }
+  return [...selectionsByLabel.values()].slice(0, MAX_SELECTION_COUNT);
 }
 
 function formatRange(values: number[], locale: Locale, formatValue: (value: number) => string): string {
@@ -70,17 +55,17 @@ function describeMissingOption({ product, mentions, locale }: ParsedQuestion): s
     mentions.map(({ name }) => name),
     locale,
   );
-  return `${messages.describeMissingOption()} ${messages.describeOptions(options)}`;
+  return `${messages.describeMissingOption()} ${messages.describeOptions('', options)}`;
 }
 
 export function answerPrice(question: ParsedQuestion): string {
-  const { product, mentions, locale } = question;
-  const pricesUsd = filterVariants(product.variants, mentions).map((variant) => variant.priceUsd);
-  if (pricesUsd.length === 0) {
-    return describeMissingOption(question);
-  }
-  const price = formatRange(pricesUsd, locale, (priceUsd) => formatPrice(priceUsd, locale));
-  return ANSWER_MESSAGES[locale].describePrice(formatSelection(mentions, locale), price);
+  const { locale } = question;
+  const sentences = listSelections(question).map(({ label, variants }) => {
+    const pricesUsd = variants.map((variant) => variant.priceUsd);
+    const price = formatRange(pricesUsd, locale, (priceUsd) => formatPrice(priceUsd, locale));
+    return ANSWER_MESSAGES[locale].describePrice(label, price);
+  });
+  return sentences.length === 0 ? describeMissingOption(question) : joinSentences(sentences);
 }
 
 export function answerDiscount({ product, mentions, locale }: ParsedQuestion): string | undefined {
@@ -95,54 +80,75 @@ export function answerDiscount({ product, mentions, locale }: ParsedQuestion): s
     : undefined;
 }
 
-export function answerWeight({ product, mentions, locale }: ParsedQuestion): string | undefined {
-  const messages = ANSWER_MESSAGES[locale];
-  const weightsGrams = filterVariants(product.variants, mentions).flatMap(
-    (variant) => variant.weightGrams ?? [],
-  );
-  if (weightsGrams.length === 0) {
-    return undefined;
-  }
-  const weight = formatRange(weightsGrams, locale, (grams) =>
+export function answerWeight(question: ParsedQuestion): string | undefined {
+  const messages = ANSWER_MESSAGES[question.locale];
+  const formatWeight = (grams: number): string =>
     grams < GRAMS_PER_KILOGRAM
       ? messages.formatGrams(grams)
-      : messages.formatKilograms(grams / GRAMS_PER_KILOGRAM),
-  );
-  return messages.describeWeight(formatSelection(mentions, locale), weight);
+      : messages.formatKilograms(grams / GRAMS_PER_KILOGRAM);
+  const sentences = listSelections(question).flatMap(({ label, variants }) => {
+    const weightsGrams = variants.flatMap((variant) => variant.weightGrams ?? []);
+    return weightsGrams.length === 0
+      ? []
+      : messages.describeWeight(label, formatRange(weightsGrams, question.locale, formatWeight));
+  });
+  return sentences.length === 0 ? undefined : joinSentences(sentences);
 }
 
-export function answerStock(question: ParsedQuestion): string {
-  const { product, mentions, locale } = question;
-  const variants = filterVariants(product.variants, mentions);
+function describeStock({ label, variants }: Selection, locale: Locale): string {
   const stockedVariants = variants.filter((variant) => variant.stock > 0);
-  if (variants.length === 0) {
-    return describeMissingOption(question);
-  }
-  if (stockedVariants.length === 0) {
-    return ANSWER_MESSAGES[locale].describeSoldOut(formatSelection(mentions, locale));
+  const [priceUsd, ...otherPricesUsd] = new Set(stockedVariants.map((variant) => variant.priceUsd));
+  if (priceUsd === undefined) {
+    return ANSWER_MESSAGES[locale].describeSoldOut(label);
   }
   // Names an option that the question left open only if some of its values are sold out.
   const names = listOptionNames(variants).filter(
-    (name) =>
-      mentions.some((mention) => mention.name === name) ||
-      listOptionValues(stockedVariants, name).length < listOptionValues(variants, name).length,
+    (name) => listOptionValues(stockedVariants, name).length < listOptionValues(variants, name).length,
   );
-  const stock = stockedVariants.reduce((sum, variant) => sum + variant.stock, 0);
-  return ANSWER_MESSAGES[locale].describeStock(formatOptions(stockedVariants, names, locale), stock);
+  return ANSWER_MESSAGES[locale].describeStock(
+    label,
+    formatOptions(stockedVariants, names, locale),
+    stockedVariants.reduce((sum, variant) => sum + variant.stock, 0),
+    otherPricesUsd.length === 0 ? formatPrice(priceUsd, locale) : '',
+  );
+}
+
+/** True for "do you have it?", and false for "is it sold out?", "how many are left?" and "do you have 10?". */
+function asksWhetherInStock({ terms, mentions, productTerms }: ParsedQuestion): boolean {
+  return terms.every(
+    (term) =>
+      mentions.some((mention) => mention.terms.includes(term)) ||
+      (!hasConcept(term, 'sold out', 'not', 'or', 'what') &&
+        (term.kind === 'stopword' ||
+          productTerms.includes(term) ||
+          hasConcept(term, 'stock', 'size', 'colour', 'and'))),
+  );
+}
+
+export function answerStock(question: ParsedQuestion): string {
+  const { yes, no } = ANSWER_MESSAGES[question.locale];
+  const selections = listSelections(question);
+  const [firstSelection] = selections;
+  if (firstSelection === undefined) {
+    return describeMissingOption(question);
+  }
+  const sentences = selections.map((selection) => describeStock(selection, question.locale));
+  const verdict = firstSelection.variants.some((variant) => variant.stock > 0) ? yes : no;
+  return joinSentences(
+    selections.length === 1 && asksWhetherInStock(question) ? [verdict, ...sentences] : sentences,
+  );
 }
 
 /** Lists the values of the options that the question names without choosing a value: "which colours?". */
 export function answerOptions({ product, terms, mentions, locale }: ParsedQuestion): string | undefined {
   const asksForOthers = terms.some((term) => hasConcept(term, 'other'));
-  const names = listOptionNames(product.variants).filter(
-    (name) =>
-      terms.some((term) => hasConcept(term, 'option') || namesOption(term, name)) &&
-      (asksForOthers || !mentions.some((mention) => mention.name === name)),
+  const names = listOptionNames(product.variants).filter((name) =>
+    mentions.some((mention) => mention.name === name)
+      ? asksForOthers
+      : terms.some((term) => hasConcept(term, 'option') || namesOption(term, name)),
   );
-  const variants = filterVariants(
-    product.variants,
-    mentions.filter(({ name }) => !names.includes(name)),
-  );
+  const selection = mentions.filter(({ name }) => !names.includes(name));
+  const variants = filterVariants(product.variants, selection);
   if (names.length === 0 || variants.length === 0) {
     return undefined;
   }
@@ -157,8 +163,10 @@ export function answerOptions({ product, terms, mentions, locale }: ParsedQuesti
     })
     .filter(({ values }) => values.length > 0);
   const messages = ANSWER_MESSAGES[locale];
-  const answer = messages.describeOptions(formatOptions(variants, names, locale));
-  return soldOutOptions.length === 0
-    ? answer
-    : `${answer} ${messages.describeSoldOutValues(formatSelection(soldOutOptions, locale))}`;
+  return joinSentences([
+    messages.describeOptions(formatSelection(selection, locale), formatOptions(variants, names, locale)),
+    ...(soldOutOptions.length === 0
+      ? []
+      : [messages.describeSoldOutValues(formatSelection(soldOutOptions, locale))]),
+  ]);
 }
