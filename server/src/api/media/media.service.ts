@@ -5,6 +5,7 @@ import type { StorageContext } from '../../storage.js';
 import type { AuthenticatedUser } from '../auth/sessions.service.js';
 import {
   deleteMediaIfUnused,
+  countOwnedMediaSince,
   findMedia,
   insertMedia,
   markMediaAttached,
