@@ -18,6 +18,7 @@ CREATE TABLE users (
 ) STRICT;
 CREATE INDEX users_deletion_requested_at_index ON users (deletion_requested_at)
   WHERE deletion_requested_at IS NOT NULL;
+CREATE INDEX users_suspended_index ON users (id) WHERE suspended_at IS NOT NULL;
 
 -- A session is one sign-in; each refresh adds a token pair to it.
 CREATE TABLE token_pairs (

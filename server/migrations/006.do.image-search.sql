@@ -1,12 +1,12 @@
 -- patches comes last, so reading a descriptor stops before most of the row's overflow pages.
 CREATE TABLE image_features (
-  id INTEGER PRIMARY KEY,
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
   media_url TEXT NOT NULL UNIQUE REFERENCES media ON DELETE CASCADE,
   descriptor BLOB NOT NULL,
   patches BLOB NOT NULL
 ) STRICT;
 
--- Every search scans all the hashes, so they have a narrow table of their own.
+-- HashIndex reads all the hashes, so they have a narrow table of their own. It relies on ids never being reused.
 CREATE TABLE image_hashes (
   image_id INTEGER PRIMARY KEY REFERENCES image_features ON DELETE CASCADE,
   hash BLOB NOT NULL

@@ -1,10 +1,10 @@
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import { apiRoutes } from './api/routes.js';
 import type { AppContext } from './context.js';
 import { createConsoleRouter } from './http/console-router.js';
 import { createErrorHandler, rejectUnknownRoute } from './http/error-handler.js';
 import { mountRoutes } from './http/mount-routes.js';
+import { setSecurityHeaders } from './http/security-headers.js';
 
 export function createApp(context: AppContext): Express {
   const app = express();
@@ -14,7 +14,7 @@ export function createApp(context: AppContext): Express {
   app.disable('x-powered-by');
 
   app.use('/console', createConsoleRouter());
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(setSecurityHeaders);
   mountRoutes(app, apiRoutes, context);
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context.logger));

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { jobDefinitions } from './api/jobs.js';
 import { SECOND_MS } from './clock.js';
 import type { AppContext } from './context.js';
+import { createHttpServer } from './http/create-http-server.js';
 import { JobRunner } from './jobs/job-runner.js';
 import { closeStorage } from './storage.js';
 
@@ -20,10 +21,10 @@ export interface RunningServer {
 
 export async function startServer(
   context: AppContext,
-  app: RequestListener,
+  app: Express,
   address: { host: string; port: number },
 ): Promise<RunningServer> {
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(address);
+  const httpServer = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen(address);
   await once(httpServer, 'listening');
   const jobRunner = new JobRunner(context, jobDefinitions);
   jobRunner.startPolling();

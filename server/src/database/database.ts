@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
-const PAGE_CACHE_KIB = 32_768;
+// The operating system caches the file too, and each commit empties the cache of a read-only connection.
+const PAGE_CACHE_KIB = { writable: 8192, readonly: 1024 };
 
 /** A SQLite connection that prepares each SQL string once. Parameters are named: `@userId`. */
 export class Database {
@@ -16,7 +17,7 @@ export class Database {
     this.connection.pragma('foreign_keys = ON');
     // Overwrites deleted content, so erased personal data does not stay in free pages.
     this.connection.pragma('secure_delete = ON');
-    this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+    this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB[options?.readonly ? 'readonly' : 'writable']}`);
     this.transaction = this.connection.transaction((operation) => operation());
   }
 

@@ -1,5 +1,3 @@
-import { createTransport, type Transporter } from 'nodemailer';
-
 export interface Email {
   to: string;
   subject: string;
@@ -11,15 +9,16 @@ export interface EmailSender {
 }
 
 export class SmtpEmailSender implements EmailSender {
-  private readonly transporter: Transporter;
-
-  constructor(smtpUrl: string, from: string) {
-    this.transporter = createTransport(smtpUrl, { from });
-  }
+  constructor(
+    private readonly smtpUrl: string,
+    private readonly from: string,
+  ) {}
 
   async sendEmail(email: Email): Promise<void> {
+    // Imported on first use, which shortens start-up.
+    const { createTransport } = await import('nodemailer');
     try {
-      await this.transporter.sendMail(email);
+      await createTransport(this.smtpUrl, { from: this.from }).sendMail(email);
     } catch (error) {
       // The SMTP server's own message can quote the recipient, which must not reach the log.
       throw new Error(`SMTP delivery failed with code ${String((error as NodeJS.ErrnoException).code)}`);

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { SECOND_MS } from '../clock.js';
 
@@ -11,7 +11,7 @@ export interface ImageDownloader {
 
 /** The agents check each resolved address, redirects included, and refuse private and loopback ones. */
 export class HttpImageDownloader implements ImageDownloader {
-  private readonly httpClient = axios.create({
+  private readonly requestConfig: AxiosRequestConfig = {
     httpAgent: new RequestFilteringHttpAgent(),
     httpsAgent: new RequestFilteringHttpsAgent(),
     // Behind a proxy, the agents would check the proxy's address instead of the image's.
@@ -19,10 +19,13 @@ export class HttpImageDownloader implements ImageDownloader {
     responseType: 'arraybuffer',
     maxContentLength: MAX_DOWNLOAD_BYTES,
     maxRedirects: 5,
-  });
+  };
 
   async downloadImage(url: string): Promise<Buffer> {
-    const response = await this.httpClient.get<Buffer>(url, {
+    // Imported on first use, which shortens start-up.
+    const { default: axios } = await import('axios');
+    const response = await axios.get<Buffer>(url, {
+      ...this.requestConfig,
       signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
     });
     return response.data;

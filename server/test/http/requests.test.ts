@@ -48,3 +48,12 @@ it('logs no part of a rejected request', async () => {
 
   expect(server.logLines).toEqual([expect.not.stringContaining('MARKER')]);
 });
+
+it('forbids scripts, framing and content sniffing', async () => {
+  const server = await createTestServer();
+
+  await server.guest
+    .get('/products')
+    .expect('Content-Security-Policy', /default-src 'none'.*frame-ancestors 'none'/)
+    .expect('X-Content-Type-Options', 'nosniff');
+});

@@ -37,11 +37,12 @@ export async function previewCatalogImport(
   const stagingKey = randomUUID();
   // Queued first, so that a crash during staging leaves no files behind.
   enqueueJob(context, cleanUpCatalogImportJob, { stagingKey }, DAY_MS);
-  const result = await workerPools.runTask<typeof stageCatalog>(WORKER_URL, 'stageCatalog', {
-    content: file.content,
-    options,
-    stagingDirectory: getStagingDirectory(dataDirectory, stagingKey),
-  });
+  const result = await workerPools.runTask<typeof stageCatalog>(
+    WORKER_URL,
+    'stageCatalog',
+    { content: file.content, options, stagingDirectory: getStagingDirectory(dataDirectory, stagingKey) },
+    'temporary',
+  );
   if ('fileError' in result) {
     throw new ApiError('invalid_import_file', result.fileError);
   }

@@ -47,3 +47,14 @@ export function findProductSignature(database: Database, productId: string): Ima
     { productId },
   );
 }
+
+export function listImageHashes(
+  database: Database,
+  afterId: number,
+  limit: number,
+): { imageId: number; hash: Buffer }[] {
+  return database.listRows(
+    'SELECT image_id AS imageId, hash FROM image_hashes WHERE image_id > @afterId ORDER BY image_id LIMIT @limit',
+    { afterId, limit },
+  );
+}

@@ -1,8 +1,9 @@
 import { load as loadVectorFunctions } from 'sqlite-vec';
 import type { Database } from '../../database/database.js';
+import { HashIndex } from './hash-index.js';
 import type { ImageSignature } from './image-features.repository.js';
 
-const connectionsWithVectorFunctions = new WeakSet<Database>();
+const hashIndexesByDatabase = new WeakMap<Database, HashIndex>();
 
 export interface ScoredImage {
   url: string;
@@ -15,21 +16,21 @@ export function listNearestImages(
   { descriptor, hash }: ImageSignature,
   limit: number,
 ): ScoredImage[] {
-  if (!connectionsWithVectorFunctions.has(database)) {
+  let hashIndex = hashIndexesByDatabase.get(database);
+  if (hashIndex === undefined) {
     loadVectorFunctions(database.connection);
-    connectionsWithVectorFunctions.add(database);
+    hashIndex = new HashIndex(database);
+    hashIndexesByDatabase.set(database, hashIndex);
   }
   return database.listRows<ScoredImage>(
     `SELECT media_url AS url, 1 - vec_distance_cosine(vec_int8(descriptor), vec_int8(@descriptor)) AS score
      FROM image_features
-     WHERE id IN (
-       SELECT image_id FROM image_hashes ORDER BY vec_distance_hamming(vec_bit(hash), vec_bit(@hash)) LIMIT @limit
-     ) AND EXISTS (
+     WHERE id IN (SELECT value FROM json_each(@imageIds)) AND EXISTS (
        SELECT 1 FROM product_images CROSS JOIN products ON products.id = product_id
        WHERE product_images.media_url = image_features.media_url AND is_listed = 1
      )
      ORDER BY score DESC`,
-    { descriptor, hash, limit },
+    { descriptor, imageIds: JSON.stringify(hashIndex.findNearestImageIds(hash, limit)) },
   );
 }
 

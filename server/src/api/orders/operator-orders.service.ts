@@ -75,6 +75,7 @@ export async function exportCourierSheet(
       COURIER_SHEET_WORKER_URL,
       'buildCourierSheet',
       query,
+      'temporary',
     ),
   };
 }

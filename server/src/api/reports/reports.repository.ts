@@ -26,9 +26,12 @@ export function listReportedPosts(database: Database, { cursor, limit }: PageQue
   // A hidden post stays in the queue even if all its reporters have deleted their accounts.
   const rows = database.listRows<PostRow>(
     `${SELECT_POST_SQL}
-     WHERE posts.id IN (SELECT post_id FROM reports WHERE is_pending = 1 UNION SELECT id FROM posts WHERE hidden = 1)
-       AND posts.id > @afterId AND author_id NOT IN hidden_users
-     ORDER BY posts.id LIMIT @limit + 1`,
+     WHERE posts.id IN (
+       SELECT post_id FROM reports CROSS JOIN posts ON posts.id = post_id
+       WHERE is_pending = 1 AND post_id > @afterId AND author_id NOT IN hidden_users
+       UNION SELECT id FROM posts WHERE hidden = 1 AND id > @afterId AND author_id NOT IN hidden_users
+       ORDER BY post_id LIMIT @limit + 1
+     ) ORDER BY posts.id`,
     { viewerId: null, afterId: cursor?.[0] ?? 0, limit },
   );
   return createPage(joinProductSummaries(database, rows), limit, (row) => ({

@@ -8,15 +8,11 @@ import { parseQueryTerms } from './query-terms.js';
 import { selectResults, type SearchQuery, type SearchResult } from './result-paging.js';
 import { buildSuggestions } from './suggestions.js';
 
-const PAGE_CACHE_KIB = 2048;
-
 const indexesByDatabase = new WeakMap<Database, CatalogIndex>();
 
 function getCurrentIndex(database: Database): CatalogIndex {
   let index = indexesByDatabase.get(database);
   if (index === undefined) {
-    // CatalogIndex caches what it reads, so a large page cache would hold the same data twice.
-    database.connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
     index = new CatalogIndex(database);
     indexesByDatabase.set(database, index);
   }

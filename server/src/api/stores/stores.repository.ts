@@ -12,8 +12,9 @@ export const STORE_COLUMNS_SQL = `
   stores.follower_count AS followerCount, stores.min_lead_time_days AS minLeadTimeDays,
   stores.max_lead_time_days AS maxLeadTimeDays`;
 
+// SQLite 3.53 turns EXISTS into a join, which under ORDER BY with LIMIT reads every product of a store.
 export const STORE_HAS_PRODUCTS_SQL =
-  'EXISTS (SELECT 1 FROM products WHERE is_listed = 1 AND products.store_id = stores.id)';
+  '(SELECT 1 FROM products WHERE is_listed = 1 AND products.store_id = stores.id) IS NOT NULL';
 
 export function mapStoreRow(row: StoreRow): Store {
   return { ...row, id: String(row.id), isLocal: row.isLocal === 1 };
