@@ -8,7 +8,11 @@ const SHIRT = {
     en: 'It has one pocket on the chest. Machine wash at 30°C. The length is 74 cm.',
     ar: 'له جيب واحد على الصدر. يُغسل في الغسالة على 30 درجة. الطول 74 سم.',
   },
-  attributes: [{ name: { en: 'Material', ar: 'الخامة' }, value: { en: '100% linen', ar: 'كتان 100%' } }],
+  attributes: [
+    { name: { en: 'Material', ar: 'الخامة' }, value: { en: '100% linen', ar: 'كتان 100%' } },
+    { name: { en: 'Made in', ar: 'بلد الصنع' }, value: { en: 'Portugal', ar: 'البرتغال' } },
+    { name: { en: 'Warranty', ar: 'الكفالة' }, value: { en: '1 year', ar: 'سنة' } },
+  ],
   variants: [
     {
       options: { size: 'M', colour: 'White' },

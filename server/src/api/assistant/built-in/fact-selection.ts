@@ -17,6 +17,7 @@ const ATTRIBUTE_NAME_BONUS = 0.4;
 const UNASKED_ATTRIBUTE_PENALTY = 0.05;
 const NUMBER_BONUS = 0.3;
 const LOCALE_BONUS = 0.04;
+const OTHER_DURATION_IDS = ['warranty', 'charging time'];
 
 interface Assessment {
   support: number;
@@ -46,6 +47,19 @@ function assessText(text: AnalyzedText, weightedTerms: WeightedTerm[]): Assessme
   return { support, reliableSupport, objection };
 }
 
+/** "Warranty: 1 year" has a duration, but its name says that it is not the one in "how long does it last?". */
+function statesOtherDuration({ attributeName }: Fact, weightedTerms: WeightedTerm[]): boolean {
+  return (
+    attributeName !== undefined &&
+    weightedTerms.some(({ term }) => hasConcept(term, 'duration')) &&
+    [...attributeName.concepts].some(({ id }) => OTHER_DURATION_IDS.includes(id)) &&
+    weightedTerms.every(
+      ({ term, missing }) =>
+        missing === 0 || hasConcept(term, 'duration') || getStrength(term, attributeName) === 0,
+    )
+  );
+}
+
 function isAnswer(fact: Fact, { support, reliableSupport, objection }: Assessment): boolean {
   const minRatio = MIN_SUPPORT_RATIO * (fact.attributeName === undefined ? 1 : ATTRIBUTE_RATIO_FACTOR);
   return support >= MIN_SUPPORT && reliableSupport >= objection * minRatio;
@@ -73,7 +87,7 @@ export function selectFact(facts: Fact[], weightedTerms: WeightedTerm[], locale:
       calculateNameBonus(fact, weightedTerms) +
       (asksForNumber && fact.words.some(hasDigit) ? NUMBER_BONUS : 0) +
       (fact.text[locale] === '' ? 0 : LOCALE_BONUS);
-    return isAnswer(fact, assessment)
+    return isAnswer(fact, assessment) && !statesOtherDuration(fact, weightedTerms)
       ? { fact, score: assessment.support - assessment.objection + bonus }
       : [];
   });

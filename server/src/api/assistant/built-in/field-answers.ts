@@ -37,7 +37,7 @@ const COMMON_COMPANION_IDS = ['how much', 'how many', 'stock', 'size', 'colour',
 const FIELD_RULES: FieldRule[] = [
   {
     source: 'sizeChart',
-    topicIds: ['chest', 'waist', 'hips', 'foot', 'size chart', 'dimensions'],
+    topicIds: ['chest', 'waist', 'hips', 'foot', 'size chart'],
     maxUnknownCount: 4,
     getAnswer: answerSizeChart,
   },
@@ -48,6 +48,7 @@ const FIELD_RULES: FieldRule[] = [
   { source: 'store', topicIds: ['store'], maxUnknownCount: 0, getAnswer: answerStore },
   { source: 'store', topicIds: ['delivery'], maxUnknownCount: 0, getAnswer: answerLeadTime },
   { source: 'options', maxUnknownCount: 0, getAnswer: answerOptions },
+  { source: 'sizeChart', topicIds: ['dimensions'], maxUnknownCount: 1, getAnswer: answerSizeChart },
   { source: 'stock', topicIds: ['stock', 'sold out'], maxUnknownCount: 0, getAnswer: answerStock },
   { source: 'price', topicIds: ['how much', 'dollar'], maxUnknownCount: 0, getAnswer: answerPrice },
   { source: 'stock', maxUnknownCount: 0, getAnswer: answerStock },
@@ -68,32 +69,35 @@ function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm)
 export function answerFromFields(question: ParsedQuestion): AssistantReply | undefined {
   const { terms, productTerms, mentions } = question;
   const optionTerms = terms.filter((term) => isOptionTerm(question, term));
-  // `linen` names the product in "the linen shirt", but is the subject of "how much linen?".
-  const namesProduct = productTerms.some(
-    (term) =>
-      !term.concepts.some(({ kind }) => kind === 'modifier') ||
-      term.concepts.some(({ kind }) => kind === 'product'),
+  // `linen` names the product in "how much for the linen one?", but is the subject of "how much linen?".
+  const hasFieldTopic = terms.some((term) => term.kind === 'field' && !hasConcept(term, 'how much'));
+  const namingTerms = productTerms.filter(
+    ({ concepts }) =>
+      hasFieldTopic || concepts.length === 0 || concepts.some(({ kind }) => kind === 'product'),
   );
   const contentTerms = terms.filter(
     (term) =>
       term.kind !== 'stopword' &&
       term.kind !== 'generic' &&
-      !(namesProduct && productTerms.includes(term)) &&
+      !namingTerms.includes(term) &&
       !optionTerms.includes(term),
   );
   // "The 50 ml bottle" names a variant; "what size is it" without a size option asks for the dimensions.
   const companionIds =
     mentions.length > 0
-      ? [...COMMON_COMPANION_IDS, 'bottle', 'box', 'set', 'version', 'capacity']
+      ? [...COMMON_COMPANION_IDS, 'bottle', 'jar', 'bag', 'box', 'set', 'version', 'capacity']
       : ['how much', 'how many', 'stock'];
+  // In "is the 7 kg in stock?", `kg` belongs to an option value and does not ask for the weight.
+  const topicTerms = terms.filter(
+    (term) =>
+      term.kind !== 'stopword' &&
+      term.kind !== 'subject' &&
+      !mentions.some((mention) => mention.terms.includes(term)),
+  );
 
   for (const rule of FIELD_RULES) {
-    const { topicIds = [] } = rule;
-    const hasTopic = rule.topicIds
-      ? terms.some(
-          (term) => term.kind !== 'stopword' && term.kind !== 'subject' && hasConcept(term, ...topicIds),
-        )
-      : optionTerms.length > 0;
+    const topicIds = (rule.topicIds ?? []).filter((id) => topicTerms.some((term) => hasConcept(term, id)));
+    const hasTopic = (rule.topicIds ? topicIds : optionTerms).length > 0;
     const otherTerms = contentTerms.filter(
       (term) => !hasConcept(term, ...topicIds, ...topicIds.flatMap(listCompanionIds), ...companionIds),
     );

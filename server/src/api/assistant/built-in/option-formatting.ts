@@ -5,6 +5,8 @@ import { listOptionValues, type OptionMention } from './option-mentions.js';
 import { analyzeText } from './product-facts.js';
 
 const MAX_LISTED_VALUE_COUNT = 20;
+// The start of each Arabic word, with its article if it has one.
+const WORD_START_PATTERN = /(^| )(?:ال)?/g;
 // British English has no comma before "and".
 const LIST_FORMATS: Record<Locale, Intl.ListFormat> = {
   en: new Intl.ListFormat('en-GB'),
@@ -18,7 +20,7 @@ function formatColour(value: string, locale: Locale): string {
     ({ kind, names }) => kind === 'colour' && names.en.includes(words.join(' ')),
   )?.names.ar[0];
   return locale === 'ar' && arabicName !== undefined
-    ? `${arabicName.replace(/\S+/g, 'ال$&')} (${value})`
+    ? `${arabicName.replace(WORD_START_PATTERN, '$1ال')} (${value})`
     : value;
 }
 

@@ -50,6 +50,11 @@ function namesValue(term: QuestionTerm, value: AnalyzedText): boolean {
   return !['stopword', 'generic', 'field'].includes(term.kind) && occursIn(term, value);
 }
 
+/** `kg` names the value 7 kg only after its number. */
+function namesUnit(term: QuestionTerm, previousTerm: QuestionTerm | undefined, value: AnalyzedText): boolean {
+  return previousTerm?.kind === 'number' && occursIn(previousTerm, value) && occursIn(term, value);
+}
+
 /** `green` names the value Olive. */
 function namesShade(term: QuestionTerm, value: AnalyzedText): boolean {
   return term.concepts.some(
@@ -83,7 +88,9 @@ function isPlausibleValue(term: QuestionTerm, name: string, values: string[]): b
 function findMention(terms: QuestionTerm[], name: string, values: string[]): OptionMention | undefined {
   const matches = values.map((value) => {
     const analyzedValue = analyzeText(value);
-    const exactTerms = terms.filter((term) => namesValue(term, analyzedValue));
+    const exactTerms = terms.filter(
+      (term, index) => namesValue(term, analyzedValue) || namesUnit(term, terms[index - 1], analyzedValue),
+    );
     // Of "Blue" and "Light blue", `blue` names the shorter.
     return exactTerms.length > 0
       ? { value, terms: exactTerms, score: exactTerms.length + 1 / analyzedValue.words.length }

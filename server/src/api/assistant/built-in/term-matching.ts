@@ -11,6 +11,8 @@ export const STRENGTH = {
   narrowerConcept: 0.9,
   evidence: 0.75,
   broaderConcept: 0.7,
+  // "The wooden wick" answers "is the wick cotton?".
+  otherMaterial: 0.55,
 };
 const EVIDENCE_BONUS = 0.04;
 const MAX_EVIDENCE_COUNT = 3;
@@ -39,13 +41,15 @@ function getConceptStrength(concept: Concept, text: AnalyzedText): number {
   if (evidenceCount > 0) {
     return STRENGTH.evidence + evidenceBonus;
   }
-  // Another material answers too: "the wooden wick" for "is the wick cotton?".
-  const hasBroaderConcept =
-    listAncestors(concept).some((broader) =>
-      broader.id === 'material' ? hasConceptOrNarrower(text, broader) : text.concepts.has(broader),
-    ) ||
-    (concept.kind === 'colour' && hasEvidence(text, 'colour'));
-  return hasBroaderConcept ? STRENGTH.broaderConcept : 0;
+  const ancestors = listAncestors(concept);
+  if (
+    ancestors.some((broader) => text.concepts.has(broader)) ||
+    (concept.kind === 'colour' && hasEvidence(text, 'colour'))
+  ) {
+    return STRENGTH.broaderConcept;
+  }
+  const isMaterial = ancestors.some(({ id }) => id === 'material');
+  return isMaterial && hasEvidence(text, 'material') ? STRENGTH.otherMaterial : 0;
 }
 
 /** Returns 0 if text does not speak of term. */

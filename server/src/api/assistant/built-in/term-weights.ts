@@ -57,7 +57,9 @@ export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]):
   return keyTerms.map((term, index) => {
     const isProductName = term.concepts.some((concept) => concept.kind === 'product');
     // A field's companions apply only to the answer from that field.
-    const topicTerms = keyTerms.filter((other) => other.kind !== 'field' && !isCompanion(other, [term]));
+    const topicTerms = keyTerms.filter(
+      (other) => other.kind !== 'field' && !contextTerms.includes(other) && !isCompanion(other, [term]),
+    );
     const isContext =
       isCompanion(term, topicTerms) || (contextTerms.includes(term) && (isProductName || !isAboutContext));
     const kind = hasConcept(term, 'stock', 'how much') ? 'generic' : term.kind;

@@ -9,7 +9,7 @@ import { hasConcept } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';
 
 const GRAMS_PER_KILOGRAM = 1000;
-const MAX_SELECTION_COUNT = 4;
+const MAX_SELECTION_COUNT = 10;
 
 interface Selection {
   label: string;
