@@ -29,6 +29,29 @@ describe('an operator', () => {
     });
   });
 
+  it("copies one governorate's rate to the others", async () => {
+    const page = await openConsole('/delivery-rates');
+    const row = page.getByRole('group', { name: 'Beirut' });
+
+    await row.getByLabel('Base charge').fill('7');
+    await clickButton(row, 'Copy to all');
+
+    expect(await page.getByRole('group', { name: 'South' }).getByLabel('Base charge').inputValue()).toBe(
+      '7.00',
+    );
+  });
+
+  it('opens the next placed order after confirming one', async () => {
+    const { shopper, variant, order } = await createOrderFixture();
+    await placeOrder(shopper, variant.id);
+    const page = await openConsole(`/orders/${order.id}`);
+
+    await clickButton(page, 'Mark as confirmed');
+    await page.getByRole('link', { name: 'Next to confirm' }).click();
+
+    await waitForText(page, 'Mark as confirmed');
+  });
+
   it('takes an order from placed to delivered', async () => {
     const { shopper, order } = await createOrderFixture();
     const page = await openConsole('/orders');

@@ -6,8 +6,8 @@ import {
   type RaRecord,
   type UseGetOneOptions,
 } from 'react-admin';
-import { getDashboard, listCategories, listDeliveryRates } from './generated/sdk.gen';
-import type { Category, Dashboard, DeliveryRate } from './generated/types.gen';
+import { getDashboard, getSettings, listCategories, listDeliveryRates } from './generated/sdk.gen';
+import type { Category, Dashboard, DeliveryRate, Settings } from './generated/types.gen';
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
 
@@ -48,5 +48,13 @@ export function useDeliveryRatesQuery(): UseQueryResult<DeliveryRate[]> {
     ...FORM_QUERY_OPTIONS,
     queryKey: ['delivery-rates'],
     queryFn: async () => (await listDeliveryRates()).data.items,
+  });
+}
+
+export function useSettingsQuery(): UseQueryResult<Settings> {
+  return useQuery({
+    ...FORM_QUERY_OPTIONS,
+    queryKey: ['settings'],
+    queryFn: async () => (await getSettings()).data,
   });
 }

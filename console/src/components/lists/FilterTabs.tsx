@@ -1,13 +1,15 @@
 import { Tab, Tabs } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useListFilterContext } from 'react-admin';
+import { formatNumber } from '../../domain/formats';
 
 interface FilterTabsProps {
   source: string;
   choices: Record<string, { label: string }>;
+  counts?: Partial<Record<string, number>>;
 }
 
-export function FilterTabs({ source, choices }: FilterTabsProps): ReactElement {
+export function FilterTabs({ source, choices, counts = {} }: FilterTabsProps): ReactElement {
   const list = useListFilterContext();
   const filterValues = list.filterValues as Partial<Record<string, string>>;
 
@@ -20,7 +22,11 @@ export function FilterTabs({ source, choices }: FilterTabsProps): ReactElement {
     >
       <Tab value="" label="All" />
       {Object.entries(choices).map(([value, { label }]) => (
-        <Tab key={value} value={value} label={label} />
+        <Tab
+          key={value}
+          value={value}
+          label={counts[value] ? `${label} (${formatNumber(counts[value])})` : label}
+        />
       ))}
     </Tabs>
   );

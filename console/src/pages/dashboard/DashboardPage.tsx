@@ -1,7 +1,7 @@
 import { Skeleton, Typography } from '@mui/material';
 import { lazy, Suspense, type ReactElement } from 'react';
 import type { OrderStatus } from '../../api/generated/types.gen';
-import { useDashboardQuery, useDeliveryRatesQuery } from '../../api/queries';
+import { useDashboardQuery, useDeliveryRatesQuery, useSettingsQuery } from '../../api/queries';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
@@ -23,12 +23,18 @@ const TASK_LABELS: Partial<Record<OrderStatus, string>> = {
 export function DashboardPage(): ReactElement {
   const dashboardQuery = useDashboardQuery();
   const { data: rates } = useDeliveryRatesQuery();
+  const { data: settings } = useSettingsQuery();
 
   return (
     <Page title="Dashboard">
       {rates?.every(({ available }) => !available) && (
         <Notice action={<LinkButton label="Set delivery rates" to="/delivery-rates" />}>
           Nobody can order yet, because no governorate has delivery.
+        </Notice>
+      )}
+      {settings?.lbpPerUsd === null && (
+        <Notice action={<LinkButton label="Set the exchange rate" to="/settings" />}>
+          Without an exchange rate, shoppers are asked for cents instead of Lebanese pounds.
         </Notice>
       )}
       <QueryBoundary query={dashboardQuery}>
@@ -41,7 +47,7 @@ export function DashboardPage(): ReactElement {
                   key={status}
                   label={TASK_LABELS[status] ?? ORDER_STATUSES[status].label}
                   count={orderCount}
-                  to={getListPath('orders', { status })}
+                  to={status === 'confirmed' ? '/purchase-list' : getListPath('orders', { status })}
                   isHighlighted={status === 'placed' && orderCount > 0}
                 />
               ))}

@@ -1,8 +1,7 @@
 import { LinearProgress } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
-import { useGetList } from 'react-admin';
+import type { ReactElement } from 'react';
 import { startCatalogImport } from '../../api/generated/sdk.gen';
-import type { CatalogImport, Store } from '../../api/generated/types.gen';
+import type { CatalogImport } from '../../api/generated/types.gen';
 import { useRecordQuery } from '../../api/queries';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
@@ -12,17 +11,11 @@ import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { formatCount, formatDateTime, formatNumber } from '../../domain/formats';
-import { getListPath } from '../../domain/paths';
 import { IMPORT_STATUSES } from '../../domain/statuses';
+import { CompletedImportNotices } from './CompletedImportNotices';
 import { ImportReportSections } from './ImportReportSections';
 
 const PROGRESS_POLL_INTERVAL_MS = 500;
-
-function StoreProductsButton({ storeName }: { storeName: string }): ReactNode {
-  const { data: stores } = useGetList<Store>('stores', { filter: { q: storeName } });
-  const store = stores?.find(({ name }) => name.toLowerCase() === storeName.toLowerCase());
-  return store && <LinkButton label="View products" to={getListPath('products', { storeId: store.id })} />;
-}
 
 function ImportState({ id, status, options, processedCount, totalCount }: CatalogImport): ReactElement {
   const progress = `${formatNumber(processedCount)} of ${formatCount(totalCount, 'product')}`;
@@ -50,11 +43,7 @@ function ImportState({ id, status, options, processedCount, totalCount }: Catalo
         </Section>
       );
     case 'completed':
-      return (
-        <Notice tone="primary" action={<StoreProductsButton storeName={options.storeName} />}>
-          The import is complete. Images appear as they are downloaded.
-        </Notice>
-      );
+      return <CompletedImportNotices storeName={options.storeName} />;
     case 'failed':
       return (
         <Notice tone="error" action={<LinkButton label="Import again" to="/catalog-imports/create" />}>

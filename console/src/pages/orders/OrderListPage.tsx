@@ -2,6 +2,7 @@ import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DateInput, SelectInput, useListFilterContext } from 'react-admin';
 import type { OperatorOrder } from '../../api/generated/types.gen';
+import { useDashboardQuery } from '../../api/queries';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
@@ -68,10 +69,13 @@ function renderSelectionActions(orders: OperatorOrder[], clearSelection: () => v
 }
 
 export function OrderListPage(): ReactElement {
+  const openOrders = useDashboardQuery().data?.openOrders ?? [];
+  const counts = Object.fromEntries(openOrders.map(({ status, orderCount }) => [status, orderCount]));
+
   return (
     <Page title="Orders">
       <ResourceList
-        tabs={<FilterTabs source="status" choices={ORDER_STATUSES} />}
+        tabs={<FilterTabs source="status" choices={ORDER_STATUSES} counts={counts} />}
         filterInputs={<OrderFilters />}
         emptyMessage="Orders appear here as shoppers place them."
       >

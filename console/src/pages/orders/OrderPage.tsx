@@ -5,6 +5,7 @@ import type { OperatorOrder, OrderStatus, OrderStatusChange } from '../../api/ge
 import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { ItemLabel } from '../../components/ItemLabel';
+import { NextRecordButton } from '../../components/NextRecordButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -50,6 +51,9 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
       }
       actions={
         <>
+          {order.statusHistory.at(-2)?.status === 'placed' && (
+            <NextRecordButton label="Next to confirm" status="placed" />
+          )}
           <InvoiceButton orderId={order.id} />
           <StatusButtons subject={order.number} nextStatuses={order.nextStatuses} onChange={changeStatus} />
         </>

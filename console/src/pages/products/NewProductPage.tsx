@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useRedirect } from 'react-admin';
+import { useLocation, useRedirect } from 'react-admin';
 import { createProduct } from '../../api/generated/sdk.gen';
 import { ActionForm } from '../../components/ActionForm';
 import { Page } from '../../components/Page';
@@ -9,6 +9,7 @@ import { buildProductInput, NEW_PRODUCT_VALUES, type ProductValues } from './pro
 
 export function NewProductPage(): ReactElement {
   const redirect = useRedirect();
+  const storeId = new URLSearchParams(useLocation().search).get('storeId') ?? '';
 
   async function saveProduct(values: ProductValues): Promise<string> {
     assertValidOptions(values);
@@ -19,7 +20,11 @@ export function NewProductPage(): ReactElement {
 
   return (
     <Page title="New product" hasBackLink>
-      <ActionForm initialValues={NEW_PRODUCT_VALUES} onSubmit={saveProduct} warnWhenUnsavedChanges>
+      <ActionForm
+        initialValues={{ ...NEW_PRODUCT_VALUES, storeId }}
+        onSubmit={saveProduct}
+        warnWhenUnsavedChanges
+      >
         <ProductFields />
       </ActionForm>
     </Page>

@@ -30,11 +30,14 @@ function ApplicationDetails({ application }: { application: SellerApplication })
         <>
           {decidedAt === null && <ReviewActions application={application} />}
           {storeId !== null && (
-            <LinkButton
-              label="View the store's products"
-              to={getListPath('products', { storeId })}
-              variant="outlined"
-            />
+            <>
+              <LinkButton
+                label="View the store's products"
+                to={getListPath('products', { storeId })}
+                variant="outlined"
+              />
+              <LinkButton label="Add a product" to={`/products/create?storeId=${storeId}`} />
+            </>
           )}
         </>
       }

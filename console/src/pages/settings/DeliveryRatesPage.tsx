@@ -1,6 +1,7 @@
-import { Box, Stack } from '@mui/material';
+import { Box, Button, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
 import { updateDeliveryRate } from '../../api/generated/sdk.gen';
 import type { DeliveryRate } from '../../api/generated/types.gen';
 import { useDeliveryRatesQuery } from '../../api/queries';
@@ -13,6 +14,22 @@ import { Section } from '../../components/Section';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 
 const CHARGE_RULES = { unit: 'USD', max: 1000, decimalCount: 2, isMoney: true, isRequired: true };
+
+function CopyRateButton({ index }: { index: number }): ReactElement {
+  const { getValues, setValue } = useFormContext<{ rates: DeliveryRate[] }>();
+
+  function copyRate(): void {
+    const rate = getValues(`rates.${index}`);
+    const rates = getValues('rates').map(({ governorate }) => ({ ...rate, governorate }));
+    setValue('rates', rates, { shouldDirty: true });
+  }
+
+  return (
+    <Button size="small" onClick={copyRate} sx={{ minHeight: 40 }}>
+      Copy to all
+    </Button>
+  );
+}
 
 function DeliveryRatesForm({ storedRates }: { storedRates: DeliveryRate[] }): ReactElement {
   async function saveRates({ rates }: { rates: DeliveryRate[] }): Promise<string> {
@@ -31,7 +48,7 @@ function DeliveryRatesForm({ storedRates }: { storedRates: DeliveryRate[] }): Re
         <Section title="Where we deliver" hint="Shoppers cannot order to a governorate that is switched off.">
           {storedRates.map(({ governorate }, index) => (
             <Box key={governorate} role="group" aria-label={GOVERNORATE_NAMES[governorate]}>
-              <Columns weights={[1, 1, 1]}>
+              <Columns weights={[2, 2, 2, 1]}>
                 <BooleanInput
                   source={`rates.${index}.available`}
                   label={GOVERNORATE_NAMES[governorate]}
@@ -39,6 +56,7 @@ function DeliveryRatesForm({ storedRates }: { storedRates: DeliveryRate[] }): Re
                 />
                 <DecimalInput source={`rates.${index}.baseUsd`} label="Base charge" {...CHARGE_RULES} />
                 <DecimalInput source={`rates.${index}.perKgUsd`} label="Per kg" {...CHARGE_RULES} />
+                <CopyRateButton index={index} />
               </Columns>
             </Box>
           ))}

@@ -1,9 +1,8 @@
 import { Stack } from '@mui/material';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getSettings, updateSettings } from '../../api/generated/sdk.gen';
+import { updateSettings } from '../../api/generated/sdk.gen';
 import type { Settings } from '../../api/generated/types.gen';
-import { FORM_QUERY_OPTIONS } from '../../api/queries';
+import { useSettingsQuery } from '../../api/queries';
 import { ActionForm, SubmitBar } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
 import { ContentInput } from '../../components/inputs/ContentInput';
@@ -66,11 +65,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
 }
 
 export function SettingsPage(): ReactElement {
-  const settingsQuery = useQuery({
-    ...FORM_QUERY_OPTIONS,
-    queryKey: ['settings'],
-    queryFn: async () => (await getSettings()).data,
-  });
+  const settingsQuery = useSettingsQuery();
 
   return (
     <Page title="Settings">

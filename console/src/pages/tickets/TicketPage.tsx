@@ -6,6 +6,7 @@ import type { OperatorTicket } from '../../api/generated/types.gen';
 import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { DialogButton } from '../../components/DialogButton';
+import { NextRecordButton } from '../../components/NextRecordButton';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
@@ -25,15 +26,18 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
       subtitle={`Ticket opened ${formatDateTime(ticket.createdAt)}`}
       status={TICKET_STATUSES[status]}
       actions={
-        status !== 'closed' && (
-          <DialogButton
-            label="Close ticket"
-            title="Close this ticket?"
-            message="Neither you nor the shopper can reply to a closed ticket."
-            initialValues={{}}
-            onSubmit={() => closeTicket({ path: { id } }).then(() => 'Ticket closed.')}
-          />
-        )
+        <>
+          {status !== 'open' && <NextRecordButton label="Next ticket" status="open" />}
+          {status !== 'closed' && (
+            <DialogButton
+              label="Close ticket"
+              title="Close this ticket?"
+              message="Neither you nor the shopper can reply to a closed ticket."
+              initialValues={{}}
+              onSubmit={() => closeTicket({ path: { id } }).then(() => 'Ticket closed.')}
+            />
+          )}
+        </>
       }
     >
       <Columns weights={[3, 2]}>

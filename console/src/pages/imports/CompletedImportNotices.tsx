@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useGetList } from 'react-admin';
+import type { Store } from '../../api/generated/types.gen';
+import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
+import { getListPath } from '../../domain/paths';
+import { StoreDialogButton } from '../stores/StoreDialogButton';
+
+export function CompletedImportNotices({ storeName }: { storeName: string }): ReactElement {
+  const { data: stores } = useGetList<Store>('stores', { filter: { q: storeName } });
+  const store = stores?.find(({ name }) => name.toLowerCase() === storeName.toLowerCase());
+
+  return (
+    <>
+      <Notice
+        tone="primary"
+        action={
+          store && <LinkButton label="View products" to={getListPath('products', { storeId: store.id })} />
+        }
+      >
+        The import is complete. Images appear as they are downloaded.
+      </Notice>
+      {store?.maxLeadTimeDays === null && (
+        <Notice action={<StoreDialogButton store={store} />}>
+          This store has no lead time, so shoppers see no arrival date.
+        </Notice>
+      )}
+    </>
+  );
+}
