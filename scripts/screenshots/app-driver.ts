@@ -57,6 +57,10 @@ export class AppDriver {
     await this.waitForAnimations();
   }
 
+  async pickOption(key: string, value: string): Promise<void> {
+    await this.page.getByLabel(this.i18n.t(key), { exact: true }).selectOption(value);
+  }
+
   async pickPhoto(buffer: Buffer): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),

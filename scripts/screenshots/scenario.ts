@@ -36,7 +36,8 @@ export function printTraffic(label: string, scenario: Scenario): Scenario {
     const requests: Request[] = [];
     app.page.on('requestfinished', (request) => requests.push(request));
     await scenario(app, fixtures);
-    await app.page.waitForLoadState('networkidle');
+    await app.waitForLoading();
+    await app.page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
     const sizes = await Promise.all(
       requests.filter((request) => request.url().startsWith(app.apiUrl)).map((request) => request.sizes()),
     );

@@ -93,9 +93,12 @@ export const screenScenarios: Record<string, Scenario> = {
   sell: openScreen('shopper', '/sell'),
   'sell-status': chainSteps(openScreen('newShopper', '/sell'), async (app) => {
     await app.fillField('sell.businessName', { en: 'Olive Soap Workshop', ar: 'مشغل صابون الزيتون' });
+    await app.pickOption('search.category', 'beauty');
+    await app.pickOption('address.governorate', 'north');
     await app.fillField('sell.phone', '70 123 456');
     await app.fillField('sell.description', { en: 'Olive oil soap', ar: 'صابون بزيت الزيتون' });
     await app.pressButtons('sell.submit');
+    await app.waitForText('sell.statusTitles.submitted');
   }),
   support: openScreen('shopper', '/tickets'),
   'support-ticket': openScreen('shopper', '/tickets/:ticketId'),

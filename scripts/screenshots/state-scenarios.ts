@@ -29,6 +29,7 @@ function createStateScenarios(screen: string, path: string): [string, Scenario][
   const disconnect: Scenario = async (app) => {
     await app.waitForLoading();
     await app.page.context().setOffline(true);
+    await app.waitForText('offline.banner');
   };
 
   const scenarios: [string, Scenario][] = [
