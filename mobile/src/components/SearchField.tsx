@@ -4,7 +4,7 @@ import { Icon } from './ui/Icon';
 import { IconButton } from './ui/IconButton';
 import { InputBox, type InputBoxProps } from './ui/InputBox';
 
-interface SearchFieldProps extends Pick<InputBoxProps, 'ref' | 'placeholder'> {
+interface SearchFieldProps extends Pick<InputBoxProps, 'ref'> {
   text: string;
   onChangeText: (text: string) => void;
   onSubmit: (text: string) => void;
@@ -18,6 +18,7 @@ export function SearchField({ text, onChangeText, onSubmit, ...inputProps }: Sea
       {...inputProps}
       role="searchbox"
       label={t('search.fieldLabel')}
+      placeholder={t('search.fieldLabel')}
       value={text}
       onChangeText={onChangeText}
       onSubmitEditing={() => onSubmit(text.trim())}

@@ -4,13 +4,14 @@ import { useServices, useSession } from '../context/ServicesContext';
 /** Removes what the previous user left outside the app's storage, however the session ended. */
 export function useSignOutCleanup(): void {
   const { pushGateway, localNotifier, sharer } = useServices();
-  const { signOutCount } = useSession();
+  const { userId, signOutCount } = useSession();
+  const hasSignedOut = signOutCount > 0 && userId === null;
 
   useEffect(() => {
-    if (signOutCount > 0) {
+    if (hasSignedOut) {
       void pushGateway.unregister();
       void localNotifier.dismissNotifications();
       sharer.deleteFiles();
     }
-  }, [signOutCount, pushGateway, localNotifier, sharer]);
+  }, [hasSignedOut, pushGateway, localNotifier, sharer]);
 }

@@ -31,10 +31,12 @@ export function useNotificationSettingsMutation(): Mutation<Partial<Notification
   });
 }
 
+/** Runs without a tap, so a failure shows no message. */
 export function useSaveLocaleMutation(): Mutation<Locale> {
   return useWriteMutation({
     sendRequest: (locale) => updateCurrentUser({ body: { locale } }),
     staleQueryKeys: [queryKeys.currentUser],
+    isErrorShownInline: true,
   });
 }
 

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { askProductQuestion, getProductChat } from '../api/generated/sdk.gen';
 import type { AiChat } from '../api/generated/types.gen';
+import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { queryKeys } from './queryKeys';
 
@@ -11,10 +12,11 @@ export function useProductChatQuery(productId: string): UseQueryResult<AiChat> {
   });
 }
 
-export function useAskQuestionMutation(productId: string): Mutation<string> {
+/** Resolves to the answer. */
+export function useAskQuestionMutation(productId: string): Mutation<string, string> {
   const queryClient = useQueryClient();
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (text: string) => {
       const { answer, sources, remainingQuestionCount } = (
         await askProductQuestion({ path: { id: productId }, body: { text } })
@@ -29,6 +31,7 @@ export function useAskQuestionMutation(productId: string): Mutation<string> {
         ],
         remainingQuestionCount,
       }));
+      return answer;
     },
     meta: { isErrorShownInline: true },
   });

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { deleteBodyProfile, getBodyProfile, saveBodyProfile } from '../api/generated/sdk.gen';
 import type { BodyProfile, BodyProfileInput } from '../api/generated/types.gen';
+import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -17,7 +18,7 @@ export function useBodyProfileQuery(): UseQueryResult<BodyProfile | null> {
 /** Loads the profile on a tap, to decide between the size sheet and the Body profile screen. */
 export function useLoadBodyProfileMutation(): Mutation<undefined, BodyProfile | null> {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () =>
       queryClient.query({ ...bodyProfileQueryOptions, staleTime: Infinity, networkMode: 'always' }),
   });

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { addCartLine, getCart, removeCartLine, updateCartLine } from '../api/generated/sdk.gen';
 import type { Cart, CartLine } from '../api/generated/types.gen';
-import { useIsSignedIn } from '../context/ServicesContext';
+import { useIsSignedIn, useSession } from '../context/ServicesContext';
+import { setLineQuantity } from '../domain/cart';
+import { deletePendingKey } from './checkout';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { useWriteMutation } from './core/useWriteMutation';
@@ -18,9 +20,12 @@ export function useCartQuery(): UseQueryResult<Cart> {
 
 export function useAddToCartMutation(): Mutation<string> {
   const queryClient = useQueryClient();
+  const { userStorage } = useSession();
 
   return useWriteMutation({
     sendRequest: async (variantId) => {
+      // With an earlier cart's key, the server would answer the next checkout with that cart's order.
+      await deletePendingKey(userStorage);
       const response = await addCartLine({ body: { variantId, quantity: 1 } });
       // A read that started before the add would overwrite the new cart.
       await queryClient.cancelQueries({ queryKey: queryKeys.cart });
@@ -42,13 +47,7 @@ export function useSetQuantityMutation(lineId: string): Mutation<number> {
     updateCache: (queryClient, quantity) =>
       queryClient.setQueryData<Cart>(
         queryKeys.cart,
-        (cart) =>
-          cart && {
-            ...cart,
-            lines: cart.lines
-              .map((line) => (line.id === lineId ? { ...line, quantity } : line))
-              .filter((line) => line.quantity > 0),
-          },
+        (cart) => cart && setLineQuantity(cart, lineId, quantity),
       ),
     staleQueryKeys: [queryKeys.cart],
   });

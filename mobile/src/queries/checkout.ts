@@ -1,16 +1,21 @@
-import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { listOrders, placeOrder } from '../api/generated/sdk.gen';
 import type { Order, PlaceOrderData } from '../api/generated/types.gen';
 import { hasErrorCode, isClientError } from '../api/problem';
 import { useSession } from '../context/ServicesContext';
 import type { UserStorage } from '../storage/UserStorage';
+import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { queryKeys } from './queryKeys';
 
-// The key is stored before the request is sent and removed only when its order is known,
-// so a retry after a lost response, even after a restart, cannot create a second order.
+// The key is stored before the request is sent and kept until its order is known or the cart gains an item,
+// so a retry after a lost response, even after a restart, finds the order.
 const PENDING_KEY_NAME = 'pendingIdempotencyKey';
+
+export function deletePendingKey(userStorage: UserStorage): Promise<void> {
+  return userStorage.removeItem(PENDING_KEY_NAME);
+}
 
 async function findPendingOrder(userStorage: UserStorage): Promise<Order | undefined> {
   const idempotencyKey = await userStorage.getItem(PENDING_KEY_NAME);
@@ -39,21 +44,27 @@ async function completeCheckout(
   userStorage: UserStorage,
   order: Order,
 ): Promise<void> {
-  await userStorage.removeItem(PENDING_KEY_NAME);
+  await deletePendingKey(userStorage);
   for (const queryKey of [queryKeys.cart, queryKeys.orders, queryKeys.notifications]) {
     void queryClient.invalidateQueries({ queryKey });
   }
   queryClient.setQueryData(queryKeys.order(order.id), order);
 }
 
-export function usePlaceOrderMutation(): Mutation<PlaceOrderData['body'], Order> {
+/** Unlike a callback of mutate, onPlaced also runs if the shopper has left the screen. */
+export function usePlaceOrderMutation(
+  onPlaced: (order: Order) => void,
+): Mutation<PlaceOrderData['body'], Order> {
   const queryClient = useQueryClient();
   const { userStorage } = useSession();
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body: PlaceOrderData['body']) => submitOrder(userStorage, body),
     meta: { isErrorShownInline: true },
-    onSuccess: (order) => completeCheckout(queryClient, userStorage, order),
+    onSuccess: async (order) => {
+      await completeCheckout(queryClient, userStorage, order);
+      onPlaced(order);
+    },
     onError: async (error) => {
       if (isClientError(error)) {
         const staleKeys = [queryKeys.cart, queryKeys.deliveryRates, queryKeys.addresses];
@@ -68,7 +79,7 @@ export function useRecoverOrderMutation(): Mutation<undefined, Order | undefined
   const queryClient = useQueryClient();
   const { userStorage } = useSession();
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => findPendingOrder(userStorage),
     meta: { isErrorShownInline: true },
     onSuccess: (order) => order && completeCheckout(queryClient, userStorage, order),

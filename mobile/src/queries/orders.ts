@@ -1,9 +1,10 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { cancelOrder, getInvoicePdf, getOrder, listOrders } from '../api/generated/sdk.gen';
 import type { Order } from '../api/generated/types.gen';
 import { useIsSignedIn } from '../context/ServicesContext';
 import type { PdfDocument } from '../services/Sharer';
 import { keepOffline } from './core/persistence';
+import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
@@ -48,7 +49,7 @@ export function useInvoicePdfMutation(
   order: Order,
   openDocument: (document: PdfDocument) => Promise<void>,
 ): Mutation {
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async () => {
       // React Native's Blob cannot be read as bytes. The generated type does not follow responseType.
       const response: { data: unknown } = await getInvoicePdf({

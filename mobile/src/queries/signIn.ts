@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import {
   registerShopper,
   requestPasswordReset,
@@ -11,6 +11,7 @@ import type { Session, User } from '../api/generated/types.gen';
 import { hasErrorCode } from '../api/problem';
 import { useServices } from '../context/ServicesContext';
 import { useLocale } from '../i18n/useLocale';
+import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { queryKeys } from './queryKeys';
 
@@ -25,7 +26,7 @@ function useSessionMutation<Fields>(
   const { sessionStore } = useServices();
   const queryClient = useQueryClient();
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (fields: Fields) => {
       const { data: session } = await requestSession(fields);
       await sessionStore.saveSession(session);
@@ -36,7 +37,7 @@ function useSessionMutation<Fields>(
 }
 
 function useCodeRequestMutation(requestCode: (recipient: string) => Promise<unknown>): Mutation<string> {
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (recipient: string) =>
       requestCode(recipient).catch((error: unknown) => {
         // The code that was sent less than a minute ago still works.

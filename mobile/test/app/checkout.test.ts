@@ -1,22 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, pickOption, pressButtons } from '../support/actions';
-import { addAddress, addToCart, createProduct, operator, registerShopper } from '../support/api';
-import { interceptRequests, rejectWithNetworkError } from '../support/network';
-import { renderApp, restartApp } from '../support/renderApp';
-
-/** The cart holds a $10 product of 0.5 kg. A null governorate means no address. */
-async function createCart({ quantity = 1, governorate = 'beirut' as string | null } = {}) {
-  const [shopper, product] = await Promise.all([
-    registerShopper(),
-    createProduct({ variants: [{ weightGrams: 500 }] }),
-  ]);
-  const cart = await addToCart(shopper, product, quantity);
-  if (governorate !== null) {
-    await addAddress(shopper, governorate);
-  }
-  return { shopper, product, cart, openCart: () => renderApp({ shopper, path: 'cart' }) };
-}
+import { fillFields, pickOption, pressButtons, pressButtonTwice } from '../support/actions';
+import { operator } from '../support/api';
+import { createCart } from '../support/createCart';
+import { countRequests, holdRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
+import { restartApp } from '../support/renderApp';
 
 function setVariantPrice(product, priceUsd: number) {
   return operator.patch(`/operator/products/${product.id}/variants`, {
@@ -24,60 +11,16 @@ function setVariantPrice(product, priceUsd: number) {
   });
 }
 
-describe('Cart', () => {
-  it('says "Calculated at checkout" without an address', async () => {
-    await (await createCart({ governorate: null })).openCart();
-
-    expect(await screen.findByLabelText('Delivery: Calculated at checkout')).toBeOnTheScreen();
-  });
-
-  it('says "Unavailable" when the rates request fails', async () => {
-    interceptRequests('GET /delivery-rates', rejectWithNetworkError);
-
-    await (await createCart()).openCart();
-
-    expect(await screen.findByLabelText('Delivery: Unavailable')).toBeOnTheScreen();
-  });
-
-  it('shows 3 after 1→2→3 when the request for 2 is the slowest', async () => {
-    const { shopper, cart, openCart } = await createCart();
-    interceptRequests(`PATCH /cart/lines/${cart.lines[0].id}`, async (sendRequest, request) => {
-      await sleep(JSON.parse(request.data).quantity === 2 ? 500 : 0);
-      return sendRequest();
-    });
-    await openCart();
-
-    await pressButtons('Increase quantity');
-    await screen.findByLabelText('Quantity 2');
-    await pressButtons('Increase quantity');
-
-    await screen.findByLabelText('Subtotal: $30.00');
-    expect(screen.getByLabelText('Quantity 3')).toBeOnTheScreen();
-    expect((await shopper.get('/cart')).lines).toMatchObject([{ quantity: 3 }]);
-  });
-
-  it('rolls a failed quantity change back with a message', async () => {
-    const { cart, openCart } = await createCart();
-    interceptRequests(`PATCH /cart/lines/${cart.lines[0].id}`, rejectWithNetworkError);
-    await openCart();
-
-    await pressButtons('Increase quantity');
-
-    expect(await screen.findByText(/We can't reach Wislet/)).toBeOnTheScreen();
-    expect(await screen.findByLabelText('Quantity 1')).toBeOnTheScreen();
-  });
-
-  it('lets the shopper remove a deactivated product', async () => {
-    const { product, openCart } = await createCart();
-    await operator.patch(`/operator/products/${product.id}`, { active: false });
-    await openCart();
-    await screen.findByText('This item is no longer available.');
-
-    await pressButtons('Remove');
-
-    expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
-  });
-});
+async function placeOrderWithLostResponse() {
+  const restoreWrites = interceptRequests('POST /orders', (sendRequest) =>
+    sendRequest().then(rejectWithNetworkError),
+  );
+  const restoreReads = interceptRequests('GET /orders', rejectWithNetworkError);
+  await pressButtons('Go to checkout', /^Place order/);
+  await screen.findByText(/We can't reach Wislet/);
+  restoreWrites();
+  restoreReads();
+}
 
 describe('Checkout', () => {
   it('acceptance check 5: charges 5.00 for 2 × 0.5 kg at base 3 and 2 per kg', async () => {
@@ -136,16 +79,44 @@ describe('Checkout', () => {
   it('shows the confirmation of the one order after a lost response and a restart', async () => {
     const { shopper, openCart } = await createCart();
     const { device } = await openCart();
-    interceptRequests('POST /orders', (sendRequest) => sendRequest().then(rejectWithNetworkError));
-    const restoreConnection = interceptRequests('GET /orders', rejectWithNetworkError);
-    await pressButtons('Go to checkout', /^Place order/);
-    await screen.findByText(/We can't reach Wislet/);
+    await placeOrderWithLostResponse();
 
-    restoreConnection();
     await restartApp(device);
 
     expect(await screen.findByText('Order placed')).toBeOnTheScreen();
     expect((await shopper.get('/orders')).items).toHaveLength(1);
+  });
+
+  it('places a new order for a cart that was filled again after a lost response', async () => {
+    const { shopper, openCart } = await createCart();
+    await openCart();
+    await placeOrderWithLostResponse();
+
+    await pressButtons('Back', 'Linen shirt', 'Add to cart', 'View cart', 'Go to checkout', /^Place order/);
+
+    await screen.findByText('Order placed');
+    expect((await shopper.get('/orders')).items).toHaveLength(2);
+  });
+
+  it('sends one request for a double tap', async () => {
+    await (await createCart()).openCart();
+    await pressButtons('Go to checkout');
+
+    await pressButtonTwice(/^Place order/);
+
+    await screen.findByText('Order placed');
+    expect(countRequests('POST /orders')).toBe(1);
+  });
+
+  it('shows the confirmation although the shopper went back while waiting', async () => {
+    await (await createCart()).openCart();
+    const releaseRequests = holdRequests('POST /orders');
+    await pressButtons('Go to checkout', /^Place order/, 'Back');
+    await waitFor(() => expect(screen.queryByText('Deliver to', { includeHiddenElements: true })).toBeNull());
+
+    releaseRequests();
+
+    expect(await screen.findByText('Order placed')).toBeOnTheScreen();
   });
 
   it('asks for the notification permission only once an order is placed', async () => {

@@ -160,15 +160,28 @@ describe('Wishlist', () => {
     expect(within(card).getByText('Unavailable')).toBeOnTheScreen();
   });
 
-  it("re-renders only the tapped card's toggle", async () => {
+  it('shows a product that was saved while the wishlist was loading', async () => {
+    const restoreConnection = interceptRequests('GET /wishlist', () => new Promise(() => undefined));
     await searchTwoProducts(await registerShopper());
-    await waitUntilStored('savedProductIds');
-    const formatSpy = jest.spyOn(money, 'formatUsd');
-    const toggleSpy = jest.spyOn(wishlistQueries, 'useIsProductSaved');
+    await waitFor(() => expect(countRequests('GET /wishlist')).toBe(1));
+    restoreConnection();
 
     await pressButtons('Save to wishlist');
 
+    expect(await screen.findByLabelText('Remove from wishlist')).toBeOnTheScreen();
+  });
+
+  it("re-renders only the tapped card's toggle", async () => {
+    await searchTwoProducts(await registerShopper());
+    await waitUntilStored('savedProductIds');
+    await pressButtons('Save to wishlist');
     await screen.findByRole('button', { name: 'Remove from wishlist' });
+    const formatSpy = jest.spyOn(money, 'formatUsd');
+    const toggleSpy = jest.spyOn(wishlistQueries, 'useIsProductSaved');
+
+    await pressButtons('Remove from wishlist');
+
+    await waitFor(() => expect(screen.queryByLabelText('Remove from wishlist')).not.toBeOnTheScreen());
     expect(new Set(toggleSpy.mock.calls.flat()).size).toBe(1);
     expect(formatSpy).not.toHaveBeenCalled();
   });

@@ -12,6 +12,13 @@ export async function pressButtons(...names: (string | RegExp)[]) {
   }
 }
 
+/** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */
+export async function pressButtonTwice(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
 export function openTab(name: string) {
   return pressControl(new RegExp(`^${name}(, tab|$)`), /button|tab/);
 }

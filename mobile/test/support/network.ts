@@ -45,6 +45,14 @@ export function interceptRequests(route: string, interceptor: Interceptor) {
   return () => interceptorsByRoute.delete(route);
 }
 
+/** Returns a function that sends the held requests. */
+export function holdRequests(route: string) {
+  let releaseRequests: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  interceptRequests(route, (sendRequest) => release.then(sendRequest));
+  return releaseRequests;
+}
+
 export function countRequests(route: string) {
   return sentRoutes.filter((sentRoute) => sentRoute === route).length;
 }

@@ -29,8 +29,12 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('@gorhom/bottom-sheet', () => {
   const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
-  // The library's mock never reports that a sheet has closed.
+  // The library's mock never reports that a sheet has opened or closed.
   class BottomSheetModal extends libraryMock.BottomSheetModal {
+    present() {
+      this.props.onAnimate();
+    }
+
     dismiss() {
       this.props.onDismiss();
     }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/layout';
+import { Paragraph } from '../ui/Paragraph';
 
 interface ChatBubbleProps extends PropsWithChildren {
   isOwn: boolean;
@@ -13,11 +14,7 @@ interface ChatBubbleProps extends PropsWithChildren {
 export function ChatBubble({ isOwn, text, caption, children }: ChatBubbleProps): ReactElement {
   return (
     <Column gap="xs" style={[styles.bubble, isOwn ? styles.own : styles.other]}>
-      {text !== undefined && (
-        <AppText selectable color={isOwn ? 'surface' : 'text'}>
-          {text}
-        </AppText>
-      )}
+      {text !== undefined && <Paragraph text={text} color={isOwn ? 'surface' : 'text'} />}
       {children}
       {caption !== undefined && (
         <AppText variant="caption" color={isOwn ? 'primaryTint' : 'textMuted'}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRenameUserMutation } from '../../queries/account';
-import { FormTextField } from './FormTextField';
+import { DisplayNameField } from './DisplayNameField';
 import { SubmitFooter } from './SubmitFooter';
 
 export function DisplayNameForm({
@@ -21,15 +21,7 @@ export function DisplayNameForm({
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('signIn.name')}
-        hint={t('signIn.nameHint')}
-        autoComplete="name"
-        maxLength={60}
-        autoFocus
-      />
+      <DisplayNameField control={control} name="displayName" autoFocus />
       <SubmitFooter label={t('common.save')} mutation={mutation} onSubmit={submitForm} />
     </>
   );

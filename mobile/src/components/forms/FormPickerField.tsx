@@ -18,15 +18,17 @@ export function FormPickerField<Values extends FieldValues>({
 }: FormPickerFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules: { required: t('validation.choice') } });
-  const selectedOption = options.find((option) => option.value === field.value);
+  const { ref, value, onChange } = field;
+  const selectedOption = options.find((option) => option.value === value);
 
   return (
     <PickerField
+      ref={ref}
       label={label}
-      options={selectedOption ? options : [{ value: '', label: t('common.choose') }, ...options]}
+      options={[{ value: '', label: t('common.choose') }, ...options]}
       value={selectedOption?.value ?? ''}
       errorMessage={fieldState.error?.message}
-      onChange={field.onChange}
+      onChange={onChange}
     />
   );
 }

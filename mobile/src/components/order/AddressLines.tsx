@@ -12,7 +12,8 @@ export function AddressLines({ address }: { address: AddressFields }): ReactElem
   const lines = [
     [building, floor && t('address.floorNumber', { floor }), street],
     [landmark, city, t(`governorates.${governorate}`)],
-    [recipientName, formatPhone(phone)],
+    [recipientName],
+    [formatPhone(phone)],
   ];
 
   return (

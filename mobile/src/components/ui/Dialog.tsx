@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,7 +25,12 @@ export function Dialog({ dialog, onClose }: { dialog: DialogContent; onClose: ()
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={styles.backdrop}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.content}
+      >
         <Card gap="lg" role="alertdialog" aria-modal style={styles.dialog}>
           <Column gap="sm">
             <AppText variant="heading" role="heading">
@@ -48,12 +53,13 @@ export function Dialog({ dialog, onClose }: { dialog: DialogContent; onClose: ()
             <Button variant="secondary" label={dialog.dismissLabel ?? t('common.cancel')} onPress={onClose} />
           </Column>
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: { padding: spacing.screen, borderRadius: radii.sheet },
 });

@@ -61,6 +61,7 @@ export function RadioRow({
     <Touchable
       role="radio"
       label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={isSelected}
       onPress={onPress}
       requiresConnection={requiresConnection}

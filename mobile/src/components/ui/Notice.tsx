@@ -5,6 +5,7 @@ import { colors, radii, spacing, tones, type Tone } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   message: string;
@@ -20,12 +21,14 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
+  const isError = tone === 'accent';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <Row
       gap="sm"
       align="flex-start"
-      aria-live="polite"
+      aria-live={isError ? 'off' : 'polite'}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={18} color={foreground} />

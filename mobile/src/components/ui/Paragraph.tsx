@@ -2,14 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { startsWithArabicLetter } from '../../domain/localizedText';
 import { useLocale } from '../../i18n/useLocale';
+import type { ColorName } from '../../theme/tokens';
 import { AppText } from './AppText';
 
+interface ParagraphProps {
+  text: string;
+  color?: ColorName;
+  style?: TextProps['style'];
+}
+
 /** Running text that may be in the other language. It aligns to the side where its own lines begin. */
-export function Paragraph({ text, style }: { text: string; style?: TextProps['style'] }): ReactElement {
+export function Paragraph({ text, color, style }: ParagraphProps): ReactElement {
   const isInOtherScript = startsWithArabicLetter(text) !== (useLocale() === 'ar');
 
   return (
-    <AppText selectable style={[isInOtherScript && styles.endAligned, style]}>
+    <AppText selectable color={color} style={[isInOtherScript && styles.endAligned, style]}>
       {text}
     </AppText>
   );

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 import { useSheet } from './useSheet';
 
 interface PickerFieldProps<Value> {
+  /** focus opens the picker, so that a form can show a missing choice that is scrolled out of view. */
+  ref?: Ref<{ focus: () => void }>;
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
@@ -22,6 +24,7 @@ interface PickerFieldProps<Value> {
 
 /** Android's picker is a dropdown that fits in the field; iOS's is a wheel, so it opens in a sheet. */
 export function PickerField<Value extends string>({
+  ref,
   label,
   options,
   value,
@@ -30,9 +33,16 @@ export function PickerField<Value extends string>({
 }: PickerFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const pickerRef = useRef<Picker<Value>>(null);
+  useImperativeHandle(ref, () => ({
+    focus: Platform.OS === 'ios' ? sheet.openSheet : () => pickerRef.current?.focus(),
+  }));
+
+  const boxStyle = [styles.box, errorMessage !== undefined && styles.invalid];
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const picker = (
     <Picker
+      ref={pickerRef}
       accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
@@ -50,7 +60,7 @@ export function PickerField<Value extends string>({
   if (Platform.OS !== 'ios') {
     return (
       <FieldFrame label={label} errorMessage={errorMessage}>
-        <View style={styles.box}>{picker}</View>
+        <View style={boxStyle}>{picker}</View>
       </FieldFrame>
     );
   }
@@ -60,7 +70,7 @@ export function PickerField<Value extends string>({
         label={label}
         aria-valuetext={selectedLabel}
         onPress={sheet.openSheet}
-        style={[styles.box, styles.trigger]}
+        style={[boxStyle, styles.trigger]}
       >
         <AppText isFlexible>{selectedLabel}</AppText>
         <Icon name="chevron-down" color="textMuted" />
@@ -83,6 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  invalid: { borderColor: colors.accent },
   trigger: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14 },
   picker: {
     minHeight: sizes.touchTarget,

@@ -5,7 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -37,19 +44,24 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [isPresented, setIsPresented] = useState(false);
+
+  useEffect(() => modalRef.current?.present(), []);
+
+  // Before the opening animation starts, the library drops dismiss() and never calls onDismiss.
+  useEffect(() => {
+    if (state === 'closing' && isPresented) {
+      modalRef.current?.dismiss();
+    }
+  }, [state, isPresented]);
 
   useEffect(() => {
-    if (state === 'closing') {
-      modalRef.current?.dismiss();
-      return undefined;
-    }
-    modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [state, closeSheet]);
+  }, [closeSheet]);
 
   // A link or a notification can open another screen while the sheet is up.
   useEffect(() => navigation.addListener('blur', () => closeSheet()), [navigation, closeSheet]);
@@ -89,6 +101,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onAnimate={() => setIsPresented(true)}
       onDismiss={handleClosed}
     >
       {isTall ? (

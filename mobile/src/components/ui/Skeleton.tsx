@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -38,11 +38,13 @@ export function CardListSkeleton({ cardCount = 4 }: { cardCount?: number }): Rea
   );
 }
 
-export function ScreenSkeleton(): ReactElement {
+export function ScreenSkeleton({
+  children = <CardListSkeleton cardCount={3} />,
+}: PropsWithChildren): ReactElement {
   return (
     <Column style={styles.screen}>
       <Skeleton height={88} borderRadius={radii.card} />
-      <CardListSkeleton cardCount={3} />
+      {children}
     </Column>
   );
 }

@@ -42,7 +42,9 @@ export function useOptimisticMutation<Variables>(
       // A refetch while later taps are still queued would briefly show an older value.
       if (queryClient.isMutating({ mutationKey: queryKey }) === 1) {
         for (const staleQueryKey of error ? [queryKey] : staleQueryKeys) {
-          void queryClient.invalidateQueries({ queryKey: staleQueryKey });
+          // Invalidation alone would keep a query's first fetch, which may have started before the write.
+          const filters = { queryKey: staleQueryKey };
+          void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
         }
       }
     },

@@ -1,4 +1,5 @@
 import {
+  onlineManager,
   useInfiniteQuery,
   useQueryClient,
   type FetchStatus,
@@ -60,10 +61,14 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     hasNextPage,
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
     refetch: () => {
-      queryClient.setQueryData<InfiniteData<ItemPage>>(
-        options.queryKey,
-        (cached) => cached && { pages: cached.pages.slice(0, 1), pageParams: cached.pageParams.slice(0, 1) },
-      );
+      // Offline, the later pages could not be loaded again.
+      if (onlineManager.isOnline()) {
+        queryClient.setQueryData<InfiniteData<ItemPage>>(
+          options.queryKey,
+          (cached) =>
+            cached && { pages: cached.pages.slice(0, 1), pageParams: cached.pageParams.slice(0, 1) },
+        );
+      }
       return refetch();
     },
   };

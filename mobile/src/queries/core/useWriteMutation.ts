@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import type { Mutation } from './useOptimisticMutation';
 
 interface WriteMutationOptions<Variables, Result> {
@@ -19,7 +20,7 @@ export function useWriteMutation<Result, Variables = void>({
   const refetchStaleQueries = (): Promise<unknown> =>
     Promise.all(staleQueryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
     meta: { isErrorShownInline },
     onSuccess: refetchStaleQueries,

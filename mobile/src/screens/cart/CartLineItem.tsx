@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CartLine } from '../../api/generated/types.gen';
 import { Thumbnail } from '../../components/product/Thumbnail';
@@ -7,6 +8,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/layout';
 import { QuantityStepper } from '../../components/ui/QuantityStepper';
 import { Touchable } from '../../components/ui/Touchable';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSetQuantityMutation } from '../../queries/cart';
 import { spacing } from '../../theme/tokens';
@@ -15,12 +17,22 @@ import { CartLineIssue } from './CartLineIssue';
 const MAX_LINE_QUANTITY = 10;
 
 export function CartLineItem({ line }: { line: CartLine }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showDialog } = useFeedback();
   const { localizeText, joinFacts, listOptionValues, formatPrice } = useFormatters();
   const { mutate: setQuantity } = useSetQuantityMutation(line.id);
   const title = localizeText(line.title);
   const optionValues = listOptionValues(line.options);
   const isOrderable = line.issue !== 'unavailable' && line.stock > 0;
+
+  function confirmRemoval(): void {
+    showDialog({
+      title: t('cart.removeTitle'),
+      message: title,
+      actions: [{ label: t('common.remove'), isDestructive: true, onPress: () => setQuantity(0) }],
+    });
+  }
 
   return (
     <Column gap="sm">
@@ -47,7 +59,7 @@ export function CartLineItem({ line }: { line: CartLine }): ReactElement {
               <QuantityStepper
                 quantity={line.quantity}
                 maxQuantity={Math.min(MAX_LINE_QUANTITY, line.stock)}
-                onChange={setQuantity}
+                onChange={(quantity) => (quantity === 0 ? confirmRemoval() : setQuantity(quantity))}
               />
             </Row>
           )}

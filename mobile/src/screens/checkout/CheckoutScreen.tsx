@@ -31,7 +31,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
   const { formatPrice } = useFormatters();
   const cartQuery = useCartQuery();
   const addressesQuery = useAddressesQuery();
-  const orderMutation = usePlaceOrderMutation();
+  const orderMutation = usePlaceOrderMutation(showConfirmation);
   const cart = cartQuery.data;
   const address =
     addressesQuery.data?.find(({ id }) => id === route.params.addressId) ?? addressesQuery.data?.[0];
@@ -75,12 +75,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
           disabled={delivery.status !== 'available'}
           isLoading={orderMutation.isPending}
           requiresConnection
-          onPress={() =>
-            orderMutation.mutate(
-              { addressId: address.id, expectedTotalUsd: totalUsd },
-              { onSuccess: showConfirmation },
-            )
-          }
+          onPress={() => orderMutation.mutate({ addressId: address.id, expectedTotalUsd: totalUsd })}
         />
       </>
     );

@@ -21,6 +21,8 @@ export function HomeScreen(): ReactElement {
   const categoryQuery = useProductListQuery({ categoryId: category?.id }, category !== undefined);
   const query = category === undefined ? feedQuery : categoryQuery;
   const refreshHome = useRefreshHome();
+  // On a short screen the header would push the retry button out of view.
+  const hasFeedFailed = category === undefined && query.data === undefined && query.error !== null;
 
   const header = (
     <Column>
@@ -42,7 +44,7 @@ export function HomeScreen(): ReactElement {
     <Screen header={<HomeHeader />}>
       <ProductGrid
         query={query}
-        header={header}
+        header={hasFeedFailed ? undefined : header}
         onRefresh={refreshHome}
         emptyState={
           <EmptyState

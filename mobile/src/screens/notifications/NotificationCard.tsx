@@ -18,6 +18,11 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone 
   social: { icon: 'account-heart-outline', tone: 'accent' },
 };
 
+/** A word joiner after the hyphen keeps an order number such as W-10008 on one line. */
+function joinOrderNumbers(text: string): string {
+  return text.replace(/-(?=\d)/g, '-\u2060');
+}
+
 export function NotificationCard({
   notification,
   onPress,
@@ -44,7 +49,7 @@ export function NotificationCard({
           <IconCircle {...APPEARANCE_BY_KIND[notification.kind]} />
           <Column gap="none" isFlexible>
             <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
-            <AppText color="textMuted">{body}</AppText>
+            <AppText color="textMuted">{joinOrderNumbers(body)}</AppText>
             <AppText variant="caption" color="textMuted">
               {formatAge(notification.sentAt)}
             </AppText>

@@ -55,7 +55,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
     >
       <ScrollView
         ref={scrollRef}
-        scrollEventThrottle={100}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SELECTORS_SCROLL_OFFSET)}
       >
         <ProductGallery imageUrls={product.images} />

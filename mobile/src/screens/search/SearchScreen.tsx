@@ -81,13 +81,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
         />
       )}
       <Column isFlexible>
-        <SearchField
-          ref={inputRef}
-          placeholder={t('search.placeholder')}
-          text={text}
-          onChangeText={setText}
-          onSubmit={submitSearch}
-        />
+        <SearchField ref={inputRef} text={text} onChangeText={setText} onSubmit={submitSearch} />
       </Column>
       <IconButton
         icon="camera-outline"

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isURL from 'validator/lib/isURL';
+import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormPickerField } from '../../components/forms/FormPickerField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { GovernorateField } from '../../components/forms/GovernorateField';
 import { PhoneField } from '../../components/forms/PhoneField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -81,18 +81,12 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
           maxLength={1000}
           multiline
         />
-        <Controller
+        <FormPhotosField
           control={control}
           name="photoUris"
-          render={({ field }) => (
-            <PhotoAttachments
-              label={t('sell.logo')}
-              uris={field.value}
-              maxCount={1}
-              destination={{ name: 'SellWithUs' }}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('sell.logo')}
+          maxCount={1}
+          destination={{ name: 'SellWithUs' }}
         />
       </ScrollContent>
     </Screen>

@@ -29,14 +29,7 @@ export function ChooseProductScreen({ navigation }: ScreenProps<'ChooseProduct'>
     <Screen header={<ScreenHeader title={t('social.chooseProduct')} />}>
       <PagedList
         query={submittedText === '' ? feedQuery : searchQuery}
-        header={
-          <SearchField
-            placeholder={t('search.fieldLabel')}
-            text={text}
-            onChangeText={setText}
-            onSubmit={submitSearch}
-          />
-        }
+        header={<SearchField text={text} onChangeText={setText} onSubmit={submitSearch} />}
         renderItem={(product) => (
           <Card>
             <LinkRow

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '../../api/generated/types.gen';
+import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { Card } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
@@ -62,18 +62,12 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
           multiline
           isOptional
         />
-        <Controller
+        <FormPhotosField
           control={control}
           name="photoUris"
-          render={({ field }) => (
-            <PhotoAttachments
-              label={t('social.photo')}
-              uris={field.value}
-              maxCount={1}
-              destination={{ name: 'CreatePost', params: { productId } }}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('social.photo')}
+          maxCount={1}
+          destination={{ name: 'CreatePost', params: { productId } }}
         />
       </ScrollContent>
     </Screen>

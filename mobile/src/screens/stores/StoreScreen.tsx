@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../components/CartButton';
-import { ProductGrid } from '../../components/product/ProductGrid';
+import { GridSkeleton, ProductGrid } from '../../components/product/ProductGrid';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScreenSkeleton } from '../../components/ui/Skeleton';
 import { useStartShoppingAction } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
 import { useProductListQuery } from '../../queries/products';
@@ -27,7 +28,14 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
         </ScreenHeader>
       }
     >
-      <QueryBoundary query={storeQuery}>
+      <QueryBoundary
+        query={storeQuery}
+        skeleton={
+          <ScreenSkeleton>
+            <GridSkeleton />
+          </ScreenSkeleton>
+        }
+      >
         {(store) => (
           <ProductGrid
             query={productsQuery}

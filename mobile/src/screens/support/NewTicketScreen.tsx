@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SupportTicket } from '../../api/generated/types.gen';
+import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
 import { Notice } from '../../components/ui/Notice';
 import { PickerField } from '../../components/ui/PickerField';
 import { Screen } from '../../components/ui/Screen';
@@ -72,18 +72,12 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
           maxLength={2000}
           multiline
         />
-        <Controller
+        <FormPhotosField
           control={control}
           name="photoUris"
-          render={({ field }) => (
-            <PhotoAttachments
-              label={t('support.photos')}
-              uris={field.value}
-              maxCount={MAX_PHOTO_COUNT}
-              destination={{ name: 'NewTicket', params: { orderId } }}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('support.photos')}
+          maxCount={MAX_PHOTO_COUNT}
+          destination={{ name: 'NewTicket', params: { orderId } }}
         />
         <Notice tone="primary" icon="lock-outline" message={t('support.privacy')} />
       </ScrollContent>

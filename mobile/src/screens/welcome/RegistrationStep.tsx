@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { DisplayNameField } from '../../components/forms/DisplayNameField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useRegisterMutation } from '../../queries/signIn';
 import { EmailField, PasswordField } from './credentialFields';
@@ -20,14 +20,7 @@ export function RegistrationStep({ email }: { email: string }): ReactElement {
         title={t('signIn.registrationTitle')}
         message={t('signIn.registrationMessage')}
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('signIn.name')}
-        hint={t('signIn.nameHint')}
-        autoComplete="name"
-        maxLength={60}
-      />
+      <DisplayNameField control={control} name="displayName" />
       <EmailField control={control} name="email" />
       <PasswordField
         control={control}

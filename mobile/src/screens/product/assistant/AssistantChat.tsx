@@ -9,6 +9,7 @@ import { MessageComposer } from '../../../components/chat/MessageComposer';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAskQuestionMutation, useProductChatQuery } from '../../../queries/assistant';
 import { spacing } from '../../../theme/tokens';
@@ -21,6 +22,7 @@ export function AssistantChat({ product }: { product: Product }): ReactElement {
   const chat = useProductChatQuery(product.id).data;
   const askMutation = useAskQuestionMutation(product.id);
   const [text, setText] = useState('');
+  useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
   const isLimitReached =
     chat?.remainingQuestionCount === 0 || hasErrorCode(askMutation.error, 'question_limit_reached');

@@ -28,6 +28,7 @@ export function SizeAdvice({ product, onSelect, onEditProfile }: SizeAdviceProps
 
   return (
     <>
+      <Notice message={t('size.disclaimer')} />
       <QueryBoundary query={profileQuery} skeleton={<CardListSkeleton cardCount={2} />}>
         {(profile) =>
           recommendation ? (
@@ -43,7 +44,6 @@ export function SizeAdvice({ product, onSelect, onEditProfile }: SizeAdviceProps
           )
         }
       </QueryBoundary>
-      <Notice message={t('size.disclaimer')} />
       {recommendation?.size.isInStock && (
         <Button
           label={t('size.choose', { size: recommendation.size.label })}

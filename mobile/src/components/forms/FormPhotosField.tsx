@@ -1,34 +1,38 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoDestination } from '../../navigation/types';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { PhotoSourcePrompt } from '../photos/PhotoSourcePrompt';
+import { usePhotoSelection } from '../photos/usePhotoSelection';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
 import { FieldFrame } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
-import { PhotoSourcePrompt } from './PhotoSourcePrompt';
-import { usePhotoSelection } from './usePhotoSelection';
 
-interface PhotoAttachmentsProps {
+interface FormPhotosFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  /** The field holds the photos' local URIs. */
+  name: FieldPathByValue<Values, string[]>;
   label: string;
-  uris: string[];
   maxCount: number;
   destination: PhotoDestination;
-  onChange: (uris: string[]) => void;
 }
 
-export function PhotoAttachments({
+export function FormPhotosField<Values extends FieldValues>({
+  control,
+  name,
   label,
-  uris,
   maxCount,
   destination,
-  onChange,
-}: PhotoAttachmentsProps): ReactElement {
+}: FormPhotosFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name }).field;
+  const uris: string[] = value;
   const selection = usePhotoSelection(destination, (uri) => onChange([...uris, uri]));
 
   return (

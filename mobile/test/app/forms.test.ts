@@ -1,0 +1,50 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { fillFields, pressButtons, pressButtonTwice } from '../support/actions';
+import { registerShopper } from '../support/api';
+import { countRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
+import { renderApp } from '../support/renderApp';
+
+async function fillTicketForm() {
+  await renderApp({ shopper: await registerShopper(), path: 'tickets' });
+  await pressButtons('New ticket');
+  await fillFields({ 'Your message': 'Where is my parcel?' });
+}
+
+describe('a form', () => {
+  it('is sent once for a double tap', async () => {
+    await fillTicketForm();
+
+    await pressButtonTwice('Send');
+
+    await screen.findByText("We'll notify you when we reply.");
+    expect(countRequests('POST /tickets')).toBe(1);
+  });
+
+  it('announces a failed submit to a screen reader', async () => {
+    interceptRequests('POST /tickets', rejectWithNetworkError);
+    await fillTicketForm();
+
+    await pressButtons('Send');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringMatching(/We can't reach Wislet/),
+      ),
+    );
+  });
+});
+
+// Android's picker dialog is native, so it leaves no trace in the rendered tree.
+if (Platform.OS === 'ios') {
+  describe('a form on iOS', () => {
+    it('opens the picker whose choice is missing', async () => {
+      await renderApp({ shopper: await registerShopper(), path: 'sell' });
+      await fillFields({ 'Business name': 'Soap Works' });
+
+      await pressButtons('Submit application');
+
+      expect(await screen.findByTestId('sheet')).toHaveTextContent(/Category/);
+    });
+  });
+}
