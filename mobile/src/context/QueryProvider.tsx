@@ -10,7 +10,7 @@ import { useServices, useSession } from './ServicesContext';
 /** Provides the query cache, and keeps its offline copy in the current user's storage. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { showToast } = useFeedback();
-  const { crashReporter } = useServices();
+  const { crashReporter, sessionStore } = useServices();
   const { userStorage } = useSession();
   const [queryClient] = useState(() =>
     createQueryClient((error) => showToast({ message: describeError(error) })),
@@ -26,8 +26,14 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
         // Restored data is old, and after a sign-in the guest's feed and posts are not this user's.
         return queryClient.invalidateQueries(undefined, { cancelRefetch: false });
       });
-    return persistQueryClientSubscribe(options);
-  }, [queryClient, userStorage, crashReporter]);
+    const stopPersisting = persistQueryClientSubscribe(options);
+    // A sign-in caches the user before this effect is cleaned up, and the guest's storage must not receive that.
+    const unsubscribeFromSession = sessionStore.subscribe(stopPersisting);
+    return () => {
+      stopPersisting();
+      unsubscribeFromSession();
+    };
+  }, [queryClient, userStorage, crashReporter, sessionStore]);
 
   return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
 }

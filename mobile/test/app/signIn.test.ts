@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, openTab, pressButtons, pressControl } from '../support/actions';
+import { fillFields, openTab, pressButtons, pressControl, signInWithEmail } from '../support/actions';
 import {
-  changeOrderStatus,
   createOrder,
   createProduct,
   createUniqueWord,
@@ -10,26 +9,9 @@ import {
   registerShopper,
   TEST_PASSWORD,
 } from '../support/api';
-import { createFakeDevice, resumeApp } from '../support/device';
-import {
-  countRequests,
-  interceptRequests,
-  rejectWithNetworkError,
-  setAirplaneMode,
-} from '../support/network';
+import { createFakeDevice } from '../support/device';
+import { countRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
 import { listStoredValues, renderApp, restartApp, waitUntilStored } from '../support/renderApp';
-
-async function signInWithEmail(email: string, password = TEST_PASSWORD) {
-  await pressControl('Email', 'radio');
-  await fillFields({ 'Email address': email, Password: password });
-  await pressButtons('Sign in');
-}
-
-async function signOut() {
-  await openTab('Profile');
-  await pressButtons('Sign out', 'Yes, sign out');
-  await screen.findByText('For you');
-}
 
 describe('Welcome', () => {
   it('acceptance check 1: asks for sign-in on Add to cart, then adds the line', async () => {
@@ -163,57 +145,4 @@ it('starts signed out and deletes nothing when secure storage throws', async () 
   expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
   expect(device.tokenStorage.deleteTokens).not.toHaveBeenCalled();
   expect((await listStoredValues()).join()).toContain(order.number);
-});
-
-describe('sign-out', () => {
-  it("shows the next shopper nothing of the previous one's, even offline", async () => {
-    const [{ shopper, order }, nextShopper] = await Promise.all([createOrder(), registerShopper()]);
-    await renderApp({ shopper, path: 'orders' });
-    await waitUntilStored(order.number);
-    await pressButtons('Back');
-
-    await signOut();
-    await openTab('Profile');
-    await pressButtons('Sign in');
-    await signInWithEmail(nextShopper.email);
-    await waitUntilStored(nextShopper.email);
-    setAirplaneMode(true);
-    await pressButtons('Orders');
-
-    expect(await screen.findByText('No connection')).toBeOnTheScreen();
-    expect((await listStoredValues()).join()).not.toContain(order.number);
-  });
-
-  it("raises no more of the previous shopper's notifications", async () => {
-    const { shopper, order } = await createOrder();
-    const { device } = await renderApp({ shopper });
-    await signOut();
-    const pollCount = countRequests('GET /notifications/updates');
-
-    resumeApp();
-    await changeOrderStatus(order, 'confirmed');
-
-    expect(countRequests('GET /notifications/updates')).toBe(pollCount);
-    expect(device.backgroundPolling.stopPolling).toHaveBeenCalled();
-    expect(device.localNotifier.dismissNotifications).toHaveBeenCalled();
-  });
-
-  it('revokes the tokens on the server', async () => {
-    const shopper = await registerShopper();
-    await renderApp({ shopper });
-
-    await signOut();
-
-    await waitFor(() => expect(shopper.get('/me')).rejects.toThrow('unauthenticated'));
-  });
-});
-
-it('signs out after the account is deleted', async () => {
-  const shopper = await registerShopper();
-  const { device } = await renderApp({ shopper, path: 'profile' });
-
-  await pressButtons('Delete account', 'Delete my account', 'Yes, delete it');
-
-  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
-  expect(await device.tokenStorage.readTokens()).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TEST_PASSWORD } from './api';
 
 /** Waits for an enabled control with that name, and presses the one in front. */
 export async function pressControl(name: string | RegExp, role = 'button') {
@@ -49,4 +50,10 @@ export async function pickOption(label: string, value: string) {
 
 export function waitUntilTextIsGone(text: string | RegExp) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
+export async function signInWithEmail(email: string, password = TEST_PASSWORD) {
+  await pressControl('Email', 'radio');
+  await fillFields({ 'Email address': email, Password: password });
+  await pressButtons('Sign in');
 }

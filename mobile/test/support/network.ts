@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
@@ -18,6 +19,9 @@ let connectivityListener: ((state: Connectivity) => void) | undefined;
 export function rejectWithNetworkError(): Promise<never> {
   return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 }
+
+// The global agent keeps sockets alive across test files, and each file's copy of axios adds listeners to them.
+axios.defaults.httpAgent = new Agent();
 
 // The app's requests reach the real server through this adapter, which stands in for the phone's connection.
 axios.defaults.adapter = (request) => {
