@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import sharp from 'sharp';
+import { restrictedSharp as sharp } from '../src/api/media/restricted-sharp.js';
 
 const require = createRequire(import.meta.url);
 export const PHOTO_DIRECTORY = path.join(
@@ -20,7 +20,7 @@ async function renderDrawing(name: string): Promise<Buffer> {
     throw new Error(`drawing ${name} is not in the icon set`);
   }
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900" viewBox="-10 -10 52 52">${icon.body}</svg>`;
-  // The media store blocks the SVG loader for the whole process.
+  // restricted-sharp.ts blocks the SVG loader for the whole process.
   sharp.unblock({ operation: ['VipsForeignLoadSvg'] });
   try {
     const background = DRAWING_BACKGROUNDS[name.length % DRAWING_BACKGROUNDS.length];

@@ -1,5 +1,5 @@
-import sharp, { type Region } from 'sharp';
-import { transcodeImage } from '../media/image-decoding.js';
+import type { Region } from 'sharp';
+import { openImage, transcodeImage } from '../media/image-decoding.js';
 
 const MAX_SIDE_PIXELS = 640;
 const MIN_WHITE_LEVEL = 238;
@@ -31,7 +31,8 @@ export async function extractSquare(
   sidePixels: number,
   fit: 'contain' | 'fill',
 ): Promise<RgbImage> {
-  const squarePixels = await sharp(pixels, { raw: { width, height, channels: 3 } })
+  const image = await openImage(pixels, { raw: { width, height, channels: 3 } });
+  const squarePixels = await image
     .extract(region)
     .resize(sidePixels, sidePixels, { fit, background: 'white' })
     .raw()

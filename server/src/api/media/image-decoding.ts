@@ -1,21 +1,13 @@
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp, SharpOptions } from 'sharp';
 import { ApiError } from '../../http/api-error.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 
-// Uploads are untrusted, so libvips may load only the common photo formats: no SVG, TIFF or PDF.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: [
-    'VipsForeignLoadJpeg',
-    'VipsForeignLoadPng',
-    'VipsForeignLoadWebp',
-    'VipsForeignLoadNsgif',
-    'VipsForeignLoadHeif',
-  ],
-});
-// No image is decoded twice, so the operation cache would only hold memory.
-sharp.cache(false);
+/** libvips loads on first use, which shortens start-up and saves memory until then. */
+export async function openImage(content: Uint8Array, options: SharpOptions): Promise<Sharp> {
+  const { restrictedSharp } = await import('./restricted-sharp.js');
+  return restrictedSharp(content, options);
+}
 
 /** Decodes content upright and passes it to encodeImage. sharp's output carries no metadata. */
 export async function transcodeImage<Output>(
@@ -24,7 +16,7 @@ export async function transcodeImage<Output>(
 ): Promise<Output> {
   try {
     return await encodeImage(
-      sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT }),
+      await openImage(content, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT }),
     );
   } catch (error) {
     throw new ApiError(

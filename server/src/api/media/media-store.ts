@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import sharp, { type ResizeOptions } from 'sharp';
-import { transcodeImage } from './image-decoding.js';
+import type { ResizeOptions } from 'sharp';
+import { openImage, transcodeImage } from './image-decoding.js';
 import { IMAGE_SIZES, type ImageSize, type MediaVisibility } from './media.schema.js';
 
 const MAX_SIDE_PIXELS: Record<ImageSize, number> = { small: 200, medium: 520, large: 1200 };
@@ -28,7 +28,8 @@ export class MediaStore {
     const raw = { width: info.width, height: info.height, channels: info.channels };
     await mkdir(path.dirname(this.getFilePath(url, 'large')), { recursive: true });
     for (const size of IMAGE_SIZES) {
-      const webp = await sharp(data, { raw })
+      const image = await openImage(data, { raw });
+      const webp = await image
         .resize(this.getResizeOptions(size))
         .webp({ quality: WEBP_QUALITY, effort: 2 })
         .toBuffer();
