@@ -34,6 +34,18 @@ describe.each([2, 50])('after a search among %i products', (productCount) => {
     expect(await searchTitles(server, 'lamp')).toEqual([]);
   });
 
+  it('applies only the last of the edits made between two searches for a word', async () => {
+    const { server, lamp } = await createSearchedCatalog();
+    await searchTitles(server, 'mug');
+
+    for (const title of ['Mug', 'Samovar']) {
+      editProduct(server, lamp.id, `title_en = '${title}'`);
+      await searchTitles(server, 'lamp');
+    }
+
+    expect(await searchTitles(server, 'mug')).toEqual(Array(productCount).fill('Mug'));
+  });
+
   it('omits a deactivated product', async () => {
     const { server, lamp } = await createSearchedCatalog();
 

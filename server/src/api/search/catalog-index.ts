@@ -1,20 +1,17 @@
-import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database.js';
 import { Dictionary } from '../../text/dictionary.js';
 import { Multimap } from '../../text/multimap.js';
 import { hasDigit, splitWords } from '../../text/words.js';
-import { encodeOccurrence, isInTitle, replaceOccurrences, type Occurrences } from './occurrences.js';
+import { OccurrenceCache } from './occurrence-cache.js';
+import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
 import {
   findSearchableText,
   getLatestRevision,
   listIndexedWords,
-  listOccurrences,
   listSearchDocuments,
   type SearchDocument,
 } from './search-index.repository.js';
 
-const OCCURRENCE_CACHE_BYTES = 40 * 1024 * 1024;
-const CACHE_ENTRY_OVERHEAD_BYTES = 2048;
 // Reading a rarer word from SQLite takes well under a millisecond.
 const MIN_PRELOADED_FIELD_COUNT = 700;
 const REVISION_BATCH_SIZE = 500;
@@ -35,13 +32,11 @@ export class CatalogIndex {
   revision = 0;
   private readonly titleCountsByWord = new Map<string, number>();
   private readonly scratchArraysByName = new Map<string, Int32Array>();
-  private readonly occurrencesByWord = new LRUCache<string, Occurrences>({
-    maxSize: OCCURRENCE_CACHE_BYTES,
-    sizeCalculation: (occurrences) => occurrences.byteLength + CACHE_ENTRY_OVERHEAD_BYTES,
-    memoMethod: (word) => listOccurrences(this.database, word),
-  });
+  private readonly occurrenceCache: OccurrenceCache;
 
-  constructor(readonly database: Database) {}
+  constructor(readonly database: Database) {
+    this.occurrenceCache = new OccurrenceCache(database);
+  }
 
   /** Reads the changes that any connection has committed since the last call. */
   applyChanges(): void {
@@ -56,13 +51,13 @@ export class CatalogIndex {
     if (changedProductIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
       this.reloadWords();
     } else if (changedProductIds.length > 0) {
-      this.updateWords([...new Set(changedProductIds)].sort((first, second) => first - second));
+      this.updateWords(new Set(changedProductIds), latestRevision);
     }
     this.revision = latestRevision;
   }
 
   getOccurrences(word: string): Occurrences {
-    return this.occurrencesByWord.memo(word);
+    return this.occurrenceCache.getOccurrences(word);
   }
 
   /** An estimate, for ordering words by frequency: an edited product counts again. */
@@ -103,7 +98,7 @@ export class CatalogIndex {
   }
 
   private reloadWords(): void {
-    this.occurrencesByWord.clear();
+    this.occurrenceCache.clearEntries();
     for (const { word, titleCount, fieldCount } of listIndexedWords(this.database)) {
       this.addWord(word, titleCount);
       if (fieldCount >= MIN_PRELOADED_FIELD_COUNT) {
@@ -112,8 +107,8 @@ export class CatalogIndex {
     }
   }
 
-  private updateWords(productIds: number[]): void {
-    const newOccurrencesByWord = new Multimap<string, number>();
+  private updateWords(productIds: Set<number>, revision: number): void {
+    const newOccurrences: [string, number][] = [];
     for (const productId of productIds) {
       const text = findSearchableText(this.database, String(productId));
       const fieldTexts =
@@ -121,14 +116,11 @@ export class CatalogIndex {
       for (const [field, fieldText] of fieldTexts.entries()) {
         for (const [position, word] of splitWords(fieldText).entries()) {
           const occurrence = encodeOccurrence(productId, field, position);
-          newOccurrencesByWord.add(word, occurrence);
+          newOccurrences.push([word, occurrence]);
           this.addWord(word, this.getTitleCount(word) + Number(isInTitle(occurrence)));
         }
       }
     }
-    for (const [word, occurrences] of [...this.occurrencesByWord.entries()].reverse()) {
-      const replacements = new Uint32Array(newOccurrencesByWord.get(word));
-      this.occurrencesByWord.set(word, replaceOccurrences(occurrences, productIds, replacements));
-    }
+    this.occurrenceCache.replaceProducts(productIds, newOccurrences, revision);
   }
 }

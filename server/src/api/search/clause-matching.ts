@@ -64,7 +64,9 @@ export class ClauseMatches {
     const { grades, bodyScores } = this;
     const descriptionGrade = weight >= MIN_EQUIVALENT_WEIGHT ? GRADE.weak : GRADE.related;
     const otherFieldGrade = weight >= MIN_STRONG_WEIGHT ? GRADE.strong : descriptionGrade;
-    for (const occurrence of occurrences) {
+    // Over a typed array, an index loop is faster than for…of.
+    for (let position = 0; position < occurrences.length; position++) {
+      const occurrence = occurrences[position] ?? 0;
       const productId = getProductId(occurrence);
       const previousGrade = grades[productId];
       // The rest were committed during this query, and have no document yet.

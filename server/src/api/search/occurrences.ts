@@ -50,36 +50,3 @@ export function findNextOccurrence(occurrences: Occurrences, min: number): numbe
 export function hasOccurrenceBetween(occurrences: Occurrences, min: number, max: number): boolean {
   return findNextOccurrence(occurrences, min) <= max;
 }
-
-/** Returns occurrences in which each of productIds, which must be ascending, has those of replacements instead. */
-export function replaceOccurrences(
-  occurrences: Occurrences,
-  productIds: number[],
-  replacements: Occurrences,
-): Occurrences {
-  const findStart = (list: Occurrences, productId: number): number =>
-    findLowerBound(list, encodeOccurrence(productId, 0, 0));
-  const segments: Occurrences[] = [];
-  let copiedCount = 0;
-  for (const productId of productIds) {
-    const [start, end] = [findStart(occurrences, productId), findStart(occurrences, productId + 1)];
-    const [newStart, newEnd] = [findStart(replacements, productId), findStart(replacements, productId + 1)];
-    if (start < end || newStart < newEnd) {
-      segments.push(occurrences.subarray(copiedCount, start), replacements.subarray(newStart, newEnd));
-      copiedCount = end;
-    }
-  }
-  return segments.length === 0
-    ? occurrences
-    : concatenateOccurrences([...segments, occurrences.subarray(copiedCount)]);
-}
-
-function concatenateOccurrences(segments: Occurrences[]): Occurrences {
-  const occurrences = new Uint32Array(segments.reduce((length, segment) => length + segment.length, 0));
-  let offset = 0;
-  for (const segment of segments) {
-    occurrences.set(segment, offset);
-    offset += segment.length;
-  }
-  return occurrences;
-}

@@ -16,42 +16,44 @@ function findRarest(occurrenceLists: Occurrences[]): Occurrences {
   return occurrenceLists.reduce((rarest, list) => (list.length < rarest.length ? list : rarest));
 }
 
-/** Returns the occurrences of the last word of the phrase. */
-export function findPhrase(index: CatalogIndex, words: string[]): Occurrences {
-  const occurrenceLists = words.map((word) => index.getOccurrences(word));
-  const rarest = findRarest(occurrenceLists);
-  if (words.length === 1) {
-    return rarest;
-  }
-  const rarestOffset = occurrenceLists.indexOf(rarest);
-  const lastWordOccurrences: number[] = [];
-  for (const occurrence of rarest) {
-    const start = occurrence - rarestOffset;
-    if (
-      occurrenceLists.every(
-        (list, offset) =>
-          offset === rarestOffset || hasOccurrenceBetween(list, start + offset, start + offset),
-      )
-    ) {
-      lastWordOccurrences.push(start + words.length - 1);
+/** Returns those of next that directly follow one of previous. */
+function findAdjacentOccurrences(previous: Occurrences, next: Occurrences): Occurrences {
+  const adjacentOccurrences: number[] = [];
+  let nextIndex = 0;
+  for (let previousIndex = 0; previousIndex < previous.length; previousIndex++) {
+    const occurrence = previous[previousIndex] ?? 0;
+    while (nextIndex < next.length - 1 && (next[nextIndex] ?? 0) <= occurrence) {
+      nextIndex++;
+    }
+    if (next[nextIndex] === occurrence + 1) {
+      adjacentOccurrences.push(occurrence + 1);
     }
   }
-  return new Uint32Array(lastWordOccurrences);
+  return new Uint32Array(adjacentOccurrences);
+}
+
+/** Returns the occurrences of the last word of the phrase. */
+export function findPhrase(index: CatalogIndex, words: string[]): Occurrences {
+  return words.map((word) => index.getOccurrences(word)).reduce(findAdjacentOccurrences);
+}
+
+function isNearEveryList(occurrenceLists: Occurrences[], occurrence: number): boolean {
+  return occurrenceLists.every((list) =>
+    hasOccurrenceBetween(list, occurrence - MAX_SCATTER_DISTANCE, occurrence + MAX_SCATTER_DISTANCE),
+  );
 }
 
 /** Like findPhrase, for titles that have the words close together in any order: "case for phones". */
 export function findScatteredPhrase(index: CatalogIndex, words: string[]): Occurrences {
   const occurrenceLists = words.map((word) => index.getOccurrences(word));
   const rarest = findRarest(occurrenceLists);
+  const otherLists = occurrenceLists.filter((list) => list !== rarest);
+  const lastList = occurrenceLists.at(-1) ?? rarest;
   const lastWordOccurrences: number[] = [];
-  for (const occurrence of rarest) {
-    const min = occurrence - MAX_SCATTER_DISTANCE;
-    const max = occurrence + MAX_SCATTER_DISTANCE;
-    if (
-      isInTitle(occurrence) &&
-      occurrenceLists.every((list) => list === rarest || hasOccurrenceBetween(list, min, max))
-    ) {
-      lastWordOccurrences.push(findNextOccurrence(occurrenceLists.at(-1) ?? rarest, min));
+  for (let rarestIndex = 0; rarestIndex < rarest.length; rarestIndex++) {
+    const occurrence = rarest[rarestIndex] ?? 0;
+    if (isInTitle(occurrence) && isNearEveryList(otherLists, occurrence)) {
+      lastWordOccurrences.push(findNextOccurrence(lastList, occurrence - MAX_SCATTER_DISTANCE));
     }
   }
   return new Uint32Array(lastWordOccurrences);

@@ -63,7 +63,8 @@ export class ProductScores {
 
   private addScores(matches: ClauseMatches, roleWeight: number, previousTitleMasks: Int32Array): void {
     const weight = roleWeight * matches.calculateRarity();
-    for (const productId of matches.productIds) {
+    for (let position = 0; position < matches.productIds.length; position++) {
+      const productId = matches.productIds[position] ?? 0;
       const previousMask = previousTitleMasks[productId] ?? 0;
       const neighbourMask = previousMask | (previousMask << 1) | (previousMask >> 1);
       const isAdjacent = ((matches.titleMasks[productId] ?? 0) & neighbourMask) !== 0;
@@ -73,7 +74,8 @@ export class ProductScores {
   }
 
   private countMatches(matches: ClauseMatches, isNoun: boolean): void {
-    for (const productId of matches.productIds) {
+    for (let position = 0; position < matches.productIds.length; position++) {
+      const productId = matches.productIds[position] ?? 0;
       const grade = matches.grades[productId];
       if (grade !== GRADE.related) {
         this.matchedWordCounts[productId] = (this.matchedWordCounts[productId] ?? 0) + 1;

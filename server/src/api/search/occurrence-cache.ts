@@ -1,0 +1,93 @@
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../../database/database.js';
+import { getProductId, type Occurrences } from './occurrences.js';
+import { listOccurrences } from './search-index.repository.js';
+
+const CACHE_BYTES = 40 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 2048;
+// Bounds the memory that additions take for a word that nobody searches for.
+const MAX_ADDITION_SHARE = 0.03;
+
+interface Entry {
+  /** The index revision that occurrences reflects. */
+  revision: number;
+  occurrences: Occurrences;
+  /** The word's occurrences in the products that changed after revision. */
+  additions: { occurrence: number; revision: number }[];
+}
+
+/** Caches each word's occurrences. A list is patched when it is next read, so a change costs only its own words. */
+export class OccurrenceCache {
+  private revision = 0;
+  private readonly revisionsByProductId: number[] = [];
+  private readonly entriesByWord = new LRUCache<string, Entry>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: ({ occurrences }) => occurrences.byteLength + ENTRY_OVERHEAD_BYTES,
+    memoMethod: (word) => this.createEntry(listOccurrences(this.database, word)),
+  });
+
+  constructor(private readonly database: Database) {}
+
+  getOccurrences(word: string): Occurrences {
+    const entry = this.entriesByWord.memo(word);
+    return entry.revision === this.revision ? entry.occurrences : this.patchEntry(word, entry);
+  }
+
+  clearEntries(): void {
+    this.entriesByWord.clear();
+  }
+
+  /** newOccurrences holds every occurrence that productIds have at revision. */
+  replaceProducts(productIds: Iterable<number>, newOccurrences: [string, number][], revision: number): void {
+    this.revision = revision;
+    for (const productId of productIds) {
+      // An array with gaps would be slow to read.
+      while (this.revisionsByProductId.length < productId) {
+        this.revisionsByProductId.push(0);
+      }
+      this.revisionsByProductId[productId] = revision;
+    }
+    for (const [word, occurrence] of newOccurrences) {
+      this.entriesByWord.peek(word)?.additions.push({ occurrence, revision });
+    }
+    for (const [word] of newOccurrences) {
+      const entry = this.entriesByWord.peek(word);
+      if (entry !== undefined && entry.additions.length > entry.occurrences.length * MAX_ADDITION_SHARE) {
+        this.patchEntry(word, entry);
+      }
+    }
+  }
+
+  private createEntry(occurrences: Occurrences): Entry {
+    return { revision: this.revision, occurrences, additions: [] };
+  }
+
+  private getProductRevision(occurrence: number): number {
+    return this.revisionsByProductId[getProductId(occurrence)] ?? 0;
+  }
+
+  /** Merges the occurrences of unchanged products with the latest additions of the changed ones. */
+  private patchEntry(word: string, entry: Entry): Occurrences {
+    const added = entry.additions
+      .filter(({ occurrence, revision }) => this.getProductRevision(occurrence) === revision)
+      .map(({ occurrence }) => occurrence)
+      .sort((first, second) => first - second);
+    const merged = new Uint32Array(entry.occurrences.length + added.length);
+    let mergedCount = 0;
+    let addedIndex = 0;
+    for (let index = 0; index < entry.occurrences.length; index++) {
+      const occurrence = entry.occurrences[index] ?? 0;
+      while (addedIndex < added.length && (added[addedIndex] ?? 0) < occurrence) {
+        merged[mergedCount++] = added[addedIndex++] ?? 0;
+      }
+      if (this.getProductRevision(occurrence) <= entry.revision) {
+        merged[mergedCount++] = occurrence;
+      }
+    }
+    const remaining = added.slice(addedIndex);
+    merged.set(remaining, mergedCount);
+    const occurrences = merged.subarray(0, mergedCount + remaining.length);
+    this.entriesByWord.set(word, this.createEntry(occurrences));
+    return occurrences;
+  }
+}
