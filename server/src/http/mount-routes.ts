@@ -12,11 +12,12 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   if (route.response === undefined) {
     response.status(204).end();
   } else if (typeof route.response === 'string') {
-    const { content, fileName, headers } = result as FileResponse;
+    const { content, status = 200, fileName, headers } = result as FileResponse;
     if (fileName !== undefined) {
       response.attachment(fileName);
     }
     response
+      .status(status)
       .type(route.response)
       .set(headers ?? {})
       .send(content);

@@ -22,6 +22,8 @@ export interface UploadedFile {
 
 export interface FileResponse {
   content: Buffer | string;
+  /** Defaults to 200. */
+  status?: number;
   /** Sends the file as an attachment. */
   fileName?: string;
   /** Overrides headers; Cache-Control defaults to `private, no-store`. */

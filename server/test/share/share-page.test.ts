@@ -31,11 +31,11 @@ it('escapes titles and the store name', async () => {
   expect(text).not.toContain('<Pro>');
 });
 
-it('returns 404 for a withdrawn product', async () => {
+it('explains on a 404 page that a withdrawn product is unavailable', async () => {
   const server = await createTestServer();
   const { id } = createTestProduct(server);
 
   withdrawProduct(server, id);
 
-  await server.guest.get(`/share/products/${id}`).expect(404);
+  await server.guest.get(`/share/products/${id}`).expect(404, /<h1>.*no longer available/);
 });

@@ -34,6 +34,25 @@ function renderOpenGraphTags(properties: Record<string, string | undefined>): st
     .join('\n  ');
 }
 
+function renderDocument(title: string, headHtml: string, mainHtml: string): string {
+  return `<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="twitter:card" content="summary_large_image">
+  ${headHtml}
+  <title>${escapeHtml(title)} | Wislet</title>
+  <style>${STYLESHEET}</style>
+</head>
+<body>
+  <header>${LOGO_SVG} Wislet <span lang="ar" dir="rtl">وصلت</span></header>
+  <main>${mainHtml}</main>
+  <footer>Shop the world. Pay at your door. <span lang="ar" dir="rtl">من العالم إلى باب بيتك</span></footer>
+</body>
+</html>`;
+}
+
 /** origin makes the preview's URLs absolute, as Open Graph requires. */
 export function renderProductPage({ id, title, images, priceUsd, store }: Product, origin: string): string {
   const [imageUrl] = images;
@@ -47,27 +66,25 @@ export function renderProductPage({ id, title, images, priceUsd, store }: Produc
     image: imageUrl && `${origin}${imageUrl}`,
   });
 
-  return `<!doctype html>
-<html lang="en">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <meta name="twitter:card" content="summary_large_image">
-  ${openGraphTags}
-  <title>${escapeHtml(bilingualTitle)} | Wislet</title>
-  <style>${STYLESHEET}</style>
-</head>
-<body>
-  <header>${LOGO_SVG} Wislet <span lang="ar" dir="rtl">وصلت</span></header>
-  <main>
-    ${imageUrl === undefined ? '' : `<img src="${escapeHtml(imageUrl)}" alt="">`}
+  return renderDocument(
+    bilingualTitle,
+    openGraphTags,
+    `${imageUrl === undefined ? '' : `<img src="${escapeHtml(imageUrl)}" alt="">`}
     <section>
       <h1><span>${escapeHtml(title.en)}</span><span lang="ar" dir="rtl">${escapeHtml(title.ar)}</span></h1>
       <p><strong>${formatUsd(priceUsd)}</strong><bdi>${escapeHtml(store.name)}</bdi></p>
       <a href="wislet://products/${id}">Open in Wislet <span lang="ar" dir="rtl">افتح في وصلت</span></a>
-    </section>
-  </main>
-  <footer>Shop the world. Pay at your door. <span lang="ar" dir="rtl">من العالم إلى باب بيتك</span></footer>
-</body>
-</html>`;
+    </section>`,
+  );
+}
+
+export function renderUnavailablePage(): string {
+  return renderDocument(
+    'No longer available',
+    '',
+    `<section>
+      <h1><span>This product is no longer available</span><span lang="ar" dir="rtl">هذا المنتج لم يعد متوفّراً</span></h1>
+      <a href="wislet://">Browse Wislet <span lang="ar" dir="rtl">تصفّح وصلت</span></a>
+    </section>`,
+  );
 }

@@ -1,7 +1,8 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { isProductListed } from '../products/products.repository.js';
 import { getProduct } from '../products/products.service.js';
-import { renderProductPage } from './share-page.js';
+import { renderProductPage, renderUnavailablePage } from './share-page.js';
 
 export const shareRoutes = [
   defineRoute({
@@ -12,8 +13,9 @@ export const shareRoutes = [
     access: 'public',
     params: idParamsSchema,
     response: 'text/html',
-    handler: ({ context, params, getOrigin }) => ({
-      content: renderProductPage(getProduct(context.database, params.id), getOrigin()),
-    }),
+    handler: ({ context, params, getOrigin }) =>
+      isProductListed(context.database, params.id)
+        ? { content: renderProductPage(getProduct(context.database, params.id), getOrigin()) }
+        : { content: renderUnavailablePage(), status: 404 },
   }),
 ];
