@@ -3,13 +3,13 @@ import { DEFAULT_STOCK } from '../api/catalog-import/catalog-import.schema.js';
 import { systemClock } from '../clock.js';
 import { closeStorage, openStorage, type StorageContext } from '../storage.js';
 import { createBackup } from './create-backup.js';
-import { createOperator } from './create-operator.js';
 import { importCatalog, type ImportFlags } from './import-catalog.js';
+import { removeOperator } from './remove-operator.js';
 import { restoreBackup } from './restore-backup.js';
 
 /** getDataDirectory is called only when a command runs, so `--help` needs no configuration. */
 export function createProgram(getDataDirectory: () => string): Command {
-  async function runWithStorage(command: (context: StorageContext) => Promise<void>): Promise<void> {
+  async function runWithStorage(command: (context: StorageContext) => void | Promise<void>): Promise<void> {
     const context = await openStorage({ dataDirectory: getDataDirectory(), clock: systemClock });
     try {
       await command(context);
@@ -26,7 +26,17 @@ export function createProgram(getDataDirectory: () => string): Command {
       'create a console account; reads the password from a prompt, or from standard input when piped',
     )
     .argument('<email>')
-    .action((email: string) => runWithStorage((context) => createOperator(context, email)));
+    .action(async (email: string) => {
+      // Imported on use, because its libraries would add a quarter to every command's start-up.
+      const { createOperator } = await import('./create-operator.js');
+      await runWithStorage((context) => createOperator(context, email));
+    });
+
+  program
+    .command('remove-operator')
+    .description("end an operator's access to the console")
+    .argument('<email>')
+    .action((email: string) => runWithStorage((context) => removeOperator(context, email)));
 
   program
     .command('import-catalog')

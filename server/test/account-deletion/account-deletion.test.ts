@@ -127,3 +127,9 @@ it("lets an operator delete an account on the shopper's behalf", async () => {
   await shopper.get('/me').expect(401);
   expect(await listAllIds(operator, '/operator/pending-deletions')).toEqual([shopper.id]);
 });
+
+it("refuses to delete an operator's own account", async () => {
+  const operator = createOperator(await createTestServer());
+
+  await operator.delete('/me').expect(403);
+});

@@ -1,7 +1,9 @@
 import { getTimestamp, MINUTE_MS } from '../../clock.js';
+import { ApiError } from '../../http/api-error.js';
 import { enqueueJob } from '../../jobs/job.js';
 import type { StorageContext } from '../../storage.js';
 import { deleteActorNotifications } from '../notifications/notifications.repository.js';
+import { getUser } from '../users/users.repository.js';
 import { deactivateAccount } from '../users/users.service.js';
 import { eraseAccountJob } from './account-deletion.jobs.js';
 import { markDeletionRequested } from './pending-deletions.repository.js';
@@ -12,6 +14,10 @@ const ERASURE_DELAY_MS = 10 * MINUTE_MS;
 /** Closes the account at once and queues its erasure. A repeated request changes nothing. */
 export function requestAccountDeletion(context: StorageContext, userId: string): void {
   const { database, clock } = context;
+  // Erasure would remove the operator's name from the audit log.
+  if (getUser(database, userId).role === 'operator') {
+    throw new ApiError('forbidden', "an operator's account can be deleted only after remove-operator");
+  }
   database.runTransaction(() => {
     if (markDeletionRequested(database, userId, getTimestamp(clock))) {
       deactivateAccount(context, userId);

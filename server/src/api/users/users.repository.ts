@@ -95,3 +95,11 @@ export function updatePasswordHash(database: Database, userId: string, passwordH
     passwordHash,
   });
 }
+
+/** Returns the user's id, or undefined if no operator has that email. */
+export function demoteOperator(database: Database, email: string): string | undefined {
+  return database.findRow<{ id: string }>(
+    `UPDATE users SET role = 'shopper' WHERE email = @email AND role = 'operator' RETURNING CAST(id AS TEXT) AS id`,
+    { email },
+  )?.id;
+}

@@ -1,0 +1,15 @@
+import { deleteUserSessions } from '../api/auth/sessions.repository.js';
+import { demoteOperator } from '../api/users/users.repository.js';
+import type { StorageContext } from '../storage.js';
+
+/** The account stays, as a shopper's, so the audit log still names it. */
+export function removeOperator({ database }: StorageContext, email: string): void {
+  database.runTransaction(() => {
+    const userId = demoteOperator(database, email.trim().toLowerCase());
+    if (userId === undefined) {
+      throw new Error(`no operator has the email ${email}`);
+    }
+    deleteUserSessions(database, userId);
+  });
+  console.log(`Removed operator ${email}.`);
+}
