@@ -3,6 +3,7 @@ import { systemClock } from '../src/clock.js';
 import { createLogger } from '../src/logger.js';
 import { runEntryPoint } from '../src/run-entry-point.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
+import { acquireLock } from '../src/storage-locks.js';
 import { openStorage } from '../src/storage.js';
 import { loadDemoData } from './demo-data.js';
 import { createDevApp } from './dev-app.js';
@@ -12,6 +13,7 @@ import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
 await runEntryPoint(async () => {
   const storage = await openStorage({ dataDirectory: DEV_DATA_DIRECTORY, clock: systemClock });
   const context = createDevContext(storage, createLogger('info', pretty({ singleLine: true, sync: true })));
+  const lock = acquireLock(DEV_DATA_DIRECTORY, 'server');
   await loadDemoData(context);
 
   // A phone on the same network must reach the server, so it listens on every interface.
@@ -28,4 +30,5 @@ await runEntryPoint(async () => {
 `);
   await waitForShutdownSignal();
   await server.stopServer();
+  lock.releaseLock();
 });

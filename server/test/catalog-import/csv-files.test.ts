@@ -18,6 +18,21 @@ describe('a file as a spreadsheet saves it', () => {
     expect(products).toMatchObject([{ title: { en: 'Mug' }, priceUsd: 19.99 }]);
   });
 
+  it.each([
+    ['1.299,00', 1299],
+    ['1.29', 1.29],
+  ])('reads the price %s between semicolons as %d', async (cell, priceUsd) => {
+    const { product } = await importIntoNewShop(`Handle;Title;Variant Price\nmug;Mug;${cell}`);
+
+    expect(product).toMatchObject({ priceUsd });
+  });
+
+  it('skips the price 1.299 between semicolons as ambiguous', async () => {
+    const { report } = await importIntoNewShop('Handle;Title;Variant Price\nmug;Mug;1.299');
+
+    expect(report.skippedRows).toEqual([{ cause: expect.stringContaining('ambiguous'), rowNumbers: [2] }]);
+  });
+
   it('has its rows numbered as the spreadsheet shows them', async () => {
     const { report } = await importIntoNewShop(`Products\n${HEADER}\nmug,"Two\nlines",5\n\ncup,Cup,0`);
 
@@ -35,7 +50,8 @@ describe('an unreadable file', () => {
     ['cut off', `${HEADER}\nmug,Mug,5\ncup,Cu`],
     ['two "Variant Price" columns', `${HEADER},Variant Price\nmug,Mug,5,6`],
   ])('is refused with "%s"', async (expectedCause, csv) => {
-    const { previewCsv } = await createImportFixture();
+    const { server, previewCsv } = await createImportFixture();
+    server.runWorkerTasksInline();
 
     const { body } = await previewCsv(csv);
 

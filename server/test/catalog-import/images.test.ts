@@ -11,6 +11,7 @@ async function createDownloadFixture() {
     imageDownloader: { downloadImage },
     config: { imageDownloadConcurrency: 1 },
   });
+  fixture.server.runWorkerTasksInline();
   return { ...fixture, downloadImage };
 }
 

@@ -1,8 +1,6 @@
 import Papa from 'papaparse';
-import { vi } from 'vitest';
 import type { CatalogImport } from '../../src/api/catalog-import/catalog-import.schema.js';
 import type { Product } from '../../src/api/products/products.schema.js';
-import { executeWorkerTask } from '../../src/workers/worker-task.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
@@ -68,11 +66,7 @@ export async function createImportFixture(overrides?: Parameters<typeof createTe
 /** Imports csv into a new shop. */
 export async function importIntoNewShop(csv: string, options?: Record<string, string>) {
   const fixture = await createImportFixture();
-  const { database, workerPools } = fixture.server.context;
-  // Starting a worker thread costs most of a second, and the tests of the import job cover it.
-  vi.spyOn(workerPools, 'runTask').mockImplementation((moduleUrl, functionName, input) =>
-    executeWorkerTask(database, { moduleUrl: moduleUrl.href, functionName, input }),
-  );
+  fixture.server.runWorkerTasksInline();
   const { report } = await fixture.importCsv(csv, options);
   const products = await fixture.listProducts();
   return { ...fixture, report, products, product: products[0] };

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { createDevContext } from '../../dev/dev-context.js';
 import { jobDefinitions } from '../../src/api/jobs.js';
 import { createApp } from '../../src/app.js';
@@ -13,6 +13,7 @@ import type { AppConfig, AppContext } from '../../src/context.js';
 import { JobRunner } from '../../src/jobs/job-runner.js';
 import { createLogger } from '../../src/logger.js';
 import { closeStorage, openStorage } from '../../src/storage.js';
+import { executeWorkerTask } from '../../src/workers/worker-task.js';
 
 class FakeClock implements Clock {
   private timeMs = Date.parse('2027-01-08T08:00:00Z');
@@ -68,6 +69,12 @@ export async function createTestServer(overrides: Overrides = {}) {
     guest: supertest(url),
     createClient: (accessToken: string) => supertest.agent(url).auth(accessToken, { type: 'bearer' }),
     runDueJobs: () => jobRunner.runDueJobs(),
+    /** Starting a worker thread costs most of a second. Use this where the thread is not what is tested. */
+    runWorkerTasksInline() {
+      vi.spyOn(context.workerPools, 'runTask').mockImplementation((moduleUrl, functionName, input) =>
+        executeWorkerTask(context.database, { moduleUrl: moduleUrl.href, functionName, input }),
+      );
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { getTimestamp } from '../../clock.js';
+import { isLockHeld } from '../../storage-locks.js';
 import type { StorageContext } from '../../storage.js';
 import { isHttpUrl } from '../products/image-sources.js';
 import { enqueueImageDownload } from '../products/product-images.jobs.js';
@@ -19,7 +20,7 @@ import type { ImportOptions, ImportProgress } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
 import { addPlanToChanges, planProduct, type ProductPlan } from './product-plan.js';
 
-const BATCH_DURATION_MS = 25;
+const BATCH_DURATIONS_MS = { withServer: 20, withoutServer: 500 };
 // SQLite's busy handler polls at most 20 ms apart in its first 53 ms, so a writer in another process gets the lock.
 const BATCH_PAUSE_MS = 20;
 
@@ -114,8 +115,10 @@ export async function writeProducts(
   let { processedCount, changes } = run.progress;
 
   while (processedCount < finalCount) {
+    const isServerRunning = isLockHeld(context.dataDirectory, 'server');
     database.runTransaction(() => {
-      const deadlineMs = performance.now() + BATCH_DURATION_MS;
+      const deadlineMs =
+        performance.now() + BATCH_DURATIONS_MS[isServerRunning ? 'withServer' : 'withoutServer'];
       for (const product of remainingProducts) {
         changes = addPlanToChanges(changes, upsertProduct(context, storeId, product, run.options));
         processedCount += 1;

@@ -5,6 +5,7 @@ const MAX_QUOTED_LENGTH = 40;
 // A French-language spreadsheet, common in Lebanon, saves booleans as VRAI and FAUX.
 const TRUE_PATTERN = /^(true|yes|vrai|1)$/i;
 const FALSE_PATTERN = /^(false|no|faux|0)$/i;
+const DOT_GROUPED_PATTERN = /^\D*[1-9]\d{0,2}\.\d{3}\D*$/;
 
 /** The header names that a column can have, in order of preference. */
 export type Column = readonly string[];
@@ -20,7 +21,10 @@ export class CsvHeader {
   private readonly normalizedNames: string[];
   private readonly indexesByColumn = new Map<Column, number | undefined>();
 
-  constructor(readonly names: string[]) {
+  constructor(
+    readonly names: string[],
+    readonly delimiter: string,
+  ) {
     this.normalizedNames = names.map(normalizeColumnName);
   }
 
@@ -91,6 +95,14 @@ export class CsvRow {
       throw this.createCellError(column, 'is too large');
     }
     return value;
+  }
+
+  /** A spreadsheet that separates cells with semicolons may also write 1299 as `1.299`. */
+  getPrice(column: Column): number | undefined {
+    if (this.header.delimiter === ';' && DOT_GROUPED_PATTERN.test(this.getLiteral(column))) {
+      throw this.createCellError(column, 'is ambiguous: its dot may separate thousands or decimals');
+    }
+    return this.getNumber(column);
   }
 
   getInteger(column: Column, max: number): number | undefined {

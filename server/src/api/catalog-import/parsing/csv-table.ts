@@ -29,7 +29,7 @@ function locateHeader(text: string, formats: CatalogFormat[]): HeaderLocation {
   let offset = 0;
   for (const [lineIndex, line] of text.split('\n', MAX_HEADER_LINE_NUMBER).entries()) {
     const { data, meta } = Papa.parse<string[]>(line);
-    const header = new CsvHeader(data[0] ?? []);
+    const header = new CsvHeader(data[0] ?? [], meta.delimiter);
     const format = formats.find(({ requiredColumns }) =>
       requiredColumns.every((column) => header.hasColumn(column)),
     );

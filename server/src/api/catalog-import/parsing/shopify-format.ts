@@ -67,9 +67,9 @@ function readVariant(row: CsvRow, productRow: CsvRow): SourceVariant {
   return {
     rowNumber: row.rowNumber,
     options: readOptions(row, productRow),
-    price: row.getNumber(COLUMNS.price),
+    price: row.getPrice(COLUMNS.price),
     compareAtPrice: header.hasColumn(COLUMNS.compareAtPrice)
-      ? (row.getNumber(COLUMNS.compareAtPrice) ?? 0)
+      ? (row.getPrice(COLUMNS.compareAtPrice) ?? 0)
       : undefined,
     sku: row.getLiteral(COLUMNS.sku, MAX_LABEL_LENGTH),
     weightGrams: header.hasColumn(COLUMNS.grams)

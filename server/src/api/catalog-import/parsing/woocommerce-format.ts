@@ -73,10 +73,10 @@ function readVariants(row: CsvRow, productRow: CsvRow): SourceVariant[] {
   if (hasType(row, 'virtual')) {
     throw new SkippedRowError(NOT_SHIPPED_CAUSE);
   }
-  const regularPrice = row.getNumber(COLUMNS.regularPrice);
+  const regularPrice = row.getPrice(COLUMNS.regularPrice);
   const variant = {
     rowNumber: row.rowNumber,
-    price: row.getNumber(COLUMNS.salePrice) ?? regularPrice,
+    price: row.getPrice(COLUMNS.salePrice) ?? regularPrice,
     compareAtPrice: regularPrice ?? 0,
     sku: row.getLiteral(COLUMNS.sku, MAX_LABEL_LENGTH),
     weightGrams: readWeight(row) ?? readWeight(productRow),
