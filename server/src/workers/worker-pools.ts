@@ -57,6 +57,8 @@ export class WorkerPools {
         filename: WORKER_ENTRY_URL.href,
         workerData: { databasePath: this.database.connection.name },
         maxThreads: 1,
+        // Tasks queue in the worker thread, so it does not sit idle while the request thread is busy.
+        concurrentTasksPerWorker: Infinity,
       });
       this.poolsByModuleUrl.set(moduleUrl, pool);
     }

@@ -11,7 +11,7 @@ function editProduct({ context: { database } }: TestServer, productId: string, a
 // One change reloads the in-memory index of a small catalogue, and patches that of a larger one.
 describe.each([2, 50])('after a search among %i products', (productCount) => {
   async function createSearchedCatalog() {
-    const server = await createServerWithTitles(Array(productCount).fill('Mug'));
+    const server = await createServerWithTitles(Array(productCount).fill('Mug'), { usesWorkerThread: true });
     const lamp = createTitledProduct(server, 'Lamp');
     await searchTitles(server, 'lamp');
     return { server, lamp };

@@ -10,8 +10,11 @@ export function createTitledProduct(server: TestServer, title: string, fields: T
   });
 }
 
-export async function createServerWithTitles(titles: string[]) {
+export async function createServerWithTitles(titles: string[], { usesWorkerThread = false } = {}) {
   const server = await createTestServer();
+  if (!usesWorkerThread) {
+    server.runWorkerTasksInline();
+  }
   server.context.database.runTransaction(() => titles.map((title) => createTitledProduct(server, title)));
   return server;
 }

@@ -15,6 +15,8 @@ import {
 // Reading a rarer word from SQLite takes well under a millisecond.
 const MIN_PRELOADED_FIELD_COUNT = 700;
 const REVISION_BATCH_SIZE = 500;
+// Without it, every query during an import would allocate its arrays again.
+const SCRATCH_ARRAY_SPARE_LENGTH = 4096;
 // Above this share of changed products, reading the whole index is faster than splitting the products' text.
 const MAX_INCREMENTAL_SHARE = 0.1;
 
@@ -51,7 +53,7 @@ export class CatalogIndex {
     if (changedProductIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
       this.reloadWords();
     } else if (changedProductIds.length > 0) {
-      this.updateWords(new Set(changedProductIds), latestRevision);
+      this.updateWords([...new Set(changedProductIds)], latestRevision);
     }
     this.revision = latestRevision;
   }
@@ -67,13 +69,13 @@ export class CatalogIndex {
 
   /** Returns zeros, one per product id. The next call with the same name reuses the array. */
   resetScratchArray(name: string): Int32Array {
-    const previousArray = this.scratchArraysByName.get(name);
-    const array =
-      previousArray?.length === this.documents.length
-        ? previousArray.fill(0)
-        : new Int32Array(this.documents.length);
-    this.scratchArraysByName.set(name, array);
-    return array;
+    const { length } = this.documents;
+    let array = this.scratchArraysByName.get(name);
+    if (array === undefined || array.length < length) {
+      array = new Int32Array(length + SCRATCH_ARRAY_SPARE_LENGTH);
+      this.scratchArraysByName.set(name, array);
+    }
+    return array.subarray(0, length).fill(0);
   }
 
   private setDocument(document: SearchDocument): void {
@@ -107,7 +109,7 @@ export class CatalogIndex {
     }
   }
 
-  private updateWords(productIds: Set<number>, revision: number): void {
+  private updateWords(productIds: number[], revision: number): void {
     const newOccurrences: [string, number][] = [];
     for (const productId of productIds) {
       const text = findSearchableText(this.database, String(productId));

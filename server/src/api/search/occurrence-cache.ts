@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database.js';
-import { getProductId, type Occurrences } from './occurrences.js';
+import { encodeOccurrence, findLowerBound, getProductId, type Occurrences } from './occurrences.js';
 import { listOccurrences } from './search-index.repository.js';
 
 const CACHE_BYTES = 40 * 1024 * 1024;
@@ -20,6 +20,8 @@ interface Entry {
 export class OccurrenceCache {
   private revision = 0;
   private readonly revisionsByProductId: number[] = [];
+  /** Both fields ascend, so the first change after a revision has the lowest id that changed since. */
+  private changes: { revision: number; minProductId: number }[] = [];
   private readonly entriesByWord = new LRUCache<string, Entry>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ occurrences }) => occurrences.byteLength + ENTRY_OVERHEAD_BYTES,
@@ -38,8 +40,11 @@ export class OccurrenceCache {
   }
 
   /** newOccurrences holds every occurrence that productIds have at revision. */
-  replaceProducts(productIds: Iterable<number>, newOccurrences: [string, number][], revision: number): void {
+  replaceProducts(productIds: number[], newOccurrences: [string, number][], revision: number): void {
     this.revision = revision;
+    const minProductId = productIds.reduce((min, productId) => Math.min(min, productId));
+    this.changes = this.changes.filter((change) => change.minProductId < minProductId);
+    this.changes.push({ revision, minProductId });
     for (const productId of productIds) {
       // An array with gaps would be slow to read.
       while (this.revisionsByProductId.length < productId) {
@@ -66,16 +71,24 @@ export class OccurrenceCache {
     return this.revisionsByProductId[getProductId(occurrence)] ?? 0;
   }
 
+  /** An import adds products at the end of every list, so most of a list can be copied without being read. */
+  private countUnchangedPrefix({ revision, occurrences }: Entry): number {
+    const firstChange = this.changes[this.changes.findLastIndex((change) => change.revision <= revision) + 1];
+    return findLowerBound(occurrences, encodeOccurrence(firstChange?.minProductId ?? 0, 0, 0));
+  }
+
   /** Merges the occurrences of unchanged products with the latest additions of the changed ones. */
   private patchEntry(word: string, entry: Entry): Occurrences {
     const added = entry.additions
       .filter(({ occurrence, revision }) => this.getProductRevision(occurrence) === revision)
       .map(({ occurrence }) => occurrence)
       .sort((first, second) => first - second);
+    const unchangedCount = this.countUnchangedPrefix(entry);
     const merged = new Uint32Array(entry.occurrences.length + added.length);
-    let mergedCount = 0;
+    merged.set(entry.occurrences.subarray(0, unchangedCount));
+    let mergedCount = unchangedCount;
     let addedIndex = 0;
-    for (let index = 0; index < entry.occurrences.length; index++) {
+    for (let index = unchangedCount; index < entry.occurrences.length; index++) {
       const occurrence = entry.occurrences[index] ?? 0;
       while (addedIndex < added.length && (added[addedIndex] ?? 0) < occurrence) {
         merged[mergedCount++] = added[addedIndex++] ?? 0;

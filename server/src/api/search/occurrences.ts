@@ -28,7 +28,7 @@ export function isInTitle(occurrence: number): boolean {
 }
 
 /** Returns the index of the first occurrence that is not less than value, by binary search. */
-function findLowerBound(occurrences: Occurrences, value: number): number {
+export function findLowerBound(occurrences: Occurrences, value: number): number {
   let low = 0;
   let high = occurrences.length;
   while (low < high) {
