@@ -17,6 +17,7 @@ async function createPicturedProduct(server: TestServer, content: Buffer, catego
 /** A catalogue of three indexed products, of which the tests look for the handbag. */
 async function createCatalog() {
   const server = await createTestServer();
+  server.runWorkerTasksInline();
   const handbag = await readDemoImage('drawing:handbag');
   await createPicturedProduct(server, await readDemoImage('drawing:briefcase'));
   const handbagId = await createPicturedProduct(server, handbag);
@@ -64,6 +65,16 @@ it.each([
   const { server } = await createCatalog();
 
   expect(await searchProductIds(server, await createTestImage(fields).toBuffer())).toHaveLength(3);
+});
+
+it('indexes and searches in worker threads', async () => {
+  const server = await createTestServer();
+  const handbag = await readDemoImage('drawing:handbag');
+  const handbagId = await createPicturedProduct(server, handbag);
+
+  await server.runDueJobs();
+
+  expect(await searchProductIds(server, handbag)).toEqual([handbagId]);
 });
 
 it('omits a withdrawn product', async () => {

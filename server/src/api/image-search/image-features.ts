@@ -56,15 +56,6 @@ function encodePatches(view: RgbImage, patches: Float32Array): Int8Array {
   return encodedPatches;
 }
 
-async function describeView(
-  image: RgbImage,
-  region: Region,
-): Promise<{ embedding: Float32Array; patches: Int8Array }> {
-  const view = await extractSquare(image, region, INPUT_SIDE_PIXELS, 'contain');
-  const { embedding, patches } = calculateActivations(view);
-  return { embedding: normalizeVector(embedding), patches: encodePatches(view, patches) };
-}
-
 /** Centres the sum on its own mean, not the catalogue's, so that no import invalidates a stored descriptor. */
 function combineEmbeddings(first: Float32Array, second: Float32Array): Float32Array {
   const embedding = first.map((value, index) => value + (second[index] ?? 0));
@@ -72,24 +63,25 @@ function combineEmbeddings(first: Float32Array, second: Float32Array): Float32Ar
   return embedding.map((value) => value - mean);
 }
 
-/** Describes two views: the subject, and its centre. Only a query uses centerPatches. */
-export async function extractImageFeatures(
-  image: RgbImage,
-): Promise<ImageFeatures & { centerPatches: Int8Array }> {
+/** Describes two views: the subject, and its centre. */
+export async function extractImageFeatures(image: RgbImage): Promise<ImageFeatures> {
   const region = findSubjectRegion(image);
-  const subject = await describeView(image, region);
-  const center = await describeView(image, getCenterRegion(region));
+  const subjectView = await extractSquare(image, region, INPUT_SIDE_PIXELS, 'contain');
+  const centerView = await extractSquare(image, getCenterRegion(region), INPUT_SIDE_PIXELS, 'contain');
+  const subject = calculateActivations(subjectView);
+  const center = calculateActivations(centerView);
   const thumbnail = await extractSquare(image, region, HISTOGRAM_INPUT_SIDE_PIXELS, 'fill');
   const descriptor = quantizeVector(
     Float32Array.of(
-      ...normalizeVector(combineEmbeddings(subject.embedding, center.embedding)),
+      ...normalizeVector(
+        combineEmbeddings(normalizeVector(subject.embedding), normalizeVector(center.embedding)),
+      ),
       ...normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT)),
     ),
   );
   return {
     descriptor,
     hash: calculateSimHash(descriptor),
-    patches: subject.patches,
-    centerPatches: center.patches,
+    patches: encodePatches(subjectView, subject.patches),
   };
 }

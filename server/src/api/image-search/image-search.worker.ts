@@ -6,20 +6,17 @@ import { findMutualMatches } from './patch-matching.js';
 import type { RgbImage } from './rgb-image.js';
 import { scoreSpatialConsistency } from './spatial-verification.js';
 
-const SHORTLIST_IMAGE_COUNT = 1000;
-const VERIFIED_IMAGE_COUNT = 60;
+const SHORTLIST_IMAGE_COUNT = 600;
+const VERIFIED_IMAGE_COUNT = 40;
 const RESULT_COUNT = 30;
-const SPATIAL_SCORE_WEIGHT = 0.025;
+const SPATIAL_SCORE_WEIGHT = 0.04;
 
-function addSpatialScore(database: Database, image: ScoredImage, queryViews: Int8Array[]): ScoredImage {
+function addSpatialScore(database: Database, image: ScoredImage, queryPatches: Int8Array): ScoredImage {
   const patches = findImagePatches(database, image.url);
   if (patches === undefined) {
     return image;
   }
-  const spatialScore = queryViews.reduce(
-    (sum, queryPatches) => sum + scoreSpatialConsistency(findMutualMatches(queryPatches, patches)),
-    0,
-  );
+  const spatialScore = scoreSpatialConsistency(findMutualMatches(queryPatches, patches));
   return { ...image, score: image.score + SPATIAL_SCORE_WEIGHT * spatialScore };
 }
 
@@ -32,7 +29,7 @@ export async function findProductIdsByImage(database: Database, image: RgbImage)
   const shortlist = listNearestImages(database, features, SHORTLIST_IMAGE_COUNT);
   const verifiedImages = shortlist
     .slice(0, VERIFIED_IMAGE_COUNT)
-    .map((candidate) => addSpatialScore(database, candidate, [features.patches, features.centerPatches]))
+    .map((candidate) => addSpatialScore(database, candidate, features.patches))
     .sort((first, second) => second.score - first.score);
   return listPicturedProductIds(
     database,

@@ -9,7 +9,8 @@ let hyperplanes: Buffer | undefined;
 function calculateProjection(vector: Int8Array, hyperplane: Uint8Array): number {
   let projection = 0;
   for (let index = 0; index < vector.length; index++) {
-    projection += (vector[index] ?? 0) * ((hyperplane[index] ?? 0) - 127.5);
+    // Centres the byte on zero without leaving integer arithmetic.
+    projection += (vector[index] ?? 0) * (2 * (hyperplane[index] ?? 0) - 255);
   }
   return projection;
 }
