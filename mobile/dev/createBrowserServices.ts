@@ -67,7 +67,6 @@ const sharer: Sharer = {
   shareText: (message) => navigator.clipboard.writeText(message),
   sharePdf: openPdf,
   printPdf: openPdf,
-  deleteFiles: () => undefined,
 };
 
 /** Stand-ins for the device. In the browser's console, `pushGateway.emitTestMessage()` raises a message. */
@@ -85,7 +84,11 @@ export function createBrowserServices(apiUrl: string): Services {
     localNotifier,
     photoPicker,
     sharer,
-    deviceSystem: { openSettings: () => logAction('Open settings'), applyLayoutDirection: doNothing },
+    deviceSystem: {
+      openSettings: () => logAction('Open settings'),
+      applyLayoutDirection: doNothing,
+      deleteUserFiles: () => undefined,
+    },
     crashReporter: { reportError: console.error },
   };
 }

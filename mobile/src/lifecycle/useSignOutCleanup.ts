@@ -3,7 +3,7 @@ import { useServices, useSession } from '../context/ServicesContext';
 
 /** Removes what the previous user left outside the app's storage, however the session ended. */
 export function useSignOutCleanup(): void {
-  const { pushGateway, localNotifier, sharer } = useServices();
+  const { pushGateway, localNotifier, deviceSystem } = useServices();
   const { userId, signOutCount } = useSession();
   const hasSignedOut = signOutCount > 0 && userId === null;
 
@@ -11,7 +11,7 @@ export function useSignOutCleanup(): void {
     if (hasSignedOut) {
       void pushGateway.unregister();
       void localNotifier.dismissNotifications();
-      sharer.deleteFiles();
+      deviceSystem.deleteUserFiles();
     }
-  }, [hasSignedOut, pushGateway, localNotifier, sharer]);
+  }, [hasSignedOut, pushGateway, localNotifier, deviceSystem]);
 }

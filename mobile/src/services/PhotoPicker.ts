@@ -1,6 +1,7 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { ensureUserFileDirectory } from './userFiles';
 
 const MAX_SIDE_PIXELS = 1024;
 const MAX_PHOTO_BYTES = 1_000_000;
@@ -29,19 +30,27 @@ async function shrinkPhoto(sourceUri: string): Promise<string> {
     image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
   }
   for (const compress of JPEG_QUALITIES) {
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-    if (new File(uri).size <= MAX_PHOTO_BYTES) {
-      return uri;
+    const file = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri);
+    if (file.size <= MAX_PHOTO_BYTES) {
+      await file.move(ensureUserFileDirectory());
+      return file.uri;
     }
+    file.delete();
   }
   throw new Error(`photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest JPEG quality`);
 }
 
 async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
   const asset = result.assets?.[0];
-  return asset === undefined
-    ? { status: 'cancelled' }
-    : { status: 'picked', uri: await shrinkPhoto(asset.uri) };
+  if (asset === undefined) {
+    return { status: 'cancelled' };
+  }
+  const uri = await shrinkPhoto(asset.uri);
+  // The picker's full-size copy can hold a GPS position. A file outside the app's cache is not ours to delete.
+  if (asset.uri.startsWith(Paths.cache.uri)) {
+    new File(asset.uri).delete();
+  }
+  return { status: 'picked', uri };
 }
 
 export const expoPhotoPicker: PhotoPicker = {

@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { ensureUserFileDirectory } from './userFiles';
 
 export interface PdfDocument {
   fileName: string;
@@ -12,17 +13,11 @@ export interface Sharer {
   shareText(message: string): Promise<void>;
   sharePdf(document: PdfDocument): Promise<void>;
   printPdf(document: PdfDocument): Promise<void>;
-  /** Deletes the PDFs that were written for sharing. */
-  deleteFiles(): void;
-}
-
-function getDocumentDirectory(): Directory {
-  return new Directory(Paths.cache, 'documents');
 }
 
 function writeDocument({ fileName, content }: PdfDocument): string {
-  const file = new File(getDocumentDirectory(), fileName);
-  file.create({ intermediates: true, overwrite: true });
+  const file = new File(ensureUserFileDirectory(), fileName);
+  file.create({ overwrite: true });
   file.write(content);
   return file.uri;
 }
@@ -41,12 +36,6 @@ export const expoSharer: Sharer = {
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') {
         throw error;
       }
-    }
-  },
-  deleteFiles() {
-    const directory = getDocumentDirectory();
-    if (directory.exists) {
-      directory.delete();
     }
   },
 };

@@ -55,6 +55,14 @@ describe('sign-out', () => {
     expect(device.localNotifier.dismissNotifications).toHaveBeenCalled();
   });
 
+  it("deletes the shopper's photos and invoices from the phone", async () => {
+    const { device } = await renderApp({ shopper: await registerShopper() });
+
+    await signOut();
+
+    await waitFor(() => expect(device.deviceSystem.deleteUserFiles).toHaveBeenCalled());
+  });
+
   it('revokes the tokens on the server', async () => {
     const shopper = await registerShopper();
     await renderApp({ shopper });

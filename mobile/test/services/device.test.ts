@@ -18,7 +18,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
-  Directory: jest.fn(),
+  Directory: jest.fn(() => ({ create: jest.fn() })),
   File: jest.fn((_directory, name) => ({ uri: `file:///${name}`, create: jest.fn(), write: jest.fn() })),
 }));
 

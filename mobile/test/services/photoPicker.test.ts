@@ -3,7 +3,11 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { expoPhotoPicker } from '../../src/services/PhotoPicker';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(),
+  Directory: jest.fn(() => ({ create: jest.fn() })),
+  Paths: { cache: { uri: 'file:///cache/' } },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -15,13 +19,22 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
-const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///original.heic' }] };
+const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/original.heic' }] };
+const deleteFile = jest.fn();
+beforeEach(() => deleteFile.mockClear());
 
 function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 } } = {}) {
   const image = { width, height, saveAsync: async ({ compress }) => ({ uri: String(compress) }) };
   const context = { resize: jest.fn(() => context), renderAsync: async () => image };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  jest.mocked(File).mockImplementation((uri) => ({ size: bytesByQuality[uri] }));
+  jest
+    .mocked(File)
+    .mockImplementation((uri) => ({
+      uri,
+      size: bytesByQuality[uri],
+      move: jest.fn(),
+      delete: () => deleteFile(uri),
+    }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKER_RESULT);
   return context;
 }
@@ -42,6 +55,18 @@ it('lowers the JPEG quality until the photo is at most 1 MB', async () => {
   stubPhoto({ bytesByQuality: { 0.8: 1_200_000, 0.6: 900_000 } });
 
   expect(await expoPhotoPicker.pickPhoto('gallery')).toEqual({ status: 'picked', uri: '0.6' });
+});
+
+it.each([
+  ['file:///cache/original.heic', 1],
+  ['file:///DCIM/original.heic', 0],
+])('deletes the picked file %s %i times', async (uri, expectedCount) => {
+  stubPhoto();
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [{ uri }] });
+
+  await expoPhotoPicker.pickPhoto('gallery');
+
+  expect(deleteFile).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('reports a denied permission without opening the camera', async () => {

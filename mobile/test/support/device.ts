@@ -30,8 +30,8 @@ export function createFakeDevice(initialTokens: StoredTokens | null) {
         Object.assign(new Blob([TEST_PHOTO], { type: 'image/png' }), { name: 'photo.png' }),
       ),
     },
-    sharer: { shareText: jest.fn(), sharePdf: jest.fn(), printPdf: jest.fn(), deleteFiles: jest.fn() },
-    deviceSystem: { openSettings: jest.fn(), applyLayoutDirection: jest.fn() },
+    sharer: { shareText: jest.fn(), sharePdf: jest.fn(), printPdf: jest.fn() },
+    deviceSystem: { openSettings: jest.fn(), applyLayoutDirection: jest.fn(), deleteUserFiles: jest.fn() },
     crashReporter: { reportError: jest.fn() },
   };
 }
