@@ -76,6 +76,18 @@ describe('offline', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Offline/);
   });
 
+  it("shows a card's title and price for a product that was never opened", async () => {
+    const product = await createProduct({ title: { en: 'Desk lamp' } });
+    await renderApp({ path: `stores/${product.storeId}` });
+    await screen.findByText('Desk lamp');
+    setAirplaneMode(true);
+
+    await pressButtons('Desk lamp');
+
+    expect(await screen.findByText(/will load when you're back online/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Desk lamp' })).toBeOnTheScreen();
+  });
+
   it('opens a cached order', async () => {
     const { shopper, order } = await createOrder();
     const { device } = await renderApp({ shopper, path: 'orders' });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ProductSummary } from '../../api/generated/types.gen';
 import { Column } from '../../components/ui/layout';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -7,10 +7,13 @@ import { spacing } from '../../theme/tokens';
 import { ProductGallery } from './ProductGallery';
 import { ProductHeading } from './ProductHeading';
 
-/** The loading state: what the card already knew, with skeletons for the rest. */
-export function ProductPreview({ preview }: { preview: ProductSummary | undefined }): ReactElement {
+/** What the card already knew. children stand in for the rest of the product. */
+export function ProductPreview({
+  preview,
+  children,
+}: PropsWithChildren<{ preview: ProductSummary | undefined }>): ReactElement {
   return (
-    <>
+    <ScrollView>
       <ProductGallery imageUrls={preview?.imageUrl ? [preview.imageUrl] : []} />
       <Column gap="lg" style={styles.content}>
         {preview ? (
@@ -18,13 +21,12 @@ export function ProductPreview({ preview }: { preview: ProductSummary | undefine
         ) : (
           <Skeleton width="70%" height={56} />
         )}
-        <Skeleton width="60%" height={44} />
-        <Skeleton height={120} />
+        {children}
       </Column>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg },
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
 });
