@@ -5,6 +5,12 @@ export default defineConfig(
     input: './server/openapi.json',
     output,
     logs: { file: false, level: 'error' },
-    plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@hey-api/typescript', '@hey-api/sdk'],
+    plugins: [
+      { name: '@hey-api/client-axios', throwOnError: true },
+      '@hey-api/typescript',
+      '@hey-api/sdk',
+      // Forms take their limits from these schemas.
+      { name: '@hey-api/schemas', type: 'form' },
+    ],
   })),
 );

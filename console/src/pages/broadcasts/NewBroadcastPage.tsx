@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { KeyboardEvent, ReactElement } from 'react';
 import { required, SelectInput, useRedirect } from 'react-admin';
 import { useWatch } from 'react-hook-form';
+import { BroadcastInputSchema } from '../../api/generated/schemas.gen';
 import { countBroadcastRecipients, createBroadcast } from '../../api/generated/sdk.gen';
 import type { Broadcast } from '../../api/generated/types.gen';
 import { ActionForm, SubmitBar } from '../../components/ActionForm';
@@ -95,8 +96,19 @@ export function NewBroadcastPage(): ReactElement {
             </Columns>
           </Section>
           <Section title="Message">
-            <LocalizedInput source="title" label="Title" maxLength={80} isRequired />
-            <LocalizedInput source="body" label="Text" maxLength={500} isRequired multiline />
+            <LocalizedInput
+              source="title"
+              label="Title"
+              maxLength={BroadcastInputSchema.properties.title.properties.en.maxLength}
+              isRequired
+            />
+            <LocalizedInput
+              source="body"
+              label="Text"
+              maxLength={BroadcastInputSchema.properties.body.properties.en.maxLength}
+              isRequired
+              multiline
+            />
             <TargetInputs />
           </Section>
           <SendBar />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BooleanInput, SelectInput } from 'react-admin';
+import { CategoryInputSchema } from '../../api/generated/schemas.gen';
 import { createCategory, updateCategory } from '../../api/generated/sdk.gen';
 import type { Category, CategoryInput } from '../../api/generated/types.gen';
 import { useCategoriesQuery } from '../../api/queries';
@@ -24,7 +25,12 @@ export function CategoryDialogButton({ category }: { category?: Category }): Rea
       initialValues={category ?? NEW_CATEGORY}
       onSubmit={saveCategory}
     >
-      <LocalizedInput source="name" label="Name" maxLength={50} isRequired />
+      <LocalizedInput
+        source="name"
+        label="Name"
+        maxLength={CategoryInputSchema.properties.name.properties.en.maxLength}
+        isRequired
+      />
       {!category && (
         <SelectInput
           source="parentId"

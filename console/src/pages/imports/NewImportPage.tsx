@@ -2,6 +2,7 @@ import { UploadFileOutlined } from '@mui/icons-material';
 import { Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { FileInput, required, TextField, useRedirect } from 'react-admin';
+import { VariantInputSchema } from '../../api/generated/schemas.gen';
 import { previewCatalogImport } from '../../api/generated/sdk.gen';
 import { RequestError } from '../../api/RequestError';
 import { ActionForm, SubmitBar } from '../../components/ActionForm';
@@ -104,7 +105,7 @@ export function NewImportPage(): ReactElement {
               <DecimalInput
                 source="defaultStock"
                 label="Default stock"
-                max={1_000_000_000}
+                max={VariantInputSchema.properties.stock.maximum}
                 isRequired
                 helperText="For new variants whose stock the store does not track."
               />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
+import { AddressCorrectionSchema } from '../../api/generated/schemas.gen';
 import { correctOrderAddress } from '../../api/generated/sdk.gen';
 import type { AddressFields, OperatorOrder } from '../../api/generated/types.gen';
 import { Columns } from '../../components/Columns';
@@ -9,6 +10,8 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 import { PhoneLink } from '../../components/PhoneLink';
 import { Section } from '../../components/Section';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
+
+const FIELD_SCHEMAS = AddressCorrectionSchema.properties;
 
 function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement {
   async function saveAddress(body: AddressFields): Promise<string> {
@@ -28,14 +31,24 @@ function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement
       onSubmit={saveAddress}
     >
       <Columns>
-        <ContentInput source="recipientName" label="Recipient" maxLength={80} isRequired />
-        <ContentInput source="phone" label="Phone" maxLength={40} isRequired />
-        <ContentInput source="city" label="City" maxLength={80} isRequired />
-        <ContentInput source="street" label="Street" maxLength={160} isRequired />
-        <ContentInput source="building" label="Building" maxLength={80} isRequired />
-        <ContentInput source="floor" label="Floor" maxLength={40} />
+        <ContentInput
+          source="recipientName"
+          label="Recipient"
+          maxLength={FIELD_SCHEMAS.recipientName.maxLength}
+          isRequired
+        />
+        <ContentInput source="phone" label="Phone" maxLength={FIELD_SCHEMAS.phone.maxLength} isRequired />
+        <ContentInput source="city" label="City" maxLength={FIELD_SCHEMAS.city.maxLength} isRequired />
+        <ContentInput source="street" label="Street" maxLength={FIELD_SCHEMAS.street.maxLength} isRequired />
+        <ContentInput
+          source="building"
+          label="Building"
+          maxLength={FIELD_SCHEMAS.building.maxLength}
+          isRequired
+        />
+        <ContentInput source="floor" label="Floor" maxLength={FIELD_SCHEMAS.floor.maxLength} />
       </Columns>
-      <ContentInput source="landmark" label="Landmark" maxLength={160} />
+      <ContentInput source="landmark" label="Landmark" maxLength={FIELD_SCHEMAS.landmark.maxLength} />
     </DialogButton>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BulkStatusUpdateSchema } from '../../api/generated/schemas.gen';
 import type { OrderStatus } from '../../api/generated/types.gen';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
@@ -48,7 +49,7 @@ export function StatusButtons({ subject, nextStatuses, onChange }: StatusButtons
           source="reason"
           label="Reason"
           helperText="The shopper sees it."
-          maxLength={300}
+          maxLength={BulkStatusUpdateSchema.properties.reason.maxLength}
           isRequired={status === 'delivery_failed'}
           autoFocus
         />

@@ -2,11 +2,13 @@ import { Add, DeleteOutline } from '@mui/icons-material';
 import { Box, Button, IconButton } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { ProductInputSchema } from '../../api/generated/schemas.gen';
 import { Columns } from '../../components/Columns';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 import { Section } from '../../components/Section';
 import type { ProductValues } from './productValues';
 
+const FIELD_SCHEMAS = ProductInputSchema.properties.attributes.items.properties;
 const NEW_ATTRIBUTE = { name: { ar: '', en: '' }, value: { ar: '', en: '' } };
 
 export function AttributesSection(): ReactElement {
@@ -28,13 +30,13 @@ export function AttributesSection(): ReactElement {
             <LocalizedInput
               source={`attributes.${index}.name`}
               label="Name"
-              maxLength={255}
+              maxLength={FIELD_SCHEMAS.name.properties.en.maxLength}
               needsOneLanguage
             />
             <LocalizedInput
               source={`attributes.${index}.value`}
               label="Value"
-              maxLength={10_000}
+              maxLength={FIELD_SCHEMAS.value.properties.en.maxLength}
               needsOneLanguage
             />
           </Columns>

@@ -2,6 +2,7 @@ import { Box, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFormState, useWatch } from 'react-hook-form';
+import { ProductInputSchema } from '../../api/generated/schemas.gen';
 import type { OperatorProduct } from '../../api/generated/types.gen';
 import { useCategoriesQuery } from '../../api/queries';
 import { SubmitBar } from '../../components/ActionForm';
@@ -53,8 +54,18 @@ export function ProductFields({ product }: { product?: OperatorProduct }): React
   return (
     <Stack spacing={2}>
       <Section title="Details">
-        <LocalizedInput source="title" label="Title" maxLength={500} needsOneLanguage />
-        <LocalizedInput source="description" label="Description" maxLength={100_000} multiline />
+        <LocalizedInput
+          source="title"
+          label="Title"
+          maxLength={ProductInputSchema.properties.title.properties.en.maxLength}
+          needsOneLanguage
+        />
+        <LocalizedInput
+          source="description"
+          label="Description"
+          maxLength={ProductInputSchema.properties.description.properties.en.maxLength}
+          multiline
+        />
         <Columns>
           {product === undefined && <StoreInput isRequired />}
           <CategoryInput isRequired />

@@ -2,6 +2,7 @@ import { Add } from '@mui/icons-material';
 import { Button, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { SizeLabelRowSchema } from '../../api/generated/schemas.gen';
 import type { SizeLabelRow } from '../../api/generated/types.gen';
 import { Columns } from '../../components/Columns';
 import { ContentInput } from '../../components/inputs/ContentInput';
@@ -19,7 +20,11 @@ export function SizeChartInput({ hasEditableSizes }: { hasEditableSizes?: boolea
       {fields.map(({ id, size }, index) => (
         <Columns key={id} weights={[1, 1, 1, 1, 1]}>
           {hasEditableSizes ? (
-            <ContentInput source={`sizeRows.${index}.size`} label="Size" maxLength={255} />
+            <ContentInput
+              source={`sizeRows.${index}.size`}
+              label="Size"
+              maxLength={SizeLabelRowSchema.properties.size.maxLength}
+            />
           ) : (
             <Typography sx={{ fontWeight: 'bold', paddingTop: 1 }}>
               <bdi>{size}</bdi>
@@ -31,7 +36,7 @@ export function SizeChartInput({ hasEditableSizes }: { hasEditableSizes?: boolea
               source={`sizeRows.${index}.${name}`}
               label={label}
               min={1}
-              max={500}
+              max={SizeLabelRowSchema.properties.chestCm.maximum}
               decimalCount={2}
             />
           ))}

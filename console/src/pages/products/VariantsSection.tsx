@@ -3,14 +3,23 @@ import { Box, Button, IconButton, Pagination, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { VariantInputSchema } from '../../api/generated/schemas.gen';
 import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Section } from '../../components/Section';
 import { NEW_VARIANT_VALUES, type ProductValues } from './productValues';
 
+const FIELD_SCHEMAS = VariantInputSchema.properties;
+
 // A product can have 2,048 variants, far more inputs than a form renders quickly.
 const PAGE_SIZE = 20;
-const PRICE_RULES = { min: 0.01, max: 1_000_000, decimalCount: 2, isMoney: true };
+const MAX_OPTION_LENGTH = FIELD_SCHEMAS.options.additionalProperties.maxLength;
+const PRICE_RULES = {
+  min: FIELD_SCHEMAS.priceUsd.minimum,
+  max: FIELD_SCHEMAS.priceUsd.maximum,
+  decimalCount: 2,
+  isMoney: true,
+};
 
 interface VariantRowProps {
   index: number;
@@ -34,14 +43,19 @@ function VariantRow({ index, optionNames, onRemove }: VariantRowProps): ReactEle
           key={optionIndex}
           source={`${source}.optionValues.${optionIndex}`}
           label={name || `Option ${optionIndex + 1}`}
-          maxLength={255}
+          maxLength={MAX_OPTION_LENGTH}
         />
       ))}
       <DecimalInput source={`${source}.priceUsd`} label="Price ($)" {...PRICE_RULES} isRequired />
       <DecimalInput source={`${source}.compareAtPriceUsd`} label="Was ($)" {...PRICE_RULES} />
-      <DecimalInput source={`${source}.stock`} label="Stock" max={1_000_000_000} isRequired />
-      <DecimalInput source={`${source}.weightGrams`} label="Weight (g)" min={1} max={10_000_000} />
-      <ContentInput source={`${source}.sku`} label="SKU" maxLength={255} />
+      <DecimalInput source={`${source}.stock`} label="Stock" max={FIELD_SCHEMAS.stock.maximum} isRequired />
+      <DecimalInput
+        source={`${source}.weightGrams`}
+        label="Weight (g)"
+        min={FIELD_SCHEMAS.weightGrams.minimum}
+        max={FIELD_SCHEMAS.weightGrams.maximum}
+      />
+      <ContentInput source={`${source}.sku`} label="SKU" maxLength={FIELD_SCHEMAS.sku.maxLength} />
       <Box sx={{ paddingInlineStart: 1, whiteSpace: 'nowrap' }}>
         {onRemove ? (
           <IconButton aria-label="Remove the variant" onClick={onRemove}>
@@ -90,7 +104,7 @@ export function VariantsSection(): ReactElement {
             key={index}
             source={`optionNames.${index}`}
             label={`Option ${index + 1} name`}
-            maxLength={255}
+            maxLength={MAX_OPTION_LENGTH}
           />
         ))}
         <Button

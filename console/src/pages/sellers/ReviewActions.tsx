@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ApprovalSchema } from '../../api/generated/schemas.gen';
 import {
   approveSellerApplication,
   rejectSellerApplication,
@@ -12,7 +13,7 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 const NOTE_INPUT = {
   source: 'reviewerNote',
   label: 'Note to the applicant',
-  maxLength: 500,
+  maxLength: ApprovalSchema.properties.reviewerNote.maxLength,
   multiline: true,
 };
 
@@ -45,7 +46,12 @@ export function ReviewActions({ application }: { application: SellerApplication 
         initialValues={{ storeName: application.businessName, reviewerNote: '' }}
         onSubmit={(body) => approveSellerApplication({ path, body }).then(() => 'Store created.')}
       >
-        <ContentInput source="storeName" label="Store name" maxLength={80} isRequired />
+        <ContentInput
+          source="storeName"
+          label="Store name"
+          maxLength={ApprovalSchema.properties.storeName.maxLength}
+          isRequired
+        />
         <ContentInput {...NOTE_INPUT} />
       </DialogButton>
     </>

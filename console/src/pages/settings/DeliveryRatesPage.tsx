@@ -2,6 +2,7 @@ import { Box, Button, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
+import { DeliveryRateSchema } from '../../api/generated/schemas.gen';
 import { updateDeliveryRate } from '../../api/generated/sdk.gen';
 import type { DeliveryRate } from '../../api/generated/types.gen';
 import { useDeliveryRatesQuery } from '../../api/queries';
@@ -13,7 +14,13 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 
-const CHARGE_RULES = { unit: 'USD', max: 1000, decimalCount: 2, isMoney: true, isRequired: true };
+const CHARGE_RULES = {
+  unit: 'USD',
+  max: DeliveryRateSchema.properties.baseUsd.maximum,
+  decimalCount: 2,
+  isMoney: true,
+  isRequired: true,
+};
 
 function CopyRateButton({ index }: { index: number }): ReactElement {
   const { getValues, setValue } = useFormContext<{ rates: DeliveryRate[] }>();

@@ -1,5 +1,6 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
+import { SettingsSchema } from '../../api/generated/schemas.gen';
 import { updateSettings } from '../../api/generated/sdk.gen';
 import type { Settings } from '../../api/generated/types.gen';
 import { useSettingsQuery } from '../../api/queries';
@@ -11,6 +12,8 @@ import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { pickChangedFields } from '../../domain/changes';
+
+const FIELD_SCHEMAS = SettingsSchema.properties;
 
 function SettingsForm({ settings }: { settings: Settings }): ReactElement {
   async function saveSettings(values: Settings): Promise<string> {
@@ -27,16 +30,16 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
               source="lbpPerUsd"
               label="Exchange rate"
               unit="LBP per $1"
-              min={1}
-              max={10_000_000}
+              min={FIELD_SCHEMAS.lbpPerUsd.minimum}
+              max={FIELD_SCHEMAS.lbpPerUsd.maximum}
               helperText="Cents are paid in pounds at this rate. Orders already placed keep theirs."
             />
             <DecimalInput
               source="maxPlacedOrderCount"
               label="Unconfirmed orders"
               unit="per shopper"
-              min={1}
-              max={1_000_000}
+              min={FIELD_SCHEMAS.maxPlacedOrderCount.minimum}
+              max={FIELD_SCHEMAS.maxPlacedOrderCount.maximum}
               isRequired
               helperText="A shopper at this limit waits for your call before ordering again."
             />
@@ -44,7 +47,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
               source="dailySmsCodeLimit"
               label="Sign-in codes by SMS"
               unit="per day"
-              max={1_000_000}
+              max={FIELD_SCHEMAS.dailySmsCodeLimit.maximum}
               isRequired
               helperText="For all shoppers together. It caps the SMS bill."
             />
@@ -52,11 +55,29 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
         </Section>
         <Section title="Business details" hint="Printed on every invoice">
           <Columns weights={[1, 1, 1]}>
-            <ContentInput source="businessName" label="Legal name" maxLength={120} isRequired />
-            <ContentInput source="businessPhone" label="Phone" maxLength={40} />
-            <ContentInput source="businessRegistrationNumber" label="Registration number" maxLength={60} />
+            <ContentInput
+              source="businessName"
+              label="Legal name"
+              maxLength={FIELD_SCHEMAS.businessName.maxLength}
+              isRequired
+            />
+            <ContentInput
+              source="businessPhone"
+              label="Phone"
+              maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
+            />
+            <ContentInput
+              source="businessRegistrationNumber"
+              label="Registration number"
+              maxLength={FIELD_SCHEMAS.businessRegistrationNumber.maxLength}
+            />
           </Columns>
-          <ContentInput source="businessAddress" label="Address" maxLength={300} multiline />
+          <ContentInput
+            source="businessAddress"
+            label="Address"
+            maxLength={FIELD_SCHEMAS.businessAddress.maxLength}
+            multiline
+          />
         </Section>
         <SubmitBar label="Save settings" />
       </Stack>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AutocompleteInput, BooleanInput } from 'react-admin';
+import { StoreInputSchema } from '../../api/generated/schemas.gen';
 import { createStore, updateStore } from '../../api/generated/sdk.gen';
 import type { Store } from '../../api/generated/types.gen';
 import { Columns } from '../../components/Columns';
@@ -8,6 +9,8 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { ImagesInput } from '../../components/inputs/ImagesInput';
 import { COUNTRY_CHOICES } from '../../domain/countries';
+
+const FIELD_SCHEMAS = StoreInputSchema.properties;
 
 interface StoreValues extends Pick<Store, 'name' | 'isLocal' | 'minLeadTimeDays' | 'maxLeadTimeDays'> {
   country: string | null;
@@ -32,7 +35,7 @@ export function StoreDialogButton({ store }: { store?: Store }): ReactElement {
       onSubmit={saveStore}
     >
       <Columns>
-        <ContentInput source="name" label="Name" maxLength={120} isRequired />
+        <ContentInput source="name" label="Name" maxLength={FIELD_SCHEMAS.name.maxLength} isRequired />
         <AutocompleteInput
           source="country"
           label="Country"
@@ -44,14 +47,14 @@ export function StoreDialogButton({ store }: { store?: Store }): ReactElement {
           source="minLeadTimeDays"
           label="Shortest lead time"
           unit="days"
-          max={365}
+          max={FIELD_SCHEMAS.minLeadTimeDays.maximum}
           helperText="From order to the shopper's door."
         />
         <DecimalInput
           source="maxLeadTimeDays"
           label="Longest lead time"
           unit="days"
-          max={365}
+          max={FIELD_SCHEMAS.maxLeadTimeDays.maximum}
           helperText="Leave both empty to promise no date."
         />
       </Columns>

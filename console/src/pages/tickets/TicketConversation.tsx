@@ -1,5 +1,6 @@
 import { Stack, Typography } from '@mui/material';
 import { useState, type ReactElement } from 'react';
+import { TicketReplyInputSchema } from '../../api/generated/schemas.gen';
 import { answerTicket } from '../../api/generated/sdk.gen';
 import type { OperatorTicket, TicketReply } from '../../api/generated/types.gen';
 import { ActionForm, SubmitButton } from '../../components/ActionForm';
@@ -54,7 +55,14 @@ export function TicketConversation({ ticket }: { ticket: OperatorTicket }): Reac
       {ticket.status !== 'closed' && (
         <ActionForm key={sentCount} initialValues={{ text: '' }} onSubmit={sendReply} warnWhenUnsavedChanges>
           <Stack spacing={1.5} sx={{ alignItems: 'end' }}>
-            <ContentInput source="text" label="Reply" maxLength={2000} isRequired multiline autoFocus />
+            <ContentInput
+              source="text"
+              label="Reply"
+              maxLength={TicketReplyInputSchema.properties.text.maxLength}
+              isRequired
+              multiline
+              autoFocus
+            />
             <SubmitButton label="Send reply" />
           </Stack>
         </ActionForm>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RegistrationSchema } from '../../api/generated/schemas.gen';
 import { FormTextField, type FormFieldProps } from './FormTextField';
 
 export function DisplayNameField<Values extends FieldValues>(
@@ -14,7 +15,7 @@ export function DisplayNameField<Values extends FieldValues>(
       label={t('signIn.name')}
       hint={t('signIn.nameHint')}
       autoComplete="name"
-      maxLength={60}
+      maxLength={RegistrationSchema.properties.displayName.maxLength}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CollectionInputSchema } from '../../api/generated/schemas.gen';
 import type { WishlistCollection } from '../../api/generated/types.gen';
 import { useSaveCollectionMutation } from '../../queries/wishlist';
 import { FormTextField } from '../forms/FormTextField';
@@ -24,7 +25,7 @@ export function CollectionNameForm({ collection, onSaved }: CollectionNameFormPr
         control={control}
         name="name"
         label={t('wishlist.collectionName')}
-        maxLength={40}
+        maxLength={CollectionInputSchema.properties.name.maxLength}
         autoFocus
       />
       <SubmitFooter

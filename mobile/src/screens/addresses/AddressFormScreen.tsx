@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AddressInputSchema } from '../../api/generated/schemas.gen';
 import type { Address, AddressInput, User } from '../../api/generated/types.gen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { GovernorateField } from '../../components/forms/GovernorateField';
@@ -18,6 +19,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUserQuery } from '../../queries/account';
 import { useAddressesQuery, useSaveAddressMutation } from '../../queries/addresses';
 import { DeleteAddressButton } from './DeleteAddressButton';
+
+const FIELD_SCHEMAS = AddressInputSchema.properties;
 
 function getDefaultValues(address: Address | undefined, user: User | undefined): Partial<AddressInput> {
   return {
@@ -71,7 +74,7 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
           name="recipientName"
           label={t('address.recipientName')}
           autoComplete="name"
-          maxLength={80}
+          maxLength={FIELD_SCHEMAS.recipientName.maxLength}
         />
         <PhoneField control={control} name="phone" label={t('address.phone')} hint={t('address.phoneHint')} />
         <GovernorateField control={control} name="governorate" />
@@ -80,25 +83,30 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
           name="city"
           label={t('address.city')}
           autoComplete="postal-address-locality"
-          maxLength={80}
+          maxLength={FIELD_SCHEMAS.city.maxLength}
         />
         <FormTextField
           control={control}
           name="street"
           label={t('address.street')}
           autoComplete="street-address"
-          maxLength={160}
+          maxLength={FIELD_SCHEMAS.street.maxLength}
         />
         <Row align="flex-start">
           <Column isFlexible>
-            <FormTextField control={control} name="building" label={t('address.building')} maxLength={80} />
+            <FormTextField
+              control={control}
+              name="building"
+              label={t('address.building')}
+              maxLength={FIELD_SCHEMAS.building.maxLength}
+            />
           </Column>
           <Column style={styles.floor}>
             <FormTextField
               control={control}
               name="floor"
               label={t('address.floor')}
-              maxLength={40}
+              maxLength={FIELD_SCHEMAS.floor.maxLength}
               isOptional
             />
           </Column>
@@ -108,7 +116,7 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
           name="landmark"
           label={t('address.landmark')}
           placeholder={t('address.landmarkExample')}
-          maxLength={160}
+          maxLength={FIELD_SCHEMAS.landmark.maxLength}
           isOptional
         />
         {canBecomeDefault && (

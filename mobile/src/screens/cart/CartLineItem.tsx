@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NewCartLineSchema } from '../../api/generated/schemas.gen';
 import type { CartLine } from '../../api/generated/types.gen';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { AppText } from '../../components/ui/AppText';
@@ -14,7 +15,7 @@ import { useSetQuantityMutation } from '../../queries/cart';
 import { spacing } from '../../theme/tokens';
 import { CartLineIssue } from './CartLineIssue';
 
-const MAX_LINE_QUANTITY = 10;
+const MAX_LINE_QUANTITY = NewCartLineSchema.properties.quantity.maximum;
 
 export function CartLineItem({ line }: { line: CartLine }): ReactElement {
   const { t } = useTranslation();

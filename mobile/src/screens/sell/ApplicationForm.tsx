@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isURL from 'validator/lib/isURL';
+import { SellerApplicationInputSchema } from '../../api/generated/schemas.gen';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormPickerField } from '../../components/forms/FormPickerField';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -16,6 +17,8 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCategoriesQuery } from '../../queries/products';
 import { useSubmitApplicationMutation, type ApplicationDraft } from '../../queries/sellerApplications';
+
+const FIELD_SCHEMAS = SellerApplicationInputSchema.properties;
 
 export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
           name="businessName"
           label={t('sell.businessName')}
           autoComplete="organization"
-          maxLength={80}
+          maxLength={FIELD_SCHEMAS.businessName.maxLength}
         />
         <FormPickerField
           control={control}
@@ -70,7 +73,7 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
           keyboardType="url"
           autoCapitalize="none"
           autoCorrect={false}
-          maxLength={290}
+          maxLength={FIELD_SCHEMAS.socialLink.maxLength}
           isLeftToRight
           isOptional
         />
@@ -78,7 +81,7 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
           control={control}
           name="description"
           label={t('sell.description')}
-          maxLength={1000}
+          maxLength={FIELD_SCHEMAS.description.maxLength}
           multiline
         />
         <FormPhotosField

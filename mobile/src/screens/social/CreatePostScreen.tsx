@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PostInputSchema } from '../../api/generated/schemas.gen';
 import type { Post } from '../../api/generated/types.gen';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -58,7 +59,7 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
           name="caption"
           label={t('social.caption')}
           placeholder={t('social.captionPlaceholder')}
-          maxLength={500}
+          maxLength={PostInputSchema.properties.caption.maxLength}
           multiline
           isOptional
         />

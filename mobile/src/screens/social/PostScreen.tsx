@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { CommentInputSchema } from '../../api/generated/schemas.gen';
 import { MessageComposer } from '../../components/chat/MessageComposer';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { AppText } from '../../components/ui/AppText';
@@ -36,7 +37,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactEle
     <MessageComposer
       placeholder={t('social.commentPlaceholder')}
       text={text}
-      maxLength={300}
+      maxLength={CommentInputSchema.properties.text.maxLength}
       isSending={commentMutation.isPending}
       onChangeText={setText}
       onSend={(comment) => commentMutation.mutate(comment, { onSuccess: confirmComment })}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { TicketInputSchema } from '../../api/generated/schemas.gen';
 import type { SupportTicket } from '../../api/generated/types.gen';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -16,8 +17,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrderListQuery } from '../../queries/orders';
 import { useCreateTicketMutation, type TicketDraft } from '../../queries/tickets';
-
-const MAX_PHOTO_COUNT = 3;
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactElement {
   const { t } = useTranslation();
@@ -69,14 +68,14 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
           name="message"
           label={t('support.message')}
           placeholder={t('support.messagePlaceholder')}
-          maxLength={2000}
+          maxLength={TicketInputSchema.properties.message.maxLength}
           multiline
         />
         <FormPhotosField
           control={control}
           name="photoUris"
           label={t('support.photos')}
-          maxCount={MAX_PHOTO_COUNT}
+          maxCount={TicketInputSchema.properties.photos.maxItems}
           destination={{ name: 'NewTicket', params: { orderId } }}
         />
         <Notice tone="primary" icon="lock-outline" message={t('support.privacy')} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { TicketReplyInputSchema } from '../../api/generated/schemas.gen';
 import type { SupportTicket } from '../../api/generated/types.gen';
 import { ChatBubble } from '../../components/chat/ChatBubble';
 import { Conversation } from '../../components/chat/Conversation';
@@ -46,7 +47,7 @@ function TicketFooter({ ticket }: { ticket: SupportTicket }): ReactElement {
     <MessageComposer
       placeholder={t('support.replyPlaceholder')}
       text={text}
-      maxLength={2000}
+      maxLength={TicketReplyInputSchema.properties.text.maxLength}
       isSending={replyMutation.isPending}
       onChangeText={setText}
       onSend={(reply) => replyMutation.mutate(reply, { onSuccess: () => setText('') })}

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isEmail from 'validator/lib/isEmail';
+import { RegistrationSchema } from '../../api/generated/schemas.gen';
 import { FormTextField, type FormFieldProps } from '../../components/forms/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
 import { convertToLatinDigits } from '../../domain/numbers';
 
-const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = RegistrationSchema.properties.password.minLength;
 
 export function EmailField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function EmailField<Values extends FieldValues>(props: FormFieldProps<Val
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
-      maxLength={254}
+      maxLength={RegistrationSchema.properties.email.maxLength}
       isLeftToRight
     />
   );
@@ -50,7 +51,7 @@ export function PasswordField<Values extends FieldValues>({
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
-      maxLength={200}
+      maxLength={RegistrationSchema.properties.password.maxLength}
       returnKeyType="go"
       onSubmitEditing={() => void onSubmit()}
       isLeftToRight

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, localizedTextSchema, timestampSchema } from '../../http/schemas.js';
 
-export const questionSchema = z.object({ text: createTextSchema(1, 500) });
+export const questionSchema = z.object({ text: createTextSchema(1, 500) }).meta({ id: 'QuestionInput' });
 
 const sourcesSchema = z
   .array(z.string())

@@ -23,12 +23,14 @@ const codeSchema = z
   .overwrite(convertToLatinDigits)
   .regex(/^\d{6}$/, 'must be 6 digits');
 
-export const registrationSchema = z.object({
-  email: emailSchema,
-  password: newPasswordSchema,
-  displayName: displayNameSchema,
-  locale: localeSchema.default('en'),
-});
+export const registrationSchema = z
+  .object({
+    email: emailSchema,
+    password: newPasswordSchema,
+    displayName: displayNameSchema,
+    locale: localeSchema.default('en'),
+  })
+  .meta({ id: 'Registration' });
 export type Registration = z.infer<typeof registrationSchema>;
 
 export const passwordSignInSchema = z.object({

@@ -54,7 +54,9 @@ export const cartSchema = z
   .meta({ id: 'Cart' });
 export type Cart = z.infer<typeof cartSchema>;
 
-export const newCartLineSchema = z.object({ variantId: idSchema, quantity: quantitySchema });
+export const newCartLineSchema = z
+  .object({ variantId: idSchema, quantity: quantitySchema })
+  .meta({ id: 'NewCartLine' });
 export type NewCartLine = z.infer<typeof newCartLineSchema>;
 
 export const cartLineUpdateSchema = z

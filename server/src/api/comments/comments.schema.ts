@@ -14,4 +14,4 @@ export const commentSchema = z
   .meta({ id: 'Comment' });
 export type Comment = z.infer<typeof commentSchema>;
 
-export const commentInputSchema = z.object({ text: createTextSchema(1, 300) });
+export const commentInputSchema = z.object({ text: createTextSchema(1, 300) }).meta({ id: 'CommentInput' });

@@ -41,7 +41,9 @@ export const courierSheetQuerySchema = orderFilterSchema.extend({
 });
 export type CourierSheetQuery = z.infer<typeof courierSheetQuerySchema>;
 
-export const bulkStatusUpdateSchema = statusUpdateSchema.extend({ orderIds: orderIdsSchema });
+export const bulkStatusUpdateSchema = statusUpdateSchema
+  .extend({ orderIds: orderIdsSchema })
+  .meta({ id: 'BulkStatusUpdate' });
 export type BulkStatusUpdate = z.infer<typeof bulkStatusUpdateSchema>;
 
 export const bulkStatusResultSchema = z

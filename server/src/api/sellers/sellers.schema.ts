@@ -57,10 +57,12 @@ export const applicationListQuerySchema = pageQuerySchema.extend({
 });
 export type ApplicationListQuery = z.infer<typeof applicationListQuerySchema>;
 
-export const approvalSchema = z.object({
-  reviewerNote: createTextSchema(0, 500).optional().describe('The applicant sees it.'),
-  storeName: businessNameSchema.optional().describe('Defaults to businessName.'),
-});
+export const approvalSchema = z
+  .object({
+    reviewerNote: createTextSchema(0, 500).optional().describe('The applicant sees it.'),
+    storeName: businessNameSchema.optional().describe('Defaults to businessName.'),
+  })
+  .meta({ id: 'Approval' });
 export type Approval = z.infer<typeof approvalSchema>;
 
 export const rejectionSchema = z.object({

@@ -46,7 +46,7 @@ export const ticketInputSchema = z
   .meta({ id: 'TicketInput' });
 export type TicketInput = z.infer<typeof ticketInputSchema>;
 
-export const replyInputSchema = z.object({ text: messageSchema });
+export const replyInputSchema = z.object({ text: messageSchema }).meta({ id: 'TicketReplyInput' });
 
 export const ticketQueueQuerySchema = pageQuerySchema.extend({
   status: ticketStatusSchema.optional(),

@@ -33,7 +33,9 @@ export const wishlistItemSchema = z
   .meta({ id: 'WishlistItem' });
 export type WishlistItem = z.infer<typeof wishlistItemSchema>;
 
-export const collectionInputSchema = z.object({ name: createTextSchema(1, 40) });
+export const collectionInputSchema = z
+  .object({ name: createTextSchema(1, 40) })
+  .meta({ id: 'CollectionInput' });
 
 export const collectionDeletionQuerySchema = z.object({
   items: z

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { QuestionInputSchema } from '../../../api/generated/schemas.gen';
 import type { Product } from '../../../api/generated/types.gen';
 import { hasErrorCode } from '../../../api/problem';
 import { ChatBubble } from '../../../components/chat/ChatBubble';
@@ -74,7 +75,7 @@ export function AssistantChat({ product }: { product: Product }): ReactElement {
       <MessageComposer
         placeholder={t('assistant.placeholder')}
         text={text}
-        maxLength={500}
+        maxLength={QuestionInputSchema.properties.text.maxLength}
         isSending={askMutation.isPending}
         disabled={isLimitReached}
         onChangeText={setText}
