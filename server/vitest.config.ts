@@ -6,6 +6,7 @@ export default defineConfig({
     // Worker threads load TypeScript outside Vitest's transform.
     execArgv: ['--import', './dev/register-tsx-in-workers.mjs'],
     isolate: false,
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

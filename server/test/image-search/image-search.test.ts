@@ -9,6 +9,10 @@ import { listAllIds, withdrawProduct } from '../support/listings.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 
+const handbag = await readDemoImage('drawing:handbag');
+const briefcase = await readDemoImage('drawing:briefcase');
+const dress = await readDemoImage('drawing:dress');
+
 async function createPicturedProduct(server: TestServer, content: Buffer, categoryId = 'bags') {
   const url = await uploadTestImage(createOperator(server), 'product', content);
   return createTestProduct(server, { images: [url], categoryId }).id;
@@ -18,12 +22,11 @@ async function createPicturedProduct(server: TestServer, content: Buffer, catego
 async function createCatalog() {
   const server = await createTestServer();
   server.runWorkerTasksInline();
-  const handbag = await readDemoImage('drawing:handbag');
-  await createPicturedProduct(server, await readDemoImage('drawing:briefcase'));
+  await createPicturedProduct(server, briefcase);
   const handbagId = await createPicturedProduct(server, handbag);
-  await createPicturedProduct(server, await readDemoImage('drawing:dress'));
+  await createPicturedProduct(server, dress);
   await server.runDueJobs();
-  return { server, handbag, handbagId };
+  return { server, handbagId };
 }
 
 function searchByImage(server: TestServer, content: Buffer) {
@@ -51,7 +54,7 @@ it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
   ],
   ['a greyscale PNG with alpha', (photo) => sharp(photo).toColourspace('b-w').ensureAlpha().png().toBuffer()],
 ])('ranks the product first for %s', async (_description, createQuery) => {
-  const { server, handbag, handbagId } = await createCatalog();
+  const { server, handbagId } = await createCatalog();
 
   const [firstId] = await searchProductIds(server, await createQuery(handbag));
 
@@ -67,9 +70,20 @@ it.each([
   expect(await searchProductIds(server, await createTestImage(fields).toBuffer())).toHaveLength(3);
 });
 
+it("lists a recognised product's category before other categories", async () => {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  const handbagId = await createPicturedProduct(server, handbag);
+  const furnitureId = await createPicturedProduct(server, dress, 'furniture');
+  const otherBagId = await createPicturedProduct(server, dress);
+
+  await server.runDueJobs();
+
+  expect(await searchProductIds(server, handbag)).toEqual([handbagId, otherBagId, furnitureId]);
+});
+
 it('indexes and searches in worker threads', async () => {
   const server = await createTestServer();
-  const handbag = await readDemoImage('drawing:handbag');
   const handbagId = await createPicturedProduct(server, handbag);
 
   await server.runDueJobs();
@@ -78,7 +92,7 @@ it('indexes and searches in worker threads', async () => {
 });
 
 it('omits a withdrawn product', async () => {
-  const { server, handbag, handbagId } = await createCatalog();
+  const { server, handbagId } = await createCatalog();
 
   withdrawProduct(server, handbagId);
 
@@ -86,7 +100,7 @@ it('omits a withdrawn product', async () => {
 });
 
 it('writes no file and no row for a search photo', async () => {
-  const { server, handbag } = await createCatalog();
+  const { server } = await createCatalog();
   const { database, dataDirectory } = server.context;
   const readState = () => [
     database.getRow('SELECT total_changes()'),
@@ -100,7 +114,7 @@ it('writes no file and no row for a search photo', async () => {
 });
 
 it('counts a downloaded image as a pending job until it is indexed', async () => {
-  const { server, handbag } = await createCatalog();
+  const { server } = await createCatalog();
   const { database } = server.context;
   const productId = createTestProduct(server).id;
   const id = insertProductImage(database, { productId, position: 0, mediaUrl: null, sourceUrl: 'bag.jpg' });
@@ -128,7 +142,7 @@ it.each<[string, () => Buffer | Promise<Buffer>, string]>([
 });
 
 it('lists the most similar products first, without the product itself', async () => {
-  const { server, handbag, handbagId } = await createCatalog();
+  const { server, handbagId } = await createCatalog();
   const mirroredId = await createPicturedProduct(server, await sharp(handbag).flop().toBuffer());
   await server.runDueJobs();
 
@@ -145,7 +159,7 @@ it('lists nothing similar for a product without an image', async () => {
 });
 
 it('does not list a look-alike from an unrelated category as similar', async () => {
-  const { server, handbag, handbagId } = await createCatalog();
+  const { server, handbagId } = await createCatalog();
   const furnitureId = await createPicturedProduct(server, handbag, 'furniture');
   await server.runDueJobs();
 

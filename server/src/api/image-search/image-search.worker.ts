@@ -1,15 +1,18 @@
 import type { Database } from '../../database/database.js';
 import { extractImageFeatures } from './image-features.js';
 import { findImagePatches, type ImageFeatures } from './image-features.repository.js';
-import { listNearestImages, listPicturedProductIds, type ScoredImage } from './nearest-images.repository.js';
+import { listNearestImages, type ScoredImage } from './nearest-images.js';
+import { listPicturedProductIds, listRelatedProductIds } from './nearest-images.repository.js';
 import { findMutualMatches } from './patch-matching.js';
 import type { RgbImage } from './rgb-image.js';
 import { scoreSpatialConsistency } from './spatial-verification.js';
 
-const SHORTLIST_IMAGE_COUNT = 600;
-const VERIFIED_IMAGE_COUNT = 40;
+const SHORTLIST_IMAGE_COUNT = 500;
+const VERIFIED_IMAGE_COUNT = 25;
 const RESULT_COUNT = 30;
 const SPATIAL_SCORE_WEIGHT = 0.04;
+// Similarity alone is at most 1, so this takes dozens of patches that line up with the photo.
+const MIN_RECOGNITION_SCORE = 2;
 
 function addSpatialScore(database: Database, image: ScoredImage, queryPatches: Int8Array): ScoredImage {
   const patches = findImagePatches(database, image.url);
@@ -31,9 +34,12 @@ export async function findProductIdsByImage(database: Database, image: RgbImage)
     .slice(0, VERIFIED_IMAGE_COUNT)
     .map((candidate) => addSpatialScore(database, candidate, features.patches))
     .sort((first, second) => second.score - first.score);
-  return listPicturedProductIds(
-    database,
-    [...verifiedImages, ...shortlist.slice(VERIFIED_IMAGE_COUNT)],
-    RESULT_COUNT,
-  );
+  const images = [...verifiedImages, ...shortlist.slice(VERIFIED_IMAGE_COUNT)];
+  const productIds = listPicturedProductIds(database, images, SHORTLIST_IMAGE_COUNT);
+  const recognizedImages = verifiedImages.filter((candidate) => candidate.score >= MIN_RECOGNITION_SCORE);
+  const recognizedIds = listPicturedProductIds(database, recognizedImages, RESULT_COUNT);
+  // After a recognised shoe, other shoes are more useful than a chair of the same colours.
+  const relatedIds =
+    recognizedIds.length === 0 ? [] : listRelatedProductIds(database, String(recognizedIds[0]), productIds);
+  return [...new Set([...recognizedIds, ...relatedIds, ...productIds])].slice(0, RESULT_COUNT);
 }

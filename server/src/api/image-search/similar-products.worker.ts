@@ -1,10 +1,7 @@
 import type { Database } from '../../database/database.js';
 import { findProductSignature } from './image-features.repository.js';
-import {
-  listNearestImages,
-  listPicturedProductIds,
-  listRelatedProductIds,
-} from './nearest-images.repository.js';
+import { listNearestImages } from './nearest-images.js';
+import { listPicturedProductIds, listRelatedProductIds } from './nearest-images.repository.js';
 
 const SHORTLIST_IMAGE_COUNT = 200;
 const RESULT_COUNT = 12;
