@@ -1,5 +1,17 @@
 import * as Sentry from '@sentry/react-native';
 
+const SENT_FIELD_NAMES = [
+  'event_id',
+  'timestamp',
+  'level',
+  'platform',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+] as const;
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -9,30 +21,10 @@ export interface CrashReporter {
  * it can quote an address or a search, which no pattern could find.
  */
 function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-    contexts,
-  } = event;
+  const { type, contexts } = event;
   return {
+    ...Object.fromEntries(SENT_FIELD_NAMES.map((name) => [name, event[name]])),
     type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
     contexts: { os: contexts?.os, device: { model: contexts?.device?.model } },
     exception: {
       values: event.exception?.values?.map((exception) => ({

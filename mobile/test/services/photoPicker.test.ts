@@ -27,14 +27,12 @@ function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 
   const image = { width, height, saveAsync: async ({ compress }) => ({ uri: String(compress) }) };
   const context = { resize: jest.fn(() => context), renderAsync: async () => image };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  jest
-    .mocked(File)
-    .mockImplementation((uri) => ({
-      uri,
-      size: bytesByQuality[uri],
-      move: jest.fn(),
-      delete: () => deleteFile(uri),
-    }));
+  jest.mocked(File).mockImplementation((uri) => ({
+    uri,
+    size: bytesByQuality[uri],
+    move: jest.fn(),
+    delete: () => deleteFile(uri),
+  }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKER_RESULT);
   return context;
 }

@@ -1,18 +1,12 @@
 import type { Database } from '../../database/database.js';
+import type { VariantSummaryRow } from '../products/variant-summary.js';
 
-export interface CartLineRow {
+export interface CartLineRow extends VariantSummaryRow {
   id: number;
-  variantId: number;
-  productId: number;
   storeId: number;
   storeName: string;
   minLeadTimeDays: number | null;
   maxLeadTimeDays: number | null;
-  titleAr: string;
-  titleEn: string;
-  options: string;
-  sku: string;
-  imageUrl: string | null;
   quantity: number;
   stock: number;
   weightGrams: number | null;

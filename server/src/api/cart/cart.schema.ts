@@ -1,13 +1,7 @@
 import { z } from 'zod';
-import {
-  createUsdSchema,
-  idSchema,
-  localizedTextSchema,
-  MAX_PRICE_USD,
-  timestampSchema,
-} from '../../http/schemas.js';
+import { createUsdSchema, idSchema, MAX_PRICE_USD, timestampSchema } from '../../http/schemas.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
-import { variantOptionsSchema } from '../products/products.schema.js';
+import { variantSummarySchema } from '../products/variant-summary.js';
 
 export const MAX_LINE_QUANTITY = 10;
 
@@ -22,14 +16,9 @@ const quantitySchema = z
 export const cartLineSchema = z
   .object({
     id: idSchema,
-    variantId: idSchema,
-    productId: idSchema,
+    ...variantSummarySchema.shape,
     storeId: idSchema,
     storeName: z.string(),
-    title: localizedTextSchema,
-    options: variantOptionsSchema,
-    sku: z.string(),
-    imageUrl: z.string().nullable(),
     quantity: z.int(),
     stock: z.int(),
     weightGrams: z.int(),

@@ -4,7 +4,7 @@ import { ApiError, requireFound } from '../../http/api-error.js';
 import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
 import type { StorageContext } from '../../storage.js';
 import { calculateArrivalWindow, DEFAULT_WEIGHT_GRAMS } from '../delivery/delivery.service.js';
-import type { VariantOptions } from '../products/products.schema.js';
+import { mapVariantSummaryRow } from '../products/variant-summary.js';
 import {
   deleteCartLineRow,
   findVariantOffer,
@@ -37,14 +37,9 @@ function findLineIssue(row: CartLineRow): CartLine['issue'] {
 function mapCartLineRow(row: CartLineRow): CartLine {
   return {
     id: String(row.id),
-    variantId: String(row.variantId),
-    productId: String(row.productId),
+    ...mapVariantSummaryRow(row),
     storeId: String(row.storeId),
     storeName: row.storeName,
-    title: { ar: row.titleAr, en: row.titleEn },
-    options: JSON.parse(row.options) as VariantOptions,
-    sku: row.sku,
-    imageUrl: row.imageUrl,
     quantity: row.quantity,
     stock: row.stock,
     weightGrams: row.weightGrams ?? DEFAULT_WEIGHT_GRAMS,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, localizedTextSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { addressFieldsInputSchema } from '../addresses/addresses.schema.js';
 import { governorateSchema } from '../delivery/delivery.schema.js';
-import { variantOptionsSchema } from '../products/products.schema.js';
+import { variantSummarySchema } from '../products/variant-summary.js';
 import { orderSchema, orderStatusSchema, statusUpdateSchema } from './orders.schema.js';
 
 const MAX_BULK_ORDER_COUNT = 10_000;
@@ -60,12 +60,7 @@ export const addressCorrectionSchema = z
 
 const purchaseLineSchema = z
   .object({
-    variantId: idSchema,
-    productId: idSchema,
-    title: localizedTextSchema,
-    options: variantOptionsSchema,
-    sku: z.string(),
-    imageUrl: z.string().nullable(),
+    ...variantSummarySchema.shape,
     quantity: z.int(),
     orders: z.array(z.object({ id: idSchema, number: z.string() })),
   })

@@ -1,19 +1,12 @@
 import type { Database } from '../../database/database.js';
 import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
 import type { CartLine } from '../cart/cart.schema.js';
-import type { VariantOptions } from '../products/products.schema.js';
+import { mapVariantSummaryRow, type VariantSummaryRow } from '../products/variant-summary.js';
 import type { OrderLine } from './orders.schema.js';
 
-interface OrderLineRow {
-  variantId: number;
-  productId: number;
+interface OrderLineRow extends VariantSummaryRow {
   storeId: number;
   storeName: string;
-  titleAr: string;
-  titleEn: string;
-  options: string;
-  sku: string;
-  imageUrl: string | null;
   quantity: number;
   unitPriceCents: number;
   weightGrams: number;
@@ -46,14 +39,9 @@ export function listOrderLines(database: Database, orderId: string): OrderLine[]
     { orderId },
   );
   return rows.map((row) => ({
-    variantId: String(row.variantId),
-    productId: String(row.productId),
+    ...mapVariantSummaryRow(row),
     storeId: String(row.storeId),
     storeName: row.storeName,
-    title: { ar: row.titleAr, en: row.titleEn },
-    options: JSON.parse(row.options) as VariantOptions,
-    sku: row.sku,
-    imageUrl: row.imageUrl,
     qty: row.quantity,
     unitPriceUsd: convertCentsToUsd(row.unitPriceCents),
     weightGrams: row.weightGrams,

@@ -1,15 +1,9 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import {
-  createTextSchema,
-  createUsdSchema,
-  idSchema,
-  localizedTextSchema,
-  timestampSchema,
-} from '../../http/schemas.js';
+import { createTextSchema, createUsdSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 import { addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
-import { variantOptionsSchema } from '../products/products.schema.js';
+import { variantSummarySchema } from '../products/variant-summary.js';
 
 const MAX_TOTAL_USD = 2_000_000_000;
 
@@ -30,14 +24,9 @@ export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
 const orderLineSchema = z
   .object({
-    variantId: idSchema,
-    productId: idSchema,
+    ...variantSummarySchema.shape,
     storeId: idSchema,
     storeName: z.string(),
-    title: localizedTextSchema,
-    options: variantOptionsSchema,
-    sku: z.string(),
-    imageUrl: z.string().nullable(),
     qty: z.int(),
     unitPriceUsd: z.number(),
     weightGrams: z.int(),

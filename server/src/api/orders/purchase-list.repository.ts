@@ -1,18 +1,11 @@
 import type { Database } from '../../database/database.js';
-import type { VariantOptions } from '../products/products.schema.js';
+import { mapVariantSummaryRow, type VariantSummaryRow } from '../products/variant-summary.js';
 import type { StorePurchases } from './operator-orders.schema.js';
 import { formatOrderNumber } from './order-numbers.js';
 
-interface PurchaseRow {
+interface PurchaseRow extends VariantSummaryRow {
   storeId: number;
   storeName: string;
-  variantId: number;
-  productId: number;
-  titleAr: string;
-  titleEn: string;
-  options: string;
-  sku: string;
-  imageUrl: string | null;
   quantity: number;
   orderIds: string;
 }
@@ -35,12 +28,7 @@ export function listStorePurchases(database: Database): StorePurchases[] {
     };
     purchasesByStoreId.set(row.storeId, purchases);
     purchases.lines.push({
-      variantId: String(row.variantId),
-      productId: String(row.productId),
-      title: { ar: row.titleAr, en: row.titleEn },
-      options: JSON.parse(row.options) as VariantOptions,
-      sku: row.sku,
-      imageUrl: row.imageUrl,
+      ...mapVariantSummaryRow(row),
       quantity: row.quantity,
       orders: (JSON.parse(row.orderIds) as number[]).map((id) => ({
         id: String(id),

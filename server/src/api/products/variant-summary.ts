@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema, localizedTextSchema } from '../../http/schemas.js';
+import { variantOptionsSchema, type VariantOptions } from './products.schema.js';
+
+/** The fields that identify a variant in a cart, an order and the purchase list. */
+export const variantSummarySchema = z.object({
+  variantId: idSchema,
+  productId: idSchema,
+  title: localizedTextSchema,
+  options: variantOptionsSchema,
+  sku: z.string(),
+  imageUrl: z.string().nullable(),
+});
+
+export interface VariantSummaryRow {
+  variantId: number;
+  productId: number;
+  titleAr: string;
+  titleEn: string;
+  options: string;
+  sku: string;
+  imageUrl: string | null;
+}
+
+export function mapVariantSummaryRow(row: VariantSummaryRow): z.infer<typeof variantSummarySchema> {
+  return {
+    variantId: String(row.variantId),
+    productId: String(row.productId),
+    title: { ar: row.titleAr, en: row.titleEn },
+    options: JSON.parse(row.options) as VariantOptions,
+    sku: row.sku,
+    imageUrl: row.imageUrl,
+  };
+}
