@@ -19,6 +19,12 @@ const SERVER_ERROR = {
   json: { status: 500, code: 'internal_error' },
 };
 
+const disconnectNetwork: Scenario = async (app) => {
+  await app.waitForLoading();
+  await app.page.context().setOffline(true);
+  await app.waitForText('offline.banner');
+};
+
 function createStateScenarios(screen: string, path: string): [string, Scenario][] {
   const openPath = openScreen('shopper', path);
   // The reachability probe must succeed, or the app would show its offline state instead.
@@ -26,22 +32,25 @@ function createStateScenarios(screen: string, path: string): [string, Scenario][
   const holdRequests: Scenario = (app) => app.page.route(isDataRequest(app.apiUrl), () => undefined);
   const failRequests: Scenario = (app) =>
     app.page.route(isDataRequest(app.apiUrl), (route) => route.fulfill(SERVER_ERROR));
-  const disconnect: Scenario = async (app) => {
-    await app.waitForLoading();
-    await app.page.context().setOffline(true);
-    await app.waitForText('offline.banner');
-  };
 
   const scenarios: [string, Scenario][] = [
     [`loading-${screen}`, chainSteps(holdRequests, openPath)],
     [`error-${screen}`, chainSteps(failRequests, openPath, (app) => app.waitForText('common.loadFailed'))],
-    [`offline-${screen}`, chainSteps(openPath, disconnect)],
+    [`offline-${screen}`, chainSteps(openPath, disconnectNetwork)],
   ];
   return SCREENS_WITH_EMPTY_STATE.includes(screen)
     ? [...scenarios, [`empty-${screen}`, openScreen('newShopper', path)]]
     : scenarios;
 }
 
-export const stateScenarios = Object.fromEntries(
-  Object.entries(PATHS_BY_SCREEN).flatMap(([screen, path]) => createStateScenarios(screen, path)),
-);
+export const stateScenarios: Record<string, Scenario> = {
+  ...Object.fromEntries(
+    Object.entries(PATHS_BY_SCREEN).flatMap(([screen, path]) => createStateScenarios(screen, path)),
+  ),
+  'offline-unopened-product': chainSteps(
+    openScreen('shopper', '/'),
+    disconnectNetwork,
+    (app) => app.page.getByText('$').first().click(),
+    (app) => app.waitForText('product.offlineMessage'),
+  ),
+};
