@@ -20,7 +20,7 @@ import type { ImportOptions, ImportProgress } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
 import { addPlanToChanges, planProduct, type ProductPlan } from './product-plan.js';
 
-const BATCH_DURATIONS_MS = { withServer: 20, withoutServer: 500 };
+const BATCH_DURATIONS_MS = { withServer: 12, withoutServer: 500 };
 // SQLite's busy handler polls at most 20 ms apart in its first 53 ms, so a writer in another process gets the lock.
 const BATCH_PAUSE_MS = 20;
 
