@@ -18,20 +18,23 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    const options = createPersistOptions(queryClient, userStorage);
-    void persistQueryClientRestore(options)
+    let isMounted = true;
+    // Writes are throttled, so one can come due after a sign-in, when the cache is no longer the guest's.
+    const canWrite = (): boolean => isMounted && sessionStore.getState().userStorage === userStorage;
+    const options = createPersistOptions(queryClient, userStorage, canWrite);
+    const subscription = persistQueryClientRestore(options)
       .catch((error: unknown) => crashReporter.reportError(error))
       .then(() => {
+        // Subscribing any earlier would overwrite the stored copy with a half-restored cache.
+        const stopPersisting = persistQueryClientSubscribe(options);
         setIsRestored(true);
         // Restored data is old, and after a sign-in the guest's feed and posts are not this user's.
-        return queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+        void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+        return stopPersisting;
       });
-    const stopPersisting = persistQueryClientSubscribe(options);
-    // A sign-in caches the user before this effect is cleaned up, and the guest's storage must not receive that.
-    const unsubscribeFromSession = sessionStore.subscribe(stopPersisting);
     return () => {
-      stopPersisting();
-      unsubscribeFromSession();
+      isMounted = false;
+      void subscription.then((stopPersisting) => stopPersisting());
     };
   }, [queryClient, userStorage, crashReporter, sessionStore]);
 

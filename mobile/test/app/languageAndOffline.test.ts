@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
@@ -98,6 +99,24 @@ describe('offline', () => {
     await pressButtons(`Order ${order.number}`);
 
     expect(await screen.findByLabelText('Total: $14.00')).toBeOnTheScreen();
+  });
+
+  it('never stores a partly restored cache during start-up', async () => {
+    await createProduct();
+    const { device } = await renderApp();
+    await waitUntilStored('"feed"');
+    await waitUntilStored('"categories"');
+    setAirplaneMode(true);
+    jest.mocked(AsyncStorage.setItem).mockClear();
+    const listCacheWrites = () =>
+      jest.mocked(AsyncStorage.setItem).mock.calls.filter(([key]) => key.endsWith('queryCache'));
+
+    await restartApp(device);
+
+    await waitFor(() => expect(listCacheWrites()).not.toHaveLength(0));
+    const [[, firstValue]] = listCacheWrites();
+    expect(firstValue).toContain('"feed"');
+    expect(firstValue).toContain('"categories"');
   });
 
   it('opens a wishlist collection that was only seen in the list', async () => {

@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  AsyncStorage,
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { DAY_MS } from '../../domain/time';
 import type { UserStorage } from '../../storage/UserStorage';
@@ -48,8 +52,14 @@ export function serializeCache(client: PersistedClient): string {
 
 export function createPersistOptions(
   queryClient: QueryClient,
-  storage: UserStorage,
+  userStorage: UserStorage,
+  canWrite: () => boolean,
 ): PersistQueryClientOptions {
+  const storage: AsyncStorage = {
+    getItem: (key) => userStorage.getItem(key),
+    setItem: (key, value) => canWrite() && userStorage.setItem(key, value),
+    removeItem: (key) => userStorage.removeItem(key),
+  };
   return {
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache }),
