@@ -11,7 +11,10 @@ const mockSentEnvelopes = [];
 
 // The real SDK builds each event; only its native layer and its transport are replaced.
 jest.mock('@sentry/react-native', () => {
+  // Importing the SDK starts a timer that close() does not stop, and that would outlive Jest's worker.
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval').mockImplementation();
   const sdk = jest.requireActual('@sentry/react-native');
+  setIntervalSpy.mockRestore();
   const transport = () => ({
     send: async (envelope) => ({ statusCode: mockSentEnvelopes.push(envelope) && 200 }),
     flush: async () => true,
