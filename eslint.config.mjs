@@ -45,7 +45,7 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
-          patterns: [{ regex: '/api/generated/sdk', message: 'Call the API through a hook in queries/.' }],
+          patterns: [{ regex: '^wislet-client/api$', message: 'Call the API through a hook in queries/.' }],
         },
       ],
     },

@@ -1,16 +1,14 @@
 import { defineConfig } from '@hey-api/openapi-ts';
 
-export default defineConfig(
-  ['mobile/src/api/generated', 'console/src/api/generated'].map((output) => ({
-    input: './server/openapi.json',
-    output,
-    logs: { file: false, level: 'error' },
-    plugins: [
-      { name: '@hey-api/client-axios', throwOnError: true },
-      '@hey-api/typescript',
-      '@hey-api/sdk',
-      // Forms take their limits from these schemas.
-      { name: '@hey-api/schemas', type: 'form' },
-    ],
-  })),
-);
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'client/src/generated',
+  logs: { file: false, level: 'error' },
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+    // Forms take their limits from these schemas.
+    { name: '@hey-api/schemas', type: 'form' },
+  ],
+});

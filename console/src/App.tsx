@@ -34,7 +34,7 @@ import { theme } from './theme';
 
 const store = memoryStore();
 
-// Offline, a request fails with a message instead of being sent unnoticed when the connection returns.
+// The default networkMode would queue an offline request and send it on reconnection.
 const queryClient = new QueryClient({
   defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
 });

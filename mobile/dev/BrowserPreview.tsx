@@ -20,7 +20,7 @@ function createMirroringCss(): string {
     .join('\n');
 }
 
-/** Fills the gaps between react-native-web and a phone. */
+/** Adds the native behaviour that react-native-web lacks. */
 export function installBrowserShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });

@@ -1,4 +1,4 @@
-import type { Notification } from '../src/api/generated/types.gen';
+import type { Notification } from 'wislet-client/types';
 import type { MessageHandler, PushGateway } from '../src/services/PushGateway';
 
 /** Emits test messages on demand, beside those of the gateway that it wraps. */

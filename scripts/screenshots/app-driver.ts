@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import type { Page } from 'playwright-core';
-import type { Locale, Session } from '../../mobile/src/api/generated/types.gen.js';
+import type { Locale, Session } from 'wislet-client/types';
 import ar from '../../mobile/src/i18n/locales/ar.json' with { type: 'json' };
 import en from '../../mobile/src/i18n/locales/en.json' with { type: 'json' };
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { client } from '../../console/src/api/generated/client.gen.js';
-import * as api from '../../console/src/api/generated/sdk.gen.js';
-import type { Order, OrderStatus, Product, Session } from '../../console/src/api/generated/types.gen.js';
+import * as api from 'wislet-client/api';
+import { client } from 'wislet-client/apiClient';
+import type { Order, OrderStatus, Product, Session } from 'wislet-client/types';
 import { TEST_OPERATOR, TEST_SHOPPER } from '../../server/dev/test-logins.js';
 
 const STATUSES_UNTIL_TRANSIT: OrderStatus[] = ['confirmed', 'purchased_from_supplier', 'in_transit'];

@@ -14,7 +14,7 @@ export function parseDecimal(text: string): number | undefined {
   const latinText = convertToLatinDigits(text)
     .trim()
     .replaceAll('٫', '.')
-    .replaceAll('٬', ',')
+    .replace(/[٬،]/g, ',')
     .replace('−', '-');
   if (DECIMAL_COMMA_PATTERN.test(latinText)) {
     return Number(latinText.replace(/[^-\d,]/g, '').replace(',', '.'));

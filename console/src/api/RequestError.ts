@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
+import type { ErrorCode, Problem } from 'wislet-client/types';
 import { capitalizeText } from '../domain/formats';
-import type { ErrorCode, Problem } from './generated/types.gen';
 
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   validation_failed: 'Some values are not valid. Check the form and try again.',
@@ -17,7 +17,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   storage_full: "The server's disk is full. Nothing was saved.",
 };
 
-/** A failure in the operator's words. fieldErrors is keyed by an input's source. */
+/** message is shown to the operator. fieldErrors is keyed by an input's source. */
 export class RequestError extends Error {
   constructor(
     message: string,

@@ -1,6 +1,6 @@
 import type { AuthProvider } from 'react-admin';
-import { endSession, signInWithPassword } from './generated/sdk.gen';
-import type { SignInWithPasswordData } from './generated/types.gen';
+import { endSession, signInWithPassword } from 'wislet-client/api';
+import type { SignInWithPasswordData } from 'wislet-client/types';
 import { convertToRequestError, RequestError } from './RequestError';
 import { clearSession, findSession, saveSession } from './session';
 

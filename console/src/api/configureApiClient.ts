@@ -1,6 +1,6 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
-import { client } from './generated/client.gen';
-import { refreshSession } from './generated/sdk.gen';
+import { refreshSession } from 'wislet-client/api';
+import { client } from 'wislet-client/apiClient';
 import { convertToRequestError } from './RequestError';
 import { findSession, saveSession } from './session';
 

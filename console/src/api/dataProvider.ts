@@ -1,5 +1,5 @@
 import type { DataProvider, GetListParams, GetManyParams, Identifier, RaRecord } from 'react-admin';
-import * as api from './generated/sdk.gen';
+import * as api from 'wislet-client/api';
 
 interface ResourceApi {
   listItems: (request: {

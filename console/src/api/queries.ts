@@ -6,8 +6,8 @@ import {
   type RaRecord,
   type UseGetOneOptions,
 } from 'react-admin';
-import { getDashboard, getSettings, listCategories, listDeliveryRates } from './generated/sdk.gen';
-import type { Category, Dashboard, DeliveryRate, Settings } from './generated/types.gen';
+import { getDashboard, getSettings, listCategories, listDeliveryRates } from 'wislet-client/api';
+import type { Category, Dashboard, DeliveryRate, Settings } from 'wislet-client/types';
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
 

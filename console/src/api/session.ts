@@ -1,4 +1,4 @@
-import type { Session } from './generated/types.gen';
+import type { Session } from 'wislet-client/types';
 
 const STORAGE_KEY = 'wislet.console.session';
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
-import type { ErrorCode } from './generated/types.gen';
+import type { ErrorCode } from 'wislet-client/types';
 import { convertToRequestError, type RequestError } from './RequestError';
 
 const STALE_DATA_CODES: (ErrorCode | undefined)[] = ['order_status_changed', 'invalid_state', 'not_found'];

@@ -33,7 +33,7 @@ export function ActionButton({
       variant={variant}
       loading={isPending}
       onClick={({ detail: clickCount }) => {
-        // The second click of a double click could land on the next step's button.
+        // The second click of a double click could hit the button that replaces this one.
         if (clickCount < 2) {
           void handleClick();
         }

@@ -1,7 +1,7 @@
 import { Box, Card, CardActionArea, Typography } from '@mui/material';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { LinkBase } from 'react-admin';
-import { formatNumber } from '../domain/formats';
+import { formatNumber } from 'wislet-client/numbers';
 
 interface CountTileProps {
   label: string;

@@ -38,7 +38,7 @@ export function DialogButton<Values extends FieldValues>(props: DialogButtonProp
         {label}
       </Button>
       {isOpen && (
-        // A stray click beside the dialog must not discard what was typed.
+        // A backdrop click is ignored, because closing discards the form's values.
         <Dialog open fullWidth onClose={(_event, reason) => setIsOpen(reason === 'backdropClick')}>
           <ActionForm initialValues={props.initialValues} onSubmit={submitAndClose}>
             <DialogTitle>{title}</DialogTitle>

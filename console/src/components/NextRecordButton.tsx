@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useGetList, useGetRecordId, useResourceContext } from 'react-admin';
 import { LinkButton } from './LinkButton';
 
-/** Opens another record that has status, so that a queue is worked without a return to its list. */
+/** Navigates to another record of the resource that has status. */
 export function NextRecordButton({ label, status }: { label: string; status: string }): ReactNode {
   const resource = useResourceContext() ?? '';
   const currentId = useGetRecordId();

@@ -1,11 +1,11 @@
 import { Link } from '@mui/material';
 import type { ReactElement } from 'react';
-import { formatPhone } from '../domain/formats';
+import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
 
 export function PhoneLink({ phone }: { phone: string }): ReactElement {
   return (
     <Link href={`tel:${phone}`} noWrap>
-      {formatPhone(phone)}
+      {formatInternationalPhone(phone)}
     </Link>
   );
 }

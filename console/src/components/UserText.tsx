@@ -1,7 +1,7 @@
 import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 
-/** Paragraphs that a person wrote. Each takes the direction of its own language. */
+/** Renders user-entered text, with the text direction resolved per paragraph. */
 export function UserText({ text }: { text: string }): ReactElement {
   return (
     <Typography

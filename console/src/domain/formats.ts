@@ -1,36 +1,9 @@
-import type { CashAmount, LocalizedText } from '../api/generated/types.gen';
-
-const usdFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
-const dateFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'Asia/Beirut', dateStyle: 'medium' });
-const timeFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'Asia/Beirut', timeStyle: 'short' });
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}
+import { formatNumber } from 'wislet-client/numbers';
+import type { LocalizedText } from 'wislet-client/types';
 
 /** noun is a singular whose plural adds an s. */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatUsd(usd: number): string {
-  return usdFormat.format(usd);
-}
-
-export function formatCashAmount({ usd, lbp }: CashAmount): string {
-  return formatUsd(usd).replace(/\.00$/, '') + (lbp === 0 ? '' : ` + ${formatNumber(lbp)} LBP`);
-}
-
-export function formatDate(timestamp: string): string {
-  return dateFormat.format(new Date(timestamp));
-}
-
-export function formatDateTime(timestamp: string): string {
-  return `${formatDate(timestamp)}, ${timeFormat.format(new Date(timestamp))}`;
-}
-
-export function formatPhone(phone: string): string {
-  return phone.replace(/^(\+961)(\d+)(\d{3})(\d{3})$/, '$1 $2 $3 $4');
 }
 
 export function formatShopperName({ displayName }: { displayName: string }): string {

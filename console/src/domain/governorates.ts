@@ -1,4 +1,4 @@
-import type { Governorate } from '../api/generated/types.gen';
+import type { Governorate } from 'wislet-client/types';
 
 export const GOVERNORATE_NAMES: Record<Governorate, string> = {
   akkar: 'Akkar',

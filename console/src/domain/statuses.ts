@@ -4,9 +4,9 @@ import type {
   OrderStatus,
   SellerApplicationStatus,
   TicketStatus,
-} from '../api/generated/types.gen';
+} from 'wislet-client/types';
 
-/** warning marks what waits for an operator, and info what has ended. */
+/** warning marks a status that needs operator action, and info a final status. */
 export type Tone = 'primary' | 'warning' | 'error' | 'info';
 
 export interface StatusAppearance {

@@ -19,9 +19,9 @@ import {
 import { Divider, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Menu } from 'react-admin';
+import { formatNumber } from 'wislet-client/numbers';
 import { useDashboardQuery } from '../api/queries';
 import { StatusChip } from '../components/StatusChip';
-import { formatNumber } from '../domain/formats';
 
 const MENU_STYLES = {
   paddingBlock: 2,

@@ -1,6 +1,6 @@
+import type { Session } from 'wislet-client/types';
 import type { StoredTokens, TokenStorage } from '../services/TokenStorage';
 import { UserStorage } from '../storage/UserStorage';
-import type { Session } from './generated/types.gen';
 
 export interface SessionState {
   userId: string | null;

@@ -1,7 +1,7 @@
 import axios, { isAxiosError } from 'axios';
-import { SECOND_MS } from '../domain/time';
-import { client } from './generated/client.gen';
-import { refreshSession } from './generated/sdk.gen';
+import { refreshSession } from 'wislet-client/api';
+import { client } from 'wislet-client/apiClient';
+import { SECOND_MS } from 'wislet-client/time';
 import { hasErrorCode } from './problem';
 import type { SessionStore } from './SessionStore';
 

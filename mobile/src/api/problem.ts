@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import type { ErrorCode, Problem } from './generated/types.gen';
+import type { ErrorCode, Problem } from 'wislet-client/types';
 
 /** Returns the API's error body, or undefined for a network failure or a proxy's own error page. */
 export function findProblem(error: unknown): Problem | undefined {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Locale } from '../api/generated/types.gen';
+import type { Locale } from 'wislet-client/types';
 import { useServices } from '../context/ServicesContext';
 import { i18n } from '../i18n/i18n';
 import { getDirection, useLocale } from '../i18n/useLocale';
 import { writeDeviceSetting } from '../storage/deviceSettings';
 import { SegmentedControl } from './ui/SegmentedControl';
 
-// Each language is named in itself, so it can be found from the other.
+// The labels are endonyms, so they are not translated.
 const LANGUAGE_OPTIONS: { value: Locale; label: string }[] = [
   { value: 'en', label: 'English' },
   { value: 'ar', label: 'العربية' },

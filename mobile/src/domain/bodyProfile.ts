@@ -1,4 +1,4 @@
-import { BodyProfileInputSchema } from '../api/generated/schemas.gen';
+import { BodyProfileInputSchema } from 'wislet-client/schemas';
 import { convertFromMetric, LENGTH_UNITS, WEIGHT_UNITS, type Unit, type UnitSystem } from './units';
 
 export const BODY_FIELD_NAMES = [
@@ -22,7 +22,7 @@ export function isPlausibleValue(name: BodyFieldName, metricValue: number): bool
   return metricValue >= minimum && metricValue <= maximum;
 }
 
-/** Rounded inwards, so both ends are themselves plausible. */
+/** The minimum is rounded up and the maximum down, so both bounds are valid values. */
 export function getPlausibleRange(name: BodyFieldName, unit: Unit): { min: number; max: number } {
   const { minimum, maximum } = BodyProfileInputSchema.properties[name];
   return {

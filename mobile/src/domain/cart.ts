@@ -1,5 +1,5 @@
-import type { Cart } from '../api/generated/types.gen';
-import { addUsd } from './money';
+import { addUsd } from 'wislet-client/money';
+import type { Cart } from 'wislet-client/types';
 
 /** Returns the cart as the server will, so that its totals follow a stepper at once. Quantity 0 removes the line. */
 export function setLineQuantity(cart: Cart, lineId: string, quantity: number): Cart {

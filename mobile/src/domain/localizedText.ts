@@ -1,4 +1,4 @@
-import type { Locale, LocalizedText } from '../api/generated/types.gen';
+import type { Locale, LocalizedText } from 'wislet-client/types';
 
 /** A missing translation falls back to the other language. */
 export function selectTranslation(text: LocalizedText, locale: Locale): string {

@@ -1,5 +1,5 @@
-import type { Order, OrderStatus, Store } from '../api/generated/types.gen';
-import { DAY_MS } from './time';
+import { DAY_MS } from 'wislet-client/time';
+import type { Order, OrderStatus, Store } from 'wislet-client/types';
 
 const OPEN_STATUSES: OrderStatus[] = [
   'placed',

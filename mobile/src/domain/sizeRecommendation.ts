@@ -1,5 +1,5 @@
-import type { Product, SizeChartRow, VariantOptions } from '../api/generated/types.gen';
-import { roundToDecimals } from './numbers';
+import { roundToDecimals } from 'wislet-client/numbers';
+import type { Product, SizeChartRow, VariantOptions } from 'wislet-client/types';
 import { isSelectionInStock } from './variants';
 
 const MEASUREMENT_NAMES = ['chestCm', 'waistCm', 'hipsCm', 'footCm'] as const;

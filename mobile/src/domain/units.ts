@@ -1,4 +1,4 @@
-import { parseDecimal, roundToDecimals } from './numbers';
+import { parseDecimal, roundToDecimals } from 'wislet-client/numbers';
 
 export type UnitSystem = 'metric' | 'imperial';
 export type Unit = 'cm' | 'in' | 'kg' | 'lb';

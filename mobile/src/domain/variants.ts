@@ -1,4 +1,4 @@
-import type { Variant, VariantOptions } from '../api/generated/types.gen';
+import type { Variant, VariantOptions } from 'wislet-client/types';
 
 const LEADING_OPTION_NAMES = ['colour', 'size'];
 

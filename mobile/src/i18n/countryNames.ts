@@ -2,7 +2,7 @@
 import { getName, registerLocale } from 'i18n-iso-countries';
 import arabicNames from 'i18n-iso-countries/langs/ar.json';
 import englishNames from 'i18n-iso-countries/langs/en.json';
-import type { Locale } from '../api/generated/types.gen';
+import type { Locale } from 'wislet-client/types';
 
 registerLocale(arabicNames);
 registerLocale(englishNames);

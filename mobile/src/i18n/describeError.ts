@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import type { ErrorCode } from '../api/generated/types.gen';
+import type { ErrorCode } from 'wislet-client/types';
 import { findProblem } from '../api/problem';
 import { i18n } from './i18n';
 

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import type { Locale } from '../api/generated/types.gen';
+import type { Locale } from 'wislet-client/types';
 import { readDeviceSetting } from '../storage/deviceSettings';
 import ar from './locales/ar.json';
 import en from './locales/en.json';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../api/generated/types.gen';
-import { DAY_MS, getBeirutTime, HOUR_MS, MINUTE_MS } from '../domain/time';
+import { DAY_MS, getBeirutTime, HOUR_MS, MINUTE_MS } from 'wislet-client/time';
+import type { Order } from 'wislet-client/types';
 
 const MAX_RELATIVE_AGE_MS = 7 * DAY_MS;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { CashAmount, LocalizedText, VariantOptions } from '../api/generated/types.gen';
+import { formatCashAmount, formatUsd } from 'wislet-client/money';
+import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
+import type { CashAmount, LocalizedText, VariantOptions } from 'wislet-client/types';
 import { selectTranslation, startsWithArabicLetter } from '../domain/localizedText';
-import { formatCashAmount, formatUsd } from '../domain/money';
-import { formatInternationalPhone } from '../domain/phoneNumbers';
 import { convertFromMetric, type Unit } from '../domain/units';
 import { findSwatchName } from '../theme/swatches';
 import { getCountryName } from './countryNames';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Locale } from '../api/generated/types.gen';
+import type { Locale } from 'wislet-client/types';
 import { parseLocale } from './i18n';
 
 export type Direction = 'ltr' | 'rtl';

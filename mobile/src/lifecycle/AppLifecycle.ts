@@ -5,7 +5,7 @@ import { usePhotoRecovery } from './usePhotoRecovery';
 import { useSignOutCleanup } from './useSignOutCleanup';
 import { useWelcomePrompt } from './useWelcomePrompt';
 
-/** The work that belongs to no screen. It mounts once navigation is ready. */
+/** Runs the app-wide effects. It mounts once navigation is ready. */
 export function AppLifecycle(): null {
   useWelcomePrompt();
   useSignOutCleanup();

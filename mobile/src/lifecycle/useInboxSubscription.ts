@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import type { NotificationKind } from '../api/generated/types.gen';
+import type { NotificationKind } from 'wislet-client/types';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { queryKeys } from '../queries/queryKeys';
 import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices, useSession } from '../context/ServicesContext';
 
-/** Removes what the previous user left outside the app's storage, however the session ended. */
+/** After a sign-out or expiry, stops polling, dismisses notifications and deletes the user's files. */
 export function useSignOutCleanup(): void {
   const { pushGateway, localNotifier, deviceSystem } = useServices();
   const { userId, signOutCount } = useSession();

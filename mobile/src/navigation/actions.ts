@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
-import type { ProductSummary } from '../api/generated/types.gen';
+import type { ProductSummary } from 'wislet-client/types';
 import type { Action } from '../components/ui/EmptyState';
 import type { RootStackParamList } from './types';
 

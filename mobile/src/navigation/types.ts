@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Address, ProductSummary } from '../api/generated/types.gen';
+import type { Address, ProductSummary } from 'wislet-client/types';
 
 export type TabParamList = {
   Home: undefined;

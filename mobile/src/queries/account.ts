@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { deleteAccount, endSession, getCurrentUser, updateCurrentUser } from '../api/generated/sdk.gen';
-import type { Locale, NotificationSettings, User } from '../api/generated/types.gen';
+import { deleteAccount, endSession, getCurrentUser, updateCurrentUser } from 'wislet-client/api';
+import type { Locale, NotificationSettings, User } from 'wislet-client/types';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
@@ -48,7 +48,7 @@ export function useRenameUserMutation(): Mutation<string> {
   });
 }
 
-/** Signing out works offline too, so the server's answer is not awaited. */
+/** Signing out works offline too, so the response is not awaited. */
 export function useSignOut(): () => Promise<void> {
   const { sessionStore, pushGateway } = useServices();
 

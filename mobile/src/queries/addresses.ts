@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createAddress, deleteAddress, listAddresses, updateAddress } from '../api/generated/sdk.gen';
-import type { Address, AddressInput } from '../api/generated/types.gen';
+import { createAddress, deleteAddress, listAddresses, updateAddress } from 'wislet-client/api';
+import type { Address, AddressInput } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { askProductQuestion, getProductChat } from '../api/generated/sdk.gen';
-import type { AiChat } from '../api/generated/types.gen';
+import { askProductQuestion, getProductChat } from 'wislet-client/api';
+import type { AiChat } from 'wislet-client/types';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { queryKeys } from './queryKeys';

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { deleteBodyProfile, getBodyProfile, saveBodyProfile } from '../api/generated/sdk.gen';
-import type { BodyProfile, BodyProfileInput } from '../api/generated/types.gen';
+import { deleteBodyProfile, getBodyProfile, saveBodyProfile } from 'wislet-client/api';
+import type { BodyProfile, BodyProfileInput } from 'wislet-client/types';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { useWriteMutation } from './core/useWriteMutation';

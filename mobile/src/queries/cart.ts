@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { addCartLine, getCart, removeCartLine, updateCartLine } from '../api/generated/sdk.gen';
-import type { Cart, CartLine } from '../api/generated/types.gen';
+import { addCartLine, getCart, removeCartLine, updateCartLine } from 'wislet-client/api';
+import type { Cart, CartLine } from 'wislet-client/types';
 import { useIsSignedIn, useSession } from '../context/ServicesContext';
 import { setLineQuantity } from '../domain/cart';
 import { deletePendingKey } from './checkout';

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { listOrders, placeOrder } from '../api/generated/sdk.gen';
-import type { Order, PlaceOrderData } from '../api/generated/types.gen';
+import { listOrders, placeOrder } from 'wislet-client/api';
+import type { Order, PlaceOrderData } from 'wislet-client/types';
 import { hasErrorCode, isClientError } from '../api/problem';
 import { useSession } from '../context/ServicesContext';
 import type { UserStorage } from '../storage/UserStorage';

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createComment, deleteComment, listComments } from '../api/generated/sdk.gen';
-import type { Comment } from '../api/generated/types.gen';
+import { createComment, deleteComment, listComments } from 'wislet-client/api';
+import type { Comment } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { getExchangeRate, listDeliveryRates } from '../api/generated/sdk.gen';
-import type { Governorate } from '../api/generated/types.gen';
-import { calculateDeliveryUsd } from '../domain/money';
+import { getExchangeRate, listDeliveryRates } from 'wislet-client/api';
+import { calculateDeliveryUsd } from 'wislet-client/money';
+import type { Governorate } from 'wislet-client/types';
 import { queryKeys } from './queryKeys';
 
 export interface DeliveryQuote {

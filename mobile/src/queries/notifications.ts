@@ -4,8 +4,8 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
-} from '../api/generated/sdk.gen';
-import type { Notification } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { Notification } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';

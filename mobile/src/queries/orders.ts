@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { cancelOrder, getInvoicePdf, getOrder, listOrders } from '../api/generated/sdk.gen';
-import type { Order } from '../api/generated/types.gen';
+import { cancelOrder, getInvoicePdf, getOrder, listOrders } from 'wislet-client/api';
+import type { Order } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import type { PdfDocument } from '../services/Sharer';
 import { keepOffline } from './core/persistence';
@@ -18,7 +18,7 @@ export function useOrderListQuery(): PagedQuery<Order> {
   });
 }
 
-/** The newest order that is still on its way, as a list of at most one. */
+/** The newest open order, as a list of at most one. */
 export function useOpenOrderQuery(): PagedQuery<Order> {
   return usePagedQuery({
     queryKey: queryKeys.openOrder,

@@ -7,8 +7,8 @@ import {
   listPosts,
   reportPost,
   unlikePost,
-} from '../api/generated/sdk.gen';
-import type { ListPostsData, Post } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { ListPostsData, Post } from 'wislet-client/types';
 import { staleTimesMs } from './core/createQueryClient';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { updateCachedItems, useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';

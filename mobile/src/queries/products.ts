@@ -7,14 +7,8 @@ import {
   listProducts,
   listSimilarProducts,
   recordProductView,
-} from '../api/generated/sdk.gen';
-import type {
-  Category,
-  ListProductsData,
-  Product,
-  ProductList,
-  ProductSummary,
-} from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { Category, ListProductsData, Product, ProductList, ProductSummary } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
@@ -32,7 +26,7 @@ export function useCategoriesQuery(): UseQueryResult<Category[]> {
   });
 }
 
-/** Returns the categories under parentId, or the roots for null, that have something to show. */
+/** Returns the categories under parentId, or the roots for null, whose hasProducts is true. */
 export function useBrowsableCategories(parentId: string | null): Category[] {
   return (
     useCategoriesQuery().data?.filter((category) => category.parentId === parentId && category.hasProducts) ??
@@ -76,7 +70,7 @@ export function useSimilarProductsQuery(productId: string): UseQueryResult<Produ
   });
 }
 
-/** Feeds the "For you" ranking. A view that fails to send is not worth an error message. */
+/** Records a view for the feed ranking. A failed request shows no error. */
 export function useRecordProductView(productId: string): void {
   const isSignedIn = useIsSignedIn();
 

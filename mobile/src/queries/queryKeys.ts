@@ -1,4 +1,4 @@
-import type { ListPostsData, ListProductsData } from '../api/generated/types.gen';
+import type { ListPostsData, ListProductsData } from 'wislet-client/types';
 
 /** A key starts with its parent's key, so invalidating the parent covers it. */
 export const queryKeys = {

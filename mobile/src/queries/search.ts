@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { listSearchSuggestions, searchProductsByImage } from '../api/generated/sdk.gen';
-import type { ProductSummary } from '../api/generated/types.gen';
+import { listSearchSuggestions, searchProductsByImage } from 'wislet-client/api';
+import type { ProductSummary } from 'wislet-client/types';
 import { useServices, useSession } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';

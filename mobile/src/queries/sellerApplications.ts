@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listSellerApplications, submitSellerApplication } from '../api/generated/sdk.gen';
-import type { Governorate, SellerApplication } from '../api/generated/types.gen';
+import { listSellerApplications, submitSellerApplication } from 'wislet-client/api';
+import type { Governorate, SellerApplication } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
 import { useWriteMutation } from './core/useWriteMutation';

@@ -7,8 +7,8 @@ import {
   listSuggestedShoppers,
   unblockShopper,
   unfollowShopper,
-} from '../api/generated/sdk.gen';
-import type { ShopperProfile, ShopperSummary } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { ShopperProfile, ShopperSummary } from 'wislet-client/types';
 import { staleTimesMs } from './core/createQueryClient';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';

@@ -6,8 +6,8 @@ import {
   resetPassword,
   signInWithPassword,
   signInWithPhone,
-} from '../api/generated/sdk.gen';
-import type { Session, User } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { Session, User } from 'wislet-client/types';
 import { hasErrorCode } from '../api/problem';
 import { useServices } from '../context/ServicesContext';
 import { useLocale } from '../i18n/useLocale';

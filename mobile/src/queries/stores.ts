@@ -6,8 +6,8 @@ import {
   listStores,
   listSuggestedStores,
   unfollowStore,
-} from '../api/generated/sdk.gen';
-import type { Store } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { Store } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createTicket, getTicket, listTickets, replyToTicket } from '../api/generated/sdk.gen';
-import type { SupportTicket } from '../api/generated/types.gen';
+import { createTicket, getTicket, listTickets, replyToTicket } from 'wislet-client/api';
+import type { SupportTicket } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';

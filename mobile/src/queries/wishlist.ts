@@ -7,8 +7,8 @@ import {
   removeWishlistItem,
   renameWishlistCollection,
   saveWishlistItem,
-} from '../api/generated/sdk.gen';
-import type { Wishlist, WishlistCollection, WishlistItem } from '../api/generated/types.gen';
+} from 'wislet-client/api';
+import type { Wishlist, WishlistCollection, WishlistItem } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notification, NotificationKind } from '../api/generated/types.gen';
+import type { Notification, NotificationKind } from 'wislet-client/types';
 import { selectTranslation } from '../domain/localizedText';
 import { i18n, parseLocale } from '../i18n/i18n';
 import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';

@@ -46,7 +46,7 @@ async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<Phot
     return { status: 'cancelled' };
   }
   const uri = await shrinkPhoto(asset.uri);
-  // The picker's full-size copy can hold a GPS position. A file outside the app's cache is not ours to delete.
+  // The picker's full-size copy can hold a GPS position. Only a file in the app's cache directory is deleted.
   if (asset.uri.startsWith(Paths.cache.uri)) {
     new File(asset.uri).delete();
   }

@@ -1,9 +1,9 @@
 import { isAxiosError } from 'axios';
 import { AppState, Platform, type NativeEventSubscription } from 'react-native';
-import { registerDeviceToken, unregisterDeviceToken } from '../api/generated/sdk.gen';
-import type { Notification } from '../api/generated/types.gen';
+import { registerDeviceToken, unregisterDeviceToken } from 'wislet-client/api';
+import { SECOND_MS } from 'wislet-client/time';
+import type { Notification } from 'wislet-client/types';
 import type { SessionStore } from '../api/SessionStore';
-import { SECOND_MS } from '../domain/time';
 import type { BackgroundPolling } from './backgroundPolling';
 import { fetchNewNotifications } from './fetchNewNotifications';
 

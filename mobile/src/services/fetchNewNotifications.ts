@@ -1,5 +1,5 @@
-import { getInboxUpdate } from '../api/generated/sdk.gen';
-import type { Notification } from '../api/generated/types.gen';
+import { getInboxUpdate } from 'wislet-client/api';
+import type { Notification } from 'wislet-client/types';
 import type { SessionStore } from '../api/SessionStore';
 
 const LATEST_ID_KEY = 'latestNotificationId';

@@ -14,7 +14,7 @@ export class UserStorage {
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    // A throttled cache write can arrive after sign-out.
+    // A request that was in flight at sign-out can still write its result.
     if (!this.isErased) {
       await AsyncStorage.setItem(this.keyPrefix + key, value);
     }

@@ -4,7 +4,7 @@ import { IBMPlexSansArabic_500Medium } from '@expo-google-fonts/ibm-plex-sans-ar
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import type { TextStyle } from 'react-native';
-import type { Locale } from '../api/generated/types.gen';
+import type { Locale } from 'wislet-client/types';
 
 export const fontSources = {
   IBMPlexSansArabic_400Regular,

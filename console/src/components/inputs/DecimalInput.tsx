@@ -1,10 +1,10 @@
 import { InputAdornment, TextField } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { InputHelperText, useInput } from 'react-admin';
-import { formatNumber } from '../../domain/formats';
-import { parseDecimal } from '../../domain/numbers';
+import { formatNumber } from 'wislet-client/numbers';
+import { parseDecimal } from 'wislet-client/numbers';
 
-/** Text is what could not be read as a number. */
+/** A string value is input that parseDecimal refused. */
 type FieldValue = number | string | null | undefined;
 
 interface NumberRules {

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import { useNotify } from 'react-admin';
 import { useController, useFormContext } from 'react-hook-form';
-import { uploadImage } from '../../api/generated/sdk.gen';
+import { uploadImage } from 'wislet-client/api';
 
 const TILE_SIZE = { width: 120, height: 120 };
 

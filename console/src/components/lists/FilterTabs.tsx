@@ -1,7 +1,7 @@
 import { Tab, Tabs } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useListFilterContext } from 'react-admin';
-import { formatNumber } from '../../domain/formats';
+import { formatNumber } from 'wislet-client/numbers';
 
 interface FilterTabsProps {
   source: string;

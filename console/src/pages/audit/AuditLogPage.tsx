@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-admin';
-import type { AuditEntry } from '../../api/generated/types.gen';
+import { formatDateTime } from 'wislet-client/time';
+import type { AuditEntry } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
-import { formatDateTime } from '../../domain/formats';
 import { describeAuditDetails } from './auditDetails';
 
 /** The resources that have a page per record. The console and the API use the same names. */

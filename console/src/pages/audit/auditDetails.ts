@@ -1,11 +1,13 @@
-import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from '../../api/generated/types.gen';
-import { formatCount, formatNumber, formatUsd } from '../../domain/formats';
+import { formatUsd } from 'wislet-client/money';
+import { formatNumber } from 'wislet-client/numbers';
+import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from 'wislet-client/types';
+import { formatCount } from '../../domain/formats';
 import { GOVERNORATE_CHOICES } from '../../domain/governorates';
 import { ORDER_STATUSES } from '../../domain/statuses';
 
 const MAX_LISTED_VARIANT_COUNT = 3;
 
-/** The request fields that routes keep in the audit log and that are worth showing. */
+/** The fields of an audit entry's details that the console displays. */
 interface AuditDetails {
   name: string | LocalizedText;
   title: Partial<LocalizedText>;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Broadcast } from '../../api/generated/types.gen';
+import { formatDateTime } from 'wislet-client/time';
+import type { Broadcast } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { LinkButton } from '../../components/LinkButton';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
-import { formatCount, formatDateTime, truncateText } from '../../domain/formats';
+import { formatCount, truncateText } from '../../domain/formats';
 
 // A background job delivers each message, so its row changes after it is sent.
 const QUERY_OPTIONS = { refetchInterval: 2000 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AutocompleteInput, ReferenceInput, required, SelectInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import type { OperatorProductSummary } from '../../api/generated/types.gen';
+import type { OperatorProductSummary } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
 import { StoreInput } from '../../components/inputs/StoreInput';
 import { getPreferredText } from '../../domain/formats';

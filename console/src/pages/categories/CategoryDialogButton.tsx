@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { BooleanInput, SelectInput } from 'react-admin';
-import { CategoryInputSchema } from '../../api/generated/schemas.gen';
-import { createCategory, updateCategory } from '../../api/generated/sdk.gen';
-import type { Category, CategoryInput } from '../../api/generated/types.gen';
+import { createCategory, updateCategory } from 'wislet-client/api';
+import { CategoryInputSchema } from 'wislet-client/schemas';
+import type { Category, CategoryInput } from 'wislet-client/types';
 import { useCategoriesQuery } from '../../api/queries';
 import { EditDialogButton } from '../../components/EditDialogButton';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';

@@ -1,7 +1,7 @@
 import { Box, Card, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import type { Category } from '../../api/generated/types.gen';
+import type { Category } from 'wislet-client/types';
 import { useCategoriesQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { Page } from '../../components/Page';

@@ -1,6 +1,6 @@
 import { Skeleton, Typography } from '@mui/material';
 import { lazy, Suspense, type ReactElement } from 'react';
-import type { OrderStatus } from '../../api/generated/types.gen';
+import type { OrderStatus } from 'wislet-client/types';
 import { useDashboardQuery, useDeliveryRatesQuery, useSettingsQuery } from '../../api/queries';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
 import { LinkButton } from '../../components/LinkButton';

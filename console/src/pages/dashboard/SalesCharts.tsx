@@ -1,10 +1,11 @@
 import { Typography, useTheme } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from 'recharts';
-import type { DailySales } from '../../api/generated/types.gen';
+import { formatUsd } from 'wislet-client/money';
+import { formatNumber } from 'wislet-client/numbers';
+import type { DailySales } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
 import { Section } from '../../components/Section';
-import { formatNumber, formatUsd } from '../../domain/formats';
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', day: 'numeric', month: 'short' });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useGetList } from 'react-admin';
-import type { Store } from '../../api/generated/types.gen';
+import type { Store } from 'wislet-client/types';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { getListPath } from '../../domain/paths';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import type { CatalogImportSummary, ImportChanges } from '../../api/generated/types.gen';
+import { formatNumber } from 'wislet-client/numbers';
+import { formatDateTime } from 'wislet-client/time';
+import type { CatalogImportSummary, ImportChanges } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { LinkButton } from '../../components/LinkButton';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDateTime, formatNumber } from '../../domain/formats';
 import { IMPORT_STATUSES } from '../../domain/statuses';
 
 function createChangeColumn(label: string, name: keyof ImportChanges): Column<CatalogImportSummary> {

@@ -1,13 +1,15 @@
 import { Box, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
-import type { CatalogImport, ImportReport } from '../../api/generated/types.gen';
+import { formatUsd } from 'wislet-client/money';
+import { formatNumber } from 'wislet-client/numbers';
+import type { CatalogImport, ImportReport } from 'wislet-client/types';
 import { CategoryName } from '../../components/CategoryName';
 import { Columns } from '../../components/Columns';
 import { FactList } from '../../components/FactList';
 import { PlainTable } from '../../components/lists/PlainTable';
 import type { Column } from '../../components/lists/RecordTable';
 import { Section } from '../../components/Section';
-import { formatCount, formatNumber, formatUsd } from '../../domain/formats';
+import { formatCount } from '../../domain/formats';
 
 const FORMAT_NAMES: Record<ImportReport['format'], string> = {
   shopify: 'Shopify',

@@ -2,8 +2,8 @@ import { UploadFileOutlined } from '@mui/icons-material';
 import { Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { FileInput, required, TextField, useRedirect } from 'react-admin';
-import { VariantInputSchema } from '../../api/generated/schemas.gen';
-import { previewCatalogImport } from '../../api/generated/sdk.gen';
+import { previewCatalogImport } from 'wislet-client/api';
+import { VariantInputSchema } from 'wislet-client/schemas';
 import { RequestError } from '../../api/RequestError';
 import { ActionForm, SubmitBar } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
@@ -21,7 +21,7 @@ interface ImportValues {
   defaultStock: number;
 }
 
-// The multiplier has no default: a file in another currency must never be taken for dollars.
+// priceMultiplier has no default, because 1 would import prices in another currency as USD.
 const INITIAL_VALUES: ImportValues = {
   file: null,
   storeName: '',

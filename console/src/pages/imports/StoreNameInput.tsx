@@ -2,7 +2,7 @@ import { Autocomplete, TextField } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useGetList } from 'react-admin';
 import { useController } from 'react-hook-form';
-import type { Store } from '../../api/generated/types.gen';
+import type { Store } from 'wislet-client/types';
 
 /** Suggests the existing stores, and accepts a new name. */
 export function StoreNameInput(): ReactElement {

@@ -1,8 +1,8 @@
 import { FileDownloadOutlined } from '@mui/icons-material';
 import type { AxiosResponse } from 'axios';
 import type { ReactElement } from 'react';
-import { exportCourierSheet, getInvoicePdf } from '../../api/generated/sdk.gen';
-import type { ExportCourierSheetData } from '../../api/generated/types.gen';
+import { exportCourierSheet, getInvoicePdf } from 'wislet-client/api';
+import type { ExportCourierSheetData } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 
 /** The request needs the bearer token, so a plain link cannot download the file. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import { AddressCorrectionSchema } from '../../api/generated/schemas.gen';
-import { correctOrderAddress } from '../../api/generated/sdk.gen';
-import type { AddressFields, OperatorOrder } from '../../api/generated/types.gen';
+import { correctOrderAddress } from 'wislet-client/api';
+import { AddressCorrectionSchema } from 'wislet-client/schemas';
+import type { AddressFields, OperatorOrder } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
 import { DialogButton } from '../../components/DialogButton';
 import { FactList } from '../../components/FactList';

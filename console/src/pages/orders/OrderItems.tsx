@@ -1,9 +1,9 @@
 import { Divider, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import type { Order } from '../../api/generated/types.gen';
+import { formatCashAmount, formatUsd } from 'wislet-client/money';
+import type { Order } from 'wislet-client/types';
 import { FactList } from '../../components/FactList';
 import { Notice } from '../../components/Notice';
-import { formatCashAmount, formatUsd } from '../../domain/formats';
 import { OrderLineLabel } from './OrderLineLabel';
 
 /** An order's lines by store, its totals and the cash to collect. */

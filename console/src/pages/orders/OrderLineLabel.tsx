@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { OrderLine, PurchaseLine } from '../../api/generated/types.gen';
+import type { OrderLine, PurchaseLine } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { getPreferredText } from '../../domain/formats';
 

@@ -1,7 +1,7 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 
 export function OrderLinks({ orders }: { orders: Pick<Order, 'id' | 'number'>[] }): ReactElement {
   return (

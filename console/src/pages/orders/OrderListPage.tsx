@@ -1,7 +1,7 @@
 import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DateInput, SelectInput, useListFilterContext } from 'react-admin';
-import type { OperatorOrder } from '../../api/generated/types.gen';
+import type { OperatorOrder } from 'wislet-client/types';
 import { useDashboardQuery } from '../../api/queries';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable } from '../../components/lists/RecordTable';

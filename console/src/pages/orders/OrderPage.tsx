@@ -1,7 +1,8 @@
 import { Stack, Step, StepLabel, Stepper } from '@mui/material';
 import type { ReactElement } from 'react';
-import { changeOrderStatus } from '../../api/generated/sdk.gen';
-import type { OperatorOrder, OrderStatus, OrderStatusChange } from '../../api/generated/types.gen';
+import { changeOrderStatus } from 'wislet-client/api';
+import { formatDate, formatDateTime } from 'wislet-client/time';
+import type { OperatorOrder, OrderStatus, OrderStatusChange } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { ItemLabel } from '../../components/ItemLabel';
@@ -10,7 +11,6 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { formatDate, formatDateTime } from '../../domain/formats';
 import { ORDER_STATUSES } from '../../domain/statuses';
 import { InvoiceButton } from './DownloadButtons';
 import { OrderAddress } from './OrderAddress';

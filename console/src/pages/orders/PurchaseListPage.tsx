@@ -2,8 +2,8 @@ import { PrintOutlined } from '@mui/icons-material';
 import { Button, Card } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getPurchaseList } from '../../api/generated/sdk.gen';
-import type { PurchaseLine, StorePurchases } from '../../api/generated/types.gen';
+import { getPurchaseList } from 'wislet-client/api';
+import type { PurchaseLine, StorePurchases } from 'wislet-client/types';
 import { FORM_QUERY_OPTIONS } from '../../api/queries';
 import { DialogButton } from '../../components/DialogButton';
 import { EmptyState } from '../../components/EmptyState';
@@ -47,7 +47,7 @@ function PurchaseActions({ stores }: { stores: StorePurchases[] }): ReactElement
 }
 
 export function PurchaseListPage(): ReactElement {
-  // An order confirmed while the operator is on a supplier's site must not join the list unseen.
+  // A refetch on window focus would add orders whose lines the operator has not purchased.
   const purchasesQuery = useQuery({
     ...FORM_QUERY_OPTIONS,
     queryKey: ['purchase-list'],

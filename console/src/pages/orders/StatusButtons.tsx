@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { BulkStatusUpdateSchema } from '../../api/generated/schemas.gen';
-import type { OrderStatus } from '../../api/generated/types.gen';
+import { BulkStatusUpdateSchema } from 'wislet-client/schemas';
+import type { OrderStatus } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
 import { ContentInput } from '../../components/inputs/ContentInput';
@@ -24,7 +24,7 @@ interface StatusButtonsProps {
   onChange: (status: OrderStatus, reason?: string) => Promise<string | undefined>;
 }
 
-/** The next step takes one click; ending an order asks first. */
+/** A forward transition is a button; a transition that voids the order opens a confirmation dialog. */
 export function StatusButtons({ subject, nextStatuses, onChange }: StatusButtonsProps): ReactElement[] {
   return nextStatuses.toReversed().map((status) => {
     const dialog = ENDING_DIALOGS[status];

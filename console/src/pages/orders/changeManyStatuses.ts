@@ -1,5 +1,5 @@
-import { changeOrderStatuses } from '../../api/generated/sdk.gen';
-import type { ChangeOrderStatusesData } from '../../api/generated/types.gen';
+import { changeOrderStatuses } from 'wislet-client/api';
+import type { ChangeOrderStatusesData } from 'wislet-client/types';
 import { RequestError } from '../../api/RequestError';
 import { formatCount } from '../../domain/formats';
 

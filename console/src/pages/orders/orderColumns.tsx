@@ -1,9 +1,11 @@
 import { Stack } from '@mui/material';
-import type { OperatorOrder } from '../../api/generated/types.gen';
+import { formatUsd } from 'wislet-client/money';
+import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
+import { formatDateTime } from 'wislet-client/time';
+import type { OperatorOrder } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import type { Column } from '../../components/lists/RecordTable';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDateTime, formatPhone, formatUsd } from '../../domain/formats';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 import { ORDER_STATUSES } from '../../domain/statuses';
 
@@ -21,7 +23,10 @@ export const ORDER_COLUMNS: Column<OperatorOrder>[] = [
   {
     label: 'Recipient',
     render: ({ addressSnapshot: { recipientName, phone } }) => (
-      <ItemLabel title={recipientName || 'Deleted account'} details={[formatPhone(phone)]} />
+      <ItemLabel
+        title={recipientName || 'Deleted account'}
+        details={[phone && formatInternationalPhone(phone)]}
+      />
     ),
   },
   {

@@ -1,8 +1,9 @@
 import { Avatar, Box, Divider, Link, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useListContext } from 'react-admin';
-import { removePost, restorePost } from '../../api/generated/sdk.gen';
-import type { ReportedPost } from '../../api/generated/types.gen';
+import { removePost, restorePost } from 'wislet-client/api';
+import { formatDateTime } from 'wislet-client/time';
+import type { ReportedPost } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { Columns } from '../../components/Columns';
 import { DialogButton } from '../../components/DialogButton';
@@ -11,7 +12,7 @@ import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
 import { UserText } from '../../components/UserText';
-import { formatCount, formatDateTime, formatShopperName, getPreferredText } from '../../domain/formats';
+import { formatCount, formatShopperName, getPreferredText } from '../../domain/formats';
 
 function PostContent({ post }: { post: ReportedPost }): ReactElement {
   return (

@@ -2,7 +2,7 @@ import { Add, DeleteOutline } from '@mui/icons-material';
 import { Box, Button, IconButton } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { ProductInputSchema } from '../../api/generated/schemas.gen';
+import { ProductInputSchema } from 'wislet-client/schemas';
 import { Columns } from '../../components/Columns';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 import { Section } from '../../components/Section';

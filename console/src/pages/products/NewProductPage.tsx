@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLocation, useRedirect } from 'react-admin';
-import { createProduct } from '../../api/generated/sdk.gen';
+import { createProduct } from 'wislet-client/api';
 import { ActionForm } from '../../components/ActionForm';
 import { Page } from '../../components/Page';
 import { assertValidOptions } from './assertValidOptions';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import type { OperatorProductSummary, ProductIssue } from '../../api/generated/types.gen';
+import { formatUsd } from 'wislet-client/money';
+import { formatNumber } from 'wislet-client/numbers';
+import type { OperatorProductSummary, ProductIssue } from 'wislet-client/types';
 import { CategoryName } from '../../components/CategoryName';
 import { CategoryInput } from '../../components/inputs/CategoryInput';
 import { StoreInput } from '../../components/inputs/StoreInput';
@@ -11,7 +13,7 @@ import { ResourceList } from '../../components/lists/ResourceList';
 import { SearchFilter } from '../../components/lists/SearchFilter';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatNumber, formatUsd, getPreferredText } from '../../domain/formats';
+import { getPreferredText } from '../../domain/formats';
 import { getSaleStatus } from '../../domain/statuses';
 import { ProductSelectionBar } from './ProductSelectionBar';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { changeVariants, getOperatorProduct, updateProduct } from '../../api/generated/sdk.gen';
-import type { OperatorProduct, VariantChange } from '../../api/generated/types.gen';
+import { changeVariants, getOperatorProduct, updateProduct } from 'wislet-client/api';
+import type { OperatorProduct, VariantChange } from 'wislet-client/types';
 import { FORM_QUERY_OPTIONS, useRecordQuery } from '../../api/queries';
 import { RequestError } from '../../api/RequestError';
 import { ActionForm } from '../../components/ActionForm';
@@ -85,7 +85,7 @@ export function ProductPage(): ReactElement {
 
   return (
     <QueryBoundary query={productQuery}>
-      {/* The key starts the editor afresh once a save has changed the stored values. */}
+      {/* The key remounts the editor once a save has changed the stored values. */}
       {(product) => <ProductEditor key={JSON.stringify(convertToValues(product))} product={product} />}
     </QueryBoundary>
   );

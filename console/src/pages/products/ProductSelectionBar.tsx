@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useListFilterContext } from 'react-admin';
-import { applySizeChart, moveProductsToCategory } from '../../api/generated/sdk.gen';
-import type { OperatorProductSummary, ProductIssue, SizeLabelRow } from '../../api/generated/types.gen';
+import { applySizeChart, moveProductsToCategory } from 'wislet-client/api';
+import type { OperatorProductSummary, ProductIssue, SizeLabelRow } from 'wislet-client/types';
 import { RequestError } from '../../api/RequestError';
 import { DialogButton } from '../../components/DialogButton';
 import { CategoryInput } from '../../components/inputs/CategoryInput';

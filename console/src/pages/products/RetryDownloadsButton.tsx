@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { retryImageDownloads } from '../../api/generated/sdk.gen';
+import { retryImageDownloads } from 'wislet-client/api';
 import { ActionButton } from '../../components/ActionButton';
 import { formatCount } from '../../domain/formats';
 

@@ -3,7 +3,7 @@ import { Box, Button, IconButton, Pagination, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { VariantInputSchema } from '../../api/generated/schemas.gen';
+import { VariantInputSchema } from 'wislet-client/schemas';
 import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Section } from '../../components/Section';

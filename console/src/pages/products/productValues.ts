@@ -5,7 +5,7 @@ import type {
   SizeLabelRow,
   VariantChange,
   VariantInput,
-} from '../../api/generated/types.gen';
+} from 'wislet-client/types';
 import { pickChangedFields } from '../../domain/changes';
 import { capitalizeText } from '../../domain/formats';
 import { buildSizeChart, listSizeRows } from './sizeRows';

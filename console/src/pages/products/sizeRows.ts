@@ -4,7 +4,7 @@ import type {
   ProductUpdate,
   SizeChartRow,
   SizeLabelRow,
-} from '../../api/generated/types.gen';
+} from 'wislet-client/types';
 
 function getSizeLabel(variant: OperatorVariant): string {
   return variant.options.size ?? 'One size';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import type { SellerApplication } from '../../api/generated/types.gen';
+import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
+import { formatDate } from 'wislet-client/time';
+import type { SellerApplication } from 'wislet-client/types';
 import { CategoryName } from '../../components/CategoryName';
 import { ItemLabel } from '../../components/ItemLabel';
 import { FilterTabs } from '../../components/lists/FilterTabs';
@@ -7,7 +9,6 @@ import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDate, formatPhone } from '../../domain/formats';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 import { APPLICATION_STATUSES } from '../../domain/statuses';
 
@@ -19,7 +20,7 @@ const COLUMNS: Column<SellerApplication>[] = [
         imageUrl={logoUrl}
         title={businessName}
         to={`/seller-applications/${id}`}
-        details={[formatPhone(phone)]}
+        details={[formatInternationalPhone(phone)]}
       />
     ),
   },

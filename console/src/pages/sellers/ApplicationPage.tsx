@@ -1,6 +1,7 @@
 import { Avatar, Link } from '@mui/material';
 import type { ReactElement } from 'react';
-import type { SellerApplication } from '../../api/generated/types.gen';
+import { formatDate, formatDateTime } from 'wislet-client/time';
+import type { SellerApplication } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { CategoryName } from '../../components/CategoryName';
 import { Columns } from '../../components/Columns';
@@ -11,7 +12,6 @@ import { PhoneLink } from '../../components/PhoneLink';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
-import { formatDate, formatDateTime } from '../../domain/formats';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 import { getListPath } from '../../domain/paths';
 import { APPLICATION_STATUSES } from '../../domain/statuses';

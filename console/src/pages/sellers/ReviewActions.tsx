@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ApprovalSchema } from '../../api/generated/schemas.gen';
 import {
   approveSellerApplication,
   rejectSellerApplication,
   reviewSellerApplication,
-} from '../../api/generated/sdk.gen';
-import type { SellerApplication } from '../../api/generated/types.gen';
+} from 'wislet-client/api';
+import { ApprovalSchema } from 'wislet-client/schemas';
+import type { SellerApplication } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
 import { ContentInput } from '../../components/inputs/ContentInput';

@@ -1,8 +1,8 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
-import { SettingsSchema } from '../../api/generated/schemas.gen';
-import { updateSettings } from '../../api/generated/sdk.gen';
-import type { Settings } from '../../api/generated/types.gen';
+import { updateSettings } from 'wislet-client/api';
+import { SettingsSchema } from 'wislet-client/schemas';
+import type { Settings } from 'wislet-client/types';
 import { useSettingsQuery } from '../../api/queries';
 import { ActionForm, SubmitBar } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { PendingDeletion } from '../../api/generated/types.gen';
+import { formatDate, formatDateTime } from 'wislet-client/time';
+import type { PendingDeletion } from 'wislet-client/types';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
-import { formatDate, formatDateTime } from '../../domain/formats';
 import { OrderLinks } from '../orders/OrderLinks';
 
 const COLUMNS: Column<PendingDeletion>[] = [

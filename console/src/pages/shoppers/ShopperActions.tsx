@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRedirect } from 'react-admin';
-import { deleteShopperAccount, reinstateShopper, suspendShopper } from '../../api/generated/sdk.gen';
-import type { OperatorShopper } from '../../api/generated/types.gen';
+import { deleteShopperAccount, reinstateShopper, suspendShopper } from 'wislet-client/api';
+import type { OperatorShopper } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
 

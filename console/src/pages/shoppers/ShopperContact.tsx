@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Locale, User } from '../../api/generated/types.gen';
+import type { Locale, User } from 'wislet-client/types';
 import { FactList } from '../../components/FactList';
 import { PhoneLink } from '../../components/PhoneLink';
 

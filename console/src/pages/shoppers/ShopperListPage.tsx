@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import type { OperatorShopper } from '../../api/generated/types.gen';
+import { formatNumber } from 'wislet-client/numbers';
+import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
+import { formatDate } from 'wislet-client/time';
+import type { OperatorShopper } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
@@ -7,7 +10,7 @@ import { ResourceList } from '../../components/lists/ResourceList';
 import { SearchFilter } from '../../components/lists/SearchFilter';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDate, formatNumber, formatPhone, formatShopperName } from '../../domain/formats';
+import { formatShopperName } from '../../domain/formats';
 import { getShopperStatus } from '../../domain/statuses';
 
 const STATES = { active: { label: 'Active' }, suspended: { label: 'Suspended' } };
@@ -19,7 +22,7 @@ const COLUMNS: Column<OperatorShopper>[] = [
       <ItemLabel
         title={formatShopperName(shopper)}
         to={`/shoppers/${shopper.id}`}
-        details={[shopper.email, shopper.phone && formatPhone(shopper.phone)]}
+        details={[shopper.email, shopper.phone && formatInternationalPhone(shopper.phone)]}
       />
     ),
   },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { OperatorShopper } from '../../api/generated/types.gen';
+import { formatDate } from 'wislet-client/time';
+import type { OperatorShopper } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
@@ -7,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { formatCount, formatDate, formatShopperName } from '../../domain/formats';
+import { formatCount, formatShopperName } from '../../domain/formats';
 import { getShopperStatus } from '../../domain/statuses';
 import { ORDER_COLUMNS } from '../orders/orderColumns';
 import { ShopperActions } from './ShopperActions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AutocompleteInput, BooleanInput } from 'react-admin';
-import { StoreInputSchema } from '../../api/generated/schemas.gen';
-import { createStore, updateStore } from '../../api/generated/sdk.gen';
-import type { Store } from '../../api/generated/types.gen';
+import { createStore, updateStore } from 'wislet-client/api';
+import { StoreInputSchema } from 'wislet-client/schemas';
+import type { Store } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
 import { EditDialogButton } from '../../components/EditDialogButton';
 import { ContentInput } from '../../components/inputs/ContentInput';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import type { Store } from '../../api/generated/types.gen';
+import { formatNumber } from 'wislet-client/numbers';
+import type { Store } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
@@ -8,7 +9,6 @@ import { SearchFilter } from '../../components/lists/SearchFilter';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
 import { getCountryName } from '../../domain/countries';
-import { formatNumber } from '../../domain/formats';
 import { getListPath } from '../../domain/paths';
 import { StoreDialogButton } from './StoreDialogButton';
 

@@ -2,7 +2,7 @@ import { BrokenImageOutlined } from '@mui/icons-material';
 import { Avatar, Box, ButtonBase, Dialog, Skeleton } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { getPrivateImage } from '../../api/generated/sdk.gen';
+import { getPrivateImage } from 'wislet-client/api';
 
 const THUMBNAIL_SIZE = { width: 96, height: 96 };
 

@@ -1,13 +1,13 @@
 import { Stack, Typography } from '@mui/material';
 import { useState, type ReactElement } from 'react';
-import { TicketReplyInputSchema } from '../../api/generated/schemas.gen';
-import { answerTicket } from '../../api/generated/sdk.gen';
-import type { OperatorTicket, TicketReply } from '../../api/generated/types.gen';
+import { answerTicket } from 'wislet-client/api';
+import { TicketReplyInputSchema } from 'wislet-client/schemas';
+import { formatDateTime } from 'wislet-client/time';
+import type { OperatorTicket, TicketReply } from 'wislet-client/types';
 import { ActionForm, SubmitButton } from '../../components/ActionForm';
 import { ContentInput } from '../../components/inputs/ContentInput';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
-import { formatDateTime } from '../../domain/formats';
 import { PrivatePhoto } from './PrivatePhoto';
 
 const STYLES_BY_SENDER = {

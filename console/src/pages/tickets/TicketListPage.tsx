@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import type { OperatorTicket } from '../../api/generated/types.gen';
+import { formatDateTime } from 'wislet-client/time';
+import type { OperatorTicket } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDateTime, formatShopperName, truncateText } from '../../domain/formats';
+import { formatShopperName, truncateText } from '../../domain/formats';
 import { TICKET_STATUSES } from '../../domain/statuses';
 
 const DEFAULT_FILTER = { status: 'open' };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RegistrationSchema } from '../../api/generated/schemas.gen';
+import { RegistrationSchema } from 'wislet-client/schemas';
 import { FormTextField, type FormFieldProps } from './FormTextField';
 
 export function DisplayNameField<Values extends FieldValues>(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Governorate } from '../../api/generated/types.gen';
+import type { Governorate } from 'wislet-client/types';
 import { FormPickerField } from './FormPickerField';
 import type { FormFieldProps } from './FormTextField';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isLebaneseMobile, isLebanesePhone } from '../../domain/phoneNumbers';
+import { isLebaneseMobile, isLebanesePhone } from 'wislet-client/phoneNumbers';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../ui/AppText';
 import { FormTextField, type FormFieldProps } from './FormTextField';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import type { AddressFields } from '../../api/generated/types.gen';
+import type { AddressFields } from 'wislet-client/types';
 import { AppText } from '../ui/AppText';
 import { IconCircle } from '../ui/IconCircle';
 import { Card, Column, Row } from '../ui/layout';

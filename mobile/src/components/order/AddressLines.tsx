@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AddressFields } from '../../api/generated/types.gen';
+import type { AddressFields } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderLine } from '../../api/generated/types.gen';
+import type { OrderLine } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Thumbnail } from '../product/Thumbnail';
 import { AppText } from '../ui/AppText';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { HeroCard } from '../ui/HeroCard';
 import { ORDER_STATUS_ICONS } from './orderStatusIcons';
 
-/** For an order on its way: when it arrives and the cash to prepare. */
+/** Shows an open order's arrivalWindow and cashDue. */
 export function OrderHero({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { formatCash } = useFormatters();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card, Divider } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';

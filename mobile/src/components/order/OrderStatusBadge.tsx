@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderStatus } from '../../api/generated/types.gen';
+import type { OrderStatus } from 'wislet-client/types';
 import type { Tone } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 

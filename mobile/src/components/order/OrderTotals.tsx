@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { convertGramsToKg } from '../../domain/money';
+import { convertGramsToKg } from 'wislet-client/money';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { DeliveryQuote } from '../../queries/delivery';
 import { AppText } from '../ui/AppText';

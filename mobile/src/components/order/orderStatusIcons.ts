@@ -1,4 +1,4 @@
-import type { OrderStatus } from '../../api/generated/types.gen';
+import type { OrderStatus } from 'wislet-client/types';
 import type { IconName } from '../ui/Icon';
 
 export const ORDER_STATUS_ICONS: Record<OrderStatus, IconName> = {

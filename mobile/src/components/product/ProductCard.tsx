@@ -1,8 +1,8 @@
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ProductSummary } from '../../api/generated/types.gen';
-import { calculateDiscountPercent } from '../../domain/money';
+import { calculateDiscountPercent } from 'wislet-client/money';
+import type { ProductSummary } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOpenProduct } from '../../navigation/actions';
 import { colors, radii, shadows, spacing } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { ProductSummary } from '../../api/generated/types.gen';
+import type { ProductSummary } from 'wislet-client/types';
 import { radii, spacing } from '../../theme/tokens';
 import { Column, Row } from '../ui/layout';
 import { PagedList, type PagedListProps } from '../ui/PagedList';

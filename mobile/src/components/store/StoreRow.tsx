@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Store } from '../../api/generated/types.gen';
+import type { Store } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Avatar } from '../ui/Avatar';
 import { LinkRow } from '../ui/ListRow';

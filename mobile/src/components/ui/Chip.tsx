@@ -45,7 +45,7 @@ export function Chip({
   );
 }
 
-/** Scrolls sideways, out to the edges of a padded screen. */
+/** A horizontal ScrollView whose negative margin cancels the screen's padding. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView

@@ -15,7 +15,7 @@ interface QueryFallbackProps<Data> {
   skeleton?: ReactElement;
 }
 
-/** What stands in for a query that has no data: its skeleton, or why it failed. */
+/** Renders the loading or error state of a query that has no data. */
 export function QueryFallback({
   query,
   skeleton = <ScreenSkeleton />,
@@ -70,7 +70,7 @@ interface QueryBoundaryProps<Data> extends QueryFallbackProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data outlives a failed refetch, unless the server says that it is gone. */
+/** Renders cached data after a failed refetch, unless the error is not_found. */
 export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>): ReactNode {
   if (query.data === undefined || hasErrorCode(query.error, 'not_found')) {
     return <QueryFallback query={query} skeleton={skeleton} />;

@@ -1,7 +1,7 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { GetPublicImageData } from '../../api/generated/types.gen';
+import type { GetPublicImageData } from 'wislet-client/types';
 import { useServices } from '../../context/ServicesContext';
 import { colors } from '../../theme/tokens';
 import { Icon } from './Icon';

@@ -20,7 +20,7 @@ export function useRefreshControl(
 
   return (
     refetch && (
-      // Offline, a refetch waits for the connection, and the spinner must not.
+      // Offline, a refetch is paused and its promise stays pending, so the spinner is hidden.
       <RefreshControl
         refreshing={isRefreshing && isOnline}
         onRefresh={handleRefresh}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CollectionInputSchema } from '../../api/generated/schemas.gen';
-import type { WishlistCollection } from '../../api/generated/types.gen';
+import { CollectionInputSchema } from 'wislet-client/schemas';
+import type { WishlistCollection } from 'wislet-client/types';
 import { useSaveCollectionMutation } from '../../queries/wishlist';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitFooter } from '../forms/SubmitFooter';

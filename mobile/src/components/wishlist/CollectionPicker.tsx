@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WishlistCollection } from '../../api/generated/types.gen';
+import type { WishlistCollection } from 'wislet-client/types';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMoveItemMutation, useWishlistQuery } from '../../queries/wishlist';
 import { Thumbnail } from '../product/Thumbnail';

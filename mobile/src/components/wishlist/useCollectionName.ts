@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { WishlistCollection } from '../../api/generated/types.gen';
+import type { WishlistCollection } from 'wislet-client/types';
 
 /** The default collection's name is translated; the shopper named the others. */
 export function useCollectionName(): (collection: WishlistCollection) => string {

@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from 'wislet-client/time';
 import { isClientError } from '../../api/problem';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
 
 const MAX_RETRY_COUNT = 1;
 
@@ -27,7 +27,7 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
         staleTime: staleTimesMs.live,
         retry: (failureCount, error) => !isClientError(error) && failureCount < MAX_RETRY_COUNT,
       },
-      // Offline, a write fails at once; by default it would be sent later, when the shopper has moved on.
+      // The default networkMode would queue an offline mutation and send it on reconnection.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({

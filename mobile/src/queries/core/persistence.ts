@@ -1,19 +1,17 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type {
   AsyncStorage,
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from 'wislet-client/time';
 import type { UserStorage } from '../../storage/UserStorage';
+import { CACHE_FORMAT_VERSION, deserializeCache, type StoredQuery } from './cacheFormat';
 
 // A character takes at most 3 bytes in UTF-8, which keeps the value under Android's 2 MB row limit.
 const MAX_CACHE_LENGTH = 650_000;
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
-
-type StoredQuery = DehydratedState['queries'][number];
 
 /** Spread it into a query's options to make the query readable offline. A list keeps its first pageCount pages. */
 export function keepOffline(pageCount = 2): { meta: { offlinePageCount: number }; gcTime: number } {
@@ -47,7 +45,11 @@ export function serializeCache(client: PersistedClient): string {
       remainingLength -= length;
     }
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return JSON.stringify({
+    ...client,
+    formatVersion: CACHE_FORMAT_VERSION,
+    clientState: { mutations: [], queries },
+  });
 }
 
 export function createPersistOptions(
@@ -62,10 +64,13 @@ export function createPersistOptions(
   };
   return {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queryCache',
+      serialize: serializeCache,
+      deserialize: deserializeCache,
+    }),
     maxAge: MAX_CACHE_AGE_MS,
-    // Another version of the app may expect other response shapes.
-    buster: Constants.expoConfig?.version,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>

@@ -48,7 +48,7 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam || undefined)).data,
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    // A refetch downloads every loaded page again, and would move a long list under the shopper's thumb.
+    // A refetch downloads every loaded page again, and would shift a long list's scroll position.
     refetchOnWindowFocus: (query) => (query.state.data?.pages.length ?? 0) <= 1,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);

@@ -1,9 +1,9 @@
 import type { AxiosProgressEvent } from 'axios';
 import { useState } from 'react';
-import { uploadImage } from '../../api/generated/sdk.gen';
-import type { MediaPurpose } from '../../api/generated/types.gen';
+import { uploadImage } from 'wislet-client/api';
+import { MINUTE_MS } from 'wislet-client/time';
+import type { MediaPurpose } from 'wislet-client/types';
 import { useServices } from '../../context/ServicesContext';
-import { MINUTE_MS } from '../../domain/time';
 import type { FormFilePart } from '../../services/PhotoPicker';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;

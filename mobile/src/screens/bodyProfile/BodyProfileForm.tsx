@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BodyProfile, BodyProfileInput } from '../../api/generated/types.gen';
+import type { BodyProfile, BodyProfileInput } from 'wislet-client/types';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useGridItemWidth } from '../../components/product/ProductGrid';

@@ -14,7 +14,7 @@ export function BodyProfileScreen({ navigation, route }: ScreenProps<'BodyProfil
   const profileQuery = useBodyProfileQuery();
   const productId = route.params?.productId;
 
-  function leaveAfterSave(): void {
+  function navigateAfterSave(): void {
     if (productId === undefined) {
       showToast({ message: t('bodyProfile.saved') });
       navigation.goBack();
@@ -30,5 +30,5 @@ export function BodyProfileScreen({ navigation, route }: ScreenProps<'BodyProfil
       </Screen>
     );
   }
-  return <BodyProfileForm profile={profileQuery.data} onSaved={leaveAfterSave} />;
+  return <BodyProfileForm profile={profileQuery.data} onSaved={navigateAfterSave} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { BodyProfileInput } from '../../api/generated/types.gen';
+import type { BodyProfileInput } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { TextField } from '../../components/ui/TextField';
 import { getPlausibleRange, isPlausibleValue, type BodyFieldName } from '../../domain/bodyProfile';

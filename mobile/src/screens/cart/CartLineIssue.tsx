@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CartLine } from '../../api/generated/types.gen';
+import type { CartLine } from 'wislet-client/types';
 import { Notice } from '../../components/ui/Notice';
 import { TextLink } from '../../components/ui/TextLink';
 import { useFormatters } from '../../i18n/useFormatters';

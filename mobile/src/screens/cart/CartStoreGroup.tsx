@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import type { CartLine } from '../../api/generated/types.gen';
+import type { CartLine } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Card, Divider, Row } from '../../components/ui/layout';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Cart } from '../../api/generated/types.gen';
+import { addUsd } from 'wislet-client/money';
+import type { Cart } from 'wislet-client/types';
 import { OrderTotals } from '../../components/order/OrderTotals';
 import { Card } from '../../components/ui/layout';
-import { addUsd } from '../../domain/money';
 import { useAddressesQuery } from '../../queries/addresses';
 import { useDeliveryQuote } from '../../queries/delivery';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Address } from '../../api/generated/types.gen';
+import type { Address } from 'wislet-client/types';
 import { AddressCard } from '../../components/order/AddressCard';
 import { Button } from '../../components/ui/Button';
 import { IconCircle } from '../../components/ui/IconCircle';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../api/generated/types.gen';
+import { addUsd } from 'wislet-client/money';
+import type { Order } from 'wislet-client/types';
 import { hasErrorCode } from '../../api/problem';
 import { EmptyCart } from '../../components/order/EmptyCart';
 import { Button } from '../../components/ui/Button';
@@ -14,7 +15,6 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TextLink } from '../../components/ui/TextLink';
-import { addUsd } from '../../domain/money';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createOrderConfirmationAction } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Cart } from '../../api/generated/types.gen';
+import { calculateCashAmount } from 'wislet-client/money';
+import type { Cart } from 'wislet-client/types';
 import { LineItemRow } from '../../components/order/LineItemRow';
 import { OrderTotals } from '../../components/order/OrderTotals';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/layout';
 import { Notice } from '../../components/ui/Notice';
-import { calculateCashAmount } from '../../domain/money';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLbpPerUsd, type DeliveryQuote } from '../../queries/delivery';

@@ -26,7 +26,7 @@ export function OrderConfirmationScreen({
   const { orderId } = route.params;
   const orderQuery = useOrderQuery(orderId);
 
-  // With an order to follow, the reason for the permission is plain.
+  // The permission is requested in context: the order will cause notifications.
   useEffect(() => void localNotifier.requestPermission(), [localNotifier]);
 
   const footer = (

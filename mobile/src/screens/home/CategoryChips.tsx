@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Category } from '../../api/generated/types.gen';
+import type { Category } from 'wislet-client/types';
 import { getCategoryIcon } from '../../components/product/categoryIcons';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Skeleton } from '../../components/ui/Skeleton';

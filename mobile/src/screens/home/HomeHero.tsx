@@ -9,7 +9,7 @@ import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOpenOrderQuery } from '../../queries/orders';
 
-/** Shows the order on its way, or else what Wislet offers. */
+/** Shows the newest open order, or else the tagline. */
 export function HomeHero(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

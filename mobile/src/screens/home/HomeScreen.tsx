@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Category } from '../../api/generated/types.gen';
+import type { Category } from 'wislet-client/types';
 import { ProductGrid } from '../../components/product/ProductGrid';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/layout';

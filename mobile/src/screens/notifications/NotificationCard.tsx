@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Notification, NotificationKind } from '../../api/generated/types.gen';
+import type { Notification, NotificationKind } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import type { IconName } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';

@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Notification } from '../../api/generated/types.gen';
+import type { Notification } from 'wislet-client/types';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 import { BrandMark } from '../../components/BrandMark';
 import { AddressCard } from '../../components/order/AddressCard';
 import { OrderItems } from '../../components/order/OrderItems';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 import { OrderStatusBadge } from '../../components/order/OrderStatusBadge';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { AppText } from '../../components/ui/AppText';

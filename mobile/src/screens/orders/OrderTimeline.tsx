@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Order } from '../../api/generated/types.gen';
+import type { Order } from 'wislet-client/types';
 import { ORDER_STATUS_ICONS } from '../../components/order/orderStatusIcons';
 import { AppText } from '../../components/ui/AppText';
 import { IconCircle } from '../../components/ui/IconCircle';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Store } from '../../api/generated/types.gen';
+import { DEFAULT_WEIGHT_GRAMS } from 'wislet-client/money';
+import type { Store } from 'wislet-client/types';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
-import { DEFAULT_WEIGHT_GRAMS } from '../../domain/money';
 import { getArrivalWindow } from '../../domain/orders';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, Variant } from '../../api/generated/types.gen';
+import type { Product, Variant } from 'wislet-client/types';
 import { WishlistToggle } from '../../components/product/WishlistToggle';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/layout';
@@ -52,7 +52,7 @@ export function ProductActions({
     }
   }
 
-  function offerCollections(): void {
+  function showCollectionToast(): void {
     showToast({
       message: t('wishlist.saved'),
       action: { label: t('wishlist.chooseCollection'), onPress: collectionSheet.openSheet },
@@ -67,7 +67,7 @@ export function ProductActions({
           variantId={variant?.id}
           tone="primary"
           shape="square"
-          onSaved={offerCollections}
+          onSaved={showCollectionToast}
         />
         <Button
           variant="secondary"

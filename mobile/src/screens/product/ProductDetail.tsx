@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { Product, VariantOptions } from '../../api/generated/types.gen';
+import type { Product, VariantOptions } from 'wislet-client/types';
 import { StoreRow } from '../../components/store/StoreRow';
 import { Button } from '../../components/ui/Button';
 import { Card, Column, Divider } from '../../components/ui/layout';

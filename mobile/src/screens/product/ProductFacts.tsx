@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product } from '../../api/generated/types.gen';
+import type { Product } from 'wislet-client/types';
 import { FactRow } from '../../components/ui/FactRow';
 import { Card, Column } from '../../components/ui/layout';
 import { Paragraph } from '../../components/ui/Paragraph';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product } from '../../api/generated/types.gen';
+import type { Product } from 'wislet-client/types';
 import { CartButton } from '../../components/CartButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalizedText, Variant } from '../../api/generated/types.gen';
+import type { LocalizedText, Variant } from 'wislet-client/types';
 import { PriceLabel } from '../../components/product/PriceLabel';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';

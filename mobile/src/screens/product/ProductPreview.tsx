@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { ProductSummary } from '../../api/generated/types.gen';
+import type { ProductSummary } from 'wislet-client/types';
 import { Column } from '../../components/ui/layout';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { spacing } from '../../theme/tokens';
 import { ProductGallery } from './ProductGallery';
 import { ProductHeading } from './ProductHeading';
 
-/** What the card already knew. children stand in for the rest of the product. */
+/** Renders a ProductSummary while the product loads. children are the placeholder for its other fields. */
 export function ProductPreview({
   preview,
   children,

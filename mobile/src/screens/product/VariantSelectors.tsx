@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, Variant, VariantOptions } from '../../api/generated/types.gen';
+import type { Product, Variant, VariantOptions } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NotificationSettings } from '../../api/generated/types.gen';
+import type { NotificationSettings } from 'wislet-client/types';
 import { Card } from '../../components/ui/layout';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { parseDecimal } from 'wislet-client/numbers';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
-import { parseDecimal } from '../../domain/numbers';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { FilterProps } from './FilterChip';
 
@@ -24,7 +24,7 @@ function PriceRangeForm({ filters, onChange }: FilterProps): ReactElement {
 
   function validatePrice(text: string): string | undefined {
     const priceUsd = parseDecimal(text);
-    if (priceUsd === undefined || priceUsd > MAX_PRICE_USD) {
+    if (priceUsd === undefined || priceUsd < 0 || priceUsd > MAX_PRICE_USD) {
       return t('validation.price');
     }
     return priceUsd < (parseDecimal(getValues('min')) ?? 0) ? t('validation.priceRange') : undefined;

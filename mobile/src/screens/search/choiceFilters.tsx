@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProductSort } from '../../api/generated/types.gen';
+import type { ProductSort } from 'wislet-client/types';
 import { Button } from '../../components/ui/Button';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCategoriesQuery } from '../../queries/products';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isURL from 'validator/lib/isURL';
-import { SellerApplicationInputSchema } from '../../api/generated/schemas.gen';
+import { SellerApplicationInputSchema } from 'wislet-client/schemas';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormPickerField } from '../../components/forms/FormPickerField';
 import { FormTextField } from '../../components/forms/FormTextField';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SellerApplication, SellerApplicationStatus } from '../../api/generated/types.gen';
+import type { SellerApplication, SellerApplicationStatus } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FactRow } from '../../components/ui/FactRow';

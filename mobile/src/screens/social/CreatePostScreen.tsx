@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PostInputSchema } from '../../api/generated/schemas.gen';
-import type { Post } from '../../api/generated/types.gen';
+import { PostInputSchema } from 'wislet-client/schemas';
+import type { Post } from 'wislet-client/types';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';

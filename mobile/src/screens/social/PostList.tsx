@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Post } from '../../api/generated/types.gen';
+import type { Post } from 'wislet-client/types';
 import { Card, Row } from '../../components/ui/layout';
 import { PagedList, type PagedListProps } from '../../components/ui/PagedList';
 import { Skeleton } from '../../components/ui/Skeleton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Post } from '../../api/generated/types.gen';
+import type { Post } from 'wislet-client/types';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Card, Divider } from '../../components/ui/layout';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { CommentInputSchema } from '../../api/generated/schemas.gen';
+import { CommentInputSchema } from 'wislet-client/schemas';
 import { MessageComposer } from '../../components/chat/MessageComposer';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { AppText } from '../../components/ui/AppText';

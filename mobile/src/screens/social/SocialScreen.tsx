@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PostFeed } from '../../api/generated/types.gen';
+import type { PostFeed } from 'wislet-client/types';
 import { SignInRequired } from '../../components/SignInRequired';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';

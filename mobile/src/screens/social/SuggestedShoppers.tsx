@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ShopperProfile } from '../../api/generated/types.gen';
+import type { ShopperProfile } from 'wislet-client/types';
 import { FollowButton } from '../../components/FollowButton';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ShopperSummary } from '../../api/generated/types.gen';
+import type { ShopperSummary } from 'wislet-client/types';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useBlockShopperMutation } from '../../queries/shoppers';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Store } from '../../api/generated/types.gen';
+import type { Store } from 'wislet-client/types';
 import { FollowButton } from '../../components/FollowButton';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';

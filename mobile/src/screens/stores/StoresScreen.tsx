@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Store } from '../../api/generated/types.gen';
+import type { Store } from 'wislet-client/types';
 import { StoreRow } from '../../components/store/StoreRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Card, Column } from '../../components/ui/layout';

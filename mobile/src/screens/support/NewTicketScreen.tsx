@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TicketInputSchema } from '../../api/generated/schemas.gen';
-import type { SupportTicket } from '../../api/generated/types.gen';
+import { TicketInputSchema } from 'wislet-client/schemas';
+import type { SupportTicket } from 'wislet-client/types';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';

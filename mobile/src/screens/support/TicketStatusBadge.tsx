@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TicketStatus } from '../../api/generated/types.gen';
+import type { TicketStatus } from 'wislet-client/types';
 import { Badge } from '../../components/ui/Badge';
 import type { Tone } from '../../theme/tokens';
 

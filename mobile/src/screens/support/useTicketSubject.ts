@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { SupportTicket } from '../../api/generated/types.gen';
+import type { SupportTicket } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
 
 export function useTicketSubject(ticket: SupportTicket | undefined): string {

@@ -8,7 +8,7 @@ import { radii } from '../../theme/tokens';
 const MIN_WINDOW_HEIGHT = 700;
 const TILE_HEIGHTS = [160, 200, 160];
 
-/** The first products of Home, which are loading anyway. A short screen keeps its room for the form. */
+/** Shows the first images of the feed query, which Home shares. A short screen omits it. */
 export function ProductCollage(): ReactElement | null {
   const products = useFeedQuery().data;
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SECOND_MS } from 'wislet-client/time';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/Notice';
-import { SECOND_MS } from '../../domain/time';
 import type { Mutation } from '../../queries/core/useOptimisticMutation';
 
 const RESEND_DELAY_SECONDS = 60;
@@ -22,7 +22,7 @@ export function ResendCodeButton({
     if (!isWaiting) {
       return undefined;
     }
-    // Timers stop while the shopper reads the message in another app, so the count follows the clock.
+    // Timers are suspended in the background, so the countdown is derived from the system clock.
     const deadlineMs = Date.now() + RESEND_DELAY_SECONDS * SECOND_MS;
     const timer = setInterval(
       () => setRemainingSeconds(Math.round((deadlineMs - Date.now()) / SECOND_MS)),

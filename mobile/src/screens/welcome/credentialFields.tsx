@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isEmail from 'validator/lib/isEmail';
-import { RegistrationSchema } from '../../api/generated/schemas.gen';
+import { convertToLatinDigits } from 'wislet-client/numbers';
+import { RegistrationSchema } from 'wislet-client/schemas';
 import { FormTextField, type FormFieldProps } from '../../components/forms/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
-import { convertToLatinDigits } from '../../domain/numbers';
 
 const MIN_PASSWORD_LENGTH = RegistrationSchema.properties.password.minLength;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WishlistCollection } from '../../api/generated/types.gen';
+import type { WishlistCollection } from 'wislet-client/types';
 import { IconButton } from '../../components/ui/IconButton';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';

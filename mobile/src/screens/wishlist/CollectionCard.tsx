@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { WishlistCollection } from '../../api/generated/types.gen';
+import type { WishlistCollection } from 'wislet-client/types';
 import { useGridItemWidth } from '../../components/product/ProductGrid';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { WishlistItem } from '../../api/generated/types.gen';
+import type { WishlistItem } from 'wislet-client/types';
 import { ProductCard } from '../../components/product/ProductCard';
 import { GRID_COLUMN_COUNT, GridSkeleton, useGridItemWidth } from '../../components/product/ProductGrid';
 import { Button } from '../../components/ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProductAttribute } from '../../../api/generated/types.gen';
+import type { ProductAttribute } from 'wislet-client/types';
 import { Badge } from '../../../components/ui/Badge';
 import { Row } from '../../../components/ui/layout';
 import { useFormatters } from '../../../i18n/useFormatters';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { QuestionInputSchema } from '../../../api/generated/schemas.gen';
-import type { Product } from '../../../api/generated/types.gen';
+import { QuestionInputSchema } from 'wislet-client/schemas';
+import type { Product } from 'wislet-client/types';
 import { hasErrorCode } from '../../../api/problem';
 import { ChatBubble } from '../../../components/chat/ChatBubble';
 import { Conversation } from '../../../components/chat/Conversation';

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, VariantOptions } from '../../../api/generated/types.gen';
+import type { Product, VariantOptions } from 'wislet-client/types';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useSheet } from '../../../components/ui/useSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, VariantOptions } from '../../../api/generated/types.gen';
+import type { Product, VariantOptions } from 'wislet-client/types';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { VariantOptions } from '../../../api/generated/types.gen';
+import type { VariantOptions } from 'wislet-client/types';
 import { AppText } from '../../../components/ui/AppText';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Card, Row } from '../../../components/ui/layout';

@@ -25,3 +25,15 @@ export function getBeirutTime(timestamp: string): BeirutTime {
   const [day, month, year, hour = '', minute = ''] = beirutFormat.format(new Date(timestamp)).split(/\D+/);
   return { year: Number(year), monthIndex: Number(month) - 1, day: Number(day), time: `${hour}:${minute}` };
 }
+
+const dateFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'Asia/Beirut', dateStyle: 'medium' });
+const timeFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'Asia/Beirut', timeStyle: 'short' });
+
+/** In English. The app builds its dates from getBeirutTime and its own month names. */
+export function formatDate(timestamp: string): string {
+  return dateFormat.format(new Date(timestamp));
+}
+
+export function formatDateTime(timestamp: string): string {
+  return `${formatDate(timestamp)}, ${timeFormat.format(new Date(timestamp))}`;
+}

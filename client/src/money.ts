@@ -1,4 +1,5 @@
-import type { CashAmount, DeliveryRate } from '../api/generated/types.gen';
+import type { CashAmount, DeliveryRate } from './generated/types.gen';
+import { formatNumber } from './numbers';
 
 const CENTS_PER_USD = 100;
 const GRAMS_PER_KG = 1000;
@@ -24,7 +25,7 @@ export function calculateDeliveryUsd(rate: DeliveryRate, weightGrams: number): n
   return (convertUsdToCents(rate.baseUsd) + weightChargeCents) / CENTS_PER_USD;
 }
 
-/** US coins do not circulate in Lebanon, so the cents are paid in pounds, rounded down to a banknote. */
+/** US coins do not circulate in Lebanon, so the cents convert to LBP, rounded down to SMALLEST_LBP_NOTE. */
 export function calculateCashAmount(totalUsd: number, lbpPerUsd: number | null): CashAmount {
   if (lbpPerUsd === null) {
     return { usd: totalUsd, lbp: 0 };
@@ -37,7 +38,6 @@ export function calculateDiscountPercent(priceUsd: number, compareAtPriceUsd: nu
   return compareAtPriceUsd === null ? 0 : Math.round((1 - priceUsd / compareAtPriceUsd) * 100);
 }
 
-const integerFormat = new Intl.NumberFormat('en-US');
 const amountFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
 export function formatUsd(usd: number): string {
@@ -46,5 +46,5 @@ export function formatUsd(usd: number): string {
 
 export function formatCashAmount({ usd, lbp }: CashAmount): string {
   const dollars = formatUsd(usd).replace(/\.00$/, '');
-  return lbp === 0 ? dollars : `${dollars} + ${integerFormat.format(lbp)} LBP`;
+  return lbp === 0 ? dollars : `${dollars} + ${formatNumber(lbp)} LBP`;
 }
