@@ -6,8 +6,8 @@ import { useRequiredContext } from './useRequiredContext';
 interface SignInPrompt {
   /** Runs action now if the shopper is signed in; otherwise opens Welcome and runs it after sign-in. */
   runSignedIn: (action: () => void) => void;
-  /** Welcome calls it when it opens, and calls the result when it has closed. */
-  takePendingAction: () => () => void;
+  runPendingAction: () => void;
+  cancelPendingAction: () => void;
 }
 
 const SignInPromptContext = createContext<SignInPrompt | null>(null);
@@ -27,14 +27,13 @@ export function SignInPromptProvider({ children }: PropsWithChildren): ReactElem
           action();
         }
       },
-      takePendingAction() {
+      runPendingAction() {
         const action = pendingActionRef.current;
         pendingActionRef.current = undefined;
-        return () => {
-          if (sessionStore.getTokens() !== null) {
-            action?.();
-          }
-        };
+        action?.();
+      },
+      cancelPendingAction() {
+        pendingActionRef.current = undefined;
       },
     }),
     [navigation, sessionStore],

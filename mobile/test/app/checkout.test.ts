@@ -23,7 +23,7 @@ async function placeOrderWithLostResponse() {
 }
 
 describe('Checkout', () => {
-  it('acceptance check 5: charges 5.00 for 2 × 0.5 kg at base 3 and 2 per kg', async () => {
+  it('charges 5.00 for 2 × 0.5 kg at base 3 and 2 per kg', async () => {
     await (await createCart({ quantity: 2 })).openCart();
 
     await pressButtons('Go to checkout');
@@ -32,7 +32,7 @@ describe('Checkout', () => {
     expect(screen.getByLabelText('Total: $25.00')).toBeOnTheScreen();
   });
 
-  it('acceptance check 6: blocks an unavailable governorate with the area message', async () => {
+  it('blocks an unavailable governorate with the area message', async () => {
     await (await createCart({ governorate: 'akkar' })).openCart();
 
     await pressButtons('Go to checkout');

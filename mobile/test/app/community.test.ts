@@ -87,7 +87,7 @@ describe('Social', () => {
 });
 
 describe('Sell With Us', () => {
-  it('acceptance check 11: shows the status of a submitted application, and no form', async () => {
+  it('shows the status of a submitted application, and no form', async () => {
     const shopper = await registerShopper();
     await shopper.post('/seller-applications', APPLICATION);
     await renderApp({ shopper, path: 'profile' });

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
-import * as money from '../../src/domain/money';
+import * as money from 'wislet-client/money';
 import { createSentryCrashReporter } from '../../src/services/CrashReporter';
 import { pressButtons } from '../support/actions';
 import { addAddress, addToCart, createProduct, registerShopper } from '../support/api';

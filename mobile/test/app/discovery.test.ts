@@ -1,5 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import * as money from '../../src/domain/money';
+import * as money from 'wislet-client/money';
 import * as wishlistQueries from '../../src/queries/wishlist';
 import {
   fillFields,
@@ -89,7 +89,7 @@ describe('text search', () => {
 });
 
 describe('photo search', () => {
-  it('acceptance check 9: explains a denied camera with a Settings link, and text search still works', async () => {
+  it('explains a denied camera with a Settings link, and text search still works', async () => {
     const product = await createProduct({ title: { en: `${createUniqueWord()} lamp` } });
     const { device } = await renderApp({ path: 'search' });
     device.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
@@ -130,7 +130,7 @@ describe('photo search', () => {
 });
 
 describe('Wishlist', () => {
-  it('acceptance check 2: moves the items of a deleted collection to Saved', async () => {
+  it('moves the items of a deleted collection to Saved', async () => {
     const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
     await renderApp({ shopper, path: `products/${product.id}` });
     await pressButtons('Save to wishlist', 'Choose collection', 'New collection');

@@ -8,7 +8,7 @@ import { setAirplaneMode, setConnectivity } from '../support/network';
 import { renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
 describe('language', () => {
-  it('acceptance check 10: lays Home out right-to-left with Arabic labels', async () => {
+  it('lays Home out right-to-left with Arabic labels', async () => {
     await createProduct();
 
     await renderApp({ locale: 'ar' });

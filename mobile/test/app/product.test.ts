@@ -71,7 +71,7 @@ describe('Product detail', () => {
 });
 
 describe('Find my size', () => {
-  it('acceptance check 3: suggests M with high confidence for chest 96 and waist 82', async () => {
+  it('suggests M with high confidence for chest 96 and waist 82', async () => {
     await openProduct(await createShirt(), { chestCm: 96, waistCm: 82 });
 
     await pressButtons('Find my size');
@@ -81,7 +81,7 @@ describe('Find my size', () => {
     expect(screen.getByText('This is an estimate, for guidance only.')).toBeOnTheScreen();
   });
 
-  it('acceptance check 4: opens Body profile when there is none', async () => {
+  it('opens Body profile when there is none', async () => {
     await openProduct(await createShirt());
 
     await pressButtons('Find my size');
@@ -177,7 +177,7 @@ describe('Ask AI', () => {
     expect(screen.getByLabelText(QUESTION_FIELD)).toHaveDisplayValue('Is it warm?');
   });
 
-  it('acceptance check 12: disables the input in airplane mode, with the offline banner', async () => {
+  it('disables the input in airplane mode, with the offline banner', async () => {
     await openProduct(await createProduct());
     setAirplaneMode(true);
 

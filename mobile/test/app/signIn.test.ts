@@ -1,6 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, openTab, pressButtons, pressControl, signInWithEmail } from '../support/actions';
+import {
+  fillFields,
+  openTab,
+  pressButtons,
+  pressControl,
+  signInWithEmail,
+  waitUntilTextIsGone,
+} from '../support/actions';
 import {
   createOrder,
   createProduct,
@@ -14,7 +21,7 @@ import { countRequests, interceptRequests, rejectWithNetworkError } from '../sup
 import { listStoredValues, renderApp, restartApp, waitUntilStored } from '../support/renderApp';
 
 describe('Welcome', () => {
-  it('acceptance check 1: asks for sign-in on Add to cart, then adds the line', async () => {
+  it('asks for sign-in on Add to cart, then adds the line', async () => {
     const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
     await renderApp({ path: `products/${product.id}`, isFirstLaunch: true });
     await pressButtons('Browse without signing in');
@@ -25,6 +32,20 @@ describe('Welcome', () => {
 
     expect(await screen.findByLabelText('Quantity 1')).toBeOnTheScreen();
     expect((await shopper.get('/cart')).lines).toMatchObject([{ productId: product.id }]);
+  });
+
+  it('drops the pending action when Welcome is closed without a sign-in', async () => {
+    const shopper = await registerShopper();
+    await renderApp();
+    await pressButtons('Cart', 'Close');
+    await openTab('Profile');
+
+    await pressButtons('Sign in');
+    await signInWithEmail(shopper.email);
+
+    expect(await screen.findByText(shopper.email)).toBeOnTheScreen();
+    await waitUntilTextIsGone('Browse without signing in', { includeHiddenElements: true });
+    expect(screen.queryByRole('heading', { name: 'Cart' })).not.toBeOnTheScreen();
   });
 
   it('asks a new phone account for its name', async () => {

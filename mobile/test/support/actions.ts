@@ -48,8 +48,8 @@ export async function pickOption(label: string, value: string) {
   }
 }
 
-export function waitUntilTextIsGone(text: string | RegExp) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+export function waitUntilTextIsGone(text: string | RegExp, options?: { includeHiddenElements: boolean }) {
+  return waitFor(() => expect(screen.queryByText(text, options)).not.toBeOnTheScreen());
 }
 
 export async function signInWithEmail(email: string, password = TEST_PASSWORD) {

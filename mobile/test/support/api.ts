@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import axios from 'axios';
-import type { Order, OrderStatus, Product } from '../../src/api/generated/types.gen';
+import type { Order, OrderStatus, Product } from 'wislet-client/types';
 
 export const API_URL = process.env.TEST_API_URL;
 export const TEST_PASSWORD = 'test-password';

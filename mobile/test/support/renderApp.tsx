@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { hideAsync } from 'expo-splash-screen';
+import type { Locale } from 'wislet-client/types';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { configureApiClient } from '../../src/api/configureApiClient';
-import type { Locale } from '../../src/api/generated/types.gen';
 import { SessionStore } from '../../src/api/SessionStore';
 import { App } from '../../src/App';
 import { InboxPushGateway } from '../../src/services/PushGateway';
@@ -57,6 +57,13 @@ export function restartApp(device: FakeDevice, path?: string) {
 export async function listStoredValues() {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   return entries.map(([, value]) => value);
+}
+
+/** The first poll only records the inbox's latest id, so a test creates its notification after it. */
+export function waitForFirstPoll() {
+  return waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).toContain('latestNotificationId'),
+  );
 }
 
 /** The offline cache is written at most once a second. */

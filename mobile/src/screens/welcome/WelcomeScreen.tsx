@@ -7,6 +7,7 @@ import { Spacer } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/Screen';
 import { HeaderBar } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useIsSignedIn } from '../../context/ServicesContext';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUserQuery } from '../../queries/account';
@@ -20,7 +21,8 @@ import type { WelcomeStep } from './WelcomeStep';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
-  const { takePendingAction } = useSignInPrompt();
+  const { runPendingAction, cancelPendingAction } = useSignInPrompt();
+  const isSignedIn = useIsSignedIn();
   const [step, setStep] = useState<WelcomeStep>({ name: 'phone', recipient: '' });
   const displayName = useCurrentUserQuery().data?.displayName;
   const isComplete = Boolean(displayName);
@@ -33,11 +35,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         if (canStepBack) {
           event.preventDefault();
           setStep({ ...step, name: step.name === 'phoneCode' ? 'phone' : 'email' });
-        } else {
-          void writeDeviceSetting('hasSeenWelcome', 'true');
+          return;
+        }
+        void writeDeviceSetting('hasSeenWelcome', 'true');
+        if (!isSignedIn) {
+          cancelPendingAction();
         }
       }),
-    [navigation, canStepBack, step],
+    [navigation, canStepBack, step, isSignedIn, cancelPendingAction],
   );
 
   useEffect(() => {
@@ -46,7 +51,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     }
   }, [isComplete, navigation]);
 
-  useEffect(() => takePendingAction(), [takePendingAction]);
+  // The action can open a sheet or a screen, so it runs after the closing transition.
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', ({ data }) => {
+        if (data.closing && isSignedIn) {
+          runPendingAction();
+        }
+      }),
+    [navigation, isSignedIn, runPendingAction],
+  );
 
   function renderStep(): ReactElement {
     if (displayName === '') {
