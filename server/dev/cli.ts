@@ -1,5 +1,5 @@
-import { createProgram } from '../src/cli/program.js';
-import { runEntryPoint } from '../src/run-entry-point.js';
+import { createProgram } from '#cli/program.js';
+import { runEntryPoint } from '#run-entry-point.js';
 import { DEV_DATA_DIRECTORY } from './dev-context.js';
 
 // npm runs a script in the package's directory; file arguments are relative to where the command was typed.

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { storeImage } from '../src/api/media/media.service.js';
-import { createProduct, type NewVariant } from '../src/api/products/product-creation.service.js';
-import type { VariantOptions } from '../src/api/products/products.schema.js';
-import type { Measurements } from '../src/api/products/variants.repository.js';
-import { insertStore } from '../src/api/stores/stores.repository.js';
-import type { StoreFields } from '../src/api/stores/stores.schema.js';
-import type { LocalizedText } from '../src/http/schemas.js';
-import { convertUsdToCents } from '../src/money.js';
-import type { StorageContext } from '../src/storage.js';
+import { storeImage } from '#api/media/media.service.js';
+import { createProduct, type NewVariant } from '#api/products/product-creation.service.js';
+import type { VariantOptions } from '#api/products/products.schema.js';
+import type { Measurements } from '#api/products/variants.repository.js';
+import { insertStore } from '#api/stores/stores.repository.js';
+import type { StoreFields } from '#api/stores/stores.schema.js';
+import type { LocalizedText } from '#http/schemas.js';
+import { convertUsdToCents } from '#money.js';
+import type { StorageContext } from '#storage.js';
 import { readDemoImage } from './demo-images.js';
 
 const PRODUCT_FILE_NAMES = ['beauty', 'accessories', 'fashion', 'lifestyle', 'home', 'electronics'];

@@ -1,9 +1,9 @@
-import { createEmailUser } from '../src/api/auth/passwords.service.js';
-import { updateDeliveryRate } from '../src/api/delivery/delivery.repository.js';
-import type { DeliveryRate } from '../src/api/delivery/delivery.schema.js';
-import { updateSettings } from '../src/api/settings/settings.repository.js';
-import { findCredentialsByEmail } from '../src/api/users/users.repository.js';
-import type { AppContext } from '../src/context.js';
+import { createEmailUser } from '#api/auth/passwords.service.js';
+import { updateDeliveryRate } from '#api/delivery/delivery.repository.js';
+import type { DeliveryRate } from '#api/delivery/delivery.schema.js';
+import { updateSettings } from '#api/settings/settings.repository.js';
+import { findCredentialsByEmail } from '#api/users/users.repository.js';
+import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
 import { createDemoOperations } from './demo-operations.js';
 import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';

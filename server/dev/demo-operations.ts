@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { createAddress } from '../src/api/addresses/addresses.service.js';
-import { addCartLine } from '../src/api/cart/cart.service.js';
-import { getDeliveryRate } from '../src/api/delivery/delivery.repository.js';
-import type { Governorate } from '../src/api/delivery/delivery.schema.js';
-import { calculateDeliveryCents } from '../src/api/delivery/delivery.service.js';
-import { placeOrder } from '../src/api/orders/checkout.service.js';
-import { changeOrderStatus } from '../src/api/orders/order-status.service.js';
-import { orderStatusSchema, type Order, type OrderStatus } from '../src/api/orders/orders.schema.js';
-import { submitApplication } from '../src/api/sellers/sellers.service.js';
-import { createTicket } from '../src/api/tickets/tickets.service.js';
-import { getUser } from '../src/api/users/users.repository.js';
-import { requireFound } from '../src/http/api-error.js';
-import { convertCentsToUsd } from '../src/money.js';
-import { getDemoProduct, rewindClock, type DemoContext, type DemoShopperKey } from './demo-shoppers.js';
+import { createAddress } from '#api/addresses/addresses.service.js';
+import { addCartLine } from '#api/cart/cart.service.js';
+import { getDeliveryRate } from '#api/delivery/delivery.repository.js';
+import type { Governorate } from '#api/delivery/delivery.schema.js';
+import { calculateDeliveryCents } from '#api/delivery/delivery.service.js';
+import { placeOrder } from '#api/orders/checkout.service.js';
+import { changeOrderStatus } from '#api/orders/order-status.service.js';
+import { type Order, type OrderStatus, orderStatusSchema } from '#api/orders/orders.schema.js';
+import { submitApplication } from '#api/sellers/sellers.service.js';
+import { createTicket } from '#api/tickets/tickets.service.js';
+import { getUser } from '#api/users/users.repository.js';
+import { requireFound } from '#http/api-error.js';
+import { convertCentsToUsd } from '#money.js';
+import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
 
 const DEMO_PHONE = '+9613000000';
 

@@ -1,10 +1,10 @@
-import { getProduct } from '../src/api/products/products.service.js';
-import type { Product } from '../src/api/products/products.schema.js';
-import { insertUser } from '../src/api/users/users.repository.js';
-import { getTimestamp, HOUR_MS } from '../src/clock.js';
-import { requireFound } from '../src/http/api-error.js';
-import type { Locale } from '../src/http/schemas.js';
-import type { StorageContext } from '../src/storage.js';
+import type { Product } from '#api/products/products.schema.js';
+import { getProduct } from '#api/products/products.service.js';
+import { insertUser } from '#api/users/users.repository.js';
+import { getTimestamp, HOUR_MS } from '#clock.js';
+import { requireFound } from '#http/api-error.js';
+import type { Locale } from '#http/schemas.js';
+import type { StorageContext } from '#storage.js';
 
 export type DemoShopperKey = 'closet' | 'balcony' | 'runner' | 'film' | 'home';
 

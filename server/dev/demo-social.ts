@@ -1,9 +1,9 @@
-import { createComment } from '../src/api/comments/comments.service.js';
-import { createPost, likePost } from '../src/api/posts/posts.service.js';
-import { followShopper } from '../src/api/shoppers/shoppers.service.js';
-import { followStore } from '../src/api/store-follows/store-follows.service.js';
-import { createCollection, saveWishlistItem } from '../src/api/wishlist/wishlist.service.js';
-import { getDemoProduct, rewindClock, type DemoContext, type DemoShopperKey } from './demo-shoppers.js';
+import { createComment } from '#api/comments/comments.service.js';
+import { createPost, likePost } from '#api/posts/posts.service.js';
+import { followShopper } from '#api/shoppers/shoppers.service.js';
+import { followStore } from '#api/store-follows/store-follows.service.js';
+import { createCollection, saveWishlistItem } from '#api/wishlist/wishlist.service.js';
+import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
 
 interface DemoPost {
   author: DemoShopperKey;

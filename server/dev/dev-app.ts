@@ -1,6 +1,6 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
-import { createApp } from '../src/app.js';
+import { createApp } from '#app.js';
 import type { DevContext } from './dev-context.js';
 
 /** The production app behind CORS, which only the browser preview needs. */

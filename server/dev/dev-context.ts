@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
-import { BuiltInAssistant } from '../src/api/assistant/built-in/built-in-assistant.js';
-import { ASSISTANT_TIMEOUT_MS } from '../src/config.js';
-import type { AppContext } from '../src/context.js';
-import { HttpImageDownloader } from '../src/integrations/image-downloader.js';
-import type { StorageContext } from '../src/storage.js';
+import { BuiltInAssistant } from '#api/assistant/built-in/built-in-assistant.js';
+import { ASSISTANT_TIMEOUT_MS } from '#config.js';
+import type { AppContext } from '#context.js';
+import { HttpImageDownloader } from '#integrations/image-downloader.js';
+import type { StorageContext } from '#storage.js';
 import { FakeEmailSender, FakeSmsSender } from './fakes.js';
 
 export const DEV_DATA_DIRECTORY = fileURLToPath(new URL('data', import.meta.url));

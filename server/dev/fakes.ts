@@ -1,12 +1,12 @@
 import type { Logger } from 'pino';
 import {
-  createUnknownReply,
   type AssistantReply,
+  createUnknownReply,
   type ProductAssistant,
   type ProductQuestion,
-} from '../src/api/assistant/product-assistant.js';
-import type { Email, EmailSender } from '../src/integrations/email-sender.js';
-import type { SmsSender } from '../src/integrations/sms-sender.js';
+} from '#api/assistant/product-assistant.js';
+import type { Email, EmailSender } from '#integrations/email-sender.js';
+import type { SmsSender } from '#integrations/sms-sender.js';
 
 /** Logs each SMS, code included, instead of sending it. */
 export class FakeSmsSender implements SmsSender {

@@ -1,10 +1,10 @@
 import pretty from 'pino-pretty';
-import { systemClock } from '../src/clock.js';
-import { createLogger } from '../src/logger.js';
-import { runEntryPoint } from '../src/run-entry-point.js';
-import { startServer, waitForShutdownSignal } from '../src/server.js';
-import { acquireLock } from '../src/storage-locks.js';
-import { openStorage } from '../src/storage.js';
+import { systemClock } from '#clock.js';
+import { createLogger } from '#logger.js';
+import { runEntryPoint } from '#run-entry-point.js';
+import { startServer, waitForShutdownSignal } from '#server.js';
+import { acquireLock } from '#storage-locks.js';
+import { openStorage } from '#storage.js';
 import { loadDemoData } from './demo-data.js';
 import { createDevApp } from './dev-app.js';
 import { createDevContext, DEV_DATA_DIRECTORY } from './dev-context.js';

@@ -1,9 +1,9 @@
-import type { AssistantReply } from '../src/api/assistant/product-assistant.js';
-import type { Measurements } from '../src/api/products/variants.repository.js';
-import { convertUsdToCents } from '../src/money.js';
-import { convertToLatinDigits } from '../src/numbers.js';
-import type { StorageContext } from '../src/storage.js';
-import { hasArabicLetter } from '../src/text/words.js';
+import type { AssistantReply } from '#api/assistant/product-assistant.js';
+import type { Measurements } from '#api/products/variants.repository.js';
+import { convertUsdToCents } from '#money.js';
+import { convertToLatinDigits } from '#numbers.js';
+import type { StorageContext } from '#storage.js';
+import { hasArabicLetter } from '#text/words.js';
 import { createSetProduct, localizeText, readJsonFile, type SetText } from './catalog.js';
 
 const MAX_ANSWER_LENGTH = 200;

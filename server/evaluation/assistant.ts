@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { AssistantAnswer } from '../src/api/assistant/assistant.schema.js';
-import { startSession } from '../src/api/auth/sessions.service.js';
-import { insertUser } from '../src/api/users/users.repository.js';
-import { getTimestamp } from '../src/clock.js';
+import type { AssistantAnswer } from '#api/assistant/assistant.schema.js';
+import { startSession } from '#api/auth/sessions.service.js';
+import { insertUser } from '#api/users/users.repository.js';
+import { getTimestamp } from '#clock.js';
 import { loadCandidateCases, loadSubstringCases, type QuestionCase } from './assistant-sets.js';
-import { formatSuccessRate, type EvaluationReport, type EvaluationServer } from './evaluation-server.js';
+import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';
 
 const CASE_LOADERS_BY_FILE_NAME = {
   'questions.json': loadSubstringCases,

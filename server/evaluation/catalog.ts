@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createProduct, type ProductCreation } from '../src/api/products/product-creation.service.js';
-import { insertStore } from '../src/api/stores/stores.repository.js';
-import type { LocalizedText } from '../src/http/schemas.js';
-import type { StorageContext } from '../src/storage.js';
-import { hasArabicLetter } from '../src/text/words.js';
+import { createProduct, type ProductCreation } from '#api/products/product-creation.service.js';
+import { insertStore } from '#api/stores/stores.repository.js';
+import type { LocalizedText } from '#http/schemas.js';
+import type { StorageContext } from '#storage.js';
+import { hasArabicLetter } from '#text/words.js';
 
 export type SetText = string | Partial<LocalizedText>;
 

@@ -1,13 +1,13 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createApp } from '#app.js';
+import { systemClock } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { createLogger } from '#logger.js';
+import { startServer } from '#server.js';
+import { openStorage } from '#storage.js';
 import { createDevContext } from '../dev/dev-context.js';
-import { createApp } from '../src/app.js';
-import { systemClock } from '../src/clock.js';
-import type { AppContext } from '../src/context.js';
-import { createLogger } from '../src/logger.js';
-import { startServer } from '../src/server.js';
-import { openStorage } from '../src/storage.js';
 
 export interface EvaluationServer {
   /** For loading a set's products. Everything that is scored goes through requestJson. */

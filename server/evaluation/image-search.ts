@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { indexProductImageJob } from '../src/api/image-search/image-search.jobs.js';
-import { storeImage } from '../src/api/media/media.service.js';
-import type { ProductSummary } from '../src/api/products/products.schema.js';
-import type { Page } from '../src/http/pagination.js';
-import { hasJob } from '../src/jobs/jobs.repository.js';
-import type { StorageContext } from '../src/storage.js';
+import { indexProductImageJob } from '#api/image-search/image-search.jobs.js';
+import { storeImage } from '#api/media/media.service.js';
+import type { ProductSummary } from '#api/products/products.schema.js';
+import type { Page } from '#http/pagination.js';
+import { hasJob } from '#jobs/jobs.repository.js';
+import type { StorageContext } from '#storage.js';
 import { createSetProduct, localizeText, readJsonFile } from './catalog.js';
-import { formatSuccessRate, type EvaluationReport, type EvaluationServer } from './evaluation-server.js';
+import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';
 
 const POLL_INTERVAL_MS = 250;
 const RECALL_DEPTHS = [1, 10];

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { Argument, Command } from 'commander';
-import { runEntryPoint } from '../src/run-entry-point.js';
+import { runEntryPoint } from '#run-entry-point.js';
 import { evaluateAssistant } from './assistant.js';
-import { startEvaluationServer, type Evaluator } from './evaluation-server.js';
+import { type Evaluator, startEvaluationServer } from './evaluation-server.js';
 import { evaluateImageSearch } from './image-search.js';
 import { evaluateSearch } from './search.js';
 

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ProductList } from '../src/api/products/products.schema.js';
-import type { StorageContext } from '../src/storage.js';
+import type { ProductList } from '#api/products/products.schema.js';
+import type { StorageContext } from '#storage.js';
 import { createSetProduct, localizeText, readJsonFile, type SetText } from './catalog.js';
-import { formatSuccessRate, type EvaluationReport, type EvaluationServer } from './evaluation-server.js';
+import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';
 
 const RESULT_COUNT = 10;
 

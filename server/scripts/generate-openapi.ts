@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { cartLineSchema } from '../src/api/cart/cart.schema.js';
-import { apiRoutes } from '../src/api/routes.js';
-import { STATUS_BY_ERROR_CODE } from '../src/http/api-error.js';
-import type { Access, Route } from '../src/http/route.js';
+import { cartLineSchema } from '#api/cart/cart.schema.js';
+import { apiRoutes } from '#api/routes.js';
+import { STATUS_BY_ERROR_CODE } from '#http/api-error.js';
+import type { Access, Route } from '#http/route.js';
 
 const problemSchema = z
   .object({

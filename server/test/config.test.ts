@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { parseServerEnvironment } from '../src/config.js';
+import { parseServerEnvironment } from '#config.js';
 
 const REQUIRED_VARIABLES = {
   DATA_DIRECTORY: 'data',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseDecimal } from '../src/numbers.js';
+import { parseDecimal } from '#numbers.js';
 
 describe('parseDecimal', () => {
   it.each([

@@ -1,4 +1,4 @@
-import type { JobDefinition } from '../jobs/job.js';
+import type { JobDefinition } from '#jobs/job.js';
 import { eraseAccountJob } from './account-deletion/account-deletion.jobs.js';
 import { truncateWriteAheadLogJob, vacuumDatabaseJob } from './account-deletion/vacuum.jobs.js';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs.js';

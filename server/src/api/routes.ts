@@ -1,4 +1,4 @@
-import type { Route } from '../http/route.js';
+import type { Route } from '#http/route.js';
 import { accountDeletionRoutes } from './account-deletion/account-deletion.routes.js';
 import { addressRoutes } from './addresses/addresses.routes.js';
 import { assistantRoutes } from './assistant/assistant.routes.js';

@@ -1,9 +1,9 @@
 import { text } from 'node:stream/consumers';
 import promptPassword from '@inquirer/password';
-import { registrationSchema } from '../api/auth/auth.schema.js';
-import { createEmailUser } from '../api/auth/passwords.service.js';
-import { parseInput } from '../http/parse-input.js';
-import type { StorageContext } from '../storage.js';
+import { registrationSchema } from '#api/auth/auth.schema.js';
+import { createEmailUser } from '#api/auth/passwords.service.js';
+import { parseInput } from '#http/parse-input.js';
+import type { StorageContext } from '#storage.js';
 
 async function readPassword(): Promise<string> {
   if (process.stdin.isTTY) {

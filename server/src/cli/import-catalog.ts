@@ -2,17 +2,17 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import {
   importOptionsInputSchema,
-  MAX_IMPORT_BYTES,
   type ImportProgress,
-} from '../api/catalog-import/catalog-import.schema.js';
-import { copyLocalImages } from '../api/catalog-import/local-images.service.js';
-import { parseCatalog } from '../api/catalog-import/parsing/parse-catalog.js';
-import { forecastChanges, NO_CHANGES } from '../api/catalog-import/product-plan.js';
-import { writeProducts } from '../api/catalog-import/product-writer.service.js';
-import { assertCategoryExists } from '../api/categories/categories.service.js';
-import { findOrCreateStore } from '../api/stores/stores.service.js';
-import { parseInput } from '../http/parse-input.js';
-import type { StorageContext } from '../storage.js';
+  MAX_IMPORT_BYTES,
+} from '#api/catalog-import/catalog-import.schema.js';
+import { copyLocalImages } from '#api/catalog-import/local-images.service.js';
+import { parseCatalog } from '#api/catalog-import/parsing/parse-catalog.js';
+import { forecastChanges, NO_CHANGES } from '#api/catalog-import/product-plan.js';
+import { writeProducts } from '#api/catalog-import/product-writer.service.js';
+import { assertCategoryExists } from '#api/categories/categories.service.js';
+import { findOrCreateStore } from '#api/stores/stores.service.js';
+import { parseInput } from '#http/parse-input.js';
+import type { StorageContext } from '#storage.js';
 import { formatImportReport } from './import-report.js';
 
 const PROGRESS_STEP_COUNT = 10;

@@ -1,5 +1,5 @@
-import { parseStorageEnvironment } from '../config.js';
-import { runEntryPoint } from '../run-entry-point.js';
+import { parseStorageEnvironment } from '#config.js';
+import { runEntryPoint } from '#run-entry-point.js';
 import { createProgram } from './program.js';
 
 await runEntryPoint(() =>

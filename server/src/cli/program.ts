@@ -1,7 +1,7 @@
 import { Command } from 'commander';
-import { DEFAULT_STOCK } from '../api/catalog-import/catalog-import.schema.js';
-import { systemClock } from '../clock.js';
-import { closeStorage, openStorage, type StorageContext } from '../storage.js';
+import { DEFAULT_STOCK } from '#api/catalog-import/catalog-import.schema.js';
+import { systemClock } from '#clock.js';
+import { closeStorage, openStorage, type StorageContext } from '#storage.js';
 import { createBackup } from './create-backup.js';
 import { importCatalog, type ImportFlags } from './import-catalog.js';
 import { removeOperator } from './remove-operator.js';

@@ -1,6 +1,6 @@
-import { deleteUserSessions } from '../api/auth/sessions.repository.js';
-import { demoteOperator } from '../api/users/users.repository.js';
-import type { StorageContext } from '../storage.js';
+import { deleteUserSessions } from '#api/auth/sessions.repository.js';
+import { demoteOperator } from '#api/users/users.repository.js';
+import type { StorageContext } from '#storage.js';
 
 /** The account stays, as a shopper's, so the audit log still names it. */
 export function removeOperator({ database }: StorageContext, email: string): void {

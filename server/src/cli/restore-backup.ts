@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
-import { Database } from '../database/database.js';
-import { runMigrations } from '../database/migrations.js';
-import { DATABASE_FILE_NAME, MEDIA_DIRECTORY_NAME } from '../storage.js';
+import { Database } from '#database/database.js';
+import { runMigrations } from '#database/migrations.js';
+import { DATABASE_FILE_NAME, MEDIA_DIRECTORY_NAME } from '#storage.js';
 import { createDirectoryAtomically } from './atomic-directory.js';
 
 const BACKUP_ENTRY_NAMES = [DATABASE_FILE_NAME, MEDIA_DIRECTORY_NAME];

@@ -1,8 +1,8 @@
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { authenticateAccessToken, type AuthenticatedUser } from '../api/auth/sessions.service.js';
-import { MINUTE_MS } from '../clock.js';
-import type { AppContext } from '../context.js';
+import { authenticateAccessToken, type AuthenticatedUser } from '#api/auth/sessions.service.js';
+import { MINUTE_MS } from '#clock.js';
+import type { AppContext } from '#context.js';
 import { ApiError } from './api-error.js';
 import type { Access } from './route.js';
 

@@ -1,7 +1,7 @@
 import type { Express, Request, RequestHandler, Response } from 'express';
-import { runAuditedAsyncWrite, runAuditedWrite } from '../api/audit/audit.service.js';
-import { getTimestamp } from '../clock.js';
-import type { AppContext } from '../context.js';
+import { runAuditedAsyncWrite, runAuditedWrite } from '#api/audit/audit.service.js';
+import { getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
 import { authorizeRequest, createAuthenticator, createRateLimiter } from './access.js';
 import { parseInput } from './parse-input.js';
 import { parsePathParams, readBody } from './request-input.js';

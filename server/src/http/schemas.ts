@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizePhoneNumber } from '../phone-number.js';
+import { normalizePhoneNumber } from '#phone-number.js';
 
 export const MAX_PRICE_USD = 1_000_000;
 

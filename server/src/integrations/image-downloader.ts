@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
-import { SECOND_MS } from '../clock.js';
+import { SECOND_MS } from '#clock.js';
 
 const DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_DOWNLOAD_BYTES = 20 * 1024 * 1024;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
-  createUnknownReply,
   type AssistantReply,
+  createUnknownReply,
   type ProductAssistant,
   type ProductQuestion,
-} from '../api/assistant/product-assistant.js';
-import { detectLocale } from '../api/assistant/question-language.js';
+} from '#api/assistant/product-assistant.js';
+import { detectLocale } from '#api/assistant/question-language.js';
 import { buildMessages, getFieldsBySource } from './model-server-prompt.js';
 
 const MAX_TOKEN_COUNT = 300;

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../clock.js';
+import { SECOND_MS } from '#clock.js';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const GSM_CODING = '0';

@@ -1,8 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { getTimestamp, HOUR_MS, SECOND_MS } from '../clock.js';
-import type { AppContext } from '../context.js';
+import { getTimestamp, HOUR_MS, SECOND_MS } from '#clock.js';
+import type { AppContext } from '#context.js';
 import { enqueueJob, getJobConcurrency, type JobDefinition } from './job.js';
-import { deleteJob, hasJob, listDueJobs, rescheduleJob, type JobRow } from './jobs.repository.js';
+import { deleteJob, hasJob, type JobRow, listDueJobs, rescheduleJob } from './jobs.repository.js';
 
 const POLL_INTERVAL_MS = 250;
 const DEFAULT_MAX_ATTEMPT_COUNT = 8;

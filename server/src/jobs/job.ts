@@ -1,6 +1,6 @@
-import { getTimestamp } from '../clock.js';
-import type { AppContext } from '../context.js';
-import type { StorageContext } from '../storage.js';
+import { getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
+import type { StorageContext } from '#storage.js';
 import { insertJob } from './jobs.repository.js';
 
 /** A job runs again after a failure or a crash, so runJob must be safe to repeat. */

@@ -1,4 +1,4 @@
-import { convertToLatinDigits } from '../numbers.js';
+import { convertToLatinDigits } from '#numbers.js';
 
 const CHARACTER_REPLACEMENTS: Record<string, string> = {
   ى: 'ي',

@@ -1,5 +1,5 @@
 import { Piscina } from 'piscina';
-import { Database } from '../database/database.js';
+import { Database } from '#database/database.js';
 import { executeWorkerTask, type WorkerReply, type WorkerTask } from './worker-task.js';
 
 const { databasePath } = Piscina.workerData as { databasePath: string };

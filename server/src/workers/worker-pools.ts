@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Piscina } from 'piscina';
-import { SECOND_MS } from '../clock.js';
-import type { Database } from '../database/database.js';
+import { SECOND_MS } from '#clock.js';
+import type { Database } from '#database/database.js';
 import { executeWorkerTask, type WorkerFunction, type WorkerReply, type WorkerTask } from './worker-task.js';
 
 // The extension is .ts in the source tree and .js in the build.

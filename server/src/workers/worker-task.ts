@@ -1,4 +1,4 @@
-import type { Database } from '../database/database.js';
+import type { Database } from '#database/database.js';
 
 /** A function that a `*.worker.ts` module exports. Its database connection is read-only. */
 export type WorkerFunction = (database: Database, input: never) => unknown;

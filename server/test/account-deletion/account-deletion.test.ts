@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { getOrder } from '../../src/api/orders/orders.service.js';
-import { DAY_MS, HOUR_MS } from '../../src/clock.js';
+import { getOrder } from '#api/orders/orders.service.js';
+import { DAY_MS, HOUR_MS } from '#clock.js';
 import { listAllIds } from '../support/listings.js';
 import { advanceOrder, placeTestOrder, TEST_ADDRESS } from '../support/orders.js';
 import { listAllItems } from '../support/pages.js';

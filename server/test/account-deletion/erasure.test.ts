@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock.js';
+import { DAY_MS } from '#clock.js';
 import { uploadTestImage } from '../support/images.js';
 import { advanceOrder, prepareCheckout } from '../support/orders.js';
 import { createTestComment, createTestPost } from '../support/posts.js';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, it, vi } from 'vitest';
-import { requestAccountDeletion } from '../../src/api/account-deletion/account-deletion.service.js';
+import { requestAccountDeletion } from '#api/account-deletion/account-deletion.service.js';
 import { createTestServer } from '../support/test-server.js';
 import { createShopper } from '../support/users.js';
 

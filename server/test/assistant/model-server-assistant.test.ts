@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Response } from 'express';
 import { expect, it, onTestFinished } from 'vitest';
-import { ModelServerAssistant } from '../../src/integrations/model-server-assistant.js';
+import { ModelServerAssistant } from '#integrations/model-server-assistant.js';
 import { createShirtChat } from './assistant-helpers.js';
 
 type Responder = (response: Response) => unknown;

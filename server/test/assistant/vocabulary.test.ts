@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { getAssistantLexicon } from '../../src/api/assistant/assistant-lexicon.js';
-import { analyzeQuestion } from '../../src/api/assistant/built-in/question-analysis.js';
-import { Dictionary } from '../../src/text/dictionary.js';
+import { getAssistantLexicon } from '#api/assistant/assistant-lexicon.js';
+import { analyzeQuestion } from '#api/assistant/built-in/question-analysis.js';
+import { Dictionary } from '#text/dictionary.js';
 
 function listContentConceptIds(text: string): string[] {
   return analyzeQuestion(text, new Dictionary())

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { MINUTE_MS } from '../../src/clock.js';
+import { MINUTE_MS } from '#clock.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 
 const CREDENTIALS = { email: 'shopper@wislet.test', password: 'correct-password' };

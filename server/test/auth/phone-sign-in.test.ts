@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { MINUTE_MS, SECOND_MS } from '../../src/clock.js';
+import { MINUTE_MS, SECOND_MS } from '#clock.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS } from '../../src/clock.js';
+import { DAY_MS, HOUR_MS } from '#clock.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createShopper, signInAs } from '../support/users.js';
 

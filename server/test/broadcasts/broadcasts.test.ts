@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { sendBroadcastJob } from '../../src/api/broadcasts/broadcasts.jobs.js';
+import { sendBroadcastJob } from '#api/broadcasts/broadcasts.jobs.js';
 import { createTestStore } from '../support/catalog.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';

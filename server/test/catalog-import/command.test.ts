@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { createProgram } from '../../src/cli/program.js';
+import { createProgram } from '#cli/program.js';
 import { createTestImage } from '../support/images.js';
 import { buildShopifyCsv, createImportFixture } from './import-helpers.js';
 

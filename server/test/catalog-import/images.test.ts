@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { MINUTE_MS } from '../../src/clock.js';
+import { MINUTE_MS } from '#clock.js';
 import { createTestImage, uploadTestImage } from '../support/images.js';
 import { buildShopifyCsv, createImportFixture } from './import-helpers.js';
 

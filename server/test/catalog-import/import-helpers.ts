@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import type { CatalogImport } from '../../src/api/catalog-import/catalog-import.schema.js';
-import type { Product } from '../../src/api/products/products.schema.js';
+import type { CatalogImport } from '#api/catalog-import/catalog-import.schema.js';
+import type { Product } from '#api/products/products.schema.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';

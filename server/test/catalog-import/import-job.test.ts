@@ -1,7 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../src/clock.js';
+import { DAY_MS, MINUTE_MS } from '#clock.js';
 import type { TestServer } from '../support/test-server.js';
 import { buildShopifyCsv, createImportFixture } from './import-helpers.js';
 

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { Database } from '../../src/database/database.js';
-import { runMigrations } from '../../src/database/migrations.js';
+import { Database } from '#database/database.js';
+import { runMigrations } from '#database/migrations.js';
 import recordedChecksums from './migration-checksums.json' with { type: 'json' };
 
 const MIGRATIONS_URL = new URL('../../migrations/', import.meta.url);
@@ -10,7 +10,7 @@ const MIGRATION_FILE_NAMES = readdirSync(MIGRATIONS_URL);
 
 async function createMigratedDatabase(targetVersion?: string) {
   const database = new Database(':memory:');
-  await runMigrations(database, targetVersion);
+  await runMigrations(database, { targetVersion });
   return database;
 }
 

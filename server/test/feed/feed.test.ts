@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import type { Product } from '../../src/api/products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
 import { createTestProduct, createTestStore } from '../support/catalog.js';
 import { createTestProducts, listAllIds, withdrawProduct } from '../support/listings.js';
 import { placeTestOrder } from '../support/orders.js';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { HashIndex } from '../../src/api/image-search/hash-index.js';
-import { insertImageFeatures } from '../../src/api/image-search/image-features.repository.js';
-import { deleteMediaIfUnused, insertMedia } from '../../src/api/media/media.repository.js';
+import { HashIndex } from '#api/image-search/hash-index.js';
+import { insertImageFeatures } from '#api/image-search/image-features.repository.js';
+import { deleteMediaIfUnused, insertMedia } from '#api/media/media.repository.js';
 import { createTestServer } from '../support/test-server.js';
 
 function createHash(setBitCount: number) {

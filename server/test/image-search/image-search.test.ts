@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
+import { insertProductImage } from '#api/products/product-images.repository.js';
 import { readDemoImage } from '../../dev/demo-images.js';
-import { insertProductImage } from '../../src/api/products/product-images.repository.js';
 import { createTestProduct } from '../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../support/images.js';
 import { listAllIds, withdrawProduct } from '../support/listings.js';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { LoadShedder } from '../../src/api/image-search/load-shedder.js';
+import { LoadShedder } from '#api/image-search/load-shedder.js';
 
 it('refuses an operation beyond the limit with server_busy', async () => {
   const shedder = new LoadShedder(2);

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { SmtpEmailSender } from '../../src/integrations/email-sender.js';
+import { SmtpEmailSender } from '#integrations/email-sender.js';
 
 const EMAIL = { to: 'shopper@wislet.test', subject: 'Wislet', text: 'رمز التحقق هو 123456' };
 

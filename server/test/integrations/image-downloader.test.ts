@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { HttpImageDownloader } from '../../src/integrations/image-downloader.js';
+import { HttpImageDownloader } from '#integrations/image-downloader.js';
 import { startLoopbackServer } from './loopback-server.js';
 
 it.each(['127.0.0.1', 'localhost'])('sends no request to the loopback host %s', async (host) => {

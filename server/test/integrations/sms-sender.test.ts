@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { KannelSmsSender } from '../../src/integrations/sms-sender.js';
+import { KannelSmsSender } from '#integrations/sms-sender.js';
 import { startLoopbackServer } from './loopback-server.js';
 
 async function createGatewayFixture(statusCode: number) {

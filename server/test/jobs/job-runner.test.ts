@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
-import { HOUR_MS, SECOND_MS } from '../../src/clock.js';
-import { JobRunner } from '../../src/jobs/job-runner.js';
-import { enqueueJob, type JobDefinition } from '../../src/jobs/job.js';
+import { HOUR_MS, SECOND_MS } from '#clock.js';
+import { JobRunner } from '#jobs/job-runner.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import { createTestServer } from '../support/test-server.js';
 
 async function enqueueTestJob(fields: Partial<JobDefinition>) {

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { insertMedia } from '../../src/api/media/media.repository.js';
-import { DAY_MS, getTimestamp } from '../../src/clock.js';
+import { insertMedia } from '#api/media/media.repository.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
 import { createTestProduct } from '../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../support/images.js';
 import { createTestServer } from '../support/test-server.js';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildInvoiceData } from '../../src/api/invoices/invoice-data.js';
-import { renderInvoice } from '../../src/api/invoices/invoice.worker.js';
-import { getSettings } from '../../src/api/settings/settings.repository.js';
+import { buildInvoiceData } from '#api/invoices/invoice-data.js';
+import { renderInvoice } from '#api/invoices/invoice.worker.js';
+import { getSettings } from '#api/settings/settings.repository.js';
 import { createShopper } from '../support/users.js';
 import { createOrderFixture } from './operator-fixture.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { orderStatusSchema, type OrderStatus } from '../../src/api/orders/orders.schema.js';
-import { MINUTE_MS } from '../../src/clock.js';
+import { type OrderStatus, orderStatusSchema } from '#api/orders/orders.schema.js';
+import { MINUTE_MS } from '#clock.js';
 import { createTestVariant, getVariantStock } from '../support/catalog.js';
 import { advanceOrder, placeTestOrder } from '../support/orders.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';

@@ -1,17 +1,17 @@
 import { inspect } from 'node:util';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { apiRoutes } from '../../src/api/routes.js';
+import { apiRoutes } from '#api/routes.js';
 import { buildShopifyCsv } from '../catalog-import/import-helpers.js';
 import { createTestImage } from '../support/images.js';
-import { OPERATIONS, type Operation } from './openapi.js';
+import { type Operation, OPERATIONS } from './openapi.js';
 import { createPopulatedShop, type PopulatedShop } from './populated-shop.js';
 import {
   buildInvalidInputArbitrary,
   buildValidInputArbitrary,
   type FieldExamples,
 } from './request-arbitraries.js';
-import { sendRequest, type RequestInput } from './send-request.js';
+import { type RequestInput, sendRequest } from './send-request.js';
 import { REQUEST_COUNT, SEED } from './settings.js';
 
 const SESSION_ENDING_OPERATION_IDS = ['endSession', 'suspendShopper'];

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import type { Database } from '../../src/database/database.js';
+import type { Database } from '#database/database.js';
 
 /** Each query selects the rows that break its invariant. */
 const VIOLATION_SQL_BY_INVARIANT = {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Access, Route } from '../../src/http/route.js';
+import type { Access, Route } from '#http/route.js';
 
 export interface JsonSchema {
   type?: string | string[];

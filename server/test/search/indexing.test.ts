@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { publishProductChange } from '../../src/api/products/product-publishing.service.js';
+import { publishProductChange } from '#api/products/product-publishing.service.js';
 import type { TestServer } from '../support/test-server.js';
 import { createServerWithTitles, createTitledProduct, searchTitles } from './search-helpers.js';
 

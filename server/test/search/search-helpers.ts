@@ -1,4 +1,4 @@
-import { hasArabicLetter } from '../../src/text/words.js';
+import { hasArabicLetter } from '#text/words.js';
 import { createTestProduct, type TestProductFields } from '../support/catalog.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { loadConcepts } from '../../src/text/concepts.js';
-import { hasArabicLetter } from '../../src/text/words.js';
+import { loadConcepts } from '#text/concepts.js';
+import { hasArabicLetter } from '#text/words.js';
 
 const conceptsById = loadConcepts(['shopping', 'search', 'assistant']);
 const concepts = [...conceptsById.values()];

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DAY_MS, getTimestamp } from '../../src/clock.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
 import { createTestStore } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
 import { listAllItems } from '../support/pages.js';

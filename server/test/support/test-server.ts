@@ -5,15 +5,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
 import { onTestFinished, vi } from 'vitest';
+import { jobDefinitions } from '#api/jobs.js';
+import { createApp } from '#app.js';
+import type { Clock } from '#clock.js';
+import type { AppConfig, AppContext } from '#context.js';
+import { JobRunner } from '#jobs/job-runner.js';
+import { createLogger } from '#logger.js';
+import { closeStorage, openStorage } from '#storage.js';
+import { executeWorkerTask } from '#workers/worker-task.js';
 import { createDevContext } from '../../dev/dev-context.js';
-import { jobDefinitions } from '../../src/api/jobs.js';
-import { createApp } from '../../src/app.js';
-import type { Clock } from '../../src/clock.js';
-import type { AppConfig, AppContext } from '../../src/context.js';
-import { JobRunner } from '../../src/jobs/job-runner.js';
-import { createLogger } from '../../src/logger.js';
-import { closeStorage, openStorage } from '../../src/storage.js';
-import { executeWorkerTask } from '../../src/workers/worker-task.js';
 
 class FakeClock implements Clock {
   private timeMs = Date.parse('2027-01-08T08:00:00Z');
@@ -38,7 +38,7 @@ type Overrides = Partial<Omit<AppContext, 'config' | 'smsSender' | 'emailSender'
 /** Starts the real app on a new database in a temporary directory; both end with the test. */
 export async function createTestServer(overrides: Overrides = {}) {
   const clock = new FakeClock();
-  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
+  const dataDirectory = overrides.dataDirectory ?? mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
   const defaults = createDevContext(await openStorage({ dataDirectory, clock }), createLogger('fatal'));
   const logLines: string[] = [];
   const context = {

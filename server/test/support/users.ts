@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { startSession } from '../../src/api/auth/sessions.service.js';
-import { insertUser, type NewUser } from '../../src/api/users/users.repository.js';
-import { getTimestamp } from '../../src/clock.js';
+import { startSession } from '#api/auth/sessions.service.js';
+import { insertUser, type NewUser } from '#api/users/users.repository.js';
+import { getTimestamp } from '#clock.js';
 import type { TestServer } from './test-server.js';
 
 /** Returns an HTTP client with a new access token; call it again after moving the clock past the token's hour. */

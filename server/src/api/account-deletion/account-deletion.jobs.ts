@@ -1,8 +1,8 @@
-import { HOUR_MS } from '../../clock.js';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
-import { discardMedia } from '../media/media.jobs.js';
-import { listOwnedMediaUrls } from '../media/media.repository.js';
+import { discardMedia } from '#api/media/media.jobs.js';
+import { listOwnedMediaUrls } from '#api/media/media.repository.js';
+import { HOUR_MS } from '#clock.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import type { PendingDeletion } from './account-deletion.schema.js';
 import { anonymizeOrders, deleteUserRow, replaceUserWithTombstone } from './erasure.repository.js';
 import { findPendingDeletion } from './pending-deletions.repository.js';

@@ -1,7 +1,7 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { getOperatorShopper } from '../users/operator-shoppers.service.js';
+import { getOperatorShopper } from '#api/users/operator-shoppers.service.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { pendingDeletionSchema } from './account-deletion.schema.js';
 import { requestAccountDeletion } from './account-deletion.service.js';
 import { listPendingDeletions } from './pending-deletions.repository.js';

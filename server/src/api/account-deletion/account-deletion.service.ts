@@ -1,10 +1,10 @@
-import { getTimestamp, MINUTE_MS } from '../../clock.js';
-import { ApiError } from '../../http/api-error.js';
-import { enqueueJob } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
-import { deleteActorNotifications } from '../notifications/notifications.repository.js';
-import { getUser } from '../users/users.repository.js';
-import { deactivateAccount } from '../users/users.service.js';
+import { deleteActorNotifications } from '#api/notifications/notifications.repository.js';
+import { getUser } from '#api/users/users.repository.js';
+import { deactivateAccount } from '#api/users/users.service.js';
+import { getTimestamp, MINUTE_MS } from '#clock.js';
+import { ApiError } from '#http/api-error.js';
+import { enqueueJob } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { eraseAccountJob } from './account-deletion.jobs.js';
 import { markDeletionRequested } from './pending-deletions.repository.js';
 

@@ -1,8 +1,8 @@
-import { DAY_MS } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import { formatOrderNumber } from '../orders/order-numbers.js';
-import { ORDER_IS_OPEN_SQL } from '../orders/orders.repository.js';
+import { formatOrderNumber } from '#api/orders/order-numbers.js';
+import { ORDER_IS_OPEN_SQL } from '#api/orders/orders.repository.js';
+import { DAY_MS } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { PendingDeletion } from './account-deletion.schema.js';
 
 // Backups are kept 7 days, so nothing outlives day 30.

@@ -1,8 +1,8 @@
-import { formatBeirutDate, getTimestamp, HOUR_MS } from '../../clock.js';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import { hasJob } from '../../jobs/jobs.repository.js';
-import type { StorageContext } from '../../storage.js';
-import { addDays, getBeirutDayStart } from '../orders/beirut-days.js';
+import { addDays, getBeirutDayStart } from '#api/orders/beirut-days.js';
+import { formatBeirutDate, getTimestamp, HOUR_MS } from '#clock.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import { hasJob } from '#jobs/jobs.repository.js';
+import type { StorageContext } from '#storage.js';
 import { truncateWriteAheadLog, vacuumDatabase } from './erasure.repository.js';
 
 // VACUUM blocks every request while it runs, so it waits until 04:00 in Beirut.

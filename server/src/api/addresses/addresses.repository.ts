@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { Address, AddressFields } from './addresses.schema.js';
 
 interface AddressRow extends AddressFields {

@@ -1,6 +1,6 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listAddresses } from './addresses.repository.js';
 import { addressInputSchema, addressSchema } from './addresses.schema.js';
 import { createAddress, deleteAddress, updateAddress } from './addresses.service.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, phoneSchema } from '../../http/schemas.js';
-import { governorateSchema } from '../delivery/delivery.schema.js';
+import { governorateSchema } from '#api/delivery/delivery.schema.js';
+import { createTextSchema, idSchema, phoneSchema } from '#http/schemas.js';
 
 export const addressFieldsInputSchema = z.object({
   recipientName: createTextSchema(1, 80),

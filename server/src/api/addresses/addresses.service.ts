@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { requireFound } from '../../http/api-error.js';
+import type { Database } from '#database/database.js';
+import { requireFound } from '#http/api-error.js';
 import {
   deleteAddressRow,
   ensureDefaultAddress,

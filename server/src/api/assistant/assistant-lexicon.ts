@@ -1,4 +1,4 @@
-import { Lexicon } from '../../text/lexicon.js';
-import { createLazyGetter } from '../../text/vocabulary-files.js';
+import { Lexicon } from '#text/lexicon.js';
+import { createLazyGetter } from '#text/vocabulary-files.js';
 
 export const getAssistantLexicon = createLazyGetter(() => new Lexicon(['shopping', 'assistant']));

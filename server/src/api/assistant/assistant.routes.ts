@@ -1,5 +1,5 @@
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { aiChatSchema, assistantAnswerSchema, questionSchema } from './assistant.schema.js';
 import { askProductQuestion, getProductChat } from './assistant.service.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, localizedTextSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
 
 export const questionSchema = z.object({ text: createTextSchema(1, 500) }).meta({ id: 'QuestionInput' });
 

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { formatBeirutDate, getTimestamp, type Clock } from '../../clock.js';
-import type { AppContext } from '../../context.js';
-import { ApiError } from '../../http/api-error.js';
-import { getProduct } from '../products/products.service.js';
-import { getUser } from '../users/users.repository.js';
+import { getProduct } from '#api/products/products.service.js';
+import { getUser } from '#api/users/users.repository.js';
+import { type Clock, formatBeirutDate, getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { ApiError } from '#http/api-error.js';
 import type { AiChat, AssistantAnswer } from './assistant.schema.js';
-import { insertChatMessage, listChatMessages, type ChatKey } from './chats.repository.js';
+import { type ChatKey, insertChatMessage, listChatMessages } from './chats.repository.js';
 import type { AssistantReply, ProductQuestion } from './product-assistant.js';
 import {
   decrementQuestionCount,

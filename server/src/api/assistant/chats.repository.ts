@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { AiChatMessage } from './assistant.schema.js';
 
 export interface ChatKey {

@@ -1,5 +1,5 @@
-import type { Locale } from '../../http/schemas.js';
-import type { Product } from '../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
+import type { Locale } from '#http/schemas.js';
 import type { AiChatMessage } from './assistant.schema.js';
 
 export interface ProductQuestion {

@@ -1,6 +1,6 @@
-import type { Locale } from '../../http/schemas.js';
-import { findTransliterations } from '../../text/arabizi.js';
-import { hasArabicLetter, hasDigit, splitWords } from '../../text/words.js';
+import type { Locale } from '#http/schemas.js';
+import { findTransliterations } from '#text/arabizi.js';
+import { hasArabicLetter, hasDigit, splitWords } from '#text/words.js';
 import { getAssistantLexicon } from './assistant-lexicon.js';
 
 const MAX_ARABIZI_EVIDENCE_COST = 0.5;

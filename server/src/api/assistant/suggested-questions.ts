@@ -1,5 +1,5 @@
-import type { LocalizedText } from '../../http/schemas.js';
-import type { Product } from '../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
+import type { LocalizedText } from '#http/schemas.js';
 import { createProductAnswerer } from './built-in/built-in-assistant.js';
 
 const SUGGESTION_COUNT = 4;

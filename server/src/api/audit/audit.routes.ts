@@ -1,5 +1,5 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
 import { listAuditEntries } from './audit.repository.js';
 import { auditEntrySchema } from './audit.schema.js';
 

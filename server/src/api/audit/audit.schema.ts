@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../http/schemas.js';
+import { idSchema, timestampSchema } from '#http/schemas.js';
 
 export const auditEntrySchema = z
   .object({

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { ApiError } from '../../http/api-error.js';
+import type { Database } from '#database/database.js';
+import { ApiError } from '#http/api-error.js';
 import { deleteAuditEntry, insertAuditEntry, type NewAuditEntry } from './audit.repository.js';
 
 /** Commits write and its audit entry together, so a crash or a full disk leaves both or neither. */

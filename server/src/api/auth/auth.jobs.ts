@@ -1,5 +1,5 @@
-import { DAY_MS, getTimestamp, HOUR_MS } from '../../clock.js';
-import type { JobDefinition } from '../../jobs/job.js';
+import { DAY_MS, getTimestamp, HOUR_MS } from '#clock.js';
+import type { JobDefinition } from '#jobs/job.js';
 import { deleteExpiredTokenPairs } from './sessions.repository.js';
 import { deleteSignInFailuresBefore } from './sign-in-failures.repository.js';
 import { deleteVerificationCodesBefore } from './verification-codes.repository.js';

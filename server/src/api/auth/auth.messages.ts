@@ -1,5 +1,5 @@
-import type { Locale } from '../../http/schemas.js';
-import type { Email } from '../../integrations/email-sender.js';
+import type { Locale } from '#http/schemas.js';
+import type { Email } from '#integrations/email-sender.js';
 
 export function createSignInSms(locale: Locale, code: string): string {
   return {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { localeSchema, phoneSchema } from '../../http/schemas.js';
-import { convertToLatinDigits } from '../../numbers.js';
-import { isMobileNumber } from '../../phone-number.js';
-import { displayNameSchema, userSchema } from '../users/users.schema.js';
+import { displayNameSchema, userSchema } from '#api/users/users.schema.js';
+import { localeSchema, phoneSchema } from '#http/schemas.js';
+import { convertToLatinDigits } from '#numbers.js';
+import { isMobileNumber } from '#phone-number.js';
 
 const MAX_PASSWORD_LENGTH = 200;
 

@@ -1,5 +1,5 @@
 import { createHmac, hash } from 'node:crypto';
-import type { AppContext } from '../../context.js';
+import type { AppContext } from '#context.js';
 
 /** For 256-bit random tokens, which need neither a salt nor a key. */
 export function hashToken(token: string): string {

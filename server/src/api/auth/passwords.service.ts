@@ -1,10 +1,10 @@
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
-import { getTimestamp, MINUTE_MS } from '../../clock.js';
-import type { AppContext } from '../../context.js';
-import { ApiError } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { findCredentialsByEmail, insertUser, updatePasswordHash } from '../users/users.repository.js';
-import type { Role } from '../users/users.schema.js';
+import { findCredentialsByEmail, insertUser, updatePasswordHash } from '#api/users/users.repository.js';
+import type { Role } from '#api/users/users.schema.js';
+import { getTimestamp, MINUTE_MS } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { ApiError } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import { createPasswordResetEmail } from './auth.messages.js';
 import type {
   PasswordReset,

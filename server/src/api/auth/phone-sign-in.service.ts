@@ -1,8 +1,8 @@
-import { DAY_MS, getTimestamp } from '../../clock.js';
-import type { AppContext } from '../../context.js';
-import { ApiError } from '../../http/api-error.js';
-import { getSettings } from '../settings/settings.repository.js';
-import { findCredentialsByPhone, insertUser } from '../users/users.repository.js';
+import { getSettings } from '#api/settings/settings.repository.js';
+import { findCredentialsByPhone, insertUser } from '#api/users/users.repository.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { ApiError } from '#http/api-error.js';
 import { createSignInSms } from './auth.messages.js';
 import type { PhoneCodeRequest, PhoneSignIn, Session } from './auth.schema.js';
 import { assertNotSuspended, startSession } from './sessions.service.js';

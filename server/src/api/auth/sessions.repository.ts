@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import type { Role } from '../users/users.schema.js';
+import type { Role } from '#api/users/users.schema.js';
+import type { Database } from '#database/database.js';
 
 export interface TokenPairRow {
   id: number;

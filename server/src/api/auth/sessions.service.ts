@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { DAY_MS, getTimestamp, HOUR_MS } from '../../clock.js';
-import { ApiError } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { getUser, type Credentials } from '../users/users.repository.js';
-import type { Role } from '../users/users.schema.js';
+import { type Credentials, getUser } from '#api/users/users.repository.js';
+import type { Role } from '#api/users/users.schema.js';
+import { DAY_MS, getTimestamp, HOUR_MS } from '#clock.js';
+import { ApiError } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import type { Session } from './auth.schema.js';
 import { hashToken } from './hashes.js';
 import {

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 
 export function insertSignInFailure(database: Database, emailHash: string, createdAt: string): void {
   database.insertRow(

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 
 export type CodeChannel = 'sms' | 'email';
 

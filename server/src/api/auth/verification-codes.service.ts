@@ -1,14 +1,14 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, getTimestamp, MINUTE_MS, SECOND_MS } from '../../clock.js';
-import type { AppContext } from '../../context.js';
-import { ApiError } from '../../http/api-error.js';
+import { DAY_MS, getTimestamp, MINUTE_MS, SECOND_MS } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { ApiError } from '#http/api-error.js';
 import { hashWithSecretKey } from './hashes.js';
 import {
+  type CodeChannel,
   incrementCodeAttemptCount,
   insertVerificationCode,
   listRecipientCodes,
   markCodeUsed,
-  type CodeChannel,
 } from './verification-codes.repository.js';
 
 const CODE_DIGIT_COUNT = 6;

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { BodyProfile, BodyProfileInput } from './body-profiles.schema.js';
 
 const PROFILE_COLUMNS_SQL = `

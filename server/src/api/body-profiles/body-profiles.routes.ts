@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { getTimestamp } from '../../clock.js';
-import { defineRoute } from '../../http/route.js';
+import { getTimestamp } from '#clock.js';
+import { defineRoute } from '#http/route.js';
 import { deleteBodyProfile, findBodyProfile, upsertBodyProfile } from './body-profiles.repository.js';
 import { bodyProfileInputSchema, bodyProfileSchema } from './body-profiles.schema.js';
 

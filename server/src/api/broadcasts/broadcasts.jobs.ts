@@ -1,5 +1,5 @@
-import { getTimestamp } from '../../clock.js';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
+import { getTimestamp } from '#clock.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import { getBroadcast, markBroadcastCompleted } from './broadcasts.repository.js';
 import { notifyNextRecipients } from './recipients.repository.js';
 

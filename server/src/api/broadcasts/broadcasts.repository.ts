@@ -1,6 +1,6 @@
-import type { Database } from '../../database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import type { NotificationContent } from '../notifications/notifications.schema.js';
+import type { NotificationContent } from '#api/notifications/notifications.schema.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { Broadcast, BroadcastInput } from './broadcasts.schema.js';
 
 interface BroadcastRow extends Omit<Broadcast, 'id' | 'title' | 'body'> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
 import { listBroadcasts } from './broadcasts.repository.js';
 import { audienceQuerySchema, broadcastInputSchema, broadcastSchema } from './broadcasts.schema.js';
 import { createBroadcast } from './broadcasts.service.js';

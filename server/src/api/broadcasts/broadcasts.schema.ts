@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, localizedTextSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
 
 const broadcastKindSchema = z.enum(['offer', 'update']).meta({ id: 'BroadcastKind' });
 

@@ -1,10 +1,10 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { createValidationError } from '../../http/api-error.js';
-import { enqueueJob } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
-import { isProductListed } from '../products/products.repository.js';
-import { findStoreById } from '../stores/stores.repository.js';
+import { isProductListed } from '#api/products/products.repository.js';
+import { findStoreById } from '#api/stores/stores.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { createValidationError } from '#http/api-error.js';
+import { enqueueJob } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { sendBroadcastJob } from './broadcasts.jobs.js';
 import { getBroadcast, insertBroadcast } from './broadcasts.repository.js';
 import type { Broadcast, BroadcastInput } from './broadcasts.schema.js';

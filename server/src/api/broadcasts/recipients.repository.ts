@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { Audience, Broadcast } from './broadcasts.schema.js';
 
 /** Selects the audience's user ids above @afterId, in ascending order. */

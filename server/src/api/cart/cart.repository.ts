@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import type { VariantSummaryRow } from '../products/variant-summary.js';
+import type { VariantSummaryRow } from '#api/products/variant-summary.js';
+import type { Database } from '#database/database.js';
 
 export interface CartLineRow extends VariantSummaryRow {
   id: number;

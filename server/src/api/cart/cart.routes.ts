@@ -1,5 +1,5 @@
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { cartLineUpdateSchema, cartSchema, newCartLineSchema } from './cart.schema.js';
 import { addCartLine, getCart, removeCartLine, updateCartLine } from './cart.service.js';
 

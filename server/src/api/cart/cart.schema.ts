@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createUsdSchema, idSchema, MAX_PRICE_USD, timestampSchema } from '../../http/schemas.js';
-import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
-import { variantSummarySchema } from '../products/variant-summary.js';
+import { arrivalWindowSchema } from '#api/delivery/delivery.schema.js';
+import { variantSummarySchema } from '#api/products/variant-summary.js';
+import { createUsdSchema, idSchema, MAX_PRICE_USD, timestampSchema } from '#http/schemas.js';
 
 export const MAX_LINE_QUANTITY = 10;
 

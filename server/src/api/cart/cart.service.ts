@@ -1,24 +1,24 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, requireFound } from '../../http/api-error.js';
-import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
-import type { StorageContext } from '../../storage.js';
-import { calculateArrivalWindow, DEFAULT_WEIGHT_GRAMS } from '../delivery/delivery.service.js';
-import { mapVariantSummaryRow } from '../products/variant-summary.js';
+import { calculateArrivalWindow, DEFAULT_WEIGHT_GRAMS } from '#api/delivery/delivery.service.js';
+import { mapVariantSummaryRow } from '#api/products/variant-summary.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
+import { convertCentsToUsd, convertUsdToCents } from '#money.js';
+import type { StorageContext } from '#storage.js';
 import {
+  type CartLineRow,
   deleteCartLineRow,
   findVariantOffer,
   getCartUsage,
   listCartLineRows,
   updateCartLineRow,
   upsertCartLine,
-  type CartLineRow,
 } from './cart.repository.js';
 import {
-  MAX_LINE_QUANTITY,
   type Cart,
   type CartLine,
   type CartLineUpdate,
+  MAX_LINE_QUANTITY,
   type NewCartLine,
 } from './cart.schema.js';
 

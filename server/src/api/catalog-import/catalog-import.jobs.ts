@@ -1,5 +1,5 @@
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import {
   deleteImportPreview,
   findCatalogImport,

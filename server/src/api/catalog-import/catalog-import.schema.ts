@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../http/schemas.js';
-import { parseDecimal } from '../../numbers.js';
-import { categoryIdSchema } from '../categories/categories.schema.js';
-import { MAX_STOCK } from '../products/product-limits.js';
-import { storeNameSchema } from '../stores/stores.schema.js';
+import { categoryIdSchema } from '#api/categories/categories.schema.js';
+import { MAX_STOCK } from '#api/products/product-limits.js';
+import { storeNameSchema } from '#api/stores/stores.schema.js';
+import { idSchema, timestampSchema } from '#http/schemas.js';
+import { parseDecimal } from '#numbers.js';
 
 export const DEFAULT_STOCK = 100;
 export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, requireFound } from '../../http/api-error.js';
-import type { UploadedFile } from '../../http/route.js';
-import { enqueueJob } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
-import { assertCategoryExists } from '../categories/categories.service.js';
+import { assertCategoryExists } from '#api/categories/categories.service.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
+import type { UploadedFile } from '#http/route.js';
+import { enqueueJob } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog-import.jobs.js';
 import {
   findCatalogImport,

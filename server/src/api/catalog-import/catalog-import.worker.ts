@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { ApiError } from '../../http/api-error.js';
+import type { Database } from '#database/database.js';
+import { ApiError } from '#http/api-error.js';
 import type { CatalogImport, ImportOptions } from './catalog-import.schema.js';
 import { parseCatalog } from './parsing/parse-catalog.js';
 import { forecastChanges } from './product-plan.js';

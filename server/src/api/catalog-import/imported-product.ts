@@ -1,4 +1,4 @@
-import type { VariantOptions } from '../products/products.schema.js';
+import type { VariantOptions } from '#api/products/products.schema.js';
 
 /** An absent field is one that the file does not carry: the stored value stays. */
 export interface ImportedVariant {

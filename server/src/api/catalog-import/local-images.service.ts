@@ -1,10 +1,10 @@
 import { readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
-import type { StorageContext } from '../../storage.js';
-import { isHttpUrl } from '../products/image-sources.js';
-import { listProductImages } from '../products/product-images.repository.js';
-import { copyProductImage, recordImageFailure } from '../products/product-images.service.js';
-import { findStoredProductByHandle } from '../products/stored-products.repository.js';
+import { isHttpUrl } from '#api/products/image-sources.js';
+import { listProductImages } from '#api/products/product-images.repository.js';
+import { copyProductImage, recordImageFailure } from '#api/products/product-images.service.js';
+import { findStoredProductByHandle } from '#api/products/stored-products.repository.js';
+import type { StorageContext } from '#storage.js';
 import type { ImportedProduct } from './imported-product.js';
 
 /** A supplier writes the file, so a path in it must not reach other images on the server. */

@@ -1,7 +1,7 @@
-import type { LocalizedText } from '../../http/schemas.js';
-import type { ProductFields } from '../products/products.repository.js';
-import type { ProductAttribute } from '../products/products.schema.js';
-import type { VariantFields } from '../products/variants.repository.js';
+import type { ProductFields } from '#api/products/products.repository.js';
+import type { ProductAttribute } from '#api/products/products.schema.js';
+import type { VariantFields } from '#api/products/variants.repository.js';
+import type { LocalizedText } from '#http/schemas.js';
 import type { ImportedProduct, ImportedVariant } from './imported-product.js';
 
 const EMPTY_TEXT: LocalizedText = { ar: '', en: '' };

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Database } from '../../database/database.js';
-import { listProductImages } from '../products/product-images.repository.js';
-import type { ProductFields } from '../products/products.repository.js';
-import { findStoredProductByHandle } from '../products/stored-products.repository.js';
+import { listProductImages } from '#api/products/product-images.repository.js';
+import type { ProductFields } from '#api/products/products.repository.js';
+import { findStoredProductByHandle } from '#api/products/stored-products.repository.js';
 import {
   getOptionsKey,
   listStoredVariants,
   type StoredVariant,
   type VariantFields,
-} from '../products/variants.repository.js';
-import { findStoreIdByName } from '../stores/stores.repository.js';
+} from '#api/products/variants.repository.js';
+import { findStoreIdByName } from '#api/stores/stores.repository.js';
+import type { Database } from '#database/database.js';
 import type { ImportChanges, ImportOptions } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
 import { mergeProductFields, mergeVariantFields } from './merge-fields.js';

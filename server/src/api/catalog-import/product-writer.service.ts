@@ -1,21 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getTimestamp } from '../../clock.js';
-import { isLockHeld } from '../../storage-locks.js';
-import type { StorageContext } from '../../storage.js';
-import { isHttpUrl } from '../products/image-sources.js';
-import { enqueueImageDownload } from '../products/product-images.jobs.js';
+import { isHttpUrl } from '#api/products/image-sources.js';
+import { enqueueImageDownload } from '#api/products/product-images.jobs.js';
 import {
   insertProductImage,
   listProductImages,
   updateProductImagePosition,
-} from '../products/product-images.repository.js';
-import { removeProductImage } from '../products/product-images.service.js';
-import { publishProductChange } from '../products/product-publishing.service.js';
-import { insertProduct } from '../products/products.repository.js';
-import { adjustStock } from '../products/stock.repository.js';
-import { updateProductFields } from '../products/stored-products.repository.js';
-import { insertVariant, updateVariant } from '../products/variants.repository.js';
-import { findOrCreateStore } from '../stores/stores.service.js';
+} from '#api/products/product-images.repository.js';
+import { removeProductImage } from '#api/products/product-images.service.js';
+import { publishProductChange } from '#api/products/product-publishing.service.js';
+import { insertProduct } from '#api/products/products.repository.js';
+import { adjustStock } from '#api/products/stock.repository.js';
+import { updateProductFields } from '#api/products/stored-products.repository.js';
+import { insertVariant, updateVariant } from '#api/products/variants.repository.js';
+import { findOrCreateStore } from '#api/stores/stores.service.js';
+import { getTimestamp } from '#clock.js';
+import { isLockHeld } from '#storage-locks.js';
+import type { StorageContext } from '#storage.js';
 import type { ImportOptions, ImportProgress } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
 import { addPlanToChanges, planProduct, type ProductPlan } from './product-plan.js';

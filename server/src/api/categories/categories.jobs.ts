@@ -1,5 +1,5 @@
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import { publishProductChange } from '../products/product-publishing.service.js';
+import { publishProductChange } from '#api/products/product-publishing.service.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import { listCategoryProductIds } from './categories.repository.js';
 
 const BATCH_SIZE = 25;

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { Category, CategoryInput, CategoryUpdate } from './categories.schema.js';
 
 interface CategoryRow {

@@ -1,5 +1,5 @@
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
 import { listCategories } from './categories.repository.js';
 import { categorySchema } from './categories.schema.js';
 

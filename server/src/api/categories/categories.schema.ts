@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, localizedTextSchema } from '../../http/schemas.js';
+import { createTextSchema, localizedTextSchema } from '#http/schemas.js';
 
 export const categoryIdSchema = z
   .string()

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Database } from '../../database/database.js';
-import { ApiError, createValidationError, requireFound } from '../../http/api-error.js';
-import { enqueueJob } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
+import type { Database } from '#database/database.js';
+import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
+import { enqueueJob } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { republishCategoryProductsJob } from './categories.jobs.js';
 import {
   findCategoryById,

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { createPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { WITH_HIDDEN_USERS_SQL } from '../shoppers/blocks.repository.js';
-import type { ViewerId } from '../shoppers/shoppers.schema.js';
+import { WITH_HIDDEN_USERS_SQL } from '#api/shoppers/blocks.repository.js';
+import type { ViewerId } from '#api/shoppers/shoppers.schema.js';
+import type { Database } from '#database/database.js';
+import { createPage, type Page, type PageQuery } from '#http/pagination.js';
 import type { Comment } from './comments.schema.js';
 
 interface CommentRow extends Pick<Comment, 'authorId' | 'text' | 'createdAt'> {

@@ -1,7 +1,7 @@
-import { assertFound } from '../../http/api-error.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { assertFound } from '#http/api-error.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { deleteComment } from './comments.repository.js';
 import { commentInputSchema, commentSchema } from './comments.schema.js';
 import { createComment, listComments } from './comments.service.js';

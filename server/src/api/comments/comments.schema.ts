@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { shopperSummarySchema } from '../shoppers/shoppers.schema.js';
+import { shopperSummarySchema } from '#api/shoppers/shoppers.schema.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 export const commentSchema = z
   .object({

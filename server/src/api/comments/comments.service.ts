@@ -1,11 +1,11 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import type { Page, PageQuery } from '../../http/pagination.js';
-import type { StorageContext } from '../../storage.js';
-import { getPost } from '../posts/posts.service.js';
-import type { ViewerId } from '../shoppers/shoppers.schema.js';
-import { notifySocialEvent } from '../shoppers/social-notifications.service.js';
-import { getUser } from '../users/users.repository.js';
+import { getPost } from '#api/posts/posts.service.js';
+import type { ViewerId } from '#api/shoppers/shoppers.schema.js';
+import { notifySocialEvent } from '#api/shoppers/social-notifications.service.js';
+import { getUser } from '#api/users/users.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import type { Page, PageQuery } from '#http/pagination.js';
+import type { StorageContext } from '#storage.js';
 import { insertComment, listVisibleComments } from './comments.repository.js';
 import type { Comment } from './comments.schema.js';
 

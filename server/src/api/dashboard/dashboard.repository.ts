@@ -1,8 +1,8 @@
-import type { Database } from '../../database/database.js';
-import { convertCentsToUsd } from '../../money.js';
-import { addDays, getBeirutDayStart } from '../orders/beirut-days.js';
-import { VOID_STATUSES } from '../orders/order-transitions.js';
-import type { OrderStatus } from '../orders/orders.schema.js';
+import { addDays, getBeirutDayStart } from '#api/orders/beirut-days.js';
+import { VOID_STATUSES } from '#api/orders/order-transitions.js';
+import type { OrderStatus } from '#api/orders/orders.schema.js';
+import type { Database } from '#database/database.js';
+import { convertCentsToUsd } from '#money.js';
 import type { DailySales, QueueCounts } from './dashboard.schema.js';
 
 export function countOrdersInStatus(database: Database, status: OrderStatus): number {

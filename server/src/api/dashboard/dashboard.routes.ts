@@ -1,4 +1,4 @@
-import { defineRoute } from '../../http/route.js';
+import { defineRoute } from '#http/route.js';
 import { dashboardSchema } from './dashboard.schema.js';
 import { getDashboard } from './dashboard.service.js';
 

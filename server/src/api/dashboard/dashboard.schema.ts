@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { orderStatusSchema } from '../orders/orders.schema.js';
+import { orderStatusSchema } from '#api/orders/orders.schema.js';
 
 const queueCountsSchema = z.object({
   openTicketCount: z.int(),

@@ -1,8 +1,8 @@
-import { formatBeirutDate, getTimestamp } from '../../clock.js';
-import type { StorageContext } from '../../storage.js';
-import { addDays } from '../orders/beirut-days.js';
-import { OPEN_STATUSES } from '../orders/order-transitions.js';
-import { countProductIssues } from '../products/operator-products.repository.js';
+import { addDays } from '#api/orders/beirut-days.js';
+import { OPEN_STATUSES } from '#api/orders/order-transitions.js';
+import { countProductIssues } from '#api/products/operator-products.repository.js';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import type { StorageContext } from '#storage.js';
 import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
 import type { Dashboard } from './dashboard.schema.js';
 

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
+import type { Database } from '#database/database.js';
+import { convertCentsToUsd, convertUsdToCents } from '#money.js';
 import type { DeliveryRate, Governorate } from './delivery.schema.js';
 
 interface DeliveryRateRow {

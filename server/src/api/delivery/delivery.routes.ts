@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
 import { listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
 import { deliveryRateSchema, deliveryRateUpdateSchema, governorateSchema } from './delivery.schema.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createUsdSchema, timestampSchema } from '../../http/schemas.js';
+import { createUsdSchema, timestampSchema } from '#http/schemas.js';
 
 export const governorateSchema = z
   .enum(['akkar', 'baalbek_hermel', 'beirut', 'beqaa', 'mount_lebanon', 'nabatieh', 'north', 'south'])

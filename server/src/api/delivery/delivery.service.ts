@@ -1,6 +1,6 @@
-import { DAY_MS, getTimestamp, type Clock } from '../../clock.js';
-import { convertUsdToCents } from '../../money.js';
-import type { Store } from '../stores/stores.schema.js';
+import type { Store } from '#api/stores/stores.schema.js';
+import { type Clock, DAY_MS, getTimestamp } from '#clock.js';
+import { convertUsdToCents } from '#money.js';
 import type { ArrivalWindow, DeliveryRate } from './delivery.schema.js';
 
 export const DEFAULT_WEIGHT_GRAMS = 500;

@@ -1,16 +1,16 @@
 import { hash } from 'node:crypto';
-import { formatBeirutDate, getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import type { StorageContext } from '../../storage.js';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import type { StorageContext } from '#storage.js';
 import { calculateAffinities } from './affinities.js';
 import { selectDiverseIds } from './diversification.js';
 import {
+  type FeedCandidate,
   listFeedCandidates,
   listNewestProductIds,
   listPopularProductIds,
   listShuffledProducts,
   SHUFFLE_KEY_COUNT,
-  type FeedCandidate,
 } from './feed.repository.js';
 import { MAX_RANKED_COUNT } from './feed.schema.js';
 import { listInterestSignals } from './interests.repository.js';

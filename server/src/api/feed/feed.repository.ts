@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
 import type { FeedCursor } from './feed.schema.js';
 
 export const SHUFFLE_KEY_COUNT = 2 ** 32;

@@ -1,7 +1,7 @@
-import { createPageSchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { productSummarySchema } from '../products/products.schema.js';
+import { productSummarySchema } from '#api/products/products.schema.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { feedQuerySchema } from './feed.schema.js';
 import { listFeed, recordProductView } from './feed.service.js';
 

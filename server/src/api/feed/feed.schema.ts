@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { encodeCursor, pageQuerySchema } from '../../http/pagination.js';
+import { encodeCursor, pageQuerySchema } from '#http/pagination.js';
 
 export const MAX_RANKED_COUNT = 100;
 

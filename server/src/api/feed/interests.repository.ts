@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 
 const MAX_VIEW_COUNT = 100;
 const MAX_SIGNAL_COUNT = 50;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { getTimestamp } from '../../clock.js';
-import { defineRoute } from '../../http/route.js';
-import { getJobConcurrency } from '../../jobs/job.js';
-import { countDueJobs } from '../../jobs/jobs.repository.js';
-import { jobDefinitions } from '../jobs.js';
+import { jobDefinitions } from '#api/jobs.js';
+import { getTimestamp } from '#clock.js';
+import { defineRoute } from '#http/route.js';
+import { getJobConcurrency } from '#jobs/job.js';
+import { countDueJobs } from '#jobs/jobs.repository.js';
 
 export const healthRoutes = [
   defineRoute({

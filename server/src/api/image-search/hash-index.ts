@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { listImageHashes } from './image-features.repository.js';
 
 const BATCH_SIZE = 500;

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 
 export interface ImageSignature {
   /** An int8 vector of the embedding and the colour histogram; SQLite returns its bytes as a Buffer. */

@@ -1,4 +1,4 @@
-import type { JobDefinition } from '../../jobs/job.js';
+import type { JobDefinition } from '#jobs/job.js';
 import { insertImageFeatures, isImageIndexed } from './image-features.repository.js';
 import type { describeCatalogImage } from './image-search.worker.js';
 import { decodeRgbImage } from './rgb-image.js';

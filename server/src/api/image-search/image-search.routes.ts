@@ -1,7 +1,7 @@
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { productSummarySchema } from '../products/products.schema.js';
+import { productSummarySchema } from '#api/products/products.schema.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listSimilarProducts, searchProductsByImage } from './image-search.service.js';
 
 const MAX_PHOTO_BYTES = 1024 * 1024;

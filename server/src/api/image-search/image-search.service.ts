@@ -1,8 +1,8 @@
-import { assertFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { listProductSummariesByIds } from '../products/product-summaries.repository.js';
-import { isProductListed } from '../products/products.repository.js';
-import type { ProductSummary } from '../products/products.schema.js';
+import { listProductSummariesByIds } from '#api/products/product-summaries.repository.js';
+import { isProductListed } from '#api/products/products.repository.js';
+import type { ProductSummary } from '#api/products/products.schema.js';
+import { assertFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import type { findProductIdsByImage } from './image-search.worker.js';
 import { LoadShedder } from './load-shedder.js';
 import { decodeRgbImage } from './rgb-image.js';

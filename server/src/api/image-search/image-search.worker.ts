@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { extractImageFeatures } from './image-features.js';
 import { findImagePatches, type ImageFeatures } from './image-features.repository.js';
 import { listNearestImages, type ScoredImage } from './nearest-images.js';

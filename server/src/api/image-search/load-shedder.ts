@@ -1,4 +1,4 @@
-import { ApiError } from '../../http/api-error.js';
+import { ApiError } from '#http/api-error.js';
 
 /** Bounds a worker thread's queue by refusing operations beyond maxPendingCount. */
 export class LoadShedder {

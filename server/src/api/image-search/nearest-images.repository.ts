@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 
 /** Omits the images of products that are not for sale. */
 export function listImageDescriptors(

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { createCenteredScorer } from './centered-similarity.js';
 import { HashIndex } from './hash-index.js';
 import type { ImageSignature } from './image-features.repository.js';

@@ -1,5 +1,5 @@
 import type { Region } from 'sharp';
-import { openImage, transcodeImage } from '../media/image-decoding.js';
+import { openImage, transcodeImage } from '#api/media/image-decoding.js';
 
 const MAX_SIDE_PIXELS = 640;
 const MIN_WHITE_LEVEL = 238;

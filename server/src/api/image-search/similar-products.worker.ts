@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { findProductSignature } from './image-features.repository.js';
 import { listNearestImages } from './nearest-images.js';
 import { listPicturedProductIds, listRelatedProductIds } from './nearest-images.repository.js';

@@ -1,9 +1,9 @@
-import { isolateLeftToRight } from '../../bidi.js';
-import { formatCashAmount, formatUsd } from '../../money.js';
-import type { AddressFields } from '../addresses/addresses.schema.js';
-import { GOVERNORATE_NAMES } from '../orders/governorate-names.js';
-import type { Order, OrderLine } from '../orders/orders.schema.js';
-import type { Settings } from '../settings/settings.schema.js';
+import type { AddressFields } from '#api/addresses/addresses.schema.js';
+import { GOVERNORATE_NAMES } from '#api/orders/governorate-names.js';
+import type { Order, OrderLine } from '#api/orders/orders.schema.js';
+import type { Settings } from '#api/settings/settings.schema.js';
+import { isolateLeftToRight } from '#bidi.js';
+import { formatCashAmount, formatUsd } from '#money.js';
 
 // A run of Latin words and numbers, such as `iPhone 15 (128GB)` or `+961 3 123 456`.
 const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d .,/+-]*\))*/gi;

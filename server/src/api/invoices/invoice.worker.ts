@@ -3,9 +3,9 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import type { Database } from '../../database/database.js';
-import type { Order } from '../orders/orders.schema.js';
-import { getSettings } from '../settings/settings.repository.js';
+import type { Order } from '#api/orders/orders.schema.js';
+import { getSettings } from '#api/settings/settings.repository.js';
+import type { Database } from '#database/database.js';
 import { buildInvoiceData } from './invoice-data.js';
 
 const ASSETS_DIRECTORY = fileURLToPath(new URL('../../../assets/', import.meta.url));

@@ -1,5 +1,5 @@
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { getInvoicePdf } from './invoices.service.js';
 
 export const invoiceRoutes = [

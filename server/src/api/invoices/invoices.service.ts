@@ -1,7 +1,7 @@
-import type { FileResponse } from '../../http/route.js';
-import type { StorageContext } from '../../storage.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
-import { getOrder, getUserOrder } from '../orders/orders.service.js';
+import type { AuthenticatedUser } from '#api/auth/sessions.service.js';
+import { getOrder, getUserOrder } from '#api/orders/orders.service.js';
+import type { FileResponse } from '#http/route.js';
+import type { StorageContext } from '#storage.js';
 import type { renderInvoice } from './invoice.worker.js';
 
 const WORKER_URL = new URL('./invoice.worker.js', import.meta.url);

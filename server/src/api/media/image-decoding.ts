@@ -1,5 +1,5 @@
 import type { Sharp, SharpOptions } from 'sharp';
-import { ApiError } from '../../http/api-error.js';
+import { ApiError } from '#http/api-error.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 

@@ -1,8 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS } from '../../clock.js';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import { isLockHeld } from '../../storage-locks.js';
-import type { StorageContext } from '../../storage.js';
+import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS } from '#clock.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import { isLockHeld } from '#storage-locks.js';
+import type { StorageContext } from '#storage.js';
 import { deleteMediaIfUnused, findUnattachedMediaUrl, markMediaAttached } from './media.repository.js';
 
 export const deleteImageFilesJob: JobDefinition<{ url: string }> = {

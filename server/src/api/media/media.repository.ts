@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { MediaPurpose } from './media.schema.js';
 
 export interface MediaRecord {

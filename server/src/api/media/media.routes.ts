@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute } from '../../http/route.js';
+import { defineRoute } from '#http/route.js';
 import { mediaParamsSchema, mediaPurposeSchema, mediaQuerySchema, mediaUrlSchema } from './media.schema.js';
 import { readImage, readPrivateImage, uploadImage } from './media.service.js';
 

@@ -1,11 +1,11 @@
-import { DAY_MS, getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, assertFound, createValidationError, requireFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import type { AuthenticatedUser } from '#api/auth/sessions.service.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound, createValidationError, requireFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import {
-  deleteMediaIfUnused,
   countOwnedMediaSince,
+  deleteMediaIfUnused,
   findMedia,
   insertMedia,
   markMediaAttached,

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { DeviceToken } from './notifications.schema.js';
 
 /** An installation belongs to the user who signed in on it last. */

@@ -1,8 +1,8 @@
-import { getTimestamp } from '../../clock.js';
-import { assertFound } from '../../http/api-error.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { getTimestamp } from '#clock.js';
+import { assertFound } from '#http/api-error.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { deleteDeviceToken, upsertDeviceToken } from './device-tokens.repository.js';
 import {
   getInboxUpdate,

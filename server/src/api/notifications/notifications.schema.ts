@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, localizedTextSchema, timestampSchema } from '../../http/schemas.js';
+import { idSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
 
 export const notificationSchema = z
   .object({

@@ -1,6 +1,6 @@
-import { getTimestamp } from '../../clock.js';
-import type { StorageContext } from '../../storage.js';
-import { getUser } from '../users/users.repository.js';
+import { getUser } from '#api/users/users.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { StorageContext } from '#storage.js';
 import { insertNotification, type NewNotification } from './notifications.repository.js';
 
 interface PersonalNotification extends Omit<NewNotification, 'isSilent' | 'sentAt'> {

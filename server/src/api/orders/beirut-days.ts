@@ -1,4 +1,4 @@
-import { DAY_MS, formatBeirutDate } from '../../clock.js';
+import { DAY_MS, formatBeirutDate } from '#clock.js';
 
 /** date is YYYY-MM-DD. */
 export function addDays(date: string, dayCount: number): string {

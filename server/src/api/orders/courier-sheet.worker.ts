@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { GOVERNORATE_NAMES } from './governorate-names.js';
 import { listCourierOrders } from './operator-orders.repository.js';
 import type { CourierSheetQuery } from './operator-orders.schema.js';

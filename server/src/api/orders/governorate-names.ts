@@ -1,5 +1,5 @@
-import type { LocalizedText } from '../../http/schemas.js';
-import type { Governorate } from '../delivery/delivery.schema.js';
+import type { Governorate } from '#api/delivery/delivery.schema.js';
+import type { LocalizedText } from '#http/schemas.js';
 
 export const GOVERNORATE_NAMES: Record<Governorate, LocalizedText> = {
   akkar: { en: 'Akkar', ar: 'عكار' },

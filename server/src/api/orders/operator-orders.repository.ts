@@ -1,13 +1,13 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import { normalizePhoneNumber } from '../../phone-number.js';
-import type { AddressFields } from '../addresses/addresses.schema.js';
+import type { AddressFields } from '#api/addresses/addresses.schema.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
+import { normalizePhoneNumber } from '#phone-number.js';
 import { addDays, getBeirutDayStart } from './beirut-days.js';
 import type { CourierSheetQuery, OperatorOrder, OrderFilter } from './operator-orders.schema.js';
 import { parseOrderNumber } from './order-numbers.js';
 import { ORDER_TRANSITIONS } from './order-transitions.js';
-import { loadOrder, ORDER_IS_OPEN_SQL, SELECT_ORDER_SQL, type OrderRow } from './orders.repository.js';
+import { loadOrder, ORDER_IS_OPEN_SQL, type OrderRow, SELECT_ORDER_SQL } from './orders.repository.js';
 import type { Order } from './orders.schema.js';
 
 // Ids rise with time, so a date range is an id range, which every index of orders can serve in page order.

@@ -1,6 +1,6 @@
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listOperatorOrders } from './operator-orders.repository.js';
 import {
   addressCorrectionSchema,

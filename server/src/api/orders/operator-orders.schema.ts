@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
-import { addressFieldsInputSchema } from '../addresses/addresses.schema.js';
-import { governorateSchema } from '../delivery/delivery.schema.js';
-import { variantSummarySchema } from '../products/variant-summary.js';
+import { addressFieldsInputSchema } from '#api/addresses/addresses.schema.js';
+import { governorateSchema } from '#api/delivery/delivery.schema.js';
+import { variantSummarySchema } from '#api/products/variant-summary.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema } from '#http/schemas.js';
 import { orderSchema, orderStatusSchema, statusUpdateSchema } from './orders.schema.js';
 
 const MAX_BULK_ORDER_COUNT = 10_000;

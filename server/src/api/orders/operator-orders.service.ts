@@ -1,10 +1,10 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { formatBeirutDate, getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, createValidationError } from '../../http/api-error.js';
-import type { FileResponse } from '../../http/route.js';
-import type { StorageContext } from '../../storage.js';
-import type { AddressFields } from '../addresses/addresses.schema.js';
+import type { AddressFields } from '#api/addresses/addresses.schema.js';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, createValidationError } from '#http/api-error.js';
+import type { FileResponse } from '#http/route.js';
+import type { StorageContext } from '#storage.js';
 import type { buildCourierSheet } from './courier-sheet.worker.js';
 import { addOperatorFields, updateOrderAddress } from './operator-orders.repository.js';
 import type {

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
-import type { CartLine } from '../cart/cart.schema.js';
-import { mapVariantSummaryRow, type VariantSummaryRow } from '../products/variant-summary.js';
+import type { CartLine } from '#api/cart/cart.schema.js';
+import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/products/variant-summary.js';
+import type { Database } from '#database/database.js';
+import { convertCentsToUsd, convertUsdToCents } from '#money.js';
 import type { OrderLine } from './orders.schema.js';
 
 interface OrderLineRow extends VariantSummaryRow {

@@ -1,4 +1,4 @@
-import { convertToLatinDigits } from '../../numbers.js';
+import { convertToLatinDigits } from '#numbers.js';
 
 const ORDER_NUMBER_OFFSET = 10_000;
 

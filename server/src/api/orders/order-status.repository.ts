@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { OrderStatus, OrderStatusChange } from './orders.schema.js';
 
 export function insertStatusChange(database: Database, orderId: string, change: OrderStatusChange): void {

@@ -1,10 +1,10 @@
-import { getTimestamp } from '../../clock.js';
-import { ApiError, createValidationError } from '../../http/api-error.js';
-import { enqueueJob } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
-import { sendNotification } from '../notifications/notifications.service.js';
-import { adjustStock } from '../products/stock.repository.js';
-import type { Role } from '../users/users.schema.js';
+import { sendNotification } from '#api/notifications/notifications.service.js';
+import { adjustStock } from '#api/products/stock.repository.js';
+import type { Role } from '#api/users/users.schema.js';
+import { getTimestamp } from '#clock.js';
+import { ApiError, createValidationError } from '#http/api-error.js';
+import { enqueueJob } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { insertStatusChange, listPlacedOrderIds, updateOrderStatus } from './order-status.repository.js';
 import { ORDER_TRANSITIONS } from './order-transitions.js';
 import { sendDeliverySmsJob } from './orders.jobs.js';

@@ -1,5 +1,5 @@
-import type { Role } from '../users/users.schema.js';
-import { orderStatusSchema, type OrderStatus } from './orders.schema.js';
+import type { Role } from '#api/users/users.schema.js';
+import { type OrderStatus, orderStatusSchema } from './orders.schema.js';
 
 /** The statuses to which each role may move an order. */
 export const ORDER_TRANSITIONS: Record<OrderStatus, Record<Role, OrderStatus[]>> = {

@@ -1,5 +1,5 @@
-import type { JobDefinition } from '../../jobs/job.js';
-import { getUser } from '../users/users.repository.js';
+import { getUser } from '#api/users/users.repository.js';
+import type { JobDefinition } from '#jobs/job.js';
 import { createDeliverySms } from './orders.messages.js';
 import { getOrder } from './orders.service.js';
 

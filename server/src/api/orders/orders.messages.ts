@@ -1,7 +1,7 @@
-import { isolateLeftToRight } from '../../bidi.js';
-import type { Locale, LocalizedText } from '../../http/schemas.js';
-import { formatCashAmount } from '../../money.js';
-import type { NotificationContent } from '../notifications/notifications.schema.js';
+import type { NotificationContent } from '#api/notifications/notifications.schema.js';
+import { isolateLeftToRight } from '#bidi.js';
+import type { Locale, LocalizedText } from '#http/schemas.js';
+import { formatCashAmount } from '#money.js';
 import type { Order, OrderStatus } from './orders.schema.js';
 
 const TITLES: Record<OrderStatus, LocalizedText> = {

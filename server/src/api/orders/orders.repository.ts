@@ -1,9 +1,9 @@
-import type { Database } from '../../database/database.js';
-import { formatNullableId, joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
-import { calculateCashAmount, convertCentsToUsd } from '../../money.js';
-import type { AddressFields } from '../addresses/addresses.schema.js';
-import type { ArrivalWindow } from '../delivery/delivery.schema.js';
+import type { AddressFields } from '#api/addresses/addresses.schema.js';
+import type { ArrivalWindow } from '#api/delivery/delivery.schema.js';
+import type { Database } from '#database/database.js';
+import { formatNullableId, joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
+import { calculateCashAmount, convertCentsToUsd } from '#money.js';
 import { listOrderLines } from './order-lines.repository.js';
 import { formatInvoiceNumber, formatOrderNumber } from './order-numbers.js';
 import { listStatusChanges } from './order-status.repository.js';

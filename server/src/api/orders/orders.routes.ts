@@ -1,6 +1,6 @@
-import { createPageSchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { placeOrder } from './checkout.service.js';
 import { cancelOrder } from './order-status.service.js';
 import { listUserOrders } from './orders.repository.js';

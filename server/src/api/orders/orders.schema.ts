@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, createUsdSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { addressFieldsSchema } from '../addresses/addresses.schema.js';
-import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
-import { variantSummarySchema } from '../products/variant-summary.js';
+import { addressFieldsSchema } from '#api/addresses/addresses.schema.js';
+import { arrivalWindowSchema } from '#api/delivery/delivery.schema.js';
+import { variantSummarySchema } from '#api/products/variant-summary.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, createUsdSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 const MAX_TOTAL_USD = 2_000_000_000;
 

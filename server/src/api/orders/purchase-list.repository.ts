@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { mapVariantSummaryRow, type VariantSummaryRow } from '../products/variant-summary.js';
+import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/products/variant-summary.js';
+import type { Database } from '#database/database.js';
 import type { StorePurchases } from './operator-orders.schema.js';
 import { formatOrderNumber } from './order-numbers.js';
 

@@ -1,9 +1,9 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
-import { joinProductSummaries } from '../products/product-summary-join.js';
-import { WITH_HIDDEN_USERS_SQL } from '../shoppers/blocks.repository.js';
-import type { ViewerId } from '../shoppers/shoppers.schema.js';
+import { joinProductSummaries } from '#api/products/product-summary-join.js';
+import { WITH_HIDDEN_USERS_SQL } from '#api/shoppers/blocks.repository.js';
+import type { ViewerId } from '#api/shoppers/shoppers.schema.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
 import type { Post, PostInput, PostListQuery } from './posts.schema.js';
 
 export interface PostRow extends Pick<

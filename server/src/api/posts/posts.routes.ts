@@ -1,6 +1,6 @@
-import { createPageSchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { deleteLike } from './posts.repository.js';
 import { postInputSchema, postListQuerySchema, postSchema } from './posts.schema.js';
 import { createPost, deleteOwnPost, getPost, likePost, listPosts } from './posts.service.js';

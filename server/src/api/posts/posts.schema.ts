@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { mediaUrlSchema } from '../media/media.schema.js';
-import { productSummarySchema } from '../products/products.schema.js';
-import { shopperSummarySchema } from '../shoppers/shoppers.schema.js';
+import { mediaUrlSchema } from '#api/media/media.schema.js';
+import { productSummarySchema } from '#api/products/products.schema.js';
+import { shopperSummarySchema } from '#api/shoppers/shoppers.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 export const postSchema = z
   .object({

@@ -1,14 +1,14 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, assertFound, requireFound } from '../../http/api-error.js';
-import type { Page } from '../../http/pagination.js';
-import type { StorageContext } from '../../storage.js';
-import { discardMedia } from '../media/media.jobs.js';
-import { attachMedia } from '../media/media.service.js';
-import { deleteTargetNotifications } from '../notifications/notifications.repository.js';
-import { isProductListed } from '../products/products.repository.js';
-import type { ViewerId } from '../shoppers/shoppers.schema.js';
-import { notifySocialEvent } from '../shoppers/social-notifications.service.js';
+import { discardMedia } from '#api/media/media.jobs.js';
+import { attachMedia } from '#api/media/media.service.js';
+import { deleteTargetNotifications } from '#api/notifications/notifications.repository.js';
+import { isProductListed } from '#api/products/products.repository.js';
+import type { ViewerId } from '#api/shoppers/shoppers.schema.js';
+import { notifySocialEvent } from '#api/shoppers/social-notifications.service.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound, requireFound } from '#http/api-error.js';
+import type { Page } from '#http/pagination.js';
+import type { StorageContext } from '#storage.js';
 import {
   deletePostRow,
   findVisiblePost,

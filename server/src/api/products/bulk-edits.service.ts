@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Database } from '../../database/database.js';
-import { assertCategoryExists } from '../categories/categories.service.js';
+import { assertCategoryExists } from '#api/categories/categories.service.js';
+import type { Database } from '#database/database.js';
 import type { BulkSizeChart } from './product-input.schema.js';
 import { publishProductChange } from './product-publishing.service.js';
 import { applySizeLabelRows } from './size-charts.service.js';

@@ -1,8 +1,8 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
-import { convertCentsToUsd } from '../../money.js';
-import { isRootCategory } from '../categories/categories.repository.js';
+import { isRootCategory } from '#api/categories/categories.repository.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
+import { convertCentsToUsd } from '#money.js';
 import type {
   OperatorProductListQuery,
   OperatorProductSummary,

@@ -1,6 +1,6 @@
-import { createPageSchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { applySizeChart, moveProductsToCategory } from './bulk-edits.service.js';
 import { listOperatorProducts } from './operator-products.repository.js';
 import {

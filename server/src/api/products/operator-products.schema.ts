@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, localizedTextSchema } from '../../http/schemas.js';
-import { categoryIdSchema } from '../categories/categories.schema.js';
+import { categoryIdSchema } from '#api/categories/categories.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema, localizedTextSchema } from '#http/schemas.js';
 import { attributeSchema, sizeChartRowSchema, variantSchema } from './products.schema.js';
 
 const productIssueSchema = z.enum(['missing_translation', 'missing_image', 'failed_image', 'inactive']).meta({

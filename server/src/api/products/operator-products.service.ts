@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Database } from '../../database/database.js';
-import { createValidationError, requireFound } from '../../http/api-error.js';
-import { convertCentsToUsd } from '../../money.js';
-import type { StorageContext } from '../../storage.js';
-import { assertCategoryExists } from '../categories/categories.service.js';
-import { getStore } from '../stores/stores.service.js';
+import { assertCategoryExists } from '#api/categories/categories.service.js';
+import { getStore } from '#api/stores/stores.service.js';
+import type { Database } from '#database/database.js';
+import { createValidationError, requireFound } from '#http/api-error.js';
+import { convertCentsToUsd } from '#money.js';
+import type { StorageContext } from '#storage.js';
 import type { OperatorProduct } from './operator-products.schema.js';
 import { createProduct } from './product-creation.service.js';
 import { listProductImages } from './product-images.repository.js';
@@ -12,7 +12,7 @@ import { replaceProductImages } from './product-images.service.js';
 import type { ProductInput, ProductUpdate, VariantChange } from './product-input.schema.js';
 import { publishProductChange } from './product-publishing.service.js';
 import { buildSizeChart, replaceSizeChart } from './size-charts.service.js';
-import { findStoredProduct, updateProductFields, type StoredProduct } from './stored-products.repository.js';
+import { findStoredProduct, type StoredProduct, updateProductFields } from './stored-products.repository.js';
 import { writeVariantChanges } from './variant-changes.service.js';
 import { listStoredVariants } from './variants.repository.js';
 

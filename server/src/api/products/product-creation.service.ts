@@ -1,14 +1,14 @@
-import { getTimestamp } from '../../clock.js';
-import type { StorageContext } from '../../storage.js';
-import { attachMedia } from '../media/media.service.js';
+import { attachMedia } from '#api/media/media.service.js';
+import { getTimestamp } from '#clock.js';
+import type { StorageContext } from '#storage.js';
 import { insertProductImage } from './product-images.repository.js';
 import { publishProductChange } from './product-publishing.service.js';
 import { insertProduct, type NewProduct } from './products.repository.js';
 import { adjustStock } from './stock.repository.js';
 import {
   insertVariant,
-  updateVariantMeasurements,
   type Measurements,
+  updateVariantMeasurements,
   type VariantFields,
 } from './variants.repository.js';
 

@@ -1,7 +1,7 @@
-import { DAY_MS } from '../../clock.js';
-import { ApiError } from '../../http/api-error.js';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.js';
-import type { StorageContext } from '../../storage.js';
+import { DAY_MS } from '#clock.js';
+import { ApiError } from '#http/api-error.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
 import { isHttpUrl } from './image-sources.js';
 import {
   findProductImage,

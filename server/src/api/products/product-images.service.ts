@@ -1,14 +1,14 @@
-import type { Database } from '../../database/database.js';
-import type { StorageContext } from '../../storage.js';
-import { markMediaAttached, releaseMedia } from '../media/media.repository.js';
-import { attachMedia, storeImage } from '../media/media.service.js';
+import { markMediaAttached, releaseMedia } from '#api/media/media.repository.js';
+import { attachMedia, storeImage } from '#api/media/media.service.js';
+import type { Database } from '#database/database.js';
+import type { StorageContext } from '#storage.js';
 import {
   deleteProductImage,
   insertProductImage,
   listProductImages,
+  type ProductImage,
   updateProductImageDownload,
   updateProductImagePosition,
-  type ProductImage,
 } from './product-images.repository.js';
 import { publishProductChange } from './product-publishing.service.js';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import { categoryIdSchema } from '#api/categories/categories.schema.js';
+import { mediaUrlSchema } from '#api/media/media.schema.js';
 import {
   createTextSchema,
   createUsdSchema,
   idSchema,
-  MAX_PRICE_USD,
   type LocalizedText,
-} from '../../http/schemas.js';
-import { categoryIdSchema } from '../categories/categories.schema.js';
-import { mediaUrlSchema } from '../media/media.schema.js';
+  MAX_PRICE_USD,
+} from '#http/schemas.js';
 import * as limits from './product-limits.js';
 
 const MAX_BULK_PRODUCT_COUNT = 1000;

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { indexProduct } from '../search/search-indexing.service.js';
+import { indexProduct } from '#api/search/search-indexing.service.js';
+import type { Database } from '#database/database.js';
 import { refreshProductListing } from './products.repository.js';
 
 /** Updates everything derived from a product. Call it last in a transaction that changes the product, its variants or images. */

@@ -1,9 +1,9 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
-import { MAX_PRICE_USD } from '../../http/schemas.js';
-import { convertCentsToUsd, convertUsdToCents } from '../../money.js';
-import { isRootCategory } from '../categories/categories.repository.js';
+import { isRootCategory } from '#api/categories/categories.repository.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
+import { MAX_PRICE_USD } from '#http/schemas.js';
+import { convertCentsToUsd, convertUsdToCents } from '#money.js';
 import type { ProductListQuery, ProductSummary } from './products.schema.js';
 
 interface ProductSummaryRow {

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import type { LocalizedText } from '../../http/schemas.js';
+import type { Database } from '#database/database.js';
+import type { LocalizedText } from '#http/schemas.js';
 import type { ProductAttribute } from './products.schema.js';
 
 export interface ProductRow {

@@ -1,6 +1,6 @@
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { listProducts } from '../search/search.service.js';
+import { listProducts } from '#api/search/search.service.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { productListQuerySchema, productListSchema, productSchema } from './products.schema.js';
 import { getProduct } from './products.service.js';
 

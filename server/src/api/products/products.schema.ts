@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { idSchema, localizedTextSchema, MAX_PRICE_USD, timestampSchema } from '../../http/schemas.js';
-import { categoryIdSchema } from '../categories/categories.schema.js';
-import { storeSchema } from '../stores/stores.schema.js';
+import { categoryIdSchema } from '#api/categories/categories.schema.js';
+import { storeSchema } from '#api/stores/stores.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { idSchema, localizedTextSchema, MAX_PRICE_USD, timestampSchema } from '#http/schemas.js';
 
 export const variantOptionsSchema = z
   .record(z.string(), z.string())

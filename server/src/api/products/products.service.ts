@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { requireFound } from '../../http/api-error.js';
-import { convertCentsToUsd } from '../../money.js';
-import { findStoreById } from '../stores/stores.repository.js';
+import { findStoreById } from '#api/stores/stores.repository.js';
+import type { Database } from '#database/database.js';
+import { requireFound } from '#http/api-error.js';
+import { convertCentsToUsd } from '#money.js';
 import { listProductImageUrls } from './product-images.repository.js';
 import { findListedProductRow } from './products.repository.js';
 import type { Product, ProductAttribute, Variant, VariantOptions } from './products.schema.js';

@@ -1,8 +1,8 @@
-import type { Database } from '../../database/database.js';
-import { createValidationError } from '../../http/api-error.js';
-import { convertToLatinDigits } from '../../numbers.js';
+import type { Database } from '#database/database.js';
+import { createValidationError } from '#http/api-error.js';
+import { convertToLatinDigits } from '#numbers.js';
 import type { SizeChartRow } from './products.schema.js';
-import { listStoredVariants, updateVariantMeasurements, type Measurements } from './variants.repository.js';
+import { listStoredVariants, type Measurements, updateVariantMeasurements } from './variants.repository.js';
 
 /** Returns null if no variant has a measurement. */
 export function buildSizeChart(

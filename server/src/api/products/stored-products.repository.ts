@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { encodeProductFields, type ProductFields } from './products.repository.js';
 import type { ProductAttribute } from './products.schema.js';
 

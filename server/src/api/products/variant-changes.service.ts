@@ -1,7 +1,7 @@
-import { getTimestamp } from '../../clock.js';
-import { ApiError, createValidationError, requireFound } from '../../http/api-error.js';
-import { convertUsdToCents } from '../../money.js';
-import type { StorageContext } from '../../storage.js';
+import { getTimestamp } from '#clock.js';
+import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
+import { convertUsdToCents } from '#money.js';
+import type { StorageContext } from '#storage.js';
 import type { VariantChange } from './product-input.schema.js';
 import { MAX_VARIANT_COUNT } from './product-limits.js';
 import { adjustStock } from './stock.repository.js';
@@ -10,8 +10,8 @@ import {
   findVariantIdByOptions,
   insertVariant,
   listStoredVariants,
-  updateVariant,
   type StoredVariant,
+  updateVariant,
   type VariantFields,
 } from './variants.repository.js';
 

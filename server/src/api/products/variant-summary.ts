@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema, localizedTextSchema } from '../../http/schemas.js';
-import { variantOptionsSchema, type VariantOptions } from './products.schema.js';
+import { idSchema, localizedTextSchema } from '#http/schemas.js';
+import { type VariantOptions, variantOptionsSchema } from './products.schema.js';
 
 /** The fields that identify a variant in a cart, an order and the purchase list. */
 export const variantSummarySchema = z.object({

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { createPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { mapPostRow, SELECT_POST_SQL, type PostRow } from '../posts/posts.repository.js';
-import { joinProductSummaries } from '../products/product-summary-join.js';
+import { mapPostRow, type PostRow, SELECT_POST_SQL } from '#api/posts/posts.repository.js';
+import { joinProductSummaries } from '#api/products/product-summary-join.js';
+import type { Database } from '#database/database.js';
+import { createPage, type Page, type PageQuery } from '#http/pagination.js';
 import type { Report, ReportedPost } from './reports.schema.js';
 
 /** A shopper's second report of a post changes nothing. */

@@ -1,7 +1,7 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { removePost } from '../posts/posts.service.js';
+import { removePost } from '#api/posts/posts.service.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listReportedPosts } from './reports.repository.js';
 import { reportedPostSchema, reportInputSchema } from './reports.schema.js';
 import { reportPost, restorePost } from './reports.service.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { postSchema } from '../posts/posts.schema.js';
+import { postSchema } from '#api/posts/posts.schema.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 export const reportInputSchema = z.object({ reason: createTextSchema(1, 300) });
 

@@ -1,8 +1,8 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, assertFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { getPost } from '../posts/posts.service.js';
+import { getPost } from '#api/posts/posts.service.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import {
   deletePendingReports,
   dismissReports,

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { Dictionary } from '../../text/dictionary.js';
-import { Multimap } from '../../text/multimap.js';
-import { hasDigit, splitWords } from '../../text/words.js';
+import type { Database } from '#database/database.js';
+import { Dictionary } from '#text/dictionary.js';
+import { Multimap } from '#text/multimap.js';
+import { hasDigit, splitWords } from '#text/words.js';
 import { OccurrenceCache } from './occurrence-cache.js';
 import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
 import {

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { encodeOccurrence, findLowerBound, getProductId, type Occurrences } from './occurrences.js';
 import { listOccurrences } from './search-index.repository.js';
 

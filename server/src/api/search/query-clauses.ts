@@ -1,4 +1,4 @@
-import type { NameMatch } from '../../text/lexicon.js';
+import type { NameMatch } from '#text/lexicon.js';
 import type { CatalogIndex } from './catalog-index.js';
 import {
   inflectPhrase,
@@ -6,9 +6,9 @@ import {
   listJoinedPhrases,
   listOtherSensePhrases,
   listSplitPhrases,
+  type Phrase,
   removeRedundantPhrases,
   scalePhrases,
-  type Phrase,
 } from './query-phrases.js';
 import { isEnglishTerm, type QueryTerm, type QueryWord } from './query-terms.js';
 

@@ -1,5 +1,5 @@
-import type { Locale, LocalizedText } from '../../http/schemas.js';
-import type { NameMatch } from '../../text/lexicon.js';
+import type { Locale, LocalizedText } from '#http/schemas.js';
+import type { NameMatch } from '#text/lexicon.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { listNamePhrases } from './query-phrases.js';
 import { isEnglishTerm, type QueryTerm } from './query-terms.js';

@@ -1,6 +1,6 @@
-import { listDescendants, type Concept } from '../../text/concepts.js';
-import { INFLECTION_COST } from '../../text/morphology.js';
-import { hasDigit, splitQuantity } from '../../text/words.js';
+import { type Concept, listDescendants } from '#text/concepts.js';
+import { INFLECTION_COST } from '#text/morphology.js';
+import { hasDigit, splitQuantity } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { getSearchLexicon } from './query-terms.js';
 

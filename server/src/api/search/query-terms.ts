@@ -1,8 +1,8 @@
-import { findTransliterations } from '../../text/arabizi.js';
-import { Lexicon, type NameMatch } from '../../text/lexicon.js';
-import { rankReadings, type Reading } from '../../text/reading.js';
-import { createLazyGetter } from '../../text/vocabulary-files.js';
-import { hasArabicLetter, hasDigit, splitWords } from '../../text/words.js';
+import { findTransliterations } from '#text/arabizi.js';
+import { Lexicon, type NameMatch } from '#text/lexicon.js';
+import { rankReadings, type Reading } from '#text/reading.js';
+import { createLazyGetter } from '#text/vocabulary-files.js';
+import { hasArabicLetter, hasDigit, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 
 const MAX_WORD_COUNT = 16;

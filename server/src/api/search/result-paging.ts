@@ -1,4 +1,4 @@
-import type { ProductListQuery } from '../products/products.schema.js';
+import type { ProductListQuery } from '#api/products/products.schema.js';
 import type { CatalogIndex } from './catalog-index.js';
 import type { ProductScores } from './product-scoring.js';
 import type { SearchDocument } from './search-index.repository.js';

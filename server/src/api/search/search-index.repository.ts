@@ -1,6 +1,6 @@
-import type { Database } from '../../database/database.js';
-import type { LocalizedText } from '../../http/schemas.js';
-import { FIELD, FIELD_SHIFT, MAX_POSITION, PRODUCT_ID_SHIFT, type Occurrences } from './occurrences.js';
+import type { Database } from '#database/database.js';
+import type { LocalizedText } from '#http/schemas.js';
+import { FIELD, FIELD_SHIFT, MAX_POSITION, type Occurrences, PRODUCT_ID_SHIFT } from './occurrences.js';
 
 interface SearchableText {
   titleEn: string;

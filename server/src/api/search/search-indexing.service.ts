@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { splitWords } from '../../text/words.js';
+import type { Database } from '#database/database.js';
+import { splitWords } from '#text/words.js';
 import {
   deleteIndexedText,
   findSearchableText,

@@ -1,5 +1,5 @@
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
 import { searchSuggestionSchema, suggestionQuerySchema } from './search.schema.js';
 import { listSearchSuggestions } from './search.service.js';
 

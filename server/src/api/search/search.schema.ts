@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { searchTextSchema } from '../products/products.schema.js';
+import { searchTextSchema } from '#api/products/products.schema.js';
 
 export const suggestionQuerySchema = z.object({ q: searchTextSchema });
 

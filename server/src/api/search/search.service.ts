@@ -1,11 +1,11 @@
-import { createPage } from '../../http/pagination.js';
-import type { StorageContext } from '../../storage.js';
 import {
   getPriceBounds,
   listProductSummaries,
   listProductSummariesByIds,
-} from '../products/product-summaries.repository.js';
-import type { ProductList, ProductListQuery } from '../products/products.schema.js';
+} from '#api/products/product-summaries.repository.js';
+import type { ProductList, ProductListQuery } from '#api/products/products.schema.js';
+import { createPage } from '#http/pagination.js';
+import type { StorageContext } from '#storage.js';
 import type { SearchSuggestion } from './search.schema.js';
 import type { searchProducts, suggestQueries } from './search.worker.js';
 

@@ -1,11 +1,11 @@
-import type { Database } from '../../database/database.js';
-import type { LocalizedText } from '../../http/schemas.js';
+import type { Database } from '#database/database.js';
+import type { LocalizedText } from '#http/schemas.js';
 import { CatalogIndex } from './catalog-index.js';
 import { ProductScores } from './product-scoring.js';
 import { buildClauses } from './query-clauses.js';
 import { describeInterpretation } from './query-interpretation.js';
 import { parseQueryTerms } from './query-terms.js';
-import { selectResults, type SearchQuery, type SearchResult } from './result-paging.js';
+import { type SearchQuery, type SearchResult, selectResults } from './result-paging.js';
 import { buildSuggestions } from './suggestions.js';
 
 const indexesByDatabase = new WeakMap<Database, CatalogIndex>();

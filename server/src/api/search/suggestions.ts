@@ -1,5 +1,5 @@
-import { stemWord } from '../../text/morphology.js';
-import { hasArabicLetter, splitWords } from '../../text/words.js';
+import { stemWord } from '#text/morphology.js';
+import { hasArabicLetter, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { sampleProductIds } from './phrase-matching.js';
 import { buildClauses, isRequiredClause } from './query-clauses.js';

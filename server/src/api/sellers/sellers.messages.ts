@@ -1,4 +1,4 @@
-import type { NotificationContent } from '../notifications/notifications.schema.js';
+import type { NotificationContent } from '#api/notifications/notifications.schema.js';
 
 export const DECISION_MESSAGES: Record<'approved' | 'rejected', NotificationContent> = {
   approved: {

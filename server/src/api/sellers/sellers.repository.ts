@@ -1,7 +1,7 @@
-import { DAY_MS } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
+import { DAY_MS } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
 import type { ApplicationListQuery, SellerApplication, SellerApplicationInput } from './sellers.schema.js';
 
 const REAPPLICATION_DELAY_MS = 30 * DAY_MS;

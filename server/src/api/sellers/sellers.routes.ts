@@ -1,6 +1,6 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listApplications } from './sellers.repository.js';
 import {
   applicationInputSchema,

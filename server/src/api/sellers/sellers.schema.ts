@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, phoneSchema, timestampSchema } from '../../http/schemas.js';
-import { categoryIdSchema } from '../categories/categories.schema.js';
-import { governorateSchema } from '../delivery/delivery.schema.js';
-import { mediaUrlSchema } from '../media/media.schema.js';
+import { categoryIdSchema } from '#api/categories/categories.schema.js';
+import { governorateSchema } from '#api/delivery/delivery.schema.js';
+import { mediaUrlSchema } from '#api/media/media.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema, phoneSchema, timestampSchema } from '#http/schemas.js';
 
 const URL_SCHEME_PATTERN = /^[a-z]+:/i;
 

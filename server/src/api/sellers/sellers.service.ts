@@ -1,11 +1,11 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, createValidationError, requireFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { findCategoryById } from '../categories/categories.repository.js';
-import { attachMedia } from '../media/media.service.js';
-import { sendNotification } from '../notifications/notifications.service.js';
-import { findStoreIdByName, insertStore } from '../stores/stores.repository.js';
+import { findCategoryById } from '#api/categories/categories.repository.js';
+import { attachMedia } from '#api/media/media.service.js';
+import { sendNotification } from '#api/notifications/notifications.service.js';
+import { findStoreIdByName, insertStore } from '#api/stores/stores.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import { DECISION_MESSAGES } from './sellers.messages.js';
 import {
   findApplication,

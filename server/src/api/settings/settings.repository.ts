@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { Settings } from './settings.schema.js';
 
 export function getSettings(database: Database): Settings {

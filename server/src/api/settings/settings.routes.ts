@@ -1,4 +1,4 @@
-import { defineRoute } from '../../http/route.js';
+import { defineRoute } from '#http/route.js';
 import { getSettings, updateSettings } from './settings.repository.js';
 import { exchangeRateSchema, settingsSchema } from './settings.schema.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/schemas.js';
+import { createTextSchema } from '#http/schemas.js';
 
 export const settingsSchema = z
   .object({

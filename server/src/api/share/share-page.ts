@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
-import { formatUsd } from '../../money.js';
-import type { Product } from '../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
+import { formatUsd } from '#money.js';
 
 const LOGO_SVG = `<svg width="40" height="40" viewBox="0 0 64 64" aria-hidden="true">
   <rect width="64" height="64" rx="16" fill="#14604B"/>

@@ -1,7 +1,7 @@
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { isProductListed } from '../products/products.repository.js';
-import { getProduct } from '../products/products.service.js';
+import { isProductListed } from '#api/products/products.repository.js';
+import { getProduct } from '#api/products/products.service.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { renderProductPage, renderUnavailablePage } from './share-page.js';
 
 export const shareRoutes = [

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { ShopperSummary } from './shoppers.schema.js';
 
 /** Defines hidden_users: those whom @viewerId must not see, because of a block either way or a deletion. */

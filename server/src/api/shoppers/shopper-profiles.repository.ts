@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import { WITH_HIDDEN_USERS_SQL } from './blocks.repository.js';
 import type { ShopperProfile, ViewerId } from './shoppers.schema.js';
 

@@ -1,6 +1,6 @@
-import { createPageSchema, createSinglePage, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, createSinglePage, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { deleteBlock, listBlockedShoppers } from './blocks.repository.js';
 import { deleteShopperFollow } from './shopper-follows.repository.js';
 import { listSuggestedShoppers } from './shopper-profiles.repository.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { idSchema } from '#http/schemas.js';
 
 export const shopperSummarySchema = z
   .object({ id: idSchema, displayName: z.string() })

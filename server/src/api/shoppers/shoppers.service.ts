@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { ApiError, assertFound, requireFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { hasUser } from '../users/users.repository.js';
+import { hasUser } from '#api/users/users.repository.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound, requireFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import { insertBlock } from './blocks.repository.js';
 import {
   countFollowedShoppers,

@@ -1,7 +1,7 @@
-import type { LocalizedText } from '../../http/schemas.js';
-import type { StorageContext } from '../../storage.js';
-import { sendNotification } from '../notifications/notifications.service.js';
-import { getUser } from '../users/users.repository.js';
+import { sendNotification } from '#api/notifications/notifications.service.js';
+import { getUser } from '#api/users/users.repository.js';
+import type { LocalizedText } from '#http/schemas.js';
+import type { StorageContext } from '#storage.js';
 
 type SocialAction = 'like' | 'comment' | 'follow';
 

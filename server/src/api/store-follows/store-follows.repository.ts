@@ -1,11 +1,11 @@
-import type { Database } from '../../database/database.js';
 import {
   mapStoreRow,
   STORE_COLUMNS_SQL,
   STORE_HAS_PRODUCTS_SQL,
   type StoreRow,
-} from '../stores/stores.repository.js';
-import type { Store } from '../stores/stores.schema.js';
+} from '#api/stores/stores.repository.js';
+import type { Store } from '#api/stores/stores.schema.js';
+import type { Database } from '#database/database.js';
 
 const MAX_SUGGESTION_COUNT = 10;
 

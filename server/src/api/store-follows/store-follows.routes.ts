@@ -1,7 +1,7 @@
-import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
-import { storeSchema } from '../stores/stores.schema.js';
+import { storeSchema } from '#api/stores/stores.schema.js';
+import { createPageSchema, createSinglePage } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { deleteStoreFollow, listFollowedStores, listSuggestedStores } from './store-follows.repository.js';
 import { followStore } from './store-follows.service.js';
 

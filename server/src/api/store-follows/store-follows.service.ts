@@ -1,6 +1,6 @@
-import type { Database } from '../../database/database.js';
-import { ApiError, requireFound } from '../../http/api-error.js';
-import { findStoreById } from '../stores/stores.repository.js';
+import { findStoreById } from '#api/stores/stores.repository.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
 import { countFollowedStores, insertStoreFollow } from './store-follows.repository.js';
 
 const MAX_FOLLOWED_STORE_COUNT = 200;

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { Store, StoreFields, StoreListQuery } from './stores.schema.js';
 
 export interface StoreRow extends Omit<Store, 'id' | 'isLocal'> {

@@ -1,6 +1,6 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listStoresWithProducts } from './stores.repository.js';
 import { storeSchema } from './stores.schema.js';
 import { getStore } from './stores.service.js';

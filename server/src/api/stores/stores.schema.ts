@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
-import { mediaUrlSchema } from '../media/media.schema.js';
+import { mediaUrlSchema } from '#api/media/media.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema } from '#http/schemas.js';
 
 export const storeSchema = z
   .object({

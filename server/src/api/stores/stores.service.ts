@@ -1,9 +1,9 @@
-import type { Database } from '../../database/database.js';
-import { ApiError, requireFound } from '../../http/api-error.js';
-import { releaseMedia } from '../media/media.repository.js';
-import { attachMedia } from '../media/media.service.js';
+import { releaseMedia } from '#api/media/media.repository.js';
+import { attachMedia } from '#api/media/media.service.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
 import { findStoreById, findStoreIdByName, insertStore, updateStoreFields } from './stores.repository.js';
-import { storeInputSchema, type Store, type StoreFields } from './stores.schema.js';
+import { type Store, type StoreFields, storeInputSchema } from './stores.schema.js';
 
 export function getStore(database: Database, storeId: string): Store {
   return requireFound(findStoreById(database, storeId), `store ${storeId}`);

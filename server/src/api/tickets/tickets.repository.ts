@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { formatNullableId, joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import { formatOrderNumber } from '../orders/order-numbers.js';
+import { formatOrderNumber } from '#api/orders/order-numbers.js';
+import type { Database } from '#database/database.js';
+import { formatNullableId, joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { SupportTicket, TicketInput, TicketQueueQuery, TicketReply } from './tickets.schema.js';
 
 interface TicketRow extends Pick<SupportTicket, 'message' | 'status' | 'createdAt' | 'updatedAt'> {

@@ -1,6 +1,6 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listUserTickets } from './tickets.repository.js';
 import { replyInputSchema, ticketInputSchema, ticketSchema } from './tickets.schema.js';
 import { createTicket, getUserTicket, replyToTicket } from './tickets.service.js';

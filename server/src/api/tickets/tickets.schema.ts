@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { mediaUrlSchema } from '../media/media.schema.js';
-import { orderSchema } from '../orders/orders.schema.js';
-import { roleSchema, userSchema } from '../users/users.schema.js';
+import { mediaUrlSchema } from '#api/media/media.schema.js';
+import { orderSchema } from '#api/orders/orders.schema.js';
+import { roleSchema, userSchema } from '#api/users/users.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 const MAX_PHOTO_COUNT = 3;
 

@@ -1,9 +1,9 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, requireFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { attachMedia } from '../media/media.service.js';
-import { getUserOrder } from '../orders/orders.service.js';
+import { attachMedia } from '#api/media/media.service.js';
+import { getUserOrder } from '#api/orders/orders.service.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import { findTicket, insertTicket, insertTicketReply, updateTicketStatus } from './tickets.repository.js';
 import type { SupportTicket, TicketInput, TicketReply } from './tickets.schema.js';
 

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { joinConditions } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page } from '../../http/pagination.js';
-import { normalizePhoneNumber } from '../../phone-number.js';
+import type { Database } from '#database/database.js';
+import { joinConditions } from '#database/sql.js';
+import { createPage, getPageBounds, type Page } from '#http/pagination.js';
+import { normalizePhoneNumber } from '#phone-number.js';
 import type { OperatorShopper, ShopperListQuery } from './operator-shoppers.schema.js';
 
 interface ShopperRow extends Omit<OperatorShopper, 'id'> {

@@ -1,6 +1,6 @@
-import { createPageSchema } from '../../http/pagination.js';
-import { defineRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
 import { listOperatorShoppers } from './operator-shoppers.repository.js';
 import { operatorShopperSchema, shopperListQuerySchema } from './operator-shoppers.schema.js';
 import { getOperatorShopper, reinstateShopper, suspendShopper } from './operator-shoppers.service.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, localeSchema, timestampSchema } from '../../http/schemas.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema, localeSchema, timestampSchema } from '#http/schemas.js';
 
 export const operatorShopperSchema = z
   .object({

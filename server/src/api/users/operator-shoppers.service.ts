@@ -1,8 +1,8 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { requireFound } from '../../http/api-error.js';
-import type { StorageContext } from '../../storage.js';
-import { discardShopperReports } from '../reports/reports.service.js';
+import { discardShopperReports } from '#api/reports/reports.service.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { requireFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
 import { findOperatorShopper, setSuspendedAt } from './operator-shoppers.repository.js';
 import type { OperatorShopper } from './operator-shoppers.schema.js';
 import { deactivateAccount } from './users.service.js';

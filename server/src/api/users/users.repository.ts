@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Database } from '../../database/database.js';
-import { encodeOptionalBoolean } from '../../database/sql.js';
-import type { Locale } from '../../http/schemas.js';
+import type { Database } from '#database/database.js';
+import { encodeOptionalBoolean } from '#database/sql.js';
+import type { Locale } from '#http/schemas.js';
 import type { Role, User, UserUpdate } from './users.schema.js';
 
 interface UserRow extends Omit<User, 'id' | 'notificationSettings'> {

@@ -1,4 +1,4 @@
-import { defineRoute } from '../../http/route.js';
+import { defineRoute } from '#http/route.js';
 import { getUser, updateUser } from './users.repository.js';
 import { userSchema, userUpdateSchema } from './users.schema.js';
 

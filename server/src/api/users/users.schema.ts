@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, localeSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, localeSchema, timestampSchema } from '#http/schemas.js';
 
 export const roleSchema = z.enum(['shopper', 'operator']).meta({ id: 'Role' });
 export type Role = z.infer<typeof roleSchema>;

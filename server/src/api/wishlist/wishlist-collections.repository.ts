@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database } from '#database/database.js';
 import type { WishlistCollection } from './wishlist.schema.js';
 
 const MAX_COVER_IMAGE_COUNT = 3;

@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database.js';
-import { formatNullableId } from '../../database/sql.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '../../http/pagination.js';
-import { joinProductSummaries } from '../products/product-summary-join.js';
+import { joinProductSummaries } from '#api/products/product-summary-join.js';
+import type { Database } from '#database/database.js';
+import { formatNullableId } from '#database/sql.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#http/pagination.js';
 import type { WishlistItem } from './wishlist.schema.js';
 
 interface WishlistItemRow {

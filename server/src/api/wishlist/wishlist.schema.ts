@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
-import { productSummarySchema } from '../products/products.schema.js';
+import { productSummarySchema } from '#api/products/products.schema.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 
 export const collectionSchema = z
   .object({

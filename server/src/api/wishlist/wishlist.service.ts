@@ -1,9 +1,9 @@
-import { getTimestamp } from '../../clock.js';
-import type { Database } from '../../database/database.js';
-import { ApiError, assertFound, createValidationError, requireFound } from '../../http/api-error.js';
-import type { Page, PageQuery } from '../../http/pagination.js';
-import type { StorageContext } from '../../storage.js';
-import { isProductListed } from '../products/products.repository.js';
+import { isProductListed } from '#api/products/products.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound, createValidationError, requireFound } from '#http/api-error.js';
+import type { Page, PageQuery } from '#http/pagination.js';
+import type { StorageContext } from '#storage.js';
 import {
   countCollections,
   deleteCollectionRow,

@@ -1,4 +1,4 @@
-import type { Locale } from '../../../http/schemas.js';
+import type { Locale } from '#http/schemas.js';
 
 // A selection names option values, such as "Black in size 42". It is empty for the product as a whole.
 const ENGLISH_MESSAGES = {

@@ -1,7 +1,7 @@
-import type { Product } from '../../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
 import {
-  createUnknownReply,
   type AssistantReply,
+  createUnknownReply,
   type ProductAssistant,
   type ProductQuestion,
 } from '../product-assistant.js';
@@ -9,7 +9,7 @@ import { selectFact } from './fact-selection.js';
 import { answerFromFields } from './field-answers.js';
 import { extractProductFacts, type Fact } from './product-facts.js';
 import { hasConcept, occursIn } from './question-analysis.js';
-import { parseQuestion, type ParsedQuestion } from './question-parsing.js';
+import { type ParsedQuestion, parseQuestion } from './question-parsing.js';
 import { weighTerms } from './term-weights.js';
 
 /** Quotes the store's own sentence. It adds no "yes" or "no", which would be a guess. */

@@ -1,5 +1,5 @@
-import type { Locale } from '../../../http/schemas.js';
-import { hasDigit } from '../../../text/words.js';
+import type { Locale } from '#http/schemas.js';
+import { hasDigit } from '#text/words.js';
 import type { AnalyzedText, Fact } from './product-facts.js';
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
 import { getStrength, STRENGTH } from './term-matching.js';

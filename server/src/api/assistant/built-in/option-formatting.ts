@@ -1,5 +1,5 @@
-import type { Locale } from '../../../http/schemas.js';
-import type { Variant } from '../../products/products.schema.js';
+import type { Variant } from '#api/products/products.schema.js';
+import type { Locale } from '#http/schemas.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
 import { listOptionValues, type OptionMention } from './option-mentions.js';
 import { analyzeText } from './product-facts.js';

@@ -1,7 +1,7 @@
-import { listDescendants } from '../../../text/concepts.js';
-import type { Product, Variant } from '../../products/products.schema.js';
-import { analyzeText, type AnalyzedText } from './product-facts.js';
-import { hasConcept, occursIn, type AnalyzedQuestion, type QuestionTerm } from './question-analysis.js';
+import type { Product, Variant } from '#api/products/products.schema.js';
+import { listDescendants } from '#text/concepts.js';
+import { type AnalyzedText, analyzeText } from './product-facts.js';
+import { type AnalyzedQuestion, hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
 
 /** The values of one option that a question names. values is empty if the product does not come in the one named. */
 export interface OptionMention {

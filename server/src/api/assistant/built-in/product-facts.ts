@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
-import type { LocalizedText } from '../../../http/schemas.js';
-import type { Concept } from '../../../text/concepts.js';
-import { Dictionary } from '../../../text/dictionary.js';
-import { stemWord } from '../../../text/morphology.js';
-import { splitQuantity, splitWords } from '../../../text/words.js';
-import type { Product } from '../../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
+import type { LocalizedText } from '#http/schemas.js';
+import type { Concept } from '#text/concepts.js';
+import { Dictionary } from '#text/dictionary.js';
+import { stemWord } from '#text/morphology.js';
+import { splitQuantity, splitWords } from '#text/words.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 
 const MAX_SENTENCE_COUNT = 80;

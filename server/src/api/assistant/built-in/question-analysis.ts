@@ -1,12 +1,12 @@
-import type { Locale } from '../../../http/schemas.js';
-import type { Concept, ConceptKind } from '../../../text/concepts.js';
-import type { Dictionary } from '../../../text/dictionary.js';
-import type { NameMatch } from '../../../text/lexicon.js';
-import { stemWord } from '../../../text/morphology.js';
-import type { Reading } from '../../../text/reading.js';
+import type { Locale } from '#http/schemas.js';
+import type { Concept, ConceptKind } from '#text/concepts.js';
+import type { Dictionary } from '#text/dictionary.js';
+import type { NameMatch } from '#text/lexicon.js';
+import { stemWord } from '#text/morphology.js';
+import type { Reading } from '#text/reading.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import { detectLocale } from '../question-language.js';
-import { splitWordsAndUnits, type AnalyzedText } from './product-facts.js';
+import { type AnalyzedText, splitWordsAndUnits } from './product-facts.js';
 import { readWords } from './word-readings.js';
 
 // A long message ends in its question.

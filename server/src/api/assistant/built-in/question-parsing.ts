@@ -1,7 +1,7 @@
-import type { Locale } from '../../../http/schemas.js';
-import type { Product } from '../../products/products.schema.js';
+import type { Product } from '#api/products/products.schema.js';
+import type { Locale } from '#http/schemas.js';
 import type { ProductQuestion } from '../product-assistant.js';
-import { findOptionMentions, removeArabiziArticles, type OptionMention } from './option-mentions.js';
+import { findOptionMentions, type OptionMention, removeArabiziArticles } from './option-mentions.js';
 import type { ProductFacts } from './product-facts.js';
 import { analyzeQuestion, hasConcept, type QuestionTerm } from './question-analysis.js';
 import { isProductReference } from './term-matching.js';

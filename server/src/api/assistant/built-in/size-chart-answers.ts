@@ -1,4 +1,4 @@
-import type { SizeChartRow } from '../../products/products.schema.js';
+import type { SizeChartRow } from '#api/products/products.schema.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';

@@ -1,5 +1,5 @@
-import { listAncestors, listDescendants, type Concept } from '../../../text/concepts.js';
-import { stemWord } from '../../../text/morphology.js';
+import { type Concept, listAncestors, listDescendants } from '#text/concepts.js';
+import { stemWord } from '#text/morphology.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import type { AnalyzedText } from './product-facts.js';
 import { hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';

@@ -1,7 +1,7 @@
-import { isolateLeftToRight } from '../../../bidi.js';
-import type { Locale } from '../../../http/schemas.js';
-import { formatUsd } from '../../../money.js';
-import type { Variant } from '../../products/products.schema.js';
+import type { Variant } from '#api/products/products.schema.js';
+import { isolateLeftToRight } from '#bidi.js';
+import type { Locale } from '#http/schemas.js';
+import { formatUsd } from '#money.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
 import { formatOptions, formatSelection, joinSentences } from './option-formatting.js';
 import { filterVariants, listOptionNames, listOptionValues, namesOption } from './option-mentions.js';

@@ -1,7 +1,7 @@
-import { findTransliterations } from '../../../text/arabizi.js';
-import type { Dictionary } from '../../../text/dictionary.js';
-import { listConjugations } from '../../../text/morphology.js';
-import { rankReadings, type Reading } from '../../../text/reading.js';
+import { findTransliterations } from '#text/arabizi.js';
+import type { Dictionary } from '#text/dictionary.js';
+import { listConjugations } from '#text/morphology.js';
+import { rankReadings, type Reading } from '#text/reading.js';
 
 // The vocabulary lacks most English words, so a short unknown word is more often correct than mistyped.
 const MAX_TYPO_COST_PER_LETTER = 0.092;

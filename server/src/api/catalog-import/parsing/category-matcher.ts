@@ -1,4 +1,4 @@
-import type { Category } from '../../categories/categories.schema.js';
+import type { Category } from '#api/categories/categories.schema.js';
 
 const AUDIENCE_PATTERN = /\b((wo)?men|ladies|kid|girl|boy|unisex)(['’]?s)?\b/g;
 

@@ -1,5 +1,5 @@
-import { ApiError } from '../../../http/api-error.js';
-import { parseDecimal } from '../../../numbers.js';
+import { ApiError } from '#http/api-error.js';
+import { parseDecimal } from '#numbers.js';
 
 const MAX_QUOTED_LENGTH = 40;
 // A French-language spreadsheet, common in Lebanon, saves booleans as VRAI and FAUX.

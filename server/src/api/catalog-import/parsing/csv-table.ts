@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
-import { ApiError } from '../../../http/api-error.js';
+import { ApiError } from '#http/api-error.js';
 import { CsvHeader, CsvRow } from './csv-row.js';
 import type { CatalogFormat } from './source-product.js';
 

@@ -1,5 +1,5 @@
 import { compile, type HtmlToTextOptions } from 'html-to-text';
-import { MAX_DESCRIPTION_LENGTH } from '../../products/product-limits.js';
+import { MAX_DESCRIPTION_LENGTH } from '#api/products/product-limits.js';
 
 const SKIPPED_SELECTORS = ['img', 'script', 'style', 'iframe', 'noscript', 'svg', 'title', 'hr'];
 const BLOCK_SELECTORS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote'];

@@ -1,10 +1,10 @@
-import type { Database } from '../../../database/database.js';
-import { convertCentsToUsd } from '../../../money.js';
-import { listCategories } from '../../categories/categories.repository.js';
-import { isHttpUrl } from '../../products/image-sources.js';
-import { MAX_IMAGE_COUNT } from '../../products/product-limits.js';
-import { listListedProductTitles } from '../../products/stored-products.repository.js';
-import { findStoreIdByName } from '../../stores/stores.repository.js';
+import { listCategories } from '#api/categories/categories.repository.js';
+import { isHttpUrl } from '#api/products/image-sources.js';
+import { MAX_IMAGE_COUNT } from '#api/products/product-limits.js';
+import { listListedProductTitles } from '#api/products/stored-products.repository.js';
+import { findStoreIdByName } from '#api/stores/stores.repository.js';
+import type { Database } from '#database/database.js';
+import { convertCentsToUsd } from '#money.js';
 import type { ImportOptions, ImportReport } from '../catalog-import.schema.js';
 import type { ImportedProduct } from '../imported-product.js';
 import { createCategoryMatcher } from './category-matcher.js';

@@ -1,8 +1,8 @@
-import { MAX_PRICE_USD } from '../../../http/schemas.js';
-import { CENTS_PER_USD, formatUsd } from '../../../money.js';
-import { MAX_VARIANT_COUNT } from '../../products/product-limits.js';
-import { normalizeOptions } from '../../products/variant-options.js';
-import { getOptionsKey } from '../../products/variants.repository.js';
+import { MAX_VARIANT_COUNT } from '#api/products/product-limits.js';
+import { normalizeOptions } from '#api/products/variant-options.js';
+import { getOptionsKey } from '#api/products/variants.repository.js';
+import { MAX_PRICE_USD } from '#http/schemas.js';
+import { CENTS_PER_USD, formatUsd } from '#money.js';
 import type { ImportedVariant } from '../imported-product.js';
 import { SkippedRowError } from './csv-row.js';
 import type { SkippedRows } from './skipped-rows.js';

@@ -1,8 +1,8 @@
-import { MAX_LABEL_LENGTH, MAX_STOCK, MAX_TITLE_LENGTH } from '../../products/product-limits.js';
-import { SkippedRowError, type CsvRow } from './csv-row.js';
+import { MAX_LABEL_LENGTH, MAX_STOCK, MAX_TITLE_LENGTH } from '#api/products/product-limits.js';
+import { type CsvRow, SkippedRowError } from './csv-row.js';
 import { convertDescription } from './descriptions.js';
-import { groupItems, type Group } from './group-items.js';
-import { NOT_SHIPPED_CAUSE, UNPUBLISHED_CAUSE, type SkippedRows } from './skipped-rows.js';
+import { type Group, groupItems } from './group-items.js';
+import { NOT_SHIPPED_CAUSE, type SkippedRows, UNPUBLISHED_CAUSE } from './skipped-rows.js';
 import type { CatalogFormat, NamedValue, SourceProduct, SourceVariant } from './source-product.js';
 import { readWeightGrams } from './weights.js';
 

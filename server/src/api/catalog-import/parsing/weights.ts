@@ -1,4 +1,4 @@
-import { MAX_WEIGHT_GRAMS } from '../../products/product-limits.js';
+import { MAX_WEIGHT_GRAMS } from '#api/products/product-limits.js';
 import type { Column, CsvRow } from './csv-row.js';
 
 export const GRAMS_BY_UNIT = new Map([

@@ -2,8 +2,8 @@ import {
   MAX_ATTRIBUTE_VALUE_LENGTH,
   MAX_LABEL_LENGTH,
   MAX_VARIANT_COUNT,
-} from '../../products/product-limits.js';
-import { SkippedRowError, type CsvRow } from './csv-row.js';
+} from '#api/products/product-limits.js';
+import { type CsvRow, SkippedRowError } from './csv-row.js';
 import type { NamedValue } from './source-product.js';
 
 const ATTRIBUTE_COLUMNS = Array.from({ length: 50 }, (_, index) => ({

@@ -1,8 +1,8 @@
-import { MAX_LABEL_LENGTH, MAX_STOCK, MAX_TITLE_LENGTH } from '../../products/product-limits.js';
-import { SkippedRowError, type Column, type CsvRow } from './csv-row.js';
+import { MAX_LABEL_LENGTH, MAX_STOCK, MAX_TITLE_LENGTH } from '#api/products/product-limits.js';
+import { type Column, type CsvRow, SkippedRowError } from './csv-row.js';
 import { convertDescription } from './descriptions.js';
 import { groupItems } from './group-items.js';
-import { NOT_SHIPPED_CAUSE, UNPUBLISHED_CAUSE, type SkippedRows } from './skipped-rows.js';
+import { NOT_SHIPPED_CAUSE, type SkippedRows, UNPUBLISHED_CAUSE } from './skipped-rows.js';
 import type { CatalogFormat, SourceProduct, SourceVariant } from './source-product.js';
 import { GRAMS_BY_UNIT, readWeightGrams } from './weights.js';
 import {

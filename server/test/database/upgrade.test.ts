@@ -1,0 +1,130 @@
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+import type { Database } from '#database/database.js';
+import { runMigrations } from '#database/migrations.js';
+import { DATABASE_FILE_NAME } from '#storage.js';
+import { getVariantStock } from '../support/catalog.js';
+import { readInvoiceText } from '../support/invoices.js';
+import { createTestServer } from '../support/test-server.js';
+import { signInAs } from '../support/users.js';
+import { createReleasedDatabase } from './released-database.js';
+
+/** The indexes and triggers of version 9 that a later migration drops on purpose. */
+const DROPPED_OBJECT_NAMES: string[] = [];
+
+function listNames(database: Database, sql: string) {
+  return database.listRows<{ name: string }>(sql).map(({ name }) => name);
+}
+
+const releasedDatabase = await createReleasedDatabase();
+const upgradedDatabase = await createReleasedDatabase();
+await runMigrations(upgradedDatabase);
+
+const TABLE_NAMES = listNames(
+  releasedDatabase,
+  `SELECT name FROM pragma_table_list WHERE schema = 'main' AND type IN ('table', 'virtual')
+     AND name NOT IN ('sqlite_schema', 'sqlite_sequence', 'schema_versions') ORDER BY name`,
+);
+
+describe('an upgrade from version 9', () => {
+  it.each(TABLE_NAMES)('keeps every row and column of %s', (tableName) => {
+    const columnsSql = listNames(releasedDatabase, `SELECT name FROM pragma_table_info('${tableName}')`).join(
+      ', ',
+    );
+    const sql = `SELECT ${columnsSql} FROM ${tableName} ORDER BY ${columnsSql}`;
+    const releasedRows = releasedDatabase.listRows(sql);
+
+    expect(releasedRows).not.toEqual([]);
+    expect(upgradedDatabase.listRows(sql)).toEqual(releasedRows);
+  });
+
+  it('keeps every AUTOINCREMENT counter', () => {
+    const sql = 'SELECT name, seq FROM sqlite_sequence';
+
+    expect(upgradedDatabase.listRows(sql)).toEqual(expect.arrayContaining(releasedDatabase.listRows(sql)));
+  });
+
+  it('keeps every index and trigger that is not dropped on purpose', () => {
+    const sql = `SELECT name FROM sqlite_schema WHERE type IN ('index', 'trigger') AND sql IS NOT NULL ORDER BY name`;
+    const upgradedNames = listNames(upgradedDatabase, sql);
+
+    expect(listNames(releasedDatabase, sql).filter((name) => !upgradedNames.includes(name))).toEqual(
+      DROPPED_OBJECT_NAMES,
+    );
+  });
+});
+
+describe('a server that starts on a version 9 database', () => {
+  async function startUpgradedServer() {
+    const dataDirectory = mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
+    (await createReleasedDatabase(path.join(dataDirectory, DATABASE_FILE_NAME))).connection.close();
+    const server = await createTestServer({ dataDirectory });
+    server.runWorkerTasksInline();
+    return { server, shopper: signInAs(server, '1') };
+  }
+
+  it('returns a stored order with its lines in order', async () => {
+    const { shopper } = await startUpgradedServer();
+
+    const { body } = await shopper.get('/orders/2').expect(200);
+
+    expect(body).toMatchObject({
+      lines: [
+        { sku: 'SHIRT-L', qty: 1, unitPriceUsd: 12 },
+        { sku: 'SHIRT-M', qty: 2, unitPriceUsd: 10.2 },
+      ],
+      totalUsd: 35.4,
+      cashDue: { usd: 35, lbp: 35_000 },
+    });
+  });
+
+  it('renders a stored invoice', async () => {
+    const { shopper } = await startUpgradedServer();
+
+    const text = await readInvoiceText(shopper, '2');
+
+    expect(text).toMatch(
+      /Wislet SAL.*L · SHIRT-L.*\$12\.00.*M · SHIRT-M.*\$20\.40.*\$35\.40.*\$35 \+ 35,000 LBP/s,
+    );
+  });
+
+  it('restocks a stored order that is cancelled', async () => {
+    const { server, shopper } = await startUpgradedServer();
+
+    await shopper.post('/orders/2/cancel').expect(200);
+
+    expect(getVariantStock(server, '1')).toBe(10);
+  });
+
+  it('returns a stored order for its Idempotency-Key', async () => {
+    const { shopper } = await startUpgradedServer();
+
+    const { body } = await shopper
+      .post('/orders')
+      .set('Idempotency-Key', 'order-key')
+      .send({ addressId: '1', expectedTotalUsd: 35.4 });
+
+    expect(body.id).toBe('2');
+  });
+
+  it('orders a stored cart under the next invoice number', async () => {
+    const { shopper } = await startUpgradedServer();
+
+    const { body } = await shopper
+      .post('/orders')
+      .set('Idempotency-Key', 'new-key')
+      .send({ addressId: '1', expectedTotalUsd: 15 });
+
+    expect(body.invoice.number).toBe('INV-000003');
+  });
+
+  it('finds a stored product by text', async () => {
+    const { server } = await startUpgradedServer();
+
+    const { body } = await server.guest.get('/products').query({ q: 'linen' });
+
+    expect(body.items).toMatchObject([{ id: '1' }]);
+  });
+});
