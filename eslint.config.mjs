@@ -3,8 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
-
-const devImportPattern = { regex: '/dev/', message: 'Production code must not import from dev/.' };
+import { devImportPattern, serverImportRules } from './eslint.server-imports.mjs';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/generated/', '**/.expo/', 'server/dev/data/', 'server/bench/data/']),
@@ -31,6 +30,7 @@ export default defineConfig(
     files: ['*/src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [devImportPattern] }] },
   },
+  serverImportRules,
   {
     files: ['{mobile,console}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { storeImage } from '#api/media/media.service.js';
-import { createProduct, type NewVariant } from '#api/products/product-creation.service.js';
-import type { VariantOptions } from '#api/products/products.schema.js';
-import type { Measurements } from '#api/products/variants.repository.js';
-import { insertStore } from '#api/stores/stores.repository.js';
-import type { StoreFields } from '#api/stores/stores.schema.js';
-import type { LocalizedText } from '#http/schemas.js';
+import { createProduct, type NewVariant } from '#api/catalog/product-writer/product-writer.service.js';
+import type { VariantOptions } from '#api/catalog/products/products.schema.js';
+import type { Measurements } from '#api/catalog/products/variants.repository.js';
+import { insertStore } from '#api/catalog/stores/stores.repository.js';
+import type { StoreFields } from '#api/catalog/stores/stores.schema.js';
+import { storeImage } from '#api/platform/media/media.service.js';
 import { convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
+import type { LocalizedText } from '#text/localized-text.js';
 import { readDemoImage } from './demo-images.js';
 
 const PRODUCT_FILE_NAMES = ['beauty', 'accessories', 'fashion', 'lifestyle', 'home', 'electronics'];

@@ -1,8 +1,8 @@
-import { createEmailUser } from '#api/auth/passwords.service.js';
-import { updateDeliveryRate } from '#api/delivery/delivery.repository.js';
-import type { DeliveryRate } from '#api/delivery/delivery.schema.js';
-import { updateSettings } from '#api/settings/settings.repository.js';
-import { findCredentialsByEmail } from '#api/users/users.repository.js';
+import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
+import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
+import type { DeliveryRate } from '#api/sales/delivery/delivery.schema.js';
+import { updateSettings } from '#api/accounts/settings/settings.repository.js';
+import { findCredentialsByEmail } from '#api/accounts/users/users.repository.js';
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
 import { createDemoOperations } from './demo-operations.js';

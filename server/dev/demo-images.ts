@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { restrictedSharp as sharp } from '#api/media/restricted-sharp.js';
+import { restrictedSharp as sharp } from '#api/platform/media/restricted-sharp.js';
 
 const require = createRequire(import.meta.url);
 export const PHOTO_DIRECTORY = path.join(

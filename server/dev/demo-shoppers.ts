@@ -1,10 +1,10 @@
-import type { Product } from '#api/products/products.schema.js';
-import { getProduct } from '#api/products/products.service.js';
-import { insertUser } from '#api/users/users.repository.js';
+import { insertUser } from '#api/accounts/users/users.repository.js';
+import type { Product } from '#api/catalog/products/products.schema.js';
+import { getProduct } from '#api/catalog/products/products.service.js';
 import { getTimestamp, HOUR_MS } from '#clock.js';
 import { requireFound } from '#http/api-error.js';
-import type { Locale } from '#http/schemas.js';
 import type { StorageContext } from '#storage.js';
+import type { Locale } from '#text/localized-text.js';
 
 export type DemoShopperKey = 'closet' | 'balcony' | 'runner' | 'film' | 'home';
 

@@ -1,8 +1,8 @@
-import { createComment } from '#api/comments/comments.service.js';
-import { createPost, likePost } from '#api/posts/posts.service.js';
-import { followShopper } from '#api/shoppers/shoppers.service.js';
-import { followStore } from '#api/store-follows/store-follows.service.js';
-import { createCollection, saveWishlistItem } from '#api/wishlist/wishlist.service.js';
+import { createComment } from '#api/community/comments/comments.service.js';
+import { createPost, likePost } from '#api/community/posts/posts.service.js';
+import { followShopper } from '#api/community/profiles/profiles.service.js';
+import { followStore } from '#api/discovery/store-follows/store-follows.service.js';
+import { createCollection, saveWishlistItem } from '#api/discovery/wishlist/wishlist.service.js';
 import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
 
 interface DemoPost {

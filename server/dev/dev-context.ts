@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
-import { BuiltInAssistant } from '#api/assistant/built-in/built-in-assistant.js';
+import { BuiltInAssistant } from '#api/discovery/assistant/built-in/built-in-assistant.js';
 import { ASSISTANT_TIMEOUT_MS } from '#config.js';
 import type { AppContext } from '#context.js';
 import { HttpImageDownloader } from '#integrations/image-downloader.js';

@@ -4,7 +4,7 @@ import {
   createUnknownReply,
   type ProductAssistant,
   type ProductQuestion,
-} from '#api/assistant/product-assistant.js';
+} from '#api/discovery/assistant/product-assistant.js';
 import type { Email, EmailSender } from '#integrations/email-sender.js';
 import type { SmsSender } from '#integrations/sms-sender.js';
 

@@ -1,5 +1,5 @@
-import type { AssistantReply } from '#api/assistant/product-assistant.js';
-import type { Measurements } from '#api/products/variants.repository.js';
+import type { AssistantReply } from '#api/discovery/assistant/product-assistant.js';
+import type { Measurements } from '#api/catalog/products/variants.repository.js';
 import { convertUsdToCents } from '#money.js';
 import { convertToLatinDigits } from '#numbers.js';
 import type { StorageContext } from '#storage.js';

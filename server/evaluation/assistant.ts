@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { AssistantAnswer } from '#api/assistant/assistant.schema.js';
-import { startSession } from '#api/auth/sessions.service.js';
-import { insertUser } from '#api/users/users.repository.js';
+import type { AssistantAnswer } from '#api/discovery/assistant/assistant.schema.js';
+import { startSession } from '#api/accounts/auth/sessions.service.js';
+import { insertUser } from '#api/accounts/users/users.repository.js';
 import { getTimestamp } from '#clock.js';
 import { loadCandidateCases, loadSubstringCases, type QuestionCase } from './assistant-sets.js';
 import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';

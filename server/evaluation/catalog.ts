@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createProduct, type ProductCreation } from '#api/products/product-creation.service.js';
-import { insertStore } from '#api/stores/stores.repository.js';
-import type { LocalizedText } from '#http/schemas.js';
+import { createProduct, type ProductCreation } from '#api/catalog/product-writer/product-writer.service.js';
+import { insertStore } from '#api/catalog/stores/stores.repository.js';
 import type { StorageContext } from '#storage.js';
+import type { LocalizedText } from '#text/localized-text.js';
 import { hasArabicLetter } from '#text/words.js';
 
 export type SetText = string | Partial<LocalizedText>;

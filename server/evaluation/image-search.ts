@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { indexProductImageJob } from '#api/image-search/image-search.jobs.js';
-import { storeImage } from '#api/media/media.service.js';
-import type { ProductSummary } from '#api/products/products.schema.js';
-import type { Page } from '#http/pagination.js';
+import type { ProductSummary } from '#api/catalog/products/products.schema.js';
+import { indexProductImageJob } from '#api/discovery/image-search/image-search.jobs.js';
+import { storeImage } from '#api/platform/media/media.service.js';
+import type { Page } from '#database/pages.js';
 import { hasJob } from '#jobs/jobs.repository.js';
 import type { StorageContext } from '#storage.js';
 import { createSetProduct, localizeText, readJsonFile } from './catalog.js';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ProductList } from '#api/products/products.schema.js';
+import type { ProductList } from '#api/catalog/products/products.schema.js';
 import type { StorageContext } from '#storage.js';
 import { createSetProduct, localizeText, readJsonFile, type SetText } from './catalog.js';
 import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { cartLineSchema } from '#api/cart/cart.schema.js';
+import { cartLineSchema } from '#api/sales/cart/cart.schema.js';
 import { apiRoutes } from '#api/routes.js';
 import { STATUS_BY_ERROR_CODE } from '#http/api-error.js';
 import type { Access, Route } from '#http/route.js';

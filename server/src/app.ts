@@ -1,4 +1,6 @@
 import express, { type Express } from 'express';
+import { authenticateAccessToken } from './api/accounts/auth/sessions.service.js';
+import { runAuditedAsyncWrite, runAuditedWrite } from './api/platform/audit/audit.service.js';
 import { apiRoutes } from './api/routes.js';
 import type { AppContext } from './context.js';
 import { createConsoleRouter } from './http/console-router.js';
@@ -15,7 +17,7 @@ export function createApp(context: AppContext): Express {
 
   app.use('/console', createConsoleRouter());
   app.use(setSecurityHeaders);
-  mountRoutes(app, apiRoutes, context);
+  mountRoutes(app, apiRoutes, context, { authenticateAccessToken, runAuditedWrite, runAuditedAsyncWrite });
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context.logger));
   return app;

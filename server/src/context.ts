@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { ProductAssistant } from './api/assistant/product-assistant.js';
+import type { ProductAssistant } from './api/discovery/assistant/product-assistant.js';
 import type { EmailSender } from './integrations/email-sender.js';
 import type { ImageDownloader } from './integrations/image-downloader.js';
 import type { SmsSender } from './integrations/sms-sender.js';

@@ -1,5 +1,5 @@
-import { BuiltInAssistant } from './api/assistant/built-in/built-in-assistant.js';
-import { preloadSearchIndex } from './api/search/search.service.js';
+import { BuiltInAssistant } from './api/discovery/assistant/built-in/built-in-assistant.js';
+import { preloadSearchIndex } from './api/discovery/search/search.service.js';
 import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';

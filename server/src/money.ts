@@ -1,4 +1,5 @@
 export const CENTS_PER_USD = 100;
+export const MAX_PRICE_USD = 1_000_000;
 const SMALLEST_LBP_NOTE = 5000;
 
 export interface CashAmount {

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { MediaStore } from './api/media/media-store.js';
+import { MediaStore } from './api/platform/media/media-store.js';
 import type { Clock } from './clock.js';
 import { Database } from './database/database.js';
 import { runMigrations } from './database/migrations.js';

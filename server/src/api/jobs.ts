@@ -1,14 +1,14 @@
 import type { JobDefinition } from '#jobs/job.js';
-import { eraseAccountJob } from './account-deletion/account-deletion.jobs.js';
-import { truncateWriteAheadLogJob, vacuumDatabaseJob } from './account-deletion/vacuum.jobs.js';
-import { deleteExpiredCredentialsJob } from './auth/auth.jobs.js';
-import { sendBroadcastJob } from './broadcasts/broadcasts.jobs.js';
-import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog-import/catalog-import.jobs.js';
-import { republishCategoryProductsJob } from './categories/categories.jobs.js';
-import { indexProductImageJob } from './image-search/image-search.jobs.js';
-import { deleteImageFilesJob, deleteUnusedMediaJob } from './media/media.jobs.js';
-import { sendDeliverySmsJob } from './orders/orders.jobs.js';
-import { downloadProductImageJob } from './products/product-images.jobs.js';
+import { eraseAccountJob } from './admin/account-deletion/account-deletion.jobs.js';
+import { truncateWriteAheadLogJob, vacuumDatabaseJob } from './admin/account-deletion/vacuum.jobs.js';
+import { deleteExpiredCredentialsJob } from './accounts/auth/auth.jobs.js';
+import { sendBroadcastJob } from './admin/broadcasts/broadcasts.jobs.js';
+import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog/imports/catalog-import.jobs.js';
+import { reindexCategoryProductsJob } from './catalog/categories/categories.jobs.js';
+import { indexProductImageJob } from './discovery/image-search/image-search.jobs.js';
+import { deleteImageFilesJob, deleteUnusedMediaJob } from './platform/media/media.jobs.js';
+import { sendDeliverySmsJob } from './sales/order-status/order-status.jobs.js';
+import { downloadProductImageJob } from './catalog/product-images/product-images.jobs.js';
 
 export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
@@ -23,5 +23,5 @@ export const jobDefinitions: JobDefinition[] = [
   runCatalogImportJob,
   cleanUpCatalogImportJob,
   downloadProductImageJob,
-  republishCategoryProductsJob,
+  reindexCategoryProductsJob,
 ];

@@ -1,52 +1,57 @@
 import type { Route } from '#http/route.js';
-import { accountDeletionRoutes } from './account-deletion/account-deletion.routes.js';
-import { addressRoutes } from './addresses/addresses.routes.js';
-import { assistantRoutes } from './assistant/assistant.routes.js';
-import { auditRoutes } from './audit/audit.routes.js';
-import { authRoutes } from './auth/auth.routes.js';
-import { bodyProfileRoutes } from './body-profiles/body-profiles.routes.js';
-import { broadcastRoutes } from './broadcasts/broadcasts.routes.js';
-import { cartRoutes } from './cart/cart.routes.js';
-import { catalogImportRoutes } from './catalog-import/catalog-import.routes.js';
-import { categoryRoutes } from './categories/categories.routes.js';
-import { operatorCategoryRoutes } from './categories/operator-categories.routes.js';
-import { commentRoutes } from './comments/comments.routes.js';
-import { dashboardRoutes } from './dashboard/dashboard.routes.js';
-import { deliveryRoutes } from './delivery/delivery.routes.js';
-import { feedRoutes } from './feed/feed.routes.js';
-import { healthRoutes } from './health/health.routes.js';
-import { imageSearchRoutes } from './image-search/image-search.routes.js';
-import { invoiceRoutes } from './invoices/invoices.routes.js';
-import { mediaRoutes } from './media/media.routes.js';
-import { notificationRoutes } from './notifications/notifications.routes.js';
-import { operatorOrderRoutes } from './orders/operator-orders.routes.js';
-import { orderRoutes } from './orders/orders.routes.js';
-import { postRoutes } from './posts/posts.routes.js';
-import { operatorProductRoutes } from './products/operator-products.routes.js';
-import { productRoutes } from './products/products.routes.js';
-import { reportRoutes } from './reports/reports.routes.js';
-import { searchRoutes } from './search/search.routes.js';
-import { sellerRoutes } from './sellers/sellers.routes.js';
-import { settingsRoutes } from './settings/settings.routes.js';
-import { shareRoutes } from './share/share.routes.js';
-import { shopperRoutes } from './shoppers/shoppers.routes.js';
-import { storeFollowRoutes } from './store-follows/store-follows.routes.js';
-import { operatorStoreRoutes } from './stores/operator-stores.routes.js';
-import { storeRoutes } from './stores/stores.routes.js';
-import { operatorTicketRoutes } from './tickets/operator-tickets.routes.js';
-import { ticketRoutes } from './tickets/tickets.routes.js';
-import { operatorShopperRoutes } from './users/operator-shoppers.routes.js';
-import { userRoutes } from './users/users.routes.js';
-import { wishlistRoutes } from './wishlist/wishlist.routes.js';
+import { authRoutes } from './accounts/auth/auth.routes.js';
+import { bodyProfileRoutes } from './accounts/body-profiles/body-profiles.routes.js';
+import { settingsRoutes } from './accounts/settings/settings.routes.js';
+import { userRoutes } from './accounts/users/users.routes.js';
+import { accountDeletionRoutes } from './admin/account-deletion/account-deletion.routes.js';
+import { broadcastRoutes } from './admin/broadcasts/broadcasts.routes.js';
+import { dashboardRoutes } from './admin/dashboard/dashboard.routes.js';
+import { createHealthRoutes } from './admin/health/health.routes.js';
+import { shopperAccountRoutes } from './admin/shopper-accounts/shopper-accounts.routes.js';
+import { categoryRoutes } from './catalog/categories/categories.routes.js';
+import { operatorCategoryRoutes } from './catalog/categories/operator-categories.routes.js';
+import { catalogImportRoutes } from './catalog/imports/catalog-import.routes.js';
+import { operatorProductRoutes } from './catalog/operator-products/operator-products.routes.js';
+import { productRoutes } from './catalog/products/products.routes.js';
+import { operatorStoreRoutes } from './catalog/stores/operator-stores.routes.js';
+import { storeRoutes } from './catalog/stores/stores.routes.js';
+import { commentRoutes } from './community/comments/comments.routes.js';
+import { moderationRoutes } from './community/moderation/moderation.routes.js';
+import { postRoutes } from './community/posts/posts.routes.js';
+import { profileRoutes } from './community/profiles/profiles.routes.js';
+import { operatorTicketRoutes } from './community/tickets/operator-tickets.routes.js';
+import { ticketRoutes } from './community/tickets/tickets.routes.js';
+import { assistantRoutes } from './discovery/assistant/assistant.routes.js';
+import { feedRoutes } from './discovery/feed/feed.routes.js';
+import { imageSearchRoutes } from './discovery/image-search/image-search.routes.js';
+import { searchRoutes } from './discovery/search/search.routes.js';
+import { shareRoutes } from './discovery/share/share.routes.js';
+import { storeFollowRoutes } from './discovery/store-follows/store-follows.routes.js';
+import { wishlistRoutes } from './discovery/wishlist/wishlist.routes.js';
+import { jobDefinitions } from './jobs.js';
+import { auditRoutes } from './platform/audit/audit.routes.js';
+import { mediaRoutes } from './platform/media/media.routes.js';
+import { notificationRoutes } from './platform/notifications/notifications.routes.js';
+import { addressRoutes } from './sales/addresses/addresses.routes.js';
+import { cartRoutes } from './sales/cart/cart.routes.js';
+import { checkoutRoutes } from './sales/checkout/checkout.routes.js';
+import { deliveryRoutes } from './sales/delivery/delivery.routes.js';
+import { operatorOrderRoutes } from './sales/fulfilment/operator-orders.routes.js';
+import { invoiceRoutes } from './sales/invoices/invoices.routes.js';
+import { orderStatusRoutes } from './sales/order-status/order-status.routes.js';
+import { orderRoutes } from './sales/orders/orders.routes.js';
+import { sellerApplicationRoutes } from './sellers/applications/applications.routes.js';
 
 // Express tries routes in order, so the most requested come first.
 export const apiRoutes: Route[] = [
+  ...searchRoutes,
   ...productRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...cartRoutes,
+  ...checkoutRoutes,
   ...orderRoutes,
-  ...searchRoutes,
+  ...orderStatusRoutes,
   ...assistantRoutes,
   ...feedRoutes,
   ...imageSearchRoutes,
@@ -54,15 +59,15 @@ export const apiRoutes: Route[] = [
   ...storeFollowRoutes,
   ...postRoutes,
   ...commentRoutes,
-  ...shopperRoutes,
+  ...profileRoutes,
   ...bodyProfileRoutes,
   ...shareRoutes,
   ...ticketRoutes,
-  ...sellerRoutes,
-  ...reportRoutes,
+  ...sellerApplicationRoutes,
+  ...moderationRoutes,
   ...accountDeletionRoutes,
   ...operatorTicketRoutes,
-  ...operatorShopperRoutes,
+  ...shopperAccountRoutes,
   ...broadcastRoutes,
   ...categoryRoutes,
   ...storeRoutes,
@@ -71,7 +76,7 @@ export const apiRoutes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...settingsRoutes,
-  ...healthRoutes,
+  ...createHealthRoutes(jobDefinitions),
   ...operatorOrderRoutes,
   ...invoiceRoutes,
   ...dashboardRoutes,

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { MediaStore } from '#api/media/media-store.js';
+import { MediaStore } from '#api/platform/media/media-store.js';
 import { acquireLock } from '#storage-locks.js';
 import { DATABASE_FILE_NAME, MEDIA_DIRECTORY_NAME } from '#storage.js';
 import { createDirectoryAtomically } from './atomic-directory.js';

@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import promptPassword from '@inquirer/password';
-import { registrationSchema } from '#api/auth/auth.schema.js';
-import { createEmailUser } from '#api/auth/passwords.service.js';
+import { registrationSchema } from '#api/accounts/auth/auth.schema.js';
+import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
 import { parseInput } from '#http/parse-input.js';
 import type { StorageContext } from '#storage.js';
 

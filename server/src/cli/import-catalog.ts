@@ -4,13 +4,13 @@ import {
   importOptionsInputSchema,
   type ImportProgress,
   MAX_IMPORT_BYTES,
-} from '#api/catalog-import/catalog-import.schema.js';
-import { copyLocalImages } from '#api/catalog-import/local-images.service.js';
-import { parseCatalog } from '#api/catalog-import/parsing/parse-catalog.js';
-import { forecastChanges, NO_CHANGES } from '#api/catalog-import/product-plan.js';
-import { writeProducts } from '#api/catalog-import/product-writer.service.js';
-import { assertCategoryExists } from '#api/categories/categories.service.js';
-import { findOrCreateStore } from '#api/stores/stores.service.js';
+} from '#api/catalog/imports/catalog-import.schema.js';
+import { copyLocalImages } from '#api/catalog/imports/local-images.service.js';
+import { parseCatalog } from '#api/catalog/imports/parsing/parse-catalog.js';
+import { forecastChanges, NO_CHANGES } from '#api/catalog/imports/product-plan.js';
+import { writeProducts } from '#api/catalog/imports/import-batches.service.js';
+import { assertCategoryExists } from '#api/catalog/categories/categories.service.js';
+import { findOrCreateStore } from '#api/catalog/stores/stores.service.js';
 import { parseInput } from '#http/parse-input.js';
 import type { StorageContext } from '#storage.js';
 import { formatImportReport } from './import-report.js';

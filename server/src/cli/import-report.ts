@@ -1,4 +1,4 @@
-import type { ImportChanges, ImportReport } from '#api/catalog-import/catalog-import.schema.js';
+import type { ImportChanges, ImportReport } from '#api/catalog/imports/catalog-import.schema.js';
 
 export function formatImportReport(report: ImportReport, changes: ImportChanges): string {
   const skippedRowCount = report.skippedRows.reduce((count, { rowNumbers }) => count + rowNumbers.length, 0);

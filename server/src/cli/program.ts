@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { DEFAULT_STOCK } from '#api/catalog-import/catalog-import.schema.js';
+import { DEFAULT_STOCK } from '#api/catalog/imports/catalog-import.schema.js';
 import { systemClock } from '#clock.js';
 import { closeStorage, openStorage, type StorageContext } from '#storage.js';
 import { createBackup } from './create-backup.js';

@@ -1,5 +1,5 @@
-import { deleteUserSessions } from '#api/auth/sessions.repository.js';
-import { demoteOperator } from '#api/users/users.repository.js';
+import { deleteUserSessions } from '#api/accounts/auth/sessions.repository.js';
+import { demoteOperator } from '#api/accounts/users/users.repository.js';
 import type { StorageContext } from '#storage.js';
 
 /** The account stays, as a shopper's, so the audit log still names it. */

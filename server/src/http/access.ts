@@ -1,9 +1,10 @@
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { authenticateAccessToken, type AuthenticatedUser } from '#api/auth/sessions.service.js';
 import { MINUTE_MS } from '#clock.js';
 import type { AppContext } from '#context.js';
+import type { AuthenticatedUser } from '#roles.js';
 import { ApiError } from './api-error.js';
+import type { RouteServices } from './route-services.js';
 import type { Access } from './route.js';
 
 const BEARER_PATTERN = /^Bearer (.+)$/i;
@@ -13,7 +14,10 @@ function getRequestUser(response: Response): AuthenticatedUser | undefined {
 }
 
 /** Resolves the bearer token on every route, because the rate limit keys on the user where there is one. */
-export function createAuthenticator(context: AppContext): RequestHandler {
+export function createAuthenticator(
+  context: AppContext,
+  { authenticateAccessToken }: RouteServices,
+): RequestHandler {
   return (request, response, next) => {
     const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     response.locals.user =

@@ -1,10 +1,10 @@
 import type { Express, Request, RequestHandler, Response } from 'express';
-import { runAuditedAsyncWrite, runAuditedWrite } from '#api/audit/audit.service.js';
 import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { authorizeRequest, createAuthenticator, createRateLimiter } from './access.js';
 import { parseInput } from './parse-input.js';
 import { parsePathParams, readBody } from './request-input.js';
+import type { RouteServices } from './route-services.js';
 import type { FileResponse, Route } from './route.js';
 
 function sendResult(route: Route, response: Response, result: unknown): void {
@@ -26,9 +26,9 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   }
 }
 
-function createRouteHandler(route: Route, context: AppContext): RequestHandler {
+function createRouteHandler(route: Route, context: AppContext, services: RouteServices): RequestHandler {
   const isOperatorWrite = route.access === 'operator' && route.method !== 'get';
-  const runOperatorWrite = route.isAsyncWrite ? runAuditedAsyncWrite : runAuditedWrite;
+  const runOperatorWrite = route.isAsyncWrite ? services.runAuditedAsyncWrite : services.runAuditedWrite;
 
   return async (request: Request, response: Response) => {
     response.locals.operationId = route.operationId;
@@ -59,9 +59,21 @@ function createRouteHandler(route: Route, context: AppContext): RequestHandler {
   };
 }
 
-export function mountRoutes(app: Express, routes: Route[], context: AppContext): void {
-  const guards = [createAuthenticator(context), createRateLimiter(context.config.rateLimitPerMinute)];
+export function mountRoutes(
+  app: Express,
+  routes: Route[],
+  context: AppContext,
+  services: RouteServices,
+): void {
+  const guards = [
+    createAuthenticator(context, services),
+    createRateLimiter(context.config.rateLimitPerMinute),
+  ];
   for (const route of routes) {
-    app[route.method](route.path, route.isRateLimitExempt ? [] : guards, createRouteHandler(route, context));
+    app[route.method](
+      route.path,
+      route.isRateLimitExempt ? [] : guards,
+      createRouteHandler(route, context, services),
+    );
   }
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-import type { AuthenticatedUser } from '#api/auth/sessions.service.js';
 import type { AppContext } from '#context.js';
+import type { AuthenticatedUser } from '#roles.js';
 
 /**
  * public: needs no token. optional: uses the token if one is sent.

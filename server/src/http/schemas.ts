@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { normalizePhoneNumber } from '#phone-number.js';
 
-export const MAX_PRICE_USD = 1_000_000;
-
 /** An identifier is an INTEGER key in SQL and a string everywhere else; SQLite converts it when it is bound. */
 export const idSchema = z.string().regex(/^[1-9]\d{0,14}$/, 'must be an identifier that the API returned');
 export const idParamsSchema = z.object({ id: idSchema });
@@ -10,7 +8,6 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime();
 
 export const localeSchema = z.enum(['ar', 'en']).meta({ id: 'Locale' });
-export type Locale = z.infer<typeof localeSchema>;
 
 /** Text that a person typed, trimmed. SQLite's string functions stop at a NUL character, so it is refused. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
@@ -25,7 +22,6 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 export const localizedTextSchema = z
   .object({ ar: z.string(), en: z.string() })
   .meta({ id: 'LocalizedText', description: 'A missing translation is an empty string.' });
-export type LocalizedText = z.infer<typeof localizedTextSchema>;
 
 export function createUsdSchema(minUsd: number, maxUsd: number): z.ZodNumber {
   return (

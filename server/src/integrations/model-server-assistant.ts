@@ -4,8 +4,8 @@ import {
   createUnknownReply,
   type ProductAssistant,
   type ProductQuestion,
-} from '#api/assistant/product-assistant.js';
-import { detectLocale } from '#api/assistant/question-language.js';
+} from '#api/discovery/assistant/product-assistant.js';
+import { detectLocale } from '#api/discovery/assistant/question-language.js';
 import { buildMessages, getFieldsBySource } from './model-server-prompt.js';
 
 const MAX_TOKEN_COUNT = 300;

@@ -1,6 +1,6 @@
-import type { ProductQuestion } from '#api/assistant/product-assistant.js';
-import type { Product } from '#api/products/products.schema.js';
-import type { Locale } from '#http/schemas.js';
+import type { Product } from '#api/catalog/products/products.schema.js';
+import type { ProductQuestion } from '#api/discovery/assistant/product-assistant.js';
+import type { Locale } from '#text/localized-text.js';
 
 const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', ar: 'Arabic' };
 

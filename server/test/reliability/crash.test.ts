@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Agent } from 'supertest';
 import { expect, it, vi } from 'vitest';
-import { buildShopifyCsv } from '../catalog-import/import-helpers.js';
+import { buildShopifyCsv } from '../catalog/imports/import-helpers.js';
 import { createTestVariant } from '../support/catalog.js';
 import { prepareCheckout } from '../support/orders.js';
 import { createOperator } from '../support/users.js';

@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { apiRoutes } from '#api/routes.js';
-import { buildShopifyCsv } from '../catalog-import/import-helpers.js';
+import { buildShopifyCsv } from '../catalog/imports/import-helpers.js';
 import { createTestImage } from '../support/images.js';
 import { type Operation, OPERATIONS } from './openapi.js';
 import { createPopulatedShop, type PopulatedShop } from './populated-shop.js';

@@ -88,7 +88,7 @@ export const UNOWNED_IDENTIFIERS = [
   'followStore path.id',
   'unfollowStore path.id',
   'createPost body.productId',
-  // These are meant for another shopper's post or profile. test/social covers blocks and hidden posts.
+  // These are meant for another shopper's post or profile. test/community covers blocks and hidden posts.
   'listPosts query.authorId',
   'getPost path.id',
   'likePost path.id',

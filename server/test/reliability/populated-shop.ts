@@ -1,4 +1,4 @@
-import { buildShopifyCsv, createImportFixture } from '../catalog-import/import-helpers.js';
+import { buildShopifyCsv, createImportFixture } from '../catalog/imports/import-helpers.js';
 import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
 import { prepareCheckout } from '../support/orders.js';

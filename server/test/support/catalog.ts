@@ -3,10 +3,10 @@ import {
   createProduct,
   type NewVariant,
   type ProductCreation,
-} from '#api/products/product-creation.service.js';
-import { getProduct } from '#api/products/products.service.js';
-import { insertStore } from '#api/stores/stores.repository.js';
-import type { StoreFields } from '#api/stores/stores.schema.js';
+} from '#api/catalog/product-writer/product-writer.service.js';
+import { getProduct } from '#api/catalog/products/products.service.js';
+import { insertStore } from '#api/catalog/stores/stores.repository.js';
+import type { StoreFields } from '#api/catalog/stores/stores.schema.js';
 import type { TestServer } from './test-server.js';
 
 export function createTestStore(server: TestServer, fields: Partial<StoreFields> = {}) {

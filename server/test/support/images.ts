@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { MediaPurpose } from '#api/media/media.schema.js';
+import type { MediaPurpose } from '#api/platform/media/media.schema.js';
 import type { TestUser } from './users.js';
 
 export function createTestImage({ width = 64, height = 48, background = '#14604B' } = {}) {

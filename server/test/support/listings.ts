@@ -1,4 +1,4 @@
-import { publishProductChange } from '#api/products/product-publishing.service.js';
+import { publishProductChange } from '#api/catalog/products/product-publishing.service.js';
 import { createTestProduct, type TestProductFields } from './catalog.js';
 import { listAllItems } from './pages.js';
 import type { TestServer } from './test-server.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { updateDeliveryRate } from '#api/delivery/delivery.repository.js';
-import type { DeliveryRate } from '#api/delivery/delivery.schema.js';
-import type { Order, OrderStatus } from '#api/orders/orders.schema.js';
-import type { Variant } from '#api/products/products.schema.js';
+import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
+import type { DeliveryRate } from '#api/sales/delivery/delivery.schema.js';
+import type { Order, OrderStatus } from '#api/sales/orders/orders.schema.js';
+import type { Variant } from '#api/catalog/products/products.schema.js';
 import { createTestVariant } from './catalog.js';
 import type { TestServer } from './test-server.js';
 import { createShopper, type TestUser } from './users.js';

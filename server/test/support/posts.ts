@@ -1,4 +1,4 @@
-import type { Post } from '#api/posts/posts.schema.js';
+import type { Post } from '#api/community/posts/posts.schema.js';
 import { createTestProduct } from './catalog.js';
 import type { TestServer } from './test-server.js';
 import { createShopper, type TestUser } from './users.js';

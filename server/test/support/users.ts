@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { startSession } from '#api/auth/sessions.service.js';
-import { insertUser, type NewUser } from '#api/users/users.repository.js';
+import { startSession } from '#api/accounts/auth/sessions.service.js';
+import { insertUser, type NewUser } from '#api/accounts/users/users.repository.js';
 import { getTimestamp } from '#clock.js';
 import type { TestServer } from './test-server.js';
 

@@ -1,0 +1,85 @@
+/** The server's features by domain, both from the bottom up. A feature imports only those listed before it. */
+const FEATURES_BY_DOMAIN = {
+  accounts: ['settings', 'users', 'auth', 'body-profiles'],
+  platform: ['media', 'notifications', 'audit'],
+  catalog: [
+    'search-index',
+    'categories',
+    'stores',
+    'inventory',
+    'products',
+    'product-images',
+    'product-writer',
+    'size-guides',
+    'operator-products',
+    'imports',
+  ],
+  discovery: ['search', 'image-search', 'feed', 'assistant', 'wishlist', 'store-follows', 'share'],
+  sales: [
+    'totals',
+    'delivery',
+    'addresses',
+    'cart',
+    'orders',
+    'order-status',
+    'invoices',
+    'checkout',
+    'fulfilment',
+  ],
+  community: ['profiles', 'posts', 'comments', 'moderation', 'tickets'],
+  sellers: ['applications'],
+  admin: ['shopper-accounts', 'account-deletion', 'broadcasts', 'dashboard', 'health'],
+};
+
+const features = Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, names]) =>
+  names.map((name) => ({ domain, name })),
+);
+
+export const devImportPattern = { regex: '/dev/', message: 'Production code must not import from dev/.' };
+
+/** Matches an import of any feature but allowedFeatures, written `#api/domain/name/` or `../name/`. */
+function createFeaturePattern(allowedFeatures) {
+  const allowedPrefixes = allowedFeatures.flatMap(({ domain, name }) => [
+    `#api/${domain}/${name}/`,
+    `\\.\\./${name}/`,
+  ]);
+  return {
+    regex: `^${allowedPrefixes.map((prefix) => `(?!${prefix})`).join('')}(#api|\\.\\./[^/]+)/`,
+    message: 'A feature imports only those listed before it in eslint.server-imports.mjs.',
+  };
+}
+
+function restrictImports(files, pattern) {
+  return {
+    files: [files],
+    rules: { 'no-restricted-imports': ['error', { patterns: [devImportPattern, pattern] }] },
+  };
+}
+
+export const serverImportRules = [
+  restrictImports('server/src/{http,database,jobs,workers,text}/**', {
+    regex: '(^#|/)api/',
+    message: 'Infrastructure imports no feature. Pass the dependency in from app.ts.',
+  }),
+  // A feature that is not listed can neither import another nor be imported.
+  restrictImports('server/src/api/*/*/**', createFeaturePattern([])),
+  ...features.map(({ domain, name }, index) =>
+    restrictImports(`server/src/api/${domain}/${name}/**`, createFeaturePattern(features.slice(0, index))),
+  ),
+  {
+    files: ['server/src/**/*.repository.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^#http/|\\.(service|routes)\\.js$',
+              message: 'A repository imports no service, route or http/ module.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+];

@@ -1,0 +1,49 @@
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { ApiError } from '#http/api-error.js';
+import { getSettings } from '../settings/settings.repository.js';
+import { findCredentialsByPhone, insertUser } from '../users/users.repository.js';
+import { createSignInSms } from './auth.messages.js';
+import type { PhoneCodeRequest, PhoneSignIn, Session } from './auth.schema.js';
+import { assertNotSuspended, startSession } from './sessions.service.js';
+import { countSmsCodes, deleteVerificationCode } from './verification-codes.repository.js';
+import { consumeVerificationCode, issueVerificationCode } from './verification-codes.service.js';
+
+/** The SMS bypasses the job queue, which would store the code in clear text. */
+export async function sendPhoneCode(context: AppContext, { phone, locale }: PhoneCodeRequest): Promise<void> {
+  const { database, clock, logger, smsSender } = context;
+  const { dailySmsCodeLimit } = getSettings(database);
+  if (countSmsCodes(database, getTimestamp(clock, -DAY_MS)) >= dailySmsCodeLimit) {
+    throw new ApiError('sms_unavailable', `the daily cap of ${dailySmsCodeLimit} SMS codes is reached`);
+  }
+
+  const { id, code } = issueVerificationCode(context, 'sms', phone);
+  try {
+    await smsSender.sendSms(phone, createSignInSms(locale, code));
+  } catch (error) {
+    // A code that was never sent must not count against the recipient's limits.
+    deleteVerificationCode(database, id);
+    logger.error({ error }, 'sign-in SMS failed');
+    throw new ApiError('sms_unavailable', 'the SMS gateway did not accept the message');
+  }
+}
+
+export function signInWithPhone(context: AppContext, { phone, code, locale }: PhoneSignIn): Session {
+  const { database, clock } = context;
+  consumeVerificationCode(context, phone, code);
+  const credentials = findCredentialsByPhone(database, phone);
+  if (credentials !== undefined) {
+    assertNotSuspended(credentials);
+    return startSession(context, credentials.userId);
+  }
+  const userId = insertUser(database, {
+    role: 'shopper',
+    displayName: '',
+    locale,
+    email: null,
+    phone,
+    passwordHash: null,
+    createdAt: getTimestamp(clock),
+  });
+  return startSession(context, userId);
+}

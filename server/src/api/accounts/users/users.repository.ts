@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import type { Database } from '#database/database.js';
+import { encodeOptionalBoolean } from '#database/sql.js';
+import type { Role } from '#roles.js';
+import type { Locale } from '#text/localized-text.js';
+import type { User, UserUpdate } from './users.schema.js';
+
+interface UserRow extends Omit<User, 'id' | 'notificationSettings'> {
+  id: number;
+  notifyOrders: number;
+  notifyOffers: number;
+  notifySocial: number;
+}
+
+export interface Credentials {
+  userId: string;
+  passwordHash: string | null;
+  suspendedAt: string | null;
+}
+
+export interface NewUser {
+  role: Role;
+  displayName: string;
+  locale: Locale;
+  email: string | null;
+  phone: string | null;
+  passwordHash: string | null;
+  createdAt: string;
+}
+
+const SELECT_CREDENTIALS_SQL = `
+  SELECT CAST(id AS TEXT) AS userId, password_hash AS passwordHash, suspended_at AS suspendedAt FROM users`;
+
+export function insertUser(database: Database, user: NewUser): string {
+  return database.insertRow(
+    `INSERT INTO users (auth_id, role, display_name, locale, email, phone, password_hash, created_at)
+     VALUES (@authId, @role, @displayName, @locale, @email, @phone, @passwordHash, @createdAt)`,
+    { ...user, authId: randomUUID() },
+  );
+}
+
+export function getUser(database: Database, userId: string): User {
+  const { id, notifyOrders, notifyOffers, notifySocial, ...fields } = database.getRow<UserRow>(
+    `SELECT id, auth_id AS authId, role, display_name AS displayName, locale, email, phone,
+       notify_orders AS notifyOrders, notify_offers AS notifyOffers, notify_social AS notifySocial,
+       created_at AS createdAt, deletion_requested_at AS deletionRequestedAt
+     FROM users WHERE id = @userId`,
+    { userId },
+  );
+  return {
+    id: String(id),
+    ...fields,
+    notificationSettings: {
+      orders: notifyOrders === 1,
+      offers: notifyOffers === 1,
+      social: notifySocial === 1,
+    },
+  };
+}
+
+export function hasUser(database: Database, userId: string): boolean {
+  return database.findRow('SELECT 1 FROM users WHERE id = @userId', { userId }) !== undefined;
+}
+
+export function findCredentialsByEmail(database: Database, email: string): Credentials | undefined {
+  return database.findRow<Credentials>(`${SELECT_CREDENTIALS_SQL} WHERE email = @email`, { email });
+}
+
+export function findCredentialsByPhone(database: Database, phone: string): Credentials | undefined {
+  return database.findRow<Credentials>(`${SELECT_CREDENTIALS_SQL} WHERE phone = @phone`, { phone });
+}
+
+export function updateUser(database: Database, userId: string, update: UserUpdate): void {
+  database.runStatement(
+    `UPDATE users SET
+       display_name = coalesce(@displayName, display_name),
+       locale = coalesce(@locale, locale),
+       notify_orders = coalesce(@orders, notify_orders),
+       notify_offers = coalesce(@offers, notify_offers),
+       notify_social = coalesce(@social, notify_social)
+     WHERE id = @userId`,
+    {
+      userId,
+      displayName: update.displayName,
+      locale: update.locale,
+      orders: encodeOptionalBoolean(update.notificationSettings?.orders),
+      offers: encodeOptionalBoolean(update.notificationSettings?.offers),
+      social: encodeOptionalBoolean(update.notificationSettings?.social),
+    },
+  );
+}
+
+export function updatePasswordHash(database: Database, userId: string, passwordHash: string): void {
+  database.runStatement('UPDATE users SET password_hash = @passwordHash WHERE id = @userId', {
+    userId,
+    passwordHash,
+  });
+}
+
+/** Returns the user's id, or undefined if no operator has that email. */
+export function demoteOperator(database: Database, email: string): string | undefined {
+  return database.findRow<{ id: string }>(
+    `UPDATE users SET role = 'shopper' WHERE email = @email AND role = 'operator' RETURNING CAST(id AS TEXT) AS id`,
+    { email },
+  )?.id;
+}

@@ -1,0 +1,47 @@
+import { discardMedia } from '#api/platform/media/media.jobs.js';
+import { listOwnedMediaUrls } from '#api/platform/media/media.repository.js';
+import { HOUR_MS } from '#clock.js';
+import { enqueueJob, type JobDefinition } from '#jobs/job.js';
+import type { StorageContext } from '#storage.js';
+import type { PendingDeletion } from './account-deletion.schema.js';
+import { anonymizeOrders, deleteUserRow, replaceUserWithTombstone } from './erasure.repository.js';
+import { findPendingDeletion } from './pending-deletions.repository.js';
+import { scheduleVacuum, truncateWriteAheadLogJob } from './vacuum.jobs.js';
+
+const OPEN_ORDER_CHECK_INTERVAL_MS = HOUR_MS;
+
+function eraseAccount(
+  context: StorageContext,
+  { id: userId, deadlineAt, openOrders }: PendingDeletion,
+): void {
+  const { database, clock } = context;
+  const remainingMs = Date.parse(deadlineAt) - clock.getTimeMs();
+  // The courier needs an open order's address, so it stays until the order ends or the deadline passes.
+  const retainedOrderIds = remainingMs > 0 ? openOrders.map((order) => order.id) : [];
+  const mediaUrls = listOwnedMediaUrls(database, userId);
+
+  anonymizeOrders(database, userId, retainedOrderIds);
+  if (retainedOrderIds.length === 0) {
+    deleteUserRow(database, userId);
+  } else {
+    replaceUserWithTombstone(database, userId);
+    enqueueJob(context, eraseAccountJob, { userId }, Math.min(OPEN_ORDER_CHECK_INTERVAL_MS, remainingMs));
+  }
+  for (const url of mediaUrls) {
+    discardMedia(context, url);
+  }
+  enqueueJob(context, truncateWriteAheadLogJob, null);
+  scheduleVacuum(context);
+}
+
+export const eraseAccountJob: JobDefinition<{ userId: string }> = {
+  type: 'erase_account',
+  maxAttemptCount: Infinity,
+  runJob(context, { userId }) {
+    const { database } = context;
+    const deletion = findPendingDeletion(database, userId);
+    if (deletion !== undefined) {
+      database.runTransaction(() => eraseAccount(context, deletion));
+    }
+  },
+};

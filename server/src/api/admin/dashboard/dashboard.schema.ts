@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { orderStatusSchema } from '#api/sales/orders/orders.schema.js';
+
+const queueCountsSchema = z.object({
+  openTicketCount: z.int(),
+  activeApplicationCount: z.int(),
+  reportedPostCount: z.int(),
+  pendingDeletionCount: z.int(),
+});
+export type QueueCounts = z.infer<typeof queueCountsSchema>;
+
+const dailySalesSchema = z.object({ date: z.iso.date(), orderCount: z.int(), revenueUsd: z.number() }).meta({
+  id: 'DailySales',
+  description: 'The orders placed on a day in Asia/Beirut, less the cancelled and failed.',
+});
+export type DailySales = z.infer<typeof dailySalesSchema>;
+
+export const dashboardSchema = z
+  .object({
+    openOrders: z.array(z.object({ status: orderStatusSchema, orderCount: z.int() })),
+    ...queueCountsSchema.shape,
+    missingTranslationCount: z.int(),
+    missingImageCount: z.int(),
+    failedImageCount: z.int(),
+    dailySales: z.array(dailySalesSchema).describe('The last 30 days, oldest first.'),
+  })
+  .meta({ id: 'Dashboard' });
+export type Dashboard = z.infer<typeof dashboardSchema>;

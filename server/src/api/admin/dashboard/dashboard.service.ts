@@ -1,0 +1,24 @@
+import { addDays } from '#beirut-days.js';
+import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
+import { countProductIssues } from '#api/catalog/operator-products/operator-products.repository.js';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import type { StorageContext } from '#storage.js';
+import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
+import type { Dashboard } from './dashboard.schema.js';
+
+const SALES_DAY_COUNT = 30;
+
+export function getDashboard({ database, clock }: StorageContext): Dashboard {
+  const firstDate = addDays(formatBeirutDate(getTimestamp(clock)), 1 - SALES_DAY_COUNT);
+  return {
+    openOrders: OPEN_STATUSES.map((status) => ({
+      status,
+      orderCount: countOrdersInStatus(database, status),
+    })),
+    ...getQueueCounts(database),
+    ...countProductIssues(database),
+    dailySales: Array.from({ length: SALES_DAY_COUNT }, (_, index) =>
+      getDailySales(database, addDays(firstDate, index)),
+    ),
+  };
+}

@@ -1,0 +1,49 @@
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { idParamsSchema } from '#http/schemas.js';
+import { listOperatorShoppers } from './shopper-accounts.repository.js';
+import { operatorShopperSchema, shopperListQuerySchema } from './shopper-accounts.schema.js';
+import { getOperatorShopper, reinstateShopper, suspendShopper } from './shopper-accounts.service.js';
+
+export const shopperAccountRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/operator/shoppers',
+    operationId: 'listOperatorShoppers',
+    summary: 'List or search shoppers, newest first',
+    access: 'operator',
+    query: shopperListQuerySchema,
+    response: createPageSchema(operatorShopperSchema),
+    handler: ({ context, query }) => listOperatorShoppers(context.database, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/shoppers/:id',
+    operationId: 'getOperatorShopper',
+    summary: "Get a shopper's account",
+    access: 'operator',
+    params: idParamsSchema,
+    response: operatorShopperSchema,
+    handler: ({ context, params }) => getOperatorShopper(context.database, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/operator/shoppers/:id/suspend',
+    operationId: 'suspendShopper',
+    summary: 'Suspend a shopper',
+    access: 'operator',
+    params: idParamsSchema,
+    response: operatorShopperSchema,
+    handler: ({ context, params }) => suspendShopper(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/operator/shoppers/:id/reinstate',
+    operationId: 'reinstateShopper',
+    summary: 'Reinstate a suspended shopper',
+    access: 'operator',
+    params: idParamsSchema,
+    response: operatorShopperSchema,
+    handler: ({ context, params }) => reinstateShopper(context.database, params.id),
+  }),
+];

@@ -1,0 +1,83 @@
+import type { Database } from '#database/database.js';
+import { encodeProductFields, type ProductFields } from '../products/products.repository.js';
+import type { ProductAttribute } from '../products/products.schema.js';
+
+/** A product as it is stored, whether or not it is for sale. */
+export interface StoredProduct {
+  id: string;
+  storeId: string;
+  isListed: boolean;
+  fields: ProductFields;
+}
+
+interface StoredProductRow {
+  id: number;
+  storeId: number;
+  categoryId: string;
+  active: number;
+  isListed: number;
+  titleAr: string;
+  titleEn: string;
+  descriptionAr: string;
+  descriptionEn: string;
+  attributes: string;
+}
+
+const SELECT_PRODUCT_SQL = `
+  SELECT id, store_id AS storeId, category_id AS categoryId, active, is_listed AS isListed, title_ar AS titleAr,
+    title_en AS titleEn, description_ar AS descriptionAr, description_en AS descriptionEn, attributes
+  FROM products`;
+
+function mapProductRow(row: StoredProductRow): StoredProduct {
+  return {
+    id: String(row.id),
+    storeId: String(row.storeId),
+    isListed: row.isListed === 1,
+    fields: {
+      categoryId: row.categoryId,
+      title: { ar: row.titleAr, en: row.titleEn },
+      description: { ar: row.descriptionAr, en: row.descriptionEn },
+      attributes: JSON.parse(row.attributes) as ProductAttribute[],
+      active: row.active === 1,
+    },
+  };
+}
+
+export function findStoredProduct(database: Database, productId: string): StoredProduct | undefined {
+  const row = database.findRow<StoredProductRow>(`${SELECT_PRODUCT_SQL} WHERE id = @productId`, {
+    productId,
+  });
+  return row && mapProductRow(row);
+}
+
+export function findStoredProductByHandle(
+  database: Database,
+  storeId: string,
+  handle: string,
+): StoredProduct | undefined {
+  const row = database.findRow<StoredProductRow>(
+    `${SELECT_PRODUCT_SQL} WHERE store_id = @storeId AND handle = @handle`,
+    { storeId, handle },
+  );
+  return row && mapProductRow(row);
+}
+
+export function listListedProductTitles(
+  database: Database,
+  storeId: string,
+): { handle: string; title: string }[] {
+  return database.listRows(
+    `SELECT handle, iif(title_en = '', title_ar, title_en) AS title
+     FROM products WHERE store_id = @storeId AND is_listed = 1 ORDER BY id`,
+    { storeId },
+  );
+}
+
+export function updateProductFields(database: Database, productId: string, fields: ProductFields): void {
+  database.runStatement(
+    `UPDATE products SET category_id = @categoryId, active = @active, title_ar = @titleAr, title_en = @titleEn,
+       description_ar = @descriptionAr, description_en = @descriptionEn, attributes = @attributes
+     WHERE id = @productId`,
+    { ...encodeProductFields(fields), productId },
+  );
+}

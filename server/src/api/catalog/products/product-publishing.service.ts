@@ -1,0 +1,9 @@
+import type { Database } from '#database/database.js';
+import { indexProduct } from '../search-index/search-indexing.service.js';
+import { refreshProductListing } from './products.repository.js';
+
+/** Updates everything derived from a product. Call it last in a transaction that changes the product, its variants or images. */
+export function publishProductChange(database: Database, productId: string): void {
+  refreshProductListing(database, productId);
+  indexProduct(database, productId);
+}

@@ -1,0 +1,94 @@
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page } from '#database/pages.js';
+import { joinConditions } from '#database/sql.js';
+import { convertCentsToUsd, convertUsdToCents, MAX_PRICE_USD } from '#money.js';
+import { isRootCategory } from '../categories/categories.repository.js';
+import type { ProductListQuery, ProductSummary } from './products.schema.js';
+
+interface ProductSummaryRow {
+  id: number;
+  titleAr: string;
+  titleEn: string;
+  priceCents: number;
+  compareAtPriceCents: number | null;
+  imageUrl: string | null;
+  isListed: number;
+  inStock: number;
+  storeId: number;
+  storeName: string;
+  storeCountry: string;
+}
+
+// CROSS JOIN fixes the join order, so the query always starts from an index of products.
+const SELECT_SUMMARY_SQL = `
+  SELECT products.id, title_ar AS titleAr, title_en AS titleEn, price_cents AS priceCents,
+    compare_at_price_cents AS compareAtPriceCents, image_url AS imageUrl, is_listed AS isListed,
+    EXISTS (SELECT 1 FROM variants WHERE product_id = products.id AND active = 1 AND stock > 0) AS inStock,
+    store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry
+  FROM products CROSS JOIN stores ON stores.id = store_id`;
+
+// The unary + keeps SQLite on the index that matches the order, instead of sorting a whole price range.
+const NEWEST_FIRST_SQL = `
+  +price_cents BETWEEN @minPriceCents AND @maxPriceCents AND products.id < @beforeId ORDER BY products.id DESC`;
+
+const RANGE_SQL_BY_SORT: Record<ProductListQuery['sort'], string> = {
+  relevance: NEWEST_FIRST_SQL,
+  newest: NEWEST_FIRST_SQL,
+  price_asc: `
+    price_cents BETWEEN max(@minPriceCents, coalesce(@cursorPriceCents, 0)) AND @maxPriceCents
+    AND (price_cents IS NOT @cursorPriceCents OR products.id > @beforeId) ORDER BY price_cents, products.id`,
+  price_desc: `
+    price_cents BETWEEN @minPriceCents AND min(@maxPriceCents, coalesce(@cursorPriceCents, @maxPriceCents))
+    AND (price_cents IS NOT @cursorPriceCents OR products.id < @beforeId) ORDER BY price_cents DESC, products.id DESC`,
+};
+
+function mapSummaryRow(row: ProductSummaryRow): ProductSummary {
+  return {
+    id: String(row.id),
+    title: { ar: row.titleAr, en: row.titleEn },
+    priceUsd: convertCentsToUsd(row.priceCents),
+    compareAtPriceUsd: convertCentsToUsd(row.compareAtPriceCents),
+    imageUrl: row.imageUrl,
+    active: row.isListed === 1,
+    inStock: row.inStock === 1,
+    store: { id: String(row.storeId), name: row.storeName, country: row.storeCountry },
+  };
+}
+
+export function getPriceBounds(query: ProductListQuery): { minPriceCents: number; maxPriceCents: number } {
+  return {
+    minPriceCents: convertUsdToCents(query.minPriceUsd ?? 0),
+    maxPriceCents: convertUsdToCents(query.maxPriceUsd ?? MAX_PRICE_USD),
+  };
+}
+
+export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {
+  const { categoryId, storeId } = query;
+  const conditions = joinConditions([
+    'is_listed = 1',
+    storeId !== undefined && 'store_id = @storeId',
+    categoryId !== undefined &&
+      (isRootCategory(database, categoryId) ? 'root_category_id = @categoryId' : 'category_id = @categoryId'),
+  ]);
+  const rows = database.listRows<ProductSummaryRow>(
+    `${SELECT_SUMMARY_SQL} WHERE ${conditions} AND ${RANGE_SQL_BY_SORT[query.sort]} LIMIT @limit + 1`,
+    {
+      ...getPageBounds(query),
+      ...getPriceBounds(query),
+      categoryId,
+      storeId,
+      cursorPriceCents: query.cursor?.[1],
+    },
+  );
+  return createPage(rows, query.limit, mapSummaryRow, (row) => [row.id, row.priceCents]);
+}
+
+/** Returns the summaries in the order of productIds, unlisted products included. */
+export function listProductSummariesByIds(database: Database, productIds: number[]): ProductSummary[] {
+  const rows = database.listRows<ProductSummaryRow>(
+    `${SELECT_SUMMARY_SQL} WHERE products.id IN (SELECT value FROM json_each(@productIds))`,
+    { productIds: JSON.stringify(productIds) },
+  );
+  const summariesById = new Map(rows.map((row) => [row.id, mapSummaryRow(row)]));
+  return productIds.flatMap((productId) => summariesById.get(productId) ?? []);
+}

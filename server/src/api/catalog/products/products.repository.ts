@@ -1,0 +1,101 @@
+import type { Database } from '#database/database.js';
+import type { LocalizedText } from '#text/localized-text.js';
+import type { ProductAttribute } from './products.schema.js';
+
+export interface ProductRow {
+  storeId: number;
+  categoryId: string;
+  titleAr: string;
+  titleEn: string;
+  descriptionAr: string;
+  descriptionEn: string;
+  attributes: string;
+  priceCents: number;
+  compareAtPriceCents: number | null;
+  sizeSupported: number;
+  createdAt: string;
+}
+
+export interface ProductFields {
+  categoryId: string;
+  title: LocalizedText;
+  description: LocalizedText;
+  attributes: ProductAttribute[];
+  active: boolean;
+}
+
+export interface NewProduct extends ProductFields {
+  storeId: string;
+  handle: string;
+}
+
+export function findListedProductRow(database: Database, productId: string): ProductRow | undefined {
+  return database.findRow<ProductRow>(
+    `SELECT store_id AS storeId, category_id AS categoryId, title_ar AS titleAr, title_en AS titleEn,
+       description_ar AS descriptionAr, description_en AS descriptionEn, attributes, price_cents AS priceCents,
+       compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, created_at AS createdAt
+     FROM products JOIN categories ON categories.id = category_id
+     WHERE products.id = @productId AND is_listed = 1`,
+    { productId },
+  );
+}
+
+export function isProductListed(database: Database, productId: string): boolean {
+  return (
+    database.findRow('SELECT 1 FROM products WHERE id = @productId AND is_listed = 1', { productId }) !==
+    undefined
+  );
+}
+
+export function encodeProductFields(fields: ProductFields): object {
+  return {
+    categoryId: fields.categoryId,
+    active: Number(fields.active),
+    titleAr: fields.title.ar,
+    titleEn: fields.title.en,
+    descriptionAr: fields.description.ar,
+    descriptionEn: fields.description.en,
+    attributes: JSON.stringify(fields.attributes),
+  };
+}
+
+export function insertProduct(database: Database, product: NewProduct, createdAt: string): string {
+  return database.insertRow(
+    `INSERT INTO products (store_id, handle, category_id, active, title_ar, title_en, description_ar, description_en,
+       attributes, created_at)
+     VALUES (@storeId, @handle, @categoryId, @active, @titleAr, @titleEn, @descriptionAr, @descriptionEn,
+       @attributes, @createdAt)`,
+    { ...encodeProductFields(product), storeId: product.storeId, handle: product.handle, createdAt },
+  );
+}
+
+export function refreshProductListing(database: Database, productId: string): void {
+  database.runStatement(
+    `UPDATE products SET
+       root_category_id = (SELECT coalesce(parent_id, id) FROM categories WHERE id = category_id),
+       is_listed = products.active AND cheapest.price_cents IS NOT NULL,
+       price_cents = coalesce(cheapest.price_cents, products.price_cents),
+       compare_at_price_cents = cheapest.compare_at_price_cents,
+       image_url = (
+         SELECT media_url FROM product_images
+         WHERE product_id = @productId AND media_url IS NOT NULL ORDER BY position LIMIT 1
+       )
+     FROM (
+       -- With min(), SQLite takes the other column from the row that holds the minimum.
+       SELECT min(price_cents) AS price_cents, compare_at_price_cents
+       FROM variants WHERE product_id = @productId AND active = 1
+     ) AS cheapest
+     WHERE id = @productId`,
+    { productId },
+  );
+}
+
+export function listProductImageUrls(database: Database, productId: string): string[] {
+  return database
+    .listRows<{ mediaUrl: string }>(
+      `SELECT media_url AS mediaUrl FROM product_images
+       WHERE product_id = @productId AND media_url IS NOT NULL ORDER BY position`,
+      { productId },
+    )
+    .map((row) => row.mediaUrl);
+}

@@ -1,0 +1,45 @@
+import type { Database } from '#database/database.js';
+import { requireFound } from '#http/api-error.js';
+import { convertCentsToUsd } from '#money.js';
+import { findStoreById } from '../stores/stores.repository.js';
+import { findListedProductRow, listProductImageUrls } from './products.repository.js';
+import type { Product, ProductAttribute, Variant, VariantOptions } from './products.schema.js';
+import { buildSizeChart } from './size-chart.js';
+import { listActiveVariantRows, type VariantRow } from './variants.repository.js';
+
+function mapVariantRow(productId: string, row: VariantRow): Variant {
+  return {
+    id: String(row.id),
+    productId,
+    options: JSON.parse(row.options) as VariantOptions,
+    priceUsd: convertCentsToUsd(row.priceCents),
+    compareAtPriceUsd: convertCentsToUsd(row.compareAtPriceCents),
+    stock: row.stock,
+    sku: row.sku,
+    weightGrams: row.weightGrams,
+  };
+}
+
+/** Returns the product as shoppers see it, or throws a 404 if it is not for sale. */
+export function getProduct(database: Database, productId: string): Product {
+  const row = requireFound(findListedProductRow(database, productId), `product ${productId}`);
+  const storeId = String(row.storeId);
+  const variantRows = listActiveVariantRows(database, productId);
+  return {
+    id: productId,
+    storeId,
+    categoryId: row.categoryId,
+    title: { ar: row.titleAr, en: row.titleEn },
+    description: { ar: row.descriptionAr, en: row.descriptionEn },
+    images: listProductImageUrls(database, productId),
+    priceUsd: convertCentsToUsd(row.priceCents),
+    compareAtPriceUsd: convertCentsToUsd(row.compareAtPriceCents),
+    active: true,
+    sizeSupported: row.sizeSupported === 1,
+    sizeChart: buildSizeChart(variantRows),
+    attributes: JSON.parse(row.attributes) as ProductAttribute[],
+    variants: variantRows.map((variantRow) => mapVariantRow(productId, variantRow)),
+    store: requireFound(findStoreById(database, storeId), `store ${storeId}`),
+    createdAt: row.createdAt,
+  };
+}

@@ -1,0 +1,58 @@
+import type { Database } from '#database/database.js';
+
+interface SearchableText {
+  titleEn: string;
+  titleAr: string;
+  details: string;
+  description: string;
+}
+
+export interface TitleStatistics {
+  titleEnWordCount: number;
+  titleArWordCount: number;
+  headPosition: number;
+}
+
+/** Returns undefined for an unlisted product. */
+export function findSearchableText(database: Database, productId: string): SearchableText | undefined {
+  return database.findRow<SearchableText>(
+    `SELECT title_en AS titleEn, title_ar AS titleAr,
+       concat_ws(' ',
+         (SELECT group_concat(DISTINCT ' ' || value) FROM variants, json_each(options)
+          WHERE product_id = products.id AND variants.active = 1),
+         (SELECT group_concat(concat_ws(' ', value ->> '$.value.en', value ->> '$.value.ar'), ' ')
+          FROM json_each(attributes)),
+         -- A name such as "Scarves & gloves" does not say which of the two the product is.
+         (SELECT group_concat(name_en || ' ' || name_ar, ' ') FROM categories
+          WHERE id IN (category_id, root_category_id) AND name_en NOT LIKE '%&%')
+       ) AS details,
+       concat_ws(' ', description_en, description_ar,
+         (SELECT group_concat(concat_ws(' ', value ->> '$.name.en', value ->> '$.name.ar'), ' ')
+          FROM json_each(attributes))
+       ) AS description
+     FROM products WHERE id = @productId AND is_listed = 1`,
+    { productId },
+  );
+}
+
+export function replaceIndexedText(database: Database, productId: string, text: SearchableText): void {
+  database.runStatement(
+    `INSERT OR REPLACE INTO product_search (rowid, title_en, title_ar, details, description)
+     VALUES (CAST(@productId AS INTEGER), @titleEn, @titleAr, @details, @description)`,
+    { productId, ...text },
+  );
+}
+
+export function deleteIndexedText(database: Database, productId: string): void {
+  database.runStatement('DELETE FROM product_search WHERE rowid = CAST(@productId AS INTEGER)', {
+    productId,
+  });
+}
+
+export function replaceSearchDocument(database: Database, productId: string, title: TitleStatistics): void {
+  database.runStatement(
+    `INSERT OR REPLACE INTO product_search_documents (product_id, title_en_word_count, title_ar_word_count, head_position)
+     VALUES (@productId, @titleEnWordCount, @titleArWordCount, @headPosition)`,
+    { productId, ...title },
+  );
+}

@@ -1,0 +1,39 @@
+import type { Database } from '#database/database.js';
+import { splitWords } from '#text/words.js';
+import {
+  deleteIndexedText,
+  findSearchableText,
+  replaceIndexedText,
+  replaceSearchDocument,
+} from './search-indexing.repository.js';
+
+const NOUN_PHRASE_END_PATTERN = /[,(|:[]\D|\s(?:[-–—/]|with|for|in|by)\s/i;
+const TRAILING_WORD_PATTERN = /\d|^(?:.{1,2}|set|pack|kit|pair|pcs|pieces?|inch|mah|spf|pro|max|plus|mini)$/;
+
+/** The head noun says what the product is: `case` in "Phone case with strap", `lamp` in "Table lamp 40 cm". */
+function findHeadPosition(englishTitle: string): number {
+  const [nounPhrase = ''] = englishTitle.split(NOUN_PHRASE_END_PATTERN, 1);
+  return splitWords(nounPhrase).findLastIndex((word) => !TRAILING_WORD_PATTERN.test(word));
+}
+
+/** The index holds words as they are written. Stems and synonyms apply to the query, so they need no reindexing. */
+export function indexProduct(database: Database, productId: string): void {
+  const text = findSearchableText(database, productId);
+  const titleEnWords = splitWords(text?.titleEn ?? '');
+  const titleArWords = splitWords(text?.titleAr ?? '');
+  replaceSearchDocument(database, productId, {
+    titleEnWordCount: titleEnWords.length,
+    titleArWordCount: titleArWords.length,
+    headPosition: findHeadPosition(text?.titleEn ?? ''),
+  });
+  if (text === undefined) {
+    deleteIndexedText(database, productId);
+    return;
+  }
+  replaceIndexedText(database, productId, {
+    titleEn: titleEnWords.join(' '),
+    titleAr: titleArWords.join(' '),
+    details: splitWords(text.details).join(' '),
+    description: splitWords(text.description).join(' '),
+  });
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { mediaUrlSchema } from '#api/platform/media/media.schema.js';
+import { pageQuerySchema } from '#http/pagination.js';
+import { createTextSchema, idSchema } from '#http/schemas.js';
+
+export const storeSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    logoUrl: z.string().nullable(),
+    country: z.string().describe('An ISO 3166-1 alpha-2 code, or empty when unknown.'),
+    isLocal: z.boolean(),
+    followerCount: z.int(),
+    minLeadTimeDays: z.int().nullable(),
+    maxLeadTimeDays: z.int().nullable(),
+  })
+  .meta({ id: 'Store' });
+export type Store = z.infer<typeof storeSchema>;
+export type StoreFields = Omit<Store, 'id' | 'followerCount'>;
+
+export const storeNameSchema = createTextSchema(1, 120);
+
+const leadTimeDaysSchema = z.int().min(0).max(365).nullable().default(null);
+
+export const storeInputSchema = z
+  .object({
+    name: storeNameSchema,
+    logoUrl: mediaUrlSchema.nullable().default(null),
+    country: z
+      .string()
+      .regex(/^([A-Z]{2})?$/, 'must be an ISO 3166-1 alpha-2 code, such as TR')
+      .default(''),
+    isLocal: z.boolean().default(false),
+    minLeadTimeDays: leadTimeDaysSchema,
+    maxLeadTimeDays: leadTimeDaysSchema,
+  })
+  .refine((store) => (store.minLeadTimeDays === null) === (store.maxLeadTimeDays === null), {
+    path: ['maxLeadTimeDays'],
+    error: 'must be set together with the shortest lead time',
+  })
+  .refine((store) => (store.minLeadTimeDays ?? 0) <= (store.maxLeadTimeDays ?? Infinity), {
+    path: ['maxLeadTimeDays'],
+    error: 'must not be less than the shortest lead time',
+  })
+  .meta({ id: 'StoreInput' });
+
+export const storeListQuerySchema = pageQuerySchema.extend({
+  q: createTextSchema(0, 120).default('').describe('Part of the name.'),
+});
+export type StoreListQuery = z.infer<typeof storeListQuerySchema>;

@@ -1,0 +1,58 @@
+import { releaseMedia } from '#api/platform/media/media.repository.js';
+import { attachMedia } from '#api/platform/media/media.service.js';
+import type { Database } from '#database/database.js';
+import { ApiError, requireFound } from '#http/api-error.js';
+import { findStoreById, findStoreIdByName, insertStore, updateStoreFields } from './stores.repository.js';
+import { type Store, type StoreFields, storeInputSchema } from './stores.schema.js';
+
+export function getStore(database: Database, storeId: string): Store {
+  return requireFound(findStoreById(database, storeId), `store ${storeId}`);
+}
+
+function assertNameAvailable(database: Database, name: string, storeId?: string): void {
+  const ownerId = findStoreIdByName(database, name);
+  if (ownerId !== undefined && ownerId !== storeId) {
+    throw new ApiError('name_taken', `another store is named "${name}"`);
+  }
+}
+
+function attachLogo(database: Database, operatorId: string, logoUrl: string | null): void {
+  if (logoUrl !== null) {
+    attachMedia(database, { url: logoUrl, ownerId: operatorId, purpose: 'logo' }, 'logoUrl');
+  }
+}
+
+export function createStore(database: Database, operatorId: string, fields: StoreFields): Store {
+  return database.runTransaction(() => {
+    assertNameAvailable(database, fields.name);
+    attachLogo(database, operatorId, fields.logoUrl);
+    return getStore(database, insertStore(database, fields));
+  });
+}
+
+export function updateStore(
+  database: Database,
+  operatorId: string,
+  storeId: string,
+  fields: StoreFields,
+): Store {
+  return database.runTransaction(() => {
+    const { logoUrl } = getStore(database, storeId);
+    assertNameAvailable(database, fields.name, storeId);
+    if (fields.logoUrl !== logoUrl) {
+      attachLogo(database, operatorId, fields.logoUrl);
+      if (logoUrl !== null) {
+        releaseMedia(database, logoUrl);
+      }
+    }
+    updateStoreFields(database, storeId, fields);
+    return getStore(database, storeId);
+  });
+}
+
+/** Returns the store's id. */
+export function findOrCreateStore(database: Database, name: string): string {
+  return database.runTransaction(
+    () => findStoreIdByName(database, name) ?? insertStore(database, storeInputSchema.parse({ name })),
+  );
+}

@@ -1,0 +1,49 @@
+import type { Database } from '#database/database.js';
+import { createPage, type Page, type PageQuery } from '#database/pages.js';
+import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
+import type { ViewerId } from '../profiles/profiles.schema.js';
+import type { Comment } from './comments.schema.js';
+
+interface CommentRow extends Pick<Comment, 'authorId' | 'text' | 'createdAt'> {
+  id: number;
+  displayName: string;
+}
+
+export function listVisibleComments(
+  database: Database,
+  viewerId: ViewerId,
+  postId: string,
+  { cursor, limit }: PageQuery,
+): Page<Comment> {
+  const rows = database.listRows<CommentRow>(
+    `${WITH_HIDDEN_USERS_SQL}
+     SELECT comments.id, CAST(author_id AS TEXT) AS authorId, display_name AS displayName, text,
+       comments.created_at AS createdAt
+     FROM comments CROSS JOIN users ON users.id = author_id
+     WHERE post_id = @postId AND comments.id > @afterId AND author_id NOT IN hidden_users
+     ORDER BY comments.id LIMIT @limit + 1`,
+    { viewerId, postId, afterId: cursor?.[0] ?? 0, limit },
+  );
+  return createPage(rows, limit, ({ displayName, ...row }) => ({
+    ...row,
+    id: String(row.id),
+    postId,
+    author: { id: row.authorId, displayName },
+  }));
+}
+
+export function insertComment(database: Database, comment: Omit<Comment, 'id' | 'author'>): string {
+  return database.insertRow(
+    'INSERT INTO comments (post_id, author_id, text, created_at) VALUES (@postId, @authorId, @text, @createdAt)',
+    comment,
+  );
+}
+
+/** Returns whether the author had that comment. */
+export function deleteComment(database: Database, authorId: string, commentId: string): boolean {
+  const changeCount = database.runStatement(
+    'DELETE FROM comments WHERE id = @commentId AND author_id = @authorId',
+    { authorId, commentId },
+  );
+  return changeCount === 1;
+}

@@ -1,0 +1,99 @@
+import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
+import { formatNullableId, joinConditions } from '#database/sql.js';
+import type { SupportTicket, TicketInput, TicketQueueQuery, TicketReply } from './tickets.schema.js';
+
+interface TicketRow extends Pick<SupportTicket, 'message' | 'status' | 'createdAt' | 'updatedAt'> {
+  id: number;
+  userId: number;
+  orderId: number | null;
+}
+
+const SELECT_TICKET_SQL = `
+  SELECT id, user_id AS userId, order_id AS orderId, message, status, created_at AS createdAt, updated_at AS updatedAt
+  FROM support_tickets`;
+
+function loadTicket(database: Database, row: TicketRow): SupportTicket {
+  const photos = database.listRows<{ url: string }>(
+    'SELECT media_url AS url FROM ticket_photos WHERE ticket_id = @id ORDER BY position',
+    row,
+  );
+  const replies = database.listRows<TicketReply>(
+    'SELECT sender_role AS "from", text, created_at AS at FROM ticket_replies WHERE ticket_id = @id ORDER BY id',
+    row,
+  );
+  return {
+    ...row,
+    id: String(row.id),
+    userId: String(row.userId),
+    orderId: formatNullableId(row.orderId),
+    orderNumber: row.orderId === null ? null : formatOrderNumber(row.orderId),
+    photos: photos.map((photo) => photo.url),
+    replies,
+  };
+}
+
+export function findTicket(database: Database, ticketId: string): SupportTicket | undefined {
+  const row = database.findRow<TicketRow>(`${SELECT_TICKET_SQL} WHERE id = @ticketId`, { ticketId });
+  return row && loadTicket(database, row);
+}
+
+export function listUserTickets(database: Database, userId: string, query: PageQuery): Page<SupportTicket> {
+  const rows = database.listRows<TicketRow>(
+    `${SELECT_TICKET_SQL} WHERE user_id = @userId AND id < @beforeId ORDER BY id DESC LIMIT @limit + 1`,
+    { userId, ...getPageBounds(query) },
+  );
+  return createPage(rows, query.limit, (row) => loadTicket(database, row));
+}
+
+export function listTicketQueue(
+  database: Database,
+  { status, userId, cursor, limit }: TicketQueueQuery,
+): Page<SupportTicket> {
+  const conditions = joinConditions([
+    'id > @afterId',
+    status !== undefined && 'status = @status',
+    userId !== undefined && 'user_id = @userId',
+  ]);
+  const rows = database.listRows<TicketRow>(
+    `${SELECT_TICKET_SQL} WHERE ${conditions} ORDER BY id LIMIT @limit + 1`,
+    { status, userId, afterId: cursor?.[0] ?? 0, limit },
+  );
+  return createPage(rows, limit, (row) => loadTicket(database, row));
+}
+
+export function insertTicket(
+  database: Database,
+  { photos, ...ticket }: TicketInput & Pick<SupportTicket, 'userId' | 'createdAt'>,
+): string {
+  const ticketId = database.insertRow(
+    `INSERT INTO support_tickets (user_id, order_id, status, message, created_at, updated_at)
+     VALUES (@userId, @orderId, 'open', @message, @createdAt, @createdAt)`,
+    ticket,
+  );
+  for (const [position, url] of photos.entries()) {
+    database.insertRow(
+      'INSERT INTO ticket_photos (ticket_id, position, media_url) VALUES (@ticketId, @position, @url)',
+      { ticketId, position, url },
+    );
+  }
+  return ticketId;
+}
+
+export function insertTicketReply(database: Database, ticketId: string, reply: TicketReply): void {
+  database.insertRow(
+    'INSERT INTO ticket_replies (ticket_id, sender_role, text, created_at) VALUES (@ticketId, @from, @text, @at)',
+    { ticketId, ...reply },
+  );
+}
+
+export function updateTicketStatus(
+  database: Database,
+  update: Pick<SupportTicket, 'id' | 'status' | 'updatedAt'>,
+): void {
+  database.runStatement(
+    'UPDATE support_tickets SET status = @status, updated_at = @updatedAt WHERE id = @id',
+    update,
+  );
+}

@@ -1,0 +1,63 @@
+import type { Locale } from '#text/localized-text.js';
+
+// A selection names option values, such as "Black in size 42". It is empty for the product as a whole.
+const ENGLISH_MESSAGES = {
+  yes: 'Yes.',
+  no: 'No.',
+  separator: ', ',
+  optionSeparator: ' in ',
+  measurementNames: { chestCm: 'chest', waistCm: 'waist', hipsCm: 'hips', footCm: 'foot length' },
+  formatSizes: (sizes: string, count: number) => `${count === 1 ? 'size' : 'sizes'} ${sizes}`,
+  formatCentimeters: (value: number) => `${value} cm`,
+  formatGrams: (value: number) => `${value} g`,
+  formatKilograms: (value: number) => `${value} kg`,
+  formatRange: (min: string, max: string) => `${min} to ${max}, depending on your choice`,
+  describePrice: (selection: string, price: string) => `${selection || 'It'} costs ${price}.`,
+  describeDiscount: (price: string, formerPrice: string) =>
+    `It is on sale for ${price}, down from ${formerPrice}.`,
+  describeWeight: (selection: string, weight: string) => `${selection || 'It'} weighs ${weight}.`,
+  describeStock: (selection: string, values: string, stock: number, price: string) =>
+    `${selection || 'It'} is in stock${values && ` in ${values}`}: ${stock} left${price && `, at ${price}`}.`,
+  describeSoldOut: (selection: string) => `${selection || 'It'} is out of stock.`,
+  describeMissingOption: () => 'That option is not available.',
+  describeOptions: (selection: string, values: string) => `${selection || 'It'} comes in ${values}.`,
+  describeSoldOutValues: (values: string) => `Sold out for now: ${values}.`,
+  describeSize: (size: string, measurements: string) => `Size ${size}: ${measurements}.`,
+  describeClosestSize: (size: string, measurements: string) =>
+    `Size ${size} is the closest match: ${measurements}.`,
+  describeStore: (name: string, country: string) =>
+    `It is sold by ${name}${country && `, based in ${country}`}.`,
+  describeLeadTime: (minDays: number, maxDays: number) =>
+    `Orders from this store usually arrive in ${minDays} to ${maxDays} days.`,
+};
+
+export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
+  en: ENGLISH_MESSAGES,
+  ar: {
+    yes: 'نعم،',
+    no: 'للأسف،',
+    separator: '، ',
+    optionSeparator: ' ',
+    measurementNames: { chestCm: 'الصدر', waistCm: 'الخصر', hipsCm: 'الورك', footCm: 'طول القدم' },
+    formatSizes: (sizes) => `مقاس ${sizes}`,
+    formatCentimeters: (value) => `${value} سم`,
+    formatGrams: (value) => `${value} غرام`,
+    formatKilograms: (value) => `${value} كغ`,
+    formatRange: (min, max) => `بين ${min} و${max} حسب اختيارك`,
+    describePrice: (selection, price) => (selection ? `${selection} سعره ${price}.` : `السعر ${price}.`),
+    describeDiscount: (price, formerPrice) => `عليه حسم: ${price} بدلاً من ${formerPrice}.`,
+    describeWeight: (selection, weight) => (selection ? `${selection} وزنه ${weight}.` : `الوزن ${weight}.`),
+    describeStock: (selection, values, stock, price) =>
+      `${selection || 'المنتج'} متوفر${values && ` في ${values}`}${price && ` بسعر ${price}`}، وبقي منه ${stock}.`,
+    describeSoldOut: (selection) => `${selection || 'المنتج'} غير متوفر حالياً.`,
+    describeMissingOption: () => 'هذا الخيار غير متوفر.',
+    describeOptions: (selection, values) => `يوجد ${selection ? `من ${selection}` : 'منه'} ${values}.`,
+    describeSoldOutValues: (values) => `نفد حالياً: ${values}.`,
+    describeSize: (size, measurements) => `مقاس ${size}: ${measurements}.`,
+    describeClosestSize: (size, measurements) => `الأقرب لك مقاس ${size}: ${measurements}.`,
+    describeStore: (name, country) => `يبيعه متجر ${name}${country && `، ومقرّه ${country}`}.`,
+    // Arabic counts 3 to 10 with a plural noun, and larger numbers with a singular one.
+    describeLeadTime: (minDays, maxDays) =>
+      `تصل طلبات هذا المتجر عادةً خلال ${minDays} إلى ${maxDays} ${maxDays > 10 ? 'يوماً' : 'أيام'}.`,
+  },
+};

@@ -1,0 +1,136 @@
+import type { Product, Variant } from '#api/catalog/products/products.schema.js';
+import { listDescendants } from '#text/concepts.js';
+import { type AnalyzedText, analyzeText } from './product-facts.js';
+import { type AnalyzedQuestion, hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
+
+/** The values of one option that a question names. values is empty if the product does not come in the one named. */
+export interface OptionMention {
+  name: string;
+  values: string[];
+  terms: QuestionTerm[];
+}
+
+export function listOptionNames(variants: Variant[]): string[] {
+  return [...new Set(variants.flatMap((variant) => Object.keys(variant.options)))];
+}
+
+export function listOptionValues(variants: Variant[], name: string): string[] {
+  return [...new Set(variants.flatMap((variant) => variant.options[name] ?? []))];
+}
+
+export function filterVariants(variants: Variant[], mentions: OptionMention[]): Variant[] {
+  return variants.filter(({ options }) =>
+    mentions.every(({ name, values }) => values.includes(options[name] ?? '')),
+  );
+}
+
+/** In Arabizi, `l` before a noun is the article, not the size. */
+function isArabiziArticle({ terms, locale }: AnalyzedQuestion, index: number, text: string): boolean {
+  const isBeforeNoun = (terms[index + 1]?.kind ?? 'stopword') !== 'stopword';
+  const isAfterSizeWord = hasConcept(terms[index - 1], 'size', 'large');
+  const isCapitalSize = /\sL\b/.test(text) && !/\bl\b/.test(text);
+  return (
+    locale === undefined &&
+    terms[index]?.words.join() === 'l' &&
+    isBeforeNoun &&
+    !isAfterSizeWord &&
+    !isCapitalSize
+  );
+}
+
+export function removeArabiziArticles(question: AnalyzedQuestion, text: string): QuestionTerm[] {
+  return question.terms.filter((_term, index) => !isArabiziArticle(question, index, text));
+}
+
+export function namesOption(term: QuestionTerm, optionName: string): boolean {
+  return term.kind !== 'stopword' && occursIn(term, analyzeText(optionName));
+}
+
+function namesValue(term: QuestionTerm, value: AnalyzedText): boolean {
+  return !['stopword', 'generic', 'field'].includes(term.kind) && occursIn(term, value);
+}
+
+/** `kg` names the value 7 kg only after its number. */
+function namesUnit(term: QuestionTerm, previousTerm: QuestionTerm | undefined, value: AnalyzedText): boolean {
+  return previousTerm?.kind === 'number' && occursIn(previousTerm, value) && occursIn(term, value);
+}
+
+/** `green` names the value Olive. */
+function namesShade(term: QuestionTerm, value: AnalyzedText): boolean {
+  return term.concepts.some(
+    (concept) =>
+      concept.kind === 'colour' && listDescendants(concept).some((shade) => value.concepts.has(shade)),
+  );
+}
+
+function parseNumber(value: string): number {
+  return Number(/[\d.]+/.exec(value)?.[0]);
+}
+
+/** `the big one` names 500 ml if the other size is 250 ml. */
+function namesExtreme(term: QuestionTerm, value: string, values: string[]): boolean {
+  const numbers = values.map(parseNumber);
+  return (
+    (hasConcept(term, 'small') && parseNumber(value) === Math.min(...numbers)) ||
+    (hasConcept(term, 'large') && parseNumber(value) === Math.max(...numbers))
+  );
+}
+
+function isPlausibleValue(term: QuestionTerm, name: string, values: string[]): boolean {
+  if (term.kind !== 'number') {
+    return term.kind === 'subject' && term.concepts.some((concept) => concept.kind === name);
+  }
+  // A number far from every offered one is a quantity, not a size.
+  const ratios = values.map((value) => Number(term.words[0]) / parseNumber(value));
+  return ratios.some((ratio) => ratio >= 0.5 && ratio <= 4);
+}
+
+function findMention(terms: QuestionTerm[], name: string, values: string[]): OptionMention | undefined {
+  const matches = values.map((value) => {
+    const analyzedValue = analyzeText(value);
+    const exactTerms = terms.filter(
+      (term, index) => namesValue(term, analyzedValue) || namesUnit(term, terms[index - 1], analyzedValue),
+    );
+    // Of "Blue" and "Light blue", `blue` names the shorter.
+    return exactTerms.length > 0
+      ? { value, terms: exactTerms, score: exactTerms.length + 1 / analyzedValue.words.length }
+      : {
+          value,
+          terms: terms.filter((term) => namesShade(term, analyzedValue) || namesExtreme(term, value, values)),
+          score: 0,
+        };
+  });
+  const bestMatches = matches.filter((match) =>
+    match.terms.some((term) =>
+      matches.every((other) => other.score <= match.score || !other.terms.includes(term)),
+    ),
+  );
+  return bestMatches.length === 0
+    ? undefined
+    : {
+        name,
+        values: bestMatches.map((match) => match.value),
+        terms: bestMatches.flatMap((match) => match.terms),
+      };
+}
+
+/** productTerms name the product, so `gold` in a question about a "Gold ring" is no missing colour. */
+export function findOptionMentions(
+  { variants }: Product,
+  terms: QuestionTerm[],
+  productTerms: QuestionTerm[],
+): OptionMention[] {
+  const names = listOptionNames(variants);
+  const mentions = names.flatMap((name) => findMention(terms, name, listOptionValues(variants, name)) ?? []);
+  const otherTerms = terms.filter(
+    (term) => !productTerms.includes(term) && !mentions.some((mention) => mention.terms.includes(term)),
+  );
+  const missingMentions = names
+    .filter((name) => !mentions.some((mention) => mention.name === name))
+    .map((name) => ({
+      name,
+      values: [],
+      terms: otherTerms.filter((term) => isPlausibleValue(term, name, listOptionValues(variants, name))),
+    }));
+  return [...mentions, ...missingMentions.filter((mention) => mention.terms.length > 0)];
+}

@@ -1,0 +1,64 @@
+import { listProductSummariesByIds } from '#api/catalog/products/product-summaries.repository.js';
+import { isProductListed } from '#api/catalog/products/products.repository.js';
+import type { ProductSummary } from '#api/catalog/products/products.schema.js';
+import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import type { Page } from '#database/pages.js';
+import { assertFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
+import { rankFeedProducts } from './feed-ranking.service.js';
+import { listShuffledProducts } from './feed.repository.js';
+import { encodeFeedCursor, type FeedCursor, type FeedQuery } from './feed.schema.js';
+import { upsertProductView } from './interests.repository.js';
+
+interface FeedEntry {
+  productId: number;
+  /** The cursor that continues after this entry. */
+  cursor: FeedCursor;
+}
+
+function listFeedEntries(database: Database, cursor: FeedCursor, limit: number): FeedEntry[] {
+  const { rankedIds, rankedOffset } = cursor;
+  const rankedEntries = rankedIds.slice(rankedOffset, rankedOffset + limit).map((productId, index) => ({
+    productId,
+    cursor: { rankedIds, rankedOffset: rankedOffset + index + 1, afterShuffleKey: 0 },
+  }));
+  const shuffledEntries = listShuffledProducts(database, cursor, limit - rankedEntries.length).map(
+    (product) => ({
+      productId: product.id,
+      cursor: { rankedIds, rankedOffset: rankedIds.length, afterShuffleKey: product.shuffleKey },
+    }),
+  );
+  return [...rankedEntries, ...shuffledEntries];
+}
+
+export function listFeed(
+  context: StorageContext,
+  userId: string | undefined,
+  query: FeedQuery,
+): Page<ProductSummary> {
+  const { database } = context;
+  const { limit } = query;
+  const cursor = query.cursor ?? {
+    rankedIds: rankFeedProducts(context, userId),
+    rankedOffset: 0,
+    afterShuffleKey: 0,
+  };
+  const entries = listFeedEntries(database, cursor, limit + 1);
+  const productIds = entries.slice(0, limit).map((entry) => entry.productId);
+  const lastEntry = entries.length > limit ? entries[limit - 1] : undefined;
+  return {
+    // A ranked product may have been withdrawn since the first page.
+    items: listProductSummariesByIds(database, productIds).filter((product) => product.active),
+    nextCursor: lastEntry === undefined ? null : encodeFeedCursor(lastEntry.cursor),
+  };
+}
+
+export function recordProductView(
+  { database, clock }: StorageContext,
+  userId: string,
+  productId: string,
+): void {
+  assertFound(isProductListed(database, productId), `product ${productId}`);
+  upsertProductView(database, { userId, productId, viewedAt: getTimestamp(clock) });
+}

@@ -1,0 +1,45 @@
+import { listProductSummariesByIds } from '#api/catalog/products/product-summaries.repository.js';
+import { isProductListed } from '#api/catalog/products/products.repository.js';
+import type { ProductSummary } from '#api/catalog/products/products.schema.js';
+import { assertFound } from '#http/api-error.js';
+import type { StorageContext } from '#storage.js';
+import type { findProductIdsByImage } from './image-search.worker.js';
+import { LoadShedder } from './load-shedder.js';
+import { decodeRgbImage } from './rgb-image.js';
+import type { findSimilarProductIds } from './similar-products.worker.js';
+import { IMAGE_SEARCH_WORKER_URL, SIMILAR_PRODUCTS_WORKER_URL } from './worker-urls.js';
+
+// Each limit is a few seconds of work for its thread.
+const imageSearchShedder = new LoadShedder(12);
+const similarProductsShedder = new LoadShedder(64);
+
+/** The photo stays in memory: it is never written to the database or to a file. */
+export async function searchProductsByImage(
+  { database, workerPools }: StorageContext,
+  content: Buffer,
+): Promise<ProductSummary[]> {
+  const productIds = await imageSearchShedder.runOperation(async () => {
+    const image = await decodeRgbImage(content);
+    return workerPools.runTask<typeof findProductIdsByImage>(
+      IMAGE_SEARCH_WORKER_URL,
+      'findProductIdsByImage',
+      image,
+    );
+  });
+  return listProductSummariesByIds(database, productIds);
+}
+
+export async function listSimilarProducts(
+  { database, workerPools }: StorageContext,
+  productId: string,
+): Promise<ProductSummary[]> {
+  assertFound(isProductListed(database, productId), `product ${productId}`);
+  const productIds = await similarProductsShedder.runOperation(() =>
+    workerPools.runTask<typeof findSimilarProductIds>(
+      SIMILAR_PRODUCTS_WORKER_URL,
+      'findSimilarProductIds',
+      productId,
+    ),
+  );
+  return listProductSummariesByIds(database, productIds);
+}

@@ -1,0 +1,128 @@
+import { findSearchableText } from '#api/catalog/search-index/search-indexing.repository.js';
+import type { Database } from '#database/database.js';
+import { Dictionary } from '#text/dictionary.js';
+import { Multimap } from '#text/multimap.js';
+import { hasDigit, splitWords } from '#text/words.js';
+import { OccurrenceCache } from './occurrence-cache.js';
+import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
+import {
+  getLatestRevision,
+  listIndexedWords,
+  listSearchDocuments,
+  type SearchDocument,
+} from './search-index.repository.js';
+
+// Reading a rarer word from SQLite takes well under a millisecond.
+const MIN_PRELOADED_FIELD_COUNT = 700;
+const REVISION_BATCH_SIZE = 500;
+// Without it, every query during an import would allocate its arrays again.
+const SCRATCH_ARRAY_SPARE_LENGTH = 4096;
+// Above this share of changed products, reading the whole index is faster than splitting the products' text.
+const MAX_INCREMENTAL_SHARE = 0.1;
+
+/** The part of the search index that is kept in memory: words, frequent occurrences, and filter and sort keys. */
+export class CatalogIndex {
+  /** Indexed by product id. */
+  readonly documents: (SearchDocument | undefined)[] = [];
+  /** Copies of document fields that are read for every match, where an object per product would be slow. */
+  readonly titleEnWordCounts: number[] = [];
+  readonly titleArWordCounts: number[] = [];
+  readonly headPositions: number[] = [];
+  /** Omits words with digits. It may hold words that no product has any longer; those have no occurrences. */
+  readonly dictionary = new Dictionary();
+  readonly titleWordsByFirstLetter = new Multimap<string, string>();
+  revision = 0;
+  private readonly titleCountsByWord = new Map<string, number>();
+  private readonly scratchArraysByName = new Map<string, Int32Array>();
+  private readonly occurrenceCache: OccurrenceCache;
+
+  constructor(readonly database: Database) {
+    this.occurrenceCache = new OccurrenceCache(database);
+  }
+
+  /** Reads the changes that any connection has committed since the last call. */
+  applyChanges(): void {
+    const latestRevision = getLatestRevision(this.database);
+    const changedProductIds: number[] = [];
+    for (let revision = this.revision; revision < latestRevision; revision += REVISION_BATCH_SIZE) {
+      for (const document of listSearchDocuments(this.database, revision, REVISION_BATCH_SIZE)) {
+        this.setDocument(document);
+        changedProductIds.push(document.productId);
+      }
+    }
+    if (changedProductIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
+      this.reloadWords();
+    } else if (changedProductIds.length > 0) {
+      this.updateWords([...new Set(changedProductIds)], latestRevision);
+    }
+    this.revision = latestRevision;
+  }
+
+  getOccurrences(word: string): Occurrences {
+    return this.occurrenceCache.getOccurrences(word);
+  }
+
+  /** An estimate, for ordering words by frequency: an edited product counts again. */
+  getTitleCount(word: string): number {
+    return this.titleCountsByWord.get(word) ?? 0;
+  }
+
+  /** Returns zeros, one per product id. The next call with the same name reuses the array. */
+  resetScratchArray(name: string): Int32Array {
+    const { length } = this.documents;
+    let array = this.scratchArraysByName.get(name);
+    if (array === undefined || array.length < length) {
+      array = new Int32Array(length + SCRATCH_ARRAY_SPARE_LENGTH);
+      this.scratchArraysByName.set(name, array);
+    }
+    return array.subarray(0, length).fill(0);
+  }
+
+  private setDocument(document: SearchDocument): void {
+    const { productId } = document;
+    this.documents[productId] = document;
+    this.titleEnWordCounts[productId] = document.titleEnWordCount;
+    this.titleArWordCounts[productId] = document.titleArWordCount;
+    this.headPositions[productId] = document.headPosition;
+  }
+
+  private addWord(word: string, titleCount: number): void {
+    if (hasDigit(word)) {
+      return;
+    }
+    this.dictionary.addWord(word);
+    if (titleCount > 0) {
+      if (!this.titleCountsByWord.has(word)) {
+        this.titleWordsByFirstLetter.add(word.charAt(0), word);
+      }
+      this.titleCountsByWord.set(word, titleCount);
+    }
+  }
+
+  private reloadWords(): void {
+    this.occurrenceCache.clearEntries();
+    for (const { word, titleCount, fieldCount } of listIndexedWords(this.database)) {
+      this.addWord(word, titleCount);
+      if (fieldCount >= MIN_PRELOADED_FIELD_COUNT) {
+        this.getOccurrences(word);
+      }
+    }
+  }
+
+  private updateWords(productIds: number[], revision: number): void {
+    const newOccurrences: [string, number][] = [];
+    for (const productId of productIds) {
+      const text = findSearchableText(this.database, String(productId));
+      const fieldTexts =
+        text === undefined ? [] : [text.titleEn, text.titleAr, text.details, text.description];
+      for (const [field, fieldText] of fieldTexts.entries()) {
+        for (const [position, word] of splitWords(fieldText).entries()) {
+          const occurrence = encodeOccurrence(productId, field, position);
+          newOccurrences.push([word, occurrence]);
+          this.addWord(word, this.getTitleCount(word) + Number(isInTitle(occurrence)));
+        }
+      }
+    }
+    this.occurrenceCache.replaceProducts(productIds, newOccurrences, revision);
+  }
+}

@@ -1,0 +1,87 @@
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, assertFound, createValidationError, requireFound } from '#http/api-error.js';
+import type { AuthenticatedUser } from '#roles.js';
+import type { StorageContext } from '#storage.js';
+import {
+  countOwnedMediaSince,
+  deleteMediaIfUnused,
+  findMedia,
+  insertMedia,
+  markMediaAttached,
+  type MediaRecord,
+} from './media.repository.js';
+import type { ImageSize, MediaPurpose } from './media.schema.js';
+
+const MAX_DAILY_UPLOAD_COUNT = 100;
+
+/** Returns the image's URL. The row is written first, so the clean-up job finds the files after a crash. */
+export async function storeImage(
+  { database, mediaStore, clock }: StorageContext,
+  media: Omit<MediaRecord, 'url'>,
+  content: Buffer,
+): Promise<string> {
+  const url = mediaStore.createUrl(media.purpose === 'support' ? 'private' : 'public');
+  insertMedia(database, { ...media, url, createdAt: getTimestamp(clock) });
+  try {
+    await mediaStore.writeImage(url, content);
+  } catch (error) {
+    await mediaStore.deleteImage(url);
+    deleteMediaIfUnused(database, url);
+    throw error;
+  }
+  return url;
+}
+
+export function uploadImage(
+  context: StorageContext,
+  user: AuthenticatedUser,
+  purpose: MediaPurpose,
+  content: Buffer,
+): Promise<string> {
+  if (purpose === 'product' && user.role !== 'operator') {
+    throw new ApiError('forbidden', 'purpose "product" requires the operator role');
+  }
+  const recentCount = countOwnedMediaSince(context.database, user.id, getTimestamp(context.clock, -DAY_MS));
+  if (user.role === 'shopper' && recentCount >= MAX_DAILY_UPLOAD_COUNT) {
+    throw new ApiError(
+      'upload_limit_reached',
+      `a shopper can upload at most ${MAX_DAILY_UPLOAD_COUNT} images a day`,
+    );
+  }
+  // Product images belong to the shop, and outlive the operator's account.
+  return storeImage(context, { ownerId: purpose === 'product' ? null : user.id, purpose }, content);
+}
+
+/** Checks that a record may use media.url: it has that owner and purpose. fieldPath names the field in the error. */
+export function attachMedia(database: Database, media: MediaRecord, fieldPath: string): void {
+  const storedMedia = findMedia(database, media.url);
+  if (storedMedia?.ownerId !== media.ownerId || storedMedia.purpose !== media.purpose) {
+    throw createValidationError(
+      fieldPath,
+      `must be an image that you uploaded with purpose "${media.purpose}"`,
+    );
+  }
+  markMediaAttached(database, media.url);
+}
+
+export async function readImage(
+  { mediaStore }: StorageContext,
+  url: string,
+  size: ImageSize,
+): Promise<Buffer> {
+  return requireFound(await mediaStore.readImage(url, size), `image ${url}`);
+}
+
+export function readPrivateImage(
+  context: StorageContext,
+  user: AuthenticatedUser,
+  url: string,
+  size: ImageSize,
+): Promise<Buffer> {
+  assertFound(
+    user.role === 'operator' || findMedia(context.database, url)?.ownerId === user.id,
+    `image ${url}`,
+  );
+  return readImage(context, url, size);
+}

@@ -1,0 +1,89 @@
+import type { VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
+import type { Database } from '#database/database.js';
+
+export interface CartLineRow extends VariantSummaryRow {
+  id: number;
+  storeId: number;
+  storeName: string;
+  minLeadTimeDays: number | null;
+  maxLeadTimeDays: number | null;
+  quantity: number;
+  stock: number;
+  weightGrams: number | null;
+  priceCents: number;
+  addedPriceCents: number;
+  isForSale: number;
+  addedAt: string;
+}
+
+interface VariantOffer {
+  priceCents: number;
+  stock: number;
+}
+
+export function listCartLineRows(database: Database, userId: string): CartLineRow[] {
+  return database.listRows<CartLineRow>(
+    `SELECT cart_lines.id, variant_id AS variantId, product_id AS productId, store_id AS storeId,
+       stores.name AS storeName, min_lead_time_days AS minLeadTimeDays, max_lead_time_days AS maxLeadTimeDays,
+       title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, quantity, stock,
+       weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
+       variants.active AND is_listed AS isForSale, added_at AS addedAt
+     FROM cart_lines
+       JOIN variants ON variants.id = variant_id
+       JOIN products ON products.id = product_id
+       JOIN stores ON stores.id = store_id
+     WHERE user_id = @userId ORDER BY cart_lines.id`,
+    { userId },
+  );
+}
+
+export function findVariantOffer(database: Database, variantId: string): VariantOffer | undefined {
+  return database.findRow<VariantOffer>(
+    `SELECT variants.price_cents AS priceCents, stock FROM variants JOIN products ON products.id = product_id
+     WHERE variants.id = @variantId AND variants.active = 1 AND is_listed = 1`,
+    { variantId },
+  );
+}
+
+export function getCartUsage(
+  database: Database,
+  userId: string,
+  variantId: string,
+): { lineCount: number; variantQuantity: number } {
+  return database.getRow(
+    `SELECT count(*) AS lineCount, coalesce(sum(quantity) FILTER (WHERE variant_id = @variantId), 0) AS variantQuantity
+     FROM cart_lines WHERE user_id = @userId`,
+    { userId, variantId },
+  );
+}
+
+/** An existing line keeps its added price, so a price change stays flagged until the shopper accepts it. */
+export function upsertCartLine(
+  database: Database,
+  line: { userId: string; variantId: string; quantity: number; addedPriceCents: number; addedAt: string },
+): void {
+  database.runStatement(
+    `INSERT INTO cart_lines (user_id, variant_id, quantity, added_price_cents, added_at)
+     VALUES (@userId, @variantId, @quantity, @addedPriceCents, @addedAt)
+     ON CONFLICT (user_id, variant_id) DO UPDATE SET quantity = @quantity`,
+    line,
+  );
+}
+
+export function updateCartLineRow(
+  database: Database,
+  line: { id: number; quantity: number; addedPriceCents: number },
+): void {
+  database.runStatement(
+    'UPDATE cart_lines SET quantity = @quantity, added_price_cents = @addedPriceCents WHERE id = @id',
+    line,
+  );
+}
+
+export function deleteCartLineRow(database: Database, id: number): void {
+  database.runStatement('DELETE FROM cart_lines WHERE id = @id', { id });
+}
+
+export function clearCart(database: Database, userId: string): void {
+  database.runStatement('DELETE FROM cart_lines WHERE user_id = @userId', { userId });
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
+import { createUsdSchema, idSchema, timestampSchema } from '#http/schemas.js';
+import { MAX_PRICE_USD } from '#money.js';
+import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
+
+export const MAX_LINE_QUANTITY = 10;
+
+const quantitySchema = z
+  .int({
+    error: (issue) =>
+      `must be an integer between 1 and ${MAX_LINE_QUANTITY}, received ${typeof issue.input === 'number' ? issue.input : typeof issue.input}`,
+  })
+  .min(1)
+  .max(MAX_LINE_QUANTITY);
+
+export const cartLineSchema = z
+  .object({
+    id: idSchema,
+    ...variantSummarySchema.shape,
+    storeId: idSchema,
+    storeName: z.string(),
+    quantity: z.int(),
+    stock: z.int(),
+    weightGrams: z.int(),
+    unitPriceUsd: z.number().describe("The variant's current price."),
+    addedPriceUsd: z.number().describe('The price that the shopper last agreed to.'),
+    issue: z
+      .enum(['unavailable', 'insufficient_stock', 'price_changed'])
+      .nullable()
+      .describe('Why the line cannot be ordered as it is.'),
+    addedAt: timestampSchema,
+  })
+  .meta({ id: 'CartLine' });
+export type CartLine = z.infer<typeof cartLineSchema>;
+
+export const cartSchema = z
+  .object({
+    lines: z.array(cartLineSchema),
+    subtotalUsd: z.number().describe('Excludes unavailable lines, as do the weight and the window.'),
+    totalWeightGrams: z.int(),
+    arrivalWindow: arrivalWindowSchema.nullable(),
+  })
+  .meta({ id: 'Cart' });
+export type Cart = z.infer<typeof cartSchema>;
+
+export const newCartLineSchema = z
+  .object({ variantId: idSchema, quantity: quantitySchema })
+  .meta({ id: 'NewCartLine' });
+export type NewCartLine = z.infer<typeof newCartLineSchema>;
+
+export const cartLineUpdateSchema = z
+  .object({
+    quantity: quantitySchema.optional(),
+    acceptedPriceUsd: createUsdSchema(0, MAX_PRICE_USD)
+      .optional()
+      .describe('The new price that the shopper saw and accepts.'),
+  })
+  .meta({ id: 'CartLineUpdate' });
+export type CartLineUpdate = z.infer<typeof cartLineUpdateSchema>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { createSinglePage } from '#database/pages.js';
+import { createPageSchema } from '#http/pagination.js';
+import { defineRoute } from '#http/route.js';
+import { listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
+import { deliveryRateSchema, deliveryRateUpdateSchema, governorateSchema } from './delivery.schema.js';
+
+export const deliveryRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/delivery-rates',
+    operationId: 'listDeliveryRates',
+    summary: "List each governorate's delivery rate",
+    access: 'public',
+    response: createPageSchema(deliveryRateSchema),
+    handler: ({ context }) => createSinglePage(listDeliveryRates(context.database)),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/operator/delivery-rates/:governorate',
+    operationId: 'updateDeliveryRate',
+    summary: 'Set a delivery rate',
+    access: 'operator',
+    params: z.object({ governorate: governorateSchema }),
+    body: deliveryRateUpdateSchema,
+    response: deliveryRateSchema,
+    auditFields: ['baseUsd', 'perKgUsd', 'available'],
+    handler: ({ context, params, body }) => updateDeliveryRate(context.database, { ...params, ...body }),
+  }),
+];

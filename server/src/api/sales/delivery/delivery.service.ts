@@ -1,0 +1,40 @@
+import type { Store } from '#api/catalog/stores/stores.schema.js';
+import { type Clock, DAY_MS, getTimestamp } from '#clock.js';
+import { convertUsdToCents } from '#money.js';
+import type { ArrivalWindow, DeliveryRate } from './delivery.schema.js';
+
+export const DEFAULT_WEIGHT_GRAMS = 500;
+const GRAMS_PER_KG = 1000;
+
+type LeadTime = Pick<Store, 'minLeadTimeDays' | 'maxLeadTimeDays'>;
+
+/** The only rounding in an order's total: half up, on an integer product. */
+export function calculateDeliveryCents(rate: DeliveryRate, weightGrams: number): number {
+  return (
+    convertUsdToCents(rate.baseUsd) +
+    Math.round((convertUsdToCents(rate.perKgUsd) * weightGrams) / GRAMS_PER_KG)
+  );
+}
+
+/** Returns the slowest store's window, or null if any store's lead time is unknown. */
+export function calculateArrivalWindow(clock: Clock, leadTimes: LeadTime[]): ArrivalWindow | null {
+  let slowest: { minDays: number; maxDays: number } | null = null;
+  for (const { minLeadTimeDays: minDays, maxLeadTimeDays: maxDays } of leadTimes) {
+    if (minDays === null || maxDays === null) {
+      return null;
+    }
+    if (
+      slowest === null ||
+      maxDays > slowest.maxDays ||
+      (maxDays === slowest.maxDays && minDays > slowest.minDays)
+    ) {
+      slowest = { minDays, maxDays };
+    }
+  }
+  return (
+    slowest && {
+      earliestAt: getTimestamp(clock, slowest.minDays * DAY_MS),
+      latestAt: getTimestamp(clock, slowest.maxDays * DAY_MS),
+    }
+  );
+}

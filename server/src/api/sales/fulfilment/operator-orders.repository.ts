@@ -1,0 +1,96 @@
+import { addDays, getBeirutDayStart } from '#beirut-days.js';
+import type { Database } from '#database/database.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
+import { joinConditions } from '#database/sql.js';
+import { normalizePhoneNumber } from '#phone-number.js';
+import type { AddressFields } from '../addresses/addresses.schema.js';
+import { parseOrderNumber } from '../orders/order-numbers.js';
+import { ORDER_TRANSITIONS } from '../orders/order-transitions.js';
+import {
+  loadOrder,
+  ORDER_IS_OPEN_SQL,
+  type OrderRow,
+  SELECT_ORDER_SQL,
+} from '../orders/orders.repository.js';
+import type { Order } from '../orders/orders.schema.js';
+import type { CourierSheetQuery, OperatorOrder, OrderFilter } from './operator-orders.schema.js';
+
+// Ids rise with time, so a date range is an id range, which every index of orders can serve in page order.
+const FROM_DATE_SQL = `orders.id >= (
+  SELECT min(id) FROM orders WHERE created_at = (SELECT min(created_at) FROM orders WHERE created_at >= @startAt))`;
+const TO_DATE_SQL = `orders.id < min(@beforeId, 1 + (
+  SELECT max(id) FROM orders WHERE created_at = (SELECT max(created_at) FROM orders WHERE created_at < @endAt)))`;
+
+function buildFilter(filter: OrderFilter, beforeId: number): { conditions: string; parameters: object } {
+  const { q, status, governorate, userId, fromDate, toDate } = filter;
+  const orderId = parseOrderNumber(q);
+  return {
+    conditions: joinConditions([
+      q !== '' && (orderId === undefined ? 'orders.phone = @phone' : 'orders.id = @orderId'),
+      status !== undefined && 'status = @status',
+      governorate !== undefined && 'governorate = @governorate',
+      userId !== undefined && 'user_id = @userId',
+      fromDate !== undefined && FROM_DATE_SQL,
+      toDate === undefined ? 'orders.id < @beforeId' : TO_DATE_SQL,
+    ]),
+    parameters: {
+      beforeId,
+      orderId,
+      status,
+      governorate,
+      userId,
+      phone: normalizePhoneNumber(q),
+      startAt: fromDate && getBeirutDayStart(fromDate),
+      endAt: toDate && getBeirutDayStart(addDays(toDate, 1)),
+    },
+  };
+}
+
+export function addOperatorFields(database: Database, order: Order): OperatorOrder {
+  const deletionRequest = database.findRow(
+    'SELECT 1 FROM users WHERE id = @userId AND deletion_requested_at IS NOT NULL',
+    {
+      userId: order.userId,
+    },
+  );
+  return {
+    ...order,
+    nextStatuses: ORDER_TRANSITIONS[order.status].operator,
+    isDeletionRequested: deletionRequest !== undefined,
+  };
+}
+
+export function listOperatorOrders(database: Database, query: OrderFilter & PageQuery): Page<OperatorOrder> {
+  const { beforeId, limit } = getPageBounds(query);
+  const { conditions, parameters } = buildFilter(query, beforeId);
+  const rows = database.listRows<OrderRow>(
+    `${SELECT_ORDER_SQL} WHERE ${conditions} ORDER BY orders.id DESC LIMIT @limit + 1`,
+    { ...parameters, limit },
+  );
+  return createPage(rows, limit, (row) => addOperatorFields(database, loadOrder(database, row)));
+}
+
+/** Returns the orders that have not ended, grouped by area. */
+export function listCourierOrders(database: Database, { orderIds, ...filter }: CourierSheetQuery): Order[] {
+  const { conditions, parameters } = buildFilter(filter, Number.MAX_SAFE_INTEGER);
+  const allConditions = joinConditions([
+    conditions,
+    ORDER_IS_OPEN_SQL,
+    orderIds !== undefined && 'orders.id IN (SELECT value FROM json_each(@orderIds))',
+  ]);
+  return database
+    .listRows<OrderRow>(`${SELECT_ORDER_SQL} WHERE ${allConditions} ORDER BY governorate, city, orders.id`, {
+      ...parameters,
+      orderIds: JSON.stringify(orderIds?.map(Number)),
+    })
+    .map((row) => loadOrder(database, row));
+}
+
+export function updateOrderAddress(database: Database, orderId: string, address: AddressFields): void {
+  database.runStatement(
+    `UPDATE orders SET recipient_name = @recipientName, city = @city, street = @street, building = @building,
+       floor = @floor, landmark = @landmark, phone = @phone
+     WHERE id = @orderId`,
+    { ...address, orderId },
+  );
+}

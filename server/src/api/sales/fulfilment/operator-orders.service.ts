@@ -1,0 +1,81 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { ApiError, createValidationError } from '#http/api-error.js';
+import type { FileResponse } from '#http/route.js';
+import type { StorageContext } from '#storage.js';
+import type { AddressFields } from '../addresses/addresses.schema.js';
+import { changeOrderStatus } from '../order-status/order-status.service.js';
+import { formatOrderNumber } from '../orders/order-numbers.js';
+import { OPEN_STATUSES } from '../orders/order-transitions.js';
+import { findOrderById } from '../orders/orders.repository.js';
+import { getOrder } from '../orders/orders.service.js';
+import type { buildCourierSheet } from './courier-sheet.worker.js';
+import { addOperatorFields, updateOrderAddress } from './operator-orders.repository.js';
+import type {
+  BulkStatusResult,
+  BulkStatusUpdate,
+  CourierSheetQuery,
+  OperatorOrder,
+} from './operator-orders.schema.js';
+
+const COURIER_SHEET_WORKER_URL = new URL('./courier-sheet.worker.js', import.meta.url);
+
+export function getOperatorOrder(database: Database, orderId: string): OperatorOrder {
+  return addOperatorFields(database, getOrder(database, orderId));
+}
+
+/** Each order has its own transaction, so one that its shopper just cancelled does not hold back the others. */
+export async function changeOrderStatuses(
+  context: StorageContext,
+  { orderIds, ...update }: BulkStatusUpdate,
+): Promise<BulkStatusResult> {
+  const result: BulkStatusResult = { changedCount: 0, skippedOrderNumbers: [] };
+  for (const orderId of new Set(orderIds)) {
+    if (findOrderById(context.database, orderId)?.status === update.expectedStatus) {
+      changeOrderStatus(context, 'operator', orderId, update);
+      result.changedCount += 1;
+    } else {
+      result.skippedOrderNumbers.push(formatOrderNumber(Number(orderId)));
+    }
+    await yieldToEventLoop();
+  }
+  return result;
+}
+
+/** The governorate stays, because it set the delivery charge. */
+export function correctOrderAddress(
+  database: Database,
+  orderId: string,
+  address: AddressFields,
+): OperatorOrder {
+  return database.runTransaction(() => {
+    const { number, status, userId, addressSnapshot } = getOrder(database, orderId);
+    if (!OPEN_STATUSES.includes(status) || userId === null) {
+      throw new ApiError(
+        'invalid_state',
+        `order ${number} has ended or is anonymised, so its address is final`,
+      );
+    }
+    if (address.governorate !== addressSnapshot.governorate) {
+      throw createValidationError('governorate', `must stay ${addressSnapshot.governorate}`);
+    }
+    updateOrderAddress(database, orderId, address);
+    return getOperatorOrder(database, orderId);
+  });
+}
+
+export async function exportCourierSheet(
+  { workerPools, clock }: StorageContext,
+  query: CourierSheetQuery,
+): Promise<FileResponse> {
+  return {
+    fileName: `courier-${formatBeirutDate(getTimestamp(clock))}.csv`,
+    content: await workerPools.runTask<typeof buildCourierSheet>(
+      COURIER_SHEET_WORKER_URL,
+      'buildCourierSheet',
+      query,
+      'temporary',
+    ),
+  };
+}

@@ -1,0 +1,68 @@
+import type { Settings } from '#api/accounts/settings/settings.schema.js';
+import { isolateLeftToRight } from '#bidi.js';
+import { formatCashAmount, formatUsd } from '#money.js';
+import type { AddressFields } from '../addresses/addresses.schema.js';
+import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
+import type { Order, OrderLine } from '../orders/orders.schema.js';
+
+// A run of Latin words and numbers, such as `iPhone 15 (128GB)` or `+961 3 123 456`.
+const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d .,/+-]*\))*/gi;
+
+const dateFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'Asia/Beirut', dateStyle: 'short' });
+
+/** Lays text out in the direction of its own language, and keeps Latin runs in order inside Arabic. */
+function isolateText(text: string): string {
+  return /\p{Script=Arabic}/u.test(text)
+    ? `\u2067${text.replace(LATIN_RUN_PATTERN, isolateLeftToRight)}\u2069`
+    : text;
+}
+
+function formatLine(line: OrderLine): object {
+  return {
+    titles: [line.title.en, line.title.ar].filter((title) => title !== '').map(isolateText),
+    details: [line.storeName, ...Object.values(line.options), line.sku]
+      .filter((detail) => detail !== '')
+      .map(isolateText)
+      .join(' · '),
+    quantity: String(line.qty),
+    unitPrice: formatUsd(line.unitPriceUsd),
+    amount: formatUsd(line.qty * line.unitPriceUsd),
+  };
+}
+
+function formatRecipient(address: AddressFields): object {
+  const { en, ar } = GOVERNORATE_NAMES[address.governorate];
+  return {
+    name: isolateText(address.recipientName),
+    lines: [
+      ...[address.street, address.building].map(isolateText),
+      address.floor && `Floor · ${isolateText('الطابق')}: ${isolateText(address.floor)}`,
+      ...[address.landmark, address.city].map(isolateText),
+      `${en} · ${isolateText(ar)}`,
+      address.phone,
+    ].filter((line) => line !== ''),
+  };
+}
+
+/** Returns the JSON value that assets/invoice.typ reads. */
+export function buildInvoiceData(order: Order, settings: Settings): object {
+  return {
+    number: order.invoice.number,
+    orderNumber: order.number,
+    date: dateFormat.format(new Date(order.invoice.issuedAt)),
+    isVoid: order.invoice.isVoid,
+    business: {
+      name: isolateText(settings.businessName),
+      lines: [...settings.businessAddress.split('\n'), settings.businessPhone]
+        .filter((line) => line !== '')
+        .map(isolateText),
+      registrationNumber: isolateText(settings.businessRegistrationNumber),
+    },
+    recipient: order.userId === null ? null : formatRecipient(order.addressSnapshot),
+    lines: order.lines.map(formatLine),
+    subtotal: formatUsd(order.subtotalUsd),
+    delivery: formatUsd(order.deliveryUsd),
+    total: formatUsd(order.totalUsd),
+    cashDue: formatCashAmount(order.cashDue),
+  };
+}

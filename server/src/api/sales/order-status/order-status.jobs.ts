@@ -1,0 +1,19 @@
+import { getUser } from '#api/accounts/users/users.repository.js';
+import type { JobDefinition } from '#jobs/job.js';
+import { createDeliverySms } from './order-status.messages.js';
+import { getOrder } from '../orders/orders.service.js';
+
+export const sendDeliverySmsJob: JobDefinition<{ orderId: string }> = {
+  type: 'send_delivery_sms',
+  // About a day of retries.
+  maxAttemptCount: 30,
+  getConcurrency: () => 4,
+  async runJob({ database, smsSender }, { orderId }) {
+    const order = getOrder(database, orderId);
+    // After a gateway outage, the parcel may already have been delivered.
+    if (order.status === 'out_for_delivery' && order.userId !== null) {
+      const { locale } = getUser(database, order.userId);
+      await smsSender.sendSms(order.addressSnapshot.phone, createDeliverySms(locale, order));
+    }
+  },
+};

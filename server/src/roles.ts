@@ -1,0 +1,6 @@
+export type Role = 'shopper' | 'operator';
+
+export interface AuthenticatedUser {
+  id: string;
+  role: Role;
+}

@@ -1,0 +1,4 @@
+export type Locale = 'ar' | 'en';
+
+/** A missing translation is an empty string. */
+export type LocalizedText = Record<Locale, string>;

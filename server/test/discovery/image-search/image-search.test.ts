@@ -1,0 +1,167 @@
+import { readdirSync } from 'node:fs';
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import { insertProductImage } from '#api/catalog/product-images/product-images.repository.js';
+import { readDemoImage } from '../../../dev/demo-images.js';
+import { createTestProduct } from '../../support/catalog.js';
+import { createTestImage, uploadTestImage } from '../../support/images.js';
+import { listAllIds, withdrawProduct } from '../../support/listings.js';
+import { createTestServer, type TestServer } from '../../support/test-server.js';
+import { createOperator } from '../../support/users.js';
+
+const handbag = await readDemoImage('drawing:handbag');
+const briefcase = await readDemoImage('drawing:briefcase');
+const dress = await readDemoImage('drawing:dress');
+
+async function createPicturedProduct(server: TestServer, content: Buffer, categoryId = 'bags') {
+  const url = await uploadTestImage(createOperator(server), 'product', content);
+  return createTestProduct(server, { images: [url], categoryId }).id;
+}
+
+/** A catalogue of three indexed products, of which the tests look for the handbag. */
+async function createCatalog() {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  await createPicturedProduct(server, briefcase);
+  const handbagId = await createPicturedProduct(server, handbag);
+  await createPicturedProduct(server, dress);
+  await server.runDueJobs();
+  return { server, handbagId };
+}
+
+function searchByImage(server: TestServer, content: Buffer) {
+  return server.guest.post('/search/image').attach('file', content, 'photo.jpg');
+}
+
+async function searchProductIds(server: TestServer, content: Buffer) {
+  const { body } = await searchByImage(server, content).expect(200);
+  return body.items.map((product: { id: string }) => product.id);
+}
+
+async function createScreenshot(photo: Buffer) {
+  const input = await sharp(photo).resize(240).toBuffer();
+  return createTestImage({ width: 390, height: 844 })
+    .composite([{ input, left: 20, top: 120 }])
+    .toBuffer();
+}
+
+it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
+  ['a screenshot', createScreenshot],
+  ['a tilted, dim photo', (photo) => sharp(photo).rotate(12).modulate({ brightness: 0.7 }).toBuffer()],
+  [
+    'a photo with an orientation tag',
+    (photo) => sharp(photo).rotate(270).withMetadata({ orientation: 6 }).toBuffer(),
+  ],
+  ['a greyscale PNG with alpha', (photo) => sharp(photo).toColourspace('b-w').ensureAlpha().png().toBuffer()],
+])('ranks the product first for %s', async (_description, createQuery) => {
+  const { server, handbagId } = await createCatalog();
+
+  const [firstId] = await searchProductIds(server, await createQuery(handbag));
+
+  expect(firstId).toBe(handbagId);
+});
+
+it.each([
+  { width: 1, height: 1, background: 'white' },
+  { width: 2000, height: 1, background: 'black' },
+])('answers for the featureless image %o', async (fields) => {
+  const { server } = await createCatalog();
+
+  expect(await searchProductIds(server, await createTestImage(fields).toBuffer())).toHaveLength(3);
+});
+
+it("lists a recognised product's category before other categories", async () => {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  const handbagId = await createPicturedProduct(server, handbag);
+  const furnitureId = await createPicturedProduct(server, dress, 'furniture');
+  const otherBagId = await createPicturedProduct(server, dress);
+
+  await server.runDueJobs();
+
+  expect(await searchProductIds(server, handbag)).toEqual([handbagId, otherBagId, furnitureId]);
+});
+
+it('indexes and searches in worker threads', async () => {
+  const server = await createTestServer();
+  const handbagId = await createPicturedProduct(server, handbag);
+
+  await server.runDueJobs();
+
+  expect(await searchProductIds(server, handbag)).toEqual([handbagId]);
+});
+
+it('omits a withdrawn product', async () => {
+  const { server, handbagId } = await createCatalog();
+
+  withdrawProduct(server, handbagId);
+
+  expect(await searchProductIds(server, handbag)).not.toContain(handbagId);
+});
+
+it('writes no file and no row for a search photo', async () => {
+  const { server } = await createCatalog();
+  const { database, dataDirectory } = server.context;
+  const readState = () => [
+    database.getRow('SELECT total_changes()'),
+    readdirSync(dataDirectory, { recursive: true }),
+  ];
+  const expectedState = readState();
+
+  await searchProductIds(server, handbag);
+
+  expect(readState()).toEqual(expectedState);
+});
+
+it('counts a downloaded image as a pending job until it is indexed', async () => {
+  const { server } = await createCatalog();
+  const { database } = server.context;
+  const productId = createTestProduct(server).id;
+  const id = insertProductImage(database, { productId, position: 0, mediaUrl: null, sourceUrl: 'bag.jpg' });
+  const url = await uploadTestImage(createOperator(server), 'product', handbag);
+
+  database.runStatement('UPDATE product_images SET media_url = @url WHERE id = @id', { id, url });
+
+  await server.guest.get('/health').expect({ pendingJobCount: 1 });
+  await server.runDueJobs();
+  expect(await searchProductIds(server, handbag)).toContain(productId);
+});
+
+it.each<[string, () => Buffer | Promise<Buffer>, string]>([
+  ['a file that is not an image', () => Buffer.from('not an image'), 'invalid_image'],
+  ['a file over 1 MB', () => Buffer.alloc(1024 * 1024 + 1), 'payload_too_large'],
+  [
+    'an image over the pixel limit',
+    () => createTestImage({ width: 8000, height: 7000 }).toBuffer(),
+    'invalid_image',
+  ],
+])('refuses %s', async (_description, createContent, expectedCode) => {
+  const { body } = await searchByImage(await createTestServer(), await createContent());
+
+  expect(body.code).toBe(expectedCode);
+});
+
+it('lists the most similar products first, without the product itself', async () => {
+  const { server, handbagId } = await createCatalog();
+  const mirroredId = await createPicturedProduct(server, await sharp(handbag).flop().toBuffer());
+  await server.runDueJobs();
+
+  const productIds = await listAllIds(server.guest, `/products/${handbagId}/similar`);
+
+  expect(productIds[0]).toBe(mirroredId);
+  expect(productIds).not.toContain(handbagId);
+});
+
+it('lists nothing similar for a product without an image', async () => {
+  const server = await createTestServer();
+
+  expect(await listAllIds(server.guest, `/products/${createTestProduct(server).id}/similar`)).toEqual([]);
+});
+
+it('does not list a look-alike from an unrelated category as similar', async () => {
+  const { server, handbagId } = await createCatalog();
+  const furnitureId = await createPicturedProduct(server, handbag, 'furniture');
+  await server.runDueJobs();
+
+  expect(await listAllIds(server.guest, `/products/${handbagId}/similar`)).not.toContain(furnitureId);
+});

@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+import { publishProductChange } from '#api/catalog/products/product-publishing.service.js';
+import type { TestServer } from '../../support/test-server.js';
+import { createServerWithTitles, createTitledProduct, searchTitles } from './search-helpers.js';
+
+function editProduct({ context: { database } }: TestServer, productId: string, assignmentSql: string) {
+  database.runStatement(`UPDATE products SET ${assignmentSql} WHERE id = @productId`, { productId });
+  publishProductChange(database, productId);
+}
+
+// One change reloads the in-memory index of a small catalogue, and patches that of a larger one.
+describe.each([2, 50])('after a search among %i products', (productCount) => {
+  async function createSearchedCatalog() {
+    const server = await createServerWithTitles(Array(productCount).fill('Mug'), { usesWorkerThread: true });
+    const lamp = createTitledProduct(server, 'Lamp');
+    await searchTitles(server, 'lamp');
+    return { server, lamp };
+  }
+
+  it('finds a new product', async () => {
+    const { server } = await createSearchedCatalog();
+
+    createTitledProduct(server, 'Reading lamp');
+
+    expect(await searchTitles(server, 'lamp')).toEqual(['Lamp', 'Reading lamp']);
+  });
+
+  it('finds a renamed product by its new title only', async () => {
+    const { server, lamp } = await createSearchedCatalog();
+
+    editProduct(server, lamp.id, "title_en = 'Samovar'");
+
+    expect(await searchTitles(server, 'samovar')).toEqual(['Samovar']);
+    expect(await searchTitles(server, 'lamp')).toEqual([]);
+  });
+
+  it('applies only the last of the edits made between two searches for a word', async () => {
+    const { server, lamp } = await createSearchedCatalog();
+    await searchTitles(server, 'mug');
+
+    for (const title of ['Mug', 'Samovar']) {
+      editProduct(server, lamp.id, `title_en = '${title}'`);
+      await searchTitles(server, 'lamp');
+    }
+
+    expect(await searchTitles(server, 'mug')).toEqual(Array(productCount).fill('Mug'));
+  });
+
+  it('omits a deactivated product', async () => {
+    const { server, lamp } = await createSearchedCatalog();
+
+    editProduct(server, lamp.id, 'active = 0');
+
+    expect(await searchTitles(server, 'lamp')).toEqual([]);
+  });
+});
+
+it.each([
+  ['an option value', 'burgundy', { variants: [{ options: { colour: 'Burgundy' } }] }],
+  [
+    'an attribute',
+    'acme',
+    { attributes: [{ name: { en: 'Brand', ar: '' }, value: { en: 'Acme', ar: '' } }] },
+  ],
+  ['its category', 'shoes', { categoryId: 'shoes' }],
+])('finds a product by %s', async (_description, q, fields) => {
+  const server = await createServerWithTitles(['Mug']);
+  createTitledProduct(server, 'Pegasus 41', fields);
+
+  expect(await searchTitles(server, q)).toEqual(['Pegasus 41']);
+});
