@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { createProduct, type NewVariant } from '#api/catalog/product-writer/product-writer.service.js';
+import { createProduct } from '#api/catalog/product-writer/product-writer.service.js';
+import type { VariantChange } from '#api/catalog/product-writer/variant-fields.js';
 import type { VariantOptions } from '#api/catalog/products/products.schema.js';
 import type { Measurements } from '#api/catalog/products/variants.repository.js';
 import { insertStore } from '#api/catalog/stores/stores.repository.js';
@@ -37,7 +38,7 @@ function readDemoFile<Item>(name: string): Item[] {
   return JSON.parse(readFileSync(new URL(`demo-catalog/${name}.json`, import.meta.url), 'utf8')) as Item[];
 }
 
-function createVariants(product: DemoProduct): NewVariant[] {
+function createVariants(product: DemoProduct): VariantChange[] {
   let combinations: VariantOptions[] = [{}];
   for (const [name, values] of Object.entries(product.options ?? {})) {
     combinations = combinations.flatMap((options) => values.map((value) => ({ ...options, [name]: value })));
@@ -75,16 +76,19 @@ export function createDemoCatalog(context: StorageContext, products: DemoProduct
   for (const { key, ...store } of readDemoFile<DemoStore>('stores').reverse()) {
     const storeId = insertStore(context.database, { ...store, logoUrl: null });
     for (const product of products.filter(({ storeKey }) => storeKey === key)) {
-      const productId = createProduct(context, {
-        ...product,
-        storeId,
-        active: true,
-        attributes: product.attributes.map(([nameEn, nameAr, valueEn, valueAr]) => ({
-          name: { ar: nameAr, en: nameEn },
-          value: { ar: valueAr, en: valueEn },
-        })),
-        variants: createVariants(product),
-      });
+      const productId = createProduct(
+        context,
+        { storeId, source: 'operator' },
+        {
+          ...product,
+          active: true,
+          attributes: product.attributes.map(([nameEn, nameAr, valueEn, valueAr]) => ({
+            name: { ar: nameAr, en: nameEn },
+            value: { ar: valueAr, en: valueEn },
+          })),
+          variants: createVariants(product),
+        },
+      );
       productIdsByHandle.set(product.handle, productId);
     }
   }

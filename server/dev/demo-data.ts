@@ -1,8 +1,7 @@
 import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
-import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
-import type { DeliveryRate } from '#api/sales/delivery/delivery.schema.js';
 import { updateSettings } from '#api/accounts/settings/settings.repository.js';
 import { findCredentialsByEmail } from '#api/accounts/users/users.repository.js';
+import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
 import { createDemoOperations } from './demo-operations.js';
@@ -12,13 +11,13 @@ import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
 
 // Baalbek-Hermel stays unavailable, to show that state.
 const DELIVERY_RATES: Omit<DeliveryRate, 'available'>[] = [
-  { governorate: 'beirut', baseUsd: 3, perKgUsd: 2 },
-  { governorate: 'mount_lebanon', baseUsd: 3.5, perKgUsd: 2 },
-  { governorate: 'north', baseUsd: 4, perKgUsd: 2 },
-  { governorate: 'south', baseUsd: 4, perKgUsd: 2 },
-  { governorate: 'beqaa', baseUsd: 4.5, perKgUsd: 2 },
-  { governorate: 'nabatieh', baseUsd: 4.5, perKgUsd: 2 },
-  { governorate: 'akkar', baseUsd: 5, perKgUsd: 2.5 },
+  { governorate: 'beirut', baseCents: 300, perKgCents: 200 },
+  { governorate: 'mount_lebanon', baseCents: 350, perKgCents: 200 },
+  { governorate: 'north', baseCents: 400, perKgCents: 200 },
+  { governorate: 'south', baseCents: 400, perKgCents: 200 },
+  { governorate: 'beqaa', baseCents: 450, perKgCents: 200 },
+  { governorate: 'nabatieh', baseCents: 450, perKgCents: 200 },
+  { governorate: 'akkar', baseCents: 500, perKgCents: 250 },
 ];
 
 export async function createTestOperator(context: AppContext): Promise<void> {

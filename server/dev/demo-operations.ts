@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { getUser } from '#api/accounts/users/users.repository.js';
+import { createTicket } from '#api/community/tickets/tickets.service.js';
 import { createAddress } from '#api/sales/addresses/addresses.service.js';
 import { addCartLine } from '#api/sales/cart/cart.service.js';
+import { placeOrder } from '#api/sales/checkout/checkout.service.js';
 import { getDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { Governorate } from '#api/sales/delivery/delivery.schema.js';
-import { calculateDeliveryCents } from '#api/sales/delivery/delivery.service.js';
-import { placeOrder } from '#api/sales/checkout/checkout.service.js';
 import { changeOrderStatus } from '#api/sales/order-status/order-status.service.js';
-import { type Order, type OrderStatus, orderStatusSchema } from '#api/sales/orders/orders.schema.js';
+import type { Order } from '#api/sales/orders/order.js';
+import { type OrderStatus, orderStatusSchema } from '#api/sales/orders/orders.schema.js';
+import { calculateOrderTotals } from '#api/sales/totals/order-totals.js';
 import { submitApplication } from '#api/sellers/applications/applications.service.js';
-import { createTicket } from '#api/community/tickets/tickets.service.js';
-import { getUser } from '#api/accounts/users/users.repository.js';
 import { requireFound } from '#http/api-error.js';
-import { convertCentsToUsd } from '#money.js';
 import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
 
 const DEMO_PHONE = '+9613000000';
@@ -68,14 +68,11 @@ function placeDemoOrder(context: DemoContext, { shopper, productHandle }: DemoOr
     `stock of ${productHandle}`,
   );
   const cart = addCartLine(context, userId, { variantId: variant.id, quantity: 1 });
-  const deliveryCents = calculateDeliveryCents(
-    getDeliveryRate(database, address.governorate),
-    cart.totalWeightGrams,
-  );
+  const { totalCents } = calculateOrderTotals(cart.lines, getDeliveryRate(database, address.governorate));
   return placeOrder(context, {
     userId,
     addressId: address.id,
-    expectedTotalUsd: cart.subtotalUsd + convertCentsToUsd(deliveryCents),
+    expectedTotalCents: totalCents,
     idempotencyKey: randomUUID(),
   });
 }

@@ -39,14 +39,18 @@ export function createSetProduct(
   fields: Pick<ProductCreation, 'handle' | 'title' | 'description' | 'attributes'> & Partial<ProductCreation>,
   store = { name: 'Evaluation', country: '' },
 ): string {
-  return createProduct(context, {
-    storeId: findOrInsertStore(context, store.name, store.country),
-    categoryId: 'lifestyle',
-    active: true,
-    images: [],
-    variants: [
-      { options: {}, priceCents: 1000, compareAtPriceCents: null, sku: '', weightGrams: null, stock: 100 },
-    ],
-    ...fields,
-  });
+  const storeId = findOrInsertStore(context, store.name, store.country);
+  return context.database.runTransaction(() =>
+    createProduct(
+      context,
+      { storeId, source: 'import' },
+      {
+        categoryId: 'lifestyle',
+        active: true,
+        images: [],
+        variants: [{ priceCents: 1000, stock: 100 }],
+        ...fields,
+      },
+    ),
+  );
 }

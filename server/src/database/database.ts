@@ -58,6 +58,13 @@ export class Database {
     return this.transaction.immediate(operation) as Result;
   }
 
+  /** For a function whose writes are consistent only together with its caller's. */
+  assertInTransaction(): void {
+    if (!this.connection.inTransaction) {
+      throw new Error('expected an open transaction; call this function inside runTransaction');
+    }
+  }
+
   private prepareStatement(sql: string): Sqlite.Statement {
     let statement = this.statements.get(sql);
     if (statement === undefined) {

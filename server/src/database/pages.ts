@@ -30,6 +30,13 @@ export function createPage<Row extends { id: number }, Item>(
   };
 }
 
+export function mapPage<Item, MappedItem>(
+  { items, nextCursor }: Page<Item>,
+  mapItem: (item: Item) => MappedItem,
+): Page<MappedItem> {
+  return { items: items.map((item) => mapItem(item)), nextCursor };
+}
+
 export function encodeCursor(sortKey: number[]): string {
   return sortKey.join(CURSOR_SEPARATOR);
 }

@@ -1,7 +1,7 @@
 import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import type { StorageContext } from '#storage.js';
-import { insertJob } from './jobs.repository.js';
+import { insertJob, type JobPriority } from './jobs.repository.js';
 
 /** A job runs again after a failure or a crash, so runJob must be safe to repeat. */
 export interface JobDefinition<Payload = unknown> {
@@ -17,16 +17,26 @@ export interface JobDefinition<Payload = unknown> {
   handleFinalFailure?(context: AppContext, payload: Payload, error: unknown): void;
 }
 
+/** The part of a definition that queueing needs. With it, a feature queues a job that a higher feature runs. */
+export type JobType<Payload> = Pick<JobDefinition, 'type'> & Partial<JobDefinition<Payload>>;
+
+interface JobOptions {
+  delayMs?: number;
+  /** Among the due jobs of one type, those of high priority run first. */
+  priority?: JobPriority;
+}
+
 /** Call it in the transaction that makes the job necessary. payload holds identifiers, never personal data. */
 export function enqueueJob<Payload>(
   { database, clock }: StorageContext,
-  definition: JobDefinition<Payload>,
+  { type }: JobType<Payload>,
   payload: Payload,
-  delayMs = 0,
+  { delayMs = 0, priority = 'normal' }: JobOptions = {},
 ): void {
   insertJob(database, {
-    type: definition.type,
+    type,
     payload: JSON.stringify(payload),
+    priority,
     runAt: getTimestamp(clock, delayMs),
   });
 }

@@ -6,8 +6,18 @@ export interface JobRow {
   failureCount: number;
 }
 
-export function insertJob(database: Database, job: { type: string; payload: string; runAt: string }): void {
-  database.insertRow('INSERT INTO jobs (type, payload, run_at) VALUES (@type, @payload, @runAt)', job);
+export type JobPriority = keyof typeof RANK_BY_PRIORITY;
+
+const RANK_BY_PRIORITY = { high: 0, normal: 1 };
+
+export function insertJob(
+  database: Database,
+  job: { type: string; payload: string; priority: JobPriority; runAt: string },
+): void {
+  database.insertRow(
+    'INSERT INTO jobs (type, payload, priority, run_at) VALUES (@type, @payload, @priority, @runAt)',
+    { ...job, priority: RANK_BY_PRIORITY[job.priority] },
+  );
 }
 
 export function hasJob(database: Database, type: string): boolean {
@@ -18,9 +28,11 @@ export function listDueJobs(
   database: Database,
   query: { type: string; now: string; limit: number },
 ): JobRow[] {
+  // Listing the priorities lets SQLite seek to the due jobs of each, instead of scanning the delayed ones.
   return database.listRows<JobRow>(
     `SELECT id, payload, failure_count AS failureCount FROM jobs
-     WHERE type = @type AND run_at <= @now ORDER BY run_at, id LIMIT @limit`,
+     WHERE type = @type AND priority IN (${Object.values(RANK_BY_PRIORITY).join()}) AND run_at <= @now
+     ORDER BY priority, run_at, id LIMIT @limit`,
     query,
   );
 }

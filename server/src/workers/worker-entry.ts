@@ -1,23 +1,23 @@
 import { Piscina } from 'piscina';
 import { Database } from '#database/database.js';
-import { executeWorkerTask, type WorkerReply, type WorkerTask } from './worker-task.js';
+import { executeWorkerCall, type WorkerReply, type WorkerCall } from './worker-call.js';
 
 const { databasePath } = Piscina.workerData as { databasePath: string };
 const database = new Database(databasePath, { readonly: true });
 let lastReply: Promise<unknown> = Promise.resolve();
 
-async function runTask(task: WorkerTask): Promise<WorkerReply> {
+async function runCall(call: WorkerCall): Promise<WorkerReply> {
   try {
-    return { result: await executeWorkerTask(database, task) };
+    return { result: await executeWorkerCall(database, call) };
   } catch (error) {
     const { message, stack, code } = error as NodeJS.ErrnoException;
     return { errorFields: { message, stack, code } };
   }
 }
 
-/** Runs tasks one at a time, in order. */
-export default function queueTask(task: WorkerTask): Promise<WorkerReply> {
-  const reply = lastReply.then(() => runTask(task));
+/** Runs calls one at a time, in order. */
+export default function queueCall(call: WorkerCall): Promise<WorkerReply> {
+  const reply = lastReply.then(() => runCall(call));
   lastReply = reply;
   return reply;
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { Piscina } from 'piscina';
 import { SECOND_MS } from '#clock.js';
 import type { Database } from '#database/database.js';
-import { executeWorkerTask, type WorkerFunction, type WorkerReply, type WorkerTask } from './worker-task.js';
+import { executeWorkerCall, type WorkerCall, type WorkerReply } from './worker-call.js';
 
 // The extension is .ts in the source tree and .js in the build.
 const WORKER_ENTRY_URL = new URL(`./worker-entry${path.extname(import.meta.url)}`, import.meta.url);
@@ -14,42 +14,34 @@ const POOL_OPTIONS_BY_LIFETIME = {
   temporary: { minThreads: 0, idleTimeout: 2 * SECOND_MS },
 };
 
-type ThreadLifetime = keyof typeof POOL_OPTIONS_BY_LIFETIME;
+export type ThreadLifetime = keyof typeof POOL_OPTIONS_BY_LIFETIME;
 
 /** Runs CPU-heavy functions off the request thread. Each module gets one thread, started on first use. */
 export class WorkerPools {
-  private readonly poolsByModuleUrl = new Map<string, Piscina<WorkerTask, WorkerReply>>();
+  private readonly poolsByModuleUrl = new Map<string, Piscina<WorkerCall, WorkerReply>>();
 
   constructor(private readonly database: Database) {}
 
-  /** Import the function with `import type`, so that its module loads only in the worker thread. */
-  runTask<TaskFunction extends WorkerFunction>(
-    moduleUrl: URL,
-    functionName: string,
-    input: Parameters<TaskFunction>[1],
-    threadLifetime: ThreadLifetime = 'permanent',
-  ): Promise<Awaited<ReturnType<TaskFunction>>> {
-    const task = { moduleUrl: moduleUrl.href, functionName, input };
+  runCall(call: WorkerCall, threadLifetime: ThreadLifetime): Promise<unknown> {
     // No second connection can open an in-memory database.
-    const result = this.database.connection.memory
-      ? executeWorkerTask(this.database, task)
-      : this.runTaskInThread(task, threadLifetime);
-    return result as Promise<Awaited<ReturnType<TaskFunction>>>;
+    return this.database.connection.memory
+      ? executeWorkerCall(this.database, call)
+      : this.runCallInThread(call, threadLifetime);
   }
 
   async destroyPools(): Promise<void> {
     await Promise.all([...this.poolsByModuleUrl.values()].map((pool) => pool.close()));
   }
 
-  private async runTaskInThread(task: WorkerTask, threadLifetime: ThreadLifetime): Promise<unknown> {
-    const reply = await this.getPool(task.moduleUrl, threadLifetime).run(task);
+  private async runCallInThread(call: WorkerCall, threadLifetime: ThreadLifetime): Promise<unknown> {
+    const reply = await this.getPool(call.moduleUrl, threadLifetime).run(call);
     if ('errorFields' in reply) {
       throw Object.assign(new Error(), reply.errorFields);
     }
     return reply.result;
   }
 
-  private getPool(moduleUrl: string, threadLifetime: ThreadLifetime): Piscina<WorkerTask, WorkerReply> {
+  private getPool(moduleUrl: string, threadLifetime: ThreadLifetime): Piscina<WorkerCall, WorkerReply> {
     let pool = this.poolsByModuleUrl.get(moduleUrl);
     if (pool === undefined) {
       pool = new Piscina({

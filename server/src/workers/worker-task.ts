@@ -1,23 +1,26 @@
-import type { Database } from '#database/database.js';
+import type { WorkerFunction } from './worker-call.js';
+import type { ThreadLifetime, WorkerPools } from './worker-pools.js';
 
-/** A function that a `*.worker.ts` module exports. Its database connection is read-only. */
-export type WorkerFunction = (database: Database, input: never) => unknown;
-
-export interface WorkerTask {
-  moduleUrl: string;
-  functionName: string;
-  input: unknown;
+/** Names a `*.worker.ts` module. Take Exports from `import type * as`, so that it loads only in its thread. */
+export interface WorkerModule<Exports> {
+  url: URL;
+  threadLifetime: ThreadLifetime;
+  /** Never set: it carries the module's type to defineWorkerTask. */
+  exports?: Exports;
 }
 
-/** An error loses its `code`, such as ENOSPC, when it is copied between threads, so its fields are sent instead. */
-export type WorkerReply =
-  { result: unknown } | { errorFields: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> };
+type WorkerTask<TaskFunction extends WorkerFunction> = (
+  workerPools: WorkerPools,
+  input: Parameters<TaskFunction>[1],
+) => Promise<Awaited<ReturnType<TaskFunction>>>;
 
-export async function executeWorkerTask(database: Database, task: WorkerTask): Promise<unknown> {
-  const workerModule = (await import(task.moduleUrl)) as Record<string, WorkerFunction>;
-  const workerFunction = workerModule[task.functionName];
-  if (workerFunction === undefined) {
-    throw new Error(`${task.moduleUrl} does not export ${task.functionName}`);
-  }
-  return workerFunction(database, task.input as never);
+/** Returns a function that runs the module's export functionName in the module's thread. */
+export function defineWorkerTask<
+  Exports extends Record<Name, WorkerFunction>,
+  Name extends keyof Exports & string,
+>({ url, threadLifetime }: WorkerModule<Exports>, functionName: Name): WorkerTask<Exports[Name]> {
+  return (workerPools, input) =>
+    workerPools.runCall({ moduleUrl: url.href, functionName, input }, threadLifetime) as Promise<
+      Awaited<ReturnType<Exports[Name]>>
+    >;
 }

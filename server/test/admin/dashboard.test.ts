@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { placeTestOrder } from '../support/orders.js';
+import { createOrderFixture } from '../support/order-fixture.js';
+import { advanceOrder, placeTestOrder } from '../support/orders.js';
 import type { TestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
-import { createOrderFixture } from '../support/order-fixture.js';
 
 async function getDashboard(server: TestServer) {
   return (await createOperator(server).get('/operator/dashboard').expect(200)).body;
@@ -33,6 +33,26 @@ describe('the dashboard', () => {
       { date: '2027-01-08', orderCount: 1, revenueUsd: 13 },
       { date: '2027-01-09', orderCount: 1, revenueUsd: 23 },
     ]);
+  });
+
+  it('leaves a failed delivery out of sales', async () => {
+    const { server, operator, order } = await createOrderFixture();
+    await advanceOrder(operator, order.id, 'out_for_delivery');
+
+    await operator
+      .post(`/operator/orders/${order.id}/status`)
+      .send({ expectedStatus: 'out_for_delivery', status: 'delivery_failed', reason: 'Refused' })
+      .expect(200);
+
+    expect((await getDashboard(server)).dailySales.at(-1)).toMatchObject({ orderCount: 0, revenueUsd: 0 });
+  });
+
+  it('keeps a delivered order in sales', async () => {
+    const { server, operator, order } = await createOrderFixture();
+
+    await advanceOrder(operator, order.id, 'delivered');
+
+    expect((await getDashboard(server)).dailySales.at(-1)).toMatchObject({ orderCount: 1, revenueUsd: 13 });
   });
 
   it('leaves a cancelled order out of sales', async () => {

@@ -39,6 +39,22 @@ it('refuses sign-in until the shopper is reinstated', async () => {
   await server.guest.post('/auth/password').send(account).expect(200);
 });
 
+it('refuses a password reset to a suspended shopper', async () => {
+  const server = await createTestServer();
+  const email = 'suspended@wislet.test';
+  await createOperator(server)
+    .post(`/operator/shoppers/${createShopper(server, { email }).id}/suspend`)
+    .expect(200);
+  await server.guest.post('/auth/password-reset/request').send({ email }).expect(204);
+  const [code] = server.context.emailSender.sentMessages.at(-1).text.match(/\d{6}/);
+
+  const { body } = await server.guest
+    .post('/auth/password-reset/confirm')
+    .send({ email, code, password: 'new-password' });
+
+  expect(body).toMatchObject({ status: 403, code: 'account_suspended' });
+});
+
 it('returns 404 for suspending or deleting an operator', async () => {
   const operator = createOperator(await createTestServer());
 

@@ -46,6 +46,20 @@ describe('PATCH /operator/products/:id/variants', () => {
     await patchVariants({ options: { Size: 'm' }, priceUsd: 8 }).expect(400);
   });
 
+  it('renames S to M and M to L in one request', async () => {
+    const { product, patchVariants } = await createProductFixture({
+      variants: [{ options: { size: 'S' } }, { options: { size: 'M' } }],
+    });
+    const changes = [
+      { id: product.variants[0].id, options: { size: 'M' } },
+      { id: product.variants[1].id, options: { size: 'L' } },
+    ];
+
+    const { body } = await patchVariants(...changes).expect(200);
+
+    expect(body.variants).toMatchObject(changes);
+  });
+
   it('drops a compare-at price that the price has reached', async () => {
     const { variant, patchVariants } = await createProductFixture({
       variants: [{ compareAtPriceCents: 1200 }],

@@ -12,7 +12,14 @@ import { signInAs } from '../support/users.js';
 import { createReleasedDatabase } from './released-database.js';
 
 /** The indexes and triggers of version 9 that a later migration drops on purpose. */
-const DROPPED_OBJECT_NAMES: string[] = [];
+const DROPPED_OBJECT_NAMES = [
+  'jobs_type_run_at_index',
+  'order_lines_popularity_trigger',
+  'product_images_insert_indexing_trigger',
+  'product_images_update_indexing_trigger',
+  'product_views_popularity_trigger',
+  'wishlist_items_popularity_trigger',
+];
 
 function listNames(database: Database, sql: string) {
   return database.listRows<{ name: string }>(sql).map(({ name }) => name);
@@ -38,6 +45,12 @@ describe('an upgrade from version 9', () => {
 
     expect(releasedRows).not.toEqual([]);
     expect(upgradedDatabase.listRows(sql)).toEqual(releasedRows);
+  });
+
+  it("gives only a cover's queued download the high priority", () => {
+    expect(upgradedDatabase.listRows('SELECT payload FROM jobs WHERE priority = 0')).toEqual([
+      { payload: '{"imageId":"1"}' },
+    ]);
   });
 
   it('keeps every AUTOINCREMENT counter', () => {

@@ -71,3 +71,16 @@ it('repeats a recurring job at its interval', async () => {
 
   expect(runJob).toHaveBeenCalledTimes(2);
 });
+
+it('runs the due jobs of high priority first, and each priority in order', async () => {
+  const { context } = await createTestServer();
+  const definition = { type: 'test', runJob: vi.fn() };
+  enqueueJob(context, definition, 'normal');
+  enqueueJob(context, definition, 'delayed', { priority: 'high', delayMs: HOUR_MS });
+  enqueueJob(context, definition, 'first', { priority: 'high' });
+  enqueueJob(context, definition, 'second', { priority: 'high' });
+
+  await new JobRunner(context, [definition]).runDueJobs();
+
+  expect(definition.runJob.mock.calls.map(([, payload]) => payload)).toEqual(['first', 'second', 'normal']);
+});

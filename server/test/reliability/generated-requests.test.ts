@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { apiRoutes } from '#api/routes.js';
 import { buildShopifyCsv } from '../catalog/imports/import-helpers.js';
 import { createTestImage } from '../support/images.js';
@@ -48,10 +48,14 @@ function generateInputs(operation: Operation, examples: FieldExamples): RequestI
   return [...inputsByJson.values()];
 }
 
+function sendAsUser(shop: PopulatedShop, operation: Operation, input: RequestInput) {
+  const { accessToken } = operation.access === 'operator' ? shop.operator : shop.owner;
+  return sendRequest(shop.server.url, operation, input, accessToken);
+}
+
 /** Returns whether the server accepted the request. */
 async function checkResponse(shop: PopulatedShop, operation: Operation, input: RequestInput) {
-  const { accessToken } = operation.access === 'operator' ? shop.operator : shop.owner;
-  const { status, text } = await sendRequest(shop.server.url, operation, input, accessToken);
+  const { status, text } = await sendAsUser(shop, operation, input);
   const request = `${operation.operationId} ${inspect(input, { depth: 5, maxStringLength: 80 })}`;
   expect.soft(status, `${request}\n${shop.server.logLines.at(-1)}`).not.toBe(500);
 
@@ -64,29 +68,41 @@ async function checkResponse(shop: PopulatedShop, operation: Operation, input: R
   return status < 300;
 }
 
-it('answers generated requests with a client error or the declared response', async () => {
-  const shop = await createPopulatedShop();
-  const examples = await buildFieldExamples(shop);
-  const acceptedInputs = new Map<Operation, RequestInput>();
+const shop = await createPopulatedShop(afterAll);
+const examples = await buildFieldExamples(shop);
+const acceptedInputs = new Map<Operation, RequestInput>();
 
-  async function checkOperations(operations: Operation[]) {
-    for (const operation of operations) {
-      for (const input of generateInputs(operation, examples)) {
-        if (await shop.runAndRollBack(() => checkResponse(shop, operation, input))) {
-          acceptedInputs.set(operation, input);
-        }
+async function checkOperation(operation: Operation) {
+  for (const input of generateInputs(operation, examples)) {
+    if (await shop.runAndRollBack(() => checkResponse(shop, operation, input))) {
+      acceptedInputs.set(operation, input);
+    }
+  }
+}
+
+describe('a generated write', () => {
+  it.each(OPERATIONS.filter(({ method }) => method !== 'get'))(
+    'to $operationId gets a client error or the declared response',
+    checkOperation,
+  );
+});
+
+describe('a generated read', () => {
+  // One write of each kind is committed, so that the reads return generated values too.
+  beforeAll(async () => {
+    for (const [operation, input] of acceptedInputs) {
+      if (operation.method !== 'delete' && !SESSION_ENDING_OPERATION_IDS.includes(operation.operationId)) {
+        await sendAsUser(shop, operation, input);
       }
     }
-  }
+  });
 
-  await checkOperations(OPERATIONS.filter(({ method }) => method !== 'get'));
-  // One write of each kind is committed, so that the reads return generated values too.
-  for (const [operation, input] of acceptedInputs) {
-    if (operation.method !== 'delete' && !SESSION_ENDING_OPERATION_IDS.includes(operation.operationId)) {
-      await checkResponse(shop, operation, input);
-    }
-  }
-  await checkOperations(OPERATIONS.filter(({ method }) => method === 'get'));
+  it.each(OPERATIONS.filter(({ method }) => method === 'get'))(
+    'of $operationId gets a client error or the declared response',
+    checkOperation,
+  );
+});
 
-  expect(acceptedInputs.size, 'operations that accepted a request').toBeGreaterThan(0.85 * OPERATIONS.length);
+it('generated an accepted request for at least 85% of the routes above', () => {
+  expect(acceptedInputs.size).toBeGreaterThan(0.85 * OPERATIONS.length);
 });

@@ -15,6 +15,10 @@ const VIOLATION_SQL_BY_INVARIANT = {
     SELECT id FROM orders WHERE total_cents <> delivery_cents
       + (SELECT total(quantity * unit_price_cents) FROM order_lines WHERE order_id = orders.id)`,
   'every order has an invoice': 'SELECT id FROM orders EXCEPT SELECT order_id FROM invoices',
+  "an invoice's total equals its lines plus delivery, and its order's total": `
+    SELECT id FROM invoices WHERE total_cents <> (SELECT total_cents FROM orders WHERE orders.id = order_id)
+      OR total_cents <> delivery_cents
+        + (SELECT total((value ->> 'quantity') * (value ->> 'unitPriceCents')) FROM json_each(lines))`,
   'invoice numbers have no gaps': 'SELECT id FROM invoices WHERE id > (SELECT count(*) FROM invoices)',
   'a status is the last entry of its history': `
     SELECT id FROM orders WHERE status IS NOT

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import type { Cart } from '#api/sales/cart/cart.schema.js';
-import type { Order } from '#api/sales/orders/orders.schema.js';
+import type { Cart } from '#api/sales/cart/cart.js';
+import type { Order } from '#api/sales/orders/order.js';
 import { createTestVariant, getVariantStock } from '../support/catalog.js';
 import { setDeliveryRate, TEST_ADDRESS } from '../support/orders.js';
 import { createTestServer } from '../support/test-server.js';

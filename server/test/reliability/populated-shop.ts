@@ -1,3 +1,4 @@
+import { onTestFinished } from 'vitest';
 import { buildShopifyCsv, createImportFixture } from '../catalog/imports/import-helpers.js';
 import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
@@ -63,8 +64,8 @@ async function fillOperatorQueues(server: TestServer, operator: TestUser) {
 }
 
 /** A shop with records of every kind. `owner` has the returned identifiers, and record 1 of any other kind. */
-export async function createPopulatedShop() {
-  const { server, operator, previewCsv } = await createImportFixture();
+export async function createPopulatedShop(registerCleanup = onTestFinished) {
+  const { server, operator, previewCsv } = await createImportFixture({}, registerCleanup);
   const [owner, otherShopper] = [createShopper(server), createShopper(server)];
   const ownerRecords = await createShopperRecords(server, owner);
   await createShopperRecords(server, otherShopper);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { getOrder } from '#api/sales/orders/orders.service.js';
 import {
   createTestProduct,
   createTestStore,
@@ -6,7 +7,7 @@ import {
   getVariantStock,
   setVariantColumn,
 } from '../support/catalog.js';
-import { placeTestOrder, prepareCheckout, setDeliveryRate } from '../support/orders.js';
+import { placeTestOrder, prepareCheckout, setDeliveryRate, TEST_ADDRESS } from '../support/orders.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator, createShopper } from '../support/users.js';
 
@@ -29,6 +30,60 @@ describe('a placed order', () => {
     });
 
     expect(getVariantStock(server, variant.id)).toBe(3);
+  });
+
+  it("goes to the chosen address, at that governorate's rate", async () => {
+    const server = await createTestServer();
+    const { shopper } = await prepareCheckout(server);
+    setDeliveryRate(server, { governorate: 'north', baseUsd: 5 });
+    const fields = {
+      recipientName: 'Second Recipient',
+      governorate: 'north',
+      city: 'Tripoli',
+      street: 'Mina Road',
+      building: 'Cedar building',
+      floor: '1',
+      landmark: 'By the port',
+      phone: '+96170123456',
+    };
+    const { body: address } = await shopper.post('/addresses').send(fields).expect(200);
+    await shopper.post('/addresses').send(TEST_ADDRESS).expect(200);
+
+    const { body } = await shopper
+      .post('/orders')
+      .set('Idempotency-Key', 'key')
+      .send({ addressId: address.id, expectedTotalUsd: 15 });
+
+    expect(body).toMatchObject({ addressSnapshot: fields, deliveryUsd: 5 });
+  });
+
+  it('charges the price and weight of every unit of every line', async () => {
+    const server = await createTestServer();
+    const { shopper, submitOrder } = await prepareCheckout(server, {
+      variant: createTestVariant(server, { priceCents: 1999, weightGrams: 250 }),
+      quantity: 2,
+    });
+    await shopper
+      .post('/cart/lines')
+      .send({ variantId: createTestVariant(server).id, quantity: 3 })
+      .expect(200);
+    setDeliveryRate(server, { perKgUsd: 2 });
+
+    const { body } = await submitOrder({ expectedTotalUsd: 76.98 });
+
+    expect(body).toMatchObject({ subtotalUsd: 69.98, deliveryUsd: 7, totalUsd: 76.98 });
+  });
+
+  it('keeps the delivery rate of its checkout', async () => {
+    const server = await createTestServer();
+    const { order } = await placeTestOrder(server);
+
+    setDeliveryRate(server, { baseUsd: 9, perKgUsd: 9 });
+
+    expect(getOrder(server.context.database, order.id).deliveryPricing).toEqual({
+      baseCents: 300,
+      perKgCents: 0,
+    });
   });
 
   it('empties the cart', async () => {

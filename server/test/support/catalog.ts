@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createProduct,
-  type NewVariant,
-  type ProductCreation,
-} from '#api/catalog/product-writer/product-writer.service.js';
+import { createProduct, type ProductCreation } from '#api/catalog/product-writer/product-writer.service.js';
+import type { VariantChange } from '#api/catalog/product-writer/variant-fields.js';
 import { getProduct } from '#api/catalog/products/products.service.js';
 import { insertStore } from '#api/catalog/stores/stores.repository.js';
 import type { StoreFields } from '#api/catalog/stores/stores.schema.js';
@@ -21,39 +18,31 @@ export function createTestStore(server: TestServer, fields: Partial<StoreFields>
   });
 }
 
-export type TestProductFields = Partial<Omit<ProductCreation, 'variants'>> & {
-  variants?: Partial<NewVariant>[];
-};
+export type TestProductFields = Partial<ProductCreation> & { storeId?: string };
 
 /** Returns the product as `GET /products/:id` does. By default it has one $10 variant with stock 100. */
 export function createTestProduct(
   server: TestServer,
-  { variants = [{}], ...fields }: TestProductFields = {},
+  { storeId = createTestStore(server), variants = [{}], ...fields }: TestProductFields = {},
 ) {
-  const productId = createProduct(server.context, {
+  const { database } = server.context;
+  const product = {
     handle: randomUUID(),
     categoryId: 'tops',
     title: { en: 'Linen shirt', ar: 'قميص كتان' },
     description: { en: '', ar: '' },
     attributes: [],
     active: true,
-    images: [],
     ...fields,
-    storeId: fields.storeId ?? createTestStore(server),
-    variants: variants.map((variant) => ({
-      options: {},
-      priceCents: 1000,
-      compareAtPriceCents: null,
-      sku: '',
-      weightGrams: null,
-      stock: 100,
-      ...variant,
-    })),
-  });
-  return getProduct(server.context.database, productId);
+    variants: variants.map((variant) => ({ priceCents: 1000, stock: 100, ...variant })),
+  };
+  const productId = database.runTransaction(() =>
+    createProduct(server.context, { storeId, source: 'operator' }, product),
+  );
+  return getProduct(database, productId);
 }
 
-export function createTestVariant(server: TestServer, variant: Partial<NewVariant> = {}) {
+export function createTestVariant(server: TestServer, variant: Partial<VariantChange> = {}) {
   return createTestProduct(server, { variants: [variant] }).variants[0];
 }
 

@@ -11,7 +11,7 @@ export function createTestProducts(server: TestServer, productCount: number, fie
 
 export function withdrawProduct({ context: { database } }: TestServer, productId: string) {
   database.runStatement('UPDATE products SET active = 0 WHERE id = @productId', { productId });
-  publishProductChange(database, productId);
+  database.runTransaction(() => publishProductChange(database, productId));
 }
 
 export async function listAllIds(...parameters: Parameters<typeof listAllItems>): Promise<string[]> {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
-import type { DeliveryRate } from '#api/sales/delivery/delivery.schema.js';
-import type { Order, OrderStatus } from '#api/sales/orders/orders.schema.js';
 import type { Variant } from '#api/catalog/products/products.schema.js';
+import { parseDeliveryRate } from '#api/sales/delivery/delivery.mapper.js';
+import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
+import type { DeliveryRateResponse } from '#api/sales/delivery/delivery.schema.js';
+import type { OrderResponse, OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { createTestVariant } from './catalog.js';
 import type { TestServer } from './test-server.js';
 import { createShopper, type TestUser } from './users.js';
@@ -27,14 +28,17 @@ const DELIVERY_PATH: OrderStatus[] = [
   'delivered',
 ];
 
-export function setDeliveryRate(server: TestServer, rate: Partial<DeliveryRate> = {}) {
-  updateDeliveryRate(server.context.database, {
-    governorate: 'beirut',
-    baseUsd: 3,
-    perKgUsd: 0,
-    available: true,
-    ...rate,
-  });
+export function setDeliveryRate(server: TestServer, rate: Partial<DeliveryRateResponse> = {}) {
+  updateDeliveryRate(
+    server.context.database,
+    parseDeliveryRate({
+      governorate: 'beirut',
+      baseUsd: 3,
+      perKgUsd: 0,
+      available: true,
+      ...rate,
+    }),
+  );
 }
 
 interface CheckoutOptions {
@@ -73,7 +77,7 @@ export async function prepareCheckout(server: TestServer, options: CheckoutOptio
 export async function placeTestOrder(server: TestServer, options: CheckoutOptions = {}) {
   const { shopper, variant, submitOrder } = await prepareCheckout(server, options);
   const { body } = await submitOrder().expect(200);
-  return { shopper, variant, order: body as Order };
+  return { shopper, variant, order: body as OrderResponse };
 }
 
 /** Moves a placed order, step by step, to a status on the way to delivered. */

@@ -12,7 +12,7 @@ import type { AppConfig, AppContext } from '#context.js';
 import { JobRunner } from '#jobs/job-runner.js';
 import { createLogger } from '#logger.js';
 import { closeStorage, openStorage } from '#storage.js';
-import { executeWorkerTask } from '#workers/worker-task.js';
+import { executeWorkerCall } from '#workers/worker-call.js';
 import { createDevContext } from '../../dev/dev-context.js';
 
 class FakeClock implements Clock {
@@ -35,8 +35,8 @@ type Overrides = Partial<Omit<AppContext, 'config' | 'smsSender' | 'emailSender'
   config?: Partial<AppConfig>;
 };
 
-/** Starts the real app on a new database in a temporary directory; both end with the test. */
-export async function createTestServer(overrides: Overrides = {}) {
+/** Starts the real app on a new database in a temporary directory; both end in registerCleanup's hook. */
+export async function createTestServer(overrides: Overrides = {}, registerCleanup = onTestFinished) {
   const clock = new FakeClock();
   const dataDirectory = overrides.dataDirectory ?? mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
   const defaults = createDevContext(await openStorage({ dataDirectory, clock }), createLogger('fatal'));
@@ -55,7 +55,7 @@ export async function createTestServer(overrides: Overrides = {}) {
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   const jobRunner = new JobRunner(context, jobDefinitions);
 
-  onTestFinished(async () => {
+  registerCleanup(async () => {
     httpServer.close().closeAllConnections();
     await closeStorage(context);
     rmSync(dataDirectory, { recursive: true });
@@ -71,8 +71,8 @@ export async function createTestServer(overrides: Overrides = {}) {
     runDueJobs: () => jobRunner.runDueJobs(),
     /** Starting a worker thread costs most of a second. Use this where the thread is not what is tested. */
     runWorkerTasksInline() {
-      vi.spyOn(context.workerPools, 'runTask').mockImplementation((moduleUrl, functionName, input) =>
-        executeWorkerTask(context.database, { moduleUrl: moduleUrl.href, functionName, input }),
+      vi.spyOn(context.workerPools, 'runCall').mockImplementation((call) =>
+        executeWorkerCall(context.database, call),
       );
     },
   };

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '#clock.js';
 import { createTestServer, type TestServer } from '../../support/test-server.js';
-import { createOperator } from '../../support/users.js';
+import { createOperator, createShopper } from '../../support/users.js';
 
 const PHONE = '+9613123456';
 
@@ -110,6 +110,29 @@ describe('verifying a code', () => {
       server,
       code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]),
     ).expect(200);
+  });
+
+  it('refuses a suspended shopper', async () => {
+    const server = await createTestServer();
+    const shopper = createShopper(server, { phone: PHONE });
+    await createOperator(server).post(`/operator/shoppers/${shopper.id}/suspend`).expect(200);
+
+    const { body } = await verifyCode(server, await receiveCode(server));
+
+    expect(body).toMatchObject({ status: 403, code: 'account_suspended' });
+  });
+
+  it('leaves the code valid when the session cannot be stored', async () => {
+    const server = await createTestServer();
+    const { connection } = server.context.database;
+    const code = await receiveCode(server);
+    connection.exec(
+      `CREATE TRIGGER fault BEFORE INSERT ON token_pairs BEGIN SELECT raise(ABORT, 'fault'); END`,
+    );
+    await verifyCode(server, code).expect(500);
+    connection.exec('DROP TRIGGER fault');
+
+    await verifyCode(server, code).expect(200);
   });
 
   it('rejects a used code', async () => {

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import { DAY_MS } from '#clock.js';
 import { uploadTestImage } from '../../support/images.js';
+import { readInvoiceText } from '../../support/invoices.js';
 import { advanceOrder, prepareCheckout } from '../../support/orders.js';
 import { createTestComment, createTestPost } from '../../support/posts.js';
 import { createTestServer, type TestServer } from '../../support/test-server.js';
@@ -107,11 +107,6 @@ function countStoredMarkers(server: TestServer) {
   return [MARKER, MARKER_PHONE, heightBytes].filter((marker) => storedBytes.includes(marker)).length;
 }
 
-async function readInvoiceText(server: TestServer, pdfUrl: string) {
-  const { body } = await createOperator(server).get(pdfUrl).expect(200);
-  return (await extractText(new Uint8Array(body), { mergePages: true })).text;
-}
-
 it('leaves no marker in the bytes of the data directory or in the log', async () => {
   const { server, eraseAccount } = await createMarkedShopper();
   expect(countStoredMarkers(server)).toBe(3);
@@ -144,11 +139,11 @@ it("keeps the order's amounts without the marker", async () => {
 it("keeps the invoice's total without the marker", async () => {
   const { server, order, eraseAccount } = await createMarkedShopper();
   const markerPattern = new RegExp(`${MARKER}|${MARKER_PHONE.slice(1)}`);
-  expect(await readInvoiceText(server, order.invoice.pdfUrl)).toMatch(markerPattern);
+  expect(await readInvoiceText(createOperator(server), order.id)).toMatch(markerPattern);
 
   await eraseAccount();
 
-  const invoiceText = await readInvoiceText(server, order.invoice.pdfUrl);
+  const invoiceText = await readInvoiceText(createOperator(server), order.id);
   expect(invoiceText).toContain('$13.00');
   expect(invoiceText).not.toMatch(markerPattern);
 });

@@ -29,8 +29,8 @@ export function createSizeRow(size: string, cells: Cells = {}) {
   return { 'Option1 Name': 'Size', 'Option1 Value': size, ...cells };
 }
 
-export async function createImportFixture(overrides?: Parameters<typeof createTestServer>[0]) {
-  const server = await createTestServer(overrides);
+export async function createImportFixture(...parameters: Parameters<typeof createTestServer>) {
+  const server = await createTestServer(...parameters);
   const operator = createOperator(server);
 
   function previewCsv(csv: string | Buffer, options: Record<string, string> = {}) {

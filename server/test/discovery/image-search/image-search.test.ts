@@ -1,7 +1,11 @@
 import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { insertProductImage } from '#api/catalog/product-images/product-images.repository.js';
+import {
+  findProductImage,
+  insertProductImage,
+} from '#api/catalog/product-images/product-images.repository.js';
+import { copyProductImage } from '#api/catalog/product-images/product-images.service.js';
 import { readDemoImage } from '../../../dev/demo-images.js';
 import { createTestProduct } from '../../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../../support/images.js';
@@ -118,9 +122,8 @@ it('counts a downloaded image as a pending job until it is indexed', async () =>
   const { database } = server.context;
   const productId = createTestProduct(server).id;
   const id = insertProductImage(database, { productId, position: 0, mediaUrl: null, sourceUrl: 'bag.jpg' });
-  const url = await uploadTestImage(createOperator(server), 'product', handbag);
 
-  database.runStatement('UPDATE product_images SET media_url = @url WHERE id = @id', { id, url });
+  await copyProductImage(server.context, findProductImage(database, id), handbag);
 
   await server.guest.get('/health').expect({ pendingJobCount: 1 });
   await server.runDueJobs();

@@ -5,7 +5,7 @@ import { createServerWithTitles, createTitledProduct, searchTitles } from './sea
 
 function editProduct({ context: { database } }: TestServer, productId: string, assignmentSql: string) {
   database.runStatement(`UPDATE products SET ${assignmentSql} WHERE id = @productId`, { productId });
-  publishProductChange(database, productId);
+  database.runTransaction(() => publishProductChange(database, productId));
 }
 
 // One change reloads the in-memory index of a small catalogue, and patches that of a larger one.

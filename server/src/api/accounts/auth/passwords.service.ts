@@ -22,9 +22,10 @@ import {
   insertSignInFailure,
 } from './sign-in-failures.repository.js';
 import {
-  consumeVerificationCode,
+  consumeVerifiedCode,
   createInvalidCodeError,
   issueVerificationCode,
+  verifyCode,
 } from './verification-codes.service.js';
 
 const MAX_FAILURE_COUNT = 10;
@@ -108,9 +109,10 @@ export async function resetPassword(
   { email, code, password }: PasswordReset,
 ): Promise<Session> {
   const { database } = context;
-  consumeVerificationCode(context, email, code);
+  const codeId = verifyCode(context, email, code);
   const passwordHash = await hashPassword(password);
   return database.runTransaction(() => {
+    consumeVerifiedCode(database, codeId);
     const credentials = findCredentialsByEmail(database, email);
     if (credentials === undefined) {
       throw createInvalidCodeError();

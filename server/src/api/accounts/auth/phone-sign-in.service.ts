@@ -7,7 +7,7 @@ import { createSignInSms } from './auth.messages.js';
 import type { PhoneCodeRequest, PhoneSignIn, Session } from './auth.schema.js';
 import { assertNotSuspended, startSession } from './sessions.service.js';
 import { countSmsCodes, deleteVerificationCode } from './verification-codes.repository.js';
-import { consumeVerificationCode, issueVerificationCode } from './verification-codes.service.js';
+import { consumeVerifiedCode, issueVerificationCode, verifyCode } from './verification-codes.service.js';
 
 /** The SMS bypasses the job queue, which would store the code in clear text. */
 export async function sendPhoneCode(context: AppContext, { phone, locale }: PhoneCodeRequest): Promise<void> {
@@ -30,20 +30,24 @@ export async function sendPhoneCode(context: AppContext, { phone, locale }: Phon
 
 export function signInWithPhone(context: AppContext, { phone, code, locale }: PhoneSignIn): Session {
   const { database, clock } = context;
-  consumeVerificationCode(context, phone, code);
-  const credentials = findCredentialsByPhone(database, phone);
-  if (credentials !== undefined) {
-    assertNotSuspended(credentials);
-    return startSession(context, credentials.userId);
-  }
-  const userId = insertUser(database, {
-    role: 'shopper',
-    displayName: '',
-    locale,
-    email: null,
-    phone,
-    passwordHash: null,
-    createdAt: getTimestamp(clock),
+  const codeId = verifyCode(context, phone, code);
+
+  return database.runTransaction(() => {
+    consumeVerifiedCode(database, codeId);
+    const credentials = findCredentialsByPhone(database, phone);
+    if (credentials !== undefined) {
+      assertNotSuspended(credentials);
+      return startSession(context, credentials.userId);
+    }
+    const userId = insertUser(database, {
+      role: 'shopper',
+      displayName: '',
+      locale,
+      email: null,
+      phone,
+      passwordHash: null,
+      createdAt: getTimestamp(clock),
+    });
+    return startSession(context, userId);
   });
-  return startSession(context, userId);
 }

@@ -75,8 +75,10 @@ export function refreshSession(context: StorageContext, refreshToken: string): S
 }
 
 export function endSession({ database, clock }: StorageContext, refreshToken: string): void {
-  const pair = findPairByRefreshToken(database, hashToken(refreshToken), getTimestamp(clock));
-  if (pair !== undefined) {
-    deleteSession(database, pair.sessionId);
-  }
+  database.runTransaction(() => {
+    const pair = findPairByRefreshToken(database, hashToken(refreshToken), getTimestamp(clock));
+    if (pair !== undefined) {
+      deleteSession(database, pair.sessionId);
+    }
+  });
 }

@@ -46,8 +46,14 @@ export function incrementCodeAttemptCount(database: Database, id: number): void 
   });
 }
 
-export function markCodeUsed(database: Database, id: number): void {
-  database.runStatement('UPDATE verification_codes SET code_hash = NULL WHERE id = @id', { id });
+/** Returns false if the code was already used. */
+export function markCodeUsed(database: Database, id: number): boolean {
+  return (
+    database.runStatement(
+      'UPDATE verification_codes SET code_hash = NULL WHERE id = @id AND code_hash IS NOT NULL',
+      { id },
+    ) === 1
+  );
 }
 
 export function deleteVerificationCode(database: Database, id: string): void {

@@ -11,12 +11,14 @@ export function getSettings(database: Database): Settings {
 }
 
 export function updateSettings(database: Database, update: Partial<Settings>): Settings {
-  const settings = { ...getSettings(database), ...update };
-  database.runStatement(
-    `UPDATE settings SET lbp_per_usd = @lbpPerUsd, max_placed_order_count = @maxPlacedOrderCount,
+  return database.runTransaction(() => {
+    const settings = { ...getSettings(database), ...update };
+    database.runStatement(
+      `UPDATE settings SET lbp_per_usd = @lbpPerUsd, max_placed_order_count = @maxPlacedOrderCount,
        daily_sms_code_limit = @dailySmsCodeLimit, business_name = @businessName, business_address = @businessAddress,
        business_phone = @businessPhone, business_registration_number = @businessRegistrationNumber`,
-    settings,
-  );
-  return settings;
+      settings,
+    );
+    return settings;
+  });
 }

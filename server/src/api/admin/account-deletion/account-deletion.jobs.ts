@@ -25,7 +25,12 @@ function eraseAccount(
     deleteUserRow(database, userId);
   } else {
     replaceUserWithTombstone(database, userId);
-    enqueueJob(context, eraseAccountJob, { userId }, Math.min(OPEN_ORDER_CHECK_INTERVAL_MS, remainingMs));
+    enqueueJob(
+      context,
+      eraseAccountJob,
+      { userId },
+      { delayMs: Math.min(OPEN_ORDER_CHECK_INTERVAL_MS, remainingMs) },
+    );
   }
   for (const url of mediaUrls) {
     discardMedia(context, url);

@@ -22,7 +22,7 @@ export function requestAccountDeletion(context: StorageContext, userId: string):
     if (markDeletionRequested(database, userId, getTimestamp(clock))) {
       deactivateAccount(context, userId);
       deleteActorNotifications(database, userId);
-      enqueueJob(context, eraseAccountJob, { userId }, ERASURE_DELAY_MS);
+      enqueueJob(context, eraseAccountJob, { userId }, { delayMs: ERASURE_DELAY_MS });
     }
   });
 }

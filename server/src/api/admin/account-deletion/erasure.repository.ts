@@ -4,6 +4,7 @@ const CHECKPOINT_TIMEOUT_MS = 200;
 
 /** Anonymises the user's orders, except those in retainedOrderIds. Amounts, lines and the governorate stay. */
 export function anonymizeOrders(database: Database, userId: string, retainedOrderIds: string[]): void {
+  database.assertInTransaction();
   const orderIdsSql = `
     SELECT id FROM orders WHERE user_id = @userId AND id NOT IN (SELECT value FROM json_each(@retainedOrderIds))`;
   const parameters = { userId, retainedOrderIds: JSON.stringify(retainedOrderIds.map(Number)) };

@@ -29,7 +29,7 @@ export const vacuumDatabaseJob: JobDefinition = {
 function enqueueVacuum(context: StorageContext): void {
   const previousDate = formatBeirutDate(getTimestamp(context.clock, -VACUUM_TIME_OF_DAY_MS));
   const runAtMs = Date.parse(getBeirutDayStart(addDays(previousDate, 1))) + VACUUM_TIME_OF_DAY_MS;
-  enqueueJob(context, vacuumDatabaseJob, null, runAtMs - context.clock.getTimeMs());
+  enqueueJob(context, vacuumDatabaseJob, null, { delayMs: runAtMs - context.clock.getTimeMs() });
 }
 
 /** One VACUUM serves all the erasures of a day. */

@@ -21,12 +21,13 @@ export function countRecipients(database: Database, audience: Audience): number 
   });
 }
 
-/** Call it inside a transaction. It continues after the broadcast's last recipient, and returns how many it reached. */
+/** Continues after the broadcast's last recipient, and returns the number of notifications inserted. */
 export function notifyNextRecipients(
   database: Database,
   broadcast: Broadcast,
   batch: { sentAt: string; limit: number },
 ): number {
+  database.assertInTransaction();
   const { afterId } = database.getRow<{ afterId: number }>(
     'SELECT last_recipient_id AS afterId FROM broadcasts WHERE id = @id',
     broadcast,

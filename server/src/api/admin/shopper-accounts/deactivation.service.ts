@@ -3,8 +3,9 @@ import { deleteUserDeviceTokens } from '#api/platform/notifications/device-token
 import { cancelPlacedOrders } from '#api/sales/order-status/order-status.service.js';
 import type { StorageContext } from '#storage.js';
 
-/** Call it inside a transaction. It signs the user out everywhere and cancels the orders that are not yet confirmed. */
+/** Deletes the user's sessions and device tokens, and cancels the orders in status placed. */
 export function deactivateAccount(context: StorageContext, userId: string): void {
+  context.database.assertInTransaction();
   deleteUserSessions(context.database, userId);
   deleteUserDeviceTokens(context.database, userId);
   cancelPlacedOrders(context, userId);

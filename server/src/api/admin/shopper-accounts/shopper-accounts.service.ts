@@ -24,7 +24,9 @@ export function suspendShopper(context: StorageContext, shopperId: string): Oper
 }
 
 export function reinstateShopper(database: Database, shopperId: string): OperatorShopper {
-  const shopper = getOperatorShopper(database, shopperId);
-  setSuspendedAt(database, shopperId, null);
-  return { ...shopper, suspendedAt: null };
+  return database.runTransaction(() => {
+    const shopper = getOperatorShopper(database, shopperId);
+    setSuspendedAt(database, shopperId, null);
+    return { ...shopper, suspendedAt: null };
+  });
 }

@@ -5,6 +5,7 @@ import { ApiError, requireFound } from '#http/api-error.js';
 import type { UploadedFile } from '#http/route.js';
 import { enqueueJob } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
 import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog-import.jobs.js';
 import {
@@ -16,11 +17,15 @@ import {
   updateImportStatus,
 } from './catalog-import.repository.js';
 import type { CatalogImport, ImportOptions } from './catalog-import.schema.js';
-import type { stageCatalog } from './catalog-import.worker.js';
+import type * as importExports from './catalog-import.worker.js';
 import { NO_CHANGES } from './product-plan.js';
 import { getStagingDirectory } from './staged-products.js';
 
-const WORKER_URL = new URL('./catalog-import.worker.js', import.meta.url);
+const importWorker: WorkerModule<typeof importExports> = {
+  url: new URL('./catalog-import.worker.js', import.meta.url),
+  threadLifetime: 'temporary',
+};
+const runStagingTask = defineWorkerTask(importWorker, 'stageCatalog');
 
 export function getCatalogImport(database: Database, importId: string): CatalogImport {
   return requireFound(findCatalogImport(database, importId), `catalogue import ${importId}`);
@@ -36,13 +41,12 @@ export async function previewCatalogImport(
   assertCategoryExists(database, options.categoryId);
   const stagingKey = randomUUID();
   // Queued first, so that a crash during staging leaves no files behind.
-  enqueueJob(context, cleanUpCatalogImportJob, { stagingKey }, DAY_MS);
-  const result = await workerPools.runTask<typeof stageCatalog>(
-    WORKER_URL,
-    'stageCatalog',
-    { content: file.content, options, stagingDirectory: getStagingDirectory(dataDirectory, stagingKey) },
-    'temporary',
-  );
+  enqueueJob(context, cleanUpCatalogImportJob, { stagingKey }, { delayMs: DAY_MS });
+  const result = await runStagingTask(workerPools, {
+    content: file.content,
+    options,
+    stagingDirectory: getStagingDirectory(dataDirectory, stagingKey),
+  });
   if ('fileError' in result) {
     throw new ApiError('invalid_import_file', result.fileError);
   }

@@ -1,8 +1,7 @@
 import type { LocalizedText } from '#text/localized-text.js';
 import type { ProductFields } from '../products/products.repository.js';
 import type { ProductAttribute } from '../products/products.schema.js';
-import type { VariantFields } from '../products/variants.repository.js';
-import type { ImportedProduct, ImportedVariant } from './imported-product.js';
+import type { ImportedProduct } from './imported-product.js';
 
 const EMPTY_TEXT: LocalizedText = { ar: '', en: '' };
 const BRAND_NAME: LocalizedText = { ar: 'الماركة', en: 'Brand' };
@@ -56,19 +55,5 @@ export function mergeProductFields(
     description: mergeText(stored?.description ?? EMPTY_TEXT, product.description),
     attributes: mergeAttributes(stored?.attributes ?? [], product),
     active: stored?.active ?? true,
-  };
-}
-
-export function mergeVariantFields(
-  stored: VariantFields | undefined,
-  variant: ImportedVariant,
-): VariantFields {
-  const compareAtPriceCents = variant.compareAtPriceCents ?? stored?.compareAtPriceCents ?? 0;
-  return {
-    options: variant.options,
-    priceCents: variant.priceCents,
-    compareAtPriceCents: compareAtPriceCents > variant.priceCents ? compareAtPriceCents : null,
-    sku: variant.sku ?? stored?.sku ?? '',
-    weightGrams: variant.weightGrams ?? stored?.weightGrams ?? null,
   };
 }

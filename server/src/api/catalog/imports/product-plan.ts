@@ -2,17 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '#database/database.js';
 import { listProductImages } from '../product-images/product-images.repository.js';
 import { findStoredProductByHandle } from '../product-writer/stored-products.repository.js';
+import { mergeVariantFields, type VariantChange } from '../product-writer/variant-fields.js';
 import type { ProductFields } from '../products/products.repository.js';
-import {
-  getOptionsKey,
-  listStoredVariants,
-  type StoredVariant,
-  type VariantFields,
-} from '../products/variants.repository.js';
+import { getOptionsKey, listStoredVariants, type StoredVariant } from '../products/variants.repository.js';
 import { findStoreIdByName } from '../stores/stores.repository.js';
 import type { ImportChanges, ImportOptions } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
-import { mergeProductFields, mergeVariantFields } from './merge-fields.js';
+import { mergeProductFields } from './merge-fields.js';
 
 export const NO_CHANGES: ImportChanges = {
   createdProductCount: 0,
@@ -21,46 +17,42 @@ export const NO_CHANGES: ImportChanges = {
   deactivatedVariantCount: 0,
 };
 
-interface VariantWrite {
-  /** undefined for a new variant. */
-  variantId: string | undefined;
-  fields: VariantFields;
-  stockChange: number;
-}
-
 /** The writes that make the stored product match the file. A dry run counts them; an import performs them. */
 export interface ProductPlan {
   outcome: 'created' | 'updated' | 'unchanged' | 'skipped';
   productId: string | undefined;
   fields: ProductFields;
-  variantWrites: VariantWrite[];
-  deactivatedVariants: StoredVariant[];
+  variantChanges: VariantChange[];
   hasImageChanges: boolean;
 }
 
+/** Matches variants by their options, and deactivates the stored ones that the file lacks. */
 function planVariants(
   storedVariants: StoredVariant[],
   product: ImportedProduct,
   defaultStock: number,
-): Pick<ProductPlan, 'variantWrites' | 'deactivatedVariants'> {
+): VariantChange[] {
   const unmatchedVariants = new Map(
     storedVariants.map((stored) => [getOptionsKey(stored.fields.options), stored]),
   );
-  const variantWrites: VariantWrite[] = [];
+  const changes: VariantChange[] = [];
   for (const variant of product.variants) {
     const optionsKey = getOptionsKey(variant.options);
     const stored = unmatchedVariants.get(optionsKey);
     unmatchedVariants.delete(optionsKey);
-    const fields = mergeVariantFields(stored?.fields, variant);
-    const stockChange = (variant.stock ?? stored?.stock ?? defaultStock) - (stored?.stock ?? 0);
-    if (!stored?.active || stockChange !== 0 || !isDeepStrictEqual(fields, stored.fields)) {
-      variantWrites.push({ variantId: stored?.id, fields, stockChange });
+    const stock = variant.stock ?? stored?.stock ?? defaultStock;
+    if (
+      !stored?.active ||
+      stock !== stored.stock ||
+      !isDeepStrictEqual(mergeVariantFields(stored.fields, variant), stored.fields)
+    ) {
+      changes.push({ ...variant, id: stored?.id, active: true, stock, expectedStock: stored?.stock });
     }
   }
-  return {
-    variantWrites,
-    deactivatedVariants: [...unmatchedVariants.values()].filter(({ active }) => active),
-  };
+  const deactivations = [...unmatchedVariants.values()]
+    .filter(({ active }) => active)
+    .map(({ id }) => ({ id, active: false }));
+  return [...changes, ...deactivations];
 }
 
 function haveImagesChanged(
@@ -83,29 +75,31 @@ export function planProduct(
   const plan = {
     productId: stored?.id,
     fields: mergeProductFields(stored?.fields, product, options.categoryId),
-    ...planVariants(stored ? listStoredVariants(database, stored.id) : [], product, options.defaultStock),
+    variantChanges: planVariants(
+      stored ? listStoredVariants(database, stored.id) : [],
+      product,
+      options.defaultStock,
+    ),
     hasImageChanges: stored === undefined || haveImagesChanged(database, stored.id, product),
   };
   if (stored === undefined) {
     return { ...plan, outcome: product.variants.length > 0 ? 'created' : 'skipped' };
   }
   const hasChanges =
-    plan.variantWrites.length > 0 ||
-    plan.deactivatedVariants.length > 0 ||
-    plan.hasImageChanges ||
-    !isDeepStrictEqual(plan.fields, stored.fields);
+    plan.variantChanges.length > 0 || plan.hasImageChanges || !isDeepStrictEqual(plan.fields, stored.fields);
   return { ...plan, outcome: hasChanges ? 'updated' : 'unchanged' };
 }
 
 export function addPlanToChanges(
   changes: ImportChanges,
-  { outcome, deactivatedVariants }: ProductPlan,
+  { outcome, variantChanges }: ProductPlan,
 ): ImportChanges {
   return {
     createdProductCount: changes.createdProductCount + Number(outcome === 'created'),
     updatedProductCount: changes.updatedProductCount + Number(outcome === 'updated'),
     unchangedProductCount: changes.unchangedProductCount + Number(outcome === 'unchanged'),
-    deactivatedVariantCount: changes.deactivatedVariantCount + deactivatedVariants.length,
+    deactivatedVariantCount:
+      changes.deactivatedVariantCount + variantChanges.filter(({ active }) => !active).length,
   };
 }
 

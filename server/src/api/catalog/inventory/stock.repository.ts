@@ -8,8 +8,9 @@ export interface StockMovement {
   createdAt: string;
 }
 
-/** Call it inside a transaction. It is the only writer of variants.stock, so the movements always sum to it. */
+/** The only writer of variants.stock, so the movements always sum to it. */
 export function adjustStock(database: Database, movement: StockMovement): void {
+  database.assertInTransaction();
   if (movement.quantityChange === 0) {
     return;
   }

@@ -1,25 +1,31 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Database } from '#database/database.js';
+import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
-import { findStoredProduct, updateProductFields } from '../product-writer/stored-products.repository.js';
-import { publishProductChange } from '../products/product-publishing.service.js';
-import { applySizeLabelRows } from '../size-guides/size-charts.service.js';
+import { type ProductChange, updateProduct } from '../product-writer/product-writer.service.js';
+import { findStoredProduct } from '../product-writer/stored-products.repository.js';
+import { planSizeLabelRows } from '../size-guides/size-charts.service.js';
+import { getOperatorScope } from './operator-products.service.js';
 import type { BulkSizeChart } from './product-input.schema.js';
 
 const BATCH_SIZE = 25;
 
-/** editProduct returns whether it changed the product. Requests are served between batches. */
+/** planChange returns undefined to skip a product. Requests are served between batches. Returns the changed count. */
 async function editProducts(
-  database: Database,
+  context: StorageContext,
   productIds: string[],
-  editProduct: (productId: string) => boolean,
+  planChange: (productId: string) => ProductChange | undefined,
 ): Promise<number> {
+  const { database } = context;
   let changedCount = 0;
   for (let index = 0; index < productIds.length; index += BATCH_SIZE) {
     database.runTransaction(() => {
-      for (const productId of productIds.slice(index, index + BATCH_SIZE)) {
-        if (editProduct(productId)) {
-          publishProductChange(database, productId);
+      const products = productIds
+        .slice(index, index + BATCH_SIZE)
+        .flatMap((productId) => findStoredProduct(database, productId) ?? []);
+      for (const product of products) {
+        const change = planChange(product.id);
+        if (change !== undefined) {
+          updateProduct(context, getOperatorScope(product), product.id, change);
           changedCount += 1;
         }
       }
@@ -30,20 +36,20 @@ async function editProducts(
 }
 
 export function moveProductsToCategory(
-  database: Database,
+  context: StorageContext,
   productIds: string[],
   categoryId: string,
 ): Promise<number> {
-  assertCategoryExists(database, categoryId);
-  return editProducts(database, productIds, (productId) => {
-    const product = findStoredProduct(database, productId);
-    if (product !== undefined) {
-      updateProductFields(database, productId, { ...product.fields, categoryId });
-    }
-    return product !== undefined;
-  });
+  assertCategoryExists(context.database, categoryId);
+  return editProducts(context, productIds, () => ({ fields: { categoryId } }));
 }
 
-export function applySizeChart(database: Database, { productIds, rows }: BulkSizeChart): Promise<number> {
-  return editProducts(database, productIds, (productId) => applySizeLabelRows(database, productId, rows));
+export function applySizeChart(
+  context: StorageContext,
+  { productIds, rows }: BulkSizeChart,
+): Promise<number> {
+  return editProducts(context, productIds, (productId) => {
+    const variants = planSizeLabelRows(context.database, productId, rows);
+    return variants.length === 0 ? undefined : { variants };
+  });
 }

@@ -1,6 +1,7 @@
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { retryFailedImageDownloads } from '../product-images/product-images.jobs.js';
 import { applySizeChart, moveProductsToCategory } from './bulk-edits.service.js';
 import { listOperatorProducts } from './operator-products.repository.js';
 import {
@@ -13,9 +14,8 @@ import {
   changeVariants,
   createOperatorProduct,
   getOperatorProduct,
-  updateProduct,
+  updateOperatorProduct,
 } from './operator-products.service.js';
-import { retryFailedImageDownloads } from '../product-images/product-images.jobs.js';
 import {
   bulkCategorySchema,
   bulkSizeChartSchema,
@@ -67,7 +67,7 @@ export const operatorProductRoutes = [
     body: productUpdateSchema,
     response: operatorProductSchema,
     auditFields: ['title', 'active'],
-    handler: ({ context, params, body }) => updateProduct(context.database, params.id, body),
+    handler: ({ context, params, body }) => updateOperatorProduct(context, params.id, body),
   }),
   defineRoute({
     method: 'patch',
@@ -92,7 +92,7 @@ export const operatorProductRoutes = [
     auditFields: ['productIds', 'categoryId'],
     isAsyncWrite: true,
     handler: async ({ context, body }) => ({
-      changedCount: await moveProductsToCategory(context.database, body.productIds, body.categoryId),
+      changedCount: await moveProductsToCategory(context, body.productIds, body.categoryId),
     }),
   }),
   defineRoute({
@@ -105,7 +105,7 @@ export const operatorProductRoutes = [
     response: bulkResultSchema,
     auditFields: ['productIds'],
     isAsyncWrite: true,
-    handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context.database, body) }),
+    handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context, body) }),
   }),
   defineRoute({
     method: 'post',

@@ -1,25 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '#database/database.js';
-import { createValidationError, requireFound } from '#http/api-error.js';
-import { convertCentsToUsd } from '#money.js';
+import { requireFound } from '#http/api-error.js';
+import { convertCentsToUsd, convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
-import { assertCategoryExists } from '../categories/categories.service.js';
 import { listProductImages } from '../product-images/product-images.repository.js';
-import { replaceProductImages } from '../product-images/product-images.service.js';
-import { createProduct } from '../product-writer/product-writer.service.js';
-import {
-  findStoredProduct,
-  type StoredProduct,
-  updateProductFields,
-} from '../product-writer/stored-products.repository.js';
-import { writeVariantChanges } from '../product-writer/variant-writer.service.js';
-import { publishProductChange } from '../products/product-publishing.service.js';
+import { createProduct, updateProduct, type WriteScope } from '../product-writer/product-writer.service.js';
+import { findStoredProduct, type StoredProduct } from '../product-writer/stored-products.repository.js';
+import type { VariantChange } from '../product-writer/variant-fields.js';
 import { buildSizeChart } from '../products/size-chart.js';
+import { normalizeOptions } from '../products/variant-options.js';
 import { listStoredVariants } from '../products/variants.repository.js';
-import { replaceSizeChart } from '../size-guides/size-charts.service.js';
+import { planSizeChart } from '../size-guides/size-charts.service.js';
 import { getStore } from '../stores/stores.service.js';
 import type { OperatorProduct } from './operator-products.schema.js';
-import type { ProductInput, ProductUpdate, VariantChange } from './product-input.schema.js';
+import type { ProductInput, ProductUpdate, VariantChangeInput } from './product-input.schema.js';
 
 function getStoredProduct(database: Database, productId: string): StoredProduct {
   return requireFound(findStoredProduct(database, productId), `product ${productId}`);
@@ -52,39 +46,56 @@ export function getOperatorProduct(database: Database, productId: string): Opera
   };
 }
 
+function mapVariantChangeInput({
+  options,
+  priceUsd,
+  compareAtPriceUsd,
+  ...fields
+}: VariantChangeInput): VariantChange {
+  return {
+    ...fields,
+    options: options && normalizeOptions(Object.entries(options)),
+    priceCents: priceUsd && convertUsdToCents(priceUsd),
+    compareAtPriceCents: compareAtPriceUsd && convertUsdToCents(compareAtPriceUsd),
+  };
+}
+
+/** An operator can write in every store, so the scope is the product's own store. */
+export function getOperatorScope({ storeId }: { storeId: string }): WriteScope {
+  return { storeId, source: 'operator' };
+}
+
 export function createOperatorProduct(context: StorageContext, input: ProductInput): OperatorProduct {
   const { database } = context;
   return database.runTransaction(() => {
-    assertCategoryExists(database, input.categoryId);
-    const storeId = getStore(database, input.storeId).id;
-    // The random handle keeps an import from matching the product.
-    const productId = createProduct(context, { ...input, storeId, handle: randomUUID(), variants: [] });
-    return changeVariants(context, productId, input.variants);
+    const productId = createProduct(context, getOperatorScope(input), {
+      ...input,
+      // A random handle matches no imported product.
+      handle: randomUUID(),
+      variants: input.variants.map(mapVariantChangeInput),
+    });
+    return getOperatorProduct(database, productId);
   });
 }
 
-export function updateProduct(database: Database, productId: string, update: ProductUpdate): OperatorProduct {
+export function updateOperatorProduct(
+  context: StorageContext,
+  productId: string,
+  update: ProductUpdate,
+): OperatorProduct {
+  const { database } = context;
   const { title, description, images, sizeChart, ...otherFields } = update;
   return database.runTransaction(() => {
-    const stored = getStoredProduct(database, productId).fields;
-    const fields = {
-      ...stored,
-      ...otherFields,
-      title: { ...stored.title, ...title },
-      description: { ...stored.description, ...description },
-    };
-    if (fields.title.ar === '' && fields.title.en === '') {
-      throw createValidationError('title', 'must be given in Arabic or English');
-    }
-    assertCategoryExists(database, fields.categoryId);
-    updateProductFields(database, productId, fields);
-    if (images !== undefined) {
-      replaceProductImages(database, productId, images);
-    }
-    if (sizeChart !== undefined) {
-      replaceSizeChart(database, productId, sizeChart ?? []);
-    }
-    publishProductChange(database, productId);
+    const stored = getStoredProduct(database, productId);
+    updateProduct(context, getOperatorScope(stored), productId, {
+      fields: {
+        ...otherFields,
+        title: { ...stored.fields.title, ...title },
+        description: { ...stored.fields.description, ...description },
+      },
+      images,
+      variants: sizeChart === undefined ? undefined : planSizeChart(database, productId, sizeChart ?? []),
+    });
     return getOperatorProduct(database, productId);
   });
 }
@@ -92,12 +103,12 @@ export function updateProduct(database: Database, productId: string, update: Pro
 export function changeVariants(
   context: StorageContext,
   productId: string,
-  changes: VariantChange[],
+  changes: VariantChangeInput[],
 ): OperatorProduct {
   const { database } = context;
   return database.runTransaction(() => {
-    writeVariantChanges(context, getStoredProduct(database, productId).id, changes);
-    publishProductChange(database, productId);
+    const scope = getOperatorScope(getStoredProduct(database, productId));
+    updateProduct(context, scope, productId, { variants: changes.map(mapVariantChangeInput) });
     return getOperatorProduct(database, productId);
   });
 }

@@ -68,7 +68,7 @@ const variantChangeSchema = z
   })
   .partial()
   .meta({ id: 'VariantChange' });
-export type VariantChange = z.infer<typeof variantChangeSchema>;
+export type VariantChangeInput = z.infer<typeof variantChangeSchema>;
 
 export const variantChangesSchema = z.object({
   variants: z.array(variantChangeSchema).max(limits.MAX_VARIANT_COUNT),

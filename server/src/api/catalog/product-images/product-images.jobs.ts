@@ -1,4 +1,3 @@
-import { DAY_MS } from '#clock.js';
 import { ApiError } from '#http/api-error.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
@@ -30,9 +29,9 @@ export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
   },
 };
 
+/** Every product's cover, at position 0, downloads before any product's second image. */
 export function enqueueImageDownload(context: StorageContext, imageId: string, position: number): void {
-  // Jobs run oldest first, so backdating gives every product its cover before any gets a second image.
-  enqueueJob(context, downloadProductImageJob, { imageId }, position === 0 ? -DAY_MS : 0);
+  enqueueJob(context, downloadProductImageJob, { imageId }, { priority: position === 0 ? 'high' : 'normal' });
 }
 
 /** Returns the number of downloads queued. */

@@ -1,44 +1,13 @@
-import { markMediaAttached, releaseMedia } from '#api/platform/media/media.repository.js';
-import { attachMedia, storeImage } from '#api/platform/media/media.service.js';
+import { markMediaAttached } from '#api/platform/media/media.repository.js';
+import { storeImage } from '#api/platform/media/media.service.js';
 import type { Database } from '#database/database.js';
+import { enqueueJob, type JobType } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
-import {
-  deleteProductImage,
-  insertProductImage,
-  listProductImages,
-  type ProductImage,
-  updateProductImageDownload,
-  updateProductImagePosition,
-} from './product-images.repository.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
+import { type ProductImage, updateProductImageDownload } from './product-images.repository.js';
 
-export function removeProductImage(database: Database, image: ProductImage): void {
-  deleteProductImage(database, image.id);
-  if (image.mediaUrl !== null) {
-    releaseMedia(database, image.mediaUrl);
-  }
-}
-
-/** Makes mediaUrls the gallery. Pending downloads follow it; failed downloads are dismissed. */
-export function replaceProductImages(database: Database, productId: string, mediaUrls: string[]): void {
-  const images = listProductImages(database, productId);
-  for (const [index, image] of images.entries()) {
-    if (image.mediaUrl === null && image.downloadError === null) {
-      updateProductImagePosition(database, image.id, mediaUrls.length + index);
-    } else if (image.mediaUrl === null || !mediaUrls.includes(image.mediaUrl)) {
-      removeProductImage(database, image);
-    }
-  }
-  for (const [position, mediaUrl] of [...new Set(mediaUrls)].entries()) {
-    const image = images.find((candidate) => candidate.mediaUrl === mediaUrl);
-    if (image === undefined) {
-      attachMedia(database, { url: mediaUrl, ownerId: null, purpose: 'product' }, `images.${position}`);
-      insertProductImage(database, { productId, position, mediaUrl, sourceUrl: null });
-    } else {
-      updateProductImagePosition(database, image.id, position);
-    }
-  }
-}
+/** Photo search runs this job, which skips an image that is already indexed. */
+export const imageIndexingJobType: JobType<{ url: string }> = { type: 'index_product_image' };
 
 /** Stores content as the copy of an imported image. */
 export async function copyProductImage(
@@ -51,6 +20,7 @@ export async function copyProductImage(
   database.runTransaction(() => {
     if (updateProductImageDownload(database, { id: image.id, mediaUrl, downloadError: null })) {
       markMediaAttached(database, mediaUrl);
+      enqueueJob(context, imageIndexingJobType, { url: mediaUrl });
       publishProductChange(database, image.productId);
     }
   });

@@ -1,50 +1,94 @@
-import { attachMedia } from '#api/platform/media/media.service.js';
 import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
+import { assertFound, createValidationError } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import { insertProductImage } from '../product-images/product-images.repository.js';
+import { assertCategoryExists } from '../categories/categories.service.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
-import { insertProduct, type NewProduct } from '../products/products.repository.js';
-import { adjustStock } from '../inventory/stock.repository.js';
-import {
-  insertVariant,
-  type Measurements,
-  updateVariantMeasurements,
-  type VariantFields,
-} from '../products/variants.repository.js';
+import type { ProductFields } from '../products/products.repository.js';
+import { getStore } from '../stores/stores.service.js';
+import { replaceImportedImages, replaceProductImages } from './gallery-writer.service.js';
+import { findStoredProduct, insertProduct, updateProductFields } from './stored-products.repository.js';
+import type { VariantChange } from './variant-fields.js';
+import { writeVariants } from './variant-writer.service.js';
 
-export interface NewVariant extends VariantFields {
-  stock: number;
-  measurements?: Measurements;
+/** Who writes, and the one store whose products the write can reach. */
+export interface WriteScope {
+  storeId: string;
+  source: 'operator' | 'import';
 }
 
-export interface ProductCreation extends NewProduct {
-  images: string[];
-  variants: NewVariant[];
+interface ProductParts {
+  variants?: VariantChange[];
+  /** Media URLs. They replace the gallery. */
+  images?: string[];
+  /** A supplier's image URLs or file paths. They replace the images of earlier imports. */
+  imageSources?: string[];
+}
+
+export interface ProductCreation extends ProductFields, ProductParts {
+  /** Unique within the store. An import matches products by it. */
+  handle: string;
+}
+
+/** An absent member stays as it is. */
+export interface ProductChange extends ProductParts {
+  fields?: Partial<ProductFields>;
+}
+
+function assertValidFields(database: Database, { title, categoryId }: ProductFields): void {
+  if (title.ar === '' && title.en === '') {
+    throw createValidationError('title', 'must be given in Arabic or English');
+  }
+  assertCategoryExists(database, categoryId);
+}
+
+function writeProductParts(
+  context: StorageContext,
+  scope: WriteScope,
+  productId: string,
+  { variants, images, imageSources }: ProductParts,
+): void {
+  if (variants !== undefined) {
+    writeVariants(context, productId, variants, scope.source);
+  }
+  if (images !== undefined) {
+    replaceProductImages(context, productId, images);
+  }
+  if (imageSources !== undefined) {
+    replaceImportedImages(context, productId, imageSources);
+  }
+  publishProductChange(context.database, productId);
 }
 
 /** Returns the new product's id. */
-export function createProduct({ database, clock }: StorageContext, product: ProductCreation): string {
-  const createdAt = getTimestamp(clock);
-  return database.runTransaction(() => {
-    const productId = insertProduct(database, product, createdAt);
-    for (const { stock, measurements, ...fields } of product.variants) {
-      const variantId = insertVariant(database, productId, fields);
-      adjustStock(database, {
-        variantId,
-        quantityChange: stock,
-        reason: 'operator',
-        orderId: null,
-        createdAt,
-      });
-      if (measurements !== undefined) {
-        updateVariantMeasurements(database, variantId, measurements);
-      }
-    }
-    for (const [position, url] of product.images.entries()) {
-      attachMedia(database, { url, ownerId: null, purpose: 'product' }, `images.${position}`);
-      insertProductImage(database, { productId, position, mediaUrl: url, sourceUrl: null });
-    }
-    publishProductChange(database, productId);
-    return productId;
-  });
+export function createProduct(context: StorageContext, scope: WriteScope, product: ProductCreation): string {
+  const { database, clock } = context;
+  database.assertInTransaction();
+  assertValidFields(database, product);
+  const productId = insertProduct(
+    database,
+    { ...product, storeId: getStore(database, scope.storeId).id },
+    getTimestamp(clock),
+  );
+  writeProductParts(context, scope, productId, product);
+  return productId;
+}
+
+/** Throws a 404 for a product of any store but the scope's. */
+export function updateProduct(
+  context: StorageContext,
+  scope: WriteScope,
+  productId: string,
+  change: ProductChange,
+): void {
+  const { database } = context;
+  database.assertInTransaction();
+  const stored = findStoredProduct(database, productId);
+  assertFound(stored?.storeId === scope.storeId, `product ${productId}`);
+  if (change.fields !== undefined) {
+    const fields = { ...stored.fields, ...change.fields };
+    assertValidFields(database, fields);
+    updateProductFields(database, productId, fields);
+  }
+  writeProductParts(context, scope, productId, change);
 }

@@ -1,5 +1,5 @@
 import type { Database } from '#database/database.js';
-import { encodeProductFields, type ProductFields } from '../products/products.repository.js';
+import type { ProductFields } from '../products/products.repository.js';
 import type { ProductAttribute } from '../products/products.schema.js';
 
 /** A product as it is stored, whether or not it is for sale. */
@@ -79,5 +79,32 @@ export function updateProductFields(database: Database, productId: string, field
        description_ar = @descriptionAr, description_en = @descriptionEn, attributes = @attributes
      WHERE id = @productId`,
     { ...encodeProductFields(fields), productId },
+  );
+}
+
+interface NewProduct extends ProductFields {
+  storeId: string;
+  handle: string;
+}
+
+function encodeProductFields(fields: ProductFields): object {
+  return {
+    categoryId: fields.categoryId,
+    active: Number(fields.active),
+    titleAr: fields.title.ar,
+    titleEn: fields.title.en,
+    descriptionAr: fields.description.ar,
+    descriptionEn: fields.description.en,
+    attributes: JSON.stringify(fields.attributes),
+  };
+}
+
+export function insertProduct(database: Database, product: NewProduct, createdAt: string): string {
+  return database.insertRow(
+    `INSERT INTO products (store_id, handle, category_id, active, title_ar, title_en, description_ar, description_en,
+       attributes, created_at)
+     VALUES (@storeId, @handle, @categoryId, @active, @titleAr, @titleEn, @descriptionAr, @descriptionEn,
+       @attributes, @createdAt)`,
+    { ...encodeProductFields(product), storeId: product.storeId, handle: product.handle, createdAt },
   );
 }

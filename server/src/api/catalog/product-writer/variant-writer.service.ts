@@ -1,44 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getTimestamp } from '#clock.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
-import { convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
-import type { VariantChange } from '../operator-products/product-input.schema.js';
+import { adjustStock, type StockMovement } from '../inventory/stock.repository.js';
 import { MAX_VARIANT_COUNT } from '../products/product-limits.js';
-import { adjustStock } from '../inventory/stock.repository.js';
-import { normalizeOptions } from '../products/variant-options.js';
 import {
-  findVariantIdByOptions,
+  getOptionsKey,
   insertVariant,
   listStoredVariants,
+  type Measurements,
+  releaseOptionsKey,
   type StoredVariant,
   updateVariant,
+  updateVariantMeasurements,
   type VariantFields,
 } from '../products/variants.repository.js';
+import { createDefaultVariantFields, mergeVariantFields, type VariantChange } from './variant-fields.js';
 
-function applyChange(
-  stored: VariantFields | undefined,
-  change: VariantChange,
-  fieldPath: string,
-): VariantFields {
-  const { options, priceUsd, compareAtPriceUsd, weightGrams } = change;
-  const priceCents = priceUsd === undefined ? stored?.priceCents : convertUsdToCents(priceUsd);
-  if (priceCents === undefined) {
-    throw createValidationError(`${fieldPath}.priceUsd`, 'is required for a new variant');
-  }
-  const compareAtPriceCents =
-    compareAtPriceUsd === undefined
-      ? (stored?.compareAtPriceCents ?? 0)
-      : convertUsdToCents(compareAtPriceUsd ?? 0);
-  return {
-    options: options === undefined ? (stored?.options ?? {}) : normalizeOptions(Object.entries(options)),
-    priceCents,
-    compareAtPriceCents: compareAtPriceCents > priceCents ? compareAtPriceCents : null,
-    sku: change.sku ?? stored?.sku ?? '',
-    weightGrams: weightGrams === undefined ? (stored?.weightGrams ?? null) : weightGrams,
-  };
+interface VariantWrite {
+  stored: StoredVariant | undefined;
+  fields: VariantFields;
+  active: boolean;
+  stockChange: number;
+  measurements: Measurements | undefined;
 }
 
-/** Refuses a stock that was typed before a sale, which would put the sold units back on offer. */
+/** Refuses a stale expectedStock, which would restore the units sold since it was read. */
 function calculateStockChange(
   stored: StoredVariant | undefined,
   { stock, expectedStock }: VariantChange,
@@ -59,41 +46,86 @@ function calculateStockChange(
   return stock - stored.stock;
 }
 
-/** Call it inside a transaction. A variant that changes does not name stays as it is. */
-export function writeVariantChanges(
+function planVariantWrite(
+  stored: StoredVariant | undefined,
+  change: VariantChange,
+  fieldPath: string,
+): VariantWrite {
+  const priceCents = change.priceCents ?? stored?.fields.priceCents;
+  if (priceCents === undefined) {
+    throw createValidationError(`${fieldPath}.priceUsd`, 'is required for a new variant');
+  }
+  return {
+    stored,
+    fields: mergeVariantFields(stored?.fields ?? createDefaultVariantFields(priceCents), change),
+    active: change.active ?? stored?.active ?? true,
+    stockChange: calculateStockChange(stored, change, fieldPath),
+    measurements: change.measurements,
+  };
+}
+
+/** Validates the product's variants as they will be after writes, so that two of them can exchange options. */
+function assertValidResult(storedVariants: StoredVariant[], writes: VariantWrite[]): void {
+  const changedVariants = writes.flatMap(({ stored }) => stored ?? []);
+  const changedVariantSet = new Set(changedVariants);
+  if (changedVariantSet.size < changedVariants.length) {
+    throw createValidationError('variants', 'must name each variant once');
+  }
+
+  const unchangedVariants = storedVariants.filter((variant) => !changedVariantSet.has(variant));
+  const optionsKeys = new Set(unchangedVariants.map(({ fields }) => getOptionsKey(fields.options)));
+  for (const [index, { fields }] of writes.entries()) {
+    const optionsKey = getOptionsKey(fields.options);
+    if (optionsKeys.has(optionsKey)) {
+      throw createValidationError(`variants.${index}.options`, "must differ from every other variant's");
+    }
+    optionsKeys.add(optionsKey);
+  }
+
+  if ([...unchangedVariants, ...writes].filter(({ active }) => active).length > MAX_VARIANT_COUNT) {
+    throw createValidationError('variants', `must leave at most ${MAX_VARIANT_COUNT} variants active`);
+  }
+}
+
+/** The only writer of a variant's fields. A variant that changes does not name stays as it is. */
+export function writeVariants(
   { database, clock }: StorageContext,
   productId: string,
   changes: VariantChange[],
+  stockReason: StockMovement['reason'],
 ): void {
-  const variantsById = new Map(
-    listStoredVariants(database, productId).map((variant) => [variant.id, variant]),
-  );
-  const changedIds = changes.flatMap(({ id }) => id ?? []);
-  if (new Set(changedIds).size < changedIds.length) {
-    throw createValidationError('variants', 'must name each variant once');
-  }
-  for (const [index, change] of changes.entries()) {
-    const fieldPath = `variants.${index}`;
+  database.assertInTransaction();
+  const storedVariants = listStoredVariants(database, productId);
+  const variantsById = new Map(storedVariants.map((variant) => [variant.id, variant]));
+  const writes = changes.map((change, index) => {
     const stored =
       change.id === undefined
         ? undefined
         : requireFound(variantsById.get(change.id), `variant ${change.id} of product ${productId}`);
-    const fields = applyChange(stored?.fields, change, fieldPath);
-    const sameOptionsId = findVariantIdByOptions(database, productId, fields.options);
-    if (sameOptionsId !== undefined && sameOptionsId !== change.id) {
-      throw createValidationError(`${fieldPath}.options`, "must differ from every other variant's");
+    return planVariantWrite(stored, change, `variants.${index}`);
+  });
+  assertValidResult(storedVariants, writes);
+
+  for (const { stored, fields } of writes) {
+    if (stored !== undefined && !isDeepStrictEqual(stored.fields.options, fields.options)) {
+      releaseOptionsKey(database, stored.id);
     }
-    const variantId = stored?.id ?? insertVariant(database, productId, fields);
-    updateVariant(database, variantId, fields, change.active ?? stored?.active ?? true);
+  }
+  const createdAt = getTimestamp(clock);
+  for (const { stored, fields, active, stockChange, measurements } of writes) {
+    const variantId = stored?.id ?? insertVariant(database, productId, fields, active);
+    if (stored !== undefined) {
+      updateVariant(database, variantId, fields, active);
+    }
+    if (measurements !== undefined) {
+      updateVariantMeasurements(database, variantId, measurements);
+    }
     adjustStock(database, {
       variantId,
-      quantityChange: calculateStockChange(stored, change, fieldPath),
-      reason: 'operator',
+      quantityChange: stockChange,
+      reason: stockReason,
       orderId: null,
-      createdAt: getTimestamp(clock),
+      createdAt,
     });
-  }
-  if (listStoredVariants(database, productId).filter(({ active }) => active).length > MAX_VARIANT_COUNT) {
-    throw createValidationError('variants', `must leave at most ${MAX_VARIANT_COUNT} variants active`);
   }
 }

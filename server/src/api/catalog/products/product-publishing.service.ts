@@ -4,6 +4,7 @@ import { refreshProductListing } from './products.repository.js';
 
 /** Updates everything derived from a product. Call it last in a transaction that changes the product, its variants or images. */
 export function publishProductChange(database: Database, productId: string): void {
+  database.assertInTransaction();
   refreshProductListing(database, productId);
   indexProduct(database, productId);
 }

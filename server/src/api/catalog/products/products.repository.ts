@@ -24,11 +24,6 @@ export interface ProductFields {
   active: boolean;
 }
 
-export interface NewProduct extends ProductFields {
-  storeId: string;
-  handle: string;
-}
-
 export function findListedProductRow(database: Database, productId: string): ProductRow | undefined {
   return database.findRow<ProductRow>(
     `SELECT store_id AS storeId, category_id AS categoryId, title_ar AS titleAr, title_en AS titleEn,
@@ -44,28 +39,6 @@ export function isProductListed(database: Database, productId: string): boolean 
   return (
     database.findRow('SELECT 1 FROM products WHERE id = @productId AND is_listed = 1', { productId }) !==
     undefined
-  );
-}
-
-export function encodeProductFields(fields: ProductFields): object {
-  return {
-    categoryId: fields.categoryId,
-    active: Number(fields.active),
-    titleAr: fields.title.ar,
-    titleEn: fields.title.en,
-    descriptionAr: fields.description.ar,
-    descriptionEn: fields.description.en,
-    attributes: JSON.stringify(fields.attributes),
-  };
-}
-
-export function insertProduct(database: Database, product: NewProduct, createdAt: string): string {
-  return database.insertRow(
-    `INSERT INTO products (store_id, handle, category_id, active, title_ar, title_en, description_ar, description_en,
-       attributes, created_at)
-     VALUES (@storeId, @handle, @categoryId, @active, @titleAr, @titleEn, @descriptionAr, @descriptionEn,
-       @attributes, @createdAt)`,
-    { ...encodeProductFields(product), storeId: product.storeId, handle: product.handle, createdAt },
   );
 }
 

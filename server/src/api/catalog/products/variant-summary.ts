@@ -12,6 +12,8 @@ export const variantSummarySchema = z.object({
   imageUrl: z.string().nullable(),
 });
 
+export type VariantSummary = z.infer<typeof variantSummarySchema>;
+
 export interface VariantSummaryRow {
   variantId: number;
   productId: number;
@@ -22,7 +24,7 @@ export interface VariantSummaryRow {
   imageUrl: string | null;
 }
 
-export function mapVariantSummaryRow(row: VariantSummaryRow): z.infer<typeof variantSummarySchema> {
+export function mapVariantSummaryRow(row: VariantSummaryRow): VariantSummary {
   return {
     variantId: String(row.variantId),
     productId: String(row.productId),
@@ -31,4 +33,15 @@ export function mapVariantSummaryRow(row: VariantSummaryRow): z.infer<typeof var
     sku: row.sku,
     imageUrl: row.imageUrl,
   };
+}
+
+export function pickVariantSummary({
+  variantId,
+  productId,
+  title,
+  options,
+  sku,
+  imageUrl,
+}: VariantSummary): VariantSummary {
+  return { variantId, productId, title, options, sku, imageUrl };
 }

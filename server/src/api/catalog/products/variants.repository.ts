@@ -59,11 +59,16 @@ export function listActiveVariantRows(database: Database, productId: string): Va
 }
 
 /** The variant starts with stock 0; adjustStock is the only writer of stock. */
-export function insertVariant(database: Database, productId: string, variant: VariantFields): string {
+export function insertVariant(
+  database: Database,
+  productId: string,
+  variant: VariantFields,
+  active: boolean,
+): string {
   return database.insertRow(
     `INSERT INTO variants (product_id, active, price_cents, compare_at_price_cents, weight_grams, sku, options, options_key)
-     VALUES (@productId, 1, @priceCents, @compareAtPriceCents, @weightGrams, @sku, @options, @optionsKey)`,
-    { ...encodeVariantFields(variant), productId },
+     VALUES (@productId, @active, @priceCents, @compareAtPriceCents, @weightGrams, @sku, @options, @optionsKey)`,
+    { ...encodeVariantFields(variant), productId, active: Number(active) },
   );
 }
 
@@ -96,15 +101,9 @@ export function listStoredVariants(database: Database, productId: string): Store
     }));
 }
 
-export function findVariantIdByOptions(
-  database: Database,
-  productId: string,
-  options: VariantOptions,
-): string | undefined {
-  return database.findRow<{ id: string }>(
-    'SELECT CAST(id AS TEXT) AS id FROM variants WHERE product_id = @productId AND options_key = @optionsKey',
-    { productId, optionsKey: getOptionsKey(options) },
-  )?.id;
+/** SQLite checks a UNIQUE constraint row by row, so a key is released before another variant can take it. */
+export function releaseOptionsKey(database: Database, variantId: string): void {
+  database.runStatement('UPDATE variants SET options_key = id WHERE id = @variantId', { variantId });
 }
 
 export function updateVariant(

@@ -18,6 +18,7 @@ function findHeadPosition(englishTitle: string): number {
 
 /** The index holds words as they are written. Stems and synonyms apply to the query, so they need no reindexing. */
 export function indexProduct(database: Database, productId: string): void {
+  database.assertInTransaction();
   const text = findSearchableText(database, productId);
   const titleEnWords = splitWords(text?.titleEn ?? '');
   const titleArWords = splitWords(text?.titleAr ?? '');

@@ -1,18 +1,15 @@
 import type { Database } from '#database/database.js';
 import { createValidationError } from '#http/api-error.js';
 import { convertToLatinDigits } from '#numbers.js';
-import {
-  listStoredVariants,
-  type Measurements,
-  updateVariantMeasurements,
-} from '../products/variants.repository.js';
+import type { VariantChange } from '../product-writer/variant-fields.js';
+import { listStoredVariants, type Measurements } from '../products/variants.repository.js';
 
-/** A variant without a row loses its measurements. */
-export function replaceSizeChart(
+/** Returns the changes that make rows the product's size chart. A variant without a row loses its measurements. */
+export function planSizeChart(
   database: Database,
   productId: string,
   rows: (Measurements & { variantId: string })[],
-): void {
+): VariantChange[] {
   const variantIds = new Set(listStoredVariants(database, productId).map(({ id }) => id));
   const unknownIndex = rows.findIndex(({ variantId }) => !variantIds.has(variantId));
   if (unknownIndex !== -1) {
@@ -22,9 +19,7 @@ export function replaceSizeChart(
     );
   }
   const rowsByVariantId = new Map(rows.map((row) => [row.variantId, row]));
-  for (const variantId of variantIds) {
-    updateVariantMeasurements(database, variantId, rowsByVariantId.get(variantId) ?? {});
-  }
+  return [...variantIds].map((id) => ({ id, measurements: rowsByVariantId.get(id) ?? {} }));
 }
 
 /** Stores spell one size in several ways: `2XL`, `XXL` and `XX-Large` are equal, and so are `M` and `Medium`. */
@@ -37,20 +32,15 @@ function normalizeSizeLabel(label: string): string {
     .replace(/^(\d)x(?=[sl]$)/, (_match, count: string) => 'x'.repeat(Number(count)));
 }
 
-/** Gives each variant the row of its size; other sizes stay. Returns false if no variant has one of the sizes. */
-export function applySizeLabelRows(
+/** Returns a change for each variant whose size has a row. */
+export function planSizeLabelRows(
   database: Database,
   productId: string,
   rows: (Measurements & { size: string })[],
-): boolean {
+): VariantChange[] {
   const rowsBySize = new Map(rows.map((row) => [normalizeSizeLabel(row.size), row]));
-  let hasMatch = false;
-  for (const { id, fields } of listStoredVariants(database, productId)) {
-    const row = rowsBySize.get(normalizeSizeLabel(fields.options.size ?? ''));
-    if (row !== undefined) {
-      updateVariantMeasurements(database, id, row);
-      hasMatch = true;
-    }
-  }
-  return hasMatch;
+  return listStoredVariants(database, productId).flatMap(({ id, fields }) => {
+    const measurements = rowsBySize.get(normalizeSizeLabel(fields.options.size ?? ''));
+    return measurements === undefined ? [] : { id, measurements };
+  });
 }

@@ -39,8 +39,9 @@ export function restorePost(database: Database, postId: string): void {
   });
 }
 
-/** Call it inside a transaction. A post that falls below HIDING_REPORT_COUNT is shown again. */
+/** A post that falls below HIDING_REPORT_COUNT is shown again. */
 export function discardShopperReports(database: Database, reporterId: string): void {
+  database.assertInTransaction();
   for (const postId of deletePendingReports(database, reporterId)) {
     refreshPostVisibility(database, postId);
   }

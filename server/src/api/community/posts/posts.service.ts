@@ -54,8 +54,10 @@ export function removePost(context: StorageContext, postId: string): void {
 }
 
 export function deleteOwnPost(context: StorageContext, userId: string, postId: string): void {
-  assertFound(getPost(context.database, userId, postId).authorId === userId, `post ${postId}`);
-  removePost(context, postId);
+  context.database.runTransaction(() => {
+    assertFound(getPost(context.database, userId, postId).authorId === userId, `post ${postId}`);
+    removePost(context, postId);
+  });
 }
 
 export function likePost(context: StorageContext, userId: string, postId: string): void {

@@ -1,10 +1,11 @@
 import { getUser } from '#api/accounts/users/users.repository.js';
 import type { NotificationContent } from '#api/platform/notifications/notifications.schema.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
+import { mapOrder } from '#api/sales/orders/orders.mapper.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
-import type { Page } from '#database/pages.js';
+import { mapPage, type Page } from '#database/pages.js';
 import { requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { findTicket, listTicketQueue, updateTicketStatus } from './tickets.repository.js';
@@ -20,13 +21,12 @@ function addTicketDetails(database: Database, ticket: SupportTicket): OperatorTi
   return {
     ...ticket,
     shopper: getUser(database, ticket.userId),
-    order: ticket.orderId === null ? null : getOrder(database, ticket.orderId),
+    order: ticket.orderId === null ? null : mapOrder(getOrder(database, ticket.orderId)),
   };
 }
 
 export function listOperatorTickets(database: Database, query: TicketQueueQuery): Page<OperatorTicket> {
-  const { items, nextCursor } = listTicketQueue(database, query);
-  return { items: items.map((ticket) => addTicketDetails(database, ticket)), nextCursor };
+  return mapPage(listTicketQueue(database, query), (ticket) => addTicketDetails(database, ticket));
 }
 
 export function getOperatorTicket(database: Database, ticketId: string): OperatorTicket {

@@ -67,6 +67,7 @@ export function insertTicket(
   database: Database,
   { photos, ...ticket }: TicketInput & Pick<SupportTicket, 'userId' | 'createdAt'>,
 ): string {
+  database.assertInTransaction();
   const ticketId = database.insertRow(
     `INSERT INTO support_tickets (user_id, order_id, status, message, created_at, updated_at)
      VALUES (@userId, @orderId, 'open', @message, @createdAt, @createdAt)`,

@@ -27,12 +27,13 @@ export function createTicket(
   });
 }
 
-/** Call it inside a transaction. An operator's reply answers the ticket, and a shopper's reopens it. */
+/** An operator's reply answers the ticket, and a shopper's reopens it. */
 export function appendReply(
   { database, clock }: StorageContext,
   { id, status }: SupportTicket,
   reply: Omit<TicketReply, 'at'>,
 ): void {
+  database.assertInTransaction();
   if (status === 'closed') {
     throw new ApiError('ticket_closed', `ticket ${id} is closed`);
   }

@@ -1,11 +1,6 @@
 import type { InterestSignal } from './interests.repository.js';
+import { WEIGHT_BY_SIGNAL_KIND } from './signal-weights.js';
 
-const WEIGHT_BY_SIGNAL_KIND: Record<InterestSignal['kind'], number> = {
-  view: 1,
-  save: 3,
-  order: 5,
-  follow: 5,
-};
 // The summed weight that earns the full affinity, so that a single view does not take over the feed.
 const MIN_FULL_AFFINITY_WEIGHT = 3;
 

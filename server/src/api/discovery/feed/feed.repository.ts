@@ -45,6 +45,14 @@ export function listNewestProductIds(
   return rows.map((row) => row.id);
 }
 
+export function addPopularityScore(database: Database, productId: string, score: number): void {
+  database.runStatement(
+    `INSERT INTO product_popularity (product_id, score) VALUES (@productId, @score)
+     ON CONFLICT DO UPDATE SET score = score + excluded.score`,
+    { productId, score },
+  );
+}
+
 export function listPopularProductIds(database: Database, limit: number): number[] {
   const rows = database.listRows<{ id: number }>(
     `SELECT id FROM product_popularity CROSS JOIN products ON id = product_id

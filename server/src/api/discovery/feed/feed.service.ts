@@ -9,7 +9,8 @@ import type { StorageContext } from '#storage.js';
 import { rankFeedProducts } from './feed-ranking.service.js';
 import { listShuffledProducts } from './feed.repository.js';
 import { encodeFeedCursor, type FeedCursor, type FeedQuery } from './feed.schema.js';
-import { upsertProductView } from './interests.repository.js';
+import { hasViewedProduct, upsertProductView } from './interests.repository.js';
+import { recordPopularitySignal } from './popularity.service.js';
 
 interface FeedEntry {
   productId: number;
@@ -54,11 +55,14 @@ export function listFeed(
   };
 }
 
-export function recordProductView(
-  { database, clock }: StorageContext,
-  userId: string,
-  productId: string,
-): void {
-  assertFound(isProductListed(database, productId), `product ${productId}`);
-  upsertProductView(database, { userId, productId, viewedAt: getTimestamp(clock) });
+/** A repeated view adds nothing to the product's popularity. */
+export function recordProductView(context: StorageContext, userId: string, productId: string): void {
+  const { database, clock } = context;
+  database.runTransaction(() => {
+    assertFound(isProductListed(database, productId), `product ${productId}`);
+    if (!hasViewedProduct(database, userId, productId)) {
+      recordPopularitySignal(context, 'view', productId);
+    }
+    upsertProductView(database, { userId, productId, viewedAt: getTimestamp(clock) });
+  });
 }

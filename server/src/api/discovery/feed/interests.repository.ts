@@ -30,22 +30,30 @@ export function listInterestSignals(database: Database, userId: string): Interes
   );
 }
 
+export function hasViewedProduct(database: Database, userId: string, productId: string): boolean {
+  return (
+    database.findRow('SELECT 1 FROM product_views WHERE user_id = @userId AND product_id = @productId', {
+      userId,
+      productId,
+    }) !== undefined
+  );
+}
+
 /** Keeps only the shopper's latest MAX_VIEW_COUNT products. */
 export function upsertProductView(
   database: Database,
   view: { userId: string; productId: string; viewedAt: string },
 ): void {
-  database.runTransaction(() => {
-    database.runStatement(
-      `INSERT INTO product_views (user_id, product_id, viewed_at) VALUES (@userId, @productId, @viewedAt)
+  database.assertInTransaction();
+  database.runStatement(
+    `INSERT INTO product_views (user_id, product_id, viewed_at) VALUES (@userId, @productId, @viewedAt)
        ON CONFLICT DO UPDATE SET viewed_at = @viewedAt`,
-      view,
-    );
-    database.runStatement(
-      `DELETE FROM product_views WHERE user_id = @userId AND product_id NOT IN (
+    view,
+  );
+  database.runStatement(
+    `DELETE FROM product_views WHERE user_id = @userId AND product_id NOT IN (
          SELECT product_id FROM product_views WHERE user_id = @userId ORDER BY viewed_at DESC LIMIT ${MAX_VIEW_COUNT}
        )`,
-      view,
-    );
-  });
+    view,
+  );
 }

@@ -1,12 +1,12 @@
+import { imageIndexingJobType } from '#api/catalog/product-images/product-images.service.js';
 import type { JobDefinition } from '#jobs/job.js';
 import { insertImageFeatures, isImageIndexed } from './image-features.repository.js';
-import type { describeCatalogImage } from './image-search.worker.js';
+import { runFeatureExtractionTask } from './image-search.tasks.js';
 import { decodeRgbImage } from './rgb-image.js';
-import { IMAGE_SEARCH_WORKER_URL } from './worker-urls.js';
 
-/** Triggers on product_images queue it. One runs at a time, so a search waits for at most one image. */
+/** One runs at a time, so a search waits for at most one image. */
 export const indexProductImageJob: JobDefinition<{ url: string }> = {
-  type: 'index_product_image',
+  ...imageIndexingJobType,
   async runJob({ database, mediaStore, workerPools }, { url }) {
     if (isImageIndexed(database, url)) {
       return;
@@ -16,11 +16,7 @@ export const indexProductImageJob: JobDefinition<{ url: string }> = {
       return;
     }
     const image = await decodeRgbImage(content);
-    const features = await workerPools.runTask<typeof describeCatalogImage>(
-      IMAGE_SEARCH_WORKER_URL,
-      'describeCatalogImage',
-      image,
-    );
+    const features = await runFeatureExtractionTask(workerPools, image);
     insertImageFeatures(database, url, features);
   },
 };

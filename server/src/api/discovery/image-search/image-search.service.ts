@@ -3,11 +3,9 @@ import { isProductListed } from '#api/catalog/products/products.repository.js';
 import type { ProductSummary } from '#api/catalog/products/products.schema.js';
 import { assertFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import type { findProductIdsByImage } from './image-search.worker.js';
+import { runImageSearchTask, runSimilarProductsTask } from './image-search.tasks.js';
 import { LoadShedder } from './load-shedder.js';
 import { decodeRgbImage } from './rgb-image.js';
-import type { findSimilarProductIds } from './similar-products.worker.js';
-import { IMAGE_SEARCH_WORKER_URL, SIMILAR_PRODUCTS_WORKER_URL } from './worker-urls.js';
 
 // Each limit is a few seconds of work for its thread.
 const imageSearchShedder = new LoadShedder(12);
@@ -20,11 +18,7 @@ export async function searchProductsByImage(
 ): Promise<ProductSummary[]> {
   const productIds = await imageSearchShedder.runOperation(async () => {
     const image = await decodeRgbImage(content);
-    return workerPools.runTask<typeof findProductIdsByImage>(
-      IMAGE_SEARCH_WORKER_URL,
-      'findProductIdsByImage',
-      image,
-    );
+    return runImageSearchTask(workerPools, image);
   });
   return listProductSummariesByIds(database, productIds);
 }
@@ -35,11 +29,7 @@ export async function listSimilarProducts(
 ): Promise<ProductSummary[]> {
   assertFound(isProductListed(database, productId), `product ${productId}`);
   const productIds = await similarProductsShedder.runOperation(() =>
-    workerPools.runTask<typeof findSimilarProductIds>(
-      SIMILAR_PRODUCTS_WORKER_URL,
-      'findSimilarProductIds',
-      productId,
-    ),
+    runSimilarProductsTask(workerPools, productId),
   );
   return listProductSummariesByIds(database, productIds);
 }

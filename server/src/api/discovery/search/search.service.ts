@@ -6,10 +6,16 @@ import {
 import type { ProductList, ProductListQuery } from '#api/catalog/products/products.schema.js';
 import { createPage } from '#database/pages.js';
 import type { StorageContext } from '#storage.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { SearchSuggestion } from './search.schema.js';
-import type { searchProducts, suggestQueries } from './search.worker.js';
+import type * as searchExports from './search.worker.js';
 
-const WORKER_URL = new URL('./search.worker.js', import.meta.url);
+const searchWorker: WorkerModule<typeof searchExports> = {
+  url: new URL('./search.worker.js', import.meta.url),
+  threadLifetime: 'permanent',
+};
+const runSearchTask = defineWorkerTask(searchWorker, 'searchProducts');
+const runSuggestionTask = defineWorkerTask(searchWorker, 'suggestQueries');
 
 export async function listProducts(
   { database, workerPools }: StorageContext,
@@ -18,15 +24,11 @@ export async function listProducts(
   if (query.q === undefined || query.q === '') {
     return { ...listProductSummaries(database, query), interpretation: null };
   }
-  const { results, interpretation } = await workerPools.runTask<typeof searchProducts>(
-    WORKER_URL,
-    'searchProducts',
-    {
-      ...query,
-      ...getPriceBounds(query),
-      q: query.q,
-    },
-  );
+  const { results, interpretation } = await runSearchTask(workerPools, {
+    ...query,
+    ...getPriceBounds(query),
+    q: query.q,
+  });
   const { items: productIds, nextCursor } = createPage(
     results,
     query.limit,
@@ -40,7 +42,7 @@ export async function listSearchSuggestions(
   { workerPools }: StorageContext,
   queryText: string,
 ): Promise<SearchSuggestion[]> {
-  const texts = await workerPools.runTask<typeof suggestQueries>(WORKER_URL, 'suggestQueries', queryText);
+  const texts = await runSuggestionTask(workerPools, queryText);
   return texts.map((text) => ({ text }));
 }
 

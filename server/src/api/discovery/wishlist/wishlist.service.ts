@@ -4,6 +4,7 @@ import type { Database } from '#database/database.js';
 import type { Page, PageQuery } from '#database/pages.js';
 import { ApiError, assertFound, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { recordPopularitySignal } from '../feed/popularity.service.js';
 import {
   countCollections,
   deleteCollectionRow,
@@ -82,13 +83,15 @@ export function renameCollection(
   collectionId: string,
   name: string,
 ): WishlistCollection {
-  const collection = getCollection(database, userId, collectionId);
-  if (collection.isDefault) {
-    throw new ApiError('invalid_state', 'the default collection cannot be renamed');
-  }
-  assertNameAvailable(database, userId, name, collectionId);
-  updateCollectionName(database, collectionId, name);
-  return { ...collection, name };
+  return database.runTransaction(() => {
+    const collection = getCollection(database, userId, collectionId);
+    if (collection.isDefault) {
+      throw new ApiError('invalid_state', 'the default collection cannot be renamed');
+    }
+    assertNameAvailable(database, userId, name, collectionId);
+    updateCollectionName(database, collectionId, name);
+    return { ...collection, name };
+  });
 }
 
 export function deleteCollection(
@@ -126,15 +129,17 @@ function assertCanAddItem(database: Database, userId: string, productId: string)
 
 /** A product is in one collection, so saving it to another moves it, even if it is no longer for sale. */
 export function saveWishlistItem(
-  { database, clock }: StorageContext,
+  context: StorageContext,
   userId: string,
   productId: string,
   input: WishlistItemInput,
 ): void {
+  const { database, clock } = context;
   database.runTransaction(() => {
     const savedItem = findWishlistItem(database, { userId, productId });
     if (savedItem === undefined) {
       assertCanAddItem(database, userId, productId);
+      recordPopularitySignal(context, 'save', productId);
     }
     const {
       collectionId = savedItem?.collectionId ?? ensureDefaultCollection(database, userId),

@@ -11,7 +11,7 @@ export const deleteImageFilesJob: JobDefinition<{ url: string }> = {
   async runJob(context, { url }) {
     // The snapshot of a running backup may still name the image.
     if (isLockHeld(context.dataDirectory, 'backup')) {
-      enqueueJob(context, deleteImageFilesJob, { url }, MINUTE_MS);
+      enqueueJob(context, deleteImageFilesJob, { url }, { delayMs: MINUTE_MS });
     } else {
       await context.mediaStore.deleteImage(url);
     }

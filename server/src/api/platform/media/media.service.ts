@@ -55,6 +55,7 @@ export function uploadImage(
 
 /** Checks that a record may use media.url: it has that owner and purpose. fieldPath names the field in the error. */
 export function attachMedia(database: Database, media: MediaRecord, fieldPath: string): void {
+  database.assertInTransaction();
   const storedMedia = findMedia(database, media.url);
   if (storedMedia?.ownerId !== media.ownerId || storedMedia.purpose !== media.purpose) {
     throw createValidationError(

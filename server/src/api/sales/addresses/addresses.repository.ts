@@ -54,6 +54,7 @@ export function deleteAddressRow(database: Database, addressId: string): void {
 }
 
 export function setDefaultAddress(database: Database, userId: string, addressId: string): void {
+  database.assertInTransaction();
   database.runStatement('UPDATE addresses SET is_default = 0 WHERE user_id = @userId AND is_default = 1', {
     userId,
   });

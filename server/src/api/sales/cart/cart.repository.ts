@@ -1,7 +1,10 @@
-import type { VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
+import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import type { Database } from '#database/database.js';
+import type { CartLine } from './cart.js';
 
-export interface CartLineRow extends VariantSummaryRow {
+const DEFAULT_WEIGHT_GRAMS = 500;
+
+interface CartLineRow extends VariantSummaryRow {
   id: number;
   storeId: number;
   storeName: string;
@@ -12,7 +15,7 @@ export interface CartLineRow extends VariantSummaryRow {
   weightGrams: number | null;
   priceCents: number;
   addedPriceCents: number;
-  isForSale: number;
+  isListed: number;
   addedAt: string;
 }
 
@@ -21,13 +24,30 @@ interface VariantOffer {
   stock: number;
 }
 
-export function listCartLineRows(database: Database, userId: string): CartLineRow[] {
-  return database.listRows<CartLineRow>(
+function mapCartLineRow(row: CartLineRow): CartLine {
+  return {
+    id: String(row.id),
+    ...mapVariantSummaryRow(row),
+    storeId: String(row.storeId),
+    storeName: row.storeName,
+    quantity: row.quantity,
+    unitPriceCents: row.priceCents,
+    weightGrams: row.weightGrams ?? DEFAULT_WEIGHT_GRAMS,
+    addedPriceCents: row.addedPriceCents,
+    stock: row.stock,
+    isListed: row.isListed === 1,
+    leadTime: { minLeadTimeDays: row.minLeadTimeDays, maxLeadTimeDays: row.maxLeadTimeDays },
+    addedAt: row.addedAt,
+  };
+}
+
+export function listCartLines(database: Database, userId: string): CartLine[] {
+  const rows = database.listRows<CartLineRow>(
     `SELECT cart_lines.id, variant_id AS variantId, product_id AS productId, store_id AS storeId,
        stores.name AS storeName, min_lead_time_days AS minLeadTimeDays, max_lead_time_days AS maxLeadTimeDays,
        title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, quantity, stock,
        weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
-       variants.active AND is_listed AS isForSale, added_at AS addedAt
+       variants.active AND is_listed AS isListed, added_at AS addedAt
      FROM cart_lines
        JOIN variants ON variants.id = variant_id
        JOIN products ON products.id = product_id
@@ -35,6 +55,7 @@ export function listCartLineRows(database: Database, userId: string): CartLineRo
      WHERE user_id = @userId ORDER BY cart_lines.id`,
     { userId },
   );
+  return rows.map(mapCartLineRow);
 }
 
 export function findVariantOffer(database: Database, variantId: string): VariantOffer | undefined {
@@ -72,7 +93,7 @@ export function upsertCartLine(
 
 export function updateCartLineRow(
   database: Database,
-  line: { id: number; quantity: number; addedPriceCents: number },
+  line: Pick<CartLine, 'id' | 'quantity' | 'addedPriceCents'>,
 ): void {
   database.runStatement(
     'UPDATE cart_lines SET quantity = @quantity, added_price_cents = @addedPriceCents WHERE id = @id',
@@ -80,7 +101,7 @@ export function updateCartLineRow(
   );
 }
 
-export function deleteCartLineRow(database: Database, id: number): void {
+export function deleteCartLineRow(database: Database, id: string): void {
   database.runStatement('DELETE FROM cart_lines WHERE id = @id', { id });
 }
 

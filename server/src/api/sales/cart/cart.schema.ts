@@ -32,7 +32,7 @@ export const cartLineSchema = z
     addedAt: timestampSchema,
   })
   .meta({ id: 'CartLine' });
-export type CartLine = z.infer<typeof cartLineSchema>;
+export type CartLineResponse = z.infer<typeof cartLineSchema>;
 
 export const cartSchema = z
   .object({
@@ -42,7 +42,7 @@ export const cartSchema = z
     arrivalWindow: arrivalWindowSchema.nullable(),
   })
   .meta({ id: 'Cart' });
-export type Cart = z.infer<typeof cartSchema>;
+export type CartResponse = z.infer<typeof cartSchema>;
 
 export const newCartLineSchema = z
   .object({ variantId: idSchema, quantity: quantitySchema })
@@ -57,4 +57,3 @@ export const cartLineUpdateSchema = z
       .describe('The new price that the shopper saw and accepts.'),
   })
   .meta({ id: 'CartLineUpdate' });
-export type CartLineUpdate = z.infer<typeof cartLineUpdateSchema>;

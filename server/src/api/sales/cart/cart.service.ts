@@ -1,58 +1,32 @@
-import { mapVariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
-import { convertCentsToUsd, convertUsdToCents } from '#money.js';
+import { convertCentsToUsd } from '#money.js';
 import type { StorageContext } from '#storage.js';
-import { calculateArrivalWindow, DEFAULT_WEIGHT_GRAMS } from '../delivery/delivery.service.js';
+import { calculateArrivalWindow } from '../delivery/arrival-window.js';
+import { calculateSubtotalCents, calculateWeightGrams } from '../totals/order-totals.js';
+import type { Cart, CartLine } from './cart.js';
 import {
-  type CartLineRow,
   deleteCartLineRow,
   findVariantOffer,
   getCartUsage,
-  listCartLineRows,
+  listCartLines,
   updateCartLineRow,
   upsertCartLine,
 } from './cart.repository.js';
-import {
-  type Cart,
-  type CartLine,
-  type CartLineUpdate,
-  MAX_LINE_QUANTITY,
-  type NewCartLine,
-} from './cart.schema.js';
+import { MAX_LINE_QUANTITY, type NewCartLine } from './cart.schema.js';
 
 const MAX_LINE_COUNT = 100;
 
-function findLineIssue(row: CartLineRow): CartLine['issue'] {
-  if (row.isForSale === 0) {
-    return 'unavailable';
-  }
-  if (row.quantity > row.stock) {
-    return 'insufficient_stock';
-  }
-  return row.priceCents === row.addedPriceCents ? null : 'price_changed';
+interface CartLineUpdate {
+  quantity?: number;
+  /** The new price that the shopper saw and accepts. */
+  acceptedPriceCents?: number;
 }
 
-function mapCartLineRow(row: CartLineRow): CartLine {
-  return {
-    id: String(row.id),
-    ...mapVariantSummaryRow(row),
-    storeId: String(row.storeId),
-    storeName: row.storeName,
-    quantity: row.quantity,
-    stock: row.stock,
-    weightGrams: row.weightGrams ?? DEFAULT_WEIGHT_GRAMS,
-    unitPriceUsd: convertCentsToUsd(row.priceCents),
-    addedPriceUsd: convertCentsToUsd(row.addedPriceCents),
-    issue: findLineIssue(row),
-    addedAt: row.addedAt,
-  };
-}
-
-function getCartLineRow(database: Database, userId: string, lineId: string): CartLineRow {
-  const row = listCartLineRows(database, userId).find(({ id }) => String(id) === lineId);
-  return requireFound(row, `cart line ${lineId}`);
+function getCartLine(database: Database, userId: string, lineId: string): CartLine {
+  const line = listCartLines(database, userId).find(({ id }) => id === lineId);
+  return requireFound(line, `cart line ${lineId}`);
 }
 
 function assertInStock(quantity: number, stock: number): void {
@@ -62,16 +36,14 @@ function assertInStock(quantity: number, stock: number): void {
 }
 
 export function getCart({ database, clock }: StorageContext, userId: string): Cart {
-  const rows = listCartLineRows(database, userId);
-  const rowsForSale = rows.filter((row) => row.isForSale === 1);
+  const lines = listCartLines(database, userId);
+  const listedLines = lines.filter((line) => line.isListed);
+  const leadTimes = listedLines.map((line) => line.leadTime);
   return {
-    lines: rows.map(mapCartLineRow),
-    subtotalUsd: convertCentsToUsd(rowsForSale.reduce((sum, row) => sum + row.priceCents * row.quantity, 0)),
-    totalWeightGrams: rowsForSale.reduce(
-      (sum, row) => sum + (row.weightGrams ?? DEFAULT_WEIGHT_GRAMS) * row.quantity,
-      0,
-    ),
-    arrivalWindow: calculateArrivalWindow(clock, rowsForSale),
+    lines,
+    subtotalCents: calculateSubtotalCents(listedLines),
+    weightGrams: calculateWeightGrams(listedLines),
+    arrivalWindow: calculateArrivalWindow(clock, leadTimes),
   };
 }
 
@@ -112,24 +84,32 @@ export function updateCartLine(
   lineId: string,
   update: CartLineUpdate,
 ): Cart {
-  const row = getCartLineRow(context.database, userId, lineId);
-  const { quantity = row.quantity, acceptedPriceUsd } = update;
-  // Lowering is always allowed, so that a stepper can walk down to the remaining stock.
-  if (quantity > row.quantity) {
-    assertInStock(quantity, row.stock);
-  }
-  if (acceptedPriceUsd !== undefined && convertUsdToCents(acceptedPriceUsd) !== row.priceCents) {
-    throw new ApiError(
-      'price_changed',
-      `acceptedPriceUsd ${acceptedPriceUsd} is not the current price ${convertCentsToUsd(row.priceCents)}`,
-    );
-  }
-  const addedPriceCents = acceptedPriceUsd === undefined ? row.addedPriceCents : row.priceCents;
-  updateCartLineRow(context.database, { id: row.id, quantity, addedPriceCents });
+  const { database } = context;
+  database.runTransaction(() => {
+    const line = getCartLine(database, userId, lineId);
+    const { quantity = line.quantity, acceptedPriceCents } = update;
+
+    // A decrease skips the stock check, so a quantity above the stock can be lowered one step at a time.
+    if (quantity > line.quantity) {
+      assertInStock(quantity, line.stock);
+    }
+    if (acceptedPriceCents !== undefined && acceptedPriceCents !== line.unitPriceCents) {
+      throw new ApiError(
+        'price_changed',
+        `acceptedPriceUsd ${convertCentsToUsd(acceptedPriceCents)} is not the current price ${convertCentsToUsd(line.unitPriceCents)}`,
+      );
+    }
+    updateCartLineRow(database, {
+      id: line.id,
+      quantity,
+      addedPriceCents: acceptedPriceCents ?? line.addedPriceCents,
+    });
+  });
   return getCart(context, userId);
 }
 
 export function removeCartLine(context: StorageContext, userId: string, lineId: string): Cart {
-  deleteCartLineRow(context.database, getCartLineRow(context.database, userId, lineId).id);
+  const { database } = context;
+  database.runTransaction(() => deleteCartLineRow(database, getCartLine(database, userId, lineId).id));
   return getCart(context, userId);
 }

@@ -10,4 +10,3 @@ export const orderRequestSchema = z.object({
   addressId: idSchema,
   expectedTotalUsd: createUsdSchema(0, MAX_TOTAL_USD),
 });
-export type OrderRequest = z.infer<typeof orderRequestSchema>;

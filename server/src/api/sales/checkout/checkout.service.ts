@@ -1,39 +1,43 @@
 import { getSettings } from '#api/accounts/settings/settings.repository.js';
-import { adjustStock } from '#api/catalog/inventory/stock.repository.js';
+import { recordPopularitySignal } from '#api/discovery/feed/popularity.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
-import { convertCentsToUsd, convertUsdToCents } from '#money.js';
+import { convertCentsToUsd } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import { getAddress } from '../addresses/addresses.service.js';
+import { type Cart, findLineIssue } from '../cart/cart.js';
+import { mapCartLine } from '../cart/cart.mapper.js';
 import { clearCart } from '../cart/cart.repository.js';
-import type { Cart } from '../cart/cart.schema.js';
 import { getCart } from '../cart/cart.service.js';
-import { getDeliveryRate } from '../delivery/delivery.repository.js';
+import { type DeliveryRate, getDeliveryRate } from '../delivery/delivery.repository.js';
 import type { Governorate } from '../delivery/delivery.schema.js';
-import { calculateDeliveryCents } from '../delivery/delivery.service.js';
-import { notifyOrderStatus } from '../order-status/order-status.service.js';
+import { issueInvoice } from '../invoices/invoices.service.js';
+import { transitionOrder } from '../order-status/order-transition.service.js';
 import { insertOrderLine } from '../orders/order-lines.repository.js';
-import { countPlacedOrders, insertStatusChange } from '../orders/order-status.repository.js';
-import { findIdempotentRequest, insertOrderWithInvoice } from '../orders/orders.repository.js';
-import type { Order } from '../orders/orders.schema.js';
+import { countPlacedOrders } from '../orders/order-status.repository.js';
+import type { Order } from '../orders/order.js';
+import { findIdempotentRequest, insertOrder } from '../orders/orders.repository.js';
 import { getOrder } from '../orders/orders.service.js';
-import type { OrderRequest } from './checkout.schema.js';
+import { calculateOrderTotals } from '../totals/order-totals.js';
 
-interface Checkout extends OrderRequest {
+interface Checkout {
   userId: string;
   idempotencyKey: string;
+  addressId: string;
+  /** The total that the shopper saw. */
+  expectedTotalCents: number;
 }
 
-function getRequestFingerprint({ addressId, expectedTotalUsd }: OrderRequest): string {
-  return `${addressId}:${convertUsdToCents(expectedTotalUsd)}`;
+function getRequestFingerprint({ addressId, expectedTotalCents }: Checkout): string {
+  return `${addressId}:${expectedTotalCents}`;
 }
 
 function assertCartIsOrderable(cart: Cart): void {
   if (cart.lines.length === 0) {
     throw new ApiError('cart_empty', 'the cart has no lines', { lines: [] });
   }
-  const lines = cart.lines.filter((line) => line.issue !== null);
+  const lines = cart.lines.filter((line) => findLineIssue(line) !== null).map(mapCartLine);
   if (lines.length > 0) {
     throw new ApiError(
       'cart_changed',
@@ -43,12 +47,7 @@ function assertCartIsOrderable(cart: Cart): void {
   }
 }
 
-function calculateCharges(
-  database: Database,
-  cart: Cart,
-  governorate: Governorate,
-  expectedTotalUsd: number,
-): { subtotalCents: number; deliveryCents: number } {
+function getAvailableRate(database: Database, governorate: Governorate): DeliveryRate {
   const rate = getDeliveryRate(database, governorate);
   if (!rate.available) {
     throw new ApiError(
@@ -57,61 +56,63 @@ function calculateCharges(
       { lines: [] },
     );
   }
-  const subtotalCents = convertUsdToCents(cart.subtotalUsd);
-  const deliveryCents = calculateDeliveryCents(rate, cart.totalWeightGrams);
-  const totalCents = subtotalCents + deliveryCents;
-  if (totalCents !== convertUsdToCents(expectedTotalUsd)) {
+  return rate;
+}
+
+function assertExpectedTotal(totalCents: number, expectedTotalCents: number): void {
+  if (totalCents !== expectedTotalCents) {
     throw new ApiError(
       'total_changed',
-      `expectedTotalUsd is ${expectedTotalUsd}, the total is ${convertCentsToUsd(totalCents)}`,
+      `expectedTotalUsd is ${convertCentsToUsd(expectedTotalCents)}, the total is ${convertCentsToUsd(totalCents)}`,
       { lines: [] },
     );
   }
-  return { subtotalCents, deliveryCents };
 }
 
-function createOrder(context: StorageContext, checkout: Checkout): Order {
-  const { database, clock } = context;
-  const { userId, idempotencyKey } = checkout;
-  const address = getAddress(database, userId, checkout.addressId);
-  const cart = getCart(context, userId);
-  assertCartIsOrderable(cart);
-  const charges = calculateCharges(database, cart, address.governorate, checkout.expectedTotalUsd);
-  const { lbpPerUsd, maxPlacedOrderCount } = getSettings(database);
+function assertBelowOrderLimit(database: Database, userId: string, maxPlacedOrderCount: number): void {
   if (countPlacedOrders(database, userId) >= maxPlacedOrderCount) {
     throw new ApiError(
       'placed_order_limit_reached',
       `a shopper can have at most ${maxPlacedOrderCount} orders in status placed`,
     );
   }
+}
+
+function createOrder(context: StorageContext, checkout: Checkout): Order {
+  const { database, clock } = context;
+  const { userId, idempotencyKey } = checkout;
+  const settings = getSettings(database);
+  const address = getAddress(database, userId, checkout.addressId);
+  const cart = getCart(context, userId);
+  assertCartIsOrderable(cart);
+  const deliveryPricing = getAvailableRate(database, address.governorate);
+  const totals = calculateOrderTotals(cart.lines, deliveryPricing);
+  assertExpectedTotal(totals.totalCents, checkout.expectedTotalCents);
+  assertBelowOrderLimit(database, userId, settings.maxPlacedOrderCount);
 
   const createdAt = getTimestamp(clock);
-  const orderId = insertOrderWithInvoice(database, {
+  const orderId = insertOrder(database, {
+    ...totals,
     userId,
     idempotencyKey,
     requestFingerprint: getRequestFingerprint(checkout),
     address,
-    ...charges,
-    lbpPerUsd,
+    deliveryPricing,
+    lbpPerUsd: settings.lbpPerUsd,
     arrivalWindow: cart.arrivalWindow,
     createdAt,
   });
   for (const [position, line] of cart.lines.entries()) {
     insertOrderLine(database, orderId, position, line);
-    adjustStock(database, {
-      variantId: line.variantId,
-      quantityChange: -line.quantity,
-      reason: 'sale',
-      orderId,
-      createdAt,
-    });
+    recordPopularitySignal(context, 'order', line.productId);
   }
-  insertStatusChange(database, orderId, { status: 'placed', at: createdAt, reason: null });
+  issueInvoice(
+    database,
+    { ...totals, id: orderId, lines: cart.lines, lbpPerUsd: settings.lbpPerUsd, createdAt },
+    settings,
+  );
   clearCart(database, userId);
-
-  const order = getOrder(database, orderId);
-  notifyOrderStatus(context, order);
-  return order;
+  return transitionOrder(context, getOrder(database, orderId), 'placed');
 }
 
 /** A repeated idempotencyKey returns the order that it created. */

@@ -1,11 +1,13 @@
 import type { Database } from '#database/database.js';
-import { convertCentsToUsd, convertUsdToCents } from '#money.js';
-import type { DeliveryRate, Governorate } from './delivery.schema.js';
+import type { DeliveryPricing } from '../totals/order-totals.js';
+import type { Governorate } from './delivery.schema.js';
 
-interface DeliveryRateRow {
+export interface DeliveryRate extends DeliveryPricing {
   governorate: Governorate;
-  baseCents: number;
-  perKgCents: number;
+  available: boolean;
+}
+
+interface DeliveryRateRow extends Omit<DeliveryRate, 'available'> {
   available: number;
 }
 
@@ -13,12 +15,7 @@ const SELECT_RATE_SQL =
   'SELECT governorate, base_cents AS baseCents, per_kg_cents AS perKgCents, available FROM delivery_rates';
 
 function mapRateRow(row: DeliveryRateRow): DeliveryRate {
-  return {
-    governorate: row.governorate,
-    baseUsd: convertCentsToUsd(row.baseCents),
-    perKgUsd: convertCentsToUsd(row.perKgCents),
-    available: row.available === 1,
-  };
+  return { ...row, available: row.available === 1 };
 }
 
 export function listDeliveryRates(database: Database): DeliveryRate[] {
@@ -35,12 +32,7 @@ export function updateDeliveryRate(database: Database, rate: DeliveryRate): Deli
   database.runStatement(
     `UPDATE delivery_rates SET base_cents = @baseCents, per_kg_cents = @perKgCents, available = @available
      WHERE governorate = @governorate`,
-    {
-      governorate: rate.governorate,
-      baseCents: convertUsdToCents(rate.baseUsd),
-      perKgCents: convertUsdToCents(rate.perKgUsd),
-      available: Number(rate.available),
-    },
+    { ...rate, available: Number(rate.available) },
   );
   return getDeliveryRate(database, rate.governorate);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createSinglePage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
+import { mapDeliveryRate, parseDeliveryRate } from './delivery.mapper.js';
 import { listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
 import { deliveryRateSchema, deliveryRateUpdateSchema, governorateSchema } from './delivery.schema.js';
 
@@ -13,7 +14,7 @@ export const deliveryRoutes = [
     summary: "List each governorate's delivery rate",
     access: 'public',
     response: createPageSchema(deliveryRateSchema),
-    handler: ({ context }) => createSinglePage(listDeliveryRates(context.database)),
+    handler: ({ context }) => createSinglePage(listDeliveryRates(context.database).map(mapDeliveryRate)),
   }),
   defineRoute({
     method: 'put',
@@ -25,6 +26,7 @@ export const deliveryRoutes = [
     body: deliveryRateUpdateSchema,
     response: deliveryRateSchema,
     auditFields: ['baseUsd', 'perKgUsd', 'available'],
-    handler: ({ context, params, body }) => updateDeliveryRate(context.database, { ...params, ...body }),
+    handler: ({ context, params, body }) =>
+      mapDeliveryRate(updateDeliveryRate(context.database, parseDeliveryRate({ ...params, ...body }))),
   }),
 ];

@@ -15,7 +15,7 @@ export const deliveryRateUpdateSchema = z.object({
 export const deliveryRateSchema = z
   .object({ governorate: governorateSchema, ...deliveryRateUpdateSchema.shape })
   .meta({ id: 'DeliveryRate' });
-export type DeliveryRate = z.infer<typeof deliveryRateSchema>;
+export type DeliveryRateResponse = z.infer<typeof deliveryRateSchema>;
 
 export const arrivalWindowSchema = z.object({ earliestAt: timestampSchema, latestAt: timestampSchema });
 export type ArrivalWindow = z.infer<typeof arrivalWindowSchema>;

@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
 import type { Database } from '#database/database.js';
+import { convertCentsToUsd } from '#money.js';
 import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
+import { calculateCashDue, type Order } from '../orders/order.js';
+import { calculateWeightGrams } from '../totals/order-totals.js';
 import { listCourierOrders } from './operator-orders.repository.js';
 import type { CourierSheetQuery } from './operator-orders.schema.js';
-import type { Order } from '../orders/orders.schema.js';
 
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -18,19 +20,19 @@ function protectNumericText(text: string): string {
 
 const COLUMNS: Record<string, (order: Order) => string | number> = {
   Order: (order) => order.number,
-  Recipient: (order) => order.addressSnapshot.recipientName,
-  Phone: (order) => order.addressSnapshot.phone,
-  Governorate: (order) => GOVERNORATE_NAMES[order.addressSnapshot.governorate].en,
-  City: (order) => order.addressSnapshot.city,
-  Street: (order) => order.addressSnapshot.street,
-  Building: (order) => order.addressSnapshot.building,
-  Floor: (order) => order.addressSnapshot.floor,
-  Landmark: (order) => order.addressSnapshot.landmark,
-  Items: (order) => order.lines.reduce((count, line) => count + line.qty, 0),
-  'Weight (g)': (order) => order.lines.reduce((grams, line) => grams + line.qty * line.weightGrams, 0),
-  'Total (USD)': (order) => order.totalUsd,
-  'Collect USD': (order) => order.cashDue.usd,
-  'Collect LBP': (order) => order.cashDue.lbp,
+  Recipient: (order) => order.address.recipientName,
+  Phone: (order) => order.address.phone,
+  Governorate: (order) => GOVERNORATE_NAMES[order.address.governorate].en,
+  City: (order) => order.address.city,
+  Street: (order) => order.address.street,
+  Building: (order) => order.address.building,
+  Floor: (order) => order.address.floor,
+  Landmark: (order) => order.address.landmark,
+  Items: (order) => order.lines.reduce((count, line) => count + line.quantity, 0),
+  'Weight (g)': (order) => calculateWeightGrams(order.lines),
+  'Total (USD)': (order) => convertCentsToUsd(order.totalCents),
+  'Collect USD': (order) => calculateCashDue(order).usd,
+  'Collect LBP': (order) => calculateCashDue(order).lbp,
 };
 
 export function buildCourierSheet(database: Database, query: CourierSheetQuery): string {

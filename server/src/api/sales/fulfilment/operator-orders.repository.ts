@@ -5,15 +5,14 @@ import { joinConditions } from '#database/sql.js';
 import { normalizePhoneNumber } from '#phone-number.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { parseOrderNumber } from '../orders/order-numbers.js';
-import { ORDER_TRANSITIONS } from '../orders/order-transitions.js';
+import type { Order } from '../orders/order.js';
 import {
   loadOrder,
   ORDER_IS_OPEN_SQL,
   type OrderRow,
   SELECT_ORDER_SQL,
 } from '../orders/orders.repository.js';
-import type { Order } from '../orders/orders.schema.js';
-import type { CourierSheetQuery, OperatorOrder, OrderFilter } from './operator-orders.schema.js';
+import type { CourierSheetQuery, OrderFilter } from './operator-orders.schema.js';
 
 // Ids rise with time, so a date range is an id range, which every index of orders can serve in page order.
 const FROM_DATE_SQL = `orders.id >= (
@@ -46,28 +45,22 @@ function buildFilter(filter: OrderFilter, beforeId: number): { conditions: strin
   };
 }
 
-export function addOperatorFields(database: Database, order: Order): OperatorOrder {
-  const deletionRequest = database.findRow(
-    'SELECT 1 FROM users WHERE id = @userId AND deletion_requested_at IS NOT NULL',
-    {
-      userId: order.userId,
-    },
+export function isDeletionRequested(database: Database, userId: string | null): boolean {
+  return (
+    database.findRow('SELECT 1 FROM users WHERE id = @userId AND deletion_requested_at IS NOT NULL', {
+      userId,
+    }) !== undefined
   );
-  return {
-    ...order,
-    nextStatuses: ORDER_TRANSITIONS[order.status].operator,
-    isDeletionRequested: deletionRequest !== undefined,
-  };
 }
 
-export function listOperatorOrders(database: Database, query: OrderFilter & PageQuery): Page<OperatorOrder> {
+export function listOperatorOrders(database: Database, query: OrderFilter & PageQuery): Page<Order> {
   const { beforeId, limit } = getPageBounds(query);
   const { conditions, parameters } = buildFilter(query, beforeId);
   const rows = database.listRows<OrderRow>(
     `${SELECT_ORDER_SQL} WHERE ${conditions} ORDER BY orders.id DESC LIMIT @limit + 1`,
     { ...parameters, limit },
   );
-  return createPage(rows, limit, (row) => addOperatorFields(database, loadOrder(database, row)));
+  return createPage(rows, limit, (row) => loadOrder(database, row));
 }
 
 /** Returns the orders that have not ended, grouped by area. */

@@ -17,7 +17,7 @@ export const operatorOrderSchema = z
     isDeletionRequested: z.boolean().describe('The shopper asked to delete the account.'),
   })
   .meta({ id: 'OperatorOrder' });
-export type OperatorOrder = z.infer<typeof operatorOrderSchema>;
+export type OperatorOrderResponse = z.infer<typeof operatorOrderSchema>;
 
 const orderFilterSchema = z.object({
   q: createTextSchema(0, 60).default('').describe("An order number, or the recipient's phone."),

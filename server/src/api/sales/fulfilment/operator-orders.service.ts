@@ -4,26 +4,23 @@ import type { Database } from '#database/database.js';
 import { ApiError, createValidationError } from '#http/api-error.js';
 import type { FileResponse } from '#http/route.js';
 import type { StorageContext } from '#storage.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { changeOrderStatus } from '../order-status/order-status.service.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
 import { OPEN_STATUSES } from '../orders/order-transitions.js';
+import type { Order } from '../orders/order.js';
 import { findOrderById } from '../orders/orders.repository.js';
 import { getOrder } from '../orders/orders.service.js';
-import type { buildCourierSheet } from './courier-sheet.worker.js';
-import { addOperatorFields, updateOrderAddress } from './operator-orders.repository.js';
-import type {
-  BulkStatusResult,
-  BulkStatusUpdate,
-  CourierSheetQuery,
-  OperatorOrder,
-} from './operator-orders.schema.js';
+import type * as courierSheetExports from './courier-sheet.worker.js';
+import { updateOrderAddress } from './operator-orders.repository.js';
+import type { BulkStatusResult, BulkStatusUpdate, CourierSheetQuery } from './operator-orders.schema.js';
 
-const COURIER_SHEET_WORKER_URL = new URL('./courier-sheet.worker.js', import.meta.url);
-
-export function getOperatorOrder(database: Database, orderId: string): OperatorOrder {
-  return addOperatorFields(database, getOrder(database, orderId));
-}
+const courierSheetWorker: WorkerModule<typeof courierSheetExports> = {
+  url: new URL('./courier-sheet.worker.js', import.meta.url),
+  threadLifetime: 'temporary',
+};
+const runCourierSheetTask = defineWorkerTask(courierSheetWorker, 'buildCourierSheet');
 
 /** Each order has its own transaction, so one that its shopper just cancelled does not hold back the others. */
 export async function changeOrderStatuses(
@@ -44,24 +41,20 @@ export async function changeOrderStatuses(
 }
 
 /** The governorate stays, because it set the delivery charge. */
-export function correctOrderAddress(
-  database: Database,
-  orderId: string,
-  address: AddressFields,
-): OperatorOrder {
+export function correctOrderAddress(database: Database, orderId: string, address: AddressFields): Order {
   return database.runTransaction(() => {
-    const { number, status, userId, addressSnapshot } = getOrder(database, orderId);
+    const { number, status, userId, address: storedAddress } = getOrder(database, orderId);
     if (!OPEN_STATUSES.includes(status) || userId === null) {
       throw new ApiError(
         'invalid_state',
         `order ${number} has ended or is anonymised, so its address is final`,
       );
     }
-    if (address.governorate !== addressSnapshot.governorate) {
-      throw createValidationError('governorate', `must stay ${addressSnapshot.governorate}`);
+    if (address.governorate !== storedAddress.governorate) {
+      throw createValidationError('governorate', `must stay ${storedAddress.governorate}`);
     }
     updateOrderAddress(database, orderId, address);
-    return getOperatorOrder(database, orderId);
+    return getOrder(database, orderId);
   });
 }
 
@@ -71,11 +64,6 @@ export async function exportCourierSheet(
 ): Promise<FileResponse> {
   return {
     fileName: `courier-${formatBeirutDate(getTimestamp(clock))}.csv`,
-    content: await workerPools.runTask<typeof buildCourierSheet>(
-      COURIER_SHEET_WORKER_URL,
-      'buildCourierSheet',
-      query,
-      'temporary',
-    ),
+    content: await runCourierSheetTask(workerPools, query),
   };
 }

@@ -1,9 +1,10 @@
-import type { Settings } from '#api/accounts/settings/settings.schema.js';
 import { isolateLeftToRight } from '#bidi.js';
-import { formatCashAmount, formatUsd } from '#money.js';
+import { convertCentsToUsd, formatCashAmount, formatUsd } from '#money.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
-import type { Order, OrderLine } from '../orders/orders.schema.js';
+import { calculateCashDue, isOrderVoid, type Order } from '../orders/order.js';
+import { calculateLineCents } from '../totals/order-totals.js';
+import type { Invoice, InvoiceLine } from './invoice.js';
 
 // A run of Latin words and numbers, such as `iPhone 15 (128GB)` or `+961 3 123 456`.
 const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d .,/+-]*\))*/gi;
@@ -17,16 +18,20 @@ function isolateText(text: string): string {
     : text;
 }
 
-function formatLine(line: OrderLine): object {
+function formatCents(cents: number): string {
+  return formatUsd(convertCentsToUsd(cents));
+}
+
+function formatLine(line: InvoiceLine): object {
   return {
     titles: [line.title.en, line.title.ar].filter((title) => title !== '').map(isolateText),
     details: [line.storeName, ...Object.values(line.options), line.sku]
       .filter((detail) => detail !== '')
       .map(isolateText)
       .join(' · '),
-    quantity: String(line.qty),
-    unitPrice: formatUsd(line.unitPriceUsd),
-    amount: formatUsd(line.qty * line.unitPriceUsd),
+    quantity: String(line.quantity),
+    unitPrice: formatCents(line.unitPriceCents),
+    amount: formatCents(calculateLineCents(line)),
   };
 }
 
@@ -45,24 +50,24 @@ function formatRecipient(address: AddressFields): object {
 }
 
 /** Returns the JSON value that assets/invoice.typ reads. */
-export function buildInvoiceData(order: Order, settings: Settings): object {
+export function buildInvoiceData(invoice: Invoice, order: Order): object {
   return {
-    number: order.invoice.number,
+    number: invoice.number,
     orderNumber: order.number,
-    date: dateFormat.format(new Date(order.invoice.issuedAt)),
-    isVoid: order.invoice.isVoid,
+    date: dateFormat.format(new Date(invoice.issuedAt)),
+    isVoid: isOrderVoid(order),
     business: {
-      name: isolateText(settings.businessName),
-      lines: [...settings.businessAddress.split('\n'), settings.businessPhone]
+      name: isolateText(invoice.businessName),
+      lines: [...invoice.businessAddress.split('\n'), invoice.businessPhone]
         .filter((line) => line !== '')
         .map(isolateText),
-      registrationNumber: isolateText(settings.businessRegistrationNumber),
+      registrationNumber: isolateText(invoice.businessRegistrationNumber),
     },
-    recipient: order.userId === null ? null : formatRecipient(order.addressSnapshot),
-    lines: order.lines.map(formatLine),
-    subtotal: formatUsd(order.subtotalUsd),
-    delivery: formatUsd(order.deliveryUsd),
-    total: formatUsd(order.totalUsd),
-    cashDue: formatCashAmount(order.cashDue),
+    recipient: order.userId === null ? null : formatRecipient(order.address),
+    lines: invoice.lines.map(formatLine),
+    subtotal: formatCents(invoice.subtotalCents),
+    delivery: formatCents(invoice.deliveryCents),
+    total: formatCents(invoice.totalCents),
+    cashDue: formatCashAmount(calculateCashDue(invoice)),
   };
 }

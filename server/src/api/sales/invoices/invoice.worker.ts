@@ -3,10 +3,10 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import { getSettings } from '#api/accounts/settings/settings.repository.js';
 import type { Database } from '#database/database.js';
-import type { Order } from '../orders/orders.schema.js';
+import type { Order } from '../orders/order.js';
 import { buildInvoiceData } from './invoice-data.js';
+import { getOrderInvoice } from './invoices.repository.js';
 
 const ASSETS_DIRECTORY = fileURLToPath(new URL('../../../../assets/', import.meta.url));
 
@@ -21,7 +21,7 @@ const compiler = NodeCompiler.create({ workspace: ASSETS_DIRECTORY, fontArgs: [{
 export function renderInvoice(database: Database, order: Order): Uint8Array {
   try {
     // The data is JSON, never Typst source, so no text in an order can run as markup.
-    const invoice = JSON.stringify(buildInvoiceData(order, getSettings(database)));
+    const invoice = JSON.stringify(buildInvoiceData(getOrderInvoice(database, order.id), order));
     return compiler.pdf({ mainFilePath: path.join(ASSETS_DIRECTORY, 'invoice.typ'), inputs: { invoice } });
   } finally {
     // Typst memoises every layout, so its cache would grow with each invoice.

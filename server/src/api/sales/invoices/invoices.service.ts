@@ -1,10 +1,47 @@
+import type { Database } from '#database/database.js';
 import type { FileResponse } from '#http/route.js';
 import type { AuthenticatedUser } from '#roles.js';
 import type { StorageContext } from '#storage.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
+import type { Order } from '../orders/order.js';
 import { getOrder, getUserOrder } from '../orders/orders.service.js';
-import type { renderInvoice } from './invoice.worker.js';
+import type { OrderTotals } from '../totals/order-totals.js';
+import type { BusinessDetails, InvoiceLine } from './invoice.js';
+import type * as invoiceExports from './invoice.worker.js';
+import { insertInvoice } from './invoices.repository.js';
 
-const WORKER_URL = new URL('./invoice.worker.js', import.meta.url);
+const invoiceWorker: WorkerModule<typeof invoiceExports> = {
+  url: new URL('./invoice.worker.js', import.meta.url),
+  threadLifetime: 'permanent',
+};
+const runRenderingTask = defineWorkerTask(invoiceWorker, 'renderInvoice');
+
+interface InvoicedOrder extends OrderTotals, Pick<Order, 'id' | 'lbpPerUsd' | 'createdAt'> {
+  lines: InvoiceLine[];
+}
+
+/** Commits with the order, so invoice numbers have no gaps. */
+export function issueInvoice(
+  database: Database,
+  { id, createdAt, lines, ...amounts }: InvoicedOrder,
+  business: BusinessDetails,
+): void {
+  database.assertInTransaction();
+  insertInvoice(database, {
+    ...business,
+    ...amounts,
+    orderId: id,
+    issuedAt: createdAt,
+    lines: lines.map(({ title, storeName, options, sku, quantity, unitPriceCents }) => ({
+      title,
+      storeName,
+      options,
+      sku,
+      quantity,
+      unitPriceCents,
+    })),
+  });
+}
 
 /** The PDF is never stored, so it always shows a void or anonymised order as such. */
 export async function getInvoicePdf(
@@ -14,6 +51,6 @@ export async function getInvoicePdf(
 ): Promise<FileResponse> {
   const order =
     user.role === 'operator' ? getOrder(database, orderId) : getUserOrder(database, user.id, orderId);
-  const pdf = await workerPools.runTask<typeof renderInvoice>(WORKER_URL, 'renderInvoice', order);
+  const pdf = await runRenderingTask(workerPools, order);
   return { fileName: `${order.invoice.number}.pdf`, content: Buffer.from(pdf) };
 }

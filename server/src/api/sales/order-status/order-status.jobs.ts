@@ -13,7 +13,7 @@ export const sendDeliverySmsJob: JobDefinition<{ orderId: string }> = {
     // After a gateway outage, the parcel may already have been delivered.
     if (order.status === 'out_for_delivery' && order.userId !== null) {
       const { locale } = getUser(database, order.userId);
-      await smsSender.sendSms(order.addressSnapshot.phone, createDeliverySms(locale, order));
+      await smsSender.sendSms(order.address.phone, createDeliverySms(locale, order));
     }
   },
 };

@@ -2,7 +2,8 @@ import type { NotificationContent } from '#api/platform/notifications/notificati
 import { isolateLeftToRight } from '#bidi.js';
 import { formatCashAmount } from '#money.js';
 import type { Locale, LocalizedText } from '#text/localized-text.js';
-import type { Order, OrderStatus } from '../orders/orders.schema.js';
+import { calculateCashDue, type Order } from '../orders/order.js';
+import type { OrderStatus } from '../orders/orders.schema.js';
 
 const TITLES: Record<OrderStatus, LocalizedText> = {
   placed: { en: 'Order placed', ar: 'استلمنا طلبك' },
@@ -44,8 +45,9 @@ function createArabicBodies(number: string, cash: string): Record<OrderStatus, s
   };
 }
 
-export function createOrderStatusMessage({ number, status, cashDue }: Order): NotificationContent {
-  const cash = formatCashAmount(cashDue);
+export function createOrderStatusMessage(order: Order): NotificationContent {
+  const { number, status } = order;
+  const cash = formatCashAmount(calculateCashDue(order));
   return {
     title: TITLES[status],
     body: {
@@ -56,8 +58,9 @@ export function createOrderStatusMessage({ number, status, cashDue }: Order): No
 }
 
 /** The number and amount have their own lines in Arabic, because basic phones do not render bidi isolates. */
-export function createDeliverySms(locale: Locale, { number, cashDue }: Order): string {
-  const cash = formatCashAmount(cashDue);
+export function createDeliverySms(locale: Locale, order: Order): string {
+  const { number } = order;
+  const cash = formatCashAmount(calculateCashDue(order));
   return {
     ar: `وصلت: طلبك مع عامل التوصيل. جهّز المبلغ:\n${cash}\n${number}`,
     en: `Wislet: order ${number} is out for delivery. Have ${cash} ready.`,

@@ -1,10 +1,10 @@
 import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import type { Database } from '#database/database.js';
-import { convertCentsToUsd, convertUsdToCents } from '#money.js';
-import type { CartLine } from '../cart/cart.schema.js';
-import type { OrderLine } from './orders.schema.js';
+import type { LineItem } from '../cart/cart.js';
+import type { OrderLine } from './order.js';
 
 interface OrderLineRow extends VariantSummaryRow {
+  id: number;
   storeId: number;
   storeName: string;
   quantity: number;
@@ -12,7 +12,7 @@ interface OrderLineRow extends VariantSummaryRow {
   weightGrams: number;
 }
 
-export function insertOrderLine(database: Database, orderId: string, position: number, line: CartLine): void {
+export function insertOrderLine(database: Database, orderId: string, position: number, line: LineItem): void {
   database.insertRow(
     `INSERT INTO order_lines (order_id, position, variant_id, product_id, store_id, quantity, unit_price_cents,
        weight_grams, store_name, title_en, title_ar, options, sku, image_url)
@@ -22,7 +22,6 @@ export function insertOrderLine(database: Database, orderId: string, position: n
       ...line,
       orderId,
       position,
-      unitPriceCents: convertUsdToCents(line.unitPriceUsd),
       titleEn: line.title.en,
       titleAr: line.title.ar,
       options: JSON.stringify(line.options),
@@ -32,18 +31,19 @@ export function insertOrderLine(database: Database, orderId: string, position: n
 
 export function listOrderLines(database: Database, orderId: string): OrderLine[] {
   const rows = database.listRows<OrderLineRow>(
-    `SELECT variant_id AS variantId, product_id AS productId, store_id AS storeId, store_name AS storeName,
+    `SELECT id, variant_id AS variantId, product_id AS productId, store_id AS storeId, store_name AS storeName,
        title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, quantity,
        unit_price_cents AS unitPriceCents, weight_grams AS weightGrams
      FROM order_lines WHERE order_id = @orderId ORDER BY position`,
     { orderId },
   );
   return rows.map((row) => ({
+    id: String(row.id),
     ...mapVariantSummaryRow(row),
     storeId: String(row.storeId),
     storeName: row.storeName,
-    qty: row.quantity,
-    unitPriceUsd: convertCentsToUsd(row.unitPriceCents),
+    quantity: row.quantity,
+    unitPriceCents: row.unitPriceCents,
     weightGrams: row.weightGrams,
   }));
 }

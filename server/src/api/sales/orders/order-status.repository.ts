@@ -1,7 +1,12 @@
 import type { Database } from '#database/database.js';
-import type { OrderStatus, OrderStatusChange } from './orders.schema.js';
+import type { OrderStatusChange } from './orders.schema.js';
 
-export function insertStatusChange(database: Database, orderId: string, change: OrderStatusChange): void {
+export function recordStatusChange(database: Database, orderId: string, change: OrderStatusChange): void {
+  database.assertInTransaction();
+  database.runStatement('UPDATE orders SET status = @status WHERE id = @orderId AND status <> @status', {
+    orderId,
+    ...change,
+  });
   database.insertRow(
     'INSERT INTO order_status_changes (order_id, status, reason, created_at) VALUES (@orderId, @status, @reason, @at)',
     { orderId, ...change },
@@ -13,10 +18,6 @@ export function listStatusChanges(database: Database, orderId: string): OrderSta
     'SELECT status, created_at AS at, reason FROM order_status_changes WHERE order_id = @orderId ORDER BY id',
     { orderId },
   );
-}
-
-export function updateOrderStatus(database: Database, orderId: string, status: OrderStatus): void {
-  database.runStatement('UPDATE orders SET status = @status WHERE id = @orderId', { orderId, status });
 }
 
 export function countPlacedOrders(database: Database, userId: string): number {

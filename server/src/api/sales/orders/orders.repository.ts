@@ -1,22 +1,21 @@
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { formatNullableId, joinConditions } from '#database/sql.js';
-import { calculateCashAmount, convertCentsToUsd } from '#money.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
-import type { ArrivalWindow } from '../delivery/delivery.schema.js';
+import type { DeliveryPricing, OrderTotals } from '../totals/order-totals.js';
 import { listOrderLines } from './order-lines.repository.js';
 import { formatInvoiceNumber, formatOrderNumber } from './order-numbers.js';
 import { listStatusChanges } from './order-status.repository.js';
-import { OPEN_STATUSES, VOID_STATUSES } from './order-transitions.js';
-import type { Order, OrderListQuery, OrderStatus } from './orders.schema.js';
+import { OPEN_STATUSES } from './order-transitions.js';
+import type { Order } from './order.js';
+import type { OrderListQuery, OrderStatus } from './orders.schema.js';
 
-export interface OrderRow extends AddressFields {
+export interface OrderRow extends AddressFields, OrderTotals {
   id: number;
   userId: number | null;
   status: OrderStatus;
-  subtotalCents: number;
-  deliveryCents: number;
-  totalCents: number;
+  baseCents: number | null;
+  perKgCents: number | null;
   lbpPerUsd: number | null;
   earliestAt: string | null;
   latestAt: string | null;
@@ -25,21 +24,17 @@ export interface OrderRow extends AddressFields {
   invoiceIssuedAt: string;
 }
 
-interface NewOrder {
+interface NewOrder extends OrderTotals, Pick<Order, 'address' | 'lbpPerUsd' | 'arrivalWindow' | 'createdAt'> {
   userId: string;
   idempotencyKey: string;
   requestFingerprint: string;
-  address: AddressFields;
-  subtotalCents: number;
-  deliveryCents: number;
-  lbpPerUsd: number | null;
-  arrivalWindow: ArrivalWindow | null;
-  createdAt: string;
+  deliveryPricing: DeliveryPricing;
 }
 
 export const SELECT_ORDER_SQL = `
-  SELECT orders.id, orders.user_id AS userId, orders.status, subtotal_cents AS subtotalCents,
-    delivery_cents AS deliveryCents, total_cents AS totalCents, lbp_per_usd AS lbpPerUsd,
+  SELECT orders.id, orders.user_id AS userId, orders.status, orders.subtotal_cents AS subtotalCents,
+    orders.delivery_cents AS deliveryCents, orders.total_cents AS totalCents, orders.lbp_per_usd AS lbpPerUsd,
+    delivery_base_cents AS baseCents, delivery_per_kg_cents AS perKgCents,
     earliest_arrival_at AS earliestAt, latest_arrival_at AS latestAt, orders.created_at AS createdAt,
     recipient_name AS recipientName, governorate, city, street, building, floor, landmark, orders.phone,
     invoices.id AS invoiceSequence, issued_at AS invoiceIssuedAt
@@ -49,29 +44,23 @@ export const ORDER_IS_OPEN_SQL = `orders.status IN (${OPEN_STATUSES.map((status)
 
 export function loadOrder(database: Database, row: OrderRow): Order {
   const id = String(row.id);
-  const { recipientName, governorate, city, street, building, floor, landmark, phone, earliestAt, latestAt } =
-    row;
+  const { recipientName, governorate, city, street, building, floor, landmark, phone } = row;
+  const { baseCents, perKgCents, earliestAt, latestAt } = row;
   return {
     id,
     userId: formatNullableId(row.userId),
     number: formatOrderNumber(row.id),
     status: row.status,
     statusHistory: listStatusChanges(database, id),
-    addressSnapshot: { recipientName, governorate, city, street, building, floor, landmark, phone },
+    address: { recipientName, governorate, city, street, building, floor, landmark, phone },
     lines: listOrderLines(database, id),
-    subtotalUsd: convertCentsToUsd(row.subtotalCents),
-    deliveryUsd: convertCentsToUsd(row.deliveryCents),
-    totalUsd: convertCentsToUsd(row.totalCents),
-    paymentMethod: 'cod',
+    subtotalCents: row.subtotalCents,
+    deliveryCents: row.deliveryCents,
+    totalCents: row.totalCents,
+    deliveryPricing: baseCents === null || perKgCents === null ? null : { baseCents, perKgCents },
     lbpPerUsd: row.lbpPerUsd,
-    cashDue: calculateCashAmount(row.totalCents, row.lbpPerUsd),
     arrivalWindow: earliestAt === null || latestAt === null ? null : { earliestAt, latestAt },
-    invoice: {
-      number: formatInvoiceNumber(row.invoiceSequence),
-      issuedAt: row.invoiceIssuedAt,
-      pdfUrl: `/orders/${id}/invoice`,
-      isVoid: VOID_STATUSES.includes(row.status),
-    },
+    invoice: { number: formatInvoiceNumber(row.invoiceSequence), issuedAt: row.invoiceIssuedAt },
     createdAt: row.createdAt,
   };
 }
@@ -106,22 +95,23 @@ export function findIdempotentRequest(
   );
 }
 
-export function insertOrderWithInvoice(
+export function insertOrder(
   database: Database,
-  { address, arrivalWindow, ...order }: NewOrder,
+  { address, arrivalWindow, deliveryPricing, ...order }: NewOrder,
 ): string {
-  const orderId = database.insertRow(
+  return database.insertRow(
     `INSERT INTO orders (user_id, idempotency_key, request_fingerprint, status, subtotal_cents, delivery_cents,
-       total_cents, lbp_per_usd, earliest_arrival_at, latest_arrival_at, created_at, recipient_name, governorate,
-       city, street, building, floor, landmark, phone)
+       total_cents, delivery_base_cents, delivery_per_kg_cents, lbp_per_usd, earliest_arrival_at, latest_arrival_at,
+       created_at, recipient_name, governorate, city, street, building, floor, landmark, phone)
      VALUES (@userId, @idempotencyKey, @requestFingerprint, 'placed', @subtotalCents, @deliveryCents,
-       @subtotalCents + @deliveryCents, @lbpPerUsd, @earliestAt, @latestAt, @createdAt, @recipientName, @governorate,
-       @city, @street, @building, @floor, @landmark, @phone)`,
-    { ...address, ...order, earliestAt: arrivalWindow?.earliestAt, latestAt: arrivalWindow?.latestAt },
+       @totalCents, @baseCents, @perKgCents, @lbpPerUsd, @earliestAt, @latestAt,
+       @createdAt, @recipientName, @governorate, @city, @street, @building, @floor, @landmark, @phone)`,
+    {
+      ...deliveryPricing,
+      ...address,
+      ...order,
+      earliestAt: arrivalWindow?.earliestAt,
+      latestAt: arrivalWindow?.latestAt,
+    },
   );
-  database.insertRow('INSERT INTO invoices (order_id, issued_at) VALUES (@orderId, @issuedAt)', {
-    orderId,
-    issuedAt: order.createdAt,
-  });
-  return orderId;
 }

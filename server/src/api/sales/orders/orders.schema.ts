@@ -30,7 +30,7 @@ const orderLineSchema = z
     weightGrams: z.int(),
   })
   .meta({ id: 'OrderLine' });
-export type OrderLine = z.infer<typeof orderLineSchema>;
+export type OrderLineResponse = z.infer<typeof orderLineSchema>;
 
 const statusChangeSchema = z
   .object({ status: orderStatusSchema, at: timestampSchema, reason: z.string().nullable() })
@@ -62,7 +62,7 @@ export const orderSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'Order' });
-export type Order = z.infer<typeof orderSchema>;
+export type OrderResponse = z.infer<typeof orderSchema>;
 
 export const idempotencyKeySchema = z.string().min(1).max(200);
 

@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import { requireFound } from '#http/api-error.js';
+import type { Order } from './order.js';
 import { findOrderById } from './orders.repository.js';
-import type { Order } from './orders.schema.js';
 
 export function getOrder(database: Database, orderId: string): Order {
   return requireFound(findOrderById(database, orderId), `order ${orderId}`);

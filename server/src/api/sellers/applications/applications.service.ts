@@ -67,11 +67,13 @@ function getUndecidedApplication(database: Database, applicationId: string): Sel
 }
 
 export function startApplicationReview(database: Database, applicationId: string): SellerApplication {
-  updateApplicationReview(database, {
-    ...getUndecidedApplication(database, applicationId),
-    status: 'under_review',
+  return database.runTransaction(() => {
+    updateApplicationReview(database, {
+      ...getUndecidedApplication(database, applicationId),
+      status: 'under_review',
+    });
+    return getApplication(database, applicationId);
   });
-  return getApplication(database, applicationId);
 }
 
 function recordDecision(

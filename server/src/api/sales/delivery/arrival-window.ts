@@ -1,20 +1,8 @@
 import type { Store } from '#api/catalog/stores/stores.schema.js';
 import { type Clock, DAY_MS, getTimestamp } from '#clock.js';
-import { convertUsdToCents } from '#money.js';
-import type { ArrivalWindow, DeliveryRate } from './delivery.schema.js';
+import type { ArrivalWindow } from './delivery.schema.js';
 
-export const DEFAULT_WEIGHT_GRAMS = 500;
-const GRAMS_PER_KG = 1000;
-
-type LeadTime = Pick<Store, 'minLeadTimeDays' | 'maxLeadTimeDays'>;
-
-/** The only rounding in an order's total: half up, on an integer product. */
-export function calculateDeliveryCents(rate: DeliveryRate, weightGrams: number): number {
-  return (
-    convertUsdToCents(rate.baseUsd) +
-    Math.round((convertUsdToCents(rate.perKgUsd) * weightGrams) / GRAMS_PER_KG)
-  );
-}
+export type LeadTime = Pick<Store, 'minLeadTimeDays' | 'maxLeadTimeDays'>;
 
 /** Returns the slowest store's window, or null if any store's lead time is unknown. */
 export function calculateArrivalWindow(clock: Clock, leadTimes: LeadTime[]): ArrivalWindow | null {

@@ -1,0 +1,40 @@
+import type { VariantSummary } from '#api/catalog/products/variant-summary.js';
+import type { LeadTime } from '../delivery/arrival-window.js';
+import type { ArrivalWindow } from '../delivery/delivery.schema.js';
+import type { PricedLine } from '../totals/order-totals.js';
+
+/** What a cart line and an order line share. */
+export interface LineItem extends VariantSummary, PricedLine {
+  storeId: string;
+  storeName: string;
+}
+
+/** unitPriceCents is the variant's current price. */
+export interface CartLine extends LineItem {
+  id: string;
+  /** The price that the shopper last accepted. */
+  addedPriceCents: number;
+  stock: number;
+  isListed: boolean;
+  leadTime: LeadTime;
+  addedAt: string;
+}
+
+/** The subtotal, weight and window leave out the lines that are not listed. */
+export interface Cart {
+  lines: CartLine[];
+  subtotalCents: number;
+  weightGrams: number;
+  arrivalWindow: ArrivalWindow | null;
+}
+
+/** Returns why line cannot be ordered, or null if it can. */
+export function findLineIssue(line: CartLine): 'unavailable' | 'insufficient_stock' | 'price_changed' | null {
+  if (!line.isListed) {
+    return 'unavailable';
+  }
+  if (line.quantity > line.stock) {
+    return 'insufficient_stock';
+  }
+  return line.unitPriceCents === line.addedPriceCents ? null : 'price_changed';
+}
