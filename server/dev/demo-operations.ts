@@ -12,7 +12,7 @@ import { type OrderStatus, orderStatusSchema } from '#api/sales/orders/orders.sc
 import { calculateOrderTotals } from '#api/sales/totals/order-totals.js';
 import { submitApplication } from '#api/sellers/applications/applications.service.js';
 import { requireFound } from '#http/api-error.js';
-import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
+import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
 
 const DEMO_PHONE = '+9613000000';
 
@@ -85,7 +85,7 @@ function advanceDemoOrder(context: DemoContext, orderId: string, demoOrder: Demo
   );
   let expectedStatus: OrderStatus = 'placed';
   for (const [index, status] of statuses.entries()) {
-    const changeContext = rewindClock(
+    const changeContext = createPastContext(
       context,
       demoOrder.ageHours * (1 - (index + 1) / (statuses.length + 1)),
     );
@@ -94,17 +94,17 @@ function advanceDemoOrder(context: DemoContext, orderId: string, demoOrder: Demo
   }
 }
 
-/** Creates what waits for an operator: orders, a support ticket and a seller application. */
+/** Fills the operator's queues: orders, a support ticket and a seller application. */
 export function createDemoOperations(context: DemoContext): void {
   for (const demoOrder of ORDERS) {
-    const order = placeDemoOrder(rewindClock(context, demoOrder.ageHours), demoOrder);
+    const order = placeDemoOrder(createPastContext(context, demoOrder.ageHours), demoOrder);
     advanceDemoOrder(context, order.id, demoOrder);
     if (demoOrder.ticketMessage !== undefined) {
       const ticket = { orderId: order.id, message: demoOrder.ticketMessage, photos: [] };
-      createTicket(rewindClock(context, 5), context.shopperIds[demoOrder.shopper], ticket);
+      createTicket(createPastContext(context, 5), context.shopperIds[demoOrder.shopper], ticket);
     }
   }
-  submitApplication(rewindClock(context, 26), context.shopperIds.balcony, {
+  submitApplication(createPastContext(context, 26), context.shopperIds.balcony, {
     businessName: 'مشتل البلكونة',
     category: 'home',
     governorate: 'north',

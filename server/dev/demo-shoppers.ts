@@ -42,6 +42,6 @@ export function getDemoProduct({ database, productIdsByHandle }: DemoContext, ha
 }
 
 /** Returns a context whose clock is hourCount hours behind, for creating records in the past. */
-export function rewindClock(context: DemoContext, hourCount: number): DemoContext {
+export function createPastContext(context: DemoContext, hourCount: number): DemoContext {
   return { ...context, clock: { getTimeMs: () => context.clock.getTimeMs() - hourCount * HOUR_MS } };
 }

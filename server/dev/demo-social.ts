@@ -3,7 +3,7 @@ import { createPost, likePost } from '#api/community/posts/posts.service.js';
 import { followShopper } from '#api/community/profiles/profiles.service.js';
 import { followStore } from '#api/discovery/store-follows/store-follows.service.js';
 import { createCollection, saveWishlistItem } from '#api/discovery/wishlist/wishlist.service.js';
-import { type DemoContext, type DemoShopperKey, getDemoProduct, rewindClock } from './demo-shoppers.js';
+import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
 
 interface DemoPost {
   author: DemoShopperKey;
@@ -105,12 +105,12 @@ export function createDemoPosts(context: DemoContext): void {
   const { database, shopperIds } = context;
   for (const { author, productHandle, ageHours, caption, likers, comments } of POSTS) {
     const product = getDemoProduct(context, productHandle);
-    const post = createPost(rewindClock(context, ageHours), shopperIds[author], {
+    const post = createPost(createPastContext(context, ageHours), shopperIds[author], {
       productId: product.id,
       caption,
       photoUrl: null,
     });
-    const reactionContext = rewindClock(context, ageHours - 1);
+    const reactionContext = createPastContext(context, ageHours - 1);
     for (const liker of likers) {
       likePost(reactionContext, shopperIds[liker], post.id);
       followShopper(reactionContext, shopperIds[liker], post.authorId);

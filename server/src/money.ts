@@ -17,7 +17,7 @@ export function convertCentsToUsd(cents: number | null): number | null {
   return cents === null ? null : cents / CENTS_PER_USD;
 }
 
-/** US coins do not circulate in Lebanon, so the cents are paid in pounds, rounded down to a banknote. */
+/** US coins do not circulate in Lebanon, so the cents convert to LBP, rounded down to SMALLEST_LBP_NOTE. */
 export function calculateCashAmount(totalCents: number, lbpPerUsd: number | null): CashAmount {
   if (lbpPerUsd === null) {
     return { usd: convertCentsToUsd(totalCents), lbp: 0 };

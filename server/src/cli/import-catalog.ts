@@ -7,7 +7,7 @@ import {
 } from '#api/catalog/imports/catalog-import.schema.js';
 import { copyLocalImages } from '#api/catalog/imports/local-images.service.js';
 import { parseCatalog } from '#api/catalog/imports/parsing/parse-catalog.js';
-import { forecastChanges, NO_CHANGES } from '#api/catalog/imports/product-plan.js';
+import { calculateImportChanges, NO_CHANGES } from '#api/catalog/imports/product-plan.js';
 import { writeProducts } from '#api/catalog/imports/import-batches.service.js';
 import { assertCategoryExists } from '#api/catalog/categories/categories.service.js';
 import { findOrCreateStore } from '#api/catalog/stores/stores.service.js';
@@ -60,7 +60,7 @@ export async function importCatalog(
   const { products, report } = parseCatalog(database, { content, options, allowsImagePaths: true });
 
   if (flags.dryRun) {
-    console.log(formatImportReport(report, forecastChanges(database, products, options)));
+    console.log(formatImportReport(report, calculateImportChanges(database, products, options)));
     console.log('Dry run: nothing was written.');
     return;
   }

@@ -3,7 +3,7 @@ import { rankReadings, type Reading } from './reading.js';
 import { createLazyGetter, readVocabularyFile } from './vocabulary-files.js';
 import { splitQuantity } from './words.js';
 
-// Above 0, so that a word that the dictionary has as it is typed always wins.
+// Above 0, so that an exact dictionary match always has the lowest cost.
 const MIN_COST = 0.01;
 const MAX_COST = 0.9;
 const ARABIZI_PATTERN = /^(?=.*[a-z])(?!.*\d{3})[a-z2356789]{2,20}$/;

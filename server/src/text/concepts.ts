@@ -30,7 +30,7 @@ export interface Concept {
   /** Concept ids and English words whose presence in a sentence answers a question about this concept. */
   evidence: string[];
   /** Concepts that a question about this one may name without changing its topic: `water` in "does it leak water?". */
-  companionIds: string[];
+  impliedConceptIds: string[];
 }
 
 function parseConceptKind(section: string): ConceptKind {
@@ -47,7 +47,7 @@ export function loadConcepts(directoryNames: string[]): Map<string, Concept> {
   const links: { concept: Concept; broaderId: string }[] = [];
 
   for (const { section, columns } of directoryNames.flatMap(readVocabularyDirectory)) {
-    const [en = [], ar = [], fr = [], broaderIds = [], evidence = [], companionIds = []] = columns;
+    const [en = [], ar = [], fr = [], broaderIds = [], evidence = [], impliedConceptIds = []] = columns;
     const [id = ''] = en;
     const kind = parseConceptKind(section);
     const concept: Concept = conceptsById.get(id) ?? {
@@ -57,14 +57,14 @@ export function loadConcepts(directoryNames: string[]): Map<string, Concept> {
       broaderConcepts: [],
       narrowerConcepts: [],
       evidence: [],
-      companionIds: [],
+      impliedConceptIds: [],
     };
     concept.kind = kind;
     concept.names.en.push(...en);
     concept.names.ar.push(...ar);
     concept.names.fr.push(...fr);
     concept.evidence.push(...evidence);
-    concept.companionIds.push(...companionIds);
+    concept.impliedConceptIds.push(...impliedConceptIds);
     conceptsById.set(id, concept);
     links.push(...broaderIds.map((broaderId) => ({ concept, broaderId })));
   }

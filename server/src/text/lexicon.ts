@@ -18,7 +18,7 @@ export interface NameMatch extends ConceptName {
 
 const MAX_EXTRA_COST = 0.45;
 
-/** readings are sorted by cost. A longer name must not win through a remote reading of one of its words. */
+/** readings are sorted by cost. A high-cost reading of one word must not make a longer name match. */
 function findLikelyReading(readings: Reading[], word: string): Reading | undefined {
   const maxCost = (readings[0]?.cost ?? 0) + MAX_EXTRA_COST;
   return readings.find((reading) => reading.word === word && reading.cost <= maxCost);

@@ -1,4 +1,4 @@
-/** A known word that a typed word may stand for. cost is 0 for the same word and about 1 for a remote guess. */
+/** A known word that a typed word may stand for. cost is 0 for the same word and about 1 for the least likely match. */
 export interface Reading {
   word: string;
   cost: number;

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MediaStore } from '#api/platform/media/media-store.js';
+import { mapOrder } from '#api/sales/orders/orders.mapper.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { createProgram } from '#cli/program.js';
 import { MINUTE_MS } from '#clock.js';
@@ -45,7 +46,7 @@ describe('create-backup', () => {
     await createBackup();
 
     const { database, mediaStore } = await restoreBackup();
-    expect(getOrder(database, order.id)).toEqual(order);
+    expect(mapOrder(getOrder(database, order.id))).toEqual(order);
     expect(await mediaStore.readImage(photoUrl, 'large')).toEqual((await server.guest.get(photoUrl)).body);
   });
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import type { Product } from '#api/catalog/products/products.schema.js';
 import { createTestProduct, createTestStore } from '../support/catalog.js';
-import { createTestProducts, listAllIds, withdrawProduct } from '../support/listings.js';
+import { createTestProducts, listAllIds, deactivateProduct } from '../support/listings.js';
 import { placeTestOrder } from '../support/orders.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createShopper, type TestUser } from '../support/users.js';
@@ -89,7 +89,7 @@ it('omits a product that is withdrawn after the first page', async () => {
   const [, secondId, thirdId] = await listAllIds(server.guest, '/feed');
   const { body: firstPage } = await server.guest.get('/feed?limit=1');
 
-  withdrawProduct(server, secondId);
+  deactivateProduct(server, secondId);
 
   const { body } = await server.guest.get('/feed').query({ cursor: firstPage.nextCursor });
   expect(body.items).toMatchObject([{ id: thirdId }]);

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createTestProduct, createTestStore } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
-import { withdrawProduct } from '../support/listings.js';
+import { deactivateProduct } from '../support/listings.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 
@@ -35,7 +35,7 @@ it('explains on a 404 page that a withdrawn product is unavailable', async () =>
   const server = await createTestServer();
   const { id } = createTestProduct(server);
 
-  withdrawProduct(server, id);
+  deactivateProduct(server, id);
 
   await server.guest.get(`/share/products/${id}`).expect(404, /<h1>.*no longer available/);
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createTestProduct, createTestStore, createTestVariant } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
-import { createTestProducts, withdrawProduct } from '../support/listings.js';
+import { createTestProducts, deactivateProduct } from '../support/listings.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator, createShopper } from '../support/users.js';
@@ -50,7 +50,7 @@ it('keeps an item in its collection when it is saved again without one', async (
 it('moves and lists an item whose product is withdrawn', async () => {
   const { server, shopper, product, getWishlist } = await saveProductToSummer();
   const collectionId = (await getWishlist()).collections[0].id;
-  withdrawProduct(server, product.id);
+  deactivateProduct(server, product.id);
 
   await shopper.put(`/wishlist/items/${product.id}`).send({ collectionId }).expect(204);
 

@@ -9,7 +9,7 @@ export function createTestProducts(server: TestServer, productCount: number, fie
   );
 }
 
-export function withdrawProduct({ context: { database } }: TestServer, productId: string) {
+export function deactivateProduct({ context: { database } }: TestServer, productId: string) {
   database.runStatement('UPDATE products SET active = 0 WHERE id = @productId', { productId });
   database.runTransaction(() => publishProductChange(database, productId));
 }

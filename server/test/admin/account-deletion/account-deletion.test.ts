@@ -82,7 +82,7 @@ it("keeps only an open order's address, and lists the deletion as pending", asyn
   await shopper.delete('/me');
   await runJobsAfter(server, DAY_MS);
 
-  expect(reloadOrder().addressSnapshot.street).toBe(TEST_ADDRESS.street);
+  expect(reloadOrder().address.street).toBe(TEST_ADDRESS.street);
   expect(server.context.database.listRows('SELECT * FROM addresses')).toEqual([]);
   expect(await listAllItems(createOperator(server), '/operator/pending-deletions')).toMatchObject([
     { id: shopper.id, openOrders: [{ number: order.number }] },
@@ -102,7 +102,7 @@ it('anonymises an open order within an hour of its end', async () => {
 
   expect(reloadOrder()).toMatchObject({
     userId: null,
-    addressSnapshot: { street: '', governorate: 'beirut' },
+    address: { street: '', governorate: 'beirut' },
   });
   expect(await listAllItems(createOperator(server), '/operator/pending-deletions')).toEqual([]);
 });
@@ -115,7 +115,7 @@ it('anonymises an order that is still open on day 23', async () => {
   expect(reloadOrder().userId).toBe(shopper.id);
 
   await runJobsAfter(server, 1);
-  expect(reloadOrder()).toMatchObject({ userId: null, addressSnapshot: { phone: '' } });
+  expect(reloadOrder()).toMatchObject({ userId: null, address: { phone: '' } });
 });
 
 it("lets an operator delete an account on the shopper's behalf", async () => {

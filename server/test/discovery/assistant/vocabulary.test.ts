@@ -9,12 +9,12 @@ function listContentConceptIds(text: string): string[] {
     .flatMap((term) => term.concepts.map((concept) => concept.id));
 }
 
-it('has a concept for each companion id', () => {
+it('has a concept for each implied concept id', () => {
   const { conceptsById } = getAssistantLexicon();
 
-  const companionIds = [...conceptsById.values()].flatMap((concept) => concept.companionIds);
+  const impliedConceptIds = [...conceptsById.values()].flatMap((concept) => concept.impliedConceptIds);
 
-  expect(companionIds.filter((id) => !conceptsById.has(id))).toEqual([]);
+  expect(impliedConceptIds.filter((id) => !conceptsById.has(id))).toEqual([]);
 });
 
 // A new name can hide an older one that is spelt or pronounced like it.

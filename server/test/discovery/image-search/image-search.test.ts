@@ -9,7 +9,7 @@ import { copyProductImage } from '#api/catalog/product-images/product-images.ser
 import { readDemoImage } from '../../../dev/demo-images.js';
 import { createTestProduct } from '../../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../../support/images.js';
-import { listAllIds, withdrawProduct } from '../../support/listings.js';
+import { listAllIds, deactivateProduct } from '../../support/listings.js';
 import { createTestServer, type TestServer } from '../../support/test-server.js';
 import { createOperator } from '../../support/users.js';
 
@@ -98,7 +98,7 @@ it('indexes and searches in worker threads', async () => {
 it('omits a withdrawn product', async () => {
   const { server, handbagId } = await createCatalog();
 
-  withdrawProduct(server, handbagId);
+  deactivateProduct(server, handbagId);
 
   expect(await searchProductIds(server, handbag)).not.toContain(handbagId);
 });

@@ -16,7 +16,7 @@ function eraseAccount(
 ): void {
   const { database, clock } = context;
   const remainingMs = Date.parse(deadlineAt) - clock.getTimeMs();
-  // The courier needs an open order's address, so it stays until the order ends or the deadline passes.
+  // An open order keeps its address for delivery, until it reaches a final status or deadlineAt passes.
   const retainedOrderIds = remainingMs > 0 ? openOrders.map((order) => order.id) : [];
   const mediaUrls = listOwnedMediaUrls(database, userId);
 

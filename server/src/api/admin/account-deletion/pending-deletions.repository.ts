@@ -5,7 +5,7 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
 import type { PendingDeletion } from './account-deletion.schema.js';
 
-// Backups are kept 7 days, so nothing outlives day 30.
+// With the 7-day backup retention, this meets the 30-day erasure limit.
 const ERASURE_DEADLINE_MS = 23 * DAY_MS;
 
 interface DeletionRow {

@@ -2,7 +2,7 @@ import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
 import type { CatalogImport, ImportOptions } from './catalog-import.schema.js';
 import { parseCatalog } from './parsing/parse-catalog.js';
-import { forecastChanges } from './product-plan.js';
+import { calculateImportChanges } from './product-plan.js';
 import { writeStagedProducts } from './staged-products.js';
 
 interface StagingRequest {
@@ -21,7 +21,11 @@ export async function stageCatalog(
   try {
     const { products, report } = parseCatalog(database, { content, options, allowsImagePaths: false });
     await writeStagedProducts(stagingDirectory, products);
-    return { report, changes: forecastChanges(database, products, options), totalCount: products.length };
+    return {
+      report,
+      changes: calculateImportChanges(database, products, options),
+      totalCount: products.length,
+    };
   } catch (error) {
     if (error instanceof ApiError) {
       return { fileError: error.message };

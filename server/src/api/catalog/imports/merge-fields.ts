@@ -43,7 +43,7 @@ function mergeAttributes(storedAttributes: ProductAttribute[], product: Imported
   return attributes;
 }
 
-/** `active` is the operator's switch: an import withdraws a product by deactivating its variants. */
+/** Only an operator changes `active`. An import unlists a product by deactivating its variants. */
 export function mergeProductFields(
   stored: ProductFields | undefined,
   product: ImportedProduct,

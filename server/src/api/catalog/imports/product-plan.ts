@@ -104,7 +104,7 @@ export function addPlanToChanges(
 }
 
 /** Returns what importing products would change, and writes nothing. */
-export function forecastChanges(
+export function calculateImportChanges(
   database: Database,
   products: ImportedProduct[],
   options: ImportOptions,

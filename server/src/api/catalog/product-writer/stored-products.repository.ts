@@ -2,7 +2,7 @@ import type { Database } from '#database/database.js';
 import type { ProductFields } from '../products/products.repository.js';
 import type { ProductAttribute } from '../products/products.schema.js';
 
-/** A product as it is stored, whether or not it is for sale. */
+/** A product as it is stored, listed or not. */
 export interface StoredProduct {
   id: string;
   storeId: string;

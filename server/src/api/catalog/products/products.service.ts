@@ -20,7 +20,7 @@ function mapVariantRow(productId: string, row: VariantRow): Variant {
   };
 }
 
-/** Returns the product as shoppers see it, or throws a 404 if it is not for sale. */
+/** Returns the public form of a product, or throws a 404 if it is not listed. */
 export function getProduct(database: Database, productId: string): Product {
   const row = requireFound(findListedProductRow(database, productId), `product ${productId}`);
   const storeId = String(row.storeId);

@@ -10,7 +10,7 @@ import {
 const NOUN_PHRASE_END_PATTERN = /[,(|:[]\D|\s(?:[-–—/]|with|for|in|by)\s/i;
 const TRAILING_WORD_PATTERN = /\d|^(?:.{1,2}|set|pack|kit|pair|pcs|pieces?|inch|mah|spf|pro|max|plus|mini)$/;
 
-/** The head noun says what the product is: `case` in "Phone case with strap", `lamp` in "Table lamp 40 cm". */
+/** Returns the index of the title's head noun: `case` in "Phone case with strap", `lamp` in "Table lamp 40 cm". */
 function findHeadPosition(englishTitle: string): number {
   const [nounPhrase = ''] = englishTitle.split(NOUN_PHRASE_END_PATTERN, 1);
   return splitWords(nounPhrase).findLastIndex((word) => !TRAILING_WORD_PATTERN.test(word));

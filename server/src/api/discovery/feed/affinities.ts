@@ -1,7 +1,7 @@
 import type { InterestSignal } from './interests.repository.js';
 import { WEIGHT_BY_SIGNAL_KIND } from './signal-weights.js';
 
-// The summed weight that earns the full affinity, so that a single view does not take over the feed.
+// The least summed weight that gives affinity 1, so that a single view does not dominate the ranking.
 const MIN_FULL_AFFINITY_WEIGHT = 3;
 
 /** Returns the affinity, from 0 to 1, for each store or category that getKey names, strongest first. */
@@ -20,7 +20,7 @@ export function calculateAffinities<Key>(
   return new Map(
     [...weightsByKey]
       .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
-      // The square root keeps a lesser interest visible beside a dominant one.
+      // The square root compresses the range, which raises the lower affinities.
       .map(([key, weight]) => [key, Math.sqrt(weight / maxWeight)]),
   );
 }

@@ -16,7 +16,7 @@ function countRepetitions(candidate: ScoredCandidate, recentCandidates: ScoredCa
   return repetitionCount;
 }
 
-/** candidates are sorted by descending score, so the search ends at the first that cannot win. */
+/** candidates are sorted by descending score, so the search ends at the first whose score is at most the best so far. */
 function findBestIndex(candidates: ScoredCandidate[], recentCandidates: ScoredCandidate[]): number {
   let best = { index: 0, score: -Infinity };
   for (const [index, candidate] of candidates.entries()) {

@@ -49,7 +49,7 @@ export function listFeed(
   const productIds = entries.slice(0, limit).map((entry) => entry.productId);
   const lastEntry = entries.length > limit ? entries[limit - 1] : undefined;
   return {
-    // A ranked product may have been withdrawn since the first page.
+    // A ranked product may have been unlisted since the first page. ProductSummary.active is the API's name for isListed.
     items: listProductSummariesByIds(database, productIds).filter((product) => product.active),
     nextCursor: lastEntry === undefined ? null : encodeFeedCursor(lastEntry.cursor),
   };

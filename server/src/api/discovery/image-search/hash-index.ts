@@ -38,7 +38,7 @@ export class HashIndex {
 
   constructor(private readonly database: Database) {}
 
-  /** Returns the ids of the limit images whose hashes differ from hash in the fewest bits. */
+  /** Returns the ids of the limit images nearest to hash by Hamming distance. The prefix filter makes it approximate. */
   findNearestImageIds(hash: Uint8Array, limit: number): number[] {
     this.loadNewHashes();
     const hashWords = convertToWords(hash);

@@ -1,6 +1,6 @@
 import type { Database } from '#database/database.js';
 
-/** Omits the images of products that are not for sale. */
+/** Omits the images of products that are not listed. */
 export function listImageDescriptors(
   database: Database,
   imageIds: number[],
@@ -15,12 +15,8 @@ export function listImageDescriptors(
   );
 }
 
-/** Returns the ids of up to limit distinct products for sale, in the order of their first image in images. */
-export function listPicturedProductIds(
-  database: Database,
-  images: { url: string }[],
-  limit: number,
-): number[] {
+/** Returns the ids of up to limit distinct listed products, in the order of their first image in images. */
+export function listImageProductIds(database: Database, images: { url: string }[], limit: number): number[] {
   const rows = database.listRows<{ id: number }>(
     `SELECT DISTINCT products.id FROM json_each(@urls)
      CROSS JOIN product_images ON media_url = value CROSS JOIN products ON products.id = product_id

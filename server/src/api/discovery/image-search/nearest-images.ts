@@ -21,7 +21,7 @@ function viewAsInt8({ buffer, byteOffset, byteLength }: ArrayBufferView): Int8Ar
   return new Int8Array(buffer, byteOffset, byteLength);
 }
 
-/** Finds the limit nearest hashes, and scores those images that are for sale by their descriptors, best first. */
+/** Finds the limit nearest hashes, and scores the images of listed products by their descriptors, best first. */
 export function listNearestImages(
   database: Database,
   signature: ImageSignature,

@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import { findProductSignature } from './image-features.repository.js';
 import { listNearestImages } from './nearest-images.js';
-import { listPicturedProductIds, listRelatedProductIds } from './nearest-images.repository.js';
+import { listImageProductIds, listRelatedProductIds } from './nearest-images.repository.js';
 
 const SHORTLIST_IMAGE_COUNT = 200;
 const RESULT_COUNT = 12;
@@ -13,6 +13,6 @@ export function findSimilarProductIds(database: Database, productId: string): nu
     return [];
   }
   const images = listNearestImages(database, signature, SHORTLIST_IMAGE_COUNT);
-  const candidateIds = listPicturedProductIds(database, images, SHORTLIST_IMAGE_COUNT);
+  const candidateIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
   return listRelatedProductIds(database, productId, candidateIds).slice(0, RESULT_COUNT);
 }

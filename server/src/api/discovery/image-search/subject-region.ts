@@ -41,7 +41,7 @@ function findContentSpan(pixels: Uint8Array, lines: Span, crossSpan: Span, minLe
   return longestRun.length >= minLength ? longestRun : lines;
 }
 
-function coversMiddle({ start, length }: Span, totalLength: number): boolean {
+function containsMidpoint({ start, length }: Span, totalLength: number): boolean {
   return start <= totalLength * 0.45 && start + length >= totalLength * 0.55;
 }
 
@@ -57,10 +57,10 @@ export function findSubjectRegion({ pixels, width, height }: RgbImage): Region {
     rows = findContentSpan(pixels, rows, columns, minLength);
     columns = findContentSpan(pixels, columns, rows, minLength);
   }
-  // Outside a screenshot a flat centre is the product itself, as in a close-up of plain fabric.
+  // In an image that is not a screenshot, a uniform centre is part of the subject, such as plain fabric.
   if (
     height < width * MIN_SCREEN_ASPECT_RATIO &&
-    !(coversMiddle(rows, height) && coversMiddle(columns, width))
+    !(containsMidpoint(rows, height) && containsMidpoint(columns, width))
   ) {
     return { left: 0, top: 0, width, height };
   }

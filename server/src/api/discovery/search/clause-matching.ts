@@ -54,7 +54,7 @@ export class ClauseMatches {
     return Math.max(titleScore, bodyScore) + SECOND_FIELD_WEIGHT * Math.min(titleScore, bodyScore);
   }
 
-  /** BM25's inverse document frequency: a rare word says more about a product than a common one. */
+  /** BM25's inverse document frequency: the fewer products match, the higher the weight. */
   calculateRarity(): number {
     const matchCount = this.equivalentMatchCount || this.matchCount;
     return Math.log(1 + (this.grades.length - matchCount + 0.5) / (matchCount + 0.5));

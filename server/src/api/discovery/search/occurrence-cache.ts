@@ -5,7 +5,7 @@ import { listOccurrences } from './search-index.repository.js';
 
 const CACHE_BYTES = 40 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 2048;
-// Bounds the memory that additions take for a word that nobody searches for.
+// Bounds the memory that additions take for a word that is never queried.
 const MAX_ADDITION_SHARE = 0.03;
 
 interface Entry {

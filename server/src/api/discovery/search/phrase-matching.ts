@@ -65,7 +65,7 @@ function hasWords(occurrenceLists: Occurrences[], productId: number): boolean {
   return occurrenceLists.every((list) => hasOccurrenceBetween(list, min, max));
 }
 
-/** Lists some products that have the words of a phrase of every group. It gives up early, so it may miss some. */
+/** Lists some products that have the words of a phrase of every group. The scan is bounded, so the result can be incomplete. */
 export function sampleProductIds(index: CatalogIndex, phraseGroups: Phrase[][], limit: number): number[] {
   const countOccurrences = (group: Occurrences[][]): number =>
     group.reduce((sum, lists) => sum + findRarest(lists).length, 0);

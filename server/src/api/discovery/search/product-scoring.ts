@@ -13,7 +13,7 @@ const ADJACENCY_SCORE = 2000;
 
 /** How each product matches a whole query. Its arrays, indexed by product id, are valid until the next instance is created. */
 export class ProductScores {
-  /** The products that match a noun: a red mug is no result for "red dress". */
+  /** The products that match a noun clause. A match of only a modifier, such as `red`, is not a result. */
   readonly productIds: Int32Array;
   private readonly isResult: Int32Array;
   private readonly scores: Int32Array;

@@ -6,11 +6,11 @@ import { hasArabicLetter, hasDigit, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 
 const MAX_WORD_COUNT = 16;
-// Up to this cost an inflection is an article or a plural, which leaves no doubt about the word.
+// Up to this cost an inflection is an article or a plural, and counts as an exact match.
 const MAX_CERTAIN_COST = 0.3;
 const MIN_GUESSED_WORD_LENGTH = 3;
 const COST_MARGIN = 0.12;
-// A shopper more likely means a shopping concept than another word of the catalogue.
+// Ranks a reading as a shopping concept above a reading as any other catalogue word.
 const CATALOG_GUESS_COST = 0.1;
 
 export const getSearchLexicon = createLazyGetter(() => new Lexicon(['shopping', 'search']));
@@ -37,7 +37,7 @@ function findCatalogWord(index: CatalogIndex, word: string): Reading | undefined
   return readings.find((reading) => index.getOccurrences(reading.word).length > 0);
 }
 
-function guessCatalogWord(index: CatalogIndex, word: string): Reading | undefined {
+function findClosestCatalogWord(index: CatalogIndex, word: string): Reading | undefined {
   const guesses = [
     ...findTransliterations(word, index.dictionary),
     ...index.dictionary.findCorrections(word),
@@ -69,7 +69,7 @@ function readWord(
     ...findTransliterations(word, dictionary),
     ...dictionary.findCorrections(word),
   ]);
-  const catalogReading = catalogWord ?? guessCatalogWord(index, word);
+  const catalogReading = catalogWord ?? findClosestCatalogWord(index, word);
   return catalogReading !== undefined && catalogReading.cost <= (guesses[0]?.cost ?? Infinity)
     ? { lexiconReadings: hasArabicLetter(word) ? baseWords : [], catalogReading }
     : { lexiconReadings: guesses };

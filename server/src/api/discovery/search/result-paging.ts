@@ -65,7 +65,7 @@ export function selectResults(
     id: cursorId,
     rank: isByRelevance && scores.getScore(cursorId) > 0 ? getRank(cursorId) : cursorRank,
   };
-  // Without this, the cheapest weak match would come before every good one.
+  // Otherwise a price sort would rank a cheap weak match above every strong match.
   const minTier = isByRelevance ? 0 : scores.findBestTier();
   const results: SearchResult[] = [];
 

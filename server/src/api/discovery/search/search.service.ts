@@ -46,7 +46,7 @@ export async function listSearchSuggestions(
   return texts.map((text) => ({ text }));
 }
 
-/** Starts the worker thread and loads the index, so that the first shopper who searches does not wait for it. */
+/** Starts the worker thread and loads the index, so that the first query does not wait for it. */
 export async function preloadSearchIndex(context: StorageContext): Promise<void> {
   await listSearchSuggestions(context, '');
 }

@@ -139,7 +139,6 @@ export function saveWishlistItem(
     const savedItem = findWishlistItem(database, { userId, productId });
     if (savedItem === undefined) {
       assertCanAddItem(database, userId, productId);
-      recordPopularitySignal(context, 'save', productId);
     }
     const {
       collectionId = savedItem?.collectionId ?? ensureDefaultCollection(database, userId),
@@ -155,5 +154,8 @@ export function saveWishlistItem(
       variantId,
       addedAt: getTimestamp(clock),
     });
+    if (savedItem === undefined) {
+      recordPopularitySignal(context, 'save', productId);
+    }
   });
 }

@@ -49,7 +49,7 @@ export function uploadImage(
       `a shopper can upload at most ${MAX_DAILY_UPLOAD_COUNT} images a day`,
     );
   }
-  // Product images belong to the shop, and outlive the operator's account.
+  // A product image has no owner, so erasing its uploader does not delete it.
   return storeImage(context, { ownerId: purpose === 'product' ? null : user.id, purpose }, content);
 }
 

@@ -19,7 +19,7 @@ interface CartLineRow extends VariantSummaryRow {
   addedAt: string;
 }
 
-interface VariantOffer {
+interface ListedVariant {
   priceCents: number;
   stock: number;
 }
@@ -58,8 +58,8 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
   return rows.map(mapCartLineRow);
 }
 
-export function findVariantOffer(database: Database, variantId: string): VariantOffer | undefined {
-  return database.findRow<VariantOffer>(
+export function findListedVariant(database: Database, variantId: string): ListedVariant | undefined {
+  return database.findRow<ListedVariant>(
     `SELECT variants.price_cents AS priceCents, stock FROM variants JOIN products ON products.id = product_id
      WHERE variants.id = @variantId AND variants.active = 1 AND is_listed = 1`,
     { variantId },

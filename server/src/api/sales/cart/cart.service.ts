@@ -8,7 +8,7 @@ import { calculateSubtotalCents, calculateWeightGrams } from '../totals/order-to
 import type { Cart, CartLine } from './cart.js';
 import {
   deleteCartLineRow,
-  findVariantOffer,
+  findListedVariant,
   getCartUsage,
   listCartLines,
   updateCartLineRow,
@@ -54,7 +54,7 @@ export function addCartLine(
 ): Cart {
   const { database, clock } = context;
   database.runTransaction(() => {
-    const offer = requireFound(findVariantOffer(database, variantId), `variant ${variantId}`);
+    const variant = requireFound(findListedVariant(database, variantId), `variant ${variantId}`);
     const { lineCount, variantQuantity } = getCartUsage(database, userId, variantId);
     const totalQuantity = variantQuantity + quantity;
     if (variantQuantity === 0 && lineCount >= MAX_LINE_COUNT) {
@@ -66,12 +66,12 @@ export function addCartLine(
         `line quantity must be at most ${MAX_LINE_QUANTITY}, would be ${totalQuantity}`,
       );
     }
-    assertInStock(totalQuantity, offer.stock);
+    assertInStock(totalQuantity, variant.stock);
     upsertCartLine(database, {
       userId,
       variantId,
       quantity: totalQuantity,
-      addedPriceCents: offer.priceCents,
+      addedPriceCents: variant.priceCents,
       addedAt: getTimestamp(clock),
     });
   });

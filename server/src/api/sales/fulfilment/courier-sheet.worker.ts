@@ -14,7 +14,7 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 const NUMERIC_TEXT_PATTERN = /^[+-]?\d[\d/.:-]+$/;
 
 /** An invisible mark keeps a spreadsheet from reading `+9613123456` as a number, or building `3-4` as a date. */
-function protectNumericText(text: string): string {
+function escapeNumericText(text: string): string {
   return NUMERIC_TEXT_PATTERN.test(text) ? `${LEFT_TO_RIGHT_MARK}${text}` : text;
 }
 
@@ -39,7 +39,7 @@ export function buildCourierSheet(database: Database, query: CourierSheetQuery):
   const rows = listCourierOrders(database, query).map((order) =>
     Object.values(COLUMNS)
       .map((getCell) => getCell(order))
-      .map((cell) => (typeof cell === 'string' ? protectNumericText(cell) : cell)),
+      .map((cell) => (typeof cell === 'string' ? escapeNumericText(cell) : cell)),
   );
   return BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PATTERN });
 }

@@ -22,7 +22,7 @@ const courierSheetWorker: WorkerModule<typeof courierSheetExports> = {
 };
 const runCourierSheetTask = defineWorkerTask(courierSheetWorker, 'buildCourierSheet');
 
-/** Each order has its own transaction, so one that its shopper just cancelled does not hold back the others. */
+/** Each order has its own transaction, so one that is not in expectedStatus is skipped and the others commit. */
 export async function changeOrderStatuses(
   context: StorageContext,
   { orderIds, ...update }: BulkStatusUpdate,
@@ -40,7 +40,7 @@ export async function changeOrderStatuses(
   return result;
 }
 
-/** The governorate stays, because it set the delivery charge. */
+/** governorate is immutable, because deliveryCents was calculated from its rate. */
 export function correctOrderAddress(database: Database, orderId: string, address: AddressFields): Order {
   return database.runTransaction(() => {
     const { number, status, userId, address: storedAddress } = getOrder(database, orderId);

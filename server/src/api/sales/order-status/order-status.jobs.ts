@@ -10,7 +10,7 @@ export const sendDeliverySmsJob: JobDefinition<{ orderId: string }> = {
   getConcurrency: () => 4,
   async runJob({ database, smsSender }, { orderId }) {
     const order = getOrder(database, orderId);
-    // After a gateway outage, the parcel may already have been delivered.
+    // A retry can run after the order has left out_for_delivery.
     if (order.status === 'out_for_delivery' && order.userId !== null) {
       const { locale } = getUser(database, order.userId);
       await smsSender.sendSms(order.address.phone, createDeliverySms(locale, order));

@@ -18,5 +18,5 @@ export const OPEN_STATUSES = orderStatusSchema.options.filter(
   (status) => ORDER_TRANSITIONS[status].operator.length > 0,
 );
 
-/** An order that ends in one of these collects no cash. */
+/** The final statuses in which no payment is due and the invoice is void. */
 export const VOID_STATUSES: OrderStatus[] = ['cancelled', 'delivery_failed'];

@@ -10,7 +10,7 @@ const DOT_GROUPED_PATTERN = /^\D*[1-9]\d{0,2}\.\d{3}\D*$/;
 /** The header names that a column can have, in order of preference. */
 export type Column = readonly string[];
 
-/** Keeps one row from being offered for sale. The report shows the message as the cause. */
+/** Skips one row. The report shows the message as the cause. */
 export class SkippedRowError extends Error {}
 
 function normalizeColumnName(name: string): string {

@@ -55,7 +55,7 @@ function assertRowsMatchHeader(rows: CsvRow[], columnCount: number): void {
       `Row ${longRow.rowNumber} has ${longRow.cells.length} cells, but the header has ${columnCount}. Put quotes around any cell that contains the separator.`,
     );
   }
-  // Some programs omit every row's trailing blank cells, so only a last row that alone is short is suspect.
+  // Some programs omit every row's trailing blank cells, so truncation is reported only if the last row alone is short.
   if (rows.length > 1 && rows.find((row) => row.cells.length < columnCount) === lastRow) {
     throw createFileError(
       `The file seems cut off: its last row, ${lastRow.rowNumber}, has ${lastRow.cells.length} of ${columnCount} cells. Export it again.`,

@@ -4,7 +4,7 @@ import type { SkippedRows } from './skipped-rows.js';
 
 export type NamedValue = [name: string, value: string];
 
-/** A variant in the file's own currency and spelling. undefined means that the file does not say. */
+/** A variant in the file's own currency and spelling. undefined means that the file has no value. */
 export interface SourceVariant {
   rowNumber: number;
   options: NamedValue[];

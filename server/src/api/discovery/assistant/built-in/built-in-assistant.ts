@@ -10,13 +10,13 @@ import { answerFromFields } from './field-answers.js';
 import { extractProductFacts, type Fact } from './product-facts.js';
 import { hasConcept, occursIn } from './question-analysis.js';
 import { type ParsedQuestion, parseQuestion } from './question-parsing.js';
-import { weighTerms } from './term-weights.js';
+import { calculateTermWeights } from './term-weights.js';
 
-/** Quotes the store's own sentence. It adds no "yes" or "no", which would be a guess. */
+/** Returns the fact's text verbatim, without "yes" or "no": its polarity is not analysed. */
 function answerFromFacts(question: ParsedQuestion, facts: Fact[]): AssistantReply | undefined {
   const { terms, locale, productTerms, mentions } = question;
   const optionTerms = mentions.flatMap((mention) => (mention.values.length > 0 ? mention.terms : []));
-  const fact = selectFact(facts, weighTerms(terms, [...productTerms, ...optionTerms]), locale);
+  const fact = selectFact(facts, calculateTermWeights(terms, [...productTerms, ...optionTerms]), locale);
   if (fact === undefined) {
     return undefined;
   }

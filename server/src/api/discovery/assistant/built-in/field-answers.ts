@@ -1,7 +1,7 @@
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import type { AssistantReply } from '../product-assistant.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
-import { listOptionNames, namesOption } from './option-mentions.js';
+import { listOptionNames, matchesOptionName } from './option-mentions.js';
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';
 import { answerSizeChart } from './size-chart-answers.js';
@@ -54,15 +54,15 @@ const FIELD_RULES: FieldRule[] = [
   { source: 'stock', maxUnknownCount: 0, getAnswer: answerStock },
 ];
 
-function listCompanionIds(conceptId: string): string[] {
-  return getAssistantLexicon().conceptsById.get(conceptId)?.companionIds ?? [];
+function listImpliedConceptIds(conceptId: string): string[] {
+  return getAssistantLexicon().conceptsById.get(conceptId)?.impliedConceptIds ?? [];
 }
 
 function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm): boolean {
   return (
     hasConcept(term, 'option') ||
     mentions.some((mention) => mention.terms.includes(term)) ||
-    listOptionNames(product.variants).some((name) => namesOption(term, name))
+    listOptionNames(product.variants).some((name) => matchesOptionName(term, name))
   );
 }
 
@@ -83,7 +83,7 @@ export function answerFromFields(question: ParsedQuestion): AssistantReply | und
       !optionTerms.includes(term),
   );
   // "The 50 ml bottle" names a variant; "what size is it" without a size option asks for the dimensions.
-  const companionIds =
+  const impliedConceptIds =
     mentions.length > 0
       ? [...COMMON_COMPANION_IDS, 'bottle', 'jar', 'bag', 'box', 'set', 'version', 'capacity']
       : ['how much', 'how many', 'stock'];
@@ -99,7 +99,8 @@ export function answerFromFields(question: ParsedQuestion): AssistantReply | und
     const topicIds = (rule.topicIds ?? []).filter((id) => topicTerms.some((term) => hasConcept(term, id)));
     const hasTopic = (rule.topicIds ? topicIds : optionTerms).length > 0;
     const otherTerms = contentTerms.filter(
-      (term) => !hasConcept(term, ...topicIds, ...topicIds.flatMap(listCompanionIds), ...companionIds),
+      (term) =>
+        !hasConcept(term, ...topicIds, ...topicIds.flatMap(listImpliedConceptIds), ...impliedConceptIds),
     );
     const isOnTopic =
       otherTerms.length <= rule.maxUnknownCount &&

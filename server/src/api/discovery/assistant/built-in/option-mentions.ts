@@ -42,21 +42,25 @@ export function removeArabiziArticles(question: AnalyzedQuestion, text: string):
   return question.terms.filter((_term, index) => !isArabiziArticle(question, index, text));
 }
 
-export function namesOption(term: QuestionTerm, optionName: string): boolean {
+export function matchesOptionName(term: QuestionTerm, optionName: string): boolean {
   return term.kind !== 'stopword' && occursIn(term, analyzeText(optionName));
 }
 
-function namesValue(term: QuestionTerm, value: AnalyzedText): boolean {
+function matchesOptionValue(term: QuestionTerm, value: AnalyzedText): boolean {
   return !['stopword', 'generic', 'field'].includes(term.kind) && occursIn(term, value);
 }
 
 /** `kg` names the value 7 kg only after its number. */
-function namesUnit(term: QuestionTerm, previousTerm: QuestionTerm | undefined, value: AnalyzedText): boolean {
+function matchesUnit(
+  term: QuestionTerm,
+  previousTerm: QuestionTerm | undefined,
+  value: AnalyzedText,
+): boolean {
   return previousTerm?.kind === 'number' && occursIn(previousTerm, value) && occursIn(term, value);
 }
 
 /** `green` names the value Olive. */
-function namesShade(term: QuestionTerm, value: AnalyzedText): boolean {
+function matchesBroaderColour(term: QuestionTerm, value: AnalyzedText): boolean {
   return term.concepts.some(
     (concept) =>
       concept.kind === 'colour' && listDescendants(concept).some((shade) => value.concepts.has(shade)),
@@ -68,7 +72,7 @@ function parseNumber(value: string): number {
 }
 
 /** `the big one` names 500 ml if the other size is 250 ml. */
-function namesExtreme(term: QuestionTerm, value: string, values: string[]): boolean {
+function matchesMinOrMaxValue(term: QuestionTerm, value: string, values: string[]): boolean {
   const numbers = values.map(parseNumber);
   return (
     (hasConcept(term, 'small') && parseNumber(value) === Math.min(...numbers)) ||
@@ -89,14 +93,17 @@ function findMention(terms: QuestionTerm[], name: string, values: string[]): Opt
   const matches = values.map((value) => {
     const analyzedValue = analyzeText(value);
     const exactTerms = terms.filter(
-      (term, index) => namesValue(term, analyzedValue) || namesUnit(term, terms[index - 1], analyzedValue),
+      (term, index) =>
+        matchesOptionValue(term, analyzedValue) || matchesUnit(term, terms[index - 1], analyzedValue),
     );
     // Of "Blue" and "Light blue", `blue` names the shorter.
     return exactTerms.length > 0
       ? { value, terms: exactTerms, score: exactTerms.length + 1 / analyzedValue.words.length }
       : {
           value,
-          terms: terms.filter((term) => namesShade(term, analyzedValue) || namesExtreme(term, value, values)),
+          terms: terms.filter(
+            (term) => matchesBroaderColour(term, analyzedValue) || matchesMinOrMaxValue(term, value, values),
+          ),
           score: 0,
         };
   });

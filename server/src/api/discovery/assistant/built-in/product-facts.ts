@@ -84,7 +84,7 @@ function splitSentences(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Descriptions with equally many sentences are taken for translations, so that each language helps the other. */
+/** Descriptions with equal sentence counts are aligned as translations, so a term can match in either language. */
 function alignSentences(description: LocalizedText): LocalizedText[] {
   const englishSentences = splitSentences(description.en);
   const arabicSentences = splitSentences(description.ar);
@@ -93,7 +93,7 @@ function alignSentences(description: LocalizedText): LocalizedText[] {
     : [...englishSentences.map((en) => ({ en, ar: '' })), ...arabicSentences.map((ar) => ({ en: '', ar }))];
 }
 
-/** Drops the name where the value speaks for itself: "Machine wash cold", but "Warranty: 2 years". */
+/** Omits the attribute's name where the value is self-descriptive: "Machine wash cold", but "Warranty: 2 years". */
 function formatAttribute(name: string, value: string): string {
   if (SELF_EVIDENT_NAME_PATTERN.test(name)) {
     return value.charAt(0).toUpperCase() + value.slice(1);

@@ -9,7 +9,7 @@ import { detectLocale } from '../question-language.js';
 import { type AnalyzedText, splitWordsAndUnits } from './product-facts.js';
 import { readWords } from './word-readings.js';
 
-// A long message ends in its question.
+// The question is usually at the end of a long message, so the last words are kept.
 const MAX_WORD_COUNT = 40;
 const COST_MARGIN = 0.2;
 const WIDE_COST_MARGIN = 0.6;
@@ -34,9 +34,9 @@ export interface QuestionTerm {
   words: string[];
   kind: (typeof KIND_PRECEDENCE)[number] | 'subject' | 'number' | 'unknown';
   concepts: Concept[];
-  /** The stems of the product's own words that the term stands for. */
+  /** The stems of the product's own words that the term matches. */
   stems: string[];
-  /** True if the term is a remote guess, or part of a remark such as "because it is a gift". */
+  /** True if the term has only high-cost readings, or is in a subordinate clause such as "because it is a gift". */
   isIncidental: boolean;
 }
 
@@ -120,7 +120,7 @@ export function analyzeQuestion(text: string, productWords: Dictionary): Analyze
       wordReadings.filter(({ word }) => productWords.hasWord(word)),
     );
     const kind = getKind(words, names, stems);
-    // Every sentence has stopwords, so a remote reading as one would match them all.
+    // Every sentence has stopwords, so a high-cost reading as one would match them all.
     const concepts = names
       .map((name) => name.concept)
       .filter((concept) => kind === 'stopword' || concept.kind !== 'stopword');

@@ -6,7 +6,7 @@ import type { ParsedQuestion } from './question-parsing.js';
 const MEASUREMENTS = ['chestCm', 'waistCm', 'hipsCm', 'footCm'] as const;
 type Measurement = (typeof MEASUREMENTS)[number];
 const CENTIMETERS_PER_INCH = 2.54;
-// A body further than this share from the closest row gets the whole chart instead of a size.
+// If the relative difference from the closest row exceeds this, the answer is the whole chart.
 const MAX_RELATIVE_DIFFERENCE = 0.1;
 
 function getMeasurement(term: QuestionTerm): Measurement | undefined {

@@ -4,8 +4,8 @@ import { getAssistantLexicon } from '../assistant-lexicon.js';
 import type { AnalyzedText } from './product-facts.js';
 import { hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
 
-/** How surely a text speaks of a term, by what the text contains. */
-export const STRENGTH = {
+/** The multiplier of a term's weight, by the kind of match in the text. */
+export const MATCH_STRENGTH = {
   sameWord: 1.1,
   sameConcept: 1,
   narrowerConcept: 0.9,
@@ -33,28 +33,28 @@ function getConceptStrength(concept: Concept, text: AnalyzedText): number {
   const evidenceCount = concept.evidence.filter((evidence) => hasEvidence(text, evidence)).length;
   const evidenceBonus = Math.min(evidenceCount, MAX_EVIDENCE_COUNT) * EVIDENCE_BONUS;
   if (text.concepts.has(concept)) {
-    return STRENGTH.sameConcept + evidenceBonus;
+    return MATCH_STRENGTH.sameConcept + evidenceBonus;
   }
   if (hasConceptOrNarrower(text, concept)) {
-    return STRENGTH.narrowerConcept;
+    return MATCH_STRENGTH.narrowerConcept;
   }
   if (evidenceCount > 0) {
-    return STRENGTH.evidence + evidenceBonus;
+    return MATCH_STRENGTH.evidence + evidenceBonus;
   }
   const ancestors = listAncestors(concept);
   if (
     ancestors.some((broader) => text.concepts.has(broader)) ||
     (concept.kind === 'colour' && hasEvidence(text, 'colour'))
   ) {
-    return STRENGTH.broaderConcept;
+    return MATCH_STRENGTH.broaderConcept;
   }
   const isMaterial = ancestors.some(({ id }) => id === 'material');
-  return isMaterial && hasEvidence(text, 'material') ? STRENGTH.otherMaterial : 0;
+  return isMaterial && hasEvidence(text, 'material') ? MATCH_STRENGTH.otherMaterial : 0;
 }
 
-/** Returns 0 if text does not speak of term. */
-export function getStrength(term: QuestionTerm, text: AnalyzedText): number {
-  const wordStrength = term.stems.some((stem) => text.stems.has(stem)) ? STRENGTH.sameWord : 0;
+/** Returns the highest MATCH_STRENGTH of term in text, or 0 if there is no match. */
+export function getMatchStrength(term: QuestionTerm, text: AnalyzedText): number {
+  const wordStrength = term.stems.some((stem) => text.stems.has(stem)) ? MATCH_STRENGTH.sameWord : 0;
   return Math.max(wordStrength, ...term.concepts.map((concept) => getConceptStrength(concept, text)));
 }
 

@@ -1,6 +1,6 @@
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
 
-/** What a term adds to the support for a fact that has it, and to the objection to a fact that lacks it. */
+/** matched is added to a fact's matchScore if it has the term; otherwise missing is added to its penalty. */
 interface TermWeight {
   matched: number;
   missing: number;
@@ -21,7 +21,7 @@ const WEIGHTS: Record<QuestionTerm['kind'] | 'context', TermWeight> = {
 const INCIDENTAL_FACTOR = 0.8;
 // A list of compatible models answers "does it work with X" even if X is not in it.
 const UNLISTED_MODEL_FACTOR = 0.5;
-// A longer question has more words that its answer need not repeat.
+// Above this word count, the weight of each missing term decreases.
 const SHORT_QUESTION_WORD_COUNT = 5;
 const LENGTH_EXPONENT = 0.35;
 
@@ -33,15 +33,16 @@ export interface WeightedTerm extends TermWeight {
   neighbours: QuestionTerm[];
 }
 
-/** True if term adds nothing to the topic of one of topicTerms, as `water` adds nothing to `leak`. */
-function isCompanion(term: QuestionTerm, topicTerms: QuestionTerm[]): boolean {
+/** True if one of topicTerms lists term's concept in impliedConceptIds, as `leak` lists `water`. */
+function isImpliedByTopic(term: QuestionTerm, topicTerms: QuestionTerm[]): boolean {
   return topicTerms.some(
-    (topic) => topic !== term && topic.concepts.some((concept) => hasConcept(term, ...concept.companionIds)),
+    (topic) =>
+      topic !== term && topic.concepts.some((concept) => hasConcept(term, ...concept.impliedConceptIds)),
   );
 }
 
 /** contextTerms name the product or one of its options; a fact need not repeat them. */
-export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]): WeightedTerm[] {
+export function calculateTermWeights(terms: QuestionTerm[], contextTerms: QuestionTerm[]): WeightedTerm[] {
   const isFirstUse = (term: QuestionTerm): boolean =>
     terms.find((other) => other.words.join() === term.words.join()) === term;
   const keyTerms = terms.filter(
@@ -56,12 +57,13 @@ export function weighTerms(terms: QuestionTerm[], contextTerms: QuestionTerm[]):
 
   return keyTerms.map((term, index) => {
     const isProductName = term.concepts.some((concept) => concept.kind === 'product');
-    // A field's companions apply only to the answer from that field.
+    // A field's implied concepts apply only to the answer from that field.
     const topicTerms = keyTerms.filter(
-      (other) => other.kind !== 'field' && !contextTerms.includes(other) && !isCompanion(other, [term]),
+      (other) => other.kind !== 'field' && !contextTerms.includes(other) && !isImpliedByTopic(other, [term]),
     );
     const isContext =
-      isCompanion(term, topicTerms) || (contextTerms.includes(term) && (isProductName || !isAboutContext));
+      isImpliedByTopic(term, topicTerms) ||
+      (contextTerms.includes(term) && (isProductName || !isAboutContext));
     const kind = hasConcept(term, 'stock', 'how much') ? 'generic' : term.kind;
     const { matched, missing } = WEIGHTS[isContext ? 'context' : kind];
     const factor = term.isIncidental ? INCIDENTAL_FACTOR : 1;

@@ -4,7 +4,7 @@ import { formatUsd } from '#money.js';
 import type { Locale } from '#text/localized-text.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
 import { formatOptions, formatSelection, joinSentences } from './option-formatting.js';
-import { filterVariants, listOptionNames, listOptionValues, namesOption } from './option-mentions.js';
+import { filterVariants, listOptionNames, listOptionValues, matchesOptionName } from './option-mentions.js';
 import { hasConcept } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';
 
@@ -101,7 +101,7 @@ function describeStock({ label, variants }: Selection, locale: Locale): string {
   if (priceUsd === undefined) {
     return ANSWER_MESSAGES[locale].describeSoldOut(label);
   }
-  // Names an option that the question left open only if some of its values are sold out.
+  // An option that the question does not specify is listed only if some of its values are sold out.
   const names = listOptionNames(variants).filter(
     (name) => listOptionValues(stockedVariants, name).length < listOptionValues(variants, name).length,
   );
@@ -114,7 +114,7 @@ function describeStock({ label, variants }: Selection, locale: Locale): string {
 }
 
 /** True for "do you have it?", and false for "is it sold out?", "how many are left?" and "do you have 10?". */
-function asksWhetherInStock({ terms, mentions, productTerms }: ParsedQuestion): boolean {
+function isAvailabilityQuestion({ terms, mentions, productTerms }: ParsedQuestion): boolean {
   return terms.every(
     (term) =>
       mentions.some((mention) => mention.terms.includes(term)) ||
@@ -135,7 +135,7 @@ export function answerStock(question: ParsedQuestion): string {
   const sentences = selections.map((selection) => describeStock(selection, question.locale));
   const verdict = firstSelection.variants.some((variant) => variant.stock > 0) ? yes : no;
   return joinSentences(
-    selections.length === 1 && asksWhetherInStock(question) ? [verdict, ...sentences] : sentences,
+    selections.length === 1 && isAvailabilityQuestion(question) ? [verdict, ...sentences] : sentences,
   );
 }
 
@@ -145,7 +145,7 @@ export function answerOptions({ product, terms, mentions, locale }: ParsedQuesti
   const names = listOptionNames(product.variants).filter((name) =>
     mentions.some((mention) => mention.name === name)
       ? asksForOthers
-      : terms.some((term) => hasConcept(term, 'option') || namesOption(term, name)),
+      : terms.some((term) => hasConcept(term, 'option') || matchesOptionName(term, name)),
   );
   const selection = mentions.filter(({ name }) => !names.includes(name));
   const variants = filterVariants(product.variants, selection);
