@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { Locale, Session } from 'wislet-client/types';
-import ar from '../../mobile/src/i18n/locales/ar.json' with { type: 'json' };
-import en from '../../mobile/src/i18n/locales/en.json' with { type: 'json' };
+import { ar } from '../../mobile/src/i18n/locales/ar.js';
+import { en } from '../../mobile/src/i18n/locales/en.js';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const ANIMATION_DURATION_MS = 700;

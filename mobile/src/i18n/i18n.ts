@@ -5,8 +5,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Locale } from 'wislet-client/types';
 import { readDeviceSetting } from '../storage/deviceSettings';
-import ar from './locales/ar.json';
-import en from './locales/en.json';
+import { ar } from './locales/ar';
+import { en } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
-import ar from '../../src/i18n/locales/ar.json';
-import en from '../../src/i18n/locales/en.json';
+import { ar } from '../../src/i18n/locales/ar';
+import { en } from '../../src/i18n/locales/en';
 
 function listKeys(translations: object, prefix = ''): string[] {
   const keys = Object.entries(translations).flatMap(([key, value]) =>
