@@ -1,7 +1,7 @@
 /** The server's features by domain, both from the bottom up. A feature imports only those listed before it. */
 const FEATURES_BY_DOMAIN = {
   accounts: ['settings', 'users', 'auth', 'body-profiles'],
-  platform: ['media', 'notifications', 'audit'],
+  platform: ['media', 'notifications', 'audit', 'idempotency'],
   catalog: [
     'search-index',
     'categories',

@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { cartLineSchema } from '#api/sales/cart/cart.schema.js';
 import { apiRoutes } from '#api/routes.js';
+import { cartLineSchema } from '#api/sales/cart/cart.schema.js';
 import { STATUS_BY_ERROR_CODE } from '#http/api-error.js';
 import type { Access, Route } from '#http/route.js';
+import { idempotencyHeadersSchema } from '#http/schemas.js';
 
 const problemSchema = z
   .object({
@@ -15,6 +16,7 @@ const problemSchema = z
     errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
     lines: z.array(cartLineSchema).optional(),
     retryAfterSeconds: z.int().optional(),
+    remainingAttemptCount: z.int().optional(),
   })
   .meta({ id: 'Problem' });
 
@@ -59,7 +61,14 @@ for (const route of apiRoutes) {
     summary: route.summary,
     tags: [route.access],
     security: SECURITY_BY_ACCESS[route.access],
-    request: { params: route.params, query: route.query, headers: route.headers, body: describeBody(route) },
+    request: {
+      params: route.params,
+      query: route.query,
+      headers: route.idempotency
+        ? idempotencyHeadersSchema.extend(route.headers?.shape ?? {})
+        : route.headers,
+      body: describeBody(route),
+    },
     responses: {
       ...describeSuccess(route),
       default: { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } },

@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import { authenticateAccessToken } from './api/accounts/auth/sessions.service.js';
-import { runAuditedAsyncWrite, runAuditedWrite } from './api/platform/audit/audit.service.js';
+import { runAuditedMultiStepWrite, runAuditedWrite } from './api/platform/audit/audit.service.js';
+import { runIdempotentWrite } from './api/platform/idempotency/idempotency.service.js';
 import { apiRoutes } from './api/routes.js';
 import type { AppContext } from './context.js';
 import { createConsoleRouter } from './http/console-router.js';
@@ -17,7 +18,12 @@ export function createApp(context: AppContext): Express {
 
   app.use('/console', createConsoleRouter());
   app.use(setSecurityHeaders);
-  mountRoutes(app, apiRoutes, context, { authenticateAccessToken, runAuditedWrite, runAuditedAsyncWrite });
+  mountRoutes(app, apiRoutes, context, {
+    authenticateAccessToken,
+    runAuditedWrite,
+    runAuditedMultiStepWrite,
+    runIdempotentWrite,
+  });
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context.logger));
   return app;

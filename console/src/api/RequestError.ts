@@ -9,6 +9,8 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_credentials: 'The email or password is wrong.',
   not_found: 'This no longer exists.',
   invalid_state: 'That is not possible right now: something has changed or is still running.',
+  idempotency_key_reused:
+    'Your first attempt was saved, without the changes that you made after it. Check it before you send this one too.',
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
   ticket_closed: 'This ticket is already closed.',

@@ -1,6 +1,7 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import { refreshSession } from 'wislet-client/api';
 import { client } from 'wislet-client/apiClient';
+import { addIdempotencyKeys } from 'wislet-client/idempotency';
 import { convertToRequestError } from './RequestError';
 import { findSession, saveSession } from './session';
 
@@ -36,6 +37,8 @@ async function retryAfterRefresh(error: unknown): Promise<AxiosResponse> {
 export function configureApiClient(): void {
   client.setConfig({ auth: () => findSession()?.accessToken });
   client.instance.interceptors.response.use(undefined, retryAfterRefresh);
+  // crypto.randomUUID is undefined on a page that is served over plain HTTP.
+  addIdempotencyKeys(client.instance, () => crypto.getRandomValues(new Uint32Array(4)).join('-'));
   client.instance.interceptors.response.use(undefined, (error) =>
     Promise.reject(convertToRequestError(error)),
   );

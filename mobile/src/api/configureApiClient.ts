@@ -1,6 +1,8 @@
 import axios, { isAxiosError } from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { refreshSession } from 'wislet-client/api';
 import { client } from 'wislet-client/apiClient';
+import { addIdempotencyKeys } from 'wislet-client/idempotency';
 import { SECOND_MS } from 'wislet-client/time';
 import { hasErrorCode } from './problem';
 import type { SessionStore } from './SessionStore';
@@ -58,5 +60,6 @@ export function configureApiClient(apiUrl: string, sessionStore: SessionStore): 
     return axios.request(request);
   });
 
+  addIdempotencyKeys(httpClient, randomUUID);
   client.setConfig({ baseURL: apiUrl, axios: httpClient, auth: () => sessionStore.getTokens()?.accessToken });
 }

@@ -1,17 +1,19 @@
 import type { JobDefinition } from '#jobs/job.js';
+import { deleteExpiredCredentialsJob } from './accounts/auth/auth.jobs.js';
 import { eraseAccountJob } from './admin/account-deletion/account-deletion.jobs.js';
 import { truncateWriteAheadLogJob, vacuumDatabaseJob } from './admin/account-deletion/vacuum.jobs.js';
-import { deleteExpiredCredentialsJob } from './accounts/auth/auth.jobs.js';
 import { sendBroadcastJob } from './admin/broadcasts/broadcasts.jobs.js';
-import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog/imports/catalog-import.jobs.js';
 import { reindexCategoryProductsJob } from './catalog/categories/categories.jobs.js';
+import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog/imports/catalog-import.jobs.js';
+import { downloadProductImageJob } from './catalog/product-images/product-images.jobs.js';
 import { indexProductImageJob } from './discovery/image-search/image-search.jobs.js';
+import { deleteExpiredKeysJob } from './platform/idempotency/idempotency.jobs.js';
 import { deleteImageFilesJob, deleteUnusedMediaJob } from './platform/media/media.jobs.js';
 import { sendDeliverySmsJob } from './sales/order-status/order-status.jobs.js';
-import { downloadProductImageJob } from './catalog/product-images/product-images.jobs.js';
 
 export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
+  deleteExpiredKeysJob,
   deleteImageFilesJob,
   deleteUnusedMediaJob,
   sendDeliverySmsJob,

@@ -24,6 +24,8 @@ export const STATUS_BY_ERROR_CODE = {
   stock_changed: 409,
   price_changed: 409,
   total_changed: 409,
+  exchange_rate_changed: 409,
+  edit_conflict: 409,
   delivery_unavailable: 409,
   placed_order_limit_reached: 409,
   idempotency_key_reused: 409,
@@ -35,6 +37,8 @@ export const STATUS_BY_ERROR_CODE = {
   application_active: 409,
   reapplication_too_early: 409,
   ticket_closed: 409,
+  ticket_changed: 409,
+  report_already_reviewed: 409,
 
   payload_too_large: 413,
 

@@ -5,7 +5,8 @@ import { authorizeRequest, createAuthenticator, createRateLimiter } from './acce
 import { parseInput } from './parse-input.js';
 import { parsePathParams, readBody } from './request-input.js';
 import type { RouteServices } from './route-services.js';
-import type { FileResponse, Route } from './route.js';
+import type { FileResponse, Route, RouteInput } from './route.js';
+import { idempotencyHeadersSchema } from './schemas.js';
 
 function sendResult(route: Route, response: Response, result: unknown): void {
   response.setHeader('Cache-Control', 'private, no-store');
@@ -26,36 +27,50 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   }
 }
 
-function createRouteHandler(route: Route, context: AppContext, services: RouteServices): RequestHandler {
-  const isOperatorWrite = route.access === 'operator' && route.method !== 'get';
-  const runOperatorWrite = route.isAsyncWrite ? services.runAuditedAsyncWrite : services.runAuditedWrite;
+function runAuditedHandler(
+  route: Route,
+  input: RouteInput,
+  requestPath: string,
+  services: RouteServices,
+): unknown {
+  const { context, user, body } = input;
+  if (route.access !== 'operator' || route.method === 'get' || user === undefined) {
+    return route.handler(input);
+  }
+  const auditEntry = {
+    operatorId: user.id,
+    operationId: route.operationId,
+    summary: route.summary,
+    path: requestPath,
+    details: Object.fromEntries((route.auditFields ?? []).map((field) => [field, body?.[field]])),
+    createdAt: getTimestamp(context.clock),
+  };
+  const runWrite = route.isMultiStepWrite ? services.runAuditedMultiStepWrite : services.runAuditedWrite;
+  return runWrite(context.database, auditEntry, () => route.handler(input));
+}
 
+function createRouteHandler(route: Route, context: AppContext, services: RouteServices): RequestHandler {
   return async (request: Request, response: Response) => {
     response.locals.operationId = route.operationId;
+
     // Access is checked before the body is read, so an anonymous client cannot fill memory with an upload.
     const user = authorizeRequest(route.access, request, response);
     const params = parsePathParams(route, request);
     const query = route.query && parseInput(route.query, request.query);
     const headers = route.headers && parseInput(route.headers, request.headers);
+    const idempotencyKey =
+      route.idempotency && parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];
     const file = await readBody(route, request, response);
     const body = route.body && parseInput(route.body, request.body ?? {});
     const getOrigin = (): string => `${request.protocol}://${request.host}`;
-    const runHandler = (): unknown =>
-      route.handler({ context, user, params, query, headers, body, file, getOrigin });
 
-    if (isOperatorWrite && user !== undefined) {
-      const auditEntry = {
-        operatorId: user.id,
-        operationId: route.operationId,
-        summary: route.summary,
-        path: request.path,
-        details: Object.fromEntries((route.auditFields ?? []).map((field) => [field, body?.[field]])),
-        createdAt: getTimestamp(context.clock),
-      };
-      sendResult(route, response, await runOperatorWrite(context.database, auditEntry, runHandler));
-    } else {
-      sendResult(route, response, await runHandler());
-    }
+    const input = { context, user, params, query, headers, body, file, getOrigin };
+    const runHandler = (): unknown => runAuditedHandler(route, input, request.path, services);
+    const result =
+      idempotencyKey === undefined
+        ? runHandler()
+        : services.runIdempotentWrite(route, input, idempotencyKey, runHandler);
+    sendResult(route, response, await result);
   };
 }
 

@@ -1,6 +1,7 @@
 import type { AppContext } from '#context.js';
 import type { Database } from '#database/database.js';
 import type { AuthenticatedUser } from '#roles.js';
+import type { Route, RouteInput } from './route.js';
 
 export interface NewAuditEntry {
   operatorId: string;
@@ -15,5 +16,10 @@ export interface NewAuditEntry {
 export interface RouteServices {
   authenticateAccessToken: (context: AppContext, accessToken: string) => AuthenticatedUser | undefined;
   runAuditedWrite: (database: Database, entry: NewAuditEntry, write: () => unknown) => unknown;
-  runAuditedAsyncWrite: (database: Database, entry: NewAuditEntry, write: () => unknown) => Promise<unknown>;
+  runAuditedMultiStepWrite: (
+    database: Database,
+    entry: NewAuditEntry,
+    write: () => unknown,
+  ) => Promise<unknown>;
+  runIdempotentWrite: (route: Route, input: RouteInput, key: string, write: () => unknown) => unknown;
 }

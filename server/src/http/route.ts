@@ -44,6 +44,27 @@ type HandlerResult<Response> = Response extends z.ZodType
     ? FileResponse
     : NoContent;
 
+type Awaitable<Value> = Value | Promise<Value>;
+
+interface HandlerInput<RouteAccess extends Access, Params, Query, Headers, Body, Upload> {
+  context: AppContext;
+  user: UserByAccess[RouteAccess];
+  params: Output<Params>;
+  query: Output<Query>;
+  headers: Output<Headers>;
+  body: Output<Body>;
+  file: Upload extends UploadLimit ? UploadedFile : undefined;
+  /** Returns the scheme and host that the client used. */
+  getOrigin: () => string;
+}
+
+interface Idempotency<Input, Result> {
+  /** Returns the value that is stored with the key and passed to replayRequest. Never personal data. */
+  getRecordId?(result: Result): string;
+  /** Runs instead of the handler for a request that has already succeeded. It returns the record's current state. */
+  replayRequest(input: Input, recordId: string): Awaitable<Result>;
+}
+
 export interface Route<
   RouteAccess extends Access = Access,
   Params extends ObjectSchema = ObjectSchema,
@@ -70,21 +91,26 @@ export interface Route<
   response?: Response;
   /** The body fields that the audit log keeps for an operator write. Never a shopper's personal data. */
   auditFields?: string[];
-  /** Required if an operator write's handler returns a promise; any other runs in one transaction. */
-  isAsyncWrite?: boolean;
+  /**
+   * Required if the handler of an audited or idempotent write returns a promise, or must keep a write when it
+   * throws. Any other such handler runs in one transaction with its audit entry and its key.
+   */
+  isMultiStepWrite?: boolean;
   isRateLimitExempt?: boolean;
-  handler(input: {
-    context: AppContext;
-    user: UserByAccess[RouteAccess];
-    params: Output<Params>;
-    query: Output<Query>;
-    headers: Output<Headers>;
-    body: Output<Body>;
-    file: Upload extends UploadLimit ? UploadedFile : undefined;
-    /** Returns the scheme and host that the client used. */
-    getOrigin: () => string;
-  }): HandlerResult<Response> | Promise<HandlerResult<Response>>;
+  handler(
+    input: HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>,
+  ): Awaitable<HandlerResult<Response>>;
+  /** Makes the route accept an Idempotency-Key. Every write that is not safe to repeat declares it. */
+  idempotency?: Idempotency<
+    HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>,
+    HandlerResult<Response>
+  >;
 }
+
+export type RouteInput = Parameters<Route['handler']>[0];
+
+/** For a route without a response body. */
+export const NO_CONTENT_IDEMPOTENCY = { replayRequest: (): void => undefined };
 
 /** One declaration gives a route its access check, validation, handler types and OpenAPI operation. */
 export function defineRoute<

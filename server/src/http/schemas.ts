@@ -46,3 +46,7 @@ export const phoneSchema = z
     description: 'A Lebanese number as people type it; it is stored in E.164.',
     example: '03 123 456',
   });
+
+export const idempotencyKeySchema = z.string().min(1).max(200);
+
+export const idempotencyHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
+import { apiRoutes } from '#api/routes.js';
 import { OWNED_IDENTIFIERS, UNOWNED_IDENTIFIERS } from './identifiers.js';
-import { getOperation, INPUT_LOCATIONS, OPERATIONS, type JsonSchema } from './openapi.js';
+import { getOperation, INPUT_LOCATIONS, type JsonSchema, OPERATIONS } from './openapi.js';
 import { createPopulatedShop } from './populated-shop.js';
 import { sendRequest } from './send-request.js';
 
@@ -31,7 +32,14 @@ it('classifies every identifier outside the operator routes in identifiers.ts', 
     ).map((fieldPath) => `${operation.operationId} ${fieldPath}`),
   );
 
-  expect([...Object.keys(OWNED_IDENTIFIERS), ...UNOWNED_IDENTIFIERS].sort()).toEqual(identifiers.sort());
+  // idempotency-keys.test.ts covers the scope of these keys.
+  const idempotencyKeys = apiRoutes
+    .filter(({ access, idempotency }) => access !== 'operator' && idempotency)
+    .map(({ operationId }) => `${operationId} header.idempotency-key`);
+
+  expect([...Object.keys(OWNED_IDENTIFIERS), ...UNOWNED_IDENTIFIERS, ...idempotencyKeys].sort()).toEqual(
+    identifiers.sort(),
+  );
 });
 
 it('accepts an owned identifier only from its owner', async () => {

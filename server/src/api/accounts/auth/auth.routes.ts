@@ -1,4 +1,4 @@
-import { defineRoute } from '#http/route.js';
+import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import {
   passwordResetRequestSchema,
   passwordResetSchema,
@@ -15,7 +15,7 @@ import {
   sendPasswordResetCode,
   signInWithPassword,
 } from './passwords.service.js';
-import { sendPhoneCode, signInWithPhone } from './phone-sign-in.service.js';
+import { repeatPhoneSignIn, sendPhoneCode, signInWithPhone } from './phone-sign-in.service.js';
 import { endSession, refreshSession, startSession } from './sessions.service.js';
 
 export const authRoutes = [
@@ -27,8 +27,10 @@ export const authRoutes = [
     access: 'public',
     body: registrationSchema,
     response: sessionSchema,
+    isMultiStepWrite: true,
     handler: async ({ context, body }) =>
       startSession(context, await createEmailUser(context, 'shopper', body)),
+    idempotency: { replayRequest: ({ context, body }) => signInWithPassword(context, body) },
   }),
   defineRoute({
     method: 'post',
@@ -47,7 +49,9 @@ export const authRoutes = [
     summary: 'Send a sign-in code by SMS',
     access: 'public',
     body: phoneCodeRequestSchema,
+    isMultiStepWrite: true,
     handler: ({ context, body }) => sendPhoneCode(context, body),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
     method: 'post',
@@ -57,7 +61,12 @@ export const authRoutes = [
     access: 'public',
     body: phoneSignInSchema,
     response: sessionSchema,
+    isMultiStepWrite: true,
     handler: ({ context, body }) => signInWithPhone(context, body),
+    idempotency: {
+      getRecordId: ({ user }) => user.id,
+      replayRequest: ({ context, body }, userId) => repeatPhoneSignIn(context, body.phone, userId),
+    },
   }),
   defineRoute({
     method: 'post',
@@ -66,7 +75,9 @@ export const authRoutes = [
     summary: 'Email a password reset code',
     access: 'public',
     body: passwordResetRequestSchema,
+    isMultiStepWrite: true,
     handler: ({ context, body }) => sendPasswordResetCode(context, body),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
     method: 'post',
@@ -76,7 +87,9 @@ export const authRoutes = [
     access: 'public',
     body: passwordResetSchema,
     response: sessionSchema,
+    isMultiStepWrite: true,
     handler: ({ context, body }) => resetPassword(context, body),
+    idempotency: { replayRequest: ({ context, body }) => signInWithPassword(context, body) },
   }),
   defineRoute({
     method: 'post',

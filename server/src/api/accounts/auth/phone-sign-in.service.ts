@@ -7,7 +7,12 @@ import { createSignInSms } from './auth.messages.js';
 import type { PhoneCodeRequest, PhoneSignIn, Session } from './auth.schema.js';
 import { assertNotSuspended, startSession } from './sessions.service.js';
 import { countSmsCodes, deleteVerificationCode } from './verification-codes.repository.js';
-import { consumeVerifiedCode, issueVerificationCode, verifyCode } from './verification-codes.service.js';
+import {
+  consumeVerifiedCode,
+  createInvalidCodeError,
+  issueVerificationCode,
+  verifyCode,
+} from './verification-codes.service.js';
 
 /** The SMS bypasses the job queue, which would store the code in clear text. */
 export async function sendPhoneCode(context: AppContext, { phone, locale }: PhoneCodeRequest): Promise<void> {
@@ -50,4 +55,14 @@ export function signInWithPhone(context: AppContext, { phone, code, locale }: Ph
     });
     return startSession(context, userId);
   });
+}
+
+/** Starts another session for a sign-in that succeeded, if phone still belongs to that account. */
+export function repeatPhoneSignIn(context: AppContext, phone: string, userId: string): Session {
+  const credentials = findCredentialsByPhone(context.database, phone);
+  if (credentials?.userId !== userId) {
+    throw createInvalidCodeError();
+  }
+  assertNotSuspended(credentials);
+  return startSession(context, userId);
 }

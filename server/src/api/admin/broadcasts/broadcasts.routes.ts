@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
-import { listBroadcasts } from './broadcasts.repository.js';
+import { getBroadcast, listBroadcasts } from './broadcasts.repository.js';
 import { audienceQuerySchema, broadcastInputSchema, broadcastSchema } from './broadcasts.schema.js';
 import { createBroadcast } from './broadcasts.service.js';
 import { countRecipients } from './recipients.repository.js';
@@ -39,5 +39,9 @@ export const broadcastRoutes = [
     response: broadcastSchema,
     auditFields: ['kind', 'storeId', 'title'],
     handler: ({ context, body }) => createBroadcast(context, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getBroadcast(context.database, id),
+    },
   }),
 ];

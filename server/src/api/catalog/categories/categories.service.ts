@@ -13,7 +13,7 @@ import {
 } from './categories.repository.js';
 import type { Category, CategoryInput, CategoryUpdate } from './categories.schema.js';
 
-function getCategory(database: Database, categoryId: string): Category {
+export function getCategory(database: Database, categoryId: string): Category {
   return requireFound(findCategoryById(database, categoryId), `category ${categoryId}`);
 }
 

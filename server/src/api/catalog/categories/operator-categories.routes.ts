@@ -6,7 +6,7 @@ import {
   categorySchema,
   categoryUpdateSchema,
 } from './categories.schema.js';
-import { createCategory, updateCategory } from './categories.service.js';
+import { createCategory, getCategory, updateCategory } from './categories.service.js';
 
 export const operatorCategoryRoutes = [
   defineRoute({
@@ -19,6 +19,10 @@ export const operatorCategoryRoutes = [
     response: categorySchema,
     auditFields: ['name'],
     handler: ({ context, body }) => createCategory(context.database, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getCategory(context.database, id),
+    },
   }),
   defineRoute({
     method: 'put',

@@ -21,8 +21,12 @@ export const catalogImportRoutes = [
     body: importOptionsInputSchema,
     response: catalogImportSchema,
     auditFields: ['storeName', 'priceMultiplier'],
-    isAsyncWrite: true,
+    isMultiStepWrite: true,
     handler: ({ context, file, body }) => previewCatalogImport(context, file, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getCatalogImport(context.database, id),
+    },
   }),
   defineRoute({
     method: 'post',
@@ -33,6 +37,7 @@ export const catalogImportRoutes = [
     params: idParamsSchema,
     response: catalogImportSchema,
     handler: ({ context, params }) => startCatalogImport(context, params.id),
+    idempotency: { replayRequest: ({ context, params }) => getCatalogImport(context.database, params.id) },
   }),
   defineRoute({
     method: 'get',

@@ -46,6 +46,10 @@ export const operatorProductRoutes = [
     response: operatorProductSchema,
     auditFields: ['title'],
     handler: ({ context, body }) => createOperatorProduct(context, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getOperatorProduct(context.database, id),
+    },
   }),
   defineRoute({
     method: 'get',
@@ -80,6 +84,7 @@ export const operatorProductRoutes = [
     response: operatorProductSchema,
     auditFields: ['variants'],
     handler: ({ context, params, body }) => changeVariants(context, params.id, body.variants),
+    idempotency: { replayRequest: ({ context, params }) => getOperatorProduct(context.database, params.id) },
   }),
   defineRoute({
     method: 'post',
@@ -90,7 +95,7 @@ export const operatorProductRoutes = [
     body: bulkCategorySchema,
     response: bulkResultSchema,
     auditFields: ['productIds', 'categoryId'],
-    isAsyncWrite: true,
+    isMultiStepWrite: true,
     handler: async ({ context, body }) => ({
       changedCount: await moveProductsToCategory(context, body.productIds, body.categoryId),
     }),
@@ -104,7 +109,7 @@ export const operatorProductRoutes = [
     body: bulkSizeChartSchema,
     response: bulkResultSchema,
     auditFields: ['productIds'],
-    isAsyncWrite: true,
+    isMultiStepWrite: true,
     handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context, body) }),
   }),
   defineRoute({

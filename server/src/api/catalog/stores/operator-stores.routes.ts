@@ -3,7 +3,7 @@ import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { listAllStores } from './stores.repository.js';
 import { storeInputSchema, storeListQuerySchema, storeSchema } from './stores.schema.js';
-import { createStore, updateStore } from './stores.service.js';
+import { createStore, getStore, updateStore } from './stores.service.js';
 
 export const operatorStoreRoutes = [
   defineRoute({
@@ -26,6 +26,10 @@ export const operatorStoreRoutes = [
     response: storeSchema,
     auditFields: ['name'],
     handler: ({ context, user, body }) => createStore(context.database, user.id, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getStore(context.database, id),
+    },
   }),
   defineRoute({
     method: 'put',

@@ -4,9 +4,25 @@ import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import type { Comment } from './comments.schema.js';
 
-interface CommentRow extends Pick<Comment, 'authorId' | 'text' | 'createdAt'> {
+interface CommentRow extends Omit<Comment, 'id' | 'author'> {
   id: number;
   displayName: string;
+}
+
+const SELECT_COMMENT_SQL = `
+  SELECT comments.id, CAST(post_id AS TEXT) AS postId, CAST(author_id AS TEXT) AS authorId,
+    display_name AS displayName, text, comments.created_at AS createdAt
+  FROM comments CROSS JOIN users ON users.id = author_id`;
+
+function mapCommentRow({ displayName, ...row }: CommentRow): Comment {
+  return { ...row, id: String(row.id), author: { id: row.authorId, displayName } };
+}
+
+export function findComment(database: Database, commentId: string): Comment | undefined {
+  const row = database.findRow<CommentRow>(`${SELECT_COMMENT_SQL} WHERE comments.id = @commentId`, {
+    commentId,
+  });
+  return row && mapCommentRow(row);
 }
 
 export function listVisibleComments(
@@ -16,20 +32,12 @@ export function listVisibleComments(
   { cursor, limit }: PageQuery,
 ): Page<Comment> {
   const rows = database.listRows<CommentRow>(
-    `${WITH_HIDDEN_USERS_SQL}
-     SELECT comments.id, CAST(author_id AS TEXT) AS authorId, display_name AS displayName, text,
-       comments.created_at AS createdAt
-     FROM comments CROSS JOIN users ON users.id = author_id
+    `${WITH_HIDDEN_USERS_SQL} ${SELECT_COMMENT_SQL}
      WHERE post_id = @postId AND comments.id > @afterId AND author_id NOT IN hidden_users
      ORDER BY comments.id LIMIT @limit + 1`,
     { viewerId, postId, afterId: cursor?.[0] ?? 0, limit },
   );
-  return createPage(rows, limit, ({ displayName, ...row }) => ({
-    ...row,
-    id: String(row.id),
-    postId,
-    author: { id: row.authorId, displayName },
-  }));
+  return createPage(rows, limit, mapCommentRow);
 }
 
 export function insertComment(database: Database, comment: Omit<Comment, 'id' | 'author'>): string {

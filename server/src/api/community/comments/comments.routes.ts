@@ -1,10 +1,10 @@
 import { assertFound } from '#http/api-error.js';
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
-import { defineRoute } from '#http/route.js';
+import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { deleteComment } from './comments.repository.js';
 import { commentInputSchema, commentSchema } from './comments.schema.js';
-import { createComment, listComments } from './comments.service.js';
+import { createComment, getComment, listComments } from './comments.service.js';
 
 export const commentRoutes = [
   defineRoute({
@@ -28,6 +28,10 @@ export const commentRoutes = [
     body: commentInputSchema,
     response: commentSchema,
     handler: ({ context, user, params, body }) => createComment(context, user.id, params.id, body.text),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getComment(context.database, id),
+    },
   }),
   defineRoute({
     method: 'delete',
@@ -38,5 +42,6 @@ export const commentRoutes = [
     params: idParamsSchema,
     handler: ({ context, user, params }) =>
       assertFound(deleteComment(context.database, user.id, params.id), `comment ${params.id}`),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
 ];

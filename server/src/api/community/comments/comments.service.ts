@@ -1,12 +1,12 @@
-import { getUser } from '#api/accounts/users/users.repository.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import type { Page, PageQuery } from '#database/pages.js';
+import { requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { getPost } from '../posts/posts.service.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import { notifySocialEvent } from '../profiles/social-notifications.service.js';
-import { insertComment, listVisibleComments } from './comments.repository.js';
+import { findComment, insertComment, listVisibleComments } from './comments.repository.js';
 import type { Comment } from './comments.schema.js';
 
 export function listComments(
@@ -18,6 +18,10 @@ export function listComments(
   return listVisibleComments(database, viewerId, getPost(database, viewerId, postId).id, query);
 }
 
+export function getComment(database: Database, commentId: string): Comment {
+  return requireFound(findComment(database, commentId), `comment ${commentId}`);
+}
+
 export function createComment(
   context: StorageContext,
   authorId: string,
@@ -27,14 +31,13 @@ export function createComment(
   const { database, clock } = context;
   return database.runTransaction(() => {
     const post = getPost(database, authorId, postId);
-    const fields = { postId, authorId, text, createdAt: getTimestamp(clock) };
-    const id = insertComment(database, fields);
+    const commentId = insertComment(database, { postId, authorId, text, createdAt: getTimestamp(clock) });
     notifySocialEvent(context, {
       action: 'comment',
       actorId: authorId,
       recipientId: post.authorId,
       target: `posts/${postId}`,
     });
-    return { id, ...fields, author: { id: authorId, displayName: getUser(database, authorId).displayName } };
+    return getComment(database, commentId);
   });
 }

@@ -1,5 +1,5 @@
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
-import { defineRoute } from '#http/route.js';
+import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { removePost } from '../posts/posts.service.js';
 import { reportedPostSchema, reportInputSchema } from './moderation.schema.js';
@@ -16,6 +16,7 @@ export const moderationRoutes = [
     params: idParamsSchema,
     body: reportInputSchema,
     handler: ({ context, user, params, body }) => reportPost(context, user.id, params.id, body.reason),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
     method: 'get',
@@ -35,6 +36,7 @@ export const moderationRoutes = [
     access: 'operator',
     params: idParamsSchema,
     handler: ({ context, params }) => restorePost(context.database, params.id),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
     method: 'delete',
@@ -44,5 +46,6 @@ export const moderationRoutes = [
     access: 'operator',
     params: idParamsSchema,
     handler: ({ context, params }) => removePost(context, params.id),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
 ];

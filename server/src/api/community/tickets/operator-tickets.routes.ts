@@ -40,6 +40,7 @@ export const operatorTicketRoutes = [
     body: replyInputSchema,
     response: operatorTicketSchema,
     handler: ({ context, params, body }) => answerTicket(context, params.id, body.text),
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
   }),
   defineRoute({
     method: 'post',
@@ -50,5 +51,6 @@ export const operatorTicketRoutes = [
     params: idParamsSchema,
     response: operatorTicketSchema,
     handler: ({ context, params }) => closeTicket(context, params.id),
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
   }),
 ];

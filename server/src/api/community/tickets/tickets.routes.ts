@@ -25,6 +25,10 @@ export const ticketRoutes = [
     body: ticketInputSchema,
     response: ticketSchema,
     handler: ({ context, user, body }) => createTicket(context, user.id, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context, user }, id) => getUserTicket(context.database, user.id, id),
+    },
   }),
   defineRoute({
     method: 'get',
@@ -46,5 +50,8 @@ export const ticketRoutes = [
     body: replyInputSchema,
     response: ticketSchema,
     handler: ({ context, user, params, body }) => replyToTicket(context, user.id, params.id, body.text),
+    idempotency: {
+      replayRequest: ({ context, user, params }) => getUserTicket(context.database, user.id, params.id),
+    },
   }),
 ];

@@ -1,7 +1,7 @@
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { aiChatSchema, assistantAnswerSchema, questionSchema } from './assistant.schema.js';
-import { askProductQuestion, getProductChat } from './assistant.service.js';
+import { askProductQuestion, getProductChat, getStoredAnswer } from './assistant.service.js';
 
 export const assistantRoutes = [
   defineRoute({
@@ -13,8 +13,13 @@ export const assistantRoutes = [
     params: idParamsSchema,
     body: questionSchema,
     response: assistantAnswerSchema,
+    isMultiStepWrite: true,
     handler: ({ context, user, params, body }) =>
       askProductQuestion(context, { userId: user.id, productId: params.id }, body.text),
+    idempotency: {
+      replayRequest: ({ context, user, params, body }) =>
+        getStoredAnswer(context, { userId: user.id, productId: params.id }, body.text),
+    },
   }),
   defineRoute({
     method: 'get',

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { getProduct } from '#api/catalog/products/products.service.js';
 import { getUser } from '#api/accounts/users/users.repository.js';
+import { getProduct } from '#api/catalog/products/products.service.js';
 import { type Clock, formatBeirutDate, getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
-import { ApiError } from '#http/api-error.js';
+import { ApiError, requireFound } from '#http/api-error.js';
 import type { AiChat, AssistantAnswer } from './assistant.schema.js';
 import { type ChatKey, insertChatMessage, listChatMessages } from './chats.repository.js';
 import type { AssistantReply, ProductQuestion } from './product-assistant.js';
@@ -79,6 +79,20 @@ export async function askProductQuestion(
     });
   });
   return { answer, sources, remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId) };
+}
+
+/** Returns the chat's latest answer to the question text. */
+export function getStoredAnswer(context: AppContext, chatKey: ChatKey, text: string): AssistantAnswer {
+  const messages = listChatMessages(context.database, chatKey, SHOWN_MESSAGE_COUNT);
+  const answer = requireFound(
+    messages.findLast(({ role }, index) => role === 'assistant' && messages[index - 1]?.text === text),
+    'the answer to this question',
+  );
+  return {
+    answer: answer.text,
+    sources: answer.sources,
+    remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId),
+  };
 }
 
 export function getProductChat(context: AppContext, chatKey: ChatKey): AiChat {

@@ -1,5 +1,5 @@
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
-import { defineRoute } from '#http/route.js';
+import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { deleteWishlistItem } from './wishlist-items.repository.js';
 import {
@@ -14,6 +14,7 @@ import {
 import {
   createCollection,
   deleteCollection,
+  getCollection,
   getWishlist,
   listWishlistItems,
   renameCollection,
@@ -39,6 +40,10 @@ export const wishlistRoutes = [
     body: collectionInputSchema,
     response: collectionSchema,
     handler: ({ context, user, body }) => createCollection(context.database, user.id, body.name),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context, user }, id) => getCollection(context.database, user.id, id),
+    },
   }),
   defineRoute({
     method: 'patch',
@@ -62,6 +67,7 @@ export const wishlistRoutes = [
     query: collectionDeletionQuerySchema,
     handler: ({ context, user, params, query }) =>
       deleteCollection(context.database, user.id, params.id, query),
+    idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
     method: 'get',

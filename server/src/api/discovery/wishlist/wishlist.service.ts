@@ -44,7 +44,7 @@ function ensureDefaultCollection(database: Database, userId: string): string {
   );
 }
 
-function getCollection(database: Database, userId: string, collectionId: string): WishlistCollection {
+export function getCollection(database: Database, userId: string, collectionId: string): WishlistCollection {
   return requireFound(findCollection(database, userId, collectionId), `collection ${collectionId}`);
 }
 

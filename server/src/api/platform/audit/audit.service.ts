@@ -13,7 +13,7 @@ export function runAuditedWrite(database: Database, entry: NewAuditEntry, write:
 }
 
 /** write commits in several steps, so the entry goes first and an interrupted write is still recorded. */
-export async function runAuditedAsyncWrite(
+export async function runAuditedMultiStepWrite(
   database: Database,
   entry: NewAuditEntry,
   write: () => unknown,

@@ -49,8 +49,10 @@ export const mediaRoutes = [
     upload: { maxBytes: MAX_UPLOAD_BYTES },
     body: z.object({ purpose: mediaPurposeSchema }),
     response: z.object({ url: mediaUrlSchema }),
+    isMultiStepWrite: true,
     handler: async ({ context, user, body, file }) => ({
       url: await uploadImage(context, user, body.purpose, file.content),
     }),
+    idempotency: { getRecordId: ({ url }) => url, replayRequest: (_input, url) => ({ url }) },
   }),
 ];

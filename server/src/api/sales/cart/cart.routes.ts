@@ -24,6 +24,7 @@ export const cartRoutes = [
     body: newCartLineSchema,
     response: cartSchema,
     handler: ({ context, user, body }) => mapCart(addCartLine(context, user.id, body)),
+    idempotency: { replayRequest: ({ context, user }) => mapCart(getCart(context, user.id)) },
   }),
   defineRoute({
     method: 'patch',
@@ -50,5 +51,6 @@ export const cartRoutes = [
     params: idParamsSchema,
     response: cartSchema,
     handler: ({ context, user, params }) => mapCart(removeCartLine(context, user.id, params.id)),
+    idempotency: { replayRequest: ({ context, user }) => mapCart(getCart(context, user.id)) },
   }),
 ];

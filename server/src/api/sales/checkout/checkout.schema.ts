@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createUsdSchema, idSchema } from '#http/schemas.js';
-import { idempotencyKeySchema } from '../orders/orders.schema.js';
+import { createUsdSchema, idempotencyKeySchema, idSchema } from '#http/schemas.js';
 
 const MAX_TOTAL_USD = 2_000_000_000;
 

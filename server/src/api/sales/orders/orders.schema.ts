@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
 import { pageQuerySchema } from '#http/pagination.js';
-import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
+import { createTextSchema, idempotencyKeySchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
 
@@ -63,8 +63,6 @@ export const orderSchema = z
   })
   .meta({ id: 'Order' });
 export type OrderResponse = z.infer<typeof orderSchema>;
-
-export const idempotencyKeySchema = z.string().min(1).max(200);
 
 export const orderListQuerySchema = pageQuerySchema.extend({
   state: z.enum(['open']).optional().describe('Only the orders that have not ended.'),

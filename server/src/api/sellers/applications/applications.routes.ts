@@ -27,6 +27,10 @@ export const sellerApplicationRoutes = [
     body: applicationInputSchema,
     response: applicationSchema,
     handler: ({ context, user, body }) => submitApplication(context, user.id, body),
+    idempotency: {
+      getRecordId: ({ id }) => id,
+      replayRequest: ({ context }, id) => getApplication(context.database, id),
+    },
   }),
   defineRoute({
     method: 'get',
@@ -78,6 +82,7 @@ export const sellerApplicationRoutes = [
     body: approvalSchema,
     response: applicationSchema,
     handler: ({ context, params, body }) => approveApplication(context, params.id, body),
+    idempotency: { replayRequest: ({ context, params }) => getApplication(context.database, params.id) },
   }),
   defineRoute({
     method: 'post',
@@ -89,5 +94,6 @@ export const sellerApplicationRoutes = [
     body: rejectionSchema,
     response: applicationSchema,
     handler: ({ context, params, body }) => rejectApplication(context, params.id, body.reviewerNote),
+    idempotency: { replayRequest: ({ context, params }) => getApplication(context.database, params.id) },
   }),
 ];

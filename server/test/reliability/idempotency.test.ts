@@ -1,0 +1,99 @@
+import { afterAll, expect, it } from 'vitest';
+import { buildShopifyCsv } from '../catalog/imports/import-helpers.js';
+import { createTestImage } from '../support/images.js';
+import { TEST_ADDRESS } from '../support/orders.js';
+import { getOperation, OPERATIONS } from './openapi.js';
+import { createPopulatedShop, SELLER_APPLICATION } from './populated-shop.js';
+import { type RequestInput, sendRequest } from './send-request.js';
+
+/** The POST routes whose repetition changes nothing further without a key, or only starts another session. */
+const REPEATABLE_OPERATION_IDS = [
+  'applySizeChart',
+  'endSession',
+  'markAllNotificationsRead',
+  'markNotificationRead',
+  'moveProductsToCategory',
+  'recordProductView',
+  'refreshSession',
+  'registerDeviceToken',
+  'reinstateShopper',
+  'retryImageDownloads',
+  'reviewSellerApplication',
+  'searchProductsByImage',
+  'signInWithPassword',
+  'suspendShopper',
+];
+
+const shop = await createPopulatedShop(afterAll);
+const { database } = shop.server.context;
+const text = { en: 'Sale', ar: 'تخفيضات' };
+
+/** A path parameter defaults to record 1. */
+const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
+  addCartLine: { body: { variantId: '1', quantity: 1 } },
+  removeCartLine: { path: { id: shop.cartLineId } },
+  createAddress: { body: TEST_ADDRESS },
+  deleteAddress: {},
+  placeOrder: { body: { addressId: '1', expectedTotalUsd: 13 } },
+  cancelOrder: {},
+  createWishlistCollection: { body: { name: 'Winter' } },
+  deleteWishlistCollection: { path: { id: shop.collectionId } },
+  askProductQuestion: { body: { text: 'Is it in stock?' } },
+  uploadImage: { body: { purpose: 'post', file: await createTestImage().toBuffer() } },
+  createPost: { body: { productId: '1' } },
+  deletePost: {},
+  reportPost: { path: { id: '2' }, body: { reason: 'Spam' } },
+  createComment: { body: { text: 'Nice' } },
+  deleteComment: {},
+  createTicket: { body: { message: 'Help' } },
+  replyToTicket: { body: { text: 'Any news?' } },
+  submitSellerApplication: { body: SELLER_APPLICATION },
+  answerTicket: { body: { text: 'Tomorrow' } },
+  closeTicket: {},
+  approveSellerApplication: { body: {} },
+  rejectSellerApplication: { body: { reviewerNote: 'Incomplete' } },
+  restorePost: {},
+  removePost: {},
+  createStore: { body: { name: 'New Store' } },
+  createCategory: { body: { name: text, sizeSupported: false } },
+  createProduct: { body: { storeId: '1', categoryId: 'tops', title: text, variants: [{ priceUsd: 5 }] } },
+  changeVariants: { body: { variants: [{ options: { size: 'XL' }, priceUsd: 5 }] } },
+  createBroadcast: { body: { kind: 'offer', title: text, body: text } },
+  previewCatalogImport: {
+    body: {
+      storeName: 'Supplier',
+      categoryId: 'tops',
+      priceMultiplier: '1',
+      file: Buffer.from(buildShopifyCsv({})),
+    },
+  },
+  startCatalogImport: {},
+  changeOrderStatus: { body: { expectedStatus: 'placed', status: 'confirmed' } },
+  changeOrderStatuses: { body: { orderIds: ['1', '2'], expectedStatus: 'placed', status: 'confirmed' } },
+};
+
+it('takes an Idempotency-Key on every POST route that is not repeatable', () => {
+  const operations = OPERATIONS.filter(
+    ({ method, inputSchemas }) => method === 'post' && !('idempotency-key' in inputSchemas.header.properties),
+  );
+
+  expect(operations.map(({ operationId }) => operationId).sort()).toEqual(REPEATABLE_OPERATION_IDS);
+});
+
+it.each(Object.keys(INPUTS_BY_OPERATION_ID))(
+  'answers a repeated %s the same, and writes nothing',
+  (operationId) =>
+    shop.runAndRollBack(async () => {
+      const operation = getOperation(operationId);
+      const input = { ...INPUTS_BY_OPERATION_ID[operationId], header: { 'idempotency-key': 'repeated-key' } };
+      const { accessToken } = operation.access === 'operator' ? shop.operator : shop.owner;
+      const sendAndCountWrites = async () => {
+        const { status, text } = await sendRequest(shop.server.url, operation, input, accessToken);
+        return { status, text, changedRowCount: database.countRows('SELECT total_changes() AS rowCount') };
+      };
+      const firstOutcome = await sendAndCountWrites();
+
+      expect(firstOutcome.status, firstOutcome.text).toBeLessThan(300);
+      expect(await sendAndCountWrites()).toEqual(firstOutcome);
+    }),
+);
