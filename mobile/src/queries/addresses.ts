@@ -1,16 +1,17 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { createAddress, deleteAddress, listAddresses, updateAddress } from 'wislet-client/api';
 import type { Address, AddressInput } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import type { Mutation } from './core/useOptimisticMutation';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
 /** The default address comes first. */
 export function useAddressesQuery(): UseQueryResult<Address[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.addresses,
     queryFn: async () => {
       const { items } = (await listAddresses({ query: { limit: 100 } })).data;

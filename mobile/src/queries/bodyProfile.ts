@@ -1,8 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { deleteBodyProfile, getBodyProfile, saveBodyProfile } from 'wislet-client/api';
 import type { BodyProfile, BodyProfileInput } from 'wislet-client/types';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
@@ -12,7 +13,7 @@ const bodyProfileQueryOptions = {
 };
 
 export function useBodyProfileQuery(): UseQueryResult<BodyProfile | null> {
-  return useQuery(bodyProfileQueryOptions);
+  return useScreenQuery(bodyProfileQueryOptions);
 }
 
 /** Loads the profile on a tap, to decide between the size sheet and the Body profile screen. */

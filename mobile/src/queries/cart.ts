@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { addCartLine, getCart, removeCartLine, updateCartLine } from 'wislet-client/api';
 import type { Cart, CartLine } from 'wislet-client/types';
 import { useIsSignedIn, useSession } from '../context/ServicesContext';
@@ -6,11 +6,12 @@ import { setLineQuantity } from '../domain/cart';
 import { deletePendingKey } from './checkout';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
 export function useCartQuery(): UseQueryResult<Cart> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.cart,
     queryFn: async () => (await getCart()).data,
     enabled: useIsSignedIn(),

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { getExchangeRate, listDeliveryRates } from 'wislet-client/api';
 import { calculateDeliveryUsd } from 'wislet-client/money';
 import type { Governorate } from 'wislet-client/types';
+import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
 export interface DeliveryQuote {
@@ -18,7 +18,7 @@ export function useDeliveryQuote(
     data: rates,
     fetchStatus,
     refetch,
-  } = useQuery({
+  } = useScreenQuery({
     queryKey: queryKeys.deliveryRates,
     queryFn: async () => (await listDeliveryRates()).data.items,
   });
@@ -43,7 +43,7 @@ export function useDeliveryQuote(
 
 /** Returns null until an operator has set the rate and it has loaded. */
 export function useLbpPerUsd(): number | null {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: queryKeys.exchangeRate,
     queryFn: async () => (await getExchangeRate()).data,
   });

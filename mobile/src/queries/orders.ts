@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { cancelOrder, getInvoicePdf, getOrder, listOrders } from 'wislet-client/api';
 import type { Order } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
@@ -7,6 +7,7 @@ import { keepOffline } from './core/persistence';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
 import { useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
@@ -29,7 +30,7 @@ export function useOpenOrderQuery(): PagedQuery<Order> {
 }
 
 export function useOrderQuery(orderId: string): UseQueryResult<Order> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.order(orderId),
     queryFn: async () => (await getOrder({ path: { id: orderId } })).data,
     ...useCachedListItem<Order>(queryKeys.orderLists, orderId),

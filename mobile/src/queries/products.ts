@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   getProduct,
@@ -13,12 +13,13 @@ import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
 export type ProductFilters = Omit<NonNullable<ListProductsData['query']>, 'cursor' | 'limit'>;
 
 export function useCategoriesQuery(): UseQueryResult<Category[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.categories,
     queryFn: async () => (await listCategories()).data.items,
     staleTime: staleTimesMs.reference,
@@ -56,14 +57,14 @@ export function useProductListQuery(
 }
 
 export function useProductQuery(productId: string): UseQueryResult<Product> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.product(productId),
     queryFn: async () => (await getProduct({ path: { id: productId } })).data,
   });
 }
 
 export function useSimilarProductsQuery(productId: string): UseQueryResult<ProductSummary[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.similarProducts(productId),
     queryFn: async () => (await listSimilarProducts({ path: { id: productId } })).data.items,
     staleTime: staleTimesMs.catalog,

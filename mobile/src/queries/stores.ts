@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   followStore,
   getStore,
@@ -13,6 +13,7 @@ import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
 export function useStoreListQuery(): PagedQuery<Store> {
@@ -24,14 +25,14 @@ export function useStoreListQuery(): PagedQuery<Store> {
 }
 
 export function useStoreQuery(storeId: string): UseQueryResult<Store> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.store(storeId),
     queryFn: async () => (await getStore({ path: { id: storeId } })).data,
   });
 }
 
 export function useFollowedStoresQuery(): UseQueryResult<Store[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.followedStores,
     queryFn: async () => (await listFollowedStores()).data.items,
     enabled: useIsSignedIn(),
@@ -41,7 +42,7 @@ export function useFollowedStoresQuery(): UseQueryResult<Store[]> {
 }
 
 export function useSuggestedStoresQuery(): UseQueryResult<Store[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.suggestedStores,
     queryFn: async () => (await listSuggestedStores()).data.items,
     staleTime: staleTimesMs.reference,

@@ -14,6 +14,7 @@ import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
@@ -28,7 +29,7 @@ const wishlistQueryOptions = {
 };
 
 export function useWishlistQuery(): UseQueryResult<Wishlist> {
-  return useQuery({ ...wishlistQueryOptions, enabled: useIsSignedIn() });
+  return useScreenQuery({ ...wishlistQueryOptions, enabled: useIsSignedIn() });
 }
 
 /** Selects one boolean, so saving a product re-renders only that product's toggle. */

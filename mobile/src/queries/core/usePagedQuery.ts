@@ -7,8 +7,10 @@ import {
   type QueryClient,
   type QueryKey,
   type QueryMeta,
+  type QueryState as CachedQueryState,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useRefetchOnFocus } from './useScreenQuery';
 
 export interface Page<Item> {
   items: Item[];
@@ -38,6 +40,15 @@ interface PagedQueryOptions<ItemPage> {
   meta?: QueryMeta;
 }
 
+/**
+ * A refetch downloads every loaded page and can shift the scroll position, so age alone never
+ * refetches a list of several pages. A failed fetchMore also sets isInvalidated, and is ignored.
+ */
+function shouldRefetchStaleList(state: CachedQueryState<InfiniteData<unknown>>): boolean {
+  const pageCount = state.data?.pages.length ?? 0;
+  return pageCount <= 1 || (state.isInvalidated && state.fetchMeta?.fetchMore === undefined);
+}
+
 export function usePagedQuery<ItemPage extends Page<unknown>>({
   fetchPage,
   ...options
@@ -48,9 +59,10 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam || undefined)).data,
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    // A refetch downloads every loaded page again, and would shift a long list's scroll position.
-    refetchOnWindowFocus: (query) => (query.state.data?.pages.length ?? 0) <= 1,
+    refetchOnWindowFocus: ({ state }) => shouldRefetchStaleList(state),
+    refetchOnReconnect: ({ state }) => shouldRefetchStaleList(state),
   });
+  useRefetchOnFocus(options.queryKey);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
 
   return {
