@@ -68,13 +68,18 @@ export function verifyCode(context: AppContext, recipient: string, code: string)
   const { database, clock } = context;
   const recipientHash = hashWithSecretKey(context, recipient);
   const [latestCode] = listRecipientCodes(database, recipientHash, getTimestamp(clock, -CODE_LIFETIME_MS));
-  if (latestCode !== undefined && latestCode.attemptCount < MAX_ATTEMPT_COUNT) {
-    if (latestCode.codeHash === hashWithSecretKey(context, `${recipient}:${code}`)) {
-      return latestCode.id;
-    }
-    incrementCodeAttemptCount(database, latestCode.id);
+  if (
+    latestCode === undefined ||
+    latestCode.codeHash === null ||
+    latestCode.attemptCount >= MAX_ATTEMPT_COUNT
+  ) {
+    throw createInvalidCodeError();
   }
-  throw createInvalidCodeError();
+  if (latestCode.codeHash !== hashWithSecretKey(context, `${recipient}:${code}`)) {
+    incrementCodeAttemptCount(database, latestCode.id);
+    throw createInvalidCodeError(MAX_ATTEMPT_COUNT - latestCode.attemptCount - 1);
+  }
+  return latestCode.id;
 }
 
 /** Commits with the write that the code authorises, so a failed write leaves the code valid. */
@@ -85,6 +90,9 @@ export function consumeVerifiedCode(database: Database, codeId: number): void {
   }
 }
 
-export function createInvalidCodeError(): ApiError {
-  return new ApiError('invalid_code', `code is wrong, expired, used, or past ${MAX_ATTEMPT_COUNT} attempts`);
+/** With a remainingAttemptCount of 0, only a new code can succeed. */
+export function createInvalidCodeError(remainingAttemptCount = 0): ApiError {
+  return new ApiError('invalid_code', `code is wrong, expired, used, or past ${MAX_ATTEMPT_COUNT} attempts`, {
+    remainingAttemptCount,
+  });
 }
