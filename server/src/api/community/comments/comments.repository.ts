@@ -9,6 +9,8 @@ interface CommentRow extends Omit<Comment, 'id' | 'author'> {
   displayName: string;
 }
 
+const RECENT_COMMENT_COUNT = 20;
+
 const SELECT_COMMENT_SQL = `
   SELECT comments.id, CAST(post_id AS TEXT) AS postId, CAST(author_id AS TEXT) AS authorId,
     display_name AS displayName, text, comments.created_at AS createdAt
@@ -38,6 +40,24 @@ export function listVisibleComments(
     { viewerId, postId, afterId: cursor?.[0] ?? 0, limit },
   );
   return createPage(rows, limit, mapCommentRow);
+}
+
+/** Returns each other shopper's latest comment, among the RECENT_COMMENT_COUNT newest that the viewer can see. */
+export function listRecentCommenters(
+  database: Database,
+  viewerId: string,
+  postId: string,
+): { commenterId: string; commentId: string }[] {
+  return database.listRows(
+    `${WITH_HIDDEN_USERS_SQL}
+     SELECT CAST(author_id AS TEXT) AS commenterId, CAST(max(id) AS TEXT) AS commentId
+     FROM (
+       SELECT id, author_id FROM comments
+       WHERE post_id = @postId AND author_id <> @viewerId AND author_id NOT IN hidden_users
+       ORDER BY id DESC LIMIT ${RECENT_COMMENT_COUNT}
+     ) GROUP BY author_id`,
+    { viewerId, postId },
+  );
 }
 
 export function insertComment(database: Database, comment: Omit<Comment, 'id' | 'author'>): string {

@@ -1,9 +1,8 @@
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
-import { removePost } from '../posts/posts.service.js';
 import { reportedPostSchema, reportInputSchema } from './moderation.schema.js';
-import { reportPost, restorePost } from './moderation.service.js';
+import { removeReviewedPost, reportPost, restorePost } from './moderation.service.js';
 import { listReportedPosts } from './post-reports.repository.js';
 
 export const moderationRoutes = [
@@ -35,7 +34,7 @@ export const moderationRoutes = [
     summary: 'Restore a post and dismiss its reports',
     access: 'operator',
     params: idParamsSchema,
-    handler: ({ context, params }) => restorePost(context.database, params.id),
+    handler: ({ context, params }) => restorePost(context, params.id),
     idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
@@ -45,7 +44,7 @@ export const moderationRoutes = [
     summary: 'Remove a post',
     access: 'operator',
     params: idParamsSchema,
-    handler: ({ context, params }) => removePost(context, params.id),
+    handler: ({ context, params }) => removeReviewedPost(context, params.id),
     idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
 ];

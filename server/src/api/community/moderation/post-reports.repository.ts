@@ -4,6 +4,8 @@ import { createPage, type Page, type PageQuery } from '#database/pages.js';
 import { mapPostRow, type PostRow, SELECT_POST_SQL } from '../posts/posts.repository.js';
 import type { Report, ReportedPost } from './moderation.schema.js';
 
+export type ModeratedPost = Pick<ReportedPost, 'id' | 'authorId' | 'hidden'>;
+
 /** A shopper's second report of a post changes nothing. */
 export function insertReport(database: Database, report: Omit<Report, 'id' | 'reporterName'>): void {
   database.runStatement(
@@ -11,6 +13,14 @@ export function insertReport(database: Database, report: Omit<Report, 'id' | 're
      VALUES (@postId, @reporterId, @reason, @createdAt) ON CONFLICT DO NOTHING`,
     report,
   );
+}
+
+export function hasDismissedReport(database: Database, postId: string, reporterId: string): boolean {
+  const row = database.findRow(
+    'SELECT 1 FROM reports WHERE post_id = @postId AND reporter_id = @reporterId AND is_pending = 0',
+    { postId, reporterId },
+  );
+  return row !== undefined;
 }
 
 export function listPendingReports(database: Database, postId: string): Report[] {
@@ -53,11 +63,17 @@ export function deletePendingReports(database: Database, reporterId: string): st
   return rows.map((row) => String(row.postId));
 }
 
-/** Returns whether the post exists. */
-export function setPostHidden(database: Database, postId: string, isHidden: boolean): boolean {
-  const changeCount = database.runStatement('UPDATE posts SET hidden = @hidden WHERE id = @postId', {
+export function findModeratedPost(database: Database, postId: string): ModeratedPost | undefined {
+  const row = database.findRow<{ authorId: number; hidden: number }>(
+    'SELECT author_id AS authorId, hidden FROM posts WHERE id = @postId',
+    { postId },
+  );
+  return row && { id: postId, authorId: String(row.authorId), hidden: row.hidden === 1 };
+}
+
+export function setPostHidden(database: Database, postId: string, isHidden: boolean): void {
+  database.runStatement('UPDATE posts SET hidden = @hidden WHERE id = @postId', {
     postId,
     hidden: Number(isHidden),
   });
-  return changeCount === 1;
 }

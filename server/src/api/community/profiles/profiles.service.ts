@@ -1,4 +1,5 @@
 import { hasUser } from '#api/accounts/users/users.repository.js';
+import { deleteNotificationsBetween } from '#api/platform/notifications/notifications.repository.js';
 import type { Database } from '#database/database.js';
 import { ApiError, assertFound, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
@@ -52,5 +53,6 @@ export function blockShopper(database: Database, userId: string, shopperId: stri
     insertBlock(database, userId, shopperId);
     deleteShopperFollow(database, userId, shopperId);
     deleteShopperFollow(database, shopperId, userId);
+    deleteNotificationsBetween(database, userId, shopperId);
   });
 }

@@ -97,11 +97,21 @@ export function markAllNotificationsRead(database: Database, userId: string, rea
   );
 }
 
+/** Deletes the notifications about target that userId received or caused. */
 export function deleteTargetNotifications(database: Database, userId: string, target: string): void {
-  database.runStatement('DELETE FROM notifications WHERE user_id = @userId AND target = @target', {
-    userId,
-    target,
-  });
+  database.runStatement(
+    'DELETE FROM notifications WHERE (user_id = @userId OR actor_id = @userId) AND target = @target',
+    { userId, target },
+  );
+}
+
+/** Deletes the notifications that either user caused in the other's inbox. */
+export function deleteNotificationsBetween(database: Database, userId: string, otherUserId: string): void {
+  database.runStatement(
+    `DELETE FROM notifications
+     WHERE (user_id = @userId AND actor_id = @otherUserId) OR (user_id = @otherUserId AND actor_id = @userId)`,
+    { userId, otherUserId },
+  );
 }
 
 export function deleteActorNotifications(database: Database, actorId: string): void {
