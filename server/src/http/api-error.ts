@@ -47,6 +47,7 @@ export const STATUS_BY_ERROR_CODE = {
   code_limit_reached: 429,
   question_limit_reached: 429,
   upload_limit_reached: 429,
+  reply_limit_reached: 429,
 
   internal_error: 500,
   sms_unavailable: 503,

@@ -94,3 +94,62 @@ it('refuses a reply to a closed ticket', async () => {
 
   expect(body.code).toBe('ticket_closed');
 });
+
+it.each([
+  ['replies', { text: 'Sorry' }],
+  ['close', {}],
+])("refuses an operator's POST to %s if the shopper has written since", async (action, fields) => {
+  const { shopper, operator, ticket } = await createTicket();
+  await shopper.post(`/tickets/${ticket.id}/replies`).send({ text: 'And stained' }).expect(200);
+
+  const { body } = await operator
+    .post(`/operator/tickets/${ticket.id}/${action}`)
+    .send({ ...fields, expectedReplyCount: 0 })
+    .expect(409);
+
+  expect(body.code).toBe('ticket_changed');
+  expect((await shopper.get(`/tickets/${ticket.id}`)).body).toMatchObject({ status: 'open', replyCount: 1 });
+});
+
+it('closes a ticket whose replies the operator has seen', async () => {
+  const { shopper, operator, ticket } = await createTicket();
+  await shopper.post(`/tickets/${ticket.id}/replies`).send({ text: 'Never mind' }).expect(200);
+
+  const { body } = await operator
+    .post(`/operator/tickets/${ticket.id}/close`)
+    .send({ expectedReplyCount: 1 });
+
+  expect(body.status).toBe('closed');
+});
+
+it('notifies the shopper once when a ticket is closed twice', async () => {
+  const { shopper, operator, ticket } = await createTicket();
+
+  await operator.post(`/operator/tickets/${ticket.id}/close`).expect(200);
+  await operator.post(`/operator/tickets/${ticket.id}/close`).expect(200);
+
+  const notifications = await listAllItems(shopper, '/notifications');
+  expect(notifications.filter(({ kind }) => kind === 'update')).toMatchObject([
+    { target: `tickets/${ticket.id}`, title: { en: 'Support closed your conversation' } },
+  ]);
+});
+
+it('returns a reopened ticket to the queue, and notifies the shopper', async () => {
+  const { shopper, operator, ticket } = await createTicket();
+  await operator.post(`/operator/tickets/${ticket.id}/close`).expect(200);
+
+  await operator.post(`/operator/tickets/${ticket.id}/reopen`).expect(200);
+
+  expect(await listAllIds(operator, '/operator/tickets', { status: 'open' })).toEqual([ticket.id]);
+  const [notification] = await listAllItems(shopper, '/notifications');
+  expect(notification.title.en).toBe('Support reopened your conversation');
+});
+
+it('leaves an answered ticket answered when it is reopened', async () => {
+  const { operator, ticket } = await createTicket();
+  await operator.post(`/operator/tickets/${ticket.id}/replies`).send({ text: 'Sorry' }).expect(200);
+
+  const { body } = await operator.post(`/operator/tickets/${ticket.id}/reopen`);
+
+  expect(body.status).toBe('answered');
+});

@@ -50,6 +50,7 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   submitSellerApplication: { body: SELLER_APPLICATION },
   answerTicket: { body: { text: 'Tomorrow' } },
   closeTicket: {},
+  reopenTicket: {},
   approveSellerApplication: { body: {} },
   rejectSellerApplication: { body: { reviewerNote: 'Incomplete' } },
   restorePost: {},

@@ -62,7 +62,11 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
     expectedResponse: INVALID_FIELD,
   },
   'getTicket path.id': {},
+  'listTicketReplies path.id': {},
   'replyToTicket path.id': { buildInput: () => ({ body: { text: 'Any news?' } }) },
+  'replyToTicket body.photos': {
+    buildInput: ({ supportPhotoUrl }) => ({ body: { text: 'Here it is', photos: [supportPhotoUrl] } }),
+  },
   'submitSellerApplication body.logoUrl': {
     buildInput: ({ logoUrl }) => ({ body: { ...SELLER_APPLICATION, logoUrl } }),
     expectedResponse: INVALID_FIELD,

@@ -15,7 +15,7 @@ const STYLES_BY_SENDER = {
   operator: { alignSelf: 'end', backgroundColor: 'primary.light' },
 };
 
-function TicketMessage({ from, text, at, photos = [] }: TicketReply & { photos?: string[] }): ReactElement {
+function TicketMessage({ from, text, at, photos }: Omit<TicketReply, 'id'>): ReactElement {
   return (
     <Stack
       spacing={0.5}

@@ -35,7 +35,7 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
               title="Close this ticket?"
               message="Neither you nor the shopper can reply to a closed ticket."
               initialValues={{}}
-              onSubmit={() => closeTicket({ path: { id } }).then(() => 'Ticket closed.')}
+              onSubmit={() => closeTicket({ path: { id }, body: {} }).then(() => 'Ticket closed.')}
             />
           )}
         </>

@@ -1,4 +1,4 @@
-import { createPageSchema } from '#http/pagination.js';
+import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import {
@@ -6,8 +6,16 @@ import {
   closeTicket,
   getOperatorTicket,
   listOperatorTickets,
+  reopenTicket,
 } from './operator-tickets.service.js';
-import { operatorTicketSchema, replyInputSchema, ticketQueueQuerySchema } from './tickets.schema.js';
+import { listTicketReplies } from './ticket-replies.repository.js';
+import {
+  answerInputSchema,
+  operatorTicketSchema,
+  ticketPreconditionSchema,
+  ticketQueueQuerySchema,
+  ticketReplySchema,
+} from './tickets.schema.js';
 
 export const operatorTicketRoutes = [
   defineRoute({
@@ -31,15 +39,27 @@ export const operatorTicketRoutes = [
     handler: ({ context, params }) => getOperatorTicket(context.database, params.id),
   }),
   defineRoute({
+    method: 'get',
+    path: '/operator/tickets/:id/replies',
+    operationId: 'listOperatorTicketReplies',
+    summary: "List any support ticket's replies, newest first",
+    access: 'operator',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(ticketReplySchema),
+    handler: ({ context: { database }, params, query }) =>
+      listTicketReplies(database, getOperatorTicket(database, params.id).id, query),
+  }),
+  defineRoute({
     method: 'post',
     path: '/operator/tickets/:id/replies',
     operationId: 'answerTicket',
     summary: 'Reply to a support ticket',
     access: 'operator',
     params: idParamsSchema,
-    body: replyInputSchema,
+    body: answerInputSchema,
     response: operatorTicketSchema,
-    handler: ({ context, params, body }) => answerTicket(context, params.id, body.text),
+    handler: ({ context, params, body }) => answerTicket(context, params.id, body),
     idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
   }),
   defineRoute({
@@ -49,8 +69,20 @@ export const operatorTicketRoutes = [
     summary: 'Close a support ticket',
     access: 'operator',
     params: idParamsSchema,
+    body: ticketPreconditionSchema,
     response: operatorTicketSchema,
-    handler: ({ context, params }) => closeTicket(context, params.id),
+    handler: ({ context, params, body }) => closeTicket(context, params.id, body),
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/operator/tickets/:id/reopen',
+    operationId: 'reopenTicket',
+    summary: 'Reopen a support ticket',
+    access: 'operator',
+    params: idParamsSchema,
+    response: operatorTicketSchema,
+    handler: ({ context, params }) => reopenTicket(context, params.id),
     idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
   }),
 ];

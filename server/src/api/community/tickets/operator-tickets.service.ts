@@ -1,21 +1,22 @@
 import { getUser } from '#api/accounts/users/users.repository.js';
-import type { NotificationContent } from '#api/platform/notifications/notifications.schema.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
 import { mapOrder } from '#api/sales/orders/orders.mapper.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { mapPage, type Page } from '#database/pages.js';
-import { requireFound } from '#http/api-error.js';
+import { ApiError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { TICKET_MESSAGES, type TicketEvent } from './tickets.messages.js';
 import { findTicket, listTicketQueue, updateTicketStatus } from './tickets.repository.js';
-import type { OperatorTicket, SupportTicket, TicketQueueQuery } from './tickets.schema.js';
+import type {
+  AnswerInput,
+  OperatorTicket,
+  SupportTicket,
+  TicketPrecondition,
+  TicketQueueQuery,
+} from './tickets.schema.js';
 import { appendReply } from './tickets.service.js';
-
-const REPLY_MESSAGE: NotificationContent = {
-  title: { en: 'Support replied', ar: 'ردّ عليك فريق الدعم' },
-  body: { en: 'Open the conversation to read our answer.', ar: 'افتح المحادثة لقراءة الرد.' },
-};
 
 function addTicketDetails(database: Database, ticket: SupportTicket): OperatorTicket {
   return {
@@ -33,22 +34,60 @@ export function getOperatorTicket(database: Database, ticketId: string): Operato
   return addTicketDetails(database, requireFound(findTicket(database, ticketId), `ticket ${ticketId}`));
 }
 
-export function answerTicket(context: StorageContext, ticketId: string, text: string): OperatorTicket {
+function assertTicketUnchanged(
+  { id, replyCount }: SupportTicket,
+  { expectedReplyCount }: TicketPrecondition,
+): void {
+  if (expectedReplyCount !== undefined && expectedReplyCount !== replyCount) {
+    throw new ApiError(
+      'ticket_changed',
+      `ticket ${id} has replyCount ${replyCount}, expected ${expectedReplyCount}`,
+    );
+  }
+}
+
+function notifyShopper(context: StorageContext, { id, userId }: SupportTicket, event: TicketEvent): void {
+  sendNotification(context, { userId, kind: 'update', target: `tickets/${id}`, ...TICKET_MESSAGES[event] });
+}
+
+export function answerTicket(context: StorageContext, ticketId: string, answer: AnswerInput): OperatorTicket {
   const { database } = context;
   return database.runTransaction(() => {
     const ticket = getOperatorTicket(database, ticketId);
-    appendReply(context, ticket, { from: 'operator', text });
-    sendNotification(context, {
-      userId: ticket.userId,
-      kind: 'update',
-      target: `tickets/${ticketId}`,
-      ...REPLY_MESSAGE,
-    });
+    assertTicketUnchanged(ticket, answer);
+    appendReply(context, ticket, { from: 'operator', text: answer.text, photos: [] });
+    notifyShopper(context, ticket, 'answered');
     return getOperatorTicket(database, ticketId);
   });
 }
 
-export function closeTicket({ database, clock }: StorageContext, ticketId: string): OperatorTicket {
-  updateTicketStatus(database, { id: ticketId, status: 'closed', updatedAt: getTimestamp(clock) });
-  return getOperatorTicket(database, ticketId);
+/** Closing a closed ticket changes nothing. */
+export function closeTicket(
+  context: StorageContext,
+  ticketId: string,
+  precondition: TicketPrecondition,
+): OperatorTicket {
+  const { database, clock } = context;
+  return database.runTransaction(() => {
+    const ticket = getOperatorTicket(database, ticketId);
+    assertTicketUnchanged(ticket, precondition);
+    if (ticket.status !== 'closed') {
+      updateTicketStatus(database, { id: ticketId, status: 'closed', updatedAt: getTimestamp(clock) });
+      notifyShopper(context, ticket, 'closed');
+    }
+    return getOperatorTicket(database, ticketId);
+  });
+}
+
+/** Returns a closed ticket to the queue of open ones. Any other ticket stays as it is. */
+export function reopenTicket(context: StorageContext, ticketId: string): OperatorTicket {
+  const { database, clock } = context;
+  return database.runTransaction(() => {
+    const ticket = getOperatorTicket(database, ticketId);
+    if (ticket.status === 'closed') {
+      updateTicketStatus(database, { id: ticketId, status: 'open', updatedAt: getTimestamp(clock) });
+      notifyShopper(context, ticket, 'reopened');
+    }
+    return getOperatorTicket(database, ticketId);
+  });
 }

@@ -2,7 +2,13 @@ import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
 import { formatNullableId, joinConditions } from '#database/sql.js';
-import type { SupportTicket, TicketInput, TicketQueueQuery, TicketReply } from './tickets.schema.js';
+import { countTicketReplies, listTicketReplies } from './ticket-replies.repository.js';
+import {
+  EMBEDDED_REPLY_COUNTS,
+  type SupportTicket,
+  type TicketInput,
+  type TicketQueueQuery,
+} from './tickets.schema.js';
 
 interface TicketRow extends Pick<SupportTicket, 'message' | 'status' | 'createdAt' | 'updatedAt'> {
   id: number;
@@ -14,29 +20,29 @@ const SELECT_TICKET_SQL = `
   SELECT id, user_id AS userId, order_id AS orderId, message, status, created_at AS createdAt, updated_at AS updatedAt
   FROM support_tickets`;
 
-function loadTicket(database: Database, row: TicketRow): SupportTicket {
+function loadTicket(database: Database, row: TicketRow, embeddedReplyCount: number): SupportTicket {
   const photos = database.listRows<{ url: string }>(
     'SELECT media_url AS url FROM ticket_photos WHERE ticket_id = @id ORDER BY position',
     row,
   );
-  const replies = database.listRows<TicketReply>(
-    'SELECT sender_role AS "from", text, created_at AS at FROM ticket_replies WHERE ticket_id = @id ORDER BY id',
-    row,
-  );
+  const id = String(row.id);
+  const latestReplies = listTicketReplies(database, id, { limit: embeddedReplyCount });
   return {
     ...row,
-    id: String(row.id),
+    id,
     userId: String(row.userId),
     orderId: formatNullableId(row.orderId),
     orderNumber: row.orderId === null ? null : formatOrderNumber(row.orderId),
     photos: photos.map((photo) => photo.url),
-    replies,
+    replies: latestReplies.items.toReversed(),
+    replyCount: countTicketReplies(database, id),
+    earlierRepliesCursor: latestReplies.nextCursor,
   };
 }
 
 export function findTicket(database: Database, ticketId: string): SupportTicket | undefined {
   const row = database.findRow<TicketRow>(`${SELECT_TICKET_SQL} WHERE id = @ticketId`, { ticketId });
-  return row && loadTicket(database, row);
+  return row && loadTicket(database, row, EMBEDDED_REPLY_COUNTS.single);
 }
 
 export function listUserTickets(database: Database, userId: string, query: PageQuery): Page<SupportTicket> {
@@ -44,7 +50,7 @@ export function listUserTickets(database: Database, userId: string, query: PageQ
     `${SELECT_TICKET_SQL} WHERE user_id = @userId AND id < @beforeId ORDER BY id DESC LIMIT @limit + 1`,
     { userId, ...getPageBounds(query) },
   );
-  return createPage(rows, query.limit, (row) => loadTicket(database, row));
+  return createPage(rows, query.limit, (row) => loadTicket(database, row, EMBEDDED_REPLY_COUNTS.listed));
 }
 
 export function listTicketQueue(
@@ -60,7 +66,7 @@ export function listTicketQueue(
     `${SELECT_TICKET_SQL} WHERE ${conditions} ORDER BY id LIMIT @limit + 1`,
     { status, userId, afterId: cursor?.[0] ?? 0, limit },
   );
-  return createPage(rows, limit, (row) => loadTicket(database, row));
+  return createPage(rows, limit, (row) => loadTicket(database, row, EMBEDDED_REPLY_COUNTS.listed));
 }
 
 export function insertTicket(
@@ -80,13 +86,6 @@ export function insertTicket(
     );
   }
   return ticketId;
-}
-
-export function insertTicketReply(database: Database, ticketId: string, reply: TicketReply): void {
-  database.insertRow(
-    'INSERT INTO ticket_replies (ticket_id, sender_role, text, created_at) VALUES (@ticketId, @from, @text, @at)',
-    { ticketId, ...reply },
-  );
 }
 
 export function updateTicketStatus(

@@ -4,8 +4,18 @@ import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import { findTicket, insertTicket, insertTicketReply, updateTicketStatus } from './tickets.repository.js';
-import type { SupportTicket, TicketInput, TicketReply } from './tickets.schema.js';
+import { insertTicketReply } from './ticket-replies.repository.js';
+import { findTicket, insertTicket, updateTicketStatus } from './tickets.repository.js';
+import type { ReplyInput, SupportTicket, TicketInput, TicketReply } from './tickets.schema.js';
+
+/** A shopper cannot add to a ticket that has this many replies. An operator still can. */
+const MAX_REPLY_COUNT = 200;
+
+function attachPhotos(database: Database, ownerId: string, photos: string[]): void {
+  for (const [position, url] of photos.entries()) {
+    attachMedia(database, { url, ownerId, purpose: 'support' }, `photos.${position}`);
+  }
+}
 
 export function getUserTicket(database: Database, userId: string, ticketId: string): SupportTicket {
   const ticket = findTicket(database, ticketId);
@@ -19,9 +29,7 @@ export function createTicket(
 ): SupportTicket {
   return database.runTransaction(() => {
     const orderId = input.orderId === null ? null : getUserOrder(database, userId, input.orderId).id;
-    for (const [position, url] of input.photos.entries()) {
-      attachMedia(database, { url, ownerId: userId, purpose: 'support' }, `photos.${position}`);
-    }
+    attachPhotos(database, userId, input.photos);
     const ticketId = insertTicket(database, { ...input, orderId, userId, createdAt: getTimestamp(clock) });
     return getUserTicket(database, userId, ticketId);
   });
@@ -30,12 +38,18 @@ export function createTicket(
 /** An operator's reply answers the ticket, and a shopper's reopens it. */
 export function appendReply(
   { database, clock }: StorageContext,
-  { id, status }: SupportTicket,
-  reply: Omit<TicketReply, 'at'>,
+  { id, status, replyCount }: SupportTicket,
+  reply: Omit<TicketReply, 'id' | 'at'>,
 ): void {
   database.assertInTransaction();
   if (status === 'closed') {
     throw new ApiError('ticket_closed', `ticket ${id} is closed`);
+  }
+  if (reply.from === 'shopper' && replyCount >= MAX_REPLY_COUNT) {
+    throw new ApiError(
+      'reply_limit_reached',
+      `ticket ${id} has reached the limit of ${MAX_REPLY_COUNT} replies`,
+    );
   }
   const at = getTimestamp(clock);
   insertTicketReply(database, id, { ...reply, at });
@@ -50,11 +64,13 @@ export function replyToTicket(
   context: StorageContext,
   userId: string,
   ticketId: string,
-  text: string,
+  input: ReplyInput,
 ): SupportTicket {
   const { database } = context;
   return database.runTransaction(() => {
-    appendReply(context, getUserTicket(database, userId, ticketId), { from: 'shopper', text });
+    const ticket = getUserTicket(database, userId, ticketId);
+    attachPhotos(database, userId, input.photos);
+    appendReply(context, ticket, { from: 'shopper', ...input });
     return getUserTicket(database, userId, ticketId);
   });
 }
