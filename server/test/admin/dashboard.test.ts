@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createOrderFixture } from '../support/order-fixture.js';
 import { advanceOrder, placeTestOrder } from '../support/orders.js';
-import type { TestServer } from '../support/test-server.js';
+import { createTestPost, reportTestPost } from '../support/posts.js';
+import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 
 async function getDashboard(server: TestServer) {
@@ -22,6 +23,23 @@ describe('the dashboard', () => {
 
     expect((await getDashboard(server)).openTicketCount).toBe(1);
   });
+
+  it.each([1, 3])(
+    "counts the listed reported posts, without a deleted author's that has %i reports",
+    async (reportCount) => {
+      const server = await createTestServer();
+      const operator = createOperator(server);
+      const posts = [await createTestPost(server), await createTestPost(server)];
+      for (const { post } of posts) {
+        await reportTestPost(server, post.id, reportCount);
+      }
+
+      await operator.delete(`/operator/shoppers/${posts[0].author.id}`).expect(204);
+
+      expect((await operator.get('/operator/reported-posts')).body.items).toHaveLength(1);
+      expect((await getDashboard(server)).reportedPostCount).toBe(1);
+    },
+  );
 
   it('starts a sales day at midnight in Beirut', async () => {
     const { server } = await createOrderFixture();

@@ -1,4 +1,5 @@
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
+import { WITH_HIDDEN_USERS_SQL } from '#api/community/profiles/blocks.repository.js';
 import { VOID_STATUSES } from '#api/sales/orders/order-transitions.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import type { Database } from '#database/database.js';
@@ -11,13 +12,15 @@ export function countOrdersInStatus(database: Database, status: OrderStatus): nu
 
 export function getQueueCounts(database: Database): QueueCounts {
   return database.getRow(
-    `SELECT
+    `${WITH_HIDDEN_USERS_SQL}
+     SELECT
        (SELECT count(*) FROM support_tickets WHERE status = 'open') AS openTicketCount,
        (SELECT count(*) FROM seller_applications WHERE status IN ('submitted', 'under_review')) AS activeApplicationCount,
-       (SELECT count(*) FROM (
+       (SELECT count(*) FROM posts WHERE author_id NOT IN hidden_users AND id IN (
          SELECT post_id FROM reports WHERE is_pending = 1 UNION SELECT id FROM posts WHERE hidden = 1
        )) AS reportedPostCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL) AS pendingDeletionCount`,
+    { viewerId: null },
   );
 }
 
