@@ -104,3 +104,12 @@ it('accepts a new application 30 days after the rejection', async () => {
   await submitApplication(applicant).expect(200);
   expect(body.reapplyAt).toBe(getTimestamp(server.clock));
 });
+
+it('refuses to approve the application of a deleted account', async () => {
+  const { shopper, operator, path } = await createApplication();
+  await shopper.delete('/me').expect(204);
+
+  await operator.post(`${path}/approve`).send({}).expect(409);
+
+  expect((await operator.get('/operator/stores')).body.items).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { getUser } from '#api/accounts/users/users.repository.js';
 import { findCategoryById } from '#api/catalog/categories/categories.repository.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
@@ -99,6 +100,10 @@ export function approveApplication(
   const { database } = context;
   return database.runTransaction(() => {
     const application = getUndecidedApplication(database, applicationId);
+    // The store would keep the applicant's business name and logo after the erasure.
+    if (getUser(database, application.userId).deletionRequestedAt !== null) {
+      throw new ApiError('invalid_state', `the account of applicant ${application.userId} is deleted`);
+    }
     const name = approval.storeName ?? application.businessName;
     if (findStoreIdByName(database, name) !== undefined) {
       throw new ApiError('name_taken', `a store named "${name}" exists; pass another storeName`);
