@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { getListPath } from '../src/domain/paths';
-import { createProduct, guest, placeOrder, registerShopper } from './support/api';
+import { advanceOrder, createProduct, guest, placeOrder, registerShopper } from './support/api';
 import { clickButton, openConsole, waitForText } from './support/browser';
 
 async function createOrderFixture() {
@@ -97,6 +97,7 @@ describe('an operator', () => {
 
   it('downloads the courier sheet with its byte order mark', async () => {
     const { order } = await createOrderFixture();
+    await advanceOrder(order.id, 'arrived_lebanon');
     const page = await openConsole('/orders');
 
     const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Courier sheet')]);

@@ -54,3 +54,15 @@ export async function placeOrder(shopper: AxiosInstance, variantId: string, quan
   const body = { addressId: address.id, expectedTotalUsd: cart.subtotalUsd + 3 };
   return (await shopper.post('/orders', body, { headers: { 'Idempotency-Key': randomUUID() } })).data;
 }
+
+const DELIVERY_PATH = ['placed', 'confirmed', 'purchased_from_supplier', 'in_transit', 'arrived_lebanon'];
+
+/** Moves a placed order, step by step, to targetStatus. */
+export async function advanceOrder(orderId: string, targetStatus: string) {
+  for (let index = 0; index < DELIVERY_PATH.indexOf(targetStatus); index++) {
+    await operator.post(`/operator/orders/${orderId}/status`, {
+      expectedStatus: DELIVERY_PATH[index],
+      status: DELIVERY_PATH[index + 1],
+    });
+  }
+}

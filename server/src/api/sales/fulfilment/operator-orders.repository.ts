@@ -6,12 +6,7 @@ import { normalizePhoneNumber } from '#phone-number.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { parseOrderNumber } from '../orders/order-numbers.js';
 import type { Order } from '../orders/order.js';
-import {
-  loadOrder,
-  ORDER_IS_OPEN_SQL,
-  type OrderRow,
-  SELECT_ORDER_SQL,
-} from '../orders/orders.repository.js';
+import { loadOrder, type OrderRow, SELECT_ORDER_SQL } from '../orders/orders.repository.js';
 import type { CourierSheetQuery, OrderFilter } from './operator-orders.schema.js';
 
 // Ids rise with time, so a date range is an id range, which every index of orders can serve in page order.
@@ -63,12 +58,12 @@ export function listOperatorOrders(database: Database, query: OrderFilter & Page
   return createPage(rows, limit, (row) => loadOrder(database, row));
 }
 
-/** Returns the orders that have not ended, grouped by area. */
+/** Returns the orders that a courier can deliver, grouped by area. */
 export function listCourierOrders(database: Database, { orderIds, ...filter }: CourierSheetQuery): Order[] {
   const { conditions, parameters } = buildFilter(filter, Number.MAX_SAFE_INTEGER);
   const allConditions = joinConditions([
     conditions,
-    ORDER_IS_OPEN_SQL,
+    `status IN ('arrived_lebanon', 'out_for_delivery')`,
     orderIds !== undefined && 'orders.id IN (SELECT value FROM json_each(@orderIds))',
   ]);
   return database
