@@ -1,5 +1,4 @@
 import type { Express, Request, RequestHandler, Response } from 'express';
-import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { authorizeRequest, createAuthenticator, createRateLimiter } from './access.js';
 import { parseInput } from './parse-input.js';
@@ -33,20 +32,12 @@ function runAuditedHandler(
   requestPath: string,
   services: RouteServices,
 ): unknown {
-  const { context, user, body } = input;
+  const { user } = input;
   if (route.access !== 'operator' || route.method === 'get' || user === undefined) {
     return route.handler(input);
   }
-  const auditEntry = {
-    operatorId: user.id,
-    operationId: route.operationId,
-    summary: route.summary,
-    path: requestPath,
-    details: Object.fromEntries((route.auditFields ?? []).map((field) => [field, body?.[field]])),
-    createdAt: getTimestamp(context.clock),
-  };
   const runWrite = route.isMultiStepWrite ? services.runAuditedMultiStepWrite : services.runAuditedWrite;
-  return runWrite(context.database, auditEntry, () => route.handler(input));
+  return runWrite({ route, input, operatorId: user.id, path: requestPath });
 }
 
 function createRouteHandler(route: Route, context: AppContext, services: RouteServices): RequestHandler {

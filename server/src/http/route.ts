@@ -65,6 +65,22 @@ interface Idempotency<Input, Result> {
   replayRequest(input: Input, recordId: string): Awaitable<Result>;
 }
 
+/** A record, or a part of one such as a variant, as the audit log compares it. */
+export interface AuditedPart {
+  /** Absent for the record's own fields. */
+  name?: string;
+  values: object;
+  /** The log keeps which fields changed, and not their values. */
+  isPersonal?: boolean;
+}
+
+interface Audit<Input, Result> {
+  /** Names what was written, such as `W-10012`. undefined means that nothing was. Never personal data. */
+  getSubject?(result: Result, input: Input): string | undefined;
+  /** Runs before and after the handler. The entry lists the values that differ. */
+  readParts?(input: Input): AuditedPart[];
+}
+
 export interface Route<
   RouteAccess extends Access = Access,
   Params extends ObjectSchema = ObjectSchema,
@@ -91,6 +107,8 @@ export interface Route<
   response?: Response;
   /** The body fields that the audit log keeps for an operator write. Never a shopper's personal data. */
   auditFields?: string[];
+  /** What an operator write changed; one that changed nothing has no entry. The subject defaults to the path's record. */
+  audit?: Audit<HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>, HandlerResult<Response>>;
   /**
    * Required if the handler of an audited or idempotent write returns a promise, or must keep a write when it
    * throws. Any other such handler runs in one transaction with its audit entry and its key.

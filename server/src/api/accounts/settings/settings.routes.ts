@@ -30,6 +30,7 @@ export const settingsRoutes = [
     body: settingsSchema.partial(),
     response: settingsSchema,
     auditFields: Object.keys(settingsSchema.shape),
+    audit: { readParts: ({ context }) => [{ values: getSettings(context.database) }] },
     handler: ({ context, body }) => updateSettings(context.database, body),
   }),
 ];

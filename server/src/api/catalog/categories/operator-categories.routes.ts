@@ -18,6 +18,7 @@ export const operatorCategoryRoutes = [
     body: categoryInputSchema,
     response: categorySchema,
     auditFields: ['name'],
+    audit: { getSubject: ({ name }) => name.en },
     handler: ({ context, body }) => createCategory(context.database, body),
     idempotency: {
       getRecordId: ({ id }) => id,
@@ -34,6 +35,10 @@ export const operatorCategoryRoutes = [
     body: categoryUpdateSchema,
     response: categorySchema,
     auditFields: ['name', 'sizeSupported'],
+    audit: {
+      getSubject: ({ name }) => name.en,
+      readParts: ({ context, params }) => [{ values: getCategory(context.database, params.id) }],
+    },
     handler: ({ context, params, body }) => updateCategory(context, params.id, body),
   }),
 ];

@@ -17,6 +17,12 @@ import {
   updateOperatorProduct,
 } from './operator-products.service.js';
 import {
+  getCountSubject,
+  getProductSubject,
+  readProductCategories,
+  readProductParts,
+} from './product-audit.js';
+import {
   bulkCategorySchema,
   bulkSizeChartSchema,
   productInputSchema,
@@ -45,6 +51,7 @@ export const operatorProductRoutes = [
     body: productInputSchema,
     response: operatorProductSchema,
     auditFields: ['title'],
+    audit: { getSubject: getProductSubject },
     handler: ({ context, body }) => createOperatorProduct(context, body),
     idempotency: {
       getRecordId: ({ id }) => id,
@@ -71,6 +78,10 @@ export const operatorProductRoutes = [
     body: productUpdateSchema,
     response: operatorProductSchema,
     auditFields: ['title', 'active'],
+    audit: {
+      getSubject: getProductSubject,
+      readParts: ({ context, params }) => readProductParts(context.database, params.id),
+    },
     handler: ({ context, params, body }) => updateOperatorProduct(context, params.id, body),
   }),
   defineRoute({
@@ -83,6 +94,10 @@ export const operatorProductRoutes = [
     body: variantChangesSchema,
     response: operatorProductSchema,
     auditFields: ['variants'],
+    audit: {
+      getSubject: getProductSubject,
+      readParts: ({ context, params }) => readProductParts(context.database, params.id),
+    },
     handler: ({ context, params, body }) => changeVariants(context, params.id, body.variants),
     idempotency: { replayRequest: ({ context, params }) => getOperatorProduct(context.database, params.id) },
   }),
@@ -95,6 +110,7 @@ export const operatorProductRoutes = [
     body: bulkCategorySchema,
     response: bulkResultSchema,
     auditFields: ['productIds', 'categoryId'],
+    audit: { readParts: ({ context, body }) => readProductCategories(context.database, body.productIds) },
     isMultiStepWrite: true,
     handler: async ({ context, body }) => ({
       changedCount: await moveProductsToCategory(context, body.productIds, body.categoryId),
@@ -109,6 +125,7 @@ export const operatorProductRoutes = [
     body: bulkSizeChartSchema,
     response: bulkResultSchema,
     auditFields: ['productIds'],
+    audit: { getSubject: ({ changedCount }) => getCountSubject(changedCount, 'product') },
     isMultiStepWrite: true,
     handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context, body) }),
   }),
@@ -121,6 +138,7 @@ export const operatorProductRoutes = [
     body: productSelectionSchema,
     response: bulkResultSchema,
     auditFields: ['productIds'],
+    audit: { getSubject: ({ changedCount }) => getCountSubject(changedCount, 'download') },
     handler: ({ context, body }) => ({ changedCount: retryFailedImageDownloads(context, body.productIds) }),
   }),
 ];

@@ -25,6 +25,7 @@ export const operatorStoreRoutes = [
     body: storeInputSchema,
     response: storeSchema,
     auditFields: ['name'],
+    audit: { getSubject: ({ name }) => name },
     handler: ({ context, user, body }) => createStore(context.database, user.id, body),
     idempotency: {
       getRecordId: ({ id }) => id,
@@ -41,6 +42,10 @@ export const operatorStoreRoutes = [
     body: storeInputSchema,
     response: storeSchema,
     auditFields: ['name'],
+    audit: {
+      getSubject: ({ name }) => name,
+      readParts: ({ context, params }) => [{ values: getStore(context.database, params.id) }],
+    },
     handler: ({ context, user, params, body }) => updateStore(context.database, user.id, params.id, body),
   }),
 ];

@@ -1,7 +1,7 @@
-import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
+import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { listAuditEntries } from './audit.repository.js';
-import { auditEntrySchema } from './audit.schema.js';
+import { auditEntrySchema, auditListQuerySchema } from './audit.schema.js';
 
 export const auditRoutes = [
   defineRoute({
@@ -10,7 +10,7 @@ export const auditRoutes = [
     operationId: 'listAuditEntries',
     summary: "List operators' writes, newest first",
     access: 'operator',
-    query: pageQuerySchema,
+    query: auditListQuerySchema,
     response: createPageSchema(auditEntrySchema),
     handler: ({ context, query }) => listAuditEntries(context.database, query),
   }),

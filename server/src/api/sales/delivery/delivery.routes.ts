@@ -3,8 +3,9 @@ import { createSinglePage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { mapDeliveryRate, parseDeliveryRate } from './delivery.mapper.js';
-import { listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
+import { getDeliveryRate, listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
 import { deliveryRateSchema, deliveryRateUpdateSchema, governorateSchema } from './delivery.schema.js';
+import { GOVERNORATE_NAMES } from './governorate-names.js';
 
 export const deliveryRoutes = [
   defineRoute({
@@ -26,6 +27,12 @@ export const deliveryRoutes = [
     body: deliveryRateUpdateSchema,
     response: deliveryRateSchema,
     auditFields: ['baseUsd', 'perKgUsd', 'available'],
+    audit: {
+      getSubject: ({ governorate }) => GOVERNORATE_NAMES[governorate].en,
+      readParts: ({ context, params }) => [
+        { values: mapDeliveryRate(getDeliveryRate(context.database, params.governorate)) },
+      ],
+    },
     handler: ({ context, params, body }) =>
       mapDeliveryRate(updateDeliveryRate(context.database, parseDeliveryRate({ ...params, ...body }))),
   }),

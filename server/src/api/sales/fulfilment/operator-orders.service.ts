@@ -40,6 +40,13 @@ export async function changeOrderStatuses(
   return result;
 }
 
+export function listChangedOrderNumbers({ orderIds }: BulkStatusUpdate, result: BulkStatusResult): string[] {
+  const skippedNumbers = new Set(result.skippedOrderNumbers);
+  return [...new Set(orderIds)]
+    .map((orderId) => formatOrderNumber(Number(orderId)))
+    .filter((number) => !skippedNumbers.has(number));
+}
+
 /** governorate is immutable, because deliveryCents was calculated from its rate. */
 export function correctOrderAddress(database: Database, orderId: string, address: AddressFields): Order {
   return database.runTransaction(() => {
