@@ -100,7 +100,17 @@ export function updatePasswordHash(database: Database, userId: string, passwordH
 /** Returns the user's id, or undefined if no operator has that email. */
 export function demoteOperator(database: Database, email: string): string | undefined {
   return database.findRow<{ id: string }>(
-    `UPDATE users SET role = 'shopper' WHERE email = @email AND role = 'operator' RETURNING CAST(id AS TEXT) AS id`,
+    `UPDATE users SET role = 'shopper', was_operator = 1 WHERE email = @email AND role = 'operator'
+     RETURNING CAST(id AS TEXT) AS id`,
     { email },
+  )?.id;
+}
+
+/** Returns the user's id, or undefined unless email belongs to a demoted operator whose account is not deleted. */
+export function restoreOperator(database: Database, email: string, passwordHash: string): string | undefined {
+  return database.findRow<{ id: string }>(
+    `UPDATE users SET role = 'operator', was_operator = 0, password_hash = @passwordHash, suspended_at = NULL
+     WHERE email = @email AND was_operator = 1 AND deletion_requested_at IS NULL RETURNING CAST(id AS TEXT) AS id`,
+    { email, passwordHash },
   )?.id;
 }
