@@ -27,7 +27,7 @@ export function createDevContext(storage: StorageContext, logger: Logger): DevCo
     logger,
     smsSender: new FakeSmsSender(logger),
     emailSender: new FakeEmailSender(logger),
-    imageDownloader: new HttpImageDownloader(),
+    imageDownloader: new HttpImageDownloader(storage.clock),
     productAssistant: new BuiltInAssistant(),
   };
 }

@@ -6,7 +6,7 @@ import {
   type ProductQuestion,
 } from '#api/discovery/assistant/product-assistant.js';
 import type { Email, EmailSender } from '#integrations/email-sender.js';
-import type { SmsSender } from '#integrations/sms-sender.js';
+import type { SmsOutcome, SmsSender } from '#integrations/sms-sender.js';
 
 /** Logs each SMS, code included, instead of sending it. */
 export class FakeSmsSender implements SmsSender {
@@ -14,10 +14,10 @@ export class FakeSmsSender implements SmsSender {
 
   constructor(private readonly logger: Logger) {}
 
-  sendSms(to: string, text: string): Promise<void> {
+  sendSms(to: string, text: string): Promise<SmsOutcome> {
     this.sentMessages.push({ to, text });
     this.logger.info(`SMS to ${to}: ${text}`);
-    return Promise.resolve();
+    return Promise.resolve('sent');
   }
 }
 

@@ -26,6 +26,7 @@ const serverEnvironmentSchema = storageEnvironmentSchema.extend({
   IMAGE_DOWNLOAD_CONCURRENCY: z.coerce.number().int().min(0).max(64).default(4),
   ASSISTANT_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_API_KEY: z.string().optional(),
 });
 
 export type StorageEnvironment = z.infer<typeof storageEnvironmentSchema>;

@@ -31,11 +31,15 @@ await runEntryPoint(async () => {
     logger: createLogger('info'),
     smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),
     emailSender: new SmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
-    imageDownloader: new HttpImageDownloader(),
+    imageDownloader: new HttpImageDownloader(systemClock),
     productAssistant:
       environment.ASSISTANT_BASE_URL === undefined
         ? new BuiltInAssistant()
-        : new ModelServerAssistant(environment.ASSISTANT_BASE_URL, environment.ASSISTANT_MODEL),
+        : new ModelServerAssistant(
+            environment.ASSISTANT_BASE_URL,
+            environment.ASSISTANT_MODEL,
+            environment.ASSISTANT_API_KEY,
+          ),
   };
 
   const server = await startServer(context, createApp(context), {

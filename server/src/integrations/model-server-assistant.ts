@@ -37,6 +37,7 @@ export class ModelServerAssistant implements ProductAssistant {
   constructor(
     baseUrl: string,
     private readonly model: string | undefined,
+    private readonly apiKey?: string,
   ) {
     this.completionsUrl = new URL(baseUrl);
     // llama.cpp, vLLM and Ollama all serve the protocol under /v1.
@@ -60,12 +61,17 @@ export class ModelServerAssistant implements ProductAssistant {
   private async requestCompletion(messages: object[], signal: AbortSignal): Promise<string> {
     const response = await fetch(this.completionsUrl, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(this.apiKey && { Authorization: `Bearer ${this.apiKey}` }),
+      },
       body: JSON.stringify({
         model: this.model,
         messages,
         temperature: 0,
         max_tokens: MAX_TOKEN_COUNT,
+        // A reasoning model would otherwise spend max_tokens before it starts its answer.
+        reasoning_effort: 'none',
         response_format: {
           type: 'json_schema',
           json_schema: { name: 'reply', strict: true, schema: z.toJSONSchema(replySchema) },

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Response } from 'express';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { ModelServerAssistant } from '#integrations/model-server-assistant.js';
 import { createShirtChat } from './assistant-helpers.js';
 
@@ -38,9 +38,19 @@ async function createModelChat(sendResponse: Responder, assistantTimeoutMs = 15_
   await once(modelServer, 'listening');
   onTestFinished(() => modelServer.close().closeAllConnections());
   const baseUrl = `http://127.0.0.1:${(modelServer.address() as AddressInfo).port}/v1`;
-  const productAssistant = new ModelServerAssistant(baseUrl, 'test-model');
+  const productAssistant = new ModelServerAssistant(baseUrl, 'test-model', 'test-key');
   return { ...(await createShirtChat({ productAssistant, config: { assistantTimeoutMs } })), requestBodies };
 }
+
+it('turns reasoning off and sends the API key', async () => {
+  const sendResponse = vi.fn(respondWithSources(['title']));
+  const { shopper, product } = await createModelChat(sendResponse);
+
+  await shopper.post(`/products/${product.id}/ask`).send({ text: 'Is it linen?' }).expect(200);
+
+  const [{ req: request }] = sendResponse.mock.lastCall;
+  expect([request.body.reasoning_effort, request.headers.authorization]).toEqual(['none', 'Bearer test-key']);
+});
 
 it('returns an answer whose source is in the product', async () => {
   const { askQuestion } = await createModelChat(respondWithSources(['attributes.0']));

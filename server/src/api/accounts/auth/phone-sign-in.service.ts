@@ -14,6 +14,9 @@ import {
   verifyCode,
 } from './verification-codes.service.js';
 
+// Half of a code's lifetime, so that a code that arrives can still be typed.
+const SMS_VALIDITY_MINUTES = 5;
+
 /** The SMS bypasses the job queue, which would store the code in clear text. */
 export async function sendPhoneCode(context: AppContext, { phone, locale }: PhoneCodeRequest): Promise<void> {
   const { database, clock, logger, smsSender } = context;
@@ -23,13 +26,20 @@ export async function sendPhoneCode(context: AppContext, { phone, locale }: Phon
   }
 
   const { id, code } = issueVerificationCode(context, 'sms', phone);
-  try {
-    await smsSender.sendSms(phone, createSignInSms(locale, code));
-  } catch (error) {
-    // A code that was never sent must not count against the recipient's limits.
-    deleteVerificationCode(database, id);
-    logger.error({ error }, 'sign-in SMS failed');
-    throw new ApiError('sms_unavailable', 'the SMS gateway did not accept the message');
+  const outcome = await smsSender
+    .sendSms(phone, createSignInSms(locale, code), SMS_VALIDITY_MINUTES)
+    .catch((error: unknown) => {
+      // A code that was never sent must not count against the recipient's limits.
+      deleteVerificationCode(database, id);
+      logger.error({ error }, 'sign-in SMS failed');
+      throw new ApiError('sms_unavailable', 'the SMS gateway did not accept the message');
+    });
+  // The SMS may still arrive, so its code stays valid and counts against the limits.
+  if (outcome !== 'sent') {
+    throw new ApiError(
+      'sms_unavailable',
+      `the SMS gateway did not confirm the message; its outcome is ${outcome}`,
+    );
   }
 }
 

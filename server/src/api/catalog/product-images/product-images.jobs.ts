@@ -1,10 +1,12 @@
 import { ApiError } from '#http/api-error.js';
+import { HostPausedError, PermanentDownloadError } from '#integrations/image-downloader.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
 import { isHttpUrl } from './image-sources.js';
 import {
   findProductImage,
   listProductImages,
+  type ProductImage,
   updateProductImageDownload,
 } from './product-images.repository.js';
 import { copyProductImage, recordImageFailure } from './product-images.service.js';
@@ -20,9 +22,13 @@ export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
     try {
       await copyProductImage(context, image, await context.imageDownloader.downloadImage(image.sourceUrl));
     } catch (error) {
+      if (error instanceof HostPausedError) {
+        enqueueImageDownload(context, image, error.delayMs);
+        return;
+      }
       recordImageFailure(context.database, imageId, error);
-      const isPermanent = error instanceof ApiError && error.code === 'invalid_image';
-      if (!isPermanent) {
+      // An ApiError means that the content is not an acceptable image.
+      if (!(error instanceof PermanentDownloadError || error instanceof ApiError)) {
         throw error;
       }
     }
@@ -30,8 +36,17 @@ export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
 };
 
 /** Every product's cover, at position 0, downloads before any product's second image. */
-export function enqueueImageDownload(context: StorageContext, imageId: string, position: number): void {
-  enqueueJob(context, downloadProductImageJob, { imageId }, { priority: position === 0 ? 'high' : 'normal' });
+export function enqueueImageDownload(
+  context: StorageContext,
+  { id, position }: Pick<ProductImage, 'id' | 'position'>,
+  delayMs = 0,
+): void {
+  enqueueJob(
+    context,
+    downloadProductImageJob,
+    { imageId: id },
+    { delayMs, priority: position === 0 ? 'high' : 'normal' },
+  );
 }
 
 /** Returns the number of downloads queued. */
@@ -39,11 +54,11 @@ export function retryFailedImageDownloads(context: StorageContext, productIds: s
   const { database } = context;
   return database.runTransaction(() => {
     const failedImages = productIds
-      .flatMap((productId) => [...listProductImages(database, productId).entries()])
-      .filter(([, image]) => image.downloadError !== null && isHttpUrl(image.sourceUrl ?? ''));
-    for (const [position, { id }] of failedImages) {
-      updateProductImageDownload(database, { id, mediaUrl: null, downloadError: null });
-      enqueueImageDownload(context, id, position);
+      .flatMap((productId) => listProductImages(database, productId))
+      .filter((image) => image.downloadError !== null && isHttpUrl(image.sourceUrl ?? ''));
+    for (const image of failedImages) {
+      updateProductImageDownload(database, { id: image.id, mediaUrl: null, downloadError: null });
+      enqueueImageDownload(context, image);
     }
     return failedImages.length;
   });

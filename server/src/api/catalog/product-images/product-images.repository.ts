@@ -3,13 +3,14 @@ import type { Database } from '#database/database.js';
 export interface ProductImage {
   id: string;
   productId: string;
+  position: number;
   mediaUrl: string | null;
   sourceUrl: string | null;
   downloadError: string | null;
 }
 
 const SELECT_IMAGE_SQL = `
-  SELECT CAST(id AS TEXT) AS id, CAST(product_id AS TEXT) AS productId, media_url AS mediaUrl,
+  SELECT CAST(id AS TEXT) AS id, CAST(product_id AS TEXT) AS productId, position, media_url AS mediaUrl,
     source_url AS sourceUrl, download_error AS downloadError
   FROM product_images`;
 

@@ -29,7 +29,7 @@ function addImage(
   }
   const imageId = insertProductImage(database, { productId, position, mediaUrl, sourceUrl });
   if (sourceUrl !== null && isHttpUrl(sourceUrl)) {
-    enqueueImageDownload(context, imageId, position);
+    enqueueImageDownload(context, { id: imageId, position });
   }
 }
 

@@ -23,15 +23,15 @@ function answerStore({ product: { store }, locale }: ParsedQuestion): string {
 }
 
 function answerLeadTime({ product: { store }, terms, locale }: ParsedQuestion): string | undefined {
-  const asksForCharge =
+  const isChargeQuestion =
     terms.some((term) => hasConcept(term, 'how much')) &&
     !terms.some((term) => hasConcept(term, 'duration', 'time'));
-  return store.minLeadTimeDays === null || store.maxLeadTimeDays === null || asksForCharge
+  return store.minLeadTimeDays === null || store.maxLeadTimeDays === null || isChargeQuestion
     ? undefined
     : ANSWER_MESSAGES[locale].describeLeadTime(store.minLeadTimeDays, store.maxLeadTimeDays);
 }
 
-const COMMON_COMPANION_IDS = ['how much', 'how many', 'stock', 'size', 'colour', 'option'];
+const COMMON_IMPLIED_CONCEPT_IDS = ['how much', 'how many', 'stock', 'size', 'colour', 'option'];
 
 // The first rule that applies and has an answer wins.
 const FIELD_RULES: FieldRule[] = [
@@ -85,7 +85,7 @@ export function answerFromFields(question: ParsedQuestion): AssistantReply | und
   // "The 50 ml bottle" names a variant; "what size is it" without a size option asks for the dimensions.
   const impliedConceptIds =
     mentions.length > 0
-      ? [...COMMON_COMPANION_IDS, 'bottle', 'jar', 'bag', 'box', 'set', 'version', 'capacity']
+      ? [...COMMON_IMPLIED_CONCEPT_IDS, 'bottle', 'jar', 'bag', 'box', 'set', 'version', 'capacity']
       : ['how much', 'how many', 'stock'];
   // In "is the 7 kg in stock?", `kg` belongs to an option value and does not ask for the weight.
   const topicTerms = terms.filter(

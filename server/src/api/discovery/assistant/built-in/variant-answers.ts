@@ -141,10 +141,10 @@ export function answerStock(question: ParsedQuestion): string {
 
 /** Lists the values of the options that the question names without choosing a value: "which colours?". */
 export function answerOptions({ product, terms, mentions, locale }: ParsedQuestion): string | undefined {
-  const asksForOthers = terms.some((term) => hasConcept(term, 'other'));
+  const hasOtherTerm = terms.some((term) => hasConcept(term, 'other'));
   const names = listOptionNames(product.variants).filter((name) =>
     mentions.some((mention) => mention.name === name)
-      ? asksForOthers
+      ? hasOtherTerm
       : terms.some((term) => hasConcept(term, 'option') || matchesOptionName(term, name)),
   );
   const selection = mentions.filter(({ name }) => !names.includes(name));
