@@ -28,7 +28,7 @@ const FEATURES_BY_DOMAIN = {
   ],
   community: ['profiles', 'posts', 'comments', 'moderation', 'tickets'],
   sellers: ['applications'],
-  admin: ['shopper-accounts', 'account-deletion', 'broadcasts', 'dashboard', 'health'],
+  admin: ['shopper-accounts', 'account-deletion', 'broadcasts', 'failed-jobs', 'dashboard', 'health'],
 };
 
 const features = Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, names]) =>

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
-import { BuiltInAssistant } from '#api/discovery/assistant/built-in/built-in-assistant.js';
+import { BuiltInAssistant } from '#api/discovery/assistant/built-in-assistant.js';
 import { ASSISTANT_TIMEOUT_MS } from '#config.js';
 import type { AppContext } from '#context.js';
 import { HttpImageDownloader } from '#integrations/image-downloader.js';
@@ -28,6 +28,6 @@ export function createDevContext(storage: StorageContext, logger: Logger): DevCo
     smsSender: new FakeSmsSender(logger),
     emailSender: new FakeEmailSender(logger),
     imageDownloader: new HttpImageDownloader(storage.clock),
-    productAssistant: new BuiltInAssistant(),
+    productAssistant: new BuiltInAssistant(storage.workerPools),
   };
 }

@@ -21,3 +21,13 @@ const beirutDateFormat = new Intl.DateTimeFormat('en-CA', { timeZone: 'Asia/Beir
 export function formatBeirutDate(timestamp: string): string {
   return beirutDateFormat.format(new Date(timestamp));
 }
+
+export interface TimeWindow {
+  since: string;
+  until: string;
+}
+
+/** The last durationMs. It tolerates a small clock correction, and excludes what a clock far ahead has dated. */
+export function getRecentWindow(clock: Clock, durationMs: number): TimeWindow {
+  return { since: getTimestamp(clock, -durationMs), until: getTimestamp(clock, MINUTE_MS) };
+}

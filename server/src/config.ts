@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { SECOND_MS } from './clock.js';
+import type { AppConfig } from './context.js';
+import { isLoopbackHost } from './loopback.js';
+
+export const DEFAULT_RATE_LIMIT_PER_MINUTE = 1200;
 
 export const ASSISTANT_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -21,8 +25,8 @@ const serverEnvironmentSchema = storageEnvironmentSchema.extend({
   EMAIL_FROM: requiredSchema,
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  TRUST_PROXY: z.string().transform(parseTrustProxy).optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_RATE_LIMIT_PER_MINUTE),
   IMAGE_DOWNLOAD_CONCURRENCY: z.coerce.number().int().min(0).max(64).default(4),
   ASSISTANT_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   ASSISTANT_MODEL: z.string().optional(),
@@ -30,7 +34,9 @@ const serverEnvironmentSchema = storageEnvironmentSchema.extend({
 });
 
 export type StorageEnvironment = z.infer<typeof storageEnvironmentSchema>;
-export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema>;
+export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema> & {
+  TRUST_PROXY: AppConfig['trustProxy'];
+};
 
 function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
@@ -50,5 +56,8 @@ export function parseStorageEnvironment(variables: NodeJS.ProcessEnv): StorageEn
 }
 
 export function parseServerEnvironment(variables: NodeJS.ProcessEnv): ServerEnvironment {
-  return parseEnvironment(serverEnvironmentSchema, variables);
+  const environment = parseEnvironment(serverEnvironmentSchema, variables);
+  // Only a local proxy can reach a loopback address. Without its header, all guests would share one address's limits.
+  const defaultTrustProxy = isLoopbackHost(environment.HOST) ? 'loopback' : false;
+  return { ...environment, TRUST_PROXY: environment.TRUST_PROXY ?? defaultTrustProxy };
 }

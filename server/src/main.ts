@@ -1,7 +1,7 @@
-import { BuiltInAssistant } from './api/discovery/assistant/built-in/built-in-assistant.js';
+import { BuiltInAssistant } from './api/discovery/assistant/built-in-assistant.js';
 import { preloadSearchIndex } from './api/discovery/search/search.service.js';
 import { createApp } from './app.js';
-import { systemClock } from './clock.js';
+import { SECOND_MS, systemClock } from './clock.js';
 import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';
 import type { AppContext } from './context.js';
 import { SmtpEmailSender } from './integrations/email-sender.js';
@@ -14,13 +14,16 @@ import { startServer, waitForShutdownSignal } from './server.js';
 import { acquireLock } from './storage-locks.js';
 import { createDataDirectory, openStorage } from './storage.js';
 
+const EMAIL_DRAIN_TIMEOUT_MS = 2 * SECOND_MS;
+
 await runEntryPoint(async () => {
   const environment = parseServerEnvironment(process.env);
   createDataDirectory(environment.DATA_DIRECTORY);
   // A second server would run every job twice, and could migrate the database under the first.
   const lock = acquireLock(environment.DATA_DIRECTORY, 'server');
+  const storage = await openStorage({ dataDirectory: environment.DATA_DIRECTORY, clock: systemClock });
   const context: AppContext = {
-    ...(await openStorage({ dataDirectory: environment.DATA_DIRECTORY, clock: systemClock })),
+    ...storage,
     config: {
       secretKey: environment.SECRET_KEY,
       trustProxy: environment.TRUST_PROXY,
@@ -34,7 +37,7 @@ await runEntryPoint(async () => {
     imageDownloader: new HttpImageDownloader(systemClock),
     productAssistant:
       environment.ASSISTANT_BASE_URL === undefined
-        ? new BuiltInAssistant()
+        ? new BuiltInAssistant(storage.workerPools)
         : new ModelServerAssistant(
             environment.ASSISTANT_BASE_URL,
             environment.ASSISTANT_MODEL,
@@ -48,8 +51,15 @@ await runEntryPoint(async () => {
   });
   const shutdownSignal = waitForShutdownSignal();
   context.logger.info({ host: environment.HOST, port: server.port }, 'server started');
-  await Promise.all([preloadSearchIndex(context), shutdownSignal]);
+  // Only search depends on the index, and each search retries a failed load.
+  preloadSearchIndex(context).catch((error: unknown) =>
+    context.logger.error({ error }, 'search index failed to load'),
+  );
+
+  await shutdownSignal;
   await server.stopServer();
   lock.releaseLock();
   context.logger.info('server stopped');
+  // Only an email, which no request awaits, can still keep the process alive.
+  setTimeout(() => process.exit(0), EMAIL_DRAIN_TIMEOUT_MS).unref();
 });

@@ -11,6 +11,8 @@ import { closeStorage } from './storage.js';
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
 // Longer than Caddy's 2-minute upstream keep-alive, so the proxy never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 130 * SECOND_MS;
+// Past Node's default of 511, one client's burst would make other clients' connections wait a second to be retried.
+const CONNECTION_BACKLOG = 4096;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
@@ -24,7 +26,10 @@ export async function startServer(
   app: Express,
   address: { host: string; port: number },
 ): Promise<RunningServer> {
-  const httpServer = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen(address);
+  const httpServer = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen({
+    ...address,
+    backlog: CONNECTION_BACKLOG,
+  });
   await once(httpServer, 'listening');
   const jobRunner = new JobRunner(context, jobDefinitions);
   jobRunner.startPolling();

@@ -13,13 +13,21 @@ it.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is empty', (name) => 
   expect(() => parseServerEnvironment({ ...REQUIRED_VARIABLES, [name]: '' })).toThrow(`${name} is required`);
 });
 
-it('listens on loopback and trusts no proxy by default', () => {
-  expect(parseServerEnvironment(REQUIRED_VARIABLES)).toMatchObject({ HOST: '127.0.0.1', TRUST_PROXY: false });
+it('listens on loopback and trusts a local proxy by default', () => {
+  expect(parseServerEnvironment(REQUIRED_VARIABLES)).toMatchObject({
+    HOST: '127.0.0.1',
+    TRUST_PROXY: 'loopback',
+  });
+});
+
+it('trusts no proxy by default on another address', () => {
+  expect(parseServerEnvironment({ ...REQUIRED_VARIABLES, HOST: '0.0.0.0' }).TRUST_PROXY).toBe(false);
 });
 
 it.each([
   ['1', 1],
   ['true', true],
+  ['false', false],
   ['loopback', 'loopback'],
 ])('reads TRUST_PROXY=%s as Express expects it', (value, expected) => {
   expect(parseServerEnvironment({ ...REQUIRED_VARIABLES, TRUST_PROXY: value }).TRUST_PROXY).toBe(expected);

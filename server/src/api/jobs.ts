@@ -7,6 +7,7 @@ import { reindexCategoryProductsJob } from './catalog/categories/categories.jobs
 import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog/imports/catalog-import.jobs.js';
 import { downloadProductImageJob } from './catalog/product-images/product-images.jobs.js';
 import { indexProductImageJob } from './discovery/image-search/image-search.jobs.js';
+import { reconcileImageIndexJob } from './discovery/image-search/index-reconciliation.jobs.js';
 import { deleteExpiredKeysJob } from './platform/idempotency/idempotency.jobs.js';
 import { deleteImageFilesJob, deleteUnusedMediaJob } from './platform/media/media.jobs.js';
 import { sendDeliverySmsJob } from './sales/order-status/order-status.jobs.js';
@@ -21,6 +22,7 @@ export const jobDefinitions: JobDefinition[] = [
   vacuumDatabaseJob,
   truncateWriteAheadLogJob,
   indexProductImageJob,
+  reconcileImageIndexJob,
   sendBroadcastJob,
   runCatalogImportJob,
   cleanUpCatalogImportJob,

@@ -6,6 +6,7 @@ import { userRoutes } from './accounts/users/users.routes.js';
 import { accountDeletionRoutes } from './admin/account-deletion/account-deletion.routes.js';
 import { broadcastRoutes } from './admin/broadcasts/broadcasts.routes.js';
 import { dashboardRoutes } from './admin/dashboard/dashboard.routes.js';
+import { failedJobRoutes } from './admin/failed-jobs/failed-jobs.routes.js';
 import { createHealthRoutes } from './admin/health/health.routes.js';
 import { shopperAccountRoutes } from './admin/shopper-accounts/shopper-accounts.routes.js';
 import { categoryRoutes } from './catalog/categories/categories.routes.js';
@@ -85,4 +86,5 @@ export const apiRoutes: Route[] = [
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,
   ...auditRoutes,
+  ...failedJobRoutes,
 ];

@@ -20,24 +20,40 @@ function copyDatabase(dataDirectory: string, outputDirectory: string): void {
   }
 }
 
-function listMediaUrls(directory: string): string[] {
+interface MediaRow {
+  url: string;
+  isAttached: number;
+}
+
+function listMedia(directory: string): MediaRow[] {
   const connection = new Sqlite(path.join(directory, DATABASE_FILE_NAME), { readonly: true });
   try {
-    return connection.prepare<[], string>('SELECT url FROM media').pluck().all();
+    return connection.prepare<[], MediaRow>('SELECT url, is_attached AS isAttached FROM media').all();
   } finally {
     connection.close();
   }
 }
 
-/** Copies the images that the database in outputDirectory names. */
-async function copyMedia(dataDirectory: string, outputDirectory: string): Promise<void> {
+/** Copies the images that the database in outputDirectory names. Returns the URLs of the missing ones that are in use. */
+async function copyMedia(dataDirectory: string, outputDirectory: string): Promise<string[]> {
+  const sourceMediaDirectory = path.join(dataDirectory, MEDIA_DIRECTORY_NAME);
   const outputMediaDirectory = path.join(outputDirectory, MEDIA_DIRECTORY_NAME);
-  await mkdir(outputMediaDirectory);
-  const sourceStore = new MediaStore(path.join(dataDirectory, MEDIA_DIRECTORY_NAME));
-  const outputStore = new MediaStore(outputMediaDirectory);
-  for (const url of listMediaUrls(outputDirectory)) {
-    await sourceStore.copyImage(url, outputStore);
+  const mediaRows = listMedia(outputDirectory);
+  if (mediaRows.length > 0 && !existsSync(sourceMediaDirectory)) {
+    throw new Error(`the media directory ${sourceMediaDirectory} is missing; no backup was created`);
   }
+
+  await mkdir(outputMediaDirectory);
+  const sourceStore = new MediaStore(sourceMediaDirectory);
+  const outputStore = new MediaStore(outputMediaDirectory);
+  const missingUrls: string[] = [];
+  for (const { url, isAttached } of mediaRows) {
+    // An upload has its row before it has its files, and is attached only afterwards.
+    if (!(await sourceStore.copyImage(url, outputStore)) && isAttached === 1) {
+      missingUrls.push(url);
+    }
+  }
+  return missingUrls;
 }
 
 /** Runs beside the server, and neither migrates nor writes its database. */
@@ -47,13 +63,20 @@ export async function createBackup(dataDirectory: string, backupDirectory: strin
   }
   // The server deletes no image file while this lock is held.
   const lock = acquireLock(dataDirectory, 'backup');
+  let missingUrls: string[] = [];
   try {
     await createDirectoryAtomically(backupDirectory, async (stagingDirectory) => {
       copyDatabase(dataDirectory, stagingDirectory);
-      await copyMedia(dataDirectory, stagingDirectory);
+      missingUrls = await copyMedia(dataDirectory, stagingDirectory);
     });
   } finally {
     lock.releaseLock();
+  }
+  // The backup is kept, so that one lost image does not leave the orders without a backup.
+  if (missingUrls.length > 0) {
+    throw new Error(
+      `the backup ${backupDirectory} is incomplete: the media directory lacks ${missingUrls.length} images in use, such as ${missingUrls.slice(0, 3).join(', ')}`,
+    );
   }
   console.log(`Created the backup ${backupDirectory}.`);
 }

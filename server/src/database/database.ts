@@ -1,16 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { SECOND_MS } from '#clock.js';
+import { attachDerivedDatabase } from './derived-database.js';
 
 // The operating system caches the file too, and each commit empties the cache of a read-only connection.
 const PAGE_CACHE_KIB = { writable: 8192, readonly: 1024 };
+
+const BUSY_TIMEOUT_MS = 5 * SECOND_MS;
+const LOCK_POLL_INTERVAL_MS = 2;
+// Below the app's request timeout, so that the app receives the 503.
+const LOCK_WAIT_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** A SQLite connection that prepares each SQL string once. Parameters are named: `@userId`. */
 export class Database {
   readonly connection: Sqlite.Database;
   private readonly statements = new Map<string, Sqlite.Statement>();
   private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
+  private lockRelease: Promise<void> | undefined;
 
   constructor(databasePath: string, options?: Sqlite.Options) {
-    this.connection = new Sqlite(databasePath, options);
+    this.connection = new Sqlite(databasePath, { timeout: BUSY_TIMEOUT_MS, ...options });
     this.connection.pragma('journal_mode = WAL');
     // In WAL mode better-sqlite3 defaults to NORMAL, which can lose a committed order on power failure.
     this.connection.pragma('synchronous = FULL');
@@ -18,6 +27,7 @@ export class Database {
     // Overwrites deleted content, so erased personal data does not stay in free pages.
     this.connection.pragma('secure_delete = ON');
     this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB[options?.readonly ? 'readonly' : 'writable']}`);
+    attachDerivedDatabase(this.connection);
     this.transaction = this.connection.transaction((operation) => operation());
   }
 
@@ -58,11 +68,48 @@ export class Database {
     return this.transaction.immediate(operation) as Result;
   }
 
+  /** Returns at once whether a write could start without waiting for another connection. */
+  isWritable(): boolean {
+    if (this.connection.inTransaction) {
+      return true;
+    }
+    try {
+      this.connection.exec('PRAGMA busy_timeout = 0; BEGIN IMMEDIATE; ROLLBACK');
+      return true;
+    } catch (error) {
+      // Any other error is left for the write to report.
+      return !(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'));
+    } finally {
+      this.connection.exec(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
+    }
+  }
+
+  /** Await it right before a write. SQLite's own wait for the write lock would block the thread, and with it every read. */
+  async waitUntilWritable(): Promise<void> {
+    if (this.lockRelease === undefined && !this.isWritable()) {
+      this.lockRelease = this.pollWriteLock().finally(() => (this.lockRelease = undefined));
+    }
+    await this.lockRelease;
+  }
+
   /** For a function whose writes are consistent only together with its caller's. */
   assertInTransaction(): void {
     if (!this.connection.inTransaction) {
       throw new Error('expected an open transaction; call this function inside runTransaction');
     }
+  }
+
+  private async pollWriteLock(): Promise<void> {
+    const deadlineMs = performance.now() + LOCK_WAIT_TIMEOUT_MS;
+    do {
+      if (performance.now() > deadlineMs) {
+        throw new Sqlite.SqliteError(
+          `another connection held the write lock for ${LOCK_WAIT_TIMEOUT_MS} ms`,
+          'SQLITE_BUSY',
+        );
+      }
+      await sleep(LOCK_POLL_INTERVAL_MS);
+    } while (!this.isWritable());
   }
 
   private prepareStatement(sql: string): Sqlite.Statement {

@@ -3,7 +3,7 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { MINUTE_MS } from '#clock.js';
 import type { AppContext } from '#context.js';
 import type { AuthenticatedUser } from '#roles.js';
-import { ApiError } from './api-error.js';
+import { ApiError, createLimitError } from './api-error.js';
 import type { RouteServices } from './route-services.js';
 import type { Access } from './route.js';
 
@@ -11,6 +11,17 @@ const BEARER_PATTERN = /^Bearer (.+)$/i;
 
 function getRequestUser(response: Response): AuthenticatedUser | undefined {
   return response.locals.user as AuthenticatedUser | undefined;
+}
+
+/** An IPv6 address is reduced to its /56 subnet, which is what one subscriber controls. */
+export function getClientAddress(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+/** Identifies a signed-in client by its user, because Lebanese carriers put many shoppers behind one IP address. */
+export function getClientKey(request: Request, response: Response): string {
+  response.locals.clientKey ??= getRequestUser(response)?.id ?? getClientAddress(request);
+  return response.locals.clientKey as string;
 }
 
 /** Resolves the bearer token on every route, because the rate limit keys on the user where there is one. */
@@ -32,11 +43,15 @@ export function createRateLimiter(limitPerMinute: number): RequestHandler {
     limit: limitPerMinute,
     legacyHeaders: false,
     validate: false,
-    // Lebanese carriers put many shoppers behind one IP address.
-    keyGenerator: (request, response) => getRequestUser(response)?.id ?? ipKeyGenerator(request.ip ?? ''),
-    handler: (_request, response, next) => {
-      response.set('Retry-After', '60');
-      next(new ApiError('rate_limited', `at most ${limitPerMinute} requests a minute are allowed`));
+    keyGenerator: getClientKey,
+    handler: (_request, _response, next) => {
+      next(
+        createLimitError(
+          'rate_limited',
+          `at most ${limitPerMinute} requests a minute are allowed`,
+          MINUTE_MS,
+        ),
+      );
     },
   });
 }

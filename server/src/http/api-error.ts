@@ -1,3 +1,5 @@
+import { SECOND_MS } from '#clock.js';
+
 /** Every error code, with its HTTP status. Clients translate the code; `detail` is for developers. */
 export const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
@@ -43,6 +45,7 @@ export const STATUS_BY_ERROR_CODE = {
   payload_too_large: 413,
 
   rate_limited: 429,
+  quota_reached: 429,
   code_requested_too_soon: 429,
   code_limit_reached: 429,
   question_limit_reached: 429,
@@ -71,6 +74,11 @@ export class ApiError extends Error {
 
 export function createValidationError(path: string, message: string): ApiError {
   return new ApiError('validation_failed', `${path}: ${message}`, { errors: [{ path, message }] });
+}
+
+/** For a limit that ends after delayMs. The response gets a Retry-After header. */
+export function createLimitError(code: ErrorCode, detail: string, delayMs: number): ApiError {
+  return new ApiError(code, detail, { retryAfterSeconds: Math.max(1, Math.ceil(delayMs / SECOND_MS)) });
 }
 
 /** Throws a 404 that names the resource by description, such as `order 12`. */

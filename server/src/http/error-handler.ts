@@ -3,6 +3,8 @@ import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { ApiError, STATUS_BY_ERROR_CODE } from './api-error.js';
 
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+
 /** The properties that Node, better-sqlite3 and Express's parsers set on their errors. */
 interface LibraryError extends Error {
   code?: string;
@@ -19,6 +21,12 @@ function convertToApiError(error: LibraryError): ApiError {
   }
   if (error.code === 'SQLITE_BUSY') {
     return new ApiError('server_busy', 'another process holds the database write lock; retry the request');
+  }
+  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+    return new ApiError(
+      'server_busy',
+      'a worker thread ran out of memory and is restarting; retry the request',
+    );
   }
   if (error.status === 413) {
     return new ApiError('payload_too_large', `request body must be at most ${String(error.limit)} bytes`);
@@ -43,6 +51,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     } else {
       // The message of a client error can quote the request, so it is not logged.
       logger.info(entry, 'request rejected');
+    }
+    if (status === 429 || status === 503) {
+      response.set(
+        'Retry-After',
+        String((extensions.retryAfterSeconds as number | undefined) ?? DEFAULT_RETRY_AFTER_SECONDS),
+      );
     }
     response
       .status(status)

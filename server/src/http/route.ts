@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { AppContext } from '#context.js';
 import type { AuthenticatedUser } from '#roles.js';
+import type { QueueLimits } from './limits/fair-queue.js';
 
 /**
  * public: needs no token. optional: uses the token if one is sent.
@@ -32,6 +33,17 @@ export interface FileResponse {
 
 interface UploadLimit {
   maxBytes: number;
+  /** A request holds a slot from before its body is read, so concurrency × maxBytes bounds the files in memory. */
+  queue: QueueLimits;
+}
+
+/** The most writes that can succeed in a window. Operators have no quota. */
+interface Quota {
+  perUser?: number;
+  /** For all the users of one IP address, which can be a carrier's. */
+  perAddress?: number;
+  /** Defaults to a day. */
+  windowMs?: number;
 }
 
 type ObjectSchema = z.ZodObject | undefined;
@@ -56,6 +68,7 @@ interface HandlerInput<RouteAccess extends Access, Params, Query, Headers, Body,
   file: Upload extends UploadLimit ? UploadedFile : undefined;
   /** Returns the scheme and host that the client used. */
   getOrigin: () => string;
+  getClientAddress: () => string;
 }
 
 interface Idempotency<Input, Result> {
@@ -114,7 +127,15 @@ export interface Route<
    * throws. Any other such handler runs in one transaction with its audit entry and its key.
    */
   isMultiStepWrite?: boolean;
+  /** For a POST that writes nothing, and so need not wait for the write lock. */
+  isReadOnly?: boolean;
   isRateLimitExempt?: boolean;
+  /** Required if a shopper's write stores a record whose number nothing else limits. */
+  quota?: Quota;
+  /** Required if the handler uses a worker thread or libuv's thread pool. */
+  queue?: QueueLimits;
+  /** Defaults to true. */
+  needsQueue?(query: Output<Query>): boolean;
   handler(
     input: HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>,
   ): Awaitable<HandlerResult<Response>>;

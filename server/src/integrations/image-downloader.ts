@@ -23,8 +23,7 @@ export interface ImageDownloader {
 }
 
 interface DownloaderOptions {
-  /** Private or loopback addresses that may be requested. */
-  allowedAddresses?: string[];
+  allowsPrivateAddresses?: boolean;
   timeoutMs?: number;
 }
 
@@ -42,12 +41,12 @@ export class HttpImageDownloader implements ImageDownloader {
 
   constructor(
     private readonly clock: Clock,
-    { allowedAddresses = [], timeoutMs = DOWNLOAD_TIMEOUT_MS }: DownloaderOptions = {},
+    { allowsPrivateAddresses = false, timeoutMs = DOWNLOAD_TIMEOUT_MS }: DownloaderOptions = {},
   ) {
     this.timeoutMs = timeoutMs;
     this.requestConfig = {
-      httpAgent: new RequestFilteringHttpAgent({ allowIPAddressList: allowedAddresses }),
-      httpsAgent: new RequestFilteringHttpsAgent({ allowIPAddressList: allowedAddresses }),
+      httpAgent: new RequestFilteringHttpAgent({ allowPrivateIPAddress: allowsPrivateAddresses }),
+      httpsAgent: new RequestFilteringHttpsAgent({ allowPrivateIPAddress: allowsPrivateAddresses }),
       // Behind a proxy, the agents would check the proxy's address instead of the image's.
       proxy: false,
       headers: { 'User-Agent': USER_AGENT, Accept: 'image/webp, image/jpeg, image/png, image/*;q=0.8' },

@@ -1,8 +1,9 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { getTimestamp, HOUR_MS, SECOND_MS } from '#clock.js';
 import type { AppContext } from '#context.js';
-import { enqueueJob, getJobConcurrency, type JobDefinition } from './job.js';
-import { deleteJob, hasJob, type JobRow, listDueJobs, rescheduleJob } from './jobs.repository.js';
+import { upsertFailedJob } from './failed-jobs.repository.js';
+import { enqueueJob, getJobConcurrency, type JobDefinition, MAX_JOB_DELAY_MS } from './job.js';
+import { deleteJob, deleteJobsOfType, type JobRow, listDueJobs, rescheduleJob } from './jobs.repository.js';
 
 const POLL_INTERVAL_MS = 250;
 const DEFAULT_MAX_ATTEMPT_COUNT = 8;
@@ -29,7 +30,8 @@ export class JobRunner {
     private readonly definitions: JobDefinition[],
   ) {
     for (const definition of definitions) {
-      if (definition.intervalMs !== undefined && !hasJob(context.database, definition.type)) {
+      if (definition.intervalMs !== undefined) {
+        deleteJobsOfType(context.database, definition.type);
         enqueueJob(context, definition, null);
       }
     }
@@ -69,7 +71,12 @@ export class JobRunner {
       const { type } = definition;
       const concurrency = getJobConcurrency(this.context, definition);
       const runningCount = [...this.runningJobsById.values()].filter((job) => job.type === type).length;
-      const startableJobs = listDueJobs(this.context.database, { type, now, limit: concurrency })
+      // A later run_at was written while the system clock was ahead.
+      const latestRunAt = getTimestamp(
+        this.context.clock,
+        (definition.intervalMs ?? MAX_JOB_DELAY_MS) + MAX_RETRY_DELAY_MS,
+      );
+      const startableJobs = listDueJobs(this.context.database, { type, now, latestRunAt, limit: concurrency })
         .filter((job) => !this.runningJobsById.has(job.id))
         .slice(0, concurrency - runningCount);
       for (const job of startableJobs) {
@@ -82,8 +89,8 @@ export class JobRunner {
     // Requests are served between consecutive jobs.
     await yieldToEventLoop();
     const outcome = this.unstoredOutcomesByJobId.get(job.id) ?? (await this.attemptJob(definition, job));
-    this.runningJobsById.delete(job.id);
     try {
+      await this.context.database.waitUntilWritable();
       this.context.database.runTransaction(() => this.storeOutcome(definition, job, outcome));
     } catch (error) {
       if (!this.unstoredOutcomesByJobId.has(job.id)) {
@@ -91,6 +98,8 @@ export class JobRunner {
       }
       this.unstoredOutcomesByJobId.set(job.id, outcome);
       return;
+    } finally {
+      this.runningJobsById.delete(job.id);
     }
     this.unstoredOutcomesByJobId.delete(job.id);
     this.startDueJobs([definition]);
@@ -98,6 +107,7 @@ export class JobRunner {
 
   private async attemptJob(definition: JobDefinition, job: JobRow): Promise<JobOutcome> {
     try {
+      await this.context.database.waitUntilWritable();
       await definition.runJob(this.context, JSON.parse(job.payload));
       return { status: 'succeeded' };
     } catch (error) {
@@ -118,6 +128,15 @@ export class JobRunner {
         const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** job.failureCount, MAX_RETRY_DELAY_MS);
         rescheduleJob(database, { id: job.id, runAt: getTimestamp(clock, retryDelayMs), failureCount });
         return;
+      }
+      if (!definition.isFailureShownElsewhere) {
+        const { message } = outcome.error as Error;
+        upsertFailedJob(database, {
+          type: definition.type,
+          payload: job.payload,
+          error: message,
+          failedAt: getTimestamp(clock),
+        });
       }
       definition.handleFinalFailure?.(this.context, JSON.parse(job.payload), outcome.error);
     }

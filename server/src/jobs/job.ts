@@ -1,7 +1,10 @@
-import { getTimestamp } from '#clock.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import type { StorageContext } from '#storage.js';
 import { insertJob, type JobPriority } from './jobs.repository.js';
+
+/** The runner treats a job that is due later than this as overdue. */
+export const MAX_JOB_DELAY_MS = 2 * DAY_MS;
 
 /** A job runs again after a failure or a crash, so runJob must be safe to repeat. */
 export interface JobDefinition<Payload = unknown> {
@@ -11,6 +14,8 @@ export interface JobDefinition<Payload = unknown> {
   intervalMs?: number;
   /** Defaults to 8, which with the doubling retry delay spans about an hour. */
   maxAttemptCount?: number;
+  /** Keeps a final failure out of the console's failed jobs, because another page shows it. */
+  isFailureShownElsewhere?: boolean;
   /** How many run at once. Defaults to 1; 0 pauses the type. */
   getConcurrency?(context: AppContext): number;
   runJob(context: AppContext, payload: Payload): void | Promise<void>;
@@ -33,6 +38,9 @@ export function enqueueJob<Payload>(
   payload: Payload,
   { delayMs = 0, priority = 'normal' }: JobOptions = {},
 ): void {
+  if (delayMs > MAX_JOB_DELAY_MS) {
+    throw new Error(`delayMs must be at most ${MAX_JOB_DELAY_MS}, received ${delayMs}`);
+  }
   insertJob(database, {
     type,
     payload: JSON.stringify(payload),

@@ -24,17 +24,20 @@ export function hasJob(database: Database, type: string): boolean {
   return database.findRow('SELECT 1 FROM jobs WHERE type = @type', { type }) !== undefined;
 }
 
+/** A job whose run_at is after latestRunAt counts as due. */
 export function listDueJobs(
   database: Database,
-  query: { type: string; now: string; limit: number },
+  query: { type: string; now: string; latestRunAt: string; limit: number },
 ): JobRow[] {
-  // Listing the priorities lets SQLite seek to the due jobs of each, instead of scanning the delayed ones.
-  return database.listRows<JobRow>(
-    `SELECT id, payload, failure_count AS failureCount FROM jobs
-     WHERE type = @type AND priority IN (${Object.values(RANK_BY_PRIORITY).join()}) AND run_at <= @now
-     ORDER BY priority, run_at, id LIMIT @limit`,
-    query,
-  );
+  // Listing the priorities lets SQLite seek within each, instead of scanning the delayed jobs.
+  const listJobs = (condition: string): JobRow[] =>
+    database.listRows(
+      `SELECT id, payload, failure_count AS failureCount FROM jobs
+       WHERE type = @type AND priority IN (${Object.values(RANK_BY_PRIORITY).join()}) AND ${condition}
+       ORDER BY priority, run_at, id LIMIT @limit`,
+      query,
+    );
+  return [...listJobs('run_at <= @now'), ...listJobs('run_at > @latestRunAt')];
 }
 
 export function countDueJobs(database: Database, types: string[], now: string): number {
@@ -53,4 +56,8 @@ export function rescheduleJob(
 
 export function deleteJob(database: Database, id: number): void {
   database.runStatement('DELETE FROM jobs WHERE id = @id', { id });
+}
+
+export function deleteJobsOfType(database: Database, type: string): void {
+  database.runStatement('DELETE FROM jobs WHERE type = @type', { type });
 }

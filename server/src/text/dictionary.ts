@@ -35,6 +35,10 @@ export class Dictionary {
     }
   }
 
+  getWordCount(): number {
+    return this.words.size;
+  }
+
   hasWord(word: string): boolean {
     return this.words.has(word);
   }

@@ -49,9 +49,13 @@ export class WorkerPools {
         filename: WORKER_ENTRY_URL.href,
         workerData: { databasePath: this.database.connection.name },
         maxThreads: 1,
+        // A thread that waits in Atomics never runs native finalisers, so each PDF's memory would leak.
+        atomics: 'disabled',
         // Tasks queue in the worker thread, so it does not sit idle while the request thread is busy.
         concurrentTasksPerWorker: Infinity,
       });
+      // Piscina replaces a thread that has died. Without a listener, its error would end the process.
+      pool.on('error', () => undefined);
       this.poolsByModuleUrl.set(moduleUrl, pool);
     }
     return pool;

@@ -20,7 +20,7 @@ async function importFromHost(listener: RequestListener, timeoutMs?: number) {
   });
   server.runWorkerTasksInline();
   server.context.imageDownloader = new HttpImageDownloader(server.clock, {
-    allowedAddresses: ['127.0.0.1'],
+    allowsPrivateAddresses: true,
     timeoutMs,
   });
   await importCsv(

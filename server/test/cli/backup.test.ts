@@ -7,7 +7,7 @@ import { mapOrder } from '#api/sales/orders/orders.mapper.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { createProgram } from '#cli/program.js';
 import { MINUTE_MS } from '#clock.js';
-import { closeStorage, DATABASE_FILE_NAME, openStorage } from '#storage.js';
+import { closeStorage, DATABASE_FILE_NAME, MEDIA_DIRECTORY_NAME, openStorage } from '#storage.js';
 import { uploadTestImage } from '../support/images.js';
 import { placeTestOrder } from '../support/orders.js';
 import { createTestPost } from '../support/posts.js';
@@ -65,7 +65,7 @@ describe('create-backup', () => {
     vi.spyOn(MediaStore.prototype, 'copyImage').mockImplementationOnce(async (url, outputStore) => {
       await shopper.delete(`/posts/${post.id}`).expect(204);
       await server.runDueJobs();
-      await server.context.mediaStore.copyImage(url, outputStore);
+      return server.context.mediaStore.copyImage(url, outputStore);
     });
 
     await createBackup();
@@ -83,6 +83,23 @@ describe('create-backup', () => {
     await expect(createBackup()).rejects.toThrow('no space left on device');
 
     expect(readdirSync(parentDirectory)).toEqual([]);
+  });
+
+  it('fails when the media directory is missing', async () => {
+    const { server, createBackup } = await createBackupFixture();
+    rmSync(path.join(server.context.dataDirectory, MEDIA_DIRECTORY_NAME), { recursive: true });
+
+    await expect(createBackup()).rejects.toThrow('is missing; no backup was created');
+  });
+
+  it('fails and keeps the backup when an image in use is missing', async () => {
+    const { server, shopper, photoUrl, backupDirectory, createBackup } = await createBackupFixture();
+    await createTestPost(server, shopper, { photoUrl });
+    await server.context.mediaStore.deleteImage(photoUrl);
+
+    await expect(createBackup()).rejects.toThrow(photoUrl);
+
+    expect(readdirSync(backupDirectory)).toContain(DATABASE_FILE_NAME);
   });
 
   it('refuses to overwrite a backup', async () => {

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { SmtpEmailSender } from '#integrations/email-sender.js';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { requireTlsForCredentials, SmtpEmailSender } from '#integrations/email-sender.js';
 
 const EMAIL = { to: 'shopper@wislet.test', subject: 'Wislet', text: 'رمز التحقق هو 123456' };
 
@@ -22,7 +22,7 @@ async function createSmtpFixture(options: SMTPServerOptions = {}) {
   await once(server, 'listening');
   onTestFinished(() => smtpServer.close());
   const smtpUrl = `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { sender: new SmtpEmailSender(smtpUrl, 'hello@wislet.test'), receivedMessages };
+  return { sender: new SmtpEmailSender(smtpUrl, 'hello@wislet.test'), smtpUrl, receivedMessages };
 }
 
 describe('SmtpEmailSender', () => {
@@ -34,6 +34,25 @@ describe('SmtpEmailSender', () => {
     const [headers, body] = receivedMessages[0].split('\r\n\r\n');
     expect(headers).toContain('To: shopper@wislet.test');
     expect(Buffer.from(body, 'base64').toString()).toBe(EMAIL.text);
+  });
+
+  it("sends a remote URL's credentials to no server that lacks TLS", async () => {
+    const onAuth = vi.fn((_credentials, _session, respond) => respond(null, { user: 'wislet' }));
+    const { smtpUrl } = await createSmtpFixture({
+      disabledCommands: ['STARTTLS'],
+      allowInsecureAuth: true,
+      onAuth,
+    });
+    const url = new URL(requireTlsForCredentials('smtp://wislet:secret@mail.wislet.test?ignoreTLS=true'));
+    url.host = new URL(smtpUrl).host;
+
+    await expect(new SmtpEmailSender(url.href, 'hello@wislet.test').sendEmail(EMAIL)).rejects.toThrow('ETLS');
+
+    expect(onAuth).not.toHaveBeenCalled();
+  });
+
+  it('needs no TLS on loopback', () => {
+    expect(requireTlsForCredentials('smtp://wislet:secret@localhost:25')).not.toContain('requireTLS');
   });
 
   it('keeps the recipient out of the error when the server refuses it', async () => {

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { HOUR_MS, SECOND_MS } from '#clock.js';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '#clock.js';
 import { JobRunner } from '#jobs/job-runner.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import { createTestServer } from '../support/test-server.js';
@@ -83,4 +83,13 @@ it('runs the due jobs of high priority first, and each priority in order', async
   await new JobRunner(context, [definition]).runDueJobs();
 
   expect(definition.runJob.mock.calls.map(([, payload]) => payload)).toEqual(['first', 'second', 'normal']);
+});
+
+it('runs a recurring job that was scheduled while the clock was a year ahead', async () => {
+  const { runJob, runJobsAfter } = await enqueueTestJob({ intervalMs: HOUR_MS });
+  await runJobsAfter(365 * DAY_MS);
+
+  await runJobsAfter(-365 * DAY_MS);
+
+  expect(runJob).toHaveBeenCalledTimes(2);
 });

@@ -55,6 +55,8 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   rejectSellerApplication: { body: { reviewerNote: 'Incomplete' } },
   restorePost: {},
   removePost: {},
+  retryFailedJob: {},
+  dismissFailedJob: {},
   createStore: { body: { name: 'New Store' } },
   createCategory: { body: { name: text, sizeSupported: false } },
   createProduct: { body: { storeId: '1', categoryId: 'tops', title: text, variants: [{ priceUsd: 5 }] } },

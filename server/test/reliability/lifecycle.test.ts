@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, it, vi } from 'vitest';
-import { TEST_ADDRESS } from '../support/orders.js';
+import { prepareCheckout, TEST_ADDRESS } from '../support/orders.js';
 import { spawnEntryPoint } from '../support/processes.js';
 import { createShopper } from '../support/users.js';
 import { createProductionFixture } from './production-server.js';
@@ -46,4 +46,31 @@ it('finishes a request in progress on SIGTERM, then exits with status 0', async 
 
   expect(response.statusCode).toBe(200);
   expect(await exit).toEqual({ exitCode: 0, stderr: '' });
+});
+
+it('exits with status 0 while the SMTP server hangs', async () => {
+  const { server, startProcess } = await createProductionFixture();
+  const shopper = createShopper(server, { email: 'shopper@wislet.test' });
+  // The fixture's SMTP_URL is an HTTP server, which never sends a greeting.
+  const { createClient, sendSignal } = await startProcess();
+  await createClient(shopper)
+    .post('/auth/password-reset/request')
+    .send({ email: 'shopper@wislet.test' })
+    .expect(204);
+
+  expect(await sendSignal('SIGTERM')).toEqual({ exitCode: 0, stderr: '' });
+});
+
+it('takes an order although the search index cannot load', async () => {
+  const { server, startProcess } = await createProductionFixture();
+  const { shopper, address } = await prepareCheckout(server);
+  server.context.database.runStatement('DROP TABLE product_search_words');
+  const client = (await startProcess()).createClient(shopper);
+  await client.get('/products?q=linen').expect(500);
+
+  await client
+    .post('/orders')
+    .set('Idempotency-Key', 'key')
+    .send({ addressId: address.id, expectedTotalUsd: 13 })
+    .expect(200);
 });

@@ -1,4 +1,6 @@
 import { onTestFinished } from 'vitest';
+import { getTimestamp } from '#clock.js';
+import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
 import { buildShopifyCsv, createImportFixture } from '../catalog/imports/import-helpers.js';
 import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
@@ -59,6 +61,12 @@ async function fillOperatorQueues(server: TestServer, operator: TestUser) {
   await createShopper(server).post('/seller-applications').send(SELLER_APPLICATION).expect(200);
   await reportTestPost(server, (await createTestPost(server)).post.id, 3);
   await createShopper(server).delete('/me').expect(204);
+  upsertFailedJob(server.context.database, {
+    type: 'send_delivery_sms',
+    payload: '{"orderId":"1"}',
+    error: 'timeout',
+    failedAt: getTimestamp(server.clock),
+  });
   const text = { en: 'Sale', ar: 'تخفيضات' };
   await operator.post('/operator/broadcasts').send({ kind: 'offer', title: text, body: text }).expect(200);
 }

@@ -6,20 +6,21 @@ import { createShopper } from '../../support/users.js';
 
 async function createVacuumFixture(deletionCount: number) {
   const server = await createTestServer();
-  const exec = vi.spyOn(server.context.database.connection, 'exec');
+  server.runWorkerTasksInline();
+  const runCall = vi.mocked(server.context.workerPools.runCall);
 
   /** Returns how many VACUUM statements have run in total. */
   async function runJobsAt(timestamp: string) {
     server.clock.setTime(timestamp);
     await server.runDueJobs();
-    return exec.mock.calls.filter(([sql]) => sql === 'VACUUM').length;
+    return runCall.mock.calls.filter(([{ functionName }]) => functionName === 'vacuumDatabase').length;
   }
 
   for (let index = 0; index < deletionCount; index++) {
     requestAccountDeletion(server.context, createShopper(server).id);
   }
   await runJobsAt('2027-01-08T12:00+02:00');
-  return { server, exec, runJobsAt };
+  return { server, runCall, runJobsAt };
 }
 
 it("runs one VACUUM for a day's erasures, at 04:00 in Beirut", async () => {
@@ -37,8 +38,8 @@ it('runs no VACUUM without an erasure', async () => {
 });
 
 it('retries a failed VACUUM the next night', async () => {
-  const { exec, runJobsAt } = await createVacuumFixture(1);
-  exec.mockImplementationOnce(() => {
+  const { runCall, runJobsAt } = await createVacuumFixture(1);
+  runCall.mockImplementationOnce(() => {
     throw new Error('database or disk is full');
   });
   await runJobsAt('2027-01-09T04:00+02:00');
@@ -52,7 +53,7 @@ it("removes a stale copy from the database file's unused space", async () => {
   const { connection } = server.context.database;
   connection.exec(`
     PRAGMA secure_delete = OFF;
-    INSERT INTO sign_in_failures VALUES ('hash of zqxmarker', '9999'), ('other', '9999');
+    INSERT INTO sign_in_failures (email_hash, created_at) VALUES ('hash of zqxmarker', '9999'), ('other', '9999');
     DELETE FROM sign_in_failures WHERE email_hash <> 'other';
     PRAGMA secure_delete = ON;
     PRAGMA wal_checkpoint(TRUNCATE);`);

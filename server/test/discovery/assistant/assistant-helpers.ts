@@ -44,6 +44,7 @@ export async function createShirtChat(
   locale: 'ar' | 'en' = 'en',
 ) {
   const server = await createTestServer(overrides);
+  server.runWorkerTasksInline();
   const product = createTestProduct(server, {
     ...SHIRT,
     storeId: createTestStore(server, { name: 'Khayt' }),

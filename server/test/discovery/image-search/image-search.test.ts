@@ -6,10 +6,11 @@ import {
   insertProductImage,
 } from '#api/catalog/product-images/product-images.repository.js';
 import { copyProductImage } from '#api/catalog/product-images/product-images.service.js';
+import { HOUR_MS } from '#clock.js';
 import { readDemoImage } from '../../../dev/demo-images.js';
 import { createTestProduct } from '../../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../../support/images.js';
-import { listAllIds, deactivateProduct } from '../../support/listings.js';
+import { deactivateProduct, listAllIds } from '../../support/listings.js';
 import { createTestServer, type TestServer } from '../../support/test-server.js';
 import { createOperator } from '../../support/users.js';
 
@@ -167,4 +168,14 @@ it('does not list a look-alike from an unrelated category as similar', async () 
   await server.runDueJobs();
 
   expect(await listAllIds(server.guest, `/products/${handbagId}/similar`)).not.toContain(furnitureId);
+});
+
+it('indexes the images again when their features are lost, as in a restore', async () => {
+  const { server, handbagId } = await createCatalog();
+  server.context.database.runStatement('DELETE FROM derived.image_features');
+
+  server.clock.advanceTime(HOUR_MS);
+  await server.runDueJobs();
+
+  expect((await searchProductIds(server, handbag))[0]).toBe(handbagId);
 });

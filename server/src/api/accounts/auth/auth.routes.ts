@@ -1,3 +1,4 @@
+import { HOUR_MS } from '#clock.js';
 import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import {
   passwordResetRequestSchema,
@@ -18,6 +19,9 @@ import {
 import { repeatPhoneSignIn, sendPhoneCode, signInWithPhone } from './phone-sign-in.service.js';
 import { endSession, refreshSession, startSession } from './sessions.service.js';
 
+const PASSWORD_HASH_QUEUE = { concurrency: 2, clientConcurrency: 1, maxClientWaitingCount: 64 };
+
+// Sign-in is exempt from the rate limit, which strangers at the same address could exhaust. Its services count failures.
 export const authRoutes = [
   defineRoute({
     method: 'post',
@@ -25,12 +29,17 @@ export const authRoutes = [
     operationId: 'registerShopper',
     summary: 'Create an account with an email and password',
     access: 'public',
+    quota: { perAddress: 30, windowMs: HOUR_MS },
+    queue: PASSWORD_HASH_QUEUE,
     body: registrationSchema,
     response: sessionSchema,
     isMultiStepWrite: true,
     handler: async ({ context, body }) =>
       startSession(context, await createEmailUser(context, 'shopper', body)),
-    idempotency: { replayRequest: ({ context, body }) => signInWithPassword(context, body) },
+    idempotency: {
+      replayRequest: ({ context, body, getClientAddress }) =>
+        signInWithPassword(context, body, getClientAddress()),
+    },
   }),
   defineRoute({
     method: 'post',
@@ -38,9 +47,11 @@ export const authRoutes = [
     operationId: 'signInWithPassword',
     summary: 'Sign in with an email and password',
     access: 'public',
+    isRateLimitExempt: true,
+    queue: PASSWORD_HASH_QUEUE,
     body: passwordSignInSchema,
     response: sessionSchema,
-    handler: ({ context, body }) => signInWithPassword(context, body),
+    handler: ({ context, body, getClientAddress }) => signInWithPassword(context, body, getClientAddress()),
   }),
   defineRoute({
     method: 'post',
@@ -48,9 +59,10 @@ export const authRoutes = [
     operationId: 'requestPhoneCode',
     summary: 'Send a sign-in code by SMS',
     access: 'public',
+    isRateLimitExempt: true,
     body: phoneCodeRequestSchema,
     isMultiStepWrite: true,
-    handler: ({ context, body }) => sendPhoneCode(context, body),
+    handler: ({ context, body, getClientAddress }) => sendPhoneCode(context, body, getClientAddress()),
     idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
@@ -59,10 +71,11 @@ export const authRoutes = [
     operationId: 'signInWithPhone',
     summary: 'Sign in with an SMS code, creating the account on first use',
     access: 'public',
+    isRateLimitExempt: true,
     body: phoneSignInSchema,
     response: sessionSchema,
     isMultiStepWrite: true,
-    handler: ({ context, body }) => signInWithPhone(context, body),
+    handler: ({ context, body, getClientAddress }) => signInWithPhone(context, body, getClientAddress()),
     idempotency: {
       getRecordId: ({ user }) => user.id,
       replayRequest: ({ context, body }, userId) => repeatPhoneSignIn(context, body.phone, userId),
@@ -74,9 +87,11 @@ export const authRoutes = [
     operationId: 'requestPasswordReset',
     summary: 'Email a password reset code',
     access: 'public',
+    isRateLimitExempt: true,
     body: passwordResetRequestSchema,
     isMultiStepWrite: true,
-    handler: ({ context, body }) => sendPasswordResetCode(context, body),
+    handler: ({ context, body, getClientAddress }) =>
+      sendPasswordResetCode(context, body, getClientAddress()),
     idempotency: NO_CONTENT_IDEMPOTENCY,
   }),
   defineRoute({
@@ -85,11 +100,16 @@ export const authRoutes = [
     operationId: 'resetPassword',
     summary: 'Set a new password with the emailed code, ending every other session',
     access: 'public',
+    isRateLimitExempt: true,
+    queue: PASSWORD_HASH_QUEUE,
     body: passwordResetSchema,
     response: sessionSchema,
     isMultiStepWrite: true,
-    handler: ({ context, body }) => resetPassword(context, body),
-    idempotency: { replayRequest: ({ context, body }) => signInWithPassword(context, body) },
+    handler: ({ context, body, getClientAddress }) => resetPassword(context, body, getClientAddress()),
+    idempotency: {
+      replayRequest: ({ context, body, getClientAddress }) =>
+        signInWithPassword(context, body, getClientAddress()),
+    },
   }),
   defineRoute({
     method: 'post',
@@ -97,6 +117,7 @@ export const authRoutes = [
     operationId: 'refreshSession',
     summary: 'Exchange a refresh token for a new token pair',
     access: 'public',
+    isRateLimitExempt: true,
     body: refreshTokenBodySchema,
     response: sessionSchema,
     handler: ({ context, body }) => refreshSession(context, body.refreshToken),

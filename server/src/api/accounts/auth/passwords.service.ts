@@ -1,5 +1,5 @@
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
-import { getTimestamp, MINUTE_MS } from '#clock.js';
+import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { ApiError } from '#http/api-error.js';
 import type { Role } from '#roles.js';
@@ -16,20 +16,14 @@ import type {
 import { hashWithSecretKey } from './hashes.js';
 import { deleteUserSessions } from './sessions.repository.js';
 import { assertNotSuspended, startSession } from './sessions.service.js';
-import {
-  countSignInFailures,
-  deleteEmailSignInFailures,
-  insertSignInFailure,
-} from './sign-in-failures.repository.js';
+import { deleteEmailSignInFailures, insertSignInFailure } from './sign-in-failures.repository.js';
+import { assertBelowFailureLimit } from './sign-in-limits.js';
 import {
   consumeVerifiedCode,
   createInvalidCodeError,
   issueVerificationCode,
   verifyCode,
 } from './verification-codes.service.js';
-
-const MAX_FAILURE_COUNT = 10;
-const FAILURE_WINDOW_MINUTES = 15;
 
 /** Returns the new user's id. */
 export async function createEmailUser(
@@ -38,6 +32,7 @@ export async function createEmailUser(
   { email, password, displayName, locale }: Registration,
 ): Promise<string> {
   const passwordHash = await hashPassword(password);
+  await database.waitUntilWritable();
   return database.runTransaction(() => {
     if (findCredentialsByEmail(database, email) !== undefined) {
       throw new ApiError('email_taken', 'an account with this email already exists');
@@ -54,16 +49,6 @@ export async function createEmailUser(
   });
 }
 
-function assertBelowFailureLimit({ database, clock }: StorageContext, emailHash: string): void {
-  const windowStart = getTimestamp(clock, -FAILURE_WINDOW_MINUTES * MINUTE_MS);
-  if (countSignInFailures(database, emailHash, windowStart) >= MAX_FAILURE_COUNT) {
-    throw new ApiError(
-      'rate_limited',
-      `email has ${MAX_FAILURE_COUNT} failed sign-ins in ${FAILURE_WINDOW_MINUTES} minutes`,
-    );
-  }
-}
-
 /** Without a passwordHash it still hashes once, so an unknown email takes as long as a known one. */
 async function isPasswordCorrect(passwordHash: string | null, password: string): Promise<boolean> {
   if (passwordHash === null) {
@@ -76,28 +61,42 @@ async function isPasswordCorrect(passwordHash: string | null, password: string):
 export async function signInWithPassword(
   context: AppContext,
   { email, password }: PasswordSignIn,
+  clientAddress: string,
 ): Promise<Session> {
   const { database, clock } = context;
-  const emailHash = hashWithSecretKey(context, email);
-  assertBelowFailureLimit(context, emailHash);
+  const source = {
+    emailHash: hashWithSecretKey(context, email),
+    addressHash: hashWithSecretKey(context, clientAddress),
+  };
   const passwordHash = findCredentialsByEmail(database, email)?.passwordHash ?? null;
+  assertBelowFailureLimit(context, source, passwordHash !== null);
   const isCorrect = await isPasswordCorrect(passwordHash, password);
+  await database.waitUntilWritable();
 
   // Parallel guesses, a password reset or a suspension may have been committed during the hash.
-  assertBelowFailureLimit(context, emailHash);
+  assertBelowFailureLimit(context, source, passwordHash !== null);
   const credentials = findCredentialsByEmail(database, email);
   if (!isCorrect || credentials?.passwordHash !== passwordHash) {
-    insertSignInFailure(database, emailHash, getTimestamp(clock));
+    insertSignInFailure(database, source, getTimestamp(clock));
     throw new ApiError('invalid_credentials', 'email or password is wrong');
   }
   assertNotSuspended(credentials);
   return startSession(context, credentials.userId);
 }
 
-/** Issues a code for unknown emails too, and does not await SMTP, so that limits and timing reveal no account. */
-export function sendPasswordResetCode(context: AppContext, { email, locale }: PasswordResetRequest): void {
-  const { code } = issueVerificationCode(context, 'email', email);
-  if (findCredentialsByEmail(context.database, email) !== undefined) {
+/** Issues a code for unknown emails too, and does not await SMTP, so that its timing reveals no account. */
+export function sendPasswordResetCode(
+  context: AppContext,
+  { email, locale }: PasswordResetRequest,
+  clientAddress: string,
+): void {
+  const hasAccount = findCredentialsByEmail(context.database, email) !== undefined;
+  const { code } = issueVerificationCode(
+    context,
+    { channel: 'email', recipient: email, hasAccount },
+    clientAddress,
+  );
+  if (hasAccount) {
     context.emailSender
       .sendEmail({ to: email, ...createPasswordResetEmail(locale, code) })
       .catch((error: unknown) => context.logger.error({ error }, 'password reset email failed'));
@@ -107,10 +106,12 @@ export function sendPasswordResetCode(context: AppContext, { email, locale }: Pa
 export async function resetPassword(
   context: AppContext,
   { email, code, password }: PasswordReset,
+  clientAddress: string,
 ): Promise<Session> {
   const { database } = context;
-  const codeId = verifyCode(context, email, code);
+  const codeId = verifyCode(context, { recipient: email, code }, clientAddress);
   const passwordHash = await hashPassword(password);
+  await database.waitUntilWritable();
   return database.runTransaction(() => {
     consumeVerifiedCode(database, codeId);
     const credentials = findCredentialsByEmail(database, email);

@@ -1,4 +1,4 @@
-import { DAY_MS, getTimestamp } from '#clock.js';
+import { DAY_MS, getRecentWindow, getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { ApiError } from '#http/api-error.js';
 import { getSettings } from '../settings/settings.repository.js';
@@ -18,17 +18,29 @@ import {
 const SMS_VALIDITY_MINUTES = 5;
 
 /** The SMS bypasses the job queue, which would store the code in clear text. */
-export async function sendPhoneCode(context: AppContext, { phone, locale }: PhoneCodeRequest): Promise<void> {
+export async function sendPhoneCode(
+  context: AppContext,
+  { phone, locale }: PhoneCodeRequest,
+  clientAddress: string,
+): Promise<void> {
   const { database, clock, logger, smsSender } = context;
   const { dailySmsCodeLimit } = getSettings(database);
-  if (countSmsCodes(database, getTimestamp(clock, -DAY_MS)) >= dailySmsCodeLimit) {
+  const hasAccount = findCredentialsByPhone(database, phone) !== undefined;
+  // Strangers can reach the cap, so it does not apply to accounts. A cap of 0 turns SMS sign-in off.
+  const isCapped = !hasAccount || dailySmsCodeLimit === 0;
+  if (isCapped && countSmsCodes(database, getRecentWindow(clock, DAY_MS)) >= dailySmsCodeLimit) {
     throw new ApiError('sms_unavailable', `the daily cap of ${dailySmsCodeLimit} SMS codes is reached`);
   }
 
-  const { id, code } = issueVerificationCode(context, 'sms', phone);
+  const { id, code } = issueVerificationCode(
+    context,
+    { channel: 'sms', recipient: phone, hasAccount },
+    clientAddress,
+  );
   const outcome = await smsSender
     .sendSms(phone, createSignInSms(locale, code), SMS_VALIDITY_MINUTES)
-    .catch((error: unknown) => {
+    .catch(async (error: unknown) => {
+      await database.waitUntilWritable();
       // A code that was never sent must not count against the recipient's limits.
       deleteVerificationCode(database, id);
       logger.error({ error }, 'sign-in SMS failed');
@@ -43,9 +55,13 @@ export async function sendPhoneCode(context: AppContext, { phone, locale }: Phon
   }
 }
 
-export function signInWithPhone(context: AppContext, { phone, code, locale }: PhoneSignIn): Session {
+export function signInWithPhone(
+  context: AppContext,
+  { phone, code, locale }: PhoneSignIn,
+  clientAddress: string,
+): Session {
   const { database, clock } = context;
-  const codeId = verifyCode(context, phone, code);
+  const codeId = verifyCode(context, { recipient: phone, code }, clientAddress);
 
   return database.runTransaction(() => {
     consumeVerifiedCode(database, codeId);

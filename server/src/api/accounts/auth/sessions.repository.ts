@@ -75,3 +75,12 @@ export function deleteUserSessions(database: Database, userId: string): void {
 export function deleteExpiredTokenPairs(database: Database, now: string): void {
   database.runStatement('DELETE FROM token_pairs WHERE refresh_expires_at <= @now', { now });
 }
+
+/** Keeps the user's maxCount newest pairs. */
+export function trimUserTokenPairs(database: Database, userId: string, maxCount: number): void {
+  database.runStatement(
+    `DELETE FROM token_pairs WHERE id IN (
+       SELECT id FROM token_pairs WHERE user_id = @userId ORDER BY id DESC LIMIT -1 OFFSET @maxCount)`,
+    { userId, maxCount },
+  );
+}

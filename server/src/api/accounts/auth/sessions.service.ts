@@ -12,11 +12,13 @@ import {
   findPairByAccessToken,
   findPairByRefreshToken,
   insertTokenPair,
+  trimUserTokenPairs,
 } from './sessions.repository.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
+const MAX_USER_TOKEN_PAIR_COUNT = 1000;
 
 function issueTokenPair(
   { database, clock }: StorageContext,
@@ -31,6 +33,7 @@ function issueTokenPair(
     accessExpiresAt: getTimestamp(clock, ACCESS_TOKEN_LIFETIME_MS),
     refreshExpiresAt: getTimestamp(clock, REFRESH_TOKEN_LIFETIME_MS),
   });
+  trimUserTokenPairs(database, pair.userId, MAX_USER_TOKEN_PAIR_COUNT);
   return { accessToken, refreshToken, user: getUser(database, pair.userId) };
 }
 
@@ -49,7 +52,8 @@ export function authenticateAccessToken(
   accessToken: string,
 ): AuthenticatedUser | undefined {
   const pair = findPairByAccessToken(database, hashToken(accessToken), getTimestamp(clock));
-  if (pair?.isRotationPending === 1) {
+  // A read must not wait for the write lock, so a later request may complete the rotation.
+  if (pair?.isRotationPending === 1 && database.isWritable()) {
     completeRotation(database, pair);
   }
   return pair && { id: pair.userId, role: pair.role };

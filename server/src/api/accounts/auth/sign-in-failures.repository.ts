@@ -1,19 +1,36 @@
+import type { TimeWindow } from '#clock.js';
 import type { Database } from '#database/database.js';
 
-export function insertSignInFailure(database: Database, emailHash: string, createdAt: string): void {
+export interface SignInSource {
+  emailHash: string;
+  addressHash: string;
+}
+
+interface FailureCounts {
+  emailCount: number;
+  addressCount: number;
+  /** For the email from the address. */
+  pairCount: number;
+}
+
+export function insertSignInFailure(database: Database, source: SignInSource, createdAt: string): void {
   database.insertRow(
-    'INSERT INTO sign_in_failures (email_hash, created_at) VALUES (@emailHash, @createdAt)',
-    {
-      emailHash,
-      createdAt,
-    },
+    'INSERT INTO sign_in_failures (email_hash, address_hash, created_at) VALUES (@emailHash, @addressHash, @createdAt)',
+    { ...source, createdAt },
   );
 }
 
-export function countSignInFailures(database: Database, emailHash: string, since: string): number {
-  return database.countRows(
-    'SELECT count(*) AS rowCount FROM sign_in_failures WHERE email_hash = @emailHash AND created_at > @since',
-    { emailHash, since },
+export function countSignInFailures(
+  database: Database,
+  source: SignInSource,
+  window: TimeWindow,
+): FailureCounts {
+  const countSql = 'SELECT count(*) FROM sign_in_failures WHERE created_at > @since AND created_at <= @until';
+  return database.getRow<FailureCounts>(
+    `SELECT (${countSql} AND email_hash = @emailHash) AS emailCount,
+       (${countSql} AND address_hash = @addressHash) AS addressCount,
+       (${countSql} AND email_hash = @emailHash AND address_hash = @addressHash) AS pairCount`,
+    { ...source, ...window },
   );
 }
 
@@ -21,6 +38,9 @@ export function deleteEmailSignInFailures(database: Database, emailHash: string)
   database.runStatement('DELETE FROM sign_in_failures WHERE email_hash = @emailHash', { emailHash });
 }
 
-export function deleteSignInFailuresBefore(database: Database, cutoff: string): void {
-  database.runStatement('DELETE FROM sign_in_failures WHERE created_at <= @cutoff', { cutoff });
+export function deleteSignInFailuresOutside(database: Database, window: TimeWindow): void {
+  database.runStatement(
+    'DELETE FROM sign_in_failures WHERE created_at <= @since OR created_at > @until',
+    window,
+  );
 }

@@ -1,3 +1,4 @@
+import type { TimeWindow } from '#clock.js';
 import type { Database } from '#database/database.js';
 
 export type CodeChannel = 'sms' | 'email';
@@ -5,17 +6,27 @@ export type CodeChannel = 'sms' | 'email';
 export interface VerificationCodeRow {
   id: number;
   codeHash: string | null;
+  addressHash: string;
   attemptCount: number;
+  foreignAttemptCount: number;
   createdAt: string;
 }
 
+const WINDOW_CONDITION = 'created_at > @since AND created_at <= @until';
+
 export function insertVerificationCode(
   database: Database,
-  code: { channel: CodeChannel; recipientHash: string; codeHash: string; createdAt: string },
+  code: {
+    channel: CodeChannel;
+    recipientHash: string;
+    addressHash: string;
+    codeHash: string;
+    createdAt: string;
+  },
 ): string {
   return database.insertRow(
-    `INSERT INTO verification_codes (channel, recipient_hash, code_hash, created_at)
-     VALUES (@channel, @recipientHash, @codeHash, @createdAt)`,
+    `INSERT INTO verification_codes (channel, recipient_hash, address_hash, code_hash, created_at)
+     VALUES (@channel, @recipientHash, @addressHash, @codeHash, @createdAt)`,
     code,
   );
 }
@@ -24,26 +35,38 @@ export function insertVerificationCode(
 export function listRecipientCodes(
   database: Database,
   recipientHash: string,
-  since: string,
+  window: TimeWindow,
 ): VerificationCodeRow[] {
   return database.listRows<VerificationCodeRow>(
-    `SELECT id, code_hash AS codeHash, attempt_count AS attemptCount, created_at AS createdAt
-     FROM verification_codes WHERE recipient_hash = @recipientHash AND created_at > @since ORDER BY id DESC`,
-    { recipientHash, since },
+    `SELECT id, code_hash AS codeHash, address_hash AS addressHash, attempt_count AS attemptCount,
+       foreign_attempt_count AS foreignAttemptCount, created_at AS createdAt
+     FROM verification_codes WHERE recipient_hash = @recipientHash AND ${WINDOW_CONDITION} ORDER BY id DESC`,
+    { recipientHash, ...window },
   );
 }
 
-export function countSmsCodes(database: Database, since: string): number {
+export function countSmsCodes(database: Database, window: TimeWindow): number {
   return database.countRows(
-    `SELECT count(*) AS rowCount FROM verification_codes WHERE created_at > @since AND channel = 'sms'`,
-    { since },
+    `SELECT count(*) AS rowCount FROM verification_codes WHERE ${WINDOW_CONDITION} AND channel = 'sms'`,
+    window,
   );
 }
 
-export function incrementCodeAttemptCount(database: Database, id: number): void {
-  database.runStatement('UPDATE verification_codes SET attempt_count = attempt_count + 1 WHERE id = @id', {
-    id,
-  });
+export function countUnusedCodes(database: Database, addressHash: string, window: TimeWindow): number {
+  return database.countRows(
+    `SELECT count(*) AS rowCount FROM verification_codes
+     WHERE address_hash = @addressHash AND code_hash IS NOT NULL AND ${WINDOW_CONDITION}`,
+    { addressHash, ...window },
+  );
+}
+
+export function incrementCodeAttemptCount(database: Database, id: number, addressHash: string): void {
+  database.runStatement(
+    `UPDATE verification_codes SET attempt_count = attempt_count + (address_hash = @addressHash),
+       foreign_attempt_count = foreign_attempt_count + (address_hash <> @addressHash)
+     WHERE id = @id`,
+    { id, addressHash },
+  );
 }
 
 /** Returns false if the code was already used. */
@@ -60,6 +83,6 @@ export function deleteVerificationCode(database: Database, id: string): void {
   database.runStatement('DELETE FROM verification_codes WHERE id = @id', { id });
 }
 
-export function deleteVerificationCodesBefore(database: Database, cutoff: string): void {
-  database.runStatement('DELETE FROM verification_codes WHERE created_at <= @cutoff', { cutoff });
+export function deleteVerificationCodesOutside(database: Database, window: TimeWindow): void {
+  database.runStatement(`DELETE FROM verification_codes WHERE NOT (${WINDOW_CONDITION})`, window);
 }

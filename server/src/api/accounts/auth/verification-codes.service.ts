@@ -1,85 +1,82 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, getTimestamp, MINUTE_MS, SECOND_MS } from '#clock.js';
+import { getRecentWindow, getTimestamp, MINUTE_MS } from '#clock.js';
 import type { AppContext } from '#context.js';
 import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
 import { hashWithSecretKey } from './hashes.js';
+import { assertBelowCodeLimits } from './sign-in-limits.js';
 import {
   type CodeChannel,
   incrementCodeAttemptCount,
   insertVerificationCode,
   listRecipientCodes,
   markCodeUsed,
+  type VerificationCodeRow,
 } from './verification-codes.repository.js';
 
 const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const RESEND_DELAY_MS = 60 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 5;
-const MAX_DAILY_CODE_COUNT = 5;
 
-/** Creates a code for recipient, a phone or an email. It replaces the recipient's earlier code. */
+/** Creates a code for recipient, a phone or an email. It replaces the code that clientAddress requested before. */
 export function issueVerificationCode(
   context: AppContext,
-  channel: CodeChannel,
-  recipient: string,
+  { channel, recipient, hasAccount }: { channel: CodeChannel; recipient: string; hasAccount: boolean },
+  clientAddress: string,
 ): { id: string; code: string } {
   const { database, clock } = context;
+  const recipientHash = hashWithSecretKey(context, recipient);
+  const addressHash = hashWithSecretKey(context, clientAddress);
+  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
   return database.runTransaction(() => {
-    const recipientHash = hashWithSecretKey(context, recipient);
-    const recentCodes = listRecipientCodes(database, recipientHash, getTimestamp(clock, -DAY_MS));
-    if (recentCodes.length >= MAX_DAILY_CODE_COUNT) {
-      throw new ApiError(
-        'code_limit_reached',
-        `at most ${MAX_DAILY_CODE_COUNT} codes a day are sent to one recipient`,
-      );
-    }
-    const [latestCode] = recentCodes;
-    const remainingDelayMs = latestCode
-      ? Date.parse(latestCode.createdAt) + RESEND_DELAY_MS - clock.getTimeMs()
-      : 0;
-    if (remainingDelayMs > 0) {
-      const retryAfterSeconds = Math.ceil(remainingDelayMs / SECOND_MS);
-      throw new ApiError(
-        'code_requested_too_soon',
-        `the next code can be requested in ${retryAfterSeconds} s`,
-        {
-          retryAfterSeconds,
-        },
-      );
-    }
-
-    const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
-    const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
+    assertBelowCodeLimits(context, { recipientHash, addressHash, hasAccount });
+    const createdAt = getTimestamp(clock);
     return {
-      id: insertVerificationCode(database, {
-        channel,
-        recipientHash,
-        codeHash,
-        createdAt: getTimestamp(clock),
-      }),
+      id: insertVerificationCode(database, { channel, recipientHash, addressHash, codeHash, createdAt }),
       code,
     };
   });
 }
 
+/**
+ * A phone's address can change between the request and the sign-in, so any address may try a code. Those attempts are
+ * counted apart, and a stranger cannot use up the requester's.
+ */
+function countRemainingAttempts(code: VerificationCodeRow, addressHash: string): number {
+  return (
+    MAX_ATTEMPT_COUNT - (code.addressHash === addressHash ? code.attemptCount : code.foreignAttemptCount)
+  );
+}
+
+/** Lists the latest code of each requesting address, if it is unused and addressHash may still try it. */
+function listOpenCodes(
+  { database, clock }: AppContext,
+  recipientHash: string,
+  addressHash: string,
+): VerificationCodeRow[] {
+  const codes = listRecipientCodes(database, recipientHash, getRecentWindow(clock, CODE_LIFETIME_MS));
+  return codes
+    .filter((code) => code === codes.find((other) => other.addressHash === code.addressHash))
+    .filter((code) => code.codeHash !== null && countRemainingAttempts(code, addressHash) > 0);
+}
+
 /** Returns the id of recipient's code, or throws. Call it outside a transaction, so that a failed attempt stays counted. */
-export function verifyCode(context: AppContext, recipient: string, code: string): number {
-  const { database, clock } = context;
-  const recipientHash = hashWithSecretKey(context, recipient);
-  const [latestCode] = listRecipientCodes(database, recipientHash, getTimestamp(clock, -CODE_LIFETIME_MS));
-  if (
-    latestCode === undefined ||
-    latestCode.codeHash === null ||
-    latestCode.attemptCount >= MAX_ATTEMPT_COUNT
-  ) {
-    throw createInvalidCodeError();
+export function verifyCode(
+  context: AppContext,
+  { recipient, code }: { recipient: string; code: string },
+  clientAddress: string,
+): number {
+  const addressHash = hashWithSecretKey(context, clientAddress);
+  const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
+  const openCodes = listOpenCodes(context, hashWithSecretKey(context, recipient), addressHash);
+  const matchingCode = openCodes.find((openCode) => openCode.codeHash === codeHash);
+  if (matchingCode === undefined) {
+    openCodes.forEach(({ id }) => incrementCodeAttemptCount(context.database, id, addressHash));
+    const remainingCounts = openCodes.map((openCode) => countRemainingAttempts(openCode, addressHash) - 1);
+    throw createInvalidCodeError(Math.max(0, ...remainingCounts));
   }
-  if (latestCode.codeHash !== hashWithSecretKey(context, `${recipient}:${code}`)) {
-    incrementCodeAttemptCount(database, latestCode.id);
-    throw createInvalidCodeError(MAX_ATTEMPT_COUNT - latestCode.attemptCount - 1);
-  }
-  return latestCode.id;
+  return matchingCode.id;
 }
 
 /** Commits with the write that the code authorises, so a failed write leaves the code valid. */

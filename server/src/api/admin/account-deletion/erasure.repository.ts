@@ -1,7 +1,5 @@
 import type { Database } from '#database/database.js';
 
-const CHECKPOINT_TIMEOUT_MS = 200;
-
 /** Anonymises the user's orders, except those in retainedOrderIds. Amounts, lines and the governorate stay. */
 export function anonymizeOrders(database: Database, userId: string, retainedOrderIds: string[]): void {
   database.assertInTransaction();
@@ -33,23 +31,4 @@ export function replaceUserWithTombstone(database: Database, userId: string): vo
      SELECT id, '', role, '', locale, deletion_requested_at, deletion_requested_at FROM users WHERE id = @userId`,
     { userId },
   );
-}
-
-/** Rewrites every page. secure_delete misses the copy that moving a row between pages leaves in unused space. */
-export function vacuumDatabase({ connection }: Database): void {
-  connection.exec('VACUUM');
-}
-
-/** Empties the write-ahead log, which holds earlier versions of erased rows. Throws while a reader still needs it. */
-export function truncateWriteAheadLog({ connection }: Database): void {
-  const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true }) as number;
-  // The wait blocks the request thread, and a backup can read for minutes.
-  connection.pragma(`busy_timeout = ${CHECKPOINT_TIMEOUT_MS}`);
-  try {
-    if (connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) !== 0) {
-      throw new Error(`a reader held the write-ahead log for more than ${CHECKPOINT_TIMEOUT_MS} ms`);
-    }
-  } finally {
-    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
-  }
 }

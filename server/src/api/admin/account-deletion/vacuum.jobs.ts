@@ -3,24 +3,33 @@ import { formatBeirutDate, getTimestamp, HOUR_MS } from '#clock.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import { hasJob } from '#jobs/jobs.repository.js';
 import type { StorageContext } from '#storage.js';
-import { truncateWriteAheadLog, vacuumDatabase } from './erasure.repository.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
+import type * as vacuumExports from './vacuum.worker.js';
 
-// VACUUM blocks every request while it runs, so it waits until 04:00 in Beirut.
+// Writes wait while VACUUM runs, so it starts at 04:00 in Beirut.
 const VACUUM_TIME_OF_DAY_MS = 4 * HOUR_MS;
+
+const vacuumWorker: WorkerModule<typeof vacuumExports> = {
+  url: new URL('./vacuum.worker.js', import.meta.url),
+  threadLifetime: 'temporary',
+};
+const runVacuumTask = defineWorkerTask(vacuumWorker, 'vacuumDatabase');
+const runTruncationTask = defineWorkerTask(vacuumWorker, 'truncateWriteAheadLog');
 
 /** A job of its own, so that its retries do not repeat the VACUUM. */
 export const truncateWriteAheadLogJob: JobDefinition = {
   type: 'truncate_write_ahead_log',
   maxAttemptCount: Infinity,
-  runJob: ({ database }) => truncateWriteAheadLog(database),
+  runJob: ({ workerPools }) => runTruncationTask(workerPools, undefined),
 };
 
 export const vacuumDatabaseJob: JobDefinition = {
   type: 'vacuum_database',
   // A failure, such as a full disk, is retried the next night instead of during the day.
   maxAttemptCount: 1,
-  runJob(context) {
-    vacuumDatabase(context.database);
+  async runJob(context) {
+    await runVacuumTask(context.workerPools, undefined);
+    await context.database.waitUntilWritable();
     enqueueJob(context, truncateWriteAheadLogJob, null);
   },
   handleFinalFailure: enqueueVacuum,

@@ -22,6 +22,7 @@ export const dashboardSchema = z
     missingTranslationCount: z.int(),
     missingImageCount: z.int(),
     failedImageCount: z.int(),
+    failedJobCount: z.int(),
     dailySales: z.array(dailySalesSchema).describe('The last 30 days, oldest first.'),
   })
   .meta({ id: 'Dashboard' });

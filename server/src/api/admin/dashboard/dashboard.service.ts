@@ -1,7 +1,8 @@
-import { addDays } from '#beirut-days.js';
-import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
 import { countProductIssues } from '#api/catalog/operator-products/operator-products.repository.js';
+import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
+import { addDays } from '#beirut-days.js';
 import { formatBeirutDate, getTimestamp } from '#clock.js';
+import { countFailedJobs } from '#jobs/failed-jobs.repository.js';
 import type { StorageContext } from '#storage.js';
 import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
 import type { Dashboard } from './dashboard.schema.js';
@@ -17,6 +18,7 @@ export function getDashboard({ database, clock }: StorageContext): Dashboard {
     })),
     ...getQueueCounts(database),
     ...countProductIssues(database),
+    failedJobCount: countFailedJobs(database),
     dailySales: Array.from({ length: SALES_DAY_COUNT }, (_, index) =>
       getDailySales(database, addDays(firstDate, index)),
     ),

@@ -1,12 +1,14 @@
 import { deleteUserSessions } from '#api/accounts/auth/sessions.repository.js';
+import { discardShopperReports } from '#api/community/moderation/moderation.service.js';
 import { deleteUserDeviceTokens } from '#api/platform/notifications/device-tokens.repository.js';
 import { cancelPlacedOrders } from '#api/sales/order-status/order-status.service.js';
 import type { StorageContext } from '#storage.js';
 
-/** Deletes the user's sessions and device tokens, and cancels the orders in status placed. */
+/** Deletes the user's sessions, device tokens and pending reports, and cancels the orders in status placed. */
 export function deactivateAccount(context: StorageContext, userId: string): void {
   context.database.assertInTransaction();
   deleteUserSessions(context.database, userId);
   deleteUserDeviceTokens(context.database, userId);
+  discardShopperReports(context.database, userId);
   cancelPlacedOrders(context, userId);
 }

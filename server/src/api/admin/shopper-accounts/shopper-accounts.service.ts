@@ -1,11 +1,10 @@
-import { discardShopperReports } from '#api/community/moderation/moderation.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { deactivateAccount } from './deactivation.service.js';
 import { findOperatorShopper, setSuspendedAt } from './shopper-accounts.repository.js';
 import type { OperatorShopper } from './shopper-accounts.schema.js';
-import { deactivateAccount } from './deactivation.service.js';
 
 export function getOperatorShopper(database: Database, shopperId: string): OperatorShopper {
   return requireFound(findOperatorShopper(database, shopperId), `shopper ${shopperId}`);
@@ -17,7 +16,6 @@ export function suspendShopper(context: StorageContext, shopperId: string): Oper
     if (getOperatorShopper(database, shopperId).suspendedAt === null) {
       setSuspendedAt(database, shopperId, getTimestamp(clock));
       deactivateAccount(context, shopperId);
-      discardShopperReports(database, shopperId);
     }
     return getOperatorShopper(database, shopperId);
   });

@@ -37,6 +37,7 @@ function endImport(context: StorageContext, payload: ImportPayload, status: 'com
 export const runCatalogImportJob: JobDefinition<ImportPayload> = {
   type: 'run_catalog_import',
   maxAttemptCount: 4,
+  isFailureShownElsewhere: true,
   async runJob(context, payload) {
     const { database, dataDirectory } = context;
     const catalogImport = findCatalogImport(database, payload.importId);
@@ -57,6 +58,7 @@ export const runCatalogImportJob: JobDefinition<ImportPayload> = {
       progress: { processedCount, changes },
       onProgress: (progress) => updateImportProgress(database, payload.importId, progress),
     });
+    await database.waitUntilWritable();
     enqueueJob(context, runCatalogImportJob, payload);
   },
   handleFinalFailure: (context, payload) => endImport(context, payload, 'failed'),

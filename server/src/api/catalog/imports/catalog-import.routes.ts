@@ -17,7 +17,10 @@ export const catalogImportRoutes = [
     operationId: 'previewCatalogImport',
     summary: 'Preview the import of a Shopify or WooCommerce file',
     access: 'operator',
-    upload: { maxBytes: MAX_IMPORT_BYTES },
+    upload: {
+      maxBytes: MAX_IMPORT_BYTES,
+      queue: { concurrency: 2, clientConcurrency: 2, maxClientWaitingCount: 2 },
+    },
     body: importOptionsInputSchema,
     response: catalogImportSchema,
     auditFields: ['storeName', 'priceMultiplier'],

@@ -50,6 +50,7 @@ export async function previewCatalogImport(
   if ('fileError' in result) {
     throw new ApiError('invalid_import_file', result.fileError);
   }
+  await database.waitUntilWritable();
   const importId = insertCatalogImport(database, {
     ...result,
     options,

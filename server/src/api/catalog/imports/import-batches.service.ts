@@ -48,6 +48,7 @@ export async function writeProducts(
   run: ImportRun,
 ): Promise<ImportProgress> {
   const { database } = context;
+  await database.waitUntilWritable();
   const storeId = findOrCreateStore(database, run.options.storeName);
   const remainingProducts = products.values();
   const finalCount = run.progress.processedCount + products.length;
@@ -55,6 +56,7 @@ export async function writeProducts(
 
   while (processedCount < finalCount) {
     const isServerRunning = isLockHeld(context.dataDirectory, 'server');
+    await database.waitUntilWritable();
     database.runTransaction(() => {
       const deadlineMs =
         performance.now() + BATCH_DURATIONS_MS[isServerRunning ? 'withServer' : 'withoutServer'];

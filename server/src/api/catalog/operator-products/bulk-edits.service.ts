@@ -31,6 +31,7 @@ async function editProducts(
       }
     });
     await yieldToEventLoop();
+    await context.database.waitUntilWritable();
   }
   return changedCount;
 }

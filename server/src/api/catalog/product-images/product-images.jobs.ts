@@ -13,6 +13,7 @@ import { copyProductImage, recordImageFailure } from './product-images.service.j
 
 export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
   type: 'download_product_image',
+  isFailureShownElsewhere: true,
   getConcurrency: ({ config }) => config.imageDownloadConcurrency,
   async runJob(context, { imageId }) {
     const image = findProductImage(context.database, imageId);
@@ -22,6 +23,7 @@ export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
     try {
       await copyProductImage(context, image, await context.imageDownloader.downloadImage(image.sourceUrl));
     } catch (error) {
+      await context.database.waitUntilWritable();
       if (error instanceof HostPausedError) {
         enqueueImageDownload(context, image, error.delayMs);
         return;

@@ -17,6 +17,7 @@ export async function copyProductImage(
 ): Promise<void> {
   const { database } = context;
   const mediaUrl = await storeImage(context, { ownerId: null, purpose: 'product' }, content);
+  await database.waitUntilWritable();
   database.runTransaction(() => {
     if (updateProductImageDownload(database, { id: image.id, mediaUrl, downloadError: null })) {
       markMediaAttached(database, mediaUrl);

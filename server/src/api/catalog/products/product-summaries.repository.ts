@@ -19,13 +19,14 @@ interface ProductSummaryRow {
   storeCountry: string;
 }
 
-// CROSS JOIN fixes the join order, so the query always starts from an index of products.
 const SELECT_SUMMARY_SQL = `
   SELECT products.id, title_ar AS titleAr, title_en AS titleEn, price_cents AS priceCents,
     compare_at_price_cents AS compareAtPriceCents, image_url AS imageUrl, is_listed AS isListed,
     EXISTS (SELECT 1 FROM variants WHERE product_id = products.id AND active = 1 AND stock > 0) AS inStock,
-    store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry
-  FROM products CROSS JOIN stores ON stores.id = store_id`;
+    store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry`;
+
+// CROSS JOIN fixes the join order, so the query always starts from an index of products.
+const JOIN_STORE_SQL = 'CROSS JOIN stores ON stores.id = store_id';
 
 // The unary + keeps SQLite on the index that matches the order, instead of sorting a whole price range.
 const NEWEST_FIRST_SQL = `
@@ -62,16 +63,27 @@ export function getPriceBounds(query: ProductListQuery): { minPriceCents: number
   };
 }
 
+/** Names the index that covers every filter, so that a filter with few matches scans no table rows. */
+function getIndexName(filterColumn: string | undefined, sort: ProductListQuery['sort']): string {
+  const sortColumn = sort === 'price_asc' || sort === 'price_desc' ? 'price_cents' : undefined;
+  const columns = [filterColumn, sortColumn].filter((column) => column !== undefined);
+  return `products_${columns.join('_') || 'listed'}_index`;
+}
+
 export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {
   const { categoryId, storeId } = query;
+  const categoryColumn =
+    categoryId && (isRootCategory(database, categoryId) ? 'root_category_id' : 'category_id');
   const conditions = joinConditions([
     'is_listed = 1',
     storeId !== undefined && 'store_id = @storeId',
-    categoryId !== undefined &&
-      (isRootCategory(database, categoryId) ? 'root_category_id = @categoryId' : 'category_id = @categoryId'),
+    categoryColumn !== undefined && `${categoryColumn} = @categoryId`,
   ]);
+  const indexName = getIndexName(storeId === undefined ? categoryColumn : 'store_id', query.sort);
+
   const rows = database.listRows<ProductSummaryRow>(
-    `${SELECT_SUMMARY_SQL} WHERE ${conditions} AND ${RANGE_SQL_BY_SORT[query.sort]} LIMIT @limit + 1`,
+    `${SELECT_SUMMARY_SQL} FROM products INDEXED BY ${indexName} ${JOIN_STORE_SQL}
+     WHERE ${conditions} AND ${RANGE_SQL_BY_SORT[query.sort]} LIMIT @limit + 1`,
     {
       ...getPageBounds(query),
       ...getPriceBounds(query),
@@ -86,7 +98,8 @@ export function listProductSummaries(database: Database, query: ProductListQuery
 /** Returns the summaries in the order of productIds, unlisted products included. */
 export function listProductSummariesByIds(database: Database, productIds: number[]): ProductSummary[] {
   const rows = database.listRows<ProductSummaryRow>(
-    `${SELECT_SUMMARY_SQL} WHERE products.id IN (SELECT value FROM json_each(@productIds))`,
+    `${SELECT_SUMMARY_SQL} FROM products ${JOIN_STORE_SQL}
+     WHERE products.id IN (SELECT value FROM json_each(@productIds))`,
     { productIds: JSON.stringify(productIds) },
   );
   const summariesById = new Map(rows.map((row) => [row.id, mapSummaryRow(row)]));

@@ -1,4 +1,5 @@
 import type { Database } from '#database/database.js';
+import { ApiError } from '#http/api-error.js';
 import { splitWords } from '#text/words.js';
 import {
   deleteIndexedText,
@@ -7,6 +8,8 @@ import {
   replaceSearchDocument,
 } from './search-indexing.repository.js';
 
+// Text search packs a product id into 22 bits.
+const MAX_PRODUCT_ID = 2 ** 22 - 1;
 const NOUN_PHRASE_END_PATTERN = /[,(|:[]\D|\s(?:[-–—/]|with|for|in|by)\s/i;
 const TRAILING_WORD_PATTERN = /\d|^(?:.{1,2}|set|pack|kit|pair|pcs|pieces?|inch|mah|spf|pro|max|plus|mini)$/;
 
@@ -19,6 +22,12 @@ function findHeadPosition(englishTitle: string): number {
 /** The index holds words as they are written. Stems and synonyms apply to the query, so they need no reindexing. */
 export function indexProduct(database: Database, productId: string): void {
   database.assertInTransaction();
+  if (Number(productId) > MAX_PRODUCT_ID) {
+    throw new ApiError(
+      'invalid_state',
+      `product id ${productId} exceeds the search index's limit of ${MAX_PRODUCT_ID}`,
+    );
+  }
   const text = findSearchableText(database, productId);
   const titleEnWords = splitWords(text?.titleEn ?? '');
   const titleArWords = splitWords(text?.titleAr ?? '');

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { getUser } from '#api/accounts/users/users.repository.js';
+import { isProductListed } from '#api/catalog/products/products.repository.js';
 import { getProduct } from '#api/catalog/products/products.service.js';
+import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import { type Clock, formatBeirutDate, getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
-import { ApiError, requireFound } from '#http/api-error.js';
+import { ApiError, assertFound, createLimitError, requireFound } from '#http/api-error.js';
 import type { AiChat, AssistantAnswer } from './assistant.schema.js';
+import { runQuestionSuggestionTask } from './built-in-assistant.js';
 import { type ChatKey, insertChatMessage, listChatMessages } from './chats.repository.js';
 import type { AssistantReply, ProductQuestion } from './product-assistant.js';
 import {
@@ -13,7 +16,6 @@ import {
   incrementQuestionCount,
   type QuotaKey,
 } from './question-quotas.repository.js';
-import { listSuggestedQuestions } from './suggested-questions.js';
 
 const DAILY_QUESTION_LIMIT = 30;
 const SHOWN_MESSAGE_COUNT = 100;
@@ -58,17 +60,20 @@ export async function askProductQuestion(
   // The question counts before it is answered, so concurrent requests cannot exceed the limit.
   const quotaKey = getQuotaKey(clock, chatKey.userId);
   if (!incrementQuestionCount(database, quotaKey, DAILY_QUESTION_LIMIT)) {
-    throw new ApiError(
+    throw createLimitError(
       'question_limit_reached',
       `at most ${DAILY_QUESTION_LIMIT} questions a day are allowed`,
+      Date.parse(getBeirutDayStart(addDays(quotaKey.beirutDate, 1))) - clock.getTimeMs(),
     );
   }
-  const { answer, sources } = await requestReply(context, question).catch((error: unknown) => {
+  const { answer, sources } = await requestReply(context, question).catch(async (error: unknown) => {
+    await database.waitUntilWritable();
     decrementQuestionCount(database, quotaKey);
     logger.warn({ error }, 'assistant failed');
     throw new ApiError('assistant_unavailable', 'the assistant refused the question, failed or timed out');
   });
 
+  await database.waitUntilWritable();
   database.runTransaction(() => {
     insertChatMessage(database, chatKey, { role: 'user', text, sources: [], at: askedAt });
     insertChatMessage(database, chatKey, {
@@ -95,9 +100,10 @@ export function getStoredAnswer(context: AppContext, chatKey: ChatKey, text: str
   };
 }
 
-export function getProductChat(context: AppContext, chatKey: ChatKey): AiChat {
+export async function getProductChat(context: AppContext, chatKey: ChatKey): Promise<AiChat> {
+  assertFound(isProductListed(context.database, chatKey.productId), `product ${chatKey.productId}`);
   return {
-    suggestedQuestions: listSuggestedQuestions(getProduct(context.database, chatKey.productId)),
+    suggestedQuestions: await runQuestionSuggestionTask(context.workerPools, chatKey.productId),
     messages: listChatMessages(context.database, chatKey, SHOWN_MESSAGE_COUNT),
     remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId),
   };

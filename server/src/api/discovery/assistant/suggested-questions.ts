@@ -1,6 +1,6 @@
 import type { Product } from '#api/catalog/products/products.schema.js';
 import type { LocalizedText } from '#text/localized-text.js';
-import { createProductAnswerer } from './built-in/built-in-assistant.js';
+import { createProductAnswerer } from './built-in/product-answerer.js';
 
 const SUGGESTION_COUNT = 4;
 

@@ -58,3 +58,31 @@ export function listImageHashes(
     { afterId, limit },
   );
 }
+
+interface ImageBatchRow {
+  url: string;
+  /** 1 if the other table has no row for url. */
+  isUnmatched: number;
+}
+
+/** Lists the product images after afterUrl; an unmatched one has no features. */
+export function listProductImageBatch(database: Database, afterUrl: string, limit: number): ImageBatchRow[] {
+  return database.listRows(
+    `SELECT DISTINCT media_url AS url, media_url NOT IN (SELECT media_url FROM image_features) AS isUnmatched
+     FROM product_images WHERE media_url > @afterUrl ORDER BY media_url LIMIT @limit`,
+    { afterUrl, limit },
+  );
+}
+
+/** Lists the indexed images after afterUrl; an unmatched one has been deleted. */
+export function listIndexedImageBatch(database: Database, afterUrl: string, limit: number): ImageBatchRow[] {
+  return database.listRows(
+    `SELECT media_url AS url, media_url NOT IN (SELECT url FROM media) AS isUnmatched
+     FROM image_features WHERE media_url > @afterUrl ORDER BY media_url LIMIT @limit`,
+    { afterUrl, limit },
+  );
+}
+
+export function deleteImageFeatures(database: Database, url: string): void {
+  database.runStatement('DELETE FROM image_features WHERE media_url = @url', { url });
+}

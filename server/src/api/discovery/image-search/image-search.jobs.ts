@@ -17,6 +17,7 @@ export const indexProductImageJob: JobDefinition<{ url: string }> = {
     }
     const image = await decodeRgbImage(content);
     const features = await runFeatureExtractionTask(workerPools, image);
+    await database.waitUntilWritable();
     insertImageFeatures(database, url, features);
   },
 };

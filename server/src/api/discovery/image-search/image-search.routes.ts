@@ -14,7 +14,12 @@ export const imageSearchRoutes = [
     operationId: 'searchProductsByImage',
     summary: 'List the products that look most like a photo, which is never stored',
     access: 'public',
-    upload: { maxBytes: MAX_PHOTO_BYTES },
+    isReadOnly: true,
+    queue: { concurrency: 1, clientConcurrency: 1, maxClientWaitingCount: 8 },
+    upload: {
+      maxBytes: MAX_PHOTO_BYTES,
+      queue: { concurrency: 64, clientConcurrency: 16, maxClientWaitingCount: 8 },
+    },
     response: createPageSchema(productSummarySchema),
     handler: async ({ context, file }) =>
       createSinglePage(await searchProductsByImage(context, file.content)),
@@ -25,6 +30,7 @@ export const imageSearchRoutes = [
     operationId: 'listSimilarProducts',
     summary: "List the products that look most like a product's first image",
     access: 'public',
+    queue: { concurrency: 4, clientConcurrency: 1, maxClientWaitingCount: 64 },
     params: idParamsSchema,
     response: createPageSchema(productSummarySchema),
     handler: async ({ context, params }) => createSinglePage(await listSimilarProducts(context, params.id)),

@@ -14,7 +14,10 @@ import {
 
 // Reading a rarer word from SQLite takes well under a millisecond.
 const MIN_PRELOADED_FIELD_COUNT = 700;
-const REVISION_BATCH_SIZE = 500;
+// These two bound the heap that a catalogue takes, whatever its text. Any other word matches only as it is typed.
+const MAX_DICTIONARY_WORD_COUNT = 250_000;
+const MAX_DICTIONARY_WORD_LENGTH = 24;
+const REVISION_BATCH_SIZE = 50;
 // Without it, every query during an import would allocate its arrays again.
 const SCRATCH_ARRAY_SPARE_LENGTH = 4096;
 // Above this share of changed products, reading the whole index is faster than splitting the products' text.
@@ -28,7 +31,7 @@ export class CatalogIndex {
   readonly titleEnWordCounts: number[] = [];
   readonly titleArWordCounts: number[] = [];
   readonly headPositions: number[] = [];
-  /** Omits words with digits. It may hold words that no product has any longer; those have no occurrences. */
+  /** It may hold words that no product has any longer; those have no occurrences. */
   readonly dictionary = new Dictionary();
   readonly titleWordsByFirstLetter = new Multimap<string, string>();
   revision = 0;
@@ -43,23 +46,37 @@ export class CatalogIndex {
   /** Reads the changes that any connection has committed since the last call. */
   applyChanges(): void {
     const latestRevision = getLatestRevision(this.database);
-    const changedProductIds: number[] = [];
+    const batches: { productIds: number[]; revision: number }[] = [];
     for (let revision = this.revision; revision < latestRevision; revision += REVISION_BATCH_SIZE) {
-      for (const document of listSearchDocuments(this.database, revision, REVISION_BATCH_SIZE)) {
-        this.setDocument(document);
-        changedProductIds.push(document.productId);
+      const revisionCount = Math.min(REVISION_BATCH_SIZE, latestRevision - revision);
+      const documents = listSearchDocuments(this.database, revision, revisionCount);
+      documents.forEach((document) => this.setDocument(document));
+      if (documents.length > 0) {
+        batches.push({
+          productIds: documents.map(({ productId }) => productId),
+          revision: revision + revisionCount,
+        });
       }
     }
-    if (changedProductIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
+
+    const changedCount = batches.reduce((count, { productIds }) => count + productIds.length, 0);
+    if (changedCount > this.documents.length * MAX_INCREMENTAL_SHARE) {
       this.reloadWords();
-    } else if (changedProductIds.length > 0) {
-      this.updateWords([...new Set(changedProductIds)], latestRevision);
+    } else {
+      batches.forEach(({ productIds, revision }) => this.updateWords(productIds, revision));
     }
     this.revision = latestRevision;
   }
 
   getOccurrences(word: string): Occurrences {
     return this.occurrenceCache.getOccurrences(word);
+  }
+
+  /** False for a word that dictionary omits even if the catalogue has it. */
+  acceptsWord(word: string): boolean {
+    const hasCapacity =
+      this.dictionary.getWordCount() < MAX_DICTIONARY_WORD_COUNT || this.dictionary.hasWord(word);
+    return hasCapacity && word.length <= MAX_DICTIONARY_WORD_LENGTH && !hasDigit(word);
   }
 
   /** An estimate, for ordering words by frequency: an edited product counts again. */
@@ -87,7 +104,7 @@ export class CatalogIndex {
   }
 
   private addWord(word: string, titleCount: number): void {
-    if (hasDigit(word)) {
+    if (!this.acceptsWord(word)) {
       return;
     }
     this.dictionary.addWord(word);
@@ -101,7 +118,11 @@ export class CatalogIndex {
 
   private reloadWords(): void {
     this.occurrenceCache.clearEntries();
-    for (const { word, titleCount, fieldCount } of listIndexedWords(this.database)) {
+    for (const { word, titleCount, fieldCount } of listIndexedWords(
+      this.database,
+      MAX_DICTIONARY_WORD_COUNT,
+      MAX_DICTIONARY_WORD_LENGTH,
+    )) {
       this.addWord(word, titleCount);
       if (fieldCount >= MIN_PRELOADED_FIELD_COUNT) {
         this.getOccurrences(word);

@@ -15,6 +15,8 @@ import { isEnglishTerm, type QueryTerm, type QueryWord } from './query-terms.js'
 const FRENCH_HOMOGRAPH_WEIGHT = 0.55;
 const COST_PENALTY = 2;
 const PART_OF_NAME_WEIGHT = 0.85;
+// A stop word occurs in nearly every product, so each one costs a scan of the whole index.
+const MAX_STOP_WORD_COUNT = 3;
 
 /** One word of the query, which a product matches by containing any of phrases. */
 export interface Clause {
@@ -98,6 +100,14 @@ function findHeadTerm(terms: QueryTerm[]): QueryTerm | undefined {
     : terms.find(({ names }) => names.some(({ concept }) => concept.kind === 'product'));
 }
 
+/** A query of stop words alone, such as `AND`, is searched as it is. */
+function buildStopWordClauses(index: CatalogIndex, terms: QueryTerm[]): Clause[] {
+  const words = new Set(terms.flatMap((term) => term.words.map(({ text }) => text)));
+  return [...words]
+    .slice(0, MAX_STOP_WORD_COUNT)
+    .map((word) => ({ phrases: inflectPhrase(index, [word]), role: 'subject' }));
+}
+
 export function buildClauses(index: CatalogIndex, terms: QueryTerm[]): Clause[] {
   const headTerm = findHeadTerm(terms.filter(({ role }) => role === 'subject' || role === 'modifier'));
   const clauses: Clause[] = [];
@@ -116,12 +126,7 @@ export function buildClauses(index: CatalogIndex, terms: QueryTerm[]): Clause[] 
     }
   }
 
-  // A query of stop words alone, such as `AND`, is searched as it is.
-  return clauses.length > 0
-    ? clauses
-    : terms
-        .flatMap((term) => term.words)
-        .map(({ text }) => ({ phrases: inflectPhrase(index, [text]), role: 'subject' }));
+  return clauses.length > 0 ? clauses : buildStopWordClauses(index, terms);
 }
 
 export function isRequiredClause({ role }: Clause): boolean {

@@ -31,9 +31,10 @@ export function inflectPhrase(
 ): Phrase[] {
   let phrases: Phrase[] = [{ words: [], weight: 1 }];
   for (const word of words) {
-    const forms = hasDigit(word)
-      ? [{ word, cost: 0 }]
+    const inflections = hasDigit(word)
+      ? []
       : index.dictionary.findInflections(word).filter((form) => form.cost <= maxCost);
+    const forms = index.acceptsWord(word) ? inflections : [{ word, cost: 0 }, ...inflections];
     phrases = phrases.flatMap((phrase) =>
       forms.map((form) => ({ words: [...phrase.words, form.word], weight: phrase.weight * (1 - form.cost) })),
     );

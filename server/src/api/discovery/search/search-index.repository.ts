@@ -36,12 +36,19 @@ export function listSearchDocuments(
   return JSON.parse(documents) as SearchDocument[];
 }
 
+/** Returns the limit most frequent words without digits, title words first. */
 export function listIndexedWords(
   database: Database,
+  limit: number,
+  maxLength: number,
 ): { word: string; titleCount: number; fieldCount: number }[] {
   return database.listRows(
-    `SELECT term AS word, sum(iif(col IN ('title_en', 'title_ar'), doc, 0)) AS titleCount, sum(doc) AS fieldCount
-     FROM product_search_words GROUP BY term`,
+    `SELECT * FROM (
+       SELECT term AS word, sum(iif(col IN ('title_en', 'title_ar'), doc, 0)) AS titleCount, sum(doc) AS fieldCount
+       FROM product_search_words WHERE term NOT GLOB '*[0-9]*' AND length(term) <= @maxLength
+       GROUP BY term ORDER BY titleCount DESC, fieldCount DESC LIMIT @limit
+     ) ORDER BY word`,
+    { limit, maxLength },
   );
 }
 

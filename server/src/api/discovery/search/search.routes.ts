@@ -5,6 +5,8 @@ import { defineRoute } from '#http/route.js';
 import { searchSuggestionSchema, suggestionQuerySchema } from './search.schema.js';
 import { listProducts, listSearchSuggestions } from './search.service.js';
 
+const SEARCH_QUEUE = { concurrency: 8, clientConcurrency: 1, maxClientWaitingCount: 128 };
+
 export const searchRoutes = [
   defineRoute({
     method: 'get',
@@ -12,7 +14,9 @@ export const searchRoutes = [
     operationId: 'listProducts',
     summary: 'List or search the products for sale',
     access: 'public',
+    queue: SEARCH_QUEUE,
     query: productListQuerySchema,
+    needsQueue: ({ q }) => Boolean(q),
     response: productListSchema,
     handler: ({ context, query }) => listProducts(context, query),
   }),
@@ -22,6 +26,7 @@ export const searchRoutes = [
     operationId: 'listSearchSuggestions',
     summary: 'List completions of a partly typed query',
     access: 'public',
+    queue: SEARCH_QUEUE,
     query: suggestionQuerySchema,
     response: createPageSchema(searchSuggestionSchema),
     handler: async ({ context, query }) => createSinglePage(await listSearchSuggestions(context, query.q)),

@@ -55,8 +55,11 @@ function assertNameAvailable(database: Database, userId: string, name: string, c
   }
 }
 
-export function getWishlist(database: Database, userId: string): Wishlist {
-  ensureDefaultCollection(database, userId);
+export async function getWishlist(database: Database, userId: string): Promise<Wishlist> {
+  if (findDefaultCollectionId(database, userId) === undefined) {
+    await database.waitUntilWritable();
+    ensureDefaultCollection(database, userId);
+  }
   return {
     collections: listCollections(database, userId),
     savedProductIds: listSavedProductIds(database, userId),

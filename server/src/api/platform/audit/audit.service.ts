@@ -57,14 +57,17 @@ export function runAuditedWrite(request: AuditedRequest): unknown {
 
 /** The write commits in several steps, so the entry is committed first and an interrupted write is still recorded. */
 export async function runAuditedMultiStepWrite(request: AuditedRequest): Promise<unknown> {
+  const { database } = request.input.context;
   const entry = openEntry(request);
   try {
     const result = await request.route.handler(request.input);
+    await database.waitUntilWritable();
     closeEntry(request, entry, result);
     return result;
   } catch (error) {
     if (error instanceof ApiError) {
-      deleteAuditEntry(request.input.context.database, entry.id);
+      await database.waitUntilWritable();
+      deleteAuditEntry(database, entry.id);
     }
     throw error;
   }

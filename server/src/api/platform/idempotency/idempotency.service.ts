@@ -54,6 +54,7 @@ function runSingleStepWrite(request: KeyedRequest, write: () => unknown): unknow
 
 async function runMultiStepWrite(request: KeyedRequest, write: () => unknown): Promise<unknown> {
   const result = await write();
+  await request.input.context.database.waitUntilWritable();
   storeKey(request, result);
   return result;
 }

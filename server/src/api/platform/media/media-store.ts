@@ -48,15 +48,19 @@ export class MediaStore {
     }
   }
 
-  /** Skips a missing file: an upload has its row before it has its files. */
-  async copyImage(url: string, outputStore: MediaStore): Promise<void> {
+  /** Returns false if any of the image's files is missing. */
+  async copyImage(url: string, outputStore: MediaStore): Promise<boolean> {
     await mkdir(path.dirname(outputStore.getFilePath(url, 'large')), { recursive: true });
+    let isComplete = true;
     for (const size of IMAGE_SIZES) {
       const webp = await this.readImage(url, size);
-      if (webp !== undefined) {
+      if (webp === undefined) {
+        isComplete = false;
+      } else {
         await writeFile(outputStore.getFilePath(url, size), webp);
       }
     }
+    return isComplete;
   }
 
   async deleteImage(url: string): Promise<void> {

@@ -38,6 +38,7 @@ export const deleteUnusedMediaJob: JobDefinition = {
     while (url !== undefined) {
       discardMedia(context, url);
       await yieldToEventLoop();
+      await context.database.waitUntilWritable();
       url = findUnattachedMediaUrl(context.database, createdBefore);
     }
   },

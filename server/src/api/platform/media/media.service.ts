@@ -22,11 +22,13 @@ export async function storeImage(
   content: Buffer,
 ): Promise<string> {
   const url = mediaStore.createUrl(media.purpose === 'support' ? 'private' : 'public');
+  await database.waitUntilWritable();
   insertMedia(database, { ...media, url, createdAt: getTimestamp(clock) });
   try {
     await mediaStore.writeImage(url, content);
   } catch (error) {
     await mediaStore.deleteImage(url);
+    await database.waitUntilWritable();
     deleteMediaIfUnused(database, url);
     throw error;
   }

@@ -1,11 +1,18 @@
 import type { Database } from '#database/database.js';
 import type { DeviceToken } from './notifications.schema.js';
 
-/** An installation belongs to the user who signed in on it last. */
+const MAX_USER_DEVICE_COUNT = 20;
+
+/** An installation belongs to the user who signed in on it last. Only a user's most recent ones are kept. */
 export function upsertDeviceToken(database: Database, userId: string, deviceToken: DeviceToken): void {
   database.runStatement(
     'INSERT OR REPLACE INTO device_tokens (token, user_id, platform) VALUES (@token, @userId, @platform)',
     { userId, ...deviceToken },
+  );
+  database.runStatement(
+    `DELETE FROM device_tokens WHERE rowid IN (
+       SELECT rowid FROM device_tokens WHERE user_id = @userId ORDER BY rowid DESC LIMIT -1 OFFSET ${MAX_USER_DEVICE_COUNT})`,
+    { userId },
   );
 }
 

@@ -36,6 +36,7 @@ export async function changeOrderStatuses(
       result.skippedOrderNumbers.push(formatOrderNumber(Number(orderId)));
     }
     await yieldToEventLoop();
+    await context.database.waitUntilWritable();
   }
   return result;
 }

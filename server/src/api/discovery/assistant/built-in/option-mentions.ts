@@ -107,10 +107,14 @@ function findMention(terms: QuestionTerm[], name: string, values: string[]): Opt
           score: 0,
         };
   });
+  const bestScoresByTerm = new Map<QuestionTerm, number>();
+  for (const match of matches) {
+    match.terms.forEach((term) =>
+      bestScoresByTerm.set(term, Math.max(match.score, bestScoresByTerm.get(term) ?? 0)),
+    );
+  }
   const bestMatches = matches.filter((match) =>
-    match.terms.some((term) =>
-      matches.every((other) => other.score <= match.score || !other.terms.includes(term)),
-    ),
+    match.terms.some((term) => match.score === bestScoresByTerm.get(term)),
   );
   return bestMatches.length === 0
     ? undefined

@@ -8,7 +8,9 @@ import { splitQuantity, splitWords } from '#text/words.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 
 const MAX_SENTENCE_COUNT = 80;
-const CACHED_ANALYSIS_COUNT = 1000;
+// Enough for every option value of a product with 2,048 variants. A smaller cache would miss on each of them.
+const CACHED_ANALYSIS_COUNT = 10_000;
+const CACHED_TEXT_LENGTH = 1_000_000;
 const MAX_SENTENCE_LENGTH = 600;
 const MAX_INFLECTION_COST = 0.45;
 const COST_MARGIN = 0.1;
@@ -61,6 +63,8 @@ function computeAnalysis(text: string): AnalyzedText {
 
 const analysesByText = new LRUCache<string, AnalyzedText>({
   max: CACHED_ANALYSIS_COUNT,
+  maxSize: CACHED_TEXT_LENGTH,
+  sizeCalculation: (_analysis, text) => text.length + 1,
   memoMethod: computeAnalysis,
 });
 

@@ -25,10 +25,9 @@ function listSelections({ product, mentions, locale }: ParsedQuestion): Selectio
       mentions.map(({ name }) => name),
       locale,
     );
-    selectionsByLabel.set(label, {
-      label,
-      variants: [...(selectionsByLabel.get(label)?.variants ?? []), variant],
-    });
+    const selection = selectionsByLabel.get(label) ?? { label, variants: [] };
+    selection.variants.push(variant);
+    selectionsByLabel.set(label, selection);
   }
   return [...selectionsByLabel.values()].slice(0, MAX_SELECTION_COUNT);
 }
@@ -155,10 +154,10 @@ export function answerOptions({ product, terms, mentions, locale }: ParsedQuesti
   const stockedVariants = variants.filter((variant) => variant.stock > 0);
   const soldOutOptions = names
     .map((name) => {
-      const stockedValues = listOptionValues(stockedVariants, name);
+      const stockedValues = new Set(listOptionValues(stockedVariants, name));
       return {
         name,
-        values: listOptionValues(variants, name).filter((value) => !stockedValues.includes(value)),
+        values: listOptionValues(variants, name).filter((value) => !stockedValues.has(value)),
       };
     })
     .filter(({ values }) => values.length > 0);

@@ -1,10 +1,5 @@
 import type { Product } from '#api/catalog/products/products.schema.js';
-import {
-  type AssistantReply,
-  createUnknownReply,
-  type ProductAssistant,
-  type ProductQuestion,
-} from '../product-assistant.js';
+import { type AssistantReply, createUnknownReply, type ProductQuestion } from '../product-assistant.js';
 import { selectFact } from './fact-selection.js';
 import { answerFromFields } from './field-answers.js';
 import { extractProductFacts, type Fact } from './product-facts.js';
@@ -46,11 +41,4 @@ export function createProductAnswerer(
       createUnknownReply(question.locale)
     );
   };
-}
-
-/** Answers from the product's structured fields, or else by quoting its text. It needs no model. */
-export class BuiltInAssistant implements ProductAssistant {
-  answerQuestion(question: ProductQuestion): Promise<AssistantReply> {
-    return Promise.resolve(createProductAnswerer(question.product)(question));
-  }
 }
