@@ -1,4 +1,6 @@
+import { openAsBlob } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { TEST_OPERATOR } from '../../server/dev/test-logins';
 import { createProduct, guest, registerShopper } from './support/api';
 import { clickButton, openConsole, waitForText } from './support/browser';
 
@@ -74,5 +76,92 @@ describe('an operator', () => {
     expect((await shopper.get('/notifications')).data.items).toMatchObject([
       { title: { en: 'Winter sale' } },
     ]);
+  });
+});
+
+describe('a ticket page', async () => {
+  const { accessToken } = (await guest.post('/auth/password', TEST_OPERATOR)).data;
+
+  function postAsOperator(path: string, body: object) {
+    return guest.post(`/operator${path}`, body, { headers: { Authorization: `Bearer ${accessToken}` } });
+  }
+
+  async function openTicket(replyCount = 0) {
+    const shopper = await registerShopper();
+    const path = `/tickets/${(await shopper.post('/tickets', { message: 'It is torn' })).data.id}`;
+    for (let index = 0; index < replyCount; index++) {
+      await postAsOperator(`${path}/replies`, { text: `Message ${index}.` });
+    }
+    const page = await openConsole(path);
+    await waitForText(page, 'It is torn');
+    return { shopper, path, page, replyInput: page.getByRole('textbox', { name: 'Reply' }) };
+  }
+
+  it('shows a new message before it answers, and keeps the typed answer', async () => {
+    const { shopper, path, page, replyInput } = await openTicket();
+    await replyInput.fill('We will replace it');
+    await shopper.post(`${path}/replies`, { text: 'And stained' });
+
+    await clickButton(page, 'Send reply');
+    await waitForText(page, 'A new message has just arrived');
+    await waitForText(page, 'And stained');
+    await clickButton(page, 'Send reply');
+
+    await page.getByText('Answered', { exact: true }).waitFor();
+    expect((await shopper.get(path)).data.replies).toMatchObject([
+      { text: 'And stained' },
+      { text: 'We will replace it' },
+    ]);
+  });
+
+  it('shows a new message instead of closing', async () => {
+    const { shopper, path, page } = await openTicket();
+    await clickButton(page, 'Close ticket');
+    await shopper.post(`${path}/replies`, { text: 'And stained' });
+
+    await clickButton(page.getByRole('dialog'), 'Close ticket');
+
+    await waitForText(page, 'And stained');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    expect((await shopper.get(path)).data.status).toBe('open');
+  });
+
+  it('reopens a ticket that another operator closed, and sends the typed answer', async () => {
+    const { shopper, path, page, replyInput } = await openTicket();
+    await replyInput.fill('We will replace it');
+    await postAsOperator(`${path}/close`, {});
+    await clickButton(page, 'Send reply');
+
+    await clickButton(page, 'Reopen ticket');
+    await clickButton(page.getByRole('dialog'), 'Reopen ticket');
+    await clickButton(page, 'Send reply');
+
+    await page.getByText('Answered', { exact: true }).waitFor();
+    expect((await shopper.get(path)).data.replies).toMatchObject([{ text: 'We will replace it' }]);
+  });
+
+  it("enlarges a reply's photo", async () => {
+    const { shopper, path, page } = await openTicket();
+    const form = new FormData();
+    form.append('purpose', 'support');
+    form.append('file', await openAsBlob(new URL('../../mobile/assets/logo.png', import.meta.url)));
+    const { data: media } = await shopper.post('/media', form);
+    await shopper.post(`${path}/replies`, { text: '', photos: [media.url] });
+    await page.reload();
+
+    await clickButton(page, 'Enlarge the photo');
+
+    expect(await page.getByAltText("The shopper's photo").getAttribute('src')).toMatch(/^data:image\/webp/);
+  });
+
+  it('loads the replies before the latest 100 on request', async () => {
+    const { page } = await openTicket(102);
+
+    await clickButton(page, 'Show earlier messages');
+
+    await waitForText(page, 'Message 0.');
+    expect(await page.getByText(/^Message \d+\.$/).allTextContents()).toEqual(
+      Array.from({ length: 102 }, (_, index) => `Message ${index}.`),
+    );
   });
 });

@@ -2,6 +2,7 @@ import { Avatar, Box, Divider, Link, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useListContext } from 'react-admin';
 import { removePost, restorePost } from 'wislet-client/api';
+import { collapseLineBreaks } from 'wislet-client/text';
 import { formatDateTime } from 'wislet-client/time';
 import type { ReportedPost } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
@@ -33,7 +34,7 @@ function PostContent({ post }: { post: ReportedPost }): ReactElement {
           to={`/shoppers/${post.authorId}`}
           details={[formatDateTime(post.createdAt)]}
         />
-        <UserText text={post.caption} />
+        <UserText text={collapseLineBreaks(post.caption)} />
         <ItemLabel
           imageUrl={post.product.imageUrl}
           title={getPreferredText(post.product.title)}
@@ -62,7 +63,7 @@ function PostReview({ post }: { post: ReportedPost }): ReactElement {
           label="Remove post"
           color="error"
           title="Remove this post?"
-          message="Its photo, likes and comments are deleted. This cannot be undone."
+          message="Its photo, likes and comments are deleted, and its author is told. This cannot be undone."
           initialValues={{}}
           onSubmit={() => removePost({ path }).then(() => 'Post removed.')}
         />

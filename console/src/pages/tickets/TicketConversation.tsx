@@ -1,14 +1,14 @@
-import { Stack, Typography } from '@mui/material';
-import { useState, type ReactElement } from 'react';
-import { answerTicket } from 'wislet-client/api';
-import { TicketReplyInputSchema } from 'wislet-client/schemas';
+import { Button, Stack, Typography } from '@mui/material';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { listOperatorTicketReplies } from 'wislet-client/api';
+import { collapseLineBreaks } from 'wislet-client/text';
 import { formatDateTime } from 'wislet-client/time';
 import type { OperatorTicket, TicketReply } from 'wislet-client/types';
-import { ActionForm, SubmitButton } from '../../components/ActionForm';
-import { ContentInput } from '../../components/inputs/ContentInput';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
 import { PrivatePhoto } from './PrivatePhoto';
+import { ReplyForm } from './ReplyForm';
 
 const STYLES_BY_SENDER = {
   shopper: { alignSelf: 'start', backgroundColor: 'background.default' },
@@ -24,7 +24,7 @@ function TicketMessage({ from, text, at, photos }: Omit<TicketReply, 'id'>): Rea
       <Typography variant="caption" color="textSecondary">
         {from === 'operator' ? 'Wislet' : 'Shopper'} · {formatDateTime(at)}
       </Typography>
-      <UserText text={text} />
+      <UserText text={collapseLineBreaks(text)} />
       {photos.length > 0 && (
         <Stack direction="row" spacing={1}>
           {photos.map((url) => (
@@ -36,37 +36,47 @@ function TicketMessage({ from, text, at, photos }: Omit<TicketReply, 'id'>): Rea
   );
 }
 
+/** The replies that precede ticket.replies, loaded a page at a time on request. */
+function EarlierReplies({ ticketId, firstCursor }: { ticketId: string; firstCursor: string }): ReactElement {
+  const { data, isError, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['ticket-replies', ticketId, firstCursor],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await listOperatorTicketReplies({ path: { id: ticketId }, query: { cursor, limit: 100 } })).data,
+    initialPageParam: firstCursor,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    enabled: false,
+  });
+  const replies = data?.pages.flatMap((page) => page.items).reverse();
+
+  return (
+    <>
+      {(replies === undefined || hasNextPage) && (
+        <Button
+          color={isError ? 'error' : 'primary'}
+          loading={isFetching}
+          onClick={() => void fetchNextPage()}
+        >
+          {isError ? 'Earlier messages did not load. Try again' : 'Show earlier messages'}
+        </Button>
+      )}
+      {replies?.map((reply) => (
+        <TicketMessage key={reply.id} {...reply} />
+      ))}
+    </>
+  );
+}
+
 export function TicketConversation({ ticket }: { ticket: OperatorTicket }): ReactElement {
-  // As the form's key, it empties the input after each reply.
-  const [sentCount, setSentCount] = useState(0);
-
-  async function sendReply(body: { text: string }): Promise<string> {
-    await answerTicket({ path: { id: ticket.id }, body });
-    setSentCount(sentCount + 1);
-    return 'Reply sent.';
-  }
-
   return (
     <Section title="Conversation">
       <TicketMessage from="shopper" text={ticket.message} at={ticket.createdAt} photos={ticket.photos} />
-      {ticket.replies.map((reply, index) => (
-        <TicketMessage key={index} {...reply} />
-      ))}
-      {ticket.status !== 'closed' && (
-        <ActionForm key={sentCount} initialValues={{ text: '' }} onSubmit={sendReply} warnWhenUnsavedChanges>
-          <Stack spacing={1.5} sx={{ alignItems: 'end' }}>
-            <ContentInput
-              source="text"
-              label="Reply"
-              maxLength={TicketReplyInputSchema.properties.text.maxLength}
-              isRequired
-              multiline
-              autoFocus
-            />
-            <SubmitButton label="Send reply" />
-          </Stack>
-        </ActionForm>
+      {ticket.earlierRepliesCursor !== null && (
+        <EarlierReplies ticketId={ticket.id} firstCursor={ticket.earlierRepliesCursor} />
       )}
+      {ticket.replies.map((reply) => (
+        <TicketMessage key={reply.id} {...reply} />
+      ))}
+      <ReplyForm ticket={ticket} />
     </Section>
   );
 }

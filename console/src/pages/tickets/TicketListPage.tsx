@@ -19,7 +19,7 @@ const COLUMNS: Column<OperatorTicket>[] = [
       <ItemLabel
         title={formatShopperName(shopper)}
         to={`/tickets/${id}`}
-        details={[truncateText(replies.at(-1)?.text ?? message)]}
+        details={[truncateText(replies.at(-1)?.text ?? message) || 'Sent a photo']}
       />
     ),
   },

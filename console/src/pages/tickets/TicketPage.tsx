@@ -1,12 +1,10 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import { closeTicket } from 'wislet-client/api';
 import { formatDate, formatDateTime } from 'wislet-client/time';
 import type { OperatorTicket } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
-import { DialogButton } from '../../components/DialogButton';
 import { NextRecordButton } from '../../components/NextRecordButton';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -16,9 +14,10 @@ import { ORDER_STATUSES, TICKET_STATUSES } from '../../domain/statuses';
 import { OrderItems } from '../orders/OrderItems';
 import { ShopperContact } from '../shoppers/ShopperContact';
 import { TicketConversation } from './TicketConversation';
+import { TicketStatusButton } from './TicketStatusButton';
 
 function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
-  const { id, shopper, order, status } = ticket;
+  const { shopper, order, status } = ticket;
 
   return (
     <Page
@@ -29,15 +28,7 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
       actions={
         <>
           {status !== 'open' && <NextRecordButton label="Next ticket" status="open" />}
-          {status !== 'closed' && (
-            <DialogButton
-              label="Close ticket"
-              title="Close this ticket?"
-              message="Neither you nor the shopper can reply to a closed ticket."
-              initialValues={{}}
-              onSubmit={() => closeTicket({ path: { id }, body: {} }).then(() => 'Ticket closed.')}
-            />
-          )}
+          <TicketStatusButton ticket={ticket} />
         </>
       }
     >
