@@ -2,6 +2,9 @@ import type { Session } from 'wislet-client/types';
 import type { StoredTokens, TokenStorage } from '../services/TokenStorage';
 import { UserStorage } from '../storage/UserStorage';
 
+// The session can end during a background poll, in a process that never shows a screen.
+const UNEXPLAINED_EXPIRY_KEY = 'hasUnexplainedExpiry';
+
 export interface SessionState {
   userId: string | null;
   userStorage: UserStorage;
@@ -20,6 +23,7 @@ export class SessionStore {
     signOutCount: 0,
     isExpired: false,
   };
+  private readonly guestStorage = new UserStorage(null);
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly tokenStorage: TokenStorage) {}
@@ -37,10 +41,23 @@ export class SessionStore {
 
   /** A read can fail while the keychain is locked. The app then starts signed out, and deletes nothing. */
   async restoreSession(): Promise<void> {
-    const tokens = await this.tokenStorage.readTokens().catch(() => null);
-    if (tokens !== null && this.tokens === null) {
-      this.applyTokens(tokens);
+    const [tokens, unexplainedExpiry] = await Promise.all([
+      this.tokenStorage.readTokens().catch(() => null),
+      this.guestStorage.getItem(UNEXPLAINED_EXPIRY_KEY).catch(() => null),
+    ]);
+    if (this.tokens !== null) {
+      return;
     }
+    if (tokens !== null) {
+      this.applyTokens(tokens);
+    } else if (unexplainedExpiry !== null) {
+      this.setState({ ...this.state, isExpired: true });
+    }
+  }
+
+  /** Stops later launches from reporting the expiry again. */
+  markExpiryExplained(): Promise<void> {
+    return this.guestStorage.removeItem(UNEXPLAINED_EXPIRY_KEY);
   }
 
   /** Stores the tokens before their first use, which revokes the previous pair on the server. */
@@ -59,7 +76,11 @@ export class SessionStore {
       signOutCount: signOutCount + 1,
       isExpired: reason === 'expired',
     });
-    await Promise.all([this.tokenStorage.deleteTokens(), userStorage.eraseItems()]);
+    await Promise.all([
+      this.tokenStorage.deleteTokens(),
+      userStorage.eraseItems(),
+      reason === 'expired' && this.guestStorage.setItem(UNEXPLAINED_EXPIRY_KEY, 'true'),
+    ]);
   }
 
   private applyTokens(tokens: StoredTokens): void {

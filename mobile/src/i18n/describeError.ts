@@ -9,6 +9,9 @@ export function describeError(error: unknown): string {
   if (problem === undefined && isAxiosError(error)) {
     return i18n.t('errors.network');
   }
+  if (problem?.code === 'invalid_code' && problem.remainingAttemptCount === 0) {
+    return i18n.t('signIn.codeSpent');
+  }
   const messages: Partial<Record<ErrorCode, string>> = i18n.t('errors', { returnObjects: true });
   return (problem && messages[problem.code]) ?? i18n.t('errors.internal_error');
 }

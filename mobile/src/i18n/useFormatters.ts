@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatCashAmount, formatUsd } from 'wislet-client/money';
 import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
+import { collapseLineBreaks } from 'wislet-client/text';
 import type { CashAmount, LocalizedText, VariantOptions } from 'wislet-client/types';
 import { selectTranslation, startsWithArabicLetter } from '../domain/localizedText';
 import { convertFromMetric, type Unit } from '../domain/units';
@@ -20,6 +21,8 @@ interface Formatters {
   isolateText: (text: string) => string;
   /** Joins short facts with a dot, in the interface's direction whatever their own script. */
   joinFacts: (facts: string[]) => string;
+  /** Keeps an English sentence left-to-right when it starts with an Arabic name. */
+  markDirection: (sentence: string) => string;
   formatPrice: (usd: number) => string;
   formatCash: (amount: CashAmount) => string;
   formatPhone: (phone: string) => string;
@@ -59,11 +62,13 @@ export function useFormatters(): Formatters {
     localizeText: (text) => selectTranslation(text, locale),
     isolateText,
     joinFacts,
+    markDirection: (sentence) =>
+      locale === 'en' && startsWithArabicLetter(sentence) ? DIRECTION_MARKS.en + sentence : sentence,
     formatPrice: (usd) => isolateText(formatUsd(usd)),
     formatCash: (amount) => isolateText(formatCashAmount(amount)),
     formatPhone: (phone) => isolateText(formatInternationalPhone(phone).replace(/ /g, NO_BREAK_SPACE)),
     formatCountry: (countryCode) => getCountryName(countryCode, locale),
-    formatShopperName: (shopper) => shopper.displayName || t('social.shopper'),
+    formatShopperName: (shopper) => collapseLineBreaks(shopper.displayName, 1) || t('social.shopper'),
     formatMeasurement: (metricValue, unit) => `${convertFromMetric(metricValue, unit)} ${t(`units.${unit}`)}`,
     formatOptionValue,
     listOptionValues: (options) =>

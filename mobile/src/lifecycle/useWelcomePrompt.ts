@@ -15,6 +15,7 @@ export function useWelcomePrompt(): void {
         const { userId, isExpired } = sessionStore.getState();
         if (userId === null && (hasSeenWelcome === null || isExpired)) {
           navigation.navigate('Welcome');
+          void sessionStore.markExpiryExplained();
         }
       })
       .finally(() => void hideAsync());

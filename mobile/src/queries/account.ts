@@ -1,15 +1,16 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { deleteAccount, endSession, getCurrentUser, updateCurrentUser } from 'wislet-client/api';
 import type { Locale, NotificationSettings, User } from 'wislet-client/types';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
 export function useCurrentUserQuery(): UseQueryResult<User> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.currentUser,
     queryFn: async () => (await getCurrentUser()).data,
     enabled: useIsSignedIn(),

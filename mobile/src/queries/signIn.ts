@@ -8,7 +8,6 @@ import {
   signInWithPhone,
 } from 'wislet-client/api';
 import type { Session, User } from 'wislet-client/types';
-import { hasErrorCode } from '../api/problem';
 import { useServices } from '../context/ServicesContext';
 import { useLocale } from '../i18n/useLocale';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
@@ -38,13 +37,7 @@ function useSessionMutation<Fields>(
 
 function useCodeRequestMutation(requestCode: (recipient: string) => Promise<unknown>): Mutation<string> {
   return useExclusiveMutation({
-    mutationFn: (recipient: string) =>
-      requestCode(recipient).catch((error: unknown) => {
-        // The code that was sent less than a minute ago still works.
-        if (!hasErrorCode(error, 'code_requested_too_soon')) {
-          throw error;
-        }
-      }),
+    mutationFn: requestCode,
     meta: { isErrorShownInline: true },
   });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRenameUserMutation } from '../../queries/account';
 import { DisplayNameField } from './DisplayNameField';
 import { SubmitFooter } from './SubmitFooter';
+import { useFieldErrors } from './useFieldErrors';
 
 export function DisplayNameForm({
   displayName,
@@ -13,8 +14,9 @@ export function DisplayNameForm({
   onSaved?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { displayName } });
-  const mutation = useRenameUserMutation();
+  const form = useForm({ defaultValues: { displayName } });
+  const { control, handleSubmit } = form;
+  const mutation = useFieldErrors(form, useRenameUserMutation());
   const submitForm = handleSubmit((values) =>
     mutation.mutate(values.displayName, { onSuccess: () => onSaved?.() }),
   );

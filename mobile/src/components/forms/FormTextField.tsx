@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { convertToLatinDigits } from 'wislet-client/numbers';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
 export interface FormFieldProps<Values extends FieldValues> {
@@ -27,13 +28,15 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
 
   const { field, fieldState } = useController({ control, name, rules: { validate: validateValue } });
   const { ref, value, onChange, onBlur } = field;
+  // The bidirectional algorithm lays out space-separated groups of Arabic-Indic digits from right to left.
+  const isDigitField = props.keyboardType === 'phone-pad' || props.keyboardType === 'number-pad';
 
   return (
     <TextField
       {...fieldProps}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(isDigitField ? convertToLatinDigits(text) : text)}
       onBlur={onBlur}
       errorMessage={fieldState.error?.message}
     />

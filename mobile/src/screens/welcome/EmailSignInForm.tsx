@@ -3,20 +3,22 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { Row } from '../../components/ui/layout';
-import { ErrorNotice } from '../../components/ui/Notice';
 import { TextLink } from '../../components/ui/TextLink';
 import { usePasswordSignInMutation, useRequestResetCodeMutation } from '../../queries/signIn';
 import { spacing } from '../../theme/tokens';
+import { CodeRequestNotice } from './CodeRequestNotice';
 import { EmailField, PasswordField } from './credentialFields';
 import type { SignInFormProps } from './WelcomeStep';
 
 export function EmailSignInForm({ recipient, onStepChange }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues, trigger } = useForm({
+  const form = useForm({
     defaultValues: { email: recipient, password: '' },
   });
-  const signInMutation = usePasswordSignInMutation();
+  const { control, handleSubmit, getValues, trigger } = form;
+  const signInMutation = useFieldErrors(form, usePasswordSignInMutation());
   const resetCodeMutation = useRequestResetCodeMutation();
   const submitForm = handleSubmit((credentials) => signInMutation.mutate(credentials));
 
@@ -33,7 +35,14 @@ export function EmailSignInForm({ recipient, onStepChange }: SignInFormProps): R
     <>
       <EmailField control={control} name="email" />
       <PasswordField control={control} name="password" label={t('signIn.password')} onSubmit={submitForm} />
-      <ErrorNotice error={resetCodeMutation.error} />
+      {resetCodeMutation.error && (
+        <CodeRequestNotice
+          error={resetCodeMutation.error}
+          onEnterCode={(earlierCode) =>
+            onStepChange({ name: 'passwordReset', recipient: resetCodeMutation.variables, earlierCode })
+          }
+        />
+      )}
       <SubmitFooter label={t('signIn.signIn')} mutation={signInMutation} onSubmit={submitForm} />
       <Row gap="xl" isWrapping style={styles.links}>
         <TextLink

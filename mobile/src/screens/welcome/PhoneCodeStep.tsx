@@ -2,30 +2,43 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { usePhoneSignInMutation, useRequestPhoneCodeMutation } from '../../queries/signIn';
 import { CodeField } from './credentialFields';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepHeading } from './StepHeading';
+import type { EarlierCode } from './WelcomeStep';
 
-export function PhoneCodeStep({ phone }: { phone: string }): ReactElement {
+interface PhoneCodeStepProps {
+  phone: string;
+  earlierCode: EarlierCode | undefined;
+}
+
+export function PhoneCodeStep({ phone, earlierCode }: PhoneCodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
-  const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
-  const signInMutation = usePhoneSignInMutation();
+  const form = useForm({ defaultValues: { code: '' } });
+  const { control, handleSubmit } = form;
+  const signInMutation = useFieldErrors(form, usePhoneSignInMutation());
   const resendMutation = useRequestPhoneCodeMutation();
   const submitForm = handleSubmit(({ code }) => signInMutation.mutate({ phone, code }));
+  const isCodeSent = earlierCode === undefined || resendMutation.isSuccess;
 
   return (
     <>
       <StepHeading
         icon="message-text-outline"
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeSent', { phone: formatPhone(phone) })}
+        message={t(isCodeSent ? 'signIn.codeSent' : 'signIn.codeEarlier', { phone: formatPhone(phone) })}
       />
       <CodeField control={control} name="code" />
       <SubmitFooter label={t('common.continue')} mutation={signInMutation} onSubmit={submitForm} />
-      <ResendCodeButton mutation={resendMutation} recipient={phone} />
+      <ResendCodeButton
+        mutation={resendMutation}
+        earlierCode={earlierCode}
+        onPress={() => resendMutation.mutate(phone, { onSuccess: () => form.resetField('code') })}
+      />
     </>
   );
 }

@@ -3,14 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '../../components/forms/DisplayNameField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { useRegisterMutation } from '../../queries/signIn';
 import { EmailField, PasswordField } from './credentialFields';
 import { StepHeading } from './StepHeading';
 
 export function RegistrationStep({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { displayName: '', email, password: '' } });
-  const mutation = useRegisterMutation();
+  const form = useForm({ defaultValues: { displayName: '', email, password: '' } });
+  const { control, handleSubmit } = form;
+  const mutation = useFieldErrors(form, useRegisterMutation());
   const submitForm = handleSubmit((values) => mutation.mutate(values));
 
   return (

@@ -1,49 +1,52 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SECOND_MS } from 'wislet-client/time';
+import { findProblem } from '../../api/problem';
 import { Button } from '../../components/ui/Button';
-import { ErrorNotice } from '../../components/ui/Notice';
 import type { Mutation } from '../../queries/core/useOptimisticMutation';
+import { CodeRequestNotice } from './CodeRequestNotice';
+import { useCountdown } from './useCountdown';
+import type { EarlierCode } from './WelcomeStep';
 
 const RESEND_DELAY_SECONDS = 60;
 
-export function ResendCodeButton({
-  mutation,
-  recipient,
-}: {
+interface ResendCodeButtonProps {
   mutation: Mutation<string>;
-  recipient: string;
-}): ReactElement {
+  earlierCode: EarlierCode | undefined;
+  onPress: () => void;
+}
+
+function getDelaySeconds(mutation: Mutation<string>, earlierCode: EarlierCode | undefined): number {
+  if (mutation.isIdle) {
+    return earlierCode?.resendDelaySeconds ?? RESEND_DELAY_SECONDS;
+  }
+  return mutation.isSuccess ? RESEND_DELAY_SECONDS : (findProblem(mutation.error)?.retryAfterSeconds ?? 0);
+}
+
+function CountdownButton({ mutation, earlierCode, onPress }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  const remainingSeconds = useCountdown(getDelaySeconds(mutation, earlierCode));
   const isWaiting = remainingSeconds > 0;
 
-  useEffect(() => {
-    if (!isWaiting) {
-      return undefined;
-    }
-    // Timers are suspended in the background, so the countdown is derived from the system clock.
-    const deadlineMs = Date.now() + RESEND_DELAY_SECONDS * SECOND_MS;
-    const timer = setInterval(
-      () => setRemainingSeconds(Math.round((deadlineMs - Date.now()) / SECOND_MS)),
-      SECOND_MS,
-    );
-    return () => clearInterval(timer);
-  }, [isWaiting]);
+  return (
+    <Button
+      variant="text"
+      label={isWaiting ? t('signIn.resendIn', { seconds: remainingSeconds }) : t('signIn.resend')}
+      disabled={isWaiting}
+      isLoading={mutation.isPending}
+      requiresConnection
+      onPress={onPress}
+    />
+  );
+}
+
+export function ResendCodeButton(props: ResendCodeButtonProps): ReactElement {
+  const { error, status } = props.mutation;
 
   return (
     <>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        variant="text"
-        label={isWaiting ? t('signIn.resendIn', { seconds: remainingSeconds }) : t('signIn.resend')}
-        disabled={isWaiting}
-        isLoading={mutation.isPending}
-        requiresConnection
-        onPress={() =>
-          mutation.mutate(recipient, { onSuccess: () => setRemainingSeconds(RESEND_DELAY_SECONDS) })
-        }
-      />
+      {error && <CodeRequestNotice error={error} />}
+      {/* The key restarts the countdown after each request. */}
+      <CountdownButton key={status} {...props} />
     </>
   );
 }

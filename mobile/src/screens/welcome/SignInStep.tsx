@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BrandMark } from '../../components/BrandMark';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useSession } from '../../context/ServicesContext';
 import { EmailSignInForm } from './EmailSignInForm';
 import { PhoneSignInForm } from './PhoneSignInForm';
 import { ProductCollage } from './ProductCollage';
@@ -16,10 +18,11 @@ export function SignInStep({
 }: SignInFormProps & { method: 'phone' | 'email' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isExpired } = useSession();
 
   return (
     <>
-      <ProductCollage />
+      {isExpired ? <Notice icon="lock-outline" message={t('signIn.sessionEnded')} /> : <ProductCollage />}
       <BrandMark />
       <AppText variant="display" role="heading">
         {t('signIn.headline')}

@@ -80,11 +80,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       case 'email':
         return <SignInStep method={step.name} recipient={step.recipient} onStepChange={setStep} />;
       case 'phoneCode':
-        return <PhoneCodeStep phone={step.recipient} />;
+        return <PhoneCodeStep phone={step.recipient} earlierCode={step.earlierCode} />;
       case 'registration':
         return <RegistrationStep email={step.recipient} />;
       case 'passwordReset':
-        return <PasswordResetStep email={step.recipient} />;
+        return <PasswordResetStep email={step.recipient} earlierCode={step.earlierCode} />;
     }
   }
 

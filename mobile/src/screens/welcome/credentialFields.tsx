@@ -1,22 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import isEmail from 'validator/lib/isEmail';
-import { convertToLatinDigits } from 'wislet-client/numbers';
 import { RegistrationSchema } from 'wislet-client/schemas';
 import { FormTextField, type FormFieldProps } from '../../components/forms/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
 
 const MIN_PASSWORD_LENGTH = RegistrationSchema.properties.password.minLength;
+const EMAIL_PATTERN = new RegExp(RegistrationSchema.properties.email.pattern);
+const NON_ASCII_PATTERN = /[^ -~]/;
 
 export function EmailField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+
+  function validateEmail(email: string): string | undefined {
+    if (NON_ASCII_PATTERN.test(email)) {
+      return t('validation.emailCharacters');
+    }
+    return EMAIL_PATTERN.test(email) ? undefined : t('validation.email');
+  }
 
   return (
     <FormTextField
       {...props}
       label={t('signIn.emailAddress')}
-      validateText={(email) => (isEmail(email) ? undefined : t('validation.email'))}
+      validateText={validateEmail}
       keyboardType="email-address"
       autoComplete="email"
       autoCapitalize="none"
@@ -74,7 +81,7 @@ export function CodeField<Values extends FieldValues>(props: FormFieldProps<Valu
     <FormTextField
       {...props}
       label={t('signIn.code')}
-      validateText={(code) => (/^\d{6}$/.test(convertToLatinDigits(code)) ? undefined : t('validation.code'))}
+      validateText={(code) => (/^\d{6}$/.test(code) ? undefined : t('validation.code'))}
       keyboardType="number-pad"
       autoComplete="one-time-code"
       maxLength={6}
