@@ -3,15 +3,18 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import type { NotificationKind } from 'wislet-client/types';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
+import { refreshPost } from '../queries/posts';
 import { queryKeys } from '../queries/queryKeys';
 import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';
 
 const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   order: [queryKeys.orders],
-  update: [queryKeys.tickets, queryKeys.sellerApplication],
+  update: [queryKeys.tickets, queryKeys.sellerApplication, queryKeys.social],
   offer: [],
   social: [],
 };
+
+const POST_TARGET_PATTERN = /^posts\/(\d+)$/;
 
 async function getInstallationId(): Promise<string> {
   const installationId = (await readDeviceSetting('installationId')) ?? randomUUID();
@@ -34,6 +37,10 @@ export function useInboxSubscription(): void {
       void localNotifier.showNotification(notification);
       for (const queryKey of [queryKeys.notifications, ...STALE_KEYS_BY_KIND[notification.kind]]) {
         void queryClient.invalidateQueries({ queryKey });
+      }
+      const postId = POST_TARGET_PATTERN.exec(notification.target)?.[1];
+      if (postId !== undefined) {
+        void refreshPost(queryClient, postId);
       }
     });
   }, [isSignedIn, pushGateway, localNotifier, queryClient]);

@@ -39,8 +39,8 @@ export type RootStackParamList = {
   BlockedShoppers: undefined;
   SellWithUs: { photoUri?: string } | undefined;
   Tickets: undefined;
-  NewTicket: { orderId?: string; photoUri?: string };
-  Ticket: { ticketId: string };
+  NewTicket: { orderId?: string; photoUri?: string; draft?: { message: string; photoUris: string[] } };
+  Ticket: { ticketId: string; photoUri?: string };
   DeleteAccount: undefined;
 };
 
@@ -53,6 +53,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 /** A screen that accepts a photoUri parameter. */
 export interface PhotoDestination {
-  name: 'PhotoSearch' | 'CreatePost' | 'SellWithUs' | 'NewTicket';
+  name: 'PhotoSearch' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket';
   params?: object;
 }

@@ -1,43 +1,38 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { createComment, deleteComment, listComments } from 'wislet-client/api';
 import type { Comment } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
-import { updateCachedPosts } from './posts';
 import { queryKeys } from './queryKeys';
 
-export function useCommentsQuery(postId: string): PagedQuery<Comment> {
-  return usePagedQuery({
+/** Fetches the comments again whenever the post's commentCount changes. */
+export function useCommentsQuery(postId: string, commentCount: number | undefined): PagedQuery<Comment> {
+  const queryClient = useQueryClient();
+  const query = usePagedQuery({
     queryKey: queryKeys.comments(postId),
     fetchPage: (cursor) => listComments({ path: { id: postId }, query: { cursor, limit: 50 } }),
   });
+
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.comments(postId) }, { cancelRefetch: false });
+  }, [queryClient, postId, commentCount]);
+
+  return query;
 }
 
-/** Adjusts the cached comment count, which saves downloading every feed again. */
-function useCommentMutation(
-  postId: string,
-  countChange: number,
-  sendRequest: (value: string) => Promise<{ data: unknown }>,
-): Mutation<string> {
-  const queryClient = useQueryClient();
-
+export function useCreateCommentMutation(postId: string): Mutation<string, Comment> {
   return useWriteMutation({
-    sendRequest: async (value) => {
-      const response = await sendRequest(value);
-      updateCachedPosts(queryClient, (post) =>
-        post.id === postId ? { ...post, commentCount: post.commentCount + countChange } : post,
-      );
-      return response;
-    },
-    staleQueryKeys: [queryKeys.comments(postId)],
+    sendRequest: (text) => createComment({ path: { id: postId }, body: { text } }),
+    staleQueryKeys: [queryKeys.post(postId), queryKeys.comments(postId)],
+    isErrorShownInline: true,
   });
 }
 
-export function useCreateCommentMutation(postId: string): Mutation<string> {
-  return useCommentMutation(postId, 1, (text) => createComment({ path: { id: postId }, body: { text } }));
-}
-
 export function useDeleteCommentMutation(postId: string): Mutation<string> {
-  return useCommentMutation(postId, -1, (commentId) => deleteComment({ path: { id: commentId } }));
+  return useWriteMutation({
+    sendRequest: (commentId) => deleteComment({ path: { id: commentId } }),
+    staleQueryKeys: [queryKeys.post(postId), queryKeys.comments(postId)],
+  });
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getInboxUpdate,
   listNotifications,
@@ -10,6 +10,7 @@ import { useIsSignedIn } from '../context/ServicesContext';
 import { keepOffline } from './core/persistence';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { updateCachedItems, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
 export function useNotificationListQuery(): PagedQuery<Notification> {
@@ -21,7 +22,7 @@ export function useNotificationListQuery(): PagedQuery<Notification> {
 }
 
 export function useUnreadCountQuery(): UseQueryResult<number> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.unreadCount,
     queryFn: async () => (await getInboxUpdate()).data.unreadCount,
     enabled: useIsSignedIn(),

@@ -1,4 +1,6 @@
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   createPost,
   deletePost,
@@ -8,13 +10,17 @@ import {
   reportPost,
   unlikePost,
 } from 'wislet-client/api';
+import { SECOND_MS } from 'wislet-client/time';
 import type { ListPostsData, Post } from 'wislet-client/types';
-import { staleTimesMs } from './core/createQueryClient';
+import { hasErrorCode } from '../api/problem';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { updateCachedItems, useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
+
+const POST_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export interface PostDraft {
   caption: string;
@@ -27,20 +33,54 @@ export function updateCachedPosts(queryClient: QueryClient, updatePost: (post: P
   queryClient.setQueriesData<Post>({ queryKey: queryKeys.postDetails }, (post) => post && updatePost(post));
 }
 
+async function fetchPost(postId: string): Promise<Post> {
+  return (await getPost({ path: { id: postId } })).data;
+}
+
+function replaceListedPost(queryClient: QueryClient, post: Post): void {
+  updateCachedItems<Post>(queryClient, queryKeys.postLists, (item) => (item.id === post.id ? post : item));
+}
+
+/** Updates one post wherever it is cached. Refetching a feed instead would shift its scroll position. */
+export async function refreshPost(queryClient: QueryClient, postId: string): Promise<void> {
+  const queryKey = queryKeys.post(postId);
+  const post = await queryClient
+    .query({ queryKey, queryFn: () => fetchPost(postId), staleTime: 0 })
+    .catch(() => undefined);
+  if (post !== undefined) {
+    replaceListedPost(queryClient, post);
+  }
+}
+
 export function usePostListQuery(filters: ListPostsData['query']): PagedQuery<Post> {
   return usePagedQuery({
     queryKey: queryKeys.postList(filters),
     fetchPage: (cursor) => listPosts({ query: { ...filters, cursor } }),
-    staleTime: staleTimesMs.catalog,
   });
 }
 
+/** Polls while its screen is in front, because a block or another reader's comment sends no notification. */
 export function usePostQuery(postId: string): UseQueryResult<Post> {
-  return useQuery({
+  const queryClient = useQueryClient();
+  const query = useScreenQuery({
     queryKey: queryKeys.post(postId),
-    queryFn: async () => (await getPost({ path: { id: postId } })).data,
+    queryFn: () => fetchPost(postId),
+    refetchInterval: useIsFocused() && POST_POLL_INTERVAL_MS,
     ...useCachedListItem<Post>(queryKeys.postLists, postId),
   });
+  const { data: post } = query;
+  const isGone = hasErrorCode(query.error, 'not_found');
+
+  // A feed of several pages is not refetched on return, so it takes over what the detail has loaded.
+  useEffect(() => {
+    if (isGone) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.postLists });
+    } else if (post !== undefined) {
+      replaceListedPost(queryClient, post);
+    }
+  }, [queryClient, post, isGone]);
+
+  return query;
 }
 
 export function useCreatePostMutation(productId: string): Mutation<PostDraft, Post> & UploadProgress {

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { listSellerApplications, submitSellerApplication } from 'wislet-client/api';
 import type { Governorate, SellerApplication } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
@@ -22,7 +23,7 @@ interface ApplicationState {
 }
 
 export function useLatestApplicationQuery(): UseQueryResult<ApplicationState> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.sellerApplication,
     queryFn: async () => {
       const [application = null] = (await listSellerApplications({ query: { limit: 1 } })).data.items;

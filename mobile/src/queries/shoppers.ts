@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   blockShopper,
   followShopper,
@@ -12,19 +12,20 @@ import type { ShopperProfile, ShopperSummary } from 'wislet-client/types';
 import { staleTimesMs } from './core/createQueryClient';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { updateCachedPosts } from './posts';
 import { queryKeys } from './queryKeys';
 
 export function useShopperQuery(shopperId: string): UseQueryResult<ShopperProfile> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.shopper(shopperId),
     queryFn: async () => (await getShopperProfile({ path: { id: shopperId } })).data,
   });
 }
 
 export function useSuggestedShoppersQuery(): UseQueryResult<ShopperProfile[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.suggestedShoppers,
     queryFn: async () => (await listSuggestedShoppers()).data.items,
     staleTime: staleTimesMs.catalog,
@@ -69,6 +70,6 @@ export function useBlockShopperMutation(shopperId: string): Mutation<boolean> {
 
   return useWriteMutation({
     sendRequest: (isBlocked) => (isBlocked ? blockShopper({ path }) : unblockShopper({ path })),
-    staleQueryKeys: [queryKeys.social],
+    staleQueryKeys: [queryKeys.social, queryKeys.notifications],
   });
 }

@@ -1,17 +1,21 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createTicket, getTicket, listTickets, replyToTicket } from 'wislet-client/api';
-import type { SupportTicket } from 'wislet-client/types';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createTicket, getTicket, listTicketReplies, listTickets, replyToTicket } from 'wislet-client/api';
+import type { SupportTicket, TicketReply } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
-export interface TicketDraft {
-  /** Empty when the ticket is not about an order. */
-  orderId: string;
+interface MessageDraft {
   message: string;
   photoUris: string[];
+}
+
+export interface TicketDraft extends MessageDraft {
+  /** Empty when the ticket is not about an order. */
+  orderId: string;
 }
 
 export function useTicketListQuery(): PagedQuery<SupportTicket> {
@@ -22,9 +26,23 @@ export function useTicketListQuery(): PagedQuery<SupportTicket> {
 }
 
 export function useTicketQuery(ticketId: string): UseQueryResult<SupportTicket> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.ticket(ticketId),
     queryFn: async () => (await getTicket({ path: { id: ticketId } })).data,
+  });
+}
+
+/** The replies that precede ticket.replies, newest first. */
+export function useEarlierRepliesQuery(
+  { id, earlierRepliesCursor }: SupportTicket,
+  isRequested: boolean,
+): PagedQuery<TicketReply> {
+  const firstCursor = earlierRepliesCursor ?? undefined;
+
+  return usePagedQuery({
+    queryKey: [...queryKeys.ticket(id), 'replies', firstCursor],
+    fetchPage: (cursor = firstCursor) => listTicketReplies({ path: { id }, query: { cursor, limit: 50 } }),
+    enabled: isRequested && firstCursor !== undefined,
   });
 }
 
@@ -39,9 +57,16 @@ export function useCreateTicketMutation(): Mutation<TicketDraft, SupportTicket> 
   return { ...mutation, uploadProgress };
 }
 
-export function useReplyToTicketMutation(ticketId: string): Mutation<string> {
-  return useWriteMutation({
-    sendRequest: (text) => replyToTicket({ path: { id: ticketId }, body: { text } }),
+export function useReplyToTicketMutation(ticketId: string): Mutation<MessageDraft> & UploadProgress {
+  const { uploadPhotos, uploadProgress } = usePhotoUpload('support');
+  const mutation = useWriteMutation({
+    sendRequest: async ({ message, photoUris }: MessageDraft) =>
+      replyToTicket({
+        path: { id: ticketId },
+        body: { text: message, photos: await uploadPhotos(photoUris) },
+      }),
     staleQueryKeys: [queryKeys.tickets],
+    isErrorShownInline: true,
   });
+  return { ...mutation, uploadProgress };
 }

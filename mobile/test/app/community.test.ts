@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pickOption, pressButtons, submitField } from '../support/actions';
 import { createOrder, createProduct, operator, registerShopper } from '../support/api';
+import { pressAndLoseResponse } from '../support/lostResponse';
 import { interceptRequests, rejectWithNetworkError } from '../support/network';
-import { renderApp, waitUntilStored } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const APPLICATION = {
   businessName: 'Test Workshop',
@@ -98,20 +99,78 @@ describe('Sell With Us', () => {
     expect(screen.queryByRole('button', { name: /Submit application|Apply again/ })).not.toBeOnTheScreen();
   });
 
-  it('submits an application', async () => {
-    await renderApp({ shopper: await registerShopper(), path: 'sell' });
-
+  async function fillApplication() {
+    const shopper = await registerShopper();
+    await renderApp({ shopper, path: 'sell' });
     await fillFields({
       'Business name': 'Test Workshop',
       'Contact phone': '01 234 567',
       'What do you sell?': 'Soap',
     });
-    await waitUntilStored('"categories"');
     await pickOption('Category', 'home');
     await pickOption('Governorate', 'north');
+    return shopper;
+  }
+
+  it('submits an application', async () => {
+    await fillApplication();
+
     await pressButtons('Submit application');
 
     expect(await screen.findByText('Application submitted')).toBeOnTheScreen();
+  });
+
+  it('submits one application when it is retried after a lost response', async () => {
+    const shopper = await fillApplication();
+    const restoreConnection = interceptRequests(
+      'GET /seller-applications',
+      () => new Promise(() => undefined),
+    );
+    await pressAndLoseResponse('Submit application', 'POST /seller-applications');
+    restoreConnection();
+
+    await pressButtons('Try again');
+
+    expect(await screen.findByText('Application submitted')).toBeOnTheScreen();
+    expect((await shopper.get('/seller-applications')).items).toHaveLength(1);
+  });
+
+  it('offers a retry when the categories fail to load', async () => {
+    const restoreConnection = interceptRequests('GET /categories', rejectWithNetworkError);
+    await renderApp({ shopper: await registerShopper(), path: 'sell' });
+    await screen.findByText("That didn't load");
+
+    restoreConnection();
+    await pressButtons('Try again');
+
+    expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+  });
+
+  async function openRejection(reapplyAt: string) {
+    const shopper = await registerShopper();
+    const { id } = await shopper.post('/seller-applications', APPLICATION);
+    const application = await operator.post(`/operator/seller-applications/${id}/reject`, {
+      reviewerNote: 'Incomplete',
+    });
+    interceptRequests('GET /seller-applications', async (sendRequest) => ({
+      ...(await sendRequest()),
+      data: { items: [{ ...application, reapplyAt }] },
+    }));
+    await renderApp({ shopper, path: 'sell' });
+  }
+
+  it('names a reapply day on which the form is offered at any hour', async () => {
+    await openRejection('2099-01-31T13:00:00.000Z');
+
+    expect(await screen.findByText('You can apply again from 1 Feb 2099.')).toBeOnTheScreen();
+  });
+
+  it('offers the form once reapplyAt has passed', async () => {
+    await openRejection(new Date().toISOString());
+
+    await pressButtons('Apply again');
+
+    expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
   });
 
   it("shows a rejected applicant the reviewer's note and the date to reapply", async () => {

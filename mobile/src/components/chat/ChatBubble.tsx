@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { collapseLineBreaks } from 'wislet-client/text';
 import { colors, radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/layout';
@@ -11,10 +12,10 @@ interface ChatBubbleProps extends PropsWithChildren {
   caption?: string;
 }
 
-export function ChatBubble({ isOwn, text, caption, children }: ChatBubbleProps): ReactElement {
+export function ChatBubble({ isOwn, text = '', caption, children }: ChatBubbleProps): ReactElement {
   return (
     <Column gap="xs" style={[styles.bubble, isOwn ? styles.own : styles.other]}>
-      {text !== undefined && <Paragraph text={text} color={isOwn ? 'surface' : 'text'} />}
+      {text !== '' && <Paragraph text={collapseLineBreaks(text)} color={isOwn ? 'surface' : 'text'} />}
       {children}
       {caption !== undefined && (
         <AppText variant="caption" color={isOwn ? 'primaryTint' : 'textMuted'}>

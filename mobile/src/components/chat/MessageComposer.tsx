@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../queries/core/connectivity';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { Column, Row } from '../ui/layout';
+import { GrowingInput } from './GrowingInput';
 
 interface MessageComposerProps {
   placeholder: string;
@@ -11,6 +12,11 @@ interface MessageComposerProps {
   maxLength: number;
   isSending: boolean;
   disabled?: boolean;
+  /** The return key starts a new line instead of sending, and the box grows. */
+  isMultiline?: boolean;
+  /** A message with attachments needs no text. */
+  hasAttachments?: boolean;
+  attachButton?: ReactNode;
   onChangeText: (text: string) => void;
   onSend: (trimmedText: string) => void;
 }
@@ -20,12 +26,16 @@ export function MessageComposer({
   text,
   isSending,
   disabled,
+  isMultiline,
+  hasAttachments = false,
+  attachButton,
   onSend,
   ...inputProps
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const isEditable = useIsOnline() && !disabled;
-  const canSend = isEditable && !isSending && text.trim() !== '';
+  const canSend = isEditable && !isSending && (hasAttachments || text.trim() !== '');
+  const Input = isMultiline ? GrowingInput : InputBox;
 
   function sendText(): void {
     if (canSend) {
@@ -34,16 +44,17 @@ export function MessageComposer({
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="flex-end">
+      {attachButton}
       <Column isFlexible>
-        <InputBox
+        <Input
           {...inputProps}
           label={placeholder}
           placeholder={placeholder}
           value={text}
           editable={isEditable}
-          returnKeyType="send"
-          submitBehavior="submit"
+          returnKeyType={isMultiline ? 'default' : 'send'}
+          submitBehavior={isMultiline ? 'newline' : 'submit'}
           onSubmitEditing={sendText}
         />
       </Column>

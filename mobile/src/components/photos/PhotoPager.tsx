@@ -14,6 +14,8 @@ interface PhotoPagerProps {
   height: number;
   contentFit: ImageContentFit;
   initialIndex?: number;
+  /** Whether the medium size is cached, and so can show while the large one loads. */
+  hasPreview?: boolean;
   /** The accessible name of what a tap does. */
   pressLabel: string;
   onPress: (index: number) => void;
@@ -24,6 +26,7 @@ export function PhotoPager({
   height,
   contentFit,
   initialIndex = 0,
+  hasPreview = true,
   pressLabel,
   onPress,
 }: PhotoPagerProps): ReactElement {
@@ -47,7 +50,7 @@ export function PhotoPager({
             <RemoteImage
               url={item}
               size="large"
-              previewSize="medium"
+              previewSize={hasPreview ? 'medium' : undefined}
               contentFit={contentFit}
               style={{ width, height }}
             />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { IconCircle } from '../ui/IconCircle';
-import { Card, Divider } from '../ui/layout';
+import { Card, Divider, Row } from '../ui/layout';
 import { LinkRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -20,7 +20,7 @@ export function PhotoSourcePrompt({
 }): ReactElement {
   const { t } = useTranslation();
   const { deviceSystem } = useServices();
-  const { sourceSheet, isPermissionDenied, pickPhoto } = selection;
+  const { sourceSheet, isPermissionDenied, pickPhoto, dismissDenial } = selection;
 
   function chooseSource(source: PhotoSource): void {
     sourceSheet.closeSheet(() => void pickPhoto(source));
@@ -30,11 +30,14 @@ export function PhotoSourcePrompt({
     <>
       {isPermissionDenied && (
         <Notice icon="camera-off-outline" message={t('photos.permissionDenied')}>
-          <TextLink
-            label={t('photos.openSettings')}
-            color="primary"
-            onPress={() => void deviceSystem.openSettings()}
-          />
+          <Row gap="xl" isWrapping>
+            <TextLink
+              label={t('photos.openSettings')}
+              color="primary"
+              onPress={() => void deviceSystem.openSettings()}
+            />
+            <TextLink label={t('common.close')} color="warning" onPress={dismissDenial} />
+          </Row>
         </Notice>
       )}
       <Sheet controller={sourceSheet} title={title}>

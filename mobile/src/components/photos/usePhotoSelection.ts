@@ -11,6 +11,7 @@ export interface PhotoSelection {
   sourceSheet: SheetController;
   isPermissionDenied: boolean;
   pickPhoto: (source: PhotoSource) => Promise<void>;
+  dismissDenial: () => void;
 }
 
 /** destination is the screen that receives the photo if Android destroys the app meanwhile. */
@@ -38,5 +39,5 @@ export function usePhotoSelection(
     }
   }
 
-  return { sourceSheet, isPermissionDenied, pickPhoto };
+  return { sourceSheet, isPermissionDenied, pickPhoto, dismissDenial: () => setIsPermissionDenied(false) };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { collapseLineBreaks } from 'wislet-client/text';
 import type { Notification, NotificationKind } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import type { IconName } from '../../components/ui/Icon';
@@ -31,10 +32,13 @@ export function NotificationCard({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { localizeText } = useFormatters();
+  const { localizeText, markDirection } = useFormatters();
   const { formatAge } = useDateFormatters();
   const title = localizeText(notification.title);
   const body = localizeText(notification.body);
+  // A social notification quotes a name, which can be in either script and can contain line breaks.
+  const displayedBody =
+    notification.kind === 'social' ? markDirection(collapseLineBreaks(body, 1)) : joinOrderNumbers(body);
   const isUnread = notification.readAt === null;
 
   return (
@@ -49,7 +53,7 @@ export function NotificationCard({
           <IconCircle {...APPEARANCE_BY_KIND[notification.kind]} />
           <Column gap="none" isFlexible>
             <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
-            <AppText color="textMuted">{joinOrderNumbers(body)}</AppText>
+            <AppText color="textMuted">{displayedBody}</AppText>
             <AppText variant="caption" color="textMuted">
               {formatAge(notification.sentAt)}
             </AppText>

@@ -6,7 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { ScreenProps } from '../../navigation/types';
 
-/** The gallery crops photos to fill its frame; this screen shows them whole. */
+/** Shows the photos of a product, a post or a ticket whole, as large as the screen allows. */
 export function ProductPhotosScreen({ navigation, route }: ScreenProps<'ProductPhotos'>): ReactElement {
   const { t } = useTranslation();
   const [height, setHeight] = useState(0);
@@ -19,6 +19,7 @@ export function ProductPhotosScreen({ navigation, route }: ScreenProps<'ProductP
             {...route.params}
             height={height}
             contentFit="contain"
+            hasPreview={false}
             pressLabel={t('common.close')}
             onPress={() => navigation.goBack()}
           />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../components/CartButton';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
@@ -10,8 +10,9 @@ import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TitleRow } from '../../components/ui/TitleRow';
-import { useIsSignedIn } from '../../context/ServicesContext';
+import { useSession } from '../../context/ServicesContext';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
+import type { TabScreenProps } from '../../navigation/types';
 import { useCurrentUserQuery } from '../../queries/account';
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
@@ -29,7 +30,10 @@ const SERVICE_LINKS = [
   { screen: 'BlockedShoppers', icon: 'account-cancel-outline', titleKey: 'social.blockedTitle' },
 ] as const;
 
-function LinkCard({ links }: { links: typeof SHOPPING_LINKS | typeof SERVICE_LINKS }): ReactElement {
+function LinkCard({
+  links,
+  children,
+}: PropsWithChildren<{ links: typeof SHOPPING_LINKS | typeof SERVICE_LINKS }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runSignedIn } = useSignInPrompt();
@@ -44,13 +48,15 @@ function LinkCard({ links }: { links: typeof SHOPPING_LINKS | typeof SERVICE_LIN
           onPress={() => runSignedIn(() => navigation.navigate(screen))}
         />
       ))}
+      {children}
     </Card>
   );
 }
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
-  const isSignedIn = useIsSignedIn();
+  const { userId } = useSession();
+  const isSignedIn = userId !== null;
   const user = useCurrentUserQuery().data;
 
   return (
@@ -63,7 +69,15 @@ export function ProfileScreen(): ReactElement {
     >
       <ScrollContent>
         <AccountCard />
-        <LinkCard links={SHOPPING_LINKS} />
+        <LinkCard links={SHOPPING_LINKS}>
+          {isSignedIn && (
+            <LinkRow
+              title={t('social.myPosts')}
+              start={<IconCircle icon="image-multiple-outline" />}
+              onPress={() => navigation.navigate('Shopper', { shopperId: userId })}
+            />
+          )}
+        </LinkCard>
         <Card>
           <TitleRow title={t('profile.language')}>
             <LanguageSwitch />

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import isURL from 'validator/lib/isURL';
 import { SellerApplicationInputSchema } from 'wislet-client/schemas';
+import type { Category } from 'wislet-client/types';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormPickerField } from '../../components/forms/FormPickerField';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -10,24 +11,28 @@ import { GovernorateField } from '../../components/forms/GovernorateField';
 import { PhoneField } from '../../components/forms/PhoneField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCategoriesQuery } from '../../queries/products';
 import { useSubmitApplicationMutation, type ApplicationDraft } from '../../queries/sellerApplications';
 
 const FIELD_SCHEMAS = SellerApplicationInputSchema.properties;
 
-export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): ReactElement {
+interface ApplicationFormProps {
+  categories: Category[];
+  logoUri: string | undefined;
+}
+
+export function ApplicationForm({ categories, logoUri }: ApplicationFormProps): ReactElement {
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
-  const categories = useCategoriesQuery().data ?? [];
   const categoryOptions = categories
     .filter(({ parentId }) => parentId === null)
     .map(({ id, name }) => ({ value: id, label: localizeText(name) }));
-  const { control, handleSubmit, formState } = useForm<ApplicationDraft>({
+  const form = useForm<ApplicationDraft>({
     defaultValues: {
       businessName: '',
       phone: '',
@@ -36,8 +41,9 @@ export function ApplicationForm({ logoUri }: { logoUri: string | undefined }): R
       photoUris: logoUri ? [logoUri] : [],
     },
   });
+  const { control, handleSubmit, formState } = form;
   useDiscardGuard(formState.isDirty);
-  const mutation = useSubmitApplicationMutation();
+  const mutation = useFieldErrors(form, useSubmitApplicationMutation());
   const submitForm = handleSubmit((draft) => mutation.mutate(draft));
 
   return (

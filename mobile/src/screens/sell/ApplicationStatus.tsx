@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getBeirutTime } from 'wislet-client/time';
 import type { SellerApplication, SellerApplicationStatus } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -20,7 +21,18 @@ const APPEARANCE_BY_STATUS: Record<SellerApplicationStatus, { icon: IconName; to
   rejected: { icon: 'close', tone: 'accent' },
 };
 
-export function ApplicationStatus({ application }: { application: SellerApplication }): ReactElement {
+/** reapplyAt has the decision's time of day. Returns a time in the first day that is open from its start. */
+function getFirstOpenDay(reapplyAt: string): string {
+  const { year, monthIndex, day } = getBeirutTime(reapplyAt);
+  return new Date(Date.UTC(year, monthIndex, day + 1)).toISOString();
+}
+
+interface ApplicationStatusProps {
+  application: SellerApplication;
+  canReapply: boolean;
+}
+
+export function ApplicationStatus({ application, canReapply }: ApplicationStatusProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormatters();
@@ -44,8 +56,11 @@ export function ApplicationStatus({ application }: { application: SellerApplicat
           <AppText selectable>{reviewerNote}</AppText>
         </Card>
       )}
-      {reapplyAt !== null && (
-        <Notice icon="calendar-outline" message={t('sell.reapplyFrom', { date: formatDate(reapplyAt) })} />
+      {reapplyAt !== null && !canReapply && (
+        <Notice
+          icon="calendar-outline"
+          message={t('sell.reapplyFrom', { date: formatDate(getFirstOpenDay(reapplyAt)) })}
+        />
       )}
       <Card gap="sm">
         <FactRow label={t('sell.businessName')} value={application.businessName} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseLineBreaks } from 'wislet-client/text';
 import type { Comment } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
@@ -14,7 +15,12 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useDeleteCommentMutation } from '../../queries/comments';
 import { spacing } from '../../theme/tokens';
 
-export function CommentRow({ comment }: { comment: Comment }): ReactElement {
+interface CommentRowProps {
+  comment: Comment;
+  onDeleted?: () => void;
+}
+
+export const CommentRow = memo(function CommentRow({ comment, onDeleted }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
@@ -23,12 +29,19 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
   const { mutate: deleteComment } = useDeleteCommentMutation(comment.postId);
   const isOwn = useSession().userId === comment.authorId;
   const name = formatShopperName(comment.author);
+  const text = collapseLineBreaks(comment.text);
 
   function confirmDeletion(): void {
     showDialog({
       title: t('social.deleteCommentTitle'),
-      message: comment.text,
-      actions: [{ label: t('common.delete'), isDestructive: true, onPress: () => deleteComment(comment.id) }],
+      message: text,
+      actions: [
+        {
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: () => deleteComment(comment.id, { onSuccess: onDeleted }),
+        },
+      ],
     });
   }
 
@@ -45,7 +58,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
         <AppText variant="captionStrong" color="textMuted">
           {joinFacts([name, formatAge(comment.createdAt)])}
         </AppText>
-        <AppText selectable>{comment.text}</AppText>
+        <AppText selectable>{text}</AppText>
       </Column>
       {isOwn && (
         <IconButton
@@ -58,4 +71,4 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
       )}
     </Row>
   );
-}
+});

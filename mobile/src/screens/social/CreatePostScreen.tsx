@@ -7,6 +7,7 @@ import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { Card } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
@@ -25,11 +26,12 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
   const { localizeText } = useFormatters();
   const { productId, photoUri } = route.params;
   const productQuery = useProductQuery(productId);
-  const { control, handleSubmit, formState } = useForm<PostDraft>({
+  const form = useForm<PostDraft>({
     defaultValues: { caption: '', photoUris: photoUri ? [photoUri] : [] },
   });
+  const { control, handleSubmit, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const mutation = useCreatePostMutation(productId);
+  const mutation = useFieldErrors(form, useCreatePostMutation(productId));
   const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showPost }));
 
   function showPost(post: Post): void {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { collapseLineBreaks } from 'wislet-client/text';
 import type { Post } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -12,8 +13,9 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useOpenProduct } from '../../navigation/actions';
 import { useLikePostMutation } from '../../queries/posts';
-import { colors, radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { PostHeader } from './PostHeader';
+import { PostPhoto } from './PostPhoto';
 
 interface PostCardProps {
   post: Post;
@@ -33,19 +35,21 @@ export const PostCard = memo(function PostCard({ post, onRemoved }: PostCardProp
   return (
     <Card gap="none" style={styles.card}>
       <PostHeader post={post} onRemoved={onRemoved} />
-      <View>
-        <RemoteImage url={post.photoUrl ?? product.imageUrl} size="large" style={styles.photo} />
-        <Touchable label={productTitle} onPress={() => openProduct(product)} style={styles.productTag}>
-          <Icon name="tag-outline" size={18} color="primary" />
-          <AppText variant="label" numberOfLines={1} isFlexible>
-            {productTitle}
-          </AppText>
-          <AppText variant={product.active ? 'priceSmall' : 'caption'}>
-            {product.active ? formatPrice(product.priceUsd) : t('product.unavailable')}
-          </AppText>
-          <Icon name="chevron-right" size={18} color="textMuted" />
-        </Touchable>
-      </View>
+      {post.photoUrl === null ? (
+        <RemoteImage url={product.imageUrl} size="large" style={styles.productPhoto} />
+      ) : (
+        <PostPhoto url={post.photoUrl} />
+      )}
+      <Touchable label={productTitle} onPress={() => openProduct(product)} style={styles.productTag}>
+        <Icon name="tag-outline" size={18} color="primary" />
+        <AppText variant="label" numberOfLines={1} isFlexible>
+          {productTitle}
+        </AppText>
+        <AppText variant={product.active ? 'priceSmall' : 'caption'}>
+          {product.active ? formatPrice(product.priceUsd) : t('product.unavailable')}
+        </AppText>
+        <Icon name="chevron-right" size={18} color="textMuted" />
+      </Touchable>
       <Column gap="none" style={styles.footer}>
         <Row gap="sm">
           <Touchable
@@ -72,7 +76,7 @@ export const PostCard = memo(function PostCard({ post, onRemoved }: PostCardProp
             <AppText variant="bodyStrong">{post.commentCount}</AppText>
           </Touchable>
         </Row>
-        {post.caption !== '' && <Paragraph text={post.caption} style={styles.caption} />}
+        {post.caption !== '' && <Paragraph text={collapseLineBreaks(post.caption)} style={styles.caption} />}
       </Column>
     </Card>
   );
@@ -80,20 +84,17 @@ export const PostCard = memo(function PostCard({ post, onRemoved }: PostCardProp
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  photo: { aspectRatio: 1.15 },
+  productPhoto: { aspectRatio: 1.15 },
   productTag: {
-    position: 'absolute',
-    start: spacing.md,
-    end: spacing.md,
-    bottom: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    backgroundColor: colors.background,
   },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   counter: {

@@ -1,69 +1,85 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { CommentInputSchema } from 'wislet-client/schemas';
+import { hasErrorCode } from '../../api/problem';
+import { Conversation } from '../../components/chat/Conversation';
 import { MessageComposer } from '../../components/chat/MessageComposer';
+import { useMessageDraft } from '../../components/chat/useMessageDraft';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { AppText } from '../../components/ui/AppText';
-import { PagedList } from '../../components/ui/PagedList';
+import { ErrorNotice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { CardListSkeleton } from '../../components/ui/Skeleton';
-import { useFeedback } from '../../context/FeedbackContext';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import type { ScreenProps } from '../../navigation/types';
 import { useCommentsQuery, useCreateCommentMutation } from '../../queries/comments';
 import { usePostQuery } from '../../queries/posts';
-import { CommentRow } from './CommentRow';
+import { CommentList } from './CommentList';
 import { PostCard } from './PostCard';
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
   const { postId } = route.params;
   const postQuery = usePostQuery(postId);
-  const commentsQuery = useCommentsQuery(postId);
+  const commentsQuery = useCommentsQuery(postId, postQuery.data?.commentCount);
   const commentMutation = useCreateCommentMutation(postId);
-  const [text, setText] = useState('');
-  useDiscardGuard(text.trim() !== '');
+  const { text, setText, removeSentText } = useMessageDraft();
+  const [isPinnedToEnd, setIsPinnedToEnd] = useState(false);
+  const canComment = postQuery.data !== undefined && !hasErrorCode(postQuery.error, 'not_found');
+  const hasDraft = text.trim() !== '';
+  const { allowLeaving } = useDiscardGuard(canComment && hasDraft);
+  useAnnouncement(commentMutation.isSuccess ? t('social.commentAdded') : undefined);
 
-  function confirmComment(): void {
-    setText('');
-    Keyboard.dismiss();
-    showToast({ message: t('social.commentAdded') });
+  function showComment(sentText: string): void {
+    removeSentText(sentText);
+    setIsPinnedToEnd(true);
+  }
+
+  function loadNextPage(): void {
+    setIsPinnedToEnd(false);
+    commentsQuery.loadNextPage();
+  }
+
+  function leaveRemovedPost(): void {
+    allowLeaving();
+    navigation.goBack();
   }
 
   const composer = (
-    <MessageComposer
-      placeholder={t('social.commentPlaceholder')}
-      text={text}
-      maxLength={CommentInputSchema.properties.text.maxLength}
-      isSending={commentMutation.isPending}
-      onChangeText={setText}
-      onSend={(comment) => commentMutation.mutate(comment, { onSuccess: confirmComment })}
-    />
+    <>
+      <ErrorNotice error={canComment ? commentMutation.error : null} />
+      <MessageComposer
+        placeholder={t('social.commentPlaceholder')}
+        text={text}
+        maxLength={CommentInputSchema.properties.text.maxLength}
+        isSending={commentMutation.isPending}
+        disabled={!canComment}
+        onChangeText={setText}
+        onSend={(sentText) => commentMutation.mutate(sentText, { onSuccess: () => showComment(sentText) })}
+      />
+    </>
   );
 
   return (
     <Screen
       resizesForKeyboard
       header={<ScreenHeader title={t('social.post')} />}
-      footer={postQuery.isSuccess && composer}
+      footer={(canComment || hasDraft) && composer}
     >
       <QueryBoundary query={postQuery}>
         {(post) => (
-          <PagedList
-            query={commentsQuery}
-            onRefresh={postQuery.refetch}
-            header={<PostCard post={post} onRemoved={() => navigation.goBack()} />}
-            skeleton={<CardListSkeleton cardCount={1} />}
-            renderItem={(comment) => <CommentRow comment={comment} />}
-            emptyState={
-              <AppText color="textMuted" isCentered>
-                {t('social.noComments')}
-              </AppText>
-            }
-          />
+          <Conversation
+            isPinnedToEnd={isPinnedToEnd}
+            onDrag={() => setIsPinnedToEnd(false)}
+            onRefresh={() => Promise.all([postQuery.refetch(), commentsQuery.refetch()])}
+          >
+            <PostCard post={post} onRemoved={leaveRemovedPost} />
+            <CommentList
+              query={{ ...commentsQuery, loadNextPage }}
+              sentComment={commentMutation.data}
+              onSentCommentDeleted={commentMutation.reset}
+            />
+          </Conversation>
         )}
       </QueryBoundary>
     </Screen>

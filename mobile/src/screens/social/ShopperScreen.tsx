@@ -65,9 +65,16 @@ export function ShopperScreen({ navigation, route }: ScreenProps<'Shopper'>): Re
   const { shopperId } = route.params;
   const shopperQuery = useShopperQuery(shopperId);
   const postsQuery = usePostListQuery({ authorId: shopperId });
+  const isSelf = useSession().userId === shopperId;
+  const emptyAction = isSelf
+    ? { label: t('social.writeFirstPost'), onPress: (): void => navigation.navigate('ChooseProduct') }
+    : {
+        label: t('social.explorePosts'),
+        onPress: (): void => navigation.popTo('Tabs', { screen: 'Social' }),
+      };
 
   return (
-    <Screen header={<ScreenHeader title={t('social.shopper')} />}>
+    <Screen header={<ScreenHeader title={t(isSelf ? 'social.myPosts' : 'social.shopper')} />}>
       <QueryBoundary query={shopperQuery}>
         {(shopper) => (
           <PostList
@@ -78,11 +85,8 @@ export function ShopperScreen({ navigation, route }: ScreenProps<'Shopper'>): Re
               <EmptyState
                 icon="image-multiple-outline"
                 title={t('social.emptyTitle')}
-                message={t('social.emptyMessages.shopper')}
-                action={{
-                  label: t('social.explorePosts'),
-                  onPress: () => navigation.popTo('Tabs', { screen: 'Social' }),
-                }}
+                message={t(isSelf ? 'social.emptyMessages.own' : 'social.emptyMessages.shopper')}
+                action={emptyAction}
               />
             }
           />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TicketInputSchema } from 'wislet-client/schemas';
 import type { SupportTicket } from 'wislet-client/types';
@@ -7,35 +7,24 @@ import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { Notice } from '../../components/ui/Notice';
-import { PickerField } from '../../components/ui/PickerField';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { useDateFormatters } from '../../i18n/useDateFormatters';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
-import { useOrderListQuery } from '../../queries/orders';
 import { useCreateTicketMutation, type TicketDraft } from '../../queries/tickets';
+import { LinkedOrderField, OrderField } from './OrderField';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactElement {
   const { t } = useTranslation();
-  const { joinFacts } = useFormatters();
-  const { formatDate } = useDateFormatters();
-  const { orderId = '', photoUri } = route.params;
-  const orders = useOrderListQuery().data ?? [];
-  const orderOptions = [
-    { value: '', label: t('support.noOrder') },
-    ...orders.map(({ id, number, createdAt }) => ({
-      value: id,
-      label: joinFacts([number, formatDate(createdAt)]),
-    })),
-  ];
-  const { control, handleSubmit, formState } = useForm<TicketDraft>({
-    defaultValues: { orderId, message: '', photoUris: photoUri ? [photoUri] : [] },
+  const { orderId = '', photoUri, draft: unsentReply } = route.params;
+  const form = useForm<TicketDraft>({
+    defaultValues: { orderId, message: '', photoUris: photoUri ? [photoUri] : [], ...unsentReply },
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const mutation = useCreateTicketMutation();
+  const { control, handleSubmit, formState } = form;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || unsentReply !== undefined);
+  const mutation = useFieldErrors(form, useCreateTicketMutation());
   const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showTicket }));
 
   function showTicket(ticket: SupportTicket): void {
@@ -49,19 +38,10 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
       footer={<SubmitFooter label={t('common.send')} mutation={mutation} onSubmit={submitForm} />}
     >
       <ScrollContent>
-        {orders.length > 0 && (
-          <Controller
-            control={control}
-            name="orderId"
-            render={({ field }) => (
-              <PickerField
-                label={t('support.whichOrder')}
-                options={orderOptions}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
+        {orderId === '' ? (
+          <OrderField control={control} />
+        ) : (
+          <LinkedOrderField control={control} orderId={orderId} />
         )}
         <FormTextField
           control={control}

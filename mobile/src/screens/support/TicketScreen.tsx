@@ -1,65 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { TicketReplyInputSchema } from 'wislet-client/schemas';
 import type { SupportTicket } from 'wislet-client/types';
-import { ChatBubble } from '../../components/chat/ChatBubble';
 import { Conversation } from '../../components/chat/Conversation';
-import { MessageComposer } from '../../components/chat/MessageComposer';
-import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { ErrorNotice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
-import { RemoteImage } from '../../components/ui/RemoteImage';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useDateFormatters } from '../../i18n/useDateFormatters';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
-import { useReplyToTicketMutation, useTicketQuery } from '../../queries/tickets';
-import { radii } from '../../theme/tokens';
+import { useEarlierRepliesQuery, useTicketQuery } from '../../queries/tickets';
+import { ReplyComposer } from './ReplyComposer';
+import { TicketMessage } from './TicketMessage';
 import { TicketStatusBadge } from './TicketStatusBadge';
 import { useTicketSubject } from './useTicketSubject';
 
-function TicketFooter({ ticket }: { ticket: SupportTicket }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const replyMutation = useReplyToTicketMutation(ticket.id);
-  const [text, setText] = useState('');
-  useDiscardGuard(text.trim() !== '');
+interface TicketConversationProps {
+  ticket: SupportTicket;
+  onRefresh: () => Promise<unknown>;
+}
 
-  if (ticket.status === 'closed') {
-    return (
-      <>
-        <AppText variant="caption" color="textMuted" isCentered>
-          {t('errors.ticket_closed')}
-        </AppText>
-        <Button
-          variant="secondary"
-          label={t('support.newTicket')}
-          onPress={() => navigation.navigate('NewTicket', { orderId: ticket.orderId ?? undefined })}
-        />
-      </>
-    );
+function TicketConversation({ ticket, onRefresh }: TicketConversationProps): ReactElement {
+  const { t } = useTranslation();
+  // A new reply changes the cursor, which returns the conversation to its latest messages.
+  const [requestedCursor, setRequestedCursor] = useState<string | null>();
+  const isReadingEarlierReplies = requestedCursor === ticket.earlierRepliesCursor;
+  const earlierQuery = useEarlierRepliesQuery(ticket, isReadingEarlierReplies);
+  const hasEarlierReplies = earlierQuery.data
+    ? earlierQuery.hasNextPage
+    : ticket.earlierRepliesCursor !== null;
+  const replies = [...(earlierQuery.data ?? [])].reverse().concat(ticket.replies);
+
+  function loadEarlierReplies(): void {
+    setRequestedCursor(ticket.earlierRepliesCursor);
+    earlierQuery.loadNextPage();
   }
+
   return (
-    <MessageComposer
-      placeholder={t('support.replyPlaceholder')}
-      text={text}
-      maxLength={TicketReplyInputSchema.properties.text.maxLength}
-      isSending={replyMutation.isPending}
-      onChangeText={setText}
-      onSend={(reply) => replyMutation.mutate(reply, { onSuccess: () => setText('') })}
-    />
+    <Conversation isPinnedToEnd={!isReadingEarlierReplies} onRefresh={onRefresh}>
+      <TicketMessage from="shopper" text={ticket.message} photos={ticket.photos} at={ticket.createdAt} />
+      {hasEarlierReplies && (
+        <Button
+          variant="text"
+          label={t('support.earlierReplies')}
+          isLoading={earlierQuery.fetchStatus === 'fetching'}
+          requiresConnection
+          onPress={loadEarlierReplies}
+        />
+      )}
+      <ErrorNotice error={earlierQuery.error} />
+      {replies.map((reply) => (
+        <TicketMessage key={reply.id} {...reply} />
+      ))}
+      {ticket.status === 'open' && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t('support.waiting')}
+        </AppText>
+      )}
+    </Conversation>
   );
 }
 
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
-  const { t } = useTranslation();
-  const { joinFacts } = useFormatters();
-  const { formatDayAndTime } = useDateFormatters();
-  const ticketQuery = useTicketQuery(route.params.ticketId);
+  const { ticketId, photoUri } = route.params;
+  const ticketQuery = useTicketQuery(ticketId);
   const subject = useTicketSubject(ticketQuery.data);
 
   return (
@@ -70,36 +74,11 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
           {ticketQuery.data && <TicketStatusBadge status={ticketQuery.data.status} />}
         </ScreenHeader>
       }
-      footer={ticketQuery.data && <TicketFooter ticket={ticketQuery.data} />}
+      footer={ticketQuery.data && <ReplyComposer ticket={ticketQuery.data} recoveredPhotoUri={photoUri} />}
     >
       <QueryBoundary query={ticketQuery}>
-        {(ticket) => (
-          <Conversation onRefresh={ticketQuery.refetch}>
-            <ChatBubble isOwn text={ticket.message} caption={formatDayAndTime(ticket.createdAt)}>
-              {ticket.photos.map((url) => (
-                <RemoteImage key={url} url={url} size="medium" style={styles.photo} />
-              ))}
-            </ChatBubble>
-            {ticket.replies.map(({ from, text, at }, index) => (
-              <ChatBubble
-                key={index}
-                isOwn={from === 'shopper'}
-                text={text}
-                caption={joinFacts([from === 'operator' ? t('support.team') : '', formatDayAndTime(at)])}
-              />
-            ))}
-            {ticket.status === 'open' && (
-              <AppText variant="caption" color="textMuted" isCentered>
-                {t('support.waiting')}
-              </AppText>
-            )}
-          </Conversation>
-        )}
+        {(ticket) => <TicketConversation ticket={ticket} onRefresh={ticketQuery.refetch} />}
       </QueryBoundary>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: 200, height: 150, borderRadius: radii.image },
-});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QuestionInputSchema } from 'wislet-client/schemas';
@@ -7,6 +7,7 @@ import { hasErrorCode } from '../../../api/problem';
 import { ChatBubble } from '../../../components/chat/ChatBubble';
 import { Conversation } from '../../../components/chat/Conversation';
 import { MessageComposer } from '../../../components/chat/MessageComposer';
+import { useMessageDraft } from '../../../components/chat/useMessageDraft';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
@@ -22,7 +23,7 @@ export function AssistantChat({ product }: { product: Product }): ReactElement {
   const { localizeText } = useFormatters();
   const chat = useProductChatQuery(product.id).data;
   const askMutation = useAskQuestionMutation(product.id);
-  const [text, setText] = useState('');
+  const { text, setText, restoreText } = useMessageDraft();
   useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
   const isLimitReached =
@@ -33,8 +34,7 @@ export function AssistantChat({ product }: { product: Product }): ReactElement {
 
   function askQuestion(question: string): void {
     setText('');
-    // A question that fails returns to the input, unless the shopper has started another.
-    askMutation.mutate(question, { onError: () => setText((currentText) => currentText || question) });
+    askMutation.mutate(question, { onError: () => restoreText(question) });
   }
 
   return (
