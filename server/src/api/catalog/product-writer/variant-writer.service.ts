@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getTimestamp } from '#clock.js';
+import type { Database } from '#database/database.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { adjustStock, type StockMovement } from '../inventory/stock.repository.js';
@@ -15,6 +16,7 @@ import {
   updateVariantMeasurements,
   type VariantFields,
 } from '../products/variants.repository.js';
+import { hasMeasurement, planSharedMeasurements } from './shared-measurements.js';
 import { createDefaultVariantFields, mergeVariantFields, type VariantChange } from './variant-fields.js';
 
 interface VariantWrite {
@@ -87,6 +89,20 @@ function assertValidResult(storedVariants: StoredVariant[], writes: VariantWrite
   }
 }
 
+function shareMeasurements(
+  database: Database,
+  productId: string,
+  earlierVariants: StoredVariant[],
+  measuredIds: Set<string>,
+): void {
+  if (measuredIds.size > 0 || earlierVariants.some(hasMeasurement)) {
+    const variants = listStoredVariants(database, productId);
+    for (const { id, measurements } of planSharedMeasurements(earlierVariants, variants, measuredIds)) {
+      updateVariantMeasurements(database, id, measurements);
+    }
+  }
+}
+
 /** The only writer of a variant's fields. A variant that changes does not name stays as it is. */
 export function writeVariants(
   { database, clock }: StorageContext,
@@ -112,6 +128,7 @@ export function writeVariants(
     }
   }
   const createdAt = getTimestamp(clock);
+  const measuredIds = new Set<string>();
   for (const { stored, fields, active, stockChange, measurements } of writes) {
     const variantId = stored?.id ?? insertVariant(database, productId, fields, active);
     if (stored !== undefined) {
@@ -119,6 +136,7 @@ export function writeVariants(
     }
     if (measurements !== undefined) {
       updateVariantMeasurements(database, variantId, measurements);
+      measuredIds.add(variantId);
     }
     adjustStock(database, {
       variantId,
@@ -128,4 +146,5 @@ export function writeVariants(
       createdAt,
     });
   }
+  shareMeasurements(database, productId, storedVariants, measuredIds);
 }
