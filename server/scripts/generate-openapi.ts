@@ -6,6 +6,7 @@ import { cartLineSchema } from '#api/sales/cart/cart.schema.js';
 import { STATUS_BY_ERROR_CODE } from '#http/api-error.js';
 import type { Access, Route } from '#http/route.js';
 import { idempotencyHeadersSchema } from '#http/schemas.js';
+import { editConflictSchema } from '#merging/edit-conflicts.js';
 
 const problemSchema = z
   .object({
@@ -15,6 +16,7 @@ const problemSchema = z
     detail: z.string(),
     errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
     lines: z.array(cartLineSchema).optional(),
+    conflicts: z.array(editConflictSchema).optional(),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
   })

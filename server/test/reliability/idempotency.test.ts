@@ -60,6 +60,7 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   createStore: { body: { name: 'New Store' } },
   createCategory: { body: { name: text, sizeSupported: false } },
   createProduct: { body: { storeId: '1', categoryId: 'tops', title: text, variants: [{ priceUsd: 5 }] } },
+  updateProduct: { body: { variants: [{ options: { size: 'XL' }, priceUsd: 5 }] } },
   changeVariants: { body: { variants: [{ options: { size: 'XL' }, priceUsd: 5 }] } },
   createBroadcast: { body: { kind: 'offer', title: text, body: text } },
   previewCatalogImport: {

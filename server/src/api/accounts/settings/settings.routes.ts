@@ -1,6 +1,7 @@
 import { defineRoute } from '#http/route.js';
-import { getSettings, updateSettings } from './settings.repository.js';
-import { exchangeRateSchema, settingsSchema } from './settings.schema.js';
+import { getSettings } from './settings.repository.js';
+import { exchangeRateSchema, settingsEditSchema, settingsSchema } from './settings.schema.js';
+import { editSettings } from './settings.service.js';
 
 export const settingsRoutes = [
   defineRoute({
@@ -27,10 +28,10 @@ export const settingsRoutes = [
     operationId: 'updateSettings',
     summary: 'Change the settings',
     access: 'operator',
-    body: settingsSchema.partial(),
+    body: settingsEditSchema,
     response: settingsSchema,
     auditFields: Object.keys(settingsSchema.shape),
     audit: { readParts: ({ context }) => [{ values: getSettings(context.database) }] },
-    handler: ({ context, body }) => updateSettings(context.database, body),
+    handler: ({ context, body }) => editSettings(context.database, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '#http/schemas.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
 
 export const settingsSchema = z
   .object({
@@ -13,6 +14,10 @@ export const settingsSchema = z
   })
   .meta({ id: 'Settings' });
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsEditSchema = settingsSchema
+  .partial()
+  .extend({ base: createBaseSchema(settingsSchema.shape) });
 
 export const exchangeRateSchema = z
   .object({ lbpPerUsd: settingsSchema.shape.lbpPerUsd })

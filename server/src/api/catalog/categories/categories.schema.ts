@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, localizedTextSchema } from '#http/schemas.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
 
 export const categoryIdSchema = z
   .string()
@@ -16,11 +17,15 @@ export const categorySchema = z
   .meta({ id: 'Category' });
 export type Category = z.infer<typeof categorySchema>;
 
-export const categoryUpdateSchema = z.object({
+const categoryUpdateSchema = z.object({
   name: z.object({ ar: createTextSchema(1, 50), en: createTextSchema(1, 50) }),
   sizeSupported: z.boolean(),
 });
 export type CategoryUpdate = z.infer<typeof categoryUpdateSchema>;
+
+export const categoryEditSchema = categoryUpdateSchema.extend({
+  base: createBaseSchema(categorySchema.pick({ name: true, sizeSupported: true }).shape),
+});
 
 export const categoryInputSchema = categoryUpdateSchema
   .extend({

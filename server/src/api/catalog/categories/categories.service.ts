@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
 import { enqueueJob } from '#jobs/job.js';
+import { applyEdit, type Edit } from '#merging/edit-conflicts.js';
 import type { StorageContext } from '#storage.js';
 import { reindexCategoryProductsJob } from './categories.jobs.js';
 import {
@@ -65,12 +66,13 @@ export function createCategory(database: Database, category: CategoryInput): Cat
 export function updateCategory(
   context: StorageContext,
   categoryId: string,
-  update: CategoryUpdate,
+  edit: Edit<CategoryUpdate>,
 ): Category {
   const { database } = context;
   return database.runTransaction(() => {
     const category = getCategory(database, categoryId);
-    assertNameAvailable(database, { ...category, ...update });
+    const update = applyEdit(category, edit);
+    assertNameAvailable(database, update);
     updateCategoryFields(database, categoryId, update);
     if (!isDeepStrictEqual(category.name, update.name)) {
       enqueueJob(context, reindexCategoryProductsJob, { categoryId, afterId: '0' });

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { defineRoute } from '#http/route.js';
 import {
+  categoryEditSchema,
   categoryIdSchema,
   categoryInputSchema,
   categorySchema,
-  categoryUpdateSchema,
 } from './categories.schema.js';
 import { createCategory, getCategory, updateCategory } from './categories.service.js';
 
@@ -32,7 +32,7 @@ export const operatorCategoryRoutes = [
     summary: 'Edit a category',
     access: 'operator',
     params: z.object({ id: categoryIdSchema }),
-    body: categoryUpdateSchema,
+    body: categoryEditSchema,
     response: categorySchema,
     auditFields: ['name', 'sizeSupported'],
     audit: {

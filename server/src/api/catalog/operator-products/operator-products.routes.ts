@@ -83,6 +83,7 @@ export const operatorProductRoutes = [
       readParts: ({ context, params }) => readProductParts(context.database, params.id),
     },
     handler: ({ context, params, body }) => updateOperatorProduct(context, params.id, body),
+    idempotency: { replayRequest: ({ context, params }) => getOperatorProduct(context.database, params.id) },
   }),
   defineRoute({
     method: 'patch',

@@ -14,6 +14,7 @@ import { planSizeChart } from '../size-guides/size-charts.service.js';
 import { getStore } from '../stores/stores.service.js';
 import type { OperatorProduct } from './operator-products.schema.js';
 import type { ProductInput, ProductUpdate, VariantChangeInput } from './product-input.schema.js';
+import { mergeProductUpdate } from './product-merge.js';
 
 function getStoredProduct(database: Database, productId: string): StoredProduct {
   return requireFound(findStoredProduct(database, productId), `product ${productId}`);
@@ -84,17 +85,25 @@ export function updateOperatorProduct(
   update: ProductUpdate,
 ): OperatorProduct {
   const { database } = context;
-  const { title, description, images, sizeChart, ...otherFields } = update;
   return database.runTransaction(() => {
     const stored = getStoredProduct(database, productId);
-    updateProduct(context, getOperatorScope(stored), productId, {
+    const scope = getOperatorScope(stored);
+    const { title, description, images, sizeChart, variants, base, ...otherFields } = update.base
+      ? mergeProductUpdate(getOperatorProduct(database, productId), update)
+      : update;
+    if (sizeChart !== undefined) {
+      updateProduct(context, scope, productId, {
+        variants: planSizeChart(database, productId, sizeChart ?? []),
+      });
+    }
+    updateProduct(context, scope, productId, {
       fields: {
         ...otherFields,
         title: { ...stored.fields.title, ...title },
         description: { ...stored.fields.description, ...description },
       },
       images,
-      variants: sizeChart === undefined ? undefined : planSizeChart(database, productId, sizeChart ?? []),
+      variants: variants?.map(mapVariantChangeInput),
     });
     return getOperatorProduct(database, productId);
   });

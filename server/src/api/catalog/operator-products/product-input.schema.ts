@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { mediaUrlSchema } from '#api/platform/media/media.schema.js';
-import { createTextSchema, createUsdSchema, idSchema } from '#http/schemas.js';
+import { createTextSchema, createUsdSchema, idSchema, localizedTextSchema } from '#http/schemas.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
 import { MAX_PRICE_USD } from '#money.js';
 import type { LocalizedText } from '#text/localized-text.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import * as limits from '../products/product-limits.js';
+import { attributeSchema, variantSchema } from '../products/products.schema.js';
 
 const MAX_BULK_PRODUCT_COUNT = 1000;
 const MAX_ATTRIBUTE_COUNT = 100;
@@ -46,6 +48,15 @@ const measurementsShape = {
   footCm: measurementSchema,
 };
 
+const measurementsSchema = z.object(measurementsShape).meta({
+  id: 'VariantMeasurements',
+  description: "The size chart's row for this variant and the others of its size.",
+});
+const sizeChartSchema = z
+  .array(z.object({ variantId: idSchema, ...measurementsShape }))
+  .max(limits.MAX_VARIANT_COUNT)
+  .nullable();
+
 const variantInputSchema = z
   .object({
     options: z.record(labelSchema, labelSchema).optional(),
@@ -55,6 +66,7 @@ const variantInputSchema = z
     weightGrams: z.int().min(1).max(limits.MAX_WEIGHT_GRAMS).nullish(),
     stock: stockSchema.optional(),
     active: z.boolean().optional(),
+    measurements: measurementsSchema.optional(),
   })
   .meta({ id: 'VariantInput' });
 
@@ -64,7 +76,9 @@ const variantChangeSchema = z
     ...variantInputSchema.shape,
     expectedStock: z
       .int()
-      .describe("The stock that the operator saw. Required to change an existing variant's."),
+      .describe(
+        "The stock that the operator saw. Required to change an existing variant's, unless base has it.",
+      ),
   })
   .partial()
   .meta({ id: 'VariantChange' });
@@ -88,23 +102,41 @@ export const productInputSchema = z
   .meta({ id: 'ProductInput' });
 export type ProductInput = z.infer<typeof productInputSchema>;
 
+const textBaseSchema = z.object(localizedTextSchema.shape).partial();
+const variantBaseSchema = z
+  .object({ ...variantSchema.shape, active: z.boolean(), measurements: measurementsSchema })
+  .omit({ productId: true })
+  .partial()
+  .extend({ id: idSchema });
+
+const productBaseSchema = createBaseSchema({
+  title: textBaseSchema,
+  description: textBaseSchema,
+  attributes: z.array(attributeSchema),
+  sizeChart: sizeChartSchema,
+  images: imagesSchema,
+  categoryId: categoryIdSchema,
+  active: z.boolean(),
+  variants: z.array(variantBaseSchema),
+});
+export type ProductBase = NonNullable<z.infer<typeof productBaseSchema>>;
+
 export const productUpdateSchema = z
   .object({
     title: createTextUpdateSchema(limits.MAX_TITLE_LENGTH),
     description: createTextUpdateSchema(limits.MAX_DESCRIPTION_LENGTH),
     attributes: attributesSchema,
-    sizeChart: z
-      .array(z.object({ variantId: idSchema, ...measurementsShape }))
-      .max(limits.MAX_VARIANT_COUNT)
-      .nullable(),
+    sizeChart: sizeChartSchema,
     images: imagesSchema,
     categoryId: categoryIdSchema,
     active: z.boolean(),
+    ...variantChangesSchema.shape,
+    base: productBaseSchema,
   })
   .partial()
   .meta({
     id: 'ProductUpdate',
-    description: 'An omitted field, or language of the title or description, stays.',
+    description: 'An omitted field, variant, or language of the title or description stays.',
   });
 export type ProductUpdate = z.infer<typeof productUpdateSchema>;
 

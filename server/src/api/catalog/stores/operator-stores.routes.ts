@@ -2,7 +2,7 @@ import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { listAllStores } from './stores.repository.js';
-import { storeInputSchema, storeListQuerySchema, storeSchema } from './stores.schema.js';
+import { storeEditSchema, storeInputSchema, storeListQuerySchema, storeSchema } from './stores.schema.js';
 import { createStore, getStore, updateStore } from './stores.service.js';
 
 export const operatorStoreRoutes = [
@@ -39,7 +39,7 @@ export const operatorStoreRoutes = [
     summary: 'Edit a store',
     access: 'operator',
     params: idParamsSchema,
-    body: storeInputSchema,
+    body: storeEditSchema,
     response: storeSchema,
     auditFields: ['name'],
     audit: {

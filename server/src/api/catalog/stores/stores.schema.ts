@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { mediaUrlSchema } from '#api/platform/media/media.schema.js';
 import { pageQuerySchema } from '#http/pagination.js';
 import { createTextSchema, idSchema } from '#http/schemas.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
 
 export const storeSchema = z
   .object({
@@ -22,7 +23,7 @@ export const storeNameSchema = createTextSchema(1, 120);
 
 const leadTimeDaysSchema = z.int().min(0).max(365).nullable().default(null);
 
-export const storeInputSchema = z
+const storeFieldsSchema = z
   .object({
     name: storeNameSchema,
     logoUrl: mediaUrlSchema.nullable().default(null),
@@ -41,8 +42,13 @@ export const storeInputSchema = z
   .refine((store) => (store.minLeadTimeDays ?? 0) <= (store.maxLeadTimeDays ?? Infinity), {
     path: ['maxLeadTimeDays'],
     error: 'must not be less than the shortest lead time',
-  })
-  .meta({ id: 'StoreInput' });
+  });
+
+export const storeInputSchema = storeFieldsSchema.meta({ id: 'StoreInput' });
+
+export const storeEditSchema = storeFieldsSchema.safeExtend({
+  base: createBaseSchema(storeSchema.omit({ id: true, followerCount: true }).shape),
+});
 
 export const storeListQuerySchema = pageQuerySchema.extend({
   q: createTextSchema(0, 120).default('').describe('Part of the name.'),

@@ -2,8 +2,12 @@ import { releaseMedia } from '#api/platform/media/media.repository.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
+import { applyEdit, assertNoConflicts, type Edit } from '#merging/edit-conflicts.js';
+import { createConflict } from '#merging/merge-values.js';
 import { findStoreById, findStoreIdByName, insertStore, updateStoreFields } from './stores.repository.js';
 import { type Store, type StoreFields, storeInputSchema } from './stores.schema.js';
+
+const LEAD_TIME_FIELDS = ['minLeadTimeDays', 'maxLeadTimeDays'] as const;
 
 export function getStore(database: Database, storeId: string): Store {
   return requireFound(findStoreById(database, storeId), `store ${storeId}`);
@@ -30,14 +34,29 @@ export function createStore(database: Database, operatorId: string, fields: Stor
   });
 }
 
+/** Two valid lead times can merge into an invalid range. Its ends then conflict, whoever changed them. */
+function applyStoreEdit(store: Store, edit: Edit<StoreFields>): StoreFields {
+  const fields = applyEdit<StoreFields>(store, edit);
+  if (!storeInputSchema.safeParse(fields).success) {
+    assertNoConflicts(
+      LEAD_TIME_FIELDS.filter((name) => edit[name] !== store[name]).map((name) =>
+        createConflict(name, edit[name], store[name]),
+      ),
+    );
+  }
+  return fields;
+}
+
 export function updateStore(
   database: Database,
   operatorId: string,
   storeId: string,
-  fields: StoreFields,
+  edit: Edit<StoreFields>,
 ): Store {
   return database.runTransaction(() => {
-    const { logoUrl } = getStore(database, storeId);
+    const store = getStore(database, storeId);
+    const { logoUrl } = store;
+    const fields = applyStoreEdit(store, edit);
     assertNameAvailable(database, fields.name, storeId);
     if (fields.logoUrl !== logoUrl) {
       attachLogo(database, operatorId, fields.logoUrl);

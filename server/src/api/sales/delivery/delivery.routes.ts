@@ -2,9 +2,15 @@ import { z } from 'zod';
 import { createSinglePage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
-import { mapDeliveryRate, parseDeliveryRate } from './delivery.mapper.js';
-import { getDeliveryRate, listDeliveryRates, updateDeliveryRate } from './delivery.repository.js';
-import { deliveryRateSchema, deliveryRateUpdateSchema, governorateSchema } from './delivery.schema.js';
+import { mapDeliveryRate } from './delivery.mapper.js';
+import { getDeliveryRate, listDeliveryRates } from './delivery.repository.js';
+import {
+  deliveryRateEditSchema,
+  deliveryRateSchema,
+  deliveryRatesEditSchema,
+  governorateSchema,
+} from './delivery.schema.js';
+import { editDeliveryRate, editDeliveryRates } from './delivery.service.js';
 import { GOVERNORATE_NAMES } from './governorate-names.js';
 
 export const deliveryRoutes = [
@@ -24,7 +30,7 @@ export const deliveryRoutes = [
     summary: 'Set a delivery rate',
     access: 'operator',
     params: z.object({ governorate: governorateSchema }),
-    body: deliveryRateUpdateSchema,
+    body: deliveryRateEditSchema,
     response: deliveryRateSchema,
     auditFields: ['baseUsd', 'perKgUsd', 'available'],
     audit: {
@@ -33,7 +39,23 @@ export const deliveryRoutes = [
         { values: mapDeliveryRate(getDeliveryRate(context.database, params.governorate)) },
       ],
     },
-    handler: ({ context, params, body }) =>
-      mapDeliveryRate(updateDeliveryRate(context.database, parseDeliveryRate({ ...params, ...body }))),
+    handler: ({ context, params, body }) => editDeliveryRate(context.database, params.governorate, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/operator/delivery-rates',
+    operationId: 'updateDeliveryRates',
+    summary: 'Set the delivery rates',
+    access: 'operator',
+    body: deliveryRatesEditSchema,
+    response: createPageSchema(deliveryRateSchema),
+    audit: {
+      readParts: ({ context }) =>
+        listDeliveryRates(context.database).map((rate) => ({
+          name: GOVERNORATE_NAMES[rate.governorate].en,
+          values: mapDeliveryRate(rate),
+        })),
+    },
+    handler: ({ context, body }) => createSinglePage(editDeliveryRates(context.database, body)),
   }),
 ];

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
 import { pageQuerySchema } from '#http/pagination.js';
 import { createTextSchema, idSchema } from '#http/schemas.js';
-import { addressFieldsInputSchema } from '../addresses/addresses.schema.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
+import { addressFieldsInputSchema, addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { governorateSchema } from '../delivery/delivery.schema.js';
 import { orderSchema, orderStatusSchema, statusUpdateSchema } from '../orders/orders.schema.js';
 
@@ -55,7 +56,7 @@ export const bulkStatusResultSchema = z
 export type BulkStatusResult = z.infer<typeof bulkStatusResultSchema>;
 
 export const addressCorrectionSchema = z
-  .object(addressFieldsInputSchema.shape)
+  .object({ ...addressFieldsInputSchema.shape, base: createBaseSchema(addressFieldsSchema.shape) })
   .meta({ id: 'AddressCorrection' });
 
 const purchaseLineSchema = z

@@ -3,6 +3,7 @@ import { formatBeirutDate, getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError } from '#http/api-error.js';
 import type { FileResponse } from '#http/route.js';
+import { applyEdit, type Edit } from '#merging/edit-conflicts.js';
 import type { StorageContext } from '#storage.js';
 import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
@@ -49,7 +50,7 @@ export function listChangedOrderNumbers({ orderIds }: BulkStatusUpdate, result: 
 }
 
 /** governorate is immutable, because deliveryCents was calculated from its rate. */
-export function correctOrderAddress(database: Database, orderId: string, address: AddressFields): Order {
+export function correctOrderAddress(database: Database, orderId: string, edit: Edit<AddressFields>): Order {
   return database.runTransaction(() => {
     const { number, status, userId, address: storedAddress } = getOrder(database, orderId);
     if (!OPEN_STATUSES.includes(status) || userId === null) {
@@ -58,6 +59,7 @@ export function correctOrderAddress(database: Database, orderId: string, address
         `order ${number} has ended or is anonymised, so its address is final`,
       );
     }
+    const address = applyEdit(storedAddress, edit);
     if (address.governorate !== storedAddress.governorate) {
       throw createValidationError('governorate', `must stay ${storedAddress.governorate}`);
     }
