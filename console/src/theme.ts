@@ -41,6 +41,10 @@ export const theme = createTheme({
     MuiTextField: { defaultProps: INPUT_DEFAULTS },
     MuiFormControl: { defaultProps: INPUT_DEFAULTS },
     RaSelectInput: { defaultProps: { margin: 'none' } },
+    RaSkipNavigationButton: {
+      defaultProps: { disableFocusRipple: true },
+      styleOverrides: { root: { '&, &:hover': { backgroundColor: PRIMARY.main, opacity: 1 } } },
+    },
     MuiAutocomplete: { defaultProps: { fullWidth: true } },
     MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: '#FFFFFF' } } },
     MuiStack: { defaultProps: { useFlexGap: true } },

@@ -92,7 +92,8 @@ describe('a product form opened before a sale', () => {
 
     await page.getByLabel('Stock').fill('20');
     await clickButton(page, 'Save product');
-    await waitForText(page, 'Now 7');
+    await page.getByRole('button', { name: 'Use saved 7' }).waitFor();
+    await clickButton(page, 'Keep mine 20');
     await clickButton(page, 'Save product');
 
     await waitForText(page, 'Product saved.');

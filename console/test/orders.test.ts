@@ -106,4 +106,13 @@ describe('an operator', () => {
       new RegExp(`^\ufeff.*${order.number}`, 's'),
     );
   });
+
+  it('is told why the courier sheet of an unconfirmed order is empty', async () => {
+    const { shopper } = await createOrderFixture();
+    const page = await openConsole(getListPath('orders', { userId: shopper.id }));
+
+    await clickButton(page, 'Courier sheet');
+
+    await waitForText(page, 'The sheet would be empty.');
+  });
 });

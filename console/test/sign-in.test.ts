@@ -42,3 +42,14 @@ describe('sign-in', () => {
     await page.getByRole('heading', { name: 'Sign in' }).waitFor();
   });
 });
+
+it('draws "Skip to content" in white on green', async () => {
+  const page = await openConsole('/');
+
+  const colors = await page.getByRole('button', { name: 'Skip to content' }).evaluate((button) => {
+    const { color, backgroundColor } = getComputedStyle(button);
+    return [color, backgroundColor];
+  });
+
+  expect(colors).toEqual(['rgb(255, 255, 255)', 'rgb(20, 96, 75)']);
+});

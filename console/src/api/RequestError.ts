@@ -1,5 +1,5 @@
-import { isAxiosError } from 'axios';
-import type { ErrorCode, Problem } from 'wislet-client/types';
+import { isAxiosError, type AxiosError } from 'axios';
+import type { EditConflict, ErrorCode, Problem } from 'wislet-client/types';
 import { capitalizeText } from '../domain/formats';
 
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
@@ -11,6 +11,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_state: 'That is not possible right now: something has changed or is still running.',
   idempotency_key_reused:
     'Your first attempt was saved, without the changes that you made after it. Check it before you send this one too.',
+  edit_conflict: 'The marked values changed while you were editing. Choose which to keep, then save again.',
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
   ticket_closed: 'This ticket is already closed.',
@@ -19,31 +20,51 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   storage_full: "The server's disk is full. Nothing was saved.",
 };
 
+const UNKNOWN_OUTCOME_MESSAGE =
+  'The server did not answer, so this may already have gone through. Try again: it will not be done twice.';
+
+const STALE_DATA_CODES: (ErrorCode | undefined)[] = ['order_status_changed', 'invalid_state', 'not_found'];
+
 /** message is shown to the operator. fieldErrors is keyed by an input's source. */
 export class RequestError extends Error {
   constructor(
     message: string,
     readonly code?: ErrorCode,
     readonly fieldErrors: Record<string, string> = {},
+    readonly conflicts: EditConflict[] = [],
   ) {
     super(message);
   }
+
+  /** The request was refused because the page shows records as they no longer are. */
+  get isStaleData(): boolean {
+    return STALE_DATA_CODES.includes(this.code);
+  }
+}
+
+/** An operator's write that got no response, or only a proxy's error page, may have been committed. */
+function hasUnknownOutcome({ config, response }: AxiosError<Partial<Problem>>): boolean {
+  const isWrite = config?.headers.has('Idempotency-Key') && config.headers.has('Authorization');
+  return isWrite === true && (response === undefined || (response.status >= 500 && !response.data.code));
 }
 
 export function convertToRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) {
     return error;
   }
+  if (isAxiosError<Partial<Problem>>(error) && hasUnknownOutcome(error)) {
+    return new RequestError(UNKNOWN_OUTCOME_MESSAGE);
+  }
   if (isAxiosError(error) && error.response === undefined) {
     return new RequestError('The server cannot be reached. Check your connection and try again.');
   }
   // A proxy's own error page has none of these members.
   const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
-  const { code, detail, errors = [] } = problem ?? {};
+  const { code, detail, errors = [], conflicts } = problem ?? {};
   if (code === 'invalid_import_file' && detail !== undefined) {
     return new RequestError('The file cannot be imported. Nothing was changed.', code, { file: detail });
   }
   const message = code && MESSAGES_BY_CODE[code];
   const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));
-  return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors);
+  return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors, conflicts);
 }

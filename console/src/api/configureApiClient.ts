@@ -1,9 +1,11 @@
-import axios, { isAxiosError, type AxiosResponse } from 'axios';
+import axios, { isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { refreshSession } from 'wislet-client/api';
 import { client } from 'wislet-client/apiClient';
 import { addIdempotencyKeys } from 'wislet-client/idempotency';
 import { convertToRequestError } from './RequestError';
 import { findSession, saveSession } from './session';
+
+const REQUEST_TIMEOUT_MS = 60_000;
 
 let pendingRefresh: Promise<void> | undefined;
 
@@ -33,9 +35,15 @@ async function retryAfterRefresh(error: unknown): Promise<AxiosResponse> {
   return axios.request(request);
 }
 
+/** A lost response would otherwise leave its form waiting. An upload can take any time on a slow line. */
+function addTimeout(request: InternalAxiosRequestConfig<unknown>): InternalAxiosRequestConfig<unknown> {
+  return request.data instanceof FormData ? request : { ...request, timeout: REQUEST_TIMEOUT_MS };
+}
+
 /** A 401 is retried once, after a refresh that concurrent requests share. Every failure is a RequestError. */
 export function configureApiClient(): void {
   client.setConfig({ auth: () => findSession()?.accessToken });
+  client.instance.interceptors.request.use(addTimeout);
   client.instance.interceptors.response.use(undefined, retryAfterRefresh);
   // crypto.randomUUID is undefined on a page that is served over plain HTTP.
   addIdempotencyKeys(client.instance, () => crypto.getRandomValues(new Uint32Array(4)).join('-'));

@@ -11,7 +11,10 @@ import type { Category, Dashboard, DeliveryRate, Settings } from 'wislet-client/
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
 
-/** New data resets a form, so a form's data is never cached or refetched while the operator types. */
+export const DELIVERY_RATES_QUERY_KEY = ['delivery-rates'];
+export const SETTINGS_QUERY_KEY = ['settings'];
+
+/** A form starts from current data, and is not reloaded when the operator returns from another window. */
 export const FORM_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false };
 
 /** Reads the record that the page's URL names. */
@@ -46,7 +49,7 @@ export function useCategoriesQuery(): UseQueryResult<Category[]> {
 export function useDeliveryRatesQuery(): UseQueryResult<DeliveryRate[]> {
   return useQuery({
     ...FORM_QUERY_OPTIONS,
-    queryKey: ['delivery-rates'],
+    queryKey: DELIVERY_RATES_QUERY_KEY,
     queryFn: async () => (await listDeliveryRates()).data.items,
   });
 }
@@ -54,7 +57,7 @@ export function useDeliveryRatesQuery(): UseQueryResult<DeliveryRate[]> {
 export function useSettingsQuery(): UseQueryResult<Settings> {
   return useQuery({
     ...FORM_QUERY_OPTIONS,
-    queryKey: ['settings'],
+    queryKey: SETTINGS_QUERY_KEY,
     queryFn: async () => (await getSettings()).data,
   });
 }

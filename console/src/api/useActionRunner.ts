@@ -1,9 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
-import type { ErrorCode } from 'wislet-client/types';
 import { convertToRequestError, type RequestError } from './RequestError';
-
-const STALE_DATA_CODES: (ErrorCode | undefined)[] = ['order_status_changed', 'invalid_state', 'not_found'];
 
 /** Calls the API, and returns the message that confirms it, if the result is not already on screen. */
 export type Action = () => Promise<string | undefined>;
@@ -25,7 +22,7 @@ export function useActionRunner(): (action: Action) => Promise<RequestError | un
     } catch (error) {
       const requestError = convertToRequestError(error);
       await logoutIfAccessDenied(requestError);
-      if (STALE_DATA_CODES.includes(requestError.code)) {
+      if (requestError.isStaleData || requestError.code === 'edit_conflict') {
         void queryClient.invalidateQueries();
       }
       return requestError;

@@ -1,26 +1,37 @@
-import { Box, Button, type ButtonProps } from '@mui/material';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Form, RecordContextProvider } from 'react-admin';
+import { Button, type ButtonProps } from '@mui/material';
+import { use, useState, type MouseEvent, type PropsWithChildren, type ReactElement } from 'react';
+import { Form, RecordContextProvider, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
+import type { RequestError } from '../api/RequestError';
 import { useActionRunner, type Action } from '../api/useActionRunner';
+import { ConflictsContext, useFormConflicts } from './forms/conflicts';
+import { FormBody } from './forms/FormBody';
+import { PendingUploadsContext } from './forms/pendingUploads';
 
 export interface ActionFormProps<Values> extends PropsWithChildren {
   initialValues: Values;
-  onSubmit: (values: Values) => ReturnType<Action>;
+  /** Unsent edits of initialValues, with which the form starts. */
+  draftValues?: Partial<Values>;
+  /** An edit sends baseValues as its request's `base`, so that the server merges it with other writers' changes. */
+  onSubmit: (values: Values, baseValues: Values) => ReturnType<Action>;
+  /** Runs when a submit has failed, or has succeeded and the page's data is reloaded. */
+  onSettled?: (error: RequestError | undefined, values: Values) => void;
   warnWhenUnsavedChanges?: boolean;
+  /** Enter in an input does not submit. For a form that publishes or sends something. */
+  ignoresEnter?: boolean;
 }
 
-/** A failed submit keeps what was typed, and shows each of the server's errors under its input. */
-export function ActionForm<Values extends FieldValues>({
-  initialValues,
-  onSubmit,
-  warnWhenUnsavedChanges,
-  children,
-}: ActionFormProps<Values>): ReactElement {
+/** A failed submit keeps what was typed, and shows each of the server's errors and conflicts under its input. */
+export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Values>): ReactElement {
+  const { initialValues, draftValues, onSubmit, onSettled } = props;
   const runAction = useActionRunner();
+  const formConflicts = useFormConflicts(initialValues);
+  const [pendingUploads] = useState(new Set<Promise<boolean>>());
 
   async function submitValues(values: FieldValues): Promise<object | undefined> {
-    const error = await runAction(() => onSubmit(values as Values));
+    const error = await runAction(() => onSubmit(values as Values, formConflicts.getBaseValues()));
+    formConflicts.setConflicts(error?.conflicts ?? []);
+    onSettled?.(error, values as Values);
     return error && { ...error.fieldErrors, root: { serverError: error.message } };
   }
 
@@ -28,46 +39,66 @@ export function ActionForm<Values extends FieldValues>({
     // Inside a table, Form would merge the row's record into its values.
     <RecordContextProvider value={undefined}>
       <Form
-        defaultValues={initialValues}
+        defaultValues={{ ...initialValues, ...draftValues }}
         onSubmit={submitValues}
-        warnWhenUnsavedChanges={warnWhenUnsavedChanges}
+        warnWhenUnsavedChanges={props.warnWhenUnsavedChanges}
         noValidate
       >
-        {children}
+        <ConflictsContext value={formConflicts}>
+          <PendingUploadsContext value={pendingUploads}>
+            <FormBody ignoresEnter={props.ignoresEnter}>{props.children}</FormBody>
+          </PendingUploadsContext>
+        </ConflictsContext>
       </Form>
     </RecordContextProvider>
   );
 }
 
-interface SubmitButtonProps extends Pick<ButtonProps, 'color' | 'disabled'> {
+export interface SubmitButtonProps extends Pick<ButtonProps, 'color' | 'disabled'> {
   label: string;
 }
 
+/** Pressed during an upload, it submits once every upload has succeeded. */
 export function SubmitButton({ label, ...props }: SubmitButtonProps): ReactElement {
   const { isSubmitting } = useFormState();
   const { clearErrors } = useFormContext();
-  // A server error whose path names no input would otherwise block every later submit.
-  return (
-    <Button {...props} type="submit" variant="contained" loading={isSubmitting} onClick={() => clearErrors()}>
-      {label}
-    </Button>
-  );
-}
+  const notify = useNotify();
+  const pendingUploads = use(PendingUploadsContext);
+  const [isWaiting, setIsWaiting] = useState(false);
 
-/** Keeps a page's submit button in view while the form scrolls. */
-export function SubmitBar(props: SubmitButtonProps): ReactElement {
+  async function submitAfterUploads(form: HTMLFormElement | null): Promise<void> {
+    setIsWaiting(true);
+    const outcomes = await Promise.all(pendingUploads);
+    setIsWaiting(false);
+    if (outcomes.every(Boolean)) {
+      form?.requestSubmit();
+    } else {
+      notify('Not saved yet, because an image was not added. Add it again, or save without it.', {
+        type: 'error',
+      });
+    }
+  }
+
+  function handleClick(event: MouseEvent<HTMLButtonElement>): void {
+    // A server error whose path names no input would otherwise block every later submit.
+    clearErrors();
+    if (pendingUploads.size > 0) {
+      event.preventDefault();
+      void submitAfterUploads(event.currentTarget.form);
+    }
+  }
+
   return (
-    <Box
-      sx={{
-        position: 'sticky',
-        bottom: 0,
-        zIndex: 2,
-        paddingBlock: 1.5,
-        textAlign: 'end',
-        backgroundColor: 'background.default',
-      }}
+    <Button
+      {...props}
+      type="submit"
+      variant="contained"
+      loading={isSubmitting || isWaiting}
+      loadingPosition={isWaiting ? 'start' : 'center'}
+      sx={isWaiting ? { '&:disabled': { color: 'text.primary' } } : undefined}
+      onClick={handleClick}
     >
-      <SubmitButton {...props} />
-    </Box>
+      {isWaiting ? 'Waiting for images' : label}
+    </Button>
   );
 }

@@ -1,19 +1,18 @@
-import {
-  Button,
-  Dialog,
-  DialogActions,
-  DialogContent,
-  DialogTitle,
-  Stack,
-  Typography,
-  type ButtonProps,
-} from '@mui/material';
+import { Button, type ButtonProps } from '@mui/material';
 import { useState, type ReactElement } from 'react';
+import { useNotify } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
-import { ActionForm, SubmitButton, type ActionFormProps } from './ActionForm';
+import { pickChangedFields } from '../domain/changes';
+import type { ActionFormProps } from './ActionForm';
+import { FormDialog } from './forms/FormDialog';
+
+export type DialogFormProps<Values> = Pick<
+  ActionFormProps<Values>,
+  'initialValues' | 'onSubmit' | 'children'
+>;
 
 interface DialogButtonProps<Values>
-  extends ActionFormProps<Values>, Pick<ButtonProps, 'variant' | 'color' | 'size'> {
+  extends DialogFormProps<Values>, Pick<ButtonProps, 'variant' | 'color' | 'size'> {
   label: string;
   title: string;
   message?: string;
@@ -21,39 +20,45 @@ interface DialogButtonProps<Values>
   submitLabel?: string;
 }
 
-/** A button that opens a form, or with no inputs a confirmation, in a dialog. */
+/**
+ * A button that opens a form, or with no inputs a confirmation, in a dialog. The dialog keeps the props that it
+ * opened with, so it never acts on records that load behind it. If its records have changed, it closes to show
+ * the current ones, and what was typed is there when it is opened again.
+ */
 export function DialogButton<Values extends FieldValues>(props: DialogButtonProps<Values>): ReactElement {
-  const { label, title, message, submitLabel = label, variant = 'outlined', color, size, children } = props;
-  const [isOpen, setIsOpen] = useState(false);
+  const { label, variant = 'outlined', color, size } = props;
+  const notify = useNotify();
+  const [openedProps, setOpenedProps] = useState<DialogButtonProps<Values>>();
+  const [draftValues, setDraftValues] = useState<Partial<Values>>();
 
-  async function submitAndClose(values: Values): Promise<string | undefined> {
-    const successMessage = await props.onSubmit(values);
-    setIsOpen(false);
-    return successMessage;
+  function closeDialog(unsentValues?: Partial<Values>): void {
+    setOpenedProps(undefined);
+    setDraftValues(unsentValues);
   }
 
   return (
     <>
-      <Button variant={variant} color={color} size={size} onClick={() => setIsOpen(true)}>
+      <Button variant={variant} color={color} size={size} onClick={() => setOpenedProps(props)}>
         {label}
       </Button>
-      {isOpen && (
-        // A backdrop click is ignored, because closing discards the form's values.
-        <Dialog open fullWidth onClose={(_event, reason) => setIsOpen(reason === 'backdropClick')}>
-          <ActionForm initialValues={props.initialValues} onSubmit={submitAndClose}>
-            <DialogTitle>{title}</DialogTitle>
-            <DialogContent>
-              <Stack spacing={2.5} sx={{ paddingTop: message ? 0 : 1 }}>
-                {message && <Typography color="textSecondary">{message}</Typography>}
-                {children}
-              </Stack>
-            </DialogContent>
-            <DialogActions sx={{ padding: 3, paddingTop: 0 }}>
-              <Button onClick={() => setIsOpen(false)}>Back</Button>
-              <SubmitButton label={submitLabel} color={color} />
-            </DialogActions>
-          </ActionForm>
-        </Dialog>
+      {openedProps && (
+        <FormDialog
+          {...openedProps}
+          submitLabel={openedProps.submitLabel ?? openedProps.label}
+          draftValues={draftValues}
+          onClose={() => closeDialog()}
+          onSubmit={async (values, baseValues) => {
+            const successMessage = await openedProps.onSubmit(values, baseValues);
+            closeDialog();
+            return successMessage;
+          }}
+          onSettled={(error, values) => {
+            if (error?.isStaleData) {
+              closeDialog(pickChangedFields(openedProps.initialValues, values));
+              notify(error.message, { type: 'error' });
+            }
+          }}
+        />
       )}
     </>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { ActionFormProps } from './ActionForm';
-import { DialogButton } from './DialogButton';
+import { DialogButton, type DialogFormProps } from './DialogButton';
 
-interface EditDialogButtonProps<Values> extends ActionFormProps<Values> {
+interface EditDialogButtonProps<Values> extends DialogFormProps<Values> {
   noun: string;
   isNew: boolean;
 }

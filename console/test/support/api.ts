@@ -13,7 +13,7 @@ function createClient(accessToken?: string) {
 
 export const guest = createClient();
 
-const operator = createClient((await guest.post('/auth/password', TEST_OPERATOR)).data.accessToken);
+export const operator = createClient((await guest.post('/auth/password', TEST_OPERATOR)).data.accessToken);
 
 export async function registerShopper() {
   const credentials = { email: `${randomUUID()}@wislet.test`, password: 'test-password' };
@@ -24,16 +24,26 @@ export async function registerShopper() {
   return Object.assign(createClient(session.accessToken), { id: session.user.id, credentials });
 }
 
-/** The product has its own store and one $10 variant, size M, with stock 10. */
-export async function createProduct() {
+/** By default the product has its own store and one $10 variant, size M, with stock 10. */
+export async function createProduct(fields: object = {}) {
   const { data: store } = await operator.post('/operator/stores', { name: `Store ${randomUUID()}` });
   const { data: product } = await operator.post('/operator/products', {
     storeId: store.id,
     categoryId: 'tops',
     title: { en: 'Linen shirt', ar: 'قميص كتان' },
     variants: [{ options: { size: 'M' }, priceUsd: 10, stock: 10 }],
+    ...fields,
   });
   return product;
+}
+
+/** The product has a $10 variant with stock 10 in each size. */
+export function createSizedProduct(sizes: string[]) {
+  return createProduct({ variants: sizes.map((size) => ({ options: { size }, priceUsd: 10, stock: 10 })) });
+}
+
+export function patchProduct(productId: string, update: object) {
+  return operator.patch(`/operator/products/${productId}`, update);
 }
 
 export async function getProduct(productId: string) {

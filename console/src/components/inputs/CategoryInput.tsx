@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AutocompleteInput, required } from 'react-admin';
 import { useCategoriesQuery } from '../../api/queries';
+import { ConflictField } from '../forms/ConflictField';
 
 interface CategoryInputProps {
   isRequired?: boolean;
@@ -15,14 +16,19 @@ export function CategoryInput({ isRequired, helperText }: CategoryInputProps): R
   });
 
   return (
-    <AutocompleteInput
+    <ConflictField
       source="categoryId"
-      label="Category"
-      choices={choices}
-      isPending={isPending}
-      validate={isRequired ? required() : undefined}
-      helperText={helperText ?? false}
-      autoHighlight
-    />
+      renderValue={(categoryId) => choices.find(({ id }) => id === categoryId)?.name ?? String(categoryId)}
+    >
+      <AutocompleteInput
+        source="categoryId"
+        label="Category"
+        choices={choices}
+        isPending={isPending}
+        validate={isRequired ? required() : undefined}
+        helperText={helperText ?? false}
+        autoHighlight
+      />
+    </ConflictField>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { maxLength as createMaxLengthValidator, required, TextInput } from 'react-admin';
+import { ConflictField } from '../forms/ConflictField';
 
 export interface ContentInputProps {
   source: string;
@@ -13,6 +14,11 @@ export interface ContentInputProps {
   validate?: (text: string) => string | undefined;
 }
 
+/** The server trims text, and react-admin's required() accepts spaces. */
+function validateNotBlank(text: string): string | undefined {
+  return text.trim() === '' ? 'ra.validation.required' : undefined;
+}
+
 /** A text input that follows the direction of what is typed. Its empty value is '', as the API expects. */
 export function ContentInput({
   maxLength,
@@ -23,13 +29,19 @@ export function ContentInput({
   ...props
 }: ContentInputProps): ReactElement {
   return (
-    <TextInput
-      {...props}
-      {...(props.multiline && { minRows: 3, maxRows: 12 })}
-      parse={(text: string) => text}
-      validate={[isRequired ? required() : [], createMaxLengthValidator(maxLength), validate ?? []].flat()}
-      helperText={helperText ?? false}
-      slotProps={{ htmlInput: { dir: direction } }}
-    />
+    <ConflictField source={props.source} renderValue={String}>
+      <TextInput
+        {...props}
+        {...(props.multiline && { minRows: 3, maxRows: 12 })}
+        parse={(text: string) => text}
+        validate={[
+          isRequired ? [required(), validateNotBlank] : [],
+          createMaxLengthValidator(maxLength),
+          validate ?? [],
+        ].flat()}
+        helperText={helperText ?? false}
+        slotProps={{ htmlInput: { dir: direction } }}
+      />
+    </ConflictField>
   );
 }

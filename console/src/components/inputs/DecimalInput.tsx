@@ -1,18 +1,9 @@
 import { InputAdornment, TextField } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { InputHelperText, useInput } from 'react-admin';
-import { formatNumber } from 'wislet-client/numbers';
 import { parseDecimal } from 'wislet-client/numbers';
-
-/** A string value is input that parseDecimal refused. */
-type FieldValue = number | string | null | undefined;
-
-interface NumberRules {
-  min?: number;
-  max: number;
-  decimalCount?: number;
-  isRequired?: boolean;
-}
+import { validateNumber, type NumberFieldValue, type NumberRules } from '../../domain/numberRules';
+import { ConflictField } from '../forms/ConflictField';
 
 interface DecimalInputProps extends NumberRules {
   source: string;
@@ -23,23 +14,7 @@ interface DecimalInputProps extends NumberRules {
   helperText?: string;
 }
 
-function validateNumber(
-  value: FieldValue,
-  { min = 0, max, decimalCount = 0, isRequired }: NumberRules,
-): string | undefined {
-  if (typeof value !== 'number') {
-    return value || isRequired ? 'Enter a number' : undefined;
-  }
-  if (value !== Number(value.toFixed(decimalCount))) {
-    return decimalCount === 0 ? 'Enter a whole number' : `At most ${decimalCount} decimal places`;
-  }
-  if (value < min) {
-    return `At least ${min}`;
-  }
-  return value > max ? `At most ${formatNumber(max)}` : undefined;
-}
-
-function formatValue(value: FieldValue, minimumFractionDigits = 0): FieldValue {
+function formatValue(value: NumberFieldValue, minimumFractionDigits = 0): NumberFieldValue {
   return typeof value === 'number'
     ? value.toLocaleString('en-US', { minimumFractionDigits, maximumFractionDigits: 20 })
     : value;
@@ -62,30 +37,34 @@ export function DecimalInput({
   } = useInput({
     source,
     parse: (text: string) => (text.trim() === '' ? null : (parseDecimal(text) ?? text)),
-    validate: (value: FieldValue) => validateNumber(value, rules),
+    validate: (value: NumberFieldValue) => validateNumber(value, rules),
   });
+  const renderValue = (value: NumberFieldValue): NumberFieldValue =>
+    formatValue(value, isMoney ? rules.decimalCount : 0);
 
   return (
-    <TextField
-      id={id}
-      inputRef={ref}
-      label={label}
-      value={typedText ?? formatValue(field.value as FieldValue, isMoney ? rules.decimalCount : 0)}
-      onChange={({ target }) => {
-        setTypedText(target.value);
-        field.onChange(target.value);
-      }}
-      onBlur={() => {
-        setTypedText(undefined);
-        field.onBlur();
-      }}
-      required={rules.isRequired}
-      error={fieldState.invalid}
-      helperText={fieldState.error ? <InputHelperText error={fieldState.error.message} /> : helperText}
-      slotProps={{
-        htmlInput: { inputMode: rules.decimalCount ? 'decimal' : 'numeric', autoComplete: 'off' },
-        input: { endAdornment: unit && <InputAdornment position="end">{unit}</InputAdornment> },
-      }}
-    />
+    <ConflictField source={source} renderValue={renderValue}>
+      <TextField
+        id={id}
+        inputRef={ref}
+        label={label}
+        value={typedText ?? renderValue(field.value as NumberFieldValue)}
+        onChange={({ target }) => {
+          setTypedText(target.value);
+          field.onChange(target.value);
+        }}
+        onBlur={() => {
+          setTypedText(undefined);
+          field.onBlur();
+        }}
+        required={rules.isRequired}
+        error={fieldState.invalid}
+        helperText={fieldState.error ? <InputHelperText error={fieldState.error.message} /> : helperText}
+        slotProps={{
+          htmlInput: { inputMode: rules.decimalCount ? 'decimal' : 'numeric', autoComplete: 'off' },
+          input: { endAdornment: unit && <InputAdornment position="end">{unit}</InputAdornment> },
+        }}
+      />
+    </ConflictField>
   );
 }

@@ -1,13 +1,14 @@
 import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import type { KeyboardEvent, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { required, SelectInput, useRedirect } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { countBroadcastRecipients, createBroadcast } from 'wislet-client/api';
 import { BroadcastInputSchema } from 'wislet-client/schemas';
 import type { Broadcast } from 'wislet-client/types';
-import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import { ActionForm } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 import { StoreInput } from '../../components/inputs/StoreInput';
 import { Page } from '../../components/Page';
@@ -32,13 +33,6 @@ const KIND_CHOICES = [
   { id: 'offer', name: 'Offer' },
   { id: 'update', name: 'Update' },
 ];
-
-/** A message cannot be recalled, so Enter in a text field must not send it. */
-function preventImplicitSubmit(event: KeyboardEvent): void {
-  if (event.key === 'Enter' && event.target instanceof HTMLInputElement) {
-    event.preventDefault();
-  }
-}
 
 function SendBar(): ReactElement {
   const [kind, storeId] = useWatch<BroadcastValues, ['kind', 'storeId']>({ name: ['kind', 'storeId'] });
@@ -81,8 +75,8 @@ export function NewBroadcastPage(): ReactElement {
       subtitle="Each shopper reads it in their own language. It cannot be recalled."
       hasBackLink
     >
-      <ActionForm initialValues={INITIAL_VALUES} onSubmit={sendBroadcast} warnWhenUnsavedChanges>
-        <Stack spacing={2} sx={{ maxWidth: 880 }} onKeyDown={preventImplicitSubmit}>
+      <ActionForm initialValues={INITIAL_VALUES} onSubmit={sendBroadcast} warnWhenUnsavedChanges ignoresEnter>
+        <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <Section title="Audience">
             <Columns>
               <SelectInput

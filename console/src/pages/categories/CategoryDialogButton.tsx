@@ -9,12 +9,27 @@ import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 
 const NEW_CATEGORY: CategoryInput = { name: { ar: '', en: '' }, parentId: null, sizeSupported: false };
 
-/** Edits category, or creates one if it is absent. */
-export function CategoryDialogButton({ category }: { category?: Category }): ReactElement {
+function ParentInput(): ReactElement {
   const { data: categories = [] } = useCategoriesQuery();
 
-  async function saveCategory(body: CategoryInput): Promise<string> {
-    await (category ? updateCategory({ path: { id: category.id }, body }) : createCategory({ body }));
+  return (
+    <SelectInput
+      source="parentId"
+      label="Inside"
+      choices={categories.filter(({ parentId }) => parentId === null)}
+      optionText="name.en"
+      emptyText="None"
+      helperText="Leave empty for a top-level category. It cannot be moved later."
+    />
+  );
+}
+
+/** Edits category, or creates one if it is absent. */
+export function CategoryDialogButton({ category }: { category?: Category }): ReactElement {
+  async function saveCategory(body: CategoryInput, base: CategoryInput): Promise<string> {
+    await (category
+      ? updateCategory({ path: { id: category.id }, body: { ...body, base } })
+      : createCategory({ body }));
     return 'Category saved.';
   }
 
@@ -31,16 +46,7 @@ export function CategoryDialogButton({ category }: { category?: Category }): Rea
         maxLength={CategoryInputSchema.properties.name.properties.en.maxLength}
         isRequired
       />
-      {!category && (
-        <SelectInput
-          source="parentId"
-          label="Inside"
-          choices={categories.filter(({ parentId }) => parentId === null)}
-          optionText="name.en"
-          emptyText="None"
-          helperText="Leave empty for a top-level category. It cannot be moved later."
-        />
-      )}
+      {!category && <ParentInput />}
       <BooleanInput source="sizeSupported" label="Offer Find my size" helperText={false} />
     </EditDialogButton>
   );

@@ -5,8 +5,9 @@ import { FileInput, required, TextField, useRedirect } from 'react-admin';
 import { previewCatalogImport } from 'wislet-client/api';
 import { VariantInputSchema } from 'wislet-client/schemas';
 import { RequestError } from '../../api/RequestError';
-import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import { ActionForm } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { CategoryInput } from '../../components/inputs/CategoryInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
@@ -64,7 +65,7 @@ export function NewImportPage(): ReactElement {
 
   return (
     <Page title="Import a file" subtitle="You see a preview before anything changes" hasBackLink>
-      <ActionForm initialValues={INITIAL_VALUES} onSubmit={previewImport}>
+      <ActionForm initialValues={INITIAL_VALUES} onSubmit={previewImport} warnWhenUnsavedChanges>
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <Section
             title="Product export"

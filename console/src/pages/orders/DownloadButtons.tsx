@@ -3,7 +3,12 @@ import type { AxiosResponse } from 'axios';
 import type { ReactElement } from 'react';
 import { exportCourierSheet, getInvoicePdf } from 'wislet-client/api';
 import type { ExportCourierSheetData } from 'wislet-client/types';
+import { RequestError } from '../../api/RequestError';
 import { ActionButton } from '../../components/ActionButton';
+import { formatCount } from '../../domain/formats';
+
+const ORDER_ROW_PATTERN = /\r\nW-\d+,/g;
+const COURIER_SHEET_RULE = 'It takes only orders that have arrived in Lebanon or are out for delivery.';
 
 /** The request needs the bearer token, so a plain link cannot download the file. */
 function saveAttachment({ data, headers }: AxiosResponse<Blob>): undefined {
@@ -25,12 +30,16 @@ export function InvoiceButton({ orderId }: { orderId: string }): ReactElement {
 }
 
 export function CourierSheetButton({ query }: Pick<ExportCourierSheetData, 'query'>): ReactElement {
-  return (
-    <ActionButton
-      label="Courier sheet"
-      startIcon={<FileDownloadOutlined />}
-      // Reading the response as text would drop the byte order mark that Excel needs.
-      onClick={() => exportCourierSheet({ query, responseType: 'blob' }).then(saveAttachment)}
-    />
-  );
+  async function downloadSheet(): Promise<string> {
+    // Reading the response as text would drop the byte order mark that Excel needs.
+    const response = await exportCourierSheet({ query, responseType: 'blob' });
+    const orderCount = (await response.data.text()).match(ORDER_ROW_PATTERN)?.length ?? 0;
+    if (orderCount === 0) {
+      throw new RequestError(`The sheet would be empty. ${COURIER_SHEET_RULE}`);
+    }
+    saveAttachment(response);
+    return `The sheet has ${formatCount(orderCount, 'order')}. ${COURIER_SHEET_RULE}`;
+  }
+
+  return <ActionButton label="Courier sheet" startIcon={<FileDownloadOutlined />} onClick={downloadSheet} />;
 }

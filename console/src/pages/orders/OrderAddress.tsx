@@ -14,8 +14,8 @@ import { GOVERNORATE_NAMES } from '../../domain/governorates';
 const FIELD_SCHEMAS = AddressCorrectionSchema.properties;
 
 function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement {
-  async function saveAddress(body: AddressFields): Promise<string> {
-    await correctOrderAddress({ path: { id: order.id }, body });
+  async function saveAddress(address: AddressFields, base: AddressFields): Promise<string> {
+    await correctOrderAddress({ path: { id: order.id }, body: { ...address, base } });
     return 'Address corrected.';
   }
 

@@ -1,9 +1,12 @@
 import { Add, DeleteOutline } from '@mui/icons-material';
 import { Box, Button, IconButton } from '@mui/material';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { ProductInputSchema } from 'wislet-client/schemas';
+import type { ProductAttribute } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
+import { ConflictField } from '../../components/forms/ConflictField';
+import { ConflictsContext } from '../../components/forms/conflicts';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 import { Section } from '../../components/Section';
 import type { ProductValues } from './productValues';
@@ -11,8 +14,31 @@ import type { ProductValues } from './productValues';
 const FIELD_SCHEMAS = ProductInputSchema.properties.attributes.items.properties;
 const NEW_ATTRIBUTE = { name: { ar: '', en: '' }, value: { ar: '', en: '' } };
 
+function renderAttributes(attributes: ProductAttribute[]): ReactElement[] {
+  return attributes.map(({ name, value }, index) => (
+    <Box
+      key={index}
+      component="span"
+      dir="ltr"
+      sx={{ display: 'flex', gap: 2, justifyContent: 'space-between' }}
+    >
+      <span>{[name.en, value.en].filter(Boolean).join(': ')}</span>
+      <span dir="rtl">{[name.ar, value.ar].filter(Boolean).join(': ')}</span>
+    </Box>
+  ));
+}
+
 export function AttributesSection(): ReactElement {
   const { fields, append, remove } = useFieldArray<ProductValues, 'attributes'>({ name: 'attributes' });
+  const formConflicts = use(ConflictsContext);
+
+  function removeAttribute(index: number): void {
+    // A conflict names its attribute by index. The next submit reports it again, at the new one.
+    formConflicts?.setConflicts(
+      formConflicts.conflicts.filter(({ path }) => !path.startsWith('attributes.')),
+    );
+    remove(index);
+  }
 
   return (
     <Section
@@ -40,11 +66,12 @@ export function AttributesSection(): ReactElement {
               needsOneLanguage
             />
           </Columns>
-          <IconButton aria-label="Remove the attribute" onClick={() => remove(index)}>
+          <IconButton aria-label="Remove the attribute" onClick={() => removeAttribute(index)}>
             <DeleteOutline />
           </IconButton>
         </Box>
       ))}
+      <ConflictField source="attributes" renderValue={renderAttributes} />
     </Section>
   );
 }

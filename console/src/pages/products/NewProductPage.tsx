@@ -1,18 +1,21 @@
+import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useLocation, useRedirect } from 'react-admin';
 import { createProduct } from 'wislet-client/api';
 import { ActionForm } from '../../components/ActionForm';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Page } from '../../components/Page';
-import { assertValidOptions } from './assertValidOptions';
 import { ProductFields } from './ProductFields';
-import { buildProductInput, NEW_PRODUCT_VALUES, type ProductValues } from './productValues';
+import { buildProductInput } from './productRequests';
+import { NEW_PRODUCT_VALUES, type ProductValues } from './productValues';
+import { assertValidVariants } from './variantRules';
 
 export function NewProductPage(): ReactElement {
   const redirect = useRedirect();
   const storeId = new URLSearchParams(useLocation().search).get('storeId') ?? '';
 
   async function saveProduct(values: ProductValues): Promise<string> {
-    assertValidOptions(values);
+    assertValidVariants(values);
     const { data: product } = await createProduct({ body: buildProductInput(values) });
     redirect('edit', 'products', product.id);
     return 'Product created.';
@@ -24,8 +27,12 @@ export function NewProductPage(): ReactElement {
         initialValues={{ ...NEW_PRODUCT_VALUES, storeId }}
         onSubmit={saveProduct}
         warnWhenUnsavedChanges
+        ignoresEnter
       >
-        <ProductFields />
+        <Stack spacing={2}>
+          <ProductFields />
+          <SubmitBar label="Save product" />
+        </Stack>
       </ActionForm>
     </Page>
   );

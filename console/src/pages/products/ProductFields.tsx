@@ -1,11 +1,8 @@
-import { Box, Stack } from '@mui/material';
+import { Box } from '@mui/material';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
-import { useFormState, useWatch } from 'react-hook-form';
 import { ProductInputSchema } from 'wislet-client/schemas';
 import type { OperatorProduct } from 'wislet-client/types';
-import { useCategoriesQuery } from '../../api/queries';
-import { SubmitBar } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
 import { CategoryInput } from '../../components/inputs/CategoryInput';
 import { ImagesInput } from '../../components/inputs/ImagesInput';
@@ -15,14 +12,11 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
 import { AttributesSection } from './AttributesSection';
-import type { ProductValues } from './productValues';
 import { RetryDownloadsButton } from './RetryDownloadsButton';
-import { SizeChartInput } from './SizeChartInput';
+import { SizeChartSection } from './SizeChartSection';
 import { VariantsSection } from './VariantsSection';
 
 function PendingImageNotices({ product }: { product: OperatorProduct }): ReactElement {
-  // Retrying reloads the product, which could discard unsaved edits.
-  const { isDirty } = useFormState();
   const failedImages = product.pendingImages.filter(({ downloadError }) => downloadError !== null);
   const queuedCount = product.pendingImages.length - failedImages.length;
 
@@ -32,7 +26,7 @@ function PendingImageNotices({ product }: { product: OperatorProduct }): ReactEl
         <Notice tone="info">Waiting to download {formatCount(queuedCount, 'image')} from the store.</Notice>
       )}
       {failedImages.length > 0 && (
-        <Notice action={!isDirty && <RetryDownloadsButton productIds={[product.id]} />}>
+        <Notice action={<RetryDownloadsButton productIds={[product.id]} />}>
           <strong>{formatCount(failedImages.length, 'image')} could not be downloaded.</strong> Retry, or add
           your own.
           {failedImages.map(({ sourceUrl, downloadError }) => (
@@ -48,11 +42,8 @@ function PendingImageNotices({ product }: { product: OperatorProduct }): ReactEl
 
 /** The inputs of ProductValues. product is absent until it is first saved. */
 export function ProductFields({ product }: { product?: OperatorProduct }): ReactElement {
-  const categoryId = useWatch<ProductValues, 'categoryId'>({ name: 'categoryId' });
-  const category = useCategoriesQuery().data?.find(({ id }) => id === categoryId);
-
   return (
-    <Stack spacing={2}>
+    <>
       <Section title="Details">
         <LocalizedInput
           source="title"
@@ -78,15 +69,7 @@ export function ProductFields({ product }: { product?: OperatorProduct }): React
       </Section>
       <VariantsSection />
       <AttributesSection />
-      {product && category?.sizeSupported && (
-        <Section
-          title="Size chart"
-          hint="The body measurements, in cm, that each size fits. Find my size needs two of them."
-        >
-          <SizeChartInput />
-        </Section>
-      )}
-      <SubmitBar label="Save product" />
-    </Stack>
+      <SizeChartSection />
+    </>
   );
 }

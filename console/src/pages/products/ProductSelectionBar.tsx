@@ -8,14 +8,20 @@ import { CategoryInput } from '../../components/inputs/CategoryInput';
 import { SelectionBar } from '../../components/lists/SelectionBar';
 import { formatCount } from '../../domain/formats';
 import { RetryDownloadsButton } from './RetryDownloadsButton';
-import { SizeChartInput } from './SizeChartInput';
-import { createSizeRow, hasMeasurement } from './sizeRows';
+import { createSizeRow, SizeChartInput } from './SizeChartInput';
+import { hasMeasurement } from './sizeRows';
 
 const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL'];
 
-function CategoryButton({ productIds }: { productIds: string[] }): ReactElement {
+interface BulkButtonProps {
+  productIds: string[];
+  onSuccess: () => void;
+}
+
+function CategoryButton({ productIds, onSuccess }: BulkButtonProps): ReactElement {
   async function moveProducts({ categoryId }: { categoryId: string }): Promise<string> {
     const { changedCount } = (await moveProductsToCategory({ body: { productIds, categoryId } })).data;
+    onSuccess();
     return `${formatCount(changedCount, 'product')} moved.`;
   }
 
@@ -31,13 +37,14 @@ function CategoryButton({ productIds }: { productIds: string[] }): ReactElement 
   );
 }
 
-function SizeChartButton({ productIds }: { productIds: string[] }): ReactElement {
+function SizeChartButton({ productIds, onSuccess }: BulkButtonProps): ReactElement {
   async function applyRows({ sizeRows }: { sizeRows: SizeLabelRow[] }): Promise<string> {
     const rows = sizeRows.filter(hasMeasurement);
     if (rows.length === 0 || rows.some(({ size }) => size.trim() === '')) {
       throw new RequestError('Enter a size and at least one measurement for it.');
     }
     const { changedCount } = (await applySizeChart({ body: { productIds, rows } })).data;
+    onSuccess();
     return `The sizes matched ${changedCount} of ${formatCount(productIds.length, 'product')}.`;
   }
 
@@ -49,7 +56,7 @@ function SizeChartButton({ productIds }: { productIds: string[] }): ReactElement
       initialValues={{ sizeRows: COMMON_SIZES.map((size) => createSizeRow(size)) }}
       onSubmit={applyRows}
     >
-      <SizeChartInput hasEditableSizes />
+      <SizeChartInput />
     </DialogButton>
   );
 }
@@ -59,13 +66,15 @@ export function ProductSelectionBar(): ReactElement {
 
   return (
     <SelectionBar<OperatorProductSummary>>
-      {(products) => {
+      {(products, clearSelection) => {
         const productIds = products.map(({ id }) => id);
         return (
           <>
-            {issue === 'failed_image' && <RetryDownloadsButton productIds={productIds} />}
-            <CategoryButton productIds={productIds} />
-            <SizeChartButton productIds={productIds} />
+            {issue === 'failed_image' && (
+              <RetryDownloadsButton productIds={productIds} onSuccess={clearSelection} />
+            )}
+            <CategoryButton productIds={productIds} onSuccess={clearSelection} />
+            <SizeChartButton productIds={productIds} onSuccess={clearSelection} />
           </>
         );
       }}

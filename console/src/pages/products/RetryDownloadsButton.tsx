@@ -3,9 +3,15 @@ import { retryImageDownloads } from 'wislet-client/api';
 import { ActionButton } from '../../components/ActionButton';
 import { formatCount } from '../../domain/formats';
 
-export function RetryDownloadsButton({ productIds }: { productIds: string[] }): ReactElement {
+interface RetryDownloadsButtonProps {
+  productIds: string[];
+  onSuccess?: () => void;
+}
+
+export function RetryDownloadsButton({ productIds, onSuccess }: RetryDownloadsButtonProps): ReactElement {
   async function retryDownloads(): Promise<string> {
     const { changedCount } = (await retryImageDownloads({ body: { productIds } })).data;
+    onSuccess?.();
     return `${formatCount(changedCount, 'download')} queued.`;
   }
 

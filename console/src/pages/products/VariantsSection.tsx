@@ -1,6 +1,6 @@
 import { Add, DeleteOutline } from '@mui/icons-material';
 import { Box, Button, IconButton, Pagination, Stack } from '@mui/material';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { VariantInputSchema } from 'wislet-client/schemas';
@@ -8,18 +8,12 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Section } from '../../components/Section';
 import { NEW_VARIANT_VALUES, type ProductValues } from './productValues';
+import { listSizeRows } from './sizeRows';
+import { useVariantPage, VARIANT_PAGE_SIZE } from './useVariantPage';
+import { NUMBER_RULES } from './variantRules';
 
 const FIELD_SCHEMAS = VariantInputSchema.properties;
-
-// A product can have 2,048 variants, far more inputs than a form renders quickly.
-const PAGE_SIZE = 20;
 const MAX_OPTION_LENGTH = FIELD_SCHEMAS.options.additionalProperties.maxLength;
-const PRICE_RULES = {
-  min: FIELD_SCHEMAS.priceUsd.minimum,
-  max: FIELD_SCHEMAS.priceUsd.maximum,
-  decimalCount: 2,
-  isMoney: true,
-};
 
 interface VariantRowProps {
   index: number;
@@ -46,15 +40,15 @@ function VariantRow({ index, optionNames, onRemove }: VariantRowProps): ReactEle
           maxLength={MAX_OPTION_LENGTH}
         />
       ))}
-      <DecimalInput source={`${source}.priceUsd`} label="Price ($)" {...PRICE_RULES} isRequired />
-      <DecimalInput source={`${source}.compareAtPriceUsd`} label="Was ($)" {...PRICE_RULES} />
-      <DecimalInput source={`${source}.stock`} label="Stock" max={FIELD_SCHEMAS.stock.maximum} isRequired />
+      <DecimalInput source={`${source}.priceUsd`} label="Price ($)" {...NUMBER_RULES.priceUsd} isMoney />
       <DecimalInput
-        source={`${source}.weightGrams`}
-        label="Weight (g)"
-        min={FIELD_SCHEMAS.weightGrams.minimum}
-        max={FIELD_SCHEMAS.weightGrams.maximum}
+        source={`${source}.compareAtPriceUsd`}
+        label="Was ($)"
+        {...NUMBER_RULES.compareAtPriceUsd}
+        isMoney
       />
+      <DecimalInput source={`${source}.stock`} label="Stock" {...NUMBER_RULES.stock} />
+      <DecimalInput source={`${source}.weightGrams`} label="Weight (g)" {...NUMBER_RULES.weightGrams} />
       <ContentInput source={`${source}.sku`} label="SKU" maxLength={FIELD_SCHEMAS.sku.maxLength} />
       <Box sx={{ paddingInlineStart: 1, whiteSpace: 'nowrap' }}>
         {onRemove ? (
@@ -73,20 +67,29 @@ export function VariantsSection(): ReactElement {
   const { control, getValues, setValue } = useFormContext<ProductValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'variants' });
   const optionNames = useWatch({ control, name: 'optionNames' });
-  const [requestedPage, setRequestedPage] = useState(1);
-  const pageCount = Math.ceil(fields.length / PAGE_SIZE);
-  const page = Math.min(requestedPage, pageCount);
+  const { page, pageCount, setPage } = useVariantPage(fields.length);
 
   function addVariant(): void {
     const { priceUsd, weightGrams } = getValues('variants').at(-1) ?? NEW_VARIANT_VALUES;
     append({ ...NEW_VARIANT_VALUES, priceUsd, weightGrams });
-    setRequestedPage(pageCount + 1);
+    setPage(pageCount + 1);
+  }
+
+  /** If the variant holds a size chart row, another variant of its size takes the row over. */
+  function removeVariant(index: number): void {
+    const removedRow = listSizeRows(getValues()).find(({ variantIndex }) => variantIndex === index);
+    const measurements = getValues(`variants.${index}.measurements`);
+    remove(index);
+    const row = listSizeRows(getValues()).find(({ size }) => size === removedRow?.size);
+    if (row !== undefined) {
+      setValue(`variants.${row.variantIndex}.measurements`, measurements, { shouldDirty: true });
+    }
   }
 
   return (
     <Section
       title="Variants and stock"
-      hint="Was is shown struck through when it is above the price. A blank weight counts as 500 g."
+      hint="Was is a higher, earlier price, shown struck through. A blank weight counts as 500 g."
     >
       <Stack
         direction="row"
@@ -96,7 +99,7 @@ export function VariantsSection(): ReactElement {
           paddingBottom: 2,
           borderBottom: 1,
           borderColor: 'divider',
-          '& .MuiTextField-root': { width: 160 },
+          '& > div': { width: 160 },
         }}
       >
         {optionNames.map((_, index) => (
@@ -115,15 +118,18 @@ export function VariantsSection(): ReactElement {
           Add option
         </Button>
       </Stack>
-      <Stack spacing={2} sx={{ overflowX: 'auto', paddingTop: 1 }}>
+      <Stack
+        spacing={2}
+        sx={{ overflowX: 'auto', paddingTop: 1, '& .MuiFormHelperText-root': { marginInline: 0.5 } }}
+      >
         {[...fields.entries()]
-          .slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)
+          .slice((page - 1) * VARIANT_PAGE_SIZE, page * VARIANT_PAGE_SIZE)
           .map(([index, { id, variantId }]) => (
             <VariantRow
               key={id}
               index={index}
               optionNames={optionNames}
-              onRemove={variantId === null && fields.length > 1 ? () => remove(index) : undefined}
+              onRemove={variantId === null && fields.length > 1 ? () => removeVariant(index) : undefined}
             />
           ))}
       </Stack>
@@ -132,7 +138,7 @@ export function VariantsSection(): ReactElement {
           Add variant
         </Button>
         {pageCount > 1 && (
-          <Pagination count={pageCount} page={page} onChange={(_event, value) => setRequestedPage(value)} />
+          <Pagination count={pageCount} page={page} onChange={(_event, value) => setPage(value)} />
         )}
       </Stack>
     </Section>

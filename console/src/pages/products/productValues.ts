@@ -1,19 +1,13 @@
-import type {
-  OperatorProduct,
-  ProductInput,
-  ProductUpdate,
-  SizeLabelRow,
-  VariantChange,
-  VariantInput,
-} from 'wislet-client/types';
-import { pickChangedFields } from '../../domain/changes';
+import type { OperatorProduct, VariantInput } from 'wislet-client/types';
 import { capitalizeText } from '../../domain/formats';
-import { buildSizeChart, listSizeRows } from './sizeRows';
+import { completeMeasurements } from './sizeRows';
 
-/** optionValues is parallel to the product's optionNames. */
-interface VariantValues extends Required<Omit<VariantInput, 'options'>> {
+export interface VariantValues extends Required<Omit<VariantInput, 'options'>> {
   variantId: string | null;
-  optionValues: string[];
+  /** Parallel to the product's optionNames. */
+  optionValues: (string | null)[];
+  /** The size under which its measurements are stored, or null if it has none. */
+  measuredSize: string | null;
 }
 
 export interface ProductValues extends Pick<
@@ -22,7 +16,6 @@ export interface ProductValues extends Pick<
 > {
   optionNames: string[];
   variants: VariantValues[];
-  sizeRows: SizeLabelRow[];
 }
 
 export const NEW_VARIANT_VALUES: VariantValues = {
@@ -34,6 +27,8 @@ export const NEW_VARIANT_VALUES: VariantValues = {
   weightGrams: null,
   sku: '',
   active: true,
+  measurements: completeMeasurements(),
+  measuredSize: null,
 };
 
 export const NEW_PRODUCT_VALUES: ProductValues = {
@@ -46,12 +41,12 @@ export const NEW_PRODUCT_VALUES: ProductValues = {
   active: true,
   optionNames: ['Size', 'Colour'],
   variants: [NEW_VARIANT_VALUES],
-  sizeRows: [],
 };
 
 export function convertToValues(product: OperatorProduct): ProductValues {
   const { storeId, categoryId, title, description, attributes, images, active } = product;
   const optionNames = [...new Set(product.variants.flatMap(({ options }) => Object.keys(options)))];
+  const chartRowsByVariantId = new Map(product.sizeChart?.map((row) => [row.variantId, row]));
   return {
     storeId,
     categoryId,
@@ -65,57 +60,8 @@ export function convertToValues(product: OperatorProduct): ProductValues {
       ...fields,
       variantId: id,
       optionValues: optionNames.map((name) => options[name] ?? ''),
+      measurements: completeMeasurements(chartRowsByVariantId.get(id)),
+      measuredSize: chartRowsByVariantId.has(id) ? (options.size ?? '') : null,
     })),
-    sizeRows: listSizeRows(product),
   };
-}
-
-function buildVariantInput(
-  { variantId, optionValues, ...fields }: VariantValues,
-  optionNames: string[],
-): VariantInput {
-  const options = optionNames.map((name, index) => [name.trim(), optionValues[index]?.trim() ?? ''] as const);
-  return {
-    ...fields,
-    options: Object.fromEntries(options.filter(([name, value]) => name !== '' && value !== '')),
-  };
-}
-
-export function buildProductInput({
-  optionNames,
-  variants,
-  sizeRows,
-  ...fields
-}: ProductValues): ProductInput {
-  return { ...fields, variants: variants.map((variant) => buildVariantInput(variant, optionNames)) };
-}
-
-/** Holds only what the operator changed, so a save never undoes an import or another operator's edit. */
-export function buildProductUpdate(product: OperatorProduct, values: ProductValues): ProductUpdate {
-  const { optionNames, variants, sizeRows, ...fields } = pickChangedFields(convertToValues(product), values);
-  return { ...fields, ...(sizeRows && { sizeChart: buildSizeChart(product.variants, sizeRows) }) };
-}
-
-/** Holds only what the operator changed. seenProduct has the stock that they last saw. */
-export function buildVariantChanges(
-  product: OperatorProduct,
-  values: ProductValues,
-  seenProduct: OperatorProduct,
-): VariantChange[] {
-  const initialValues = convertToValues(product);
-  return values.variants.flatMap((variant): VariantChange[] => {
-    const input = buildVariantInput(variant, values.optionNames);
-    const initialVariant = initialValues.variants.find(({ variantId }) => variantId === variant.variantId);
-    const seenVariant = seenProduct.variants.find(({ id }) => id === variant.variantId);
-    if (initialVariant === undefined || seenVariant === undefined) {
-      return [input];
-    }
-    const changedFields = pickChangedFields(
-      buildVariantInput(initialVariant, initialValues.optionNames),
-      input,
-    );
-    return Object.keys(changedFields).length === 0
-      ? []
-      : [{ ...changedFields, id: seenVariant.id, expectedStock: seenVariant.stock }];
-  });
 }

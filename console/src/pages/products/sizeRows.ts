@@ -1,42 +1,32 @@
-import type {
-  OperatorProduct,
-  OperatorVariant,
-  ProductUpdate,
-  SizeChartRow,
-  SizeLabelRow,
-} from 'wislet-client/types';
+import type { VariantMeasurements } from 'wislet-client/types';
+import type { ProductValues } from './productValues';
 
-function getSizeLabel(variant: OperatorVariant): string {
-  return variant.options.size ?? 'One size';
+/** A row of a product's size chart. It edits one variant's measurements, which the server gives to the whole size. */
+interface SizeRow {
+  size: string;
+  variantIndex: number;
 }
 
-export function createSizeRow(size: string, chartRow?: SizeChartRow): SizeLabelRow {
-  const { chestCm = null, waistCm = null, hipsCm = null, footCm = null } = chartRow ?? {};
-  return { size, chestCm, waistCm, hipsCm, footCm };
+export function completeMeasurements(measurements: VariantMeasurements = {}): Required<VariantMeasurements> {
+  const { chestCm = null, waistCm = null, hipsCm = null, footCm = null } = measurements;
+  return { chestCm, waistCm, hipsCm, footCm };
 }
 
-export function hasMeasurement({ size, ...measurements }: SizeLabelRow): boolean {
-  return Object.values(measurements).some((value) => value !== null);
+export function hasMeasurement(measurements: VariantMeasurements): boolean {
+  return Object.values(completeMeasurements(measurements)).some((value) => value !== null);
 }
 
-/** The API has a row per variant; the form has one per size, because the colours of a size share it. */
-export function listSizeRows({ variants, sizeChart }: OperatorProduct): SizeLabelRow[] {
-  const sizesByVariantId = new Map(variants.map((variant) => [variant.id, getSizeLabel(variant)]));
-  return [...new Set(sizesByVariantId.values())].map((size) =>
-    createSizeRow(
-      size,
-      sizeChart?.find(({ variantId }) => sizesByVariantId.get(variantId) === size),
-    ),
-  );
-}
-
-export function buildSizeChart(
-  variants: OperatorVariant[],
-  sizeRows: SizeLabelRow[],
-): ProductUpdate['sizeChart'] {
-  return sizeRows.flatMap(({ size, ...measurements }) =>
-    variants
-      .filter((variant) => getSizeLabel(variant) === size)
-      .map(({ id }) => ({ variantId: id, ...measurements })),
-  );
+/** Returns a row for each size as it is now typed. Like the server, it prefers a variant that kept its size. */
+export function listSizeRows({ optionNames, variants }: ProductValues): SizeRow[] {
+  const sizeIndex = optionNames.findIndex((name) => name.trim().toLowerCase() === 'size');
+  const rowsBySize = new Map<string, SizeRow & { rank: number }>();
+  for (const [variantIndex, { optionValues, measuredSize }] of variants.entries()) {
+    const size = optionValues[sizeIndex]?.trim() ?? '';
+    const sizeKey = size.toLowerCase();
+    const rank = Number(measuredSize !== null) + Number(measuredSize?.toLowerCase() === sizeKey);
+    if (rank > (rowsBySize.get(sizeKey)?.rank ?? -1)) {
+      rowsBySize.set(sizeKey, { size: size || 'One size', variantIndex, rank });
+    }
+  }
+  return [...rowsBySize.values()];
 }

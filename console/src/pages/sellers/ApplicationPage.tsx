@@ -1,12 +1,14 @@
 import { Avatar, Link } from '@mui/material';
 import type { ReactElement } from 'react';
+import { useGetOne } from 'react-admin';
 import { formatDate, formatDateTime } from 'wislet-client/time';
-import type { SellerApplication } from 'wislet-client/types';
+import type { OperatorShopper, SellerApplication } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { CategoryName } from '../../components/CategoryName';
 import { Columns } from '../../components/Columns';
 import { FactList } from '../../components/FactList';
 import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PhoneLink } from '../../components/PhoneLink';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -19,6 +21,8 @@ import { ReviewActions } from './ReviewActions';
 
 function ApplicationDetails({ application }: { application: SellerApplication }): ReactElement {
   const { logoUrl, socialLink, decidedAt, reapplyAt, storeId } = application;
+  const { data: applicant } = useGetOne<OperatorShopper>('shoppers', { id: application.userId });
+  const isApplicantDeleted = Boolean(applicant?.deletionRequestedAt);
 
   return (
     <Page
@@ -28,7 +32,7 @@ function ApplicationDetails({ application }: { application: SellerApplication })
       status={APPLICATION_STATUSES[application.status]}
       actions={
         <>
-          {decidedAt === null && <ReviewActions application={application} />}
+          {decidedAt === null && !isApplicantDeleted && <ReviewActions application={application} />}
           {storeId !== null && (
             <>
               <LinkButton
@@ -42,6 +46,9 @@ function ApplicationDetails({ application }: { application: SellerApplication })
         </>
       }
     >
+      {isApplicantDeleted && (
+        <Notice>This shopper's account was deleted, so the application is about to be erased.</Notice>
+      )}
       <Columns weights={[3, 2]}>
         <Section title="About the business">
           {logoUrl && (

@@ -1,13 +1,14 @@
-import { Box, Button, Stack } from '@mui/material';
+import { Box, Button } from '@mui/material';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
-import { updateDeliveryRate } from 'wislet-client/api';
+import { updateDeliveryRates } from 'wislet-client/api';
 import { DeliveryRateSchema } from 'wislet-client/schemas';
-import type { DeliveryRate } from 'wislet-client/types';
-import { useDeliveryRatesQuery } from '../../api/queries';
-import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import type { DeliveryRate, Governorate } from 'wislet-client/types';
+import { DELIVERY_RATES_QUERY_KEY, useDeliveryRatesQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
+import { RecordForm } from '../../components/forms/RecordForm';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -22,13 +23,21 @@ const CHARGE_RULES = {
   isRequired: true,
 };
 
-function CopyRateButton({ index }: { index: number }): ReactElement {
-  const { getValues, setValue } = useFormContext<{ rates: DeliveryRate[] }>();
+interface RateValues {
+  rates: Record<string, DeliveryRate>;
+}
+
+function keyByGovernorate(rates: DeliveryRate[]): RateValues['rates'] {
+  return Object.fromEntries(rates.map((rate) => [rate.governorate, rate]));
+}
+
+function CopyRateButton({ source }: { source: `rates.${Governorate}` }): ReactElement {
+  const { getValues, setValue } = useFormContext<RateValues>();
 
   function copyRate(): void {
-    const rate = getValues(`rates.${index}`);
-    const rates = getValues('rates').map(({ governorate }) => ({ ...rate, governorate }));
-    setValue('rates', rates, { shouldDirty: true });
+    const rate = getValues(source);
+    const rates = Object.values(getValues('rates')).map(({ governorate }) => ({ ...rate, governorate }));
+    setValue('rates', keyByGovernorate(rates), { shouldDirty: true });
   }
 
   return (
@@ -39,38 +48,39 @@ function CopyRateButton({ index }: { index: number }): ReactElement {
 }
 
 function DeliveryRatesForm({ storedRates }: { storedRates: DeliveryRate[] }): ReactElement {
-  async function saveRates({ rates }: { rates: DeliveryRate[] }): Promise<string> {
-    const changedRates = rates.filter(
-      (rate, index) => JSON.stringify(rate) !== JSON.stringify(storedRates[index]),
-    );
-    await Promise.all(
-      changedRates.map(({ governorate, ...body }) => updateDeliveryRate({ path: { governorate }, body })),
-    );
+  const queryClient = useQueryClient();
+
+  async function saveRates({ rates }: RateValues, base: RateValues): Promise<string> {
+    const body = { rates: Object.values(rates), base: { rates: Object.values(base.rates) } };
+    const { data } = await updateDeliveryRates({ body });
+    queryClient.setQueryData(DELIVERY_RATES_QUERY_KEY, data.items);
     return 'Delivery rates saved.';
   }
 
   return (
-    <ActionForm initialValues={{ rates: storedRates }} onSubmit={saveRates} warnWhenUnsavedChanges>
-      <Stack spacing={2} sx={{ maxWidth: 880 }}>
-        <Section title="Where we deliver" hint="Shoppers cannot order to a governorate that is switched off.">
-          {storedRates.map(({ governorate }, index) => (
-            <Box key={governorate} role="group" aria-label={GOVERNORATE_NAMES[governorate]}>
-              <Columns weights={[2, 2, 2, 1]}>
-                <BooleanInput
-                  source={`rates.${index}.available`}
-                  label={GOVERNORATE_NAMES[governorate]}
-                  helperText={false}
-                />
-                <DecimalInput source={`rates.${index}.baseUsd`} label="Base charge" {...CHARGE_RULES} />
-                <DecimalInput source={`rates.${index}.perKgUsd`} label="Per kg" {...CHARGE_RULES} />
-                <CopyRateButton index={index} />
-              </Columns>
-            </Box>
-          ))}
-        </Section>
-        <SubmitBar label="Save rates" />
-      </Stack>
-    </ActionForm>
+    <RecordForm
+      storedValues={{ rates: keyByGovernorate(storedRates) }}
+      onSubmit={saveRates}
+      submitLabel="Save rates"
+      maxWidth={880}
+    >
+      <Section title="Where we deliver" hint="Shoppers cannot order to a governorate that is switched off.">
+        {storedRates.map(({ governorate }) => (
+          <Box key={governorate} role="group" aria-label={GOVERNORATE_NAMES[governorate]}>
+            <Columns weights={[2, 2, 2, 1]}>
+              <BooleanInput
+                source={`rates.${governorate}.available`}
+                label={GOVERNORATE_NAMES[governorate]}
+                helperText={false}
+              />
+              <DecimalInput source={`rates.${governorate}.baseUsd`} label="Base charge" {...CHARGE_RULES} />
+              <DecimalInput source={`rates.${governorate}.perKgUsd`} label="Per kg" {...CHARGE_RULES} />
+              <CopyRateButton source={`rates.${governorate}`} />
+            </Columns>
+          </Box>
+        ))}
+      </Section>
+    </RecordForm>
   );
 }
 

@@ -1,87 +1,86 @@
-import { Stack } from '@mui/material';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { updateSettings } from 'wislet-client/api';
 import { SettingsSchema } from 'wislet-client/schemas';
 import type { Settings } from 'wislet-client/types';
-import { useSettingsQuery } from '../../api/queries';
-import { ActionForm, SubmitBar } from '../../components/ActionForm';
+import { SETTINGS_QUERY_KEY, useSettingsQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
+import { RecordForm } from '../../components/forms/RecordForm';
 import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { pickChangedFields } from '../../domain/changes';
 
 const FIELD_SCHEMAS = SettingsSchema.properties;
 
 function SettingsForm({ settings }: { settings: Settings }): ReactElement {
-  async function saveSettings(values: Settings): Promise<string> {
-    await updateSettings({ body: pickChangedFields(settings, values) });
+  const queryClient = useQueryClient();
+
+  async function saveSettings(values: Settings, base: Settings): Promise<string> {
+    const { data } = await updateSettings({ body: { ...values, base } });
+    queryClient.setQueryData(SETTINGS_QUERY_KEY, data);
     return 'Settings saved.';
   }
 
   return (
-    <ActionForm initialValues={settings} onSubmit={saveSettings} warnWhenUnsavedChanges>
-      <Stack spacing={2} sx={{ maxWidth: 880 }}>
-        <Section title="Cash and limits">
-          <Columns weights={[1, 1, 1]}>
-            <DecimalInput
-              source="lbpPerUsd"
-              label="Exchange rate"
-              unit="LBP per $1"
-              min={FIELD_SCHEMAS.lbpPerUsd.minimum}
-              max={FIELD_SCHEMAS.lbpPerUsd.maximum}
-              helperText="Cents are paid in pounds at this rate. Orders already placed keep theirs."
-            />
-            <DecimalInput
-              source="maxPlacedOrderCount"
-              label="Unconfirmed orders"
-              unit="per shopper"
-              min={FIELD_SCHEMAS.maxPlacedOrderCount.minimum}
-              max={FIELD_SCHEMAS.maxPlacedOrderCount.maximum}
-              isRequired
-              helperText="A shopper at this limit waits for your call before ordering again."
-            />
-            <DecimalInput
-              source="dailySmsCodeLimit"
-              label="Sign-in codes by SMS"
-              unit="per day"
-              max={FIELD_SCHEMAS.dailySmsCodeLimit.maximum}
-              isRequired
-              helperText="For all shoppers together. It caps the SMS bill."
-            />
-          </Columns>
-        </Section>
-        <Section title="Business details" hint="Printed on every invoice">
-          <Columns weights={[1, 1, 1]}>
-            <ContentInput
-              source="businessName"
-              label="Legal name"
-              maxLength={FIELD_SCHEMAS.businessName.maxLength}
-              isRequired
-            />
-            <ContentInput
-              source="businessPhone"
-              label="Phone"
-              maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
-            />
-            <ContentInput
-              source="businessRegistrationNumber"
-              label="Registration number"
-              maxLength={FIELD_SCHEMAS.businessRegistrationNumber.maxLength}
-            />
-          </Columns>
-          <ContentInput
-            source="businessAddress"
-            label="Address"
-            maxLength={FIELD_SCHEMAS.businessAddress.maxLength}
-            multiline
+    <RecordForm storedValues={settings} onSubmit={saveSettings} submitLabel="Save settings" maxWidth={880}>
+      <Section title="Cash and limits">
+        <Columns weights={[1, 1, 1]}>
+          <DecimalInput
+            source="lbpPerUsd"
+            label="Exchange rate"
+            unit="LBP per $1"
+            min={FIELD_SCHEMAS.lbpPerUsd.minimum}
+            max={FIELD_SCHEMAS.lbpPerUsd.maximum}
+            helperText="Cents are paid in pounds at this rate. Orders already placed keep theirs."
           />
-        </Section>
-        <SubmitBar label="Save settings" />
-      </Stack>
-    </ActionForm>
+          <DecimalInput
+            source="maxPlacedOrderCount"
+            label="Unconfirmed orders"
+            unit="per shopper"
+            min={FIELD_SCHEMAS.maxPlacedOrderCount.minimum}
+            max={FIELD_SCHEMAS.maxPlacedOrderCount.maximum}
+            isRequired
+            helperText="A shopper at this limit waits for your call before ordering again."
+          />
+          <DecimalInput
+            source="dailySmsCodeLimit"
+            label="Sign-in codes by SMS"
+            unit="per day"
+            max={FIELD_SCHEMAS.dailySmsCodeLimit.maximum}
+            isRequired
+            helperText="For all shoppers together. It caps the SMS bill."
+          />
+        </Columns>
+      </Section>
+      <Section title="Business details" hint="Printed on every invoice">
+        <Columns weights={[1, 1, 1]}>
+          <ContentInput
+            source="businessName"
+            label="Legal name"
+            maxLength={FIELD_SCHEMAS.businessName.maxLength}
+            isRequired
+          />
+          <ContentInput
+            source="businessPhone"
+            label="Phone"
+            maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
+          />
+          <ContentInput
+            source="businessRegistrationNumber"
+            label="Registration number"
+            maxLength={FIELD_SCHEMAS.businessRegistrationNumber.maxLength}
+          />
+        </Columns>
+        <ContentInput
+          source="businessAddress"
+          label="Address"
+          maxLength={FIELD_SCHEMAS.businessAddress.maxLength}
+          multiline
+        />
+      </Section>
+    </RecordForm>
   );
 }
 

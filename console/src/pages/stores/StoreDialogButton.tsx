@@ -5,25 +5,40 @@ import { StoreInputSchema } from 'wislet-client/schemas';
 import type { Store } from 'wislet-client/types';
 import { Columns } from '../../components/Columns';
 import { EditDialogButton } from '../../components/EditDialogButton';
+import { ConflictField } from '../../components/forms/ConflictField';
 import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { ImagesInput } from '../../components/inputs/ImagesInput';
-import { COUNTRY_CHOICES } from '../../domain/countries';
+import { COUNTRY_CHOICES, getCountryName } from '../../domain/countries';
 
 const FIELD_SCHEMAS = StoreInputSchema.properties;
 
-interface StoreValues extends Pick<Store, 'name' | 'isLocal' | 'minLeadTimeDays' | 'maxLeadTimeDays'> {
+type StoreFields = Omit<Store, 'id' | 'followerCount'>;
+
+interface StoreValues extends Omit<StoreFields, 'country'> {
   country: string | null;
-  images: string[];
 }
 
-const NEW_STORE = { name: '', country: null, isLocal: false, minLeadTimeDays: null, maxLeadTimeDays: null };
+const NEW_STORE: StoreValues = {
+  name: '',
+  logoUrl: null,
+  country: null,
+  isLocal: false,
+  minLeadTimeDays: null,
+  maxLeadTimeDays: null,
+};
+
+function buildStoreFields({ country, ...fields }: StoreValues): StoreFields {
+  return { ...fields, country: country ?? '' };
+}
 
 /** Edits store, or creates one if it is absent. */
 export function StoreDialogButton({ store }: { store?: Store }): ReactElement {
-  async function saveStore({ images, country, ...fields }: StoreValues): Promise<string> {
-    const body = { ...fields, country: country ?? '', logoUrl: images[0] ?? null };
-    await (store ? updateStore({ path: { id: store.id }, body }) : createStore({ body }));
+  async function saveStore(values: StoreValues, baseValues: StoreValues): Promise<string> {
+    const body = buildStoreFields(values);
+    await (store
+      ? updateStore({ path: { id: store.id }, body: { ...body, base: buildStoreFields(baseValues) } })
+      : createStore({ body }));
     return 'Store saved.';
   }
 
@@ -31,18 +46,20 @@ export function StoreDialogButton({ store }: { store?: Store }): ReactElement {
     <EditDialogButton<StoreValues>
       noun="store"
       isNew={!store}
-      initialValues={{ ...NEW_STORE, ...store, images: store?.logoUrl ? [store.logoUrl] : [] }}
+      initialValues={store ?? NEW_STORE}
       onSubmit={saveStore}
     >
       <Columns>
         <ContentInput source="name" label="Name" maxLength={FIELD_SCHEMAS.name.maxLength} isRequired />
-        <AutocompleteInput
-          source="country"
-          label="Country"
-          choices={COUNTRY_CHOICES}
-          helperText={false}
-          autoHighlight
-        />
+        <ConflictField source="country" renderValue={getCountryName}>
+          <AutocompleteInput
+            source="country"
+            label="Country"
+            choices={COUNTRY_CHOICES}
+            helperText={false}
+            autoHighlight
+          />
+        </ConflictField>
         <DecimalInput
           source="minLeadTimeDays"
           label="Shortest lead time"
