@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Link } from 'react-admin';
+import { DateInput, Link, SelectInput } from 'react-admin';
 import { formatDateTime } from 'wislet-client/time';
 import type { AuditEntry } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
+import { SearchFilter } from '../../components/lists/SearchFilter';
 import { Page } from '../../components/Page';
+import { AuditChanges } from './AuditChanges';
 import { describeAuditDetails } from './auditDetails';
 
 /** The resources that have a page per record. The console and the API use the same names. */
@@ -18,6 +20,37 @@ const NOUNS_BY_RESOURCE: Partial<Record<string, string>> = {
   'seller-applications': 'application',
 };
 
+/** Each id is the API's path segment after /operator/. */
+const RESOURCE_CHOICES = [
+  { id: 'orders', name: 'Orders' },
+  { id: 'products', name: 'Products' },
+  { id: 'catalog-imports', name: 'Imports' },
+  { id: 'stores', name: 'Stores' },
+  { id: 'categories', name: 'Categories' },
+  { id: 'shoppers', name: 'Shoppers' },
+  { id: 'tickets', name: 'Tickets' },
+  { id: 'seller-applications', name: 'Seller applications' },
+  { id: 'posts', name: 'Posts' },
+  { id: 'broadcasts', name: 'Offers and updates' },
+  { id: 'delivery-rates', name: 'Delivery rates' },
+  { id: 'settings', name: 'Settings' },
+];
+
+const FILTER_INPUTS = (
+  <>
+    <SearchFilter label="Record, action or operator" />
+    <SelectInput
+      source="resource"
+      label="Area"
+      choices={RESOURCE_CHOICES}
+      emptyText="All"
+      helperText={false}
+    />
+    <DateInput source="fromDate" label="From" helperText={false} />
+    <DateInput source="toDate" label="To" helperText={false} />
+  </>
+);
+
 function renderRecordLink({ path }: AuditEntry): ReactNode {
   const [, resource = '', id = ''] = /^\/operator\/([a-z-]+)\/(\d+)/.exec(path) ?? [];
   const noun = NOUNS_BY_RESOURCE[resource];
@@ -29,7 +62,12 @@ const COLUMNS: Column<AuditEntry>[] = [
   { label: 'Operator', render: ({ operatorEmail }) => operatorEmail ?? 'Deleted account' },
   {
     label: 'Action',
-    render: (entry) => <ItemLabel title={entry.summary} details={describeAuditDetails(entry)} />,
+    render: (entry) => (
+      <>
+        <ItemLabel title={entry.summary} details={describeAuditDetails(entry)} />
+        <AuditChanges changes={entry.changes} />
+      </>
+    ),
   },
   { label: '', align: 'right', render: renderRecordLink },
 ];
@@ -37,7 +75,7 @@ const COLUMNS: Column<AuditEntry>[] = [
 export function AuditLogPage(): ReactElement {
   return (
     <Page title="Audit log" subtitle="Every change that an operator made">
-      <ResourceList emptyMessage="No operator has changed anything yet.">
+      <ResourceList filterInputs={FILTER_INPUTS} emptyMessage="No operator has changed anything yet.">
         <RecordTable columns={COLUMNS} />
       </ResourceList>
     </Page>

@@ -1,7 +1,7 @@
 import { formatUsd } from 'wislet-client/money';
 import { formatNumber } from 'wislet-client/numbers';
 import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from 'wislet-client/types';
-import { formatCount } from '../../domain/formats';
+import { formatCount, truncateText } from '../../domain/formats';
 import { GOVERNORATE_CHOICES } from '../../domain/governorates';
 import { ORDER_STATUSES } from '../../domain/statuses';
 
@@ -60,6 +60,9 @@ const FORMATTERS: { [Name in keyof AuditDetails]: (value: AuditDetails[Name]) =>
   businessRegistrationNumber: () => 'Registration number',
 };
 
+/** The details that say which records were requested. An entry's subject says which were written. */
+const SUBJECT_DETAILS: (keyof AuditDetails)[] = ['name', 'title', 'orderIds', 'productIds'];
+
 function formatDetail<Name extends keyof AuditDetails>(
   name: Name,
   value: AuditDetails[Name] | undefined,
@@ -67,10 +70,15 @@ function formatDetail<Name extends keyof AuditDetails>(
   return value === undefined ? '' : FORMATTERS[name](value);
 }
 
-/** Returns a phrase for each recorded field, and '' for each absent one. */
+/** Returns the subject and, unless the entry lists its changes, a phrase for each recorded field of the request. */
 export function describeAuditDetails(entry: AuditEntry): string[] {
-  const details: Partial<AuditDetails> = entry.details;
+  const details: Partial<AuditDetails> = entry.changes.length > 0 ? {} : entry.details;
   const governorate = GOVERNORATE_CHOICES.find(({ id }) => entry.path === `/operator/delivery-rates/${id}`);
-  const names = Object.keys(FORMATTERS) as (keyof AuditDetails)[];
-  return [governorate?.name ?? '', ...names.map((name) => formatDetail(name, details[name]))];
+  const names = (Object.keys(FORMATTERS) as (keyof AuditDetails)[]).filter(
+    (name) => entry.subject === '' || !SUBJECT_DETAILS.includes(name),
+  );
+  return [
+    governorate?.name ?? truncateText(entry.subject),
+    ...names.map((name) => formatDetail(name, details[name])),
+  ];
 }
