@@ -1,5 +1,6 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { TEST_OPERATOR } from '../../server/dev/test-logins.js';
+import { type ConsoleScenario, consoleStateScenarios } from './console-states.js';
 
 const RENDER_DELAY_MS = 1500;
 
@@ -10,6 +11,7 @@ const PATHS_BY_NAME = {
   'console-purchase-list': 'purchase-list',
   'console-products': 'products',
   'console-product': 'products/90',
+  'console-new-product': 'products/create',
   'console-import': 'catalog-imports/create',
   'console-stores': 'stores',
   'console-categories': 'categories',
@@ -27,25 +29,38 @@ const PATHS_BY_NAME = {
   'console-audit-log': 'audit-entries',
 };
 
-export function listConsolePages(namePattern: RegExp): [name: string, path: string][] {
-  return Object.entries(PATHS_BY_NAME).filter(([name]) => namePattern.test(name));
+export function listConsolePages(namePattern: RegExp): [name: string, scenario: ConsoleScenario][] {
+  const pages = Object.entries(PATHS_BY_NAME).map(([name, path]): [string, ConsoleScenario] => [
+    name,
+    { path },
+  ]);
+  return [...pages, ...Object.entries(consoleStateScenarios)].filter(([name]) => namePattern.test(name));
 }
 
 export async function captureConsolePages(
   browser: Browser,
   apiUrl: string,
-  pages: [name: string, path: string][],
+  scenarios: [name: string, scenario: ConsoleScenario][],
   outputDirectory: string,
 ): Promise<void> {
-  const page = await browser.newPage({ viewport: { width: 1360, height: 860 } });
-  await page.goto(`${apiUrl}/console/`);
-  await page.getByLabel(/^Email/).fill(TEST_OPERATOR.email);
-  await page.getByLabel(/^Password/).fill(TEST_OPERATOR.password);
-  await page.keyboard.press('Enter');
-  await page.getByRole('menuitem').first().waitFor();
-  for (const [name, path] of pages) {
+  const context = await browser.newContext({ viewport: { width: 1360, height: 860 } });
+
+  async function openPage(path: string): Promise<Page> {
+    const page = await context.newPage();
     await page.goto(`${apiUrl}/console/#/${path}`);
+    return page;
+  }
+
+  const signInPage = await openPage('');
+  await signInPage.getByLabel(/^Email/).fill(TEST_OPERATOR.email);
+  await signInPage.getByLabel(/^Password/).fill(TEST_OPERATOR.password);
+  await signInPage.keyboard.press('Enter');
+  await signInPage.getByRole('menuitem').first().waitFor();
+  for (const [name, { path, enterState }] of scenarios) {
+    const page = await openPage(path);
+    await enterState?.(page, () => openPage(path));
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+    await Promise.all(context.pages().map((openedPage) => openedPage.close()));
   }
 }
