@@ -11,7 +11,9 @@ it("shows a variant's old and new price", async () => {
 
   const page = await openConsole(getListPath('audit-entries', { q: size }));
 
-  await waitForText(page, `${size} · Price: $10.00 → $12.50`);
+  expect(await page.getByRole('row', { name: 'Edit a product' }).textContent()).toContain(
+    `${size} · Price: $10.00 → $12.50`,
+  );
 });
 
 it('filters by order number', async () => {

@@ -76,10 +76,10 @@ describe('two operators who edit one product', () => {
   });
 
   it('overwrite nothing by saving again without a choice', async () => {
-    const { page, product } = await createPriceConflict();
+    const { page } = await createPriceConflict();
 
     const [response] = await Promise.all([
-      page.waitForResponse(`**/operator/products/${product.id}`),
+      page.waitForResponse((response) => response.request().method() === 'PATCH'),
       clickButton(page, 'Save product'),
     ]);
 

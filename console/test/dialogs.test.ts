@@ -125,12 +125,12 @@ it('asks for a failure reason that is only spaces', async () => {
 
 it('sets the category of only the product that was ticked since the last change', async () => {
   const shirt = await createProduct();
-  await createProduct({ storeId: shirt.storeId, title: { en: 'Olive soap' } });
+  await createProduct({ storeId: shirt.storeId, title: { en: 'Face serum' } });
   const page = await openConsole(getListPath('products', { storeId: shirt.storeId }));
 
   for (const [title, parentName, name] of [
     ['Linen shirt', 'Home', 'Kitchen'],
-    ['Olive soap', 'Beauty', 'Skincare'],
+    ['Face serum', 'Beauty', 'Skincare'],
   ]) {
     const row = page.getByRole('row', { name: title });
     await row.getByRole('checkbox').click();

@@ -3,6 +3,7 @@ import { use, useEffect, useState, type ReactElement, type ReactNode } from 'rea
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { ActionForm, type ActionFormProps } from '../ActionForm';
 import { Notice } from '../Notice';
+import { ConflictsContext } from './conflicts';
 import { PendingUploadsContext } from './pendingUploads';
 import { SubmitBar } from './SubmitBar';
 
@@ -16,17 +17,22 @@ interface RecordFormProps<Values> extends Pick<
   maxWidth?: number;
 }
 
-/** Reloads an outdated form that has no edits, and asks before it discards any. */
+/** Reloads an outdated form that was never edited, and asks before it reloads any other. */
 function ReloadPrompt({ isOutdated, onReload }: { isOutdated: boolean; onReload: () => void }): ReactNode {
   // react-hook-form updates isDirty only while it has a subscriber, so this component is always mounted.
   const { isDirty, isSubmitting } = useFormState();
   const pendingUploads = use(PendingUploadsContext);
+  const hasConflicts = Boolean(use(ConflictsContext)?.conflicts.length);
+  const [wasEdited, setWasEdited] = useState(false);
+  if (isDirty && !wasEdited) {
+    setWasEdited(true);
+  }
 
   useEffect(() => {
-    if (isOutdated && !isDirty && pendingUploads.size === 0) {
+    if (isOutdated && !wasEdited && pendingUploads.size === 0) {
       onReload();
     }
-  }, [isOutdated, isDirty, pendingUploads, onReload]);
+  }, [isOutdated, wasEdited, pendingUploads, onReload]);
 
   const discardButton = (
     <Button size="small" color="warning" onClick={onReload}>
@@ -35,7 +41,8 @@ function ReloadPrompt({ isOutdated, onReload }: { isOutdated: boolean; onReload:
   );
   return (
     isOutdated &&
-    isDirty &&
+    wasEdited &&
+    !hasConflicts &&
     !isSubmitting && (
       <Notice action={discardButton}>
         There is a newer version. Save to add your edits to it, or discard them to load it.
