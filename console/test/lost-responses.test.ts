@@ -88,3 +88,18 @@ it('shows the saved values when the reload after a save fails', async () => {
 
   expect(await page.getByLabel('Price ($)').inputValue()).toBe('12.00');
 });
+
+it('saves a price that is typed back after the response to its change was lost', async () => {
+  const product = await createProduct();
+  const page = await openProduct(product.id);
+  await page.getByLabel('Price ($)').fill('12');
+  await page.getByLabel('SKU').fill('A1');
+  await loseNextResponse(page, `**/operator/products/${product.id}`);
+  await clickButton(page, 'Save product');
+  await waitForText(page, UNKNOWN_OUTCOME_MESSAGE);
+
+  await page.getByLabel('Price ($)').fill('10');
+  await saveProduct(page);
+
+  expect((await getProduct(product.id)).variants).toMatchObject([{ priceUsd: 10, sku: 'A1' }]);
+});

@@ -40,6 +40,10 @@ export class RequestError extends Error {
   get isStaleData(): boolean {
     return STALE_DATA_CODES.includes(this.code);
   }
+
+  get isOutcomeUnknown(): boolean {
+    return this.message === UNKNOWN_OUTCOME_MESSAGE;
+  }
 }
 
 /** An operator's write that got no response, or only a proxy's error page, may have been committed. */

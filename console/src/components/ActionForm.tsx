@@ -4,6 +4,7 @@ import { Form, RecordContextProvider, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import type { RequestError } from '../api/RequestError';
 import { useActionRunner, type Action } from '../api/useActionRunner';
+import { rebaseUndoneChanges } from '../domain/changes';
 import { ConflictsContext, useFormConflicts } from './forms/conflicts';
 import { FormBody } from './forms/FormBody';
 import { PendingUploadsContext } from './forms/pendingUploads';
@@ -27,9 +28,18 @@ export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Va
   const runAction = useActionRunner();
   const formConflicts = useFormConflicts(initialValues);
   const [pendingUploads] = useState(new Set<Promise<boolean>>());
+  // The values of each submit that got no response, and so may be stored.
+  const [unconfirmedSubmits, setUnconfirmedSubmits] = useState<FieldValues[]>([]);
 
   async function submitValues(values: FieldValues): Promise<object | undefined> {
-    const error = await runAction(() => onSubmit(values as Values, formConflicts.getBaseValues()));
+    const baseValues = unconfirmedSubmits.reduce<unknown>(
+      (base, sentValues) => rebaseUndoneChanges(base, sentValues, values),
+      formConflicts.getBaseValues(),
+    );
+    const error = await runAction(() => onSubmit(values as Values, baseValues as Values));
+    if (error?.isOutcomeUnknown) {
+      setUnconfirmedSubmits([...unconfirmedSubmits, values]);
+    }
     formConflicts.setConflicts(error?.conflicts ?? []);
     onSettled?.(error, values as Values);
     return error && { ...error.fieldErrors, root: { serverError: error.message } };
