@@ -16,3 +16,9 @@ export function isClientError(error: unknown): boolean {
   const problem = findProblem(error);
   return problem !== undefined && problem.status < 500;
 }
+
+/** Returns the seconds to wait after code_requested_too_soon, and 0 for any other error. */
+export function getResendDelaySeconds(error: unknown): number {
+  const problem = findProblem(error);
+  return problem?.code === 'code_requested_too_soon' ? (problem.retryAfterSeconds ?? 0) : 0;
+}

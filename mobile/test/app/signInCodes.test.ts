@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { getInboxUpdate } from 'wislet-client/api';
 import { MINUTE_MS } from 'wislet-client/time';
 import { configureApiClient } from '../../src/api/configureApiClient';
@@ -16,6 +17,7 @@ import {
 import { advanceClock } from '../support/clock';
 import { createFakeDevice } from '../support/device';
 import { pressAndLoseResponse } from '../support/lostResponse';
+import { interceptRequests } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
 
 async function fillPhoneForm() {
@@ -139,6 +141,18 @@ describe('a code requested within a minute of another', () => {
 
     expect(await screen.findByText(/^Wait \d+ seconds/)).toBeOnTheScreen();
   });
+});
+
+it('does not count a daily limit down in seconds', async () => {
+  const data = { status: 429, code: 'code_limit_reached', retryAfterSeconds: 80_000 };
+  interceptRequests('POST /auth/phone/request', () =>
+    Promise.reject(Object.assign(new AxiosError(), { response: { status: 429, data } })),
+  );
+  await fillPhoneForm();
+
+  await pressButtons('Send me a code', 'I already have a code');
+
+  expect(await screen.findByText('Send a new code')).toBeOnTheScreen();
 });
 
 it.each([

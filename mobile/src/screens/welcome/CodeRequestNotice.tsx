@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findProblem, hasErrorCode } from '../../api/problem';
+import { getResendDelaySeconds } from '../../api/problem';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/layout';
 import { ErrorNotice } from '../../components/ui/Notice';
@@ -20,8 +20,8 @@ interface CodeRequestNoticeProps {
 /** Says why a code request failed. An earlier code, or one whose response was lost, can still be valid. */
 export function CodeRequestNotice({ error, onEnterCode }: CodeRequestNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const isTooSoon = hasErrorCode(error, 'code_requested_too_soon');
-  const delaySeconds = findProblem(error)?.retryAfterSeconds ?? 0;
+  const delaySeconds = getResendDelaySeconds(error);
+  const isTooSoon = delaySeconds > 0;
   const remainingSeconds = useCountdown(delaySeconds);
   useAnnouncement(isTooSoon ? t('signIn.codeWait', { count: delaySeconds }) : undefined);
 

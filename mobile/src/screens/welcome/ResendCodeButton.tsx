@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findProblem } from '../../api/problem';
+import { getResendDelaySeconds } from '../../api/problem';
 import { Button } from '../../components/ui/Button';
 import type { Mutation } from '../../queries/core/useOptimisticMutation';
 import { CodeRequestNotice } from './CodeRequestNotice';
@@ -19,7 +19,7 @@ function getDelaySeconds(mutation: Mutation<string>, earlierCode: EarlierCode | 
   if (mutation.isIdle) {
     return earlierCode?.resendDelaySeconds ?? RESEND_DELAY_SECONDS;
   }
-  return mutation.isSuccess ? RESEND_DELAY_SECONDS : (findProblem(mutation.error)?.retryAfterSeconds ?? 0);
+  return mutation.isSuccess ? RESEND_DELAY_SECONDS : getResendDelaySeconds(mutation.error);
 }
 
 function CountdownButton({ mutation, earlierCode, onPress }: ResendCodeButtonProps): ReactElement {
