@@ -138,3 +138,22 @@ it('refuses a 1,001st item', async () => {
 
   expect(body.code).toBe('wishlist_limit_reached');
 });
+
+it.each(['Saved', 'المحفوظات'])(
+  "refuses the default collection's name %s for a new collection",
+  async (name) => {
+    const { body } = await createShopper(await createTestServer())
+      .post('/wishlist/collections')
+      .send({ name });
+
+    expect(body).toMatchObject({ status: 409, code: 'name_taken' });
+  },
+);
+
+it("refuses a rename to the default collection's Arabic name", async () => {
+  const { shopper, summer } = await saveProductToSummer();
+
+  const { body } = await shopper.patch(`/wishlist/collections/${summer.id}`).send({ name: 'المحفوظات' });
+
+  expect(body).toMatchObject({ status: 409, code: 'name_taken' });
+});

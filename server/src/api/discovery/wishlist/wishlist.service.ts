@@ -33,6 +33,8 @@ import type {
 } from './wishlist.schema.js';
 
 const DEFAULT_COLLECTION_NAME = 'Saved';
+// The name that the app shows for the default collection in Arabic.
+const DEFAULT_COLLECTION_ARABIC_NAME = 'المحفوظات';
 const MAX_COLLECTION_COUNT = 50;
 const MAX_ITEM_COUNT = 1000;
 
@@ -49,7 +51,10 @@ export function getCollection(database: Database, userId: string, collectionId: 
 }
 
 function assertNameAvailable(database: Database, userId: string, name: string, collectionId?: string): void {
-  const existingId = findCollectionIdByName(database, userId, name);
+  const existingId =
+    name === DEFAULT_COLLECTION_ARABIC_NAME
+      ? findDefaultCollectionId(database, userId)
+      : findCollectionIdByName(database, userId, name);
   if (existingId !== undefined && existingId !== collectionId) {
     throw new ApiError('name_taken', `collection ${existingId} already has this name`);
   }
