@@ -35,6 +35,7 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   createAddress: { body: TEST_ADDRESS },
   deleteAddress: {},
   placeOrder: { body: { addressId: '1', expectedTotalUsd: 13 } },
+  resolveOrderAttempt: {},
   cancelOrder: {},
   createWishlistCollection: { body: { name: 'Winter' } },
   deleteWishlistCollection: { path: { id: shop.collectionId } },

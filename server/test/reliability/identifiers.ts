@@ -74,6 +74,8 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
 };
 
 export const UNOWNED_IDENTIFIERS = [
+  // Each shopper has their own keys, which order-attempts.test.ts covers.
+  'resolveOrderAttempt header.idempotency-key',
   // The catalogue is the same for everyone.
   'listProducts query.categoryId',
   'listProducts query.storeId',

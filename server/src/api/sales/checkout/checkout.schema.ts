@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { settingsSchema } from '#api/accounts/settings/settings.schema.js';
 import { createUsdSchema, idempotencyKeySchema, idSchema } from '#http/schemas.js';
+import { orderSchema } from '../orders/orders.schema.js';
 
 const MAX_TOTAL_USD = 2_000_000_000;
 
@@ -8,4 +10,15 @@ export const orderHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySc
 export const orderRequestSchema = z.object({
   addressId: idSchema,
   expectedTotalUsd: createUsdSchema(0, MAX_TOTAL_USD),
+  expectedLbpPerUsd: settingsSchema.shape.lbpPerUsd
+    .optional()
+    .describe(
+      'The rate that the shopper saw. The order is refused if the current rate gives another cash amount.',
+    ),
 });
+
+export const orderOutcomeSchema = z
+  .object({
+    order: orderSchema.nullable().describe('null if the key has placed no order, and now never will.'),
+  })
+  .meta({ id: 'OrderOutcome' });

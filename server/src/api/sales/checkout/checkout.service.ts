@@ -3,7 +3,7 @@ import { recordPopularitySignal } from '#api/discovery/feed/popularity.service.j
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
-import { convertCentsToUsd } from '#money.js';
+import { calculateCashAmount, convertCentsToUsd } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import { getAddress } from '../addresses/addresses.service.js';
 import { type Cart, findLineIssue } from '../cart/cart.js';
@@ -20,13 +20,14 @@ import type { Order } from '../orders/order.js';
 import { findIdempotentRequest, insertOrder } from '../orders/orders.repository.js';
 import { getOrder } from '../orders/orders.service.js';
 import { calculateOrderTotals } from '../totals/order-totals.js';
+import { assertKeyIsNotVoided, type OrderAttempt } from './order-attempts.service.js';
 
-interface Checkout {
-  userId: string;
-  idempotencyKey: string;
+interface Checkout extends OrderAttempt {
   addressId: string;
   /** The total that the shopper saw. */
   expectedTotalCents: number;
+  /** The rate of the cash amount that the shopper saw. undefined skips the check. */
+  expectedLbpPerUsd?: number | null;
 }
 
 function getRequestFingerprint({ addressId, expectedTotalCents }: Checkout): string {
@@ -69,6 +70,25 @@ function assertExpectedTotal(totalCents: number, expectedTotalCents: number): vo
   }
 }
 
+/** A new rate that leaves the cash amount unchanged is accepted. */
+function assertExpectedCash(
+  { expectedTotalCents, expectedLbpPerUsd }: Checkout,
+  lbpPerUsd: number | null,
+): void {
+  if (expectedLbpPerUsd === undefined) {
+    return;
+  }
+  const cash = calculateCashAmount(expectedTotalCents, lbpPerUsd);
+  const expectedCash = calculateCashAmount(expectedTotalCents, expectedLbpPerUsd);
+  if (cash.usd !== expectedCash.usd || cash.lbp !== expectedCash.lbp) {
+    throw new ApiError(
+      'exchange_rate_changed',
+      `expectedLbpPerUsd is ${expectedLbpPerUsd}, the rate is ${lbpPerUsd}`,
+      { lines: [] },
+    );
+  }
+}
+
 function assertBelowOrderLimit(database: Database, userId: string, maxPlacedOrderCount: number): void {
   if (countPlacedOrders(database, userId) >= maxPlacedOrderCount) {
     throw new ApiError(
@@ -88,6 +108,7 @@ function createOrder(context: StorageContext, checkout: Checkout): Order {
   const deliveryPricing = getAvailableRate(database, address.governorate);
   const totals = calculateOrderTotals(cart.lines, deliveryPricing);
   assertExpectedTotal(totals.totalCents, checkout.expectedTotalCents);
+  assertExpectedCash(checkout, settings.lbpPerUsd);
   assertBelowOrderLimit(database, userId, settings.maxPlacedOrderCount);
 
   const createdAt = getTimestamp(clock);
@@ -121,6 +142,7 @@ export function placeOrder(context: StorageContext, checkout: Checkout): Order {
   return database.runTransaction(() => {
     const earlierRequest = findIdempotentRequest(database, checkout.userId, checkout.idempotencyKey);
     if (earlierRequest === undefined) {
+      assertKeyIsNotVoided(context, checkout);
       return createOrder(context, checkout);
     }
     if (earlierRequest.requestFingerprint !== getRequestFingerprint(checkout)) {
