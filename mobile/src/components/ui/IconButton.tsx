@@ -23,6 +23,7 @@ export interface IconButtonProps {
   iconColor?: ColorName;
   shape?: keyof typeof SHAPES;
   badgeCount?: number;
+  actionId?: string;
   disabled?: boolean;
   requiresConnection?: boolean;
 }

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row, Spacer } from './layout';
 
+export const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+
 export function HeaderBar({ children }: PropsWithChildren): ReactElement {
   return (
     <Row gap="sm" style={styles.bar}>
@@ -37,6 +39,7 @@ export function ScreenHeader({ title, children }: PropsWithChildren<{ title?: st
       <IconButton
         icon="arrow-left"
         tone="surface"
+        actionId="back"
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
@@ -54,7 +57,7 @@ export function ScreenHeader({ title, children }: PropsWithChildren<{ title?: st
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
     pointerEvents: 'box-none',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useIsOnline } from '../../queries/core/connectivity';
+import { detectStrayTap } from './doubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Required, so that no control lacks an accessible name. */
@@ -15,6 +16,8 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   role?: Role;
   /** Disables the control while offline. Set it on every control that writes. */
   requiresConnection?: boolean;
+  /** Controls with the same actionId accept each other's repeated taps, as the Back buttons of a stack do. */
+  actionId?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,10 +26,13 @@ export function Touchable({
   label,
   role = 'button',
   requiresConnection,
+  actionId,
   disabled,
+  onPress,
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const instanceId = useId();
   const isOnline = useIsOnline();
   const isDisabled = disabled === true || (requiresConnection === true && !isOnline);
 
@@ -36,6 +42,11 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      onPress={(event) => {
+        if (!detectStrayTap(actionId ?? instanceId, event)) {
+          onPress?.(event);
+        }
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />
   );
