@@ -7,6 +7,7 @@ import { colors, spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { QueryFallback } from './QueryBoundary';
 import { CardListSkeleton } from './Skeleton';
+import { useEndReachedHandler } from './useEndReachedHandler';
 import { useRefreshControl } from './useRefreshControl';
 
 export interface PagedListProps<Item> {
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const listRef = useRef<FlatList<Item>>(null);
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), onRefresh?.()]);
   const refreshControl = useRefreshControl(refetch);
+  const handleEndReached = useEndReachedHandler(query);
   useScrollToTop(listRef);
 
   return (
@@ -69,7 +71,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         )
       }
       ListFooterComponent={<ListFooter query={query} />}
-      onEndReached={query.hasNextPage && query.error === null ? query.loadNextPage : undefined}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       initialNumToRender={initialRowCount}
       windowSize={3}

@@ -5,6 +5,7 @@ import type { GetPublicImageData } from 'wislet-client/types';
 import { useServices } from '../../context/ServicesContext';
 import { colors } from '../../theme/tokens';
 import { Icon } from './Icon';
+import { useImageRetry } from './useImageRetry';
 
 const PRIVATE_URL_PREFIX = '/media/private/';
 
@@ -28,6 +29,7 @@ export function RemoteImage({
   style,
 }: RemoteImageProps): ReactElement {
   const { apiUrl, sessionStore } = useServices();
+  const { retryCount, handleError } = useImageRetry();
   const isPrivate = url?.startsWith(PRIVATE_URL_PREFIX);
   const headers = isPrivate
     ? { Authorization: `Bearer ${sessionStore.getTokens()?.accessToken ?? ''}` }
@@ -39,12 +41,14 @@ export function RemoteImage({
         <Icon name="package-variant-closed" size={size === 'small' ? 24 : 48} color="borderStrong" />
       ) : (
         <Image
+          key={retryCount}
           source={{ uri: `${apiUrl}${url}?size=${size}`, headers }}
           placeholder={previewSize && { uri: `${apiUrl}${url}?size=${previewSize}` }}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           cachePolicy={isPrivate ? 'none' : 'memory-disk'}
           transition={120}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       )}
