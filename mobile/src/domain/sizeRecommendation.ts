@@ -3,11 +3,11 @@ import type { Product, SizeChartRow, VariantOptions } from 'wislet-client/types'
 import { isSelectionInStock } from './variants';
 
 const MEASUREMENT_NAMES = ['chestCm', 'waistCm', 'hipsCm', 'footCm'] as const;
-const MIN_SHARED_MEASUREMENT_COUNT = 2;
 const MAX_MEDIUM_CONFIDENCE_SCORE_CM = 5;
 // Removes floating-point noise, so that a score of exactly 2 or 5 stays on its side of the threshold.
 const SCORE_DECIMAL_COUNT = 6;
 
+export const MIN_SHARED_MEASUREMENT_COUNT = 2;
 export const MAX_HIGH_CONFIDENCE_SCORE_CM = 2;
 
 export type MeasurementName = (typeof MEASUREMENT_NAMES)[number];
@@ -19,7 +19,9 @@ export interface ChartSize {
   /** The options that select this size, in any colour. */
   options: VariantOptions;
   measurements: SizeChartRow;
+  /** In the chosen colour, if there is one. */
   isInStock: boolean;
+  isInStockInAnyColour: boolean;
 }
 
 export interface MeasurementDifference {
@@ -38,10 +40,10 @@ export interface SizeRecommendation {
 }
 
 /** Colours of one size are one size. */
-export function listChartSizes({
-  variants,
-  sizeChart,
-}: Pick<Product, 'variants' | 'sizeChart'>): ChartSize[] {
+export function listChartSizes(
+  { variants, sizeChart }: Pick<Product, 'variants' | 'sizeChart'>,
+  chosenColour?: string,
+): ChartSize[] {
   const rowsByVariantId = new Map(sizeChart?.map((row) => [row.variantId, row]));
   const sizesByLabel = new Map<string, ChartSize>();
   for (const variant of variants) {
@@ -54,7 +56,11 @@ export function listChartSizes({
         label,
         options,
         measurements,
-        isInStock: isSelectionInStock(variants, options),
+        isInStock: isSelectionInStock(
+          variants,
+          chosenColour === undefined ? options : { ...options, colour: chosenColour },
+        ),
+        isInStockInAnyColour: isSelectionInStock(variants, options),
       });
     }
   }
@@ -92,13 +98,27 @@ function getMeanDifferenceCm({ differences }: SizeRecommendation): number {
   return getMean(differences.map(({ differenceCm }) => differenceCm));
 }
 
-/** The lowest score wins, and a tie goes to the larger size. Returns undefined for "Not enough data". */
-export function recommendSize(body: BodyMeasurements, sizes: ChartSize[]): SizeRecommendation | undefined {
+/** The lowest score wins, and a tie goes to the larger size. */
+function findBestFit(
+  body: BodyMeasurements,
+  sizes: ChartSize[],
+  minSharedCount: number,
+): SizeRecommendation | undefined {
   return sizes
     .map((size) => scoreSize(body, size))
-    .filter(({ differences }) => differences.length >= MIN_SHARED_MEASUREMENT_COUNT)
+    .filter(({ differences }) => differences.length >= minSharedCount)
     .sort(
       (first, second) =>
         first.scoreCm - second.scoreCm || getMeanDifferenceCm(second) - getMeanDifferenceCm(first),
     )[0];
+}
+
+/** Returns undefined for "Not enough data". */
+export function recommendSize(body: BodyMeasurements, sizes: ChartSize[]): SizeRecommendation | undefined {
+  return findBestFit(body, sizes, MIN_SHARED_MEASUREMENT_COUNT);
+}
+
+/** The chart row to mark when one shared measurement is too few for a recommendation. */
+export function findNearestSize(body: BodyMeasurements, sizes: ChartSize[]): ChartSize | undefined {
+  return findBestFit(body, sizes, 1)?.size;
 }

@@ -8,6 +8,19 @@ export interface OptionGroup {
   values: string[];
 }
 
+export type OptionChoice = [name: string, value: string];
+
+export interface VariantSelection {
+  options: VariantOptions;
+  /** The earlier choices that no variant combines with options. */
+  droppedOptions: VariantOptions;
+  /** The next option that the shopper must choose. variant is undefined until there is none. */
+  missingOptionName: string | undefined;
+  variant: Variant | undefined;
+  /** The total over the variants that match options. */
+  stock: number;
+}
+
 function matchesSelection(variant: Variant, selection: VariantOptions): boolean {
   return Object.entries(selection).every(([name, value]) => (variant.options[name] ?? '') === value);
 }
@@ -22,34 +35,36 @@ export function listOptionGroups(variants: Variant[]): OptionGroup[] {
     .filter((group) => group.values.some((value) => value !== ''));
 }
 
-/** Returns the variant once the selection leaves only one. */
-export function findSelectedVariant(variants: Variant[], selection: VariantOptions): Variant | undefined {
-  const matches = variants.filter((variant) => matchesSelection(variant, selection));
-  return matches.length === 1 ? matches[0] : undefined;
-}
-
-export function findUnselectedOptionName(variants: Variant[], selection: VariantOptions): string | undefined {
-  return listOptionGroups(variants).find(
-    ({ name, values }) => values.length > 1 && selection[name] === undefined,
-  )?.name;
-}
-
 export function isSelectionInStock(variants: Variant[], selection: VariantOptions): boolean {
   return variants.some((variant) => variant.stock > 0 && matchesSelection(variant, selection));
 }
 
-/** Applies change, and keeps each earlier choice that some variant still combines with it. */
-export function mergeSelection(
-  variants: Variant[],
-  selection: VariantOptions,
-  change: VariantOptions,
-): VariantOptions {
-  let mergedSelection = change;
-  for (const [name, value] of Object.entries(selection)) {
-    const candidate = { [name]: value, ...mergedSelection };
+/** choices are newest first. Keeps each one that some variant combines with those already kept. */
+function resolveChoices(variants: Variant[], choices: OptionChoice[]): VariantOptions {
+  let selection: VariantOptions = {};
+  for (const [name, value] of choices) {
+    const candidate = { ...selection, [name]: value };
     if (variants.some((variant) => matchesSelection(variant, candidate))) {
-      mergedSelection = candidate;
+      selection = candidate;
     }
   }
-  return mergedSelection;
+  return selection;
+}
+
+/** An option needs a choice if it has several values, or if its only value is not the one that was chosen. */
+export function selectVariant(variants: Variant[], choices: OptionChoice[]): VariantSelection {
+  const options = resolveChoices(variants, choices);
+  const droppedOptions = Object.fromEntries(choices.filter(([name]) => !(name in options)));
+  const missingOptionName = listOptionGroups(variants).find(
+    ({ name, values }) => options[name] === undefined && (values.length > 1 || name in droppedOptions),
+  )?.name;
+  const matches = variants.filter((variant) => matchesSelection(variant, options));
+
+  return {
+    options,
+    droppedOptions,
+    missingOptionName,
+    variant: missingOptionName === undefined ? matches[0] : undefined,
+    stock: matches.reduce((sum, variant) => sum + variant.stock, 0),
+  };
 }

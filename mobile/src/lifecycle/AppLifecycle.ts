@@ -1,5 +1,6 @@
 import { useInboxSubscription } from './useInboxSubscription';
 import { useLocaleSync } from './useLocaleSync';
+import { useOfflineCopies } from './useOfflineCopies';
 import { useOrderRecovery } from './useOrderRecovery';
 import { usePhotoRecovery } from './usePhotoRecovery';
 import { useSignOutCleanup } from './useSignOutCleanup';
@@ -11,6 +12,7 @@ export function AppLifecycle(): null {
   useSignOutCleanup();
   useInboxSubscription();
   useLocaleSync();
+  useOfflineCopies();
   useOrderRecovery();
   usePhotoRecovery();
   return null;

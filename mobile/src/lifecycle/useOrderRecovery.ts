@@ -1,26 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useIsSignedIn } from '../context/ServicesContext';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../context/FeedbackContext';
 import { createOrderConfirmationAction } from '../navigation/actions';
-import { useRecoverOrderMutation } from '../queries/checkout';
-import { useIsOnline } from '../queries/core/connectivity';
+import { useOrderResolution } from '../queries/checkout';
+import { hasOpenedOrder } from '../queries/orders';
 
-/** At start-up and on reconnection, shows the confirmation of an order whose response was lost. */
+/** Announces the outcome of an order whose response was lost, unless the shopper already knows it. */
 export function useOrderRecovery(): void {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
-  const isOnline = useIsOnline();
-  const { mutate: recoverOrder } = useRecoverOrderMutation();
+  const queryClient = useQueryClient();
+  const { showDialog } = useFeedback();
 
-  useEffect(() => {
-    if (isSignedIn && isOnline) {
-      recoverOrder(undefined, {
-        onSuccess: (order) => {
-          if (order !== undefined) {
-            navigation.dispatch(createOrderConfirmationAction(order.id));
-          }
-        },
+  useOrderResolution((order) => {
+    if (order === null) {
+      showDialog({
+        title: t('checkout.notPlacedTitle'),
+        message: t('checkout.notPlacedMessage'),
+        actions: [],
+        dismissLabel: t('common.close'),
       });
+    } else if (order.status === 'placed' && !hasOpenedOrder(queryClient, order.id)) {
+      navigation.dispatch(createOrderConfirmationAction({ orderId: order.id, isRecovered: true }));
     }
-  }, [isSignedIn, isOnline, recoverOrder, navigation]);
+  });
 }

@@ -23,8 +23,9 @@ export type RootStackParamList = {
   Stores: undefined;
   Collection: { collectionId: string };
   Cart: undefined;
-  Checkout: { addressId?: string };
-  OrderConfirmation: { orderId: string };
+  Checkout: undefined;
+  /** isRecovered is set when the order was found after its response was lost. */
+  OrderConfirmation: { orderId: string; isRecovered?: boolean };
   Orders: undefined;
   OrderDetail: { orderId: string };
   Invoice: { orderId: string };

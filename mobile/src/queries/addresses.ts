@@ -1,26 +1,45 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createAddress, deleteAddress, listAddresses, updateAddress } from 'wislet-client/api';
 import type { Address, AddressInput } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
+import { useListQuery } from './core/useListQuery';
 import type { Mutation } from './core/useOptimisticMutation';
-import { useScreenQuery } from './core/useScreenQuery';
+import type { QueryState } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
 /** The default address comes first. */
-export function useAddressesQuery(): UseQueryResult<Address[]> {
-  return useScreenQuery({
+export function useAddressesQuery(): QueryState<Address[]> {
+  return useListQuery({
     queryKey: queryKeys.addresses,
     queryFn: async () => {
       const { items } = (await listAddresses({ query: { limit: 100 } })).data;
       return items.sort((first, second) => Number(second.isDefault) - Number(first.isDefault));
     },
+    isEmpty: (addresses) => addresses.length === 0,
     enabled: useIsSignedIn(),
     staleTime: staleTimesMs.catalog,
     ...keepOffline(),
   });
+}
+
+/** The address of the next order: the one chosen in checkout, or else the default. */
+export function useDeliveryAddress(): Address | undefined {
+  const addresses = useAddressesQuery().data;
+  const { data: chosenAddressId } = useQuery<string | null>({
+    queryKey: queryKeys.chosenAddressId,
+    queryFn: skipToken,
+    ...keepOffline(),
+  });
+  return addresses?.find(({ id }) => id === chosenAddressId) ?? addresses?.[0];
+}
+
+/** The choice lasts until an order is placed. */
+export function useChooseAddress(): (addressId: string) => void {
+  const queryClient = useQueryClient();
+  return (addressId) => void queryClient.setQueryData(queryKeys.chosenAddressId, addressId);
 }
 
 /** Without addressId it creates an address. */

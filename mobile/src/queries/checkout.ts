@@ -1,54 +1,69 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { listOrders, placeOrder } from 'wislet-client/api';
-import type { Order, PlaceOrderData } from 'wislet-client/types';
-import { hasErrorCode, isClientError } from '../api/problem';
+import { useEffect, useEffectEvent } from 'react';
+import { placeOrder, resolveOrderAttempt } from 'wislet-client/api';
+import { SECOND_MS } from 'wislet-client/time';
+import type { Cart, Order, PlaceOrderData } from 'wislet-client/types';
+import { isClientError } from '../api/problem';
 import { useSession } from '../context/ServicesContext';
-import type { UserStorage } from '../storage/UserStorage';
+import { cacheCart } from './cart';
+import { invalidateAfterWrite } from './core/invalidation';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
+import { cacheNewOrder } from './orders';
 import { queryKeys } from './queryKeys';
 
-// The key is stored before the request is sent and kept until its order is known or the cart gains an item,
-// so a retry after a lost response, even after a restart, finds the order.
+// The key is stored before the request is sent and kept until its outcome is known, also across a restart.
 const PENDING_KEY_NAME = 'pendingIdempotencyKey';
+const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
+const EMPTY_CART: Cart = { lines: [], subtotalUsd: 0, totalWeightGrams: 0, arrivalWindow: null };
+const CHECKOUT_QUERY_KEYS = [
+  queryKeys.cart,
+  queryKeys.addresses,
+  queryKeys.deliveryRates,
+  queryKeys.exchangeRate,
+];
 
-export function deletePendingKey(userStorage: UserStorage): Promise<void> {
-  return userStorage.removeItem(PENDING_KEY_NAME);
+/** A POST /orders whose outcome is unknown. */
+interface OrderAttempt {
+  idempotencyKey: string;
+  isAwaitingResponse: boolean;
 }
 
-async function findPendingOrder(userStorage: UserStorage): Promise<Order | undefined> {
-  const idempotencyKey = await userStorage.getItem(PENDING_KEY_NAME);
-  return idempotencyKey === null
-    ? undefined
-    : (await listOrders({ query: { idempotencyKey } })).data.items[0];
+function useOrderAttempt(): OrderAttempt | null {
+  const { userId, userStorage } = useSession();
+  const { data = null } = useQuery({
+    queryKey: queryKeys.orderAttempt(userId),
+    queryFn: async () => {
+      const idempotencyKey = await userStorage.getItem(PENDING_KEY_NAME);
+      return idempotencyKey === null ? null : { idempotencyKey, isAwaitingResponse: false };
+    },
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  return data;
 }
 
-async function submitOrder(userStorage: UserStorage, body: PlaceOrderData['body']): Promise<Order> {
-  const idempotencyKey = (await userStorage.getItem(PENDING_KEY_NAME)) ?? randomUUID();
-  await userStorage.setItem(PENDING_KEY_NAME, idempotencyKey);
-  try {
-    return (await placeOrder({ body, headers: { 'idempotency-key': idempotencyKey } })).data;
-  } catch (error) {
-    const mayHaveBeenPlaced = !isClientError(error) || hasErrorCode(error, 'idempotency_key_reused');
-    const order = mayHaveBeenPlaced ? await findPendingOrder(userStorage) : undefined;
-    if (order === undefined) {
-      throw error;
-    }
-    return order;
-  }
+function useSetOrderAttempt(): (attempt: OrderAttempt | null) => Promise<void> {
+  const queryClient = useQueryClient();
+  const { userId, userStorage } = useSession();
+
+  return async (attempt) => {
+    await (attempt === null
+      ? userStorage.removeItem(PENDING_KEY_NAME)
+      : userStorage.setItem(PENDING_KEY_NAME, attempt.idempotencyKey));
+    queryClient.setQueryData(queryKeys.orderAttempt(userId), attempt);
+  };
 }
 
-async function completeCheckout(
-  queryClient: QueryClient,
-  userStorage: UserStorage,
-  order: Order,
-): Promise<void> {
-  await deletePendingKey(userStorage);
-  for (const queryKey of [queryKeys.cart, queryKeys.orders, queryKeys.notifications]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-  queryClient.setQueryData(queryKeys.order(order.id), order);
+export function useIsOrderOutcomeUnknown(): boolean {
+  return useOrderAttempt() !== null;
+}
+
+async function completeCheckout(queryClient: QueryClient, order: Order): Promise<void> {
+  await Promise.all([cacheNewOrder(queryClient, order), cacheCart(queryClient, EMPTY_CART)]);
+  queryClient.setQueryData(queryKeys.chosenAddressId, null);
+  void invalidateAfterWrite(queryClient, [queryKeys.cart, queryKeys.orders, queryKeys.notifications]);
 }
 
 /** Unlike a callback of mutate, onPlaced also runs if the shopper has left the screen. */
@@ -56,32 +71,57 @@ export function usePlaceOrderMutation(
   onPlaced: (order: Order) => void,
 ): Mutation<PlaceOrderData['body'], Order> {
   const queryClient = useQueryClient();
-  const { userStorage } = useSession();
+  const setAttempt = useSetOrderAttempt();
 
   return useExclusiveMutation({
-    mutationFn: (body: PlaceOrderData['body']) => submitOrder(userStorage, body),
-    meta: { isErrorShownInline: true },
-    onSuccess: async (order) => {
-      await completeCheckout(queryClient, userStorage, order);
-      onPlaced(order);
-    },
-    onError: async (error) => {
-      if (isClientError(error)) {
-        const staleKeys = [queryKeys.cart, queryKeys.deliveryRates, queryKeys.addresses];
-        await Promise.all(staleKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    mutationFn: async (body: PlaceOrderData['body']) => {
+      const idempotencyKey = randomUUID();
+      await setAttempt({ idempotencyKey, isAwaitingResponse: true });
+      try {
+        return (await placeOrder({ body, headers: { 'idempotency-key': idempotencyKey } })).data;
+      } catch (error) {
+        // Only a 4xx proves that there is no order. useOrderResolution takes over any other attempt.
+        await setAttempt(isClientError(error) ? null : { idempotencyKey, isAwaitingResponse: false });
+        throw error;
       }
     },
+    meta: { isErrorShownInline: true },
+    onSuccess: async (order) => {
+      onPlaced(order);
+      await completeCheckout(queryClient, order);
+      await setAttempt(null);
+    },
+    onError: (error) => isClientError(error) && invalidateAfterWrite(queryClient, CHECKOUT_QUERY_KEYS),
   });
 }
 
-/** Resolves to the order of an earlier request whose response was lost, if the server placed it. */
-export function useRecoverOrderMutation(): Mutation<undefined, Order | undefined> {
+/** Asks for the outcome of an attempt that got no response, until it is known. order is null if none was placed. */
+export function useOrderResolution(onResolved: (order: Order | null) => void): void {
   const queryClient = useQueryClient();
-  const { userStorage } = useSession();
-
-  return useExclusiveMutation({
-    mutationFn: () => findPendingOrder(userStorage),
-    meta: { isErrorShownInline: true },
-    onSuccess: (order) => order && completeCheckout(queryClient, userStorage, order),
+  const attempt = useOrderAttempt();
+  const setAttempt = useSetOrderAttempt();
+  const idempotencyKey = attempt?.isAwaitingResponse ? undefined : attempt?.idempotencyKey;
+  const { data: outcome } = useQuery({
+    queryKey: queryKeys.orderOutcome(idempotencyKey),
+    queryFn:
+      idempotencyKey === undefined
+        ? skipToken
+        : async () => (await resolveOrderAttempt({ headers: { 'idempotency-key': idempotencyKey } })).data,
+    retry: true,
+    retryDelay: (failureCount) => Math.min((failureCount + 1) * SECOND_MS, MAX_RETRY_DELAY_MS),
+    staleTime: Infinity,
   });
+  const finishAttempt = useEffectEvent(async (order: Order | null) => {
+    onResolved(order);
+    if (order !== null) {
+      await completeCheckout(queryClient, order);
+    }
+    await setAttempt(null);
+  });
+
+  useEffect(() => {
+    if (outcome !== undefined) {
+      void finishAttempt(outcome.order);
+    }
+  }, [outcome]);
 }

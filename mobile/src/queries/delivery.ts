@@ -1,6 +1,7 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { getExchangeRate, listDeliveryRates } from 'wislet-client/api';
 import { calculateDeliveryUsd } from 'wislet-client/money';
-import type { Governorate } from 'wislet-client/types';
+import type { ExchangeRate, Governorate } from 'wislet-client/types';
 import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
@@ -41,11 +42,10 @@ export function useDeliveryQuote(
   };
 }
 
-/** Returns null until an operator has set the rate and it has loaded. */
-export function useLbpPerUsd(): number | null {
-  const { data } = useScreenQuery({
+/** lbpPerUsd is null until an operator has set it. */
+export function useExchangeRateQuery(): UseQueryResult<ExchangeRate> {
+  return useScreenQuery({
     queryKey: queryKeys.exchangeRate,
     queryFn: async () => (await getExchangeRate()).data,
   });
-  return data?.lbpPerUsd ?? null;
 }

@@ -1,20 +1,34 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { cancelOrder, getInvoicePdf, getOrder, listOrders } from 'wislet-client/api';
 import type { Order } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import type { PdfDocument } from '../services/Sharer';
+import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import type { Mutation } from './core/useOptimisticMutation';
-import { useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import {
+  updateCachedItems,
+  useCachedListItem,
+  usePagedQuery,
+  type Page,
+  type PagedQuery,
+} from './core/usePagedQuery';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
-export function useOrderListQuery(): PagedQuery<Order> {
+export function useOrderListQuery(staleTime = staleTimesMs.live): PagedQuery<Order> {
   return usePagedQuery({
     queryKey: queryKeys.orderList,
     fetchPage: (cursor) => listOrders({ query: { cursor } }),
+    enabled: useIsSignedIn(),
+    staleTime,
     ...keepOffline(),
   });
 }
@@ -38,9 +52,40 @@ export function useOrderQuery(orderId: string): UseQueryResult<Order> {
   });
 }
 
+/** Only the screens that show one order create its detail query, which is kept offline. */
+export function hasOpenedOrder(queryClient: QueryClient, orderId: string): boolean {
+  return queryClient.getQueryData(queryKeys.order(orderId)) !== undefined;
+}
+
+/** Caches the result of a write, because the connection can fail before the refetch that follows it. */
+async function cacheOrder(queryClient: QueryClient, order: Order): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: queryKeys.orders });
+  queryClient.setQueryData(queryKeys.order(order.id), order);
+  updateCachedItems<Order>(queryClient, queryKeys.orderLists, (item) =>
+    item.id === order.id ? order : item,
+  );
+}
+
+/** Like cacheOrder, and puts order first in the lists that lack it. */
+export async function cacheNewOrder(queryClient: QueryClient, order: Order): Promise<void> {
+  await cacheOrder(queryClient, order);
+  queryClient.setQueriesData<InfiniteData<Page<Order>>>({ queryKey: queryKeys.orderLists }, (list) => {
+    const { items = [], nextCursor = null } = list?.pages[0] ?? {};
+    return items.some(({ id }) => id === order.id)
+      ? list
+      : { pages: [{ items: [order, ...items], nextCursor }], pageParams: [''] };
+  });
+}
+
 export function useCancelOrderMutation(orderId: string): Mutation {
+  const queryClient = useQueryClient();
+
   return useWriteMutation({
-    sendRequest: () => cancelOrder({ path: { id: orderId } }),
+    sendRequest: async () => {
+      const response = await cancelOrder({ path: { id: orderId } });
+      await cacheOrder(queryClient, response.data);
+      return response;
+    },
     staleQueryKeys: [queryKeys.orders, queryKeys.notifications],
   });
 }

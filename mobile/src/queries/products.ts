@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   getProduct,
@@ -8,11 +8,19 @@ import {
   listSimilarProducts,
   recordProductView,
 } from 'wislet-client/api';
-import type { Category, ListProductsData, Product, ProductList, ProductSummary } from 'wislet-client/types';
+import type {
+  Category,
+  ListProductsData,
+  Product,
+  ProductList,
+  ProductSummary,
+  WishlistItem,
+} from 'wislet-client/types';
+import { hasErrorCode } from '../api/problem';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
-import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
+import { updateCachedItems, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
 
@@ -56,10 +64,41 @@ export function useProductListQuery(
   });
 }
 
+function updateProductCards(
+  queryClient: QueryClient,
+  productId: string,
+  change: Partial<ProductSummary>,
+): void {
+  const updateCard = (card: ProductSummary): ProductSummary =>
+    card.id === productId ? { ...card, ...change } : card;
+  updateCachedItems(queryClient, queryKeys.feed, updateCard);
+  updateCachedItems(queryClient, queryKeys.productLists, updateCard);
+  updateCachedItems<WishlistItem>(queryClient, queryKeys.wishlistItemLists, (item) => ({
+    ...item,
+    product: updateCard(item.product),
+  }));
+}
+
+/** Also corrects the price and availability on the product's cards, whose lists are refetched less often. */
+async function fetchProduct(queryClient: QueryClient, productId: string): Promise<Product> {
+  try {
+    const { data: product } = await getProduct({ path: { id: productId } });
+    const { priceUsd, compareAtPriceUsd, active, variants } = product;
+    const inStock = variants.some(({ stock }) => stock > 0);
+    updateProductCards(queryClient, productId, { priceUsd, compareAtPriceUsd, active, inStock });
+    return product;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) {
+      updateProductCards(queryClient, productId, { active: false });
+    }
+    throw error;
+  }
+}
+
 export function useProductQuery(productId: string): UseQueryResult<Product> {
   return useScreenQuery({
     queryKey: queryKeys.product(productId),
-    queryFn: async () => (await getProduct({ path: { id: productId } })).data,
+    queryFn: ({ client }) => fetchProduct(client, productId),
   });
 }
 

@@ -1,9 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
 import {
   createWishlistCollection,
   deleteWishlistCollection,
   getWishlist,
-  listWishlistItems,
   removeWishlistItem,
   renameWishlistCollection,
   saveWishlistItem,
@@ -12,24 +11,30 @@ import type { Wishlist, WishlistCollection, WishlistItem } from 'wislet-client/t
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
+import { useListQuery } from './core/useListQuery';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
-import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
-import { useScreenQuery } from './core/useScreenQuery';
+import { usePagedQuery, type PagedQuery, type QueryState } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
-
-const ITEM_PAGE_SIZE = 50;
-const MAX_ITEM_COUNT = 1000;
+import { createItemsQueryOptions, prefetchChangedCollections } from './wishlistItems';
 
 const wishlistQueryOptions = {
   queryKey: queryKeys.wishlistSummary,
-  queryFn: async (): Promise<Wishlist> => (await getWishlist()).data,
+  queryFn: async ({ client }: QueryFunctionContext): Promise<Wishlist> => {
+    const { data: wishlist } = await getWishlist();
+    void prefetchChangedCollections(client, wishlist);
+    return wishlist;
+  },
   staleTime: staleTimesMs.catalog,
   ...keepOffline(),
 };
 
-export function useWishlistQuery(): UseQueryResult<Wishlist> {
-  return useScreenQuery({ ...wishlistQueryOptions, enabled: useIsSignedIn() });
+export function isWishlistEmpty({ collections, savedProductIds }: Wishlist): boolean {
+  return collections.length === 1 && savedProductIds.length === 0;
+}
+
+export function useWishlistQuery(): QueryState<Wishlist> {
+  return useListQuery({ ...wishlistQueryOptions, isEmpty: isWishlistEmpty, enabled: useIsSignedIn() });
 }
 
 /** Selects one boolean, so saving a product re-renders only that product's toggle. */
@@ -42,15 +47,8 @@ export function useIsProductSaved(productId: string): boolean {
   return isSaved;
 }
 
-export function useWishlistItemsQuery(collectionId: string, enabled = true): PagedQuery<WishlistItem> {
-  return usePagedQuery({
-    queryKey: queryKeys.wishlistItems(collectionId),
-    fetchPage: (cursor) =>
-      listWishlistItems({ path: { id: collectionId }, query: { cursor, limit: ITEM_PAGE_SIZE } }),
-    staleTime: staleTimesMs.catalog,
-    enabled,
-    ...keepOffline(MAX_ITEM_COUNT / ITEM_PAGE_SIZE),
-  });
+export function useWishlistItemsQuery(collectionId: string): PagedQuery<WishlistItem> {
+  return usePagedQuery(createItemsQueryOptions(collectionId));
 }
 
 export function useToggleSavedMutation(): Mutation<{

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButtons } from '../support/actions';
-import { operator } from '../support/api';
+import { addToCart, createProduct, operator } from '../support/api';
 import { createCart } from '../support/createCart';
 import { holdRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
+import { sellOutVariant } from '../support/variants';
 
 describe('Cart', () => {
   it('says "Calculated at checkout" without an address', async () => {
@@ -65,6 +66,16 @@ describe('Cart', () => {
 
     expect(await screen.findByText(/We can't reach Wislet/)).toBeOnTheScreen();
     expect(await screen.findByLabelText('Quantity 1')).toBeOnTheScreen();
+  });
+
+  it('leaves a sold-out line out of the totals', async () => {
+    const { shopper, product, openCart } = await createCart({ quantity: 2 });
+    await addToCart(shopper, await createProduct());
+    await sellOutVariant(product);
+
+    await openCart();
+
+    expect(await screen.findByLabelText('Total: $14.00')).toBeOnTheScreen();
   });
 
   it('lets the shopper remove a deactivated product', async () => {

@@ -1,26 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pickOption, pressButtons, pressButtonTwice } from '../support/actions';
-import { operator } from '../support/api';
+import { addToCart, createProduct } from '../support/api';
 import { createCart } from '../support/createCart';
 import { countRequests, holdRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
-import { restartApp } from '../support/renderApp';
-
-function setVariantPrice(product, priceUsd: number) {
-  return operator.patch(`/operator/products/${product.id}/variants`, {
-    variants: [{ id: product.variants[0].id, priceUsd }],
-  });
-}
-
-async function placeOrderWithLostResponse() {
-  const restoreWrites = interceptRequests('POST /orders', (sendRequest) =>
-    sendRequest().then(rejectWithNetworkError),
-  );
-  const restoreReads = interceptRequests('GET /orders', rejectWithNetworkError);
-  await pressButtons('Go to checkout', /^Place order/);
-  await screen.findByText(/We can't reach Wislet/);
-  restoreWrites();
-  restoreReads();
-}
+import { sellOutVariant, setVariantPrice } from '../support/variants';
 
 describe('Checkout', () => {
   it('charges 5.00 for 2 × 0.5 kg at base 3 and 2 per kg', async () => {
@@ -76,26 +59,60 @@ describe('Checkout', () => {
     expect((await shopper.get('/orders')).items).toMatchObject([{ totalUsd: 16 }]);
   });
 
-  it('shows the confirmation of the one order after a lost response and a restart', async () => {
-    const { shopper, openCart } = await createCart();
-    const { device } = await openCart();
-    await placeOrderWithLostResponse();
+  it('stays in the cart and flags the lines that changed while it was open', async () => {
+    const { shopper, product, openCart } = await createCart();
+    const lamp = await createProduct({ title: { en: 'Desk lamp' } });
+    await addToCart(shopper, lamp);
+    await openCart();
+    await screen.findByText('Desk lamp');
+    await Promise.all([setVariantPrice(product, 12), sellOutVariant(lamp)]);
 
-    await restartApp(device);
+    await pressButtons('Go to checkout');
 
-    expect(await screen.findByText('Order placed')).toBeOnTheScreen();
-    expect((await shopper.get('/orders')).items).toHaveLength(1);
+    expect(await screen.findByText('The price changed from $10.00 to $12.00.')).toBeOnTheScreen();
+    expect(screen.getByText('Out of stock')).toBeOnTheScreen();
   });
 
-  it('places a new order for a cart that was filled again after a lost response', async () => {
-    const { shopper, openCart } = await createCart();
+  it('names a line that sold out during checkout', async () => {
+    const { product, openCart } = await createCart();
     await openCart();
-    await placeOrderWithLostResponse();
+    await pressButtons('Go to checkout');
+    await screen.findByText('Place order · $14.00');
+    await sellOutVariant(product);
 
-    await pressButtons('Back', 'Linen shirt', 'Add to cart', 'View cart', 'Go to checkout', /^Place order/);
+    await pressButtons(/^Place order/);
 
-    await screen.findByText('Order placed');
-    expect((await shopper.get('/orders')).items).toHaveLength(2);
+    expect(await screen.findByText(/The price or stock of these items has changed/)).toBeOnTheScreen();
+    expect(screen.getByText('Linen shirt')).toBeOnTheScreen();
+  });
+
+  it('shows the new cash amount instead of ordering when the pound rate has changed', async () => {
+    const removeInterceptor = interceptRequests('GET /exchange-rate', async (sendRequest) => ({
+      ...(await sendRequest()),
+      data: { lbpPerUsd: 50_000 },
+    }));
+    await (await createCart({ governorate: 'north' })).openCart();
+    await pressButtons('Go to checkout');
+    await screen.findByText(/\$13 \+ 25,000 LBP/);
+    removeInterceptor();
+
+    await pressButtons(/^Place order/);
+
+    expect(await screen.findByText(/pound rate has changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/At the door: \$13 \+ 45,000 LBP/)).toBeOnTheScreen();
+  });
+
+  it('offers a retry instead of Place order while the pound rate cannot be loaded', async () => {
+    const removeInterceptor = interceptRequests('GET /exchange-rate', rejectWithNetworkError);
+    await (await createCart({ governorate: 'north' })).openCart();
+    await pressButtons('Go to checkout');
+    await screen.findByText('Load the cash amount');
+    expect(screen.queryByText(/Place order|At the door/)).not.toBeOnTheScreen();
+    removeInterceptor();
+
+    await pressButtons('Load the cash amount');
+
+    expect(await screen.findByText(/At the door: \$13 \+ 45,000 LBP/)).toBeOnTheScreen();
   });
 
   it('sends one request for a double tap', async () => {

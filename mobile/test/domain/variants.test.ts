@@ -1,4 +1,4 @@
-import { findSelectedVariant, listOptionGroups, mergeSelection } from '../../src/domain/variants';
+import { listOptionGroups, selectVariant } from '../../src/domain/variants';
 
 const VARIANTS = [
   { id: '1', options: { size: 'M', colour: 'Red' }, stock: 1 },
@@ -7,24 +7,30 @@ const VARIANTS = [
 ];
 
 it('needs no selection for a product with one variant', () => {
-  expect(findSelectedVariant(VARIANTS.slice(0, 1), {}).id).toBe('1');
+  expect(selectVariant(VARIANTS.slice(0, 1), []).variant.id).toBe('1');
 });
 
 it('selects no variant while two match', () => {
-  expect(findSelectedVariant(VARIANTS, { size: 'L' })).toBeUndefined();
+  expect(selectVariant(VARIANTS, [['size', 'L']])).toMatchObject({
+    variant: undefined,
+    missingOptionName: 'colour',
+  });
 });
 
 it('keeps an earlier choice that still exists', () => {
-  expect(mergeSelection(VARIANTS, { size: 'L', colour: 'Red' }, { colour: 'Blue' })).toEqual({
-    size: 'L',
-    colour: 'Blue',
+  expect(selectVariant(VARIANTS, Object.entries({ colour: 'Blue', size: 'L' })).variant.id).toBe('3');
+});
+
+it('drops an earlier choice that no variant combines with the new one, and selects no other', () => {
+  expect(selectVariant(VARIANTS, Object.entries({ colour: 'Blue', size: 'M' }))).toMatchObject({
+    options: { colour: 'Blue' },
+    droppedOptions: { size: 'M' },
+    variant: undefined,
   });
 });
 
-it('drops an earlier choice that no variant combines with the new one', () => {
-  expect(mergeSelection(VARIANTS, { size: 'M', colour: 'Red' }, { colour: 'Blue' })).toEqual({
-    colour: 'Blue',
-  });
+it('does not replace a withdrawn size with the only one left', () => {
+  expect(selectVariant(VARIANTS.slice(2), [['size', 'M']]).missingOptionName).toBe('size');
 });
 
 it('offers an empty value for a variant that lacks an option', () => {

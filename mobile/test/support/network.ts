@@ -13,6 +13,7 @@ const ONLINE = { isConnected: true, isInternetReachable: true };
 const sendHttpRequest = axios.getAdapter('http');
 const interceptorsByRoute = new Map<string, Interceptor>();
 let sentRoutes: string[] = [];
+let isOutage = false;
 let connectivity: Connectivity = ONLINE;
 let connectivityListener: ((state: Connectivity) => void) | undefined;
 
@@ -27,13 +28,15 @@ axios.defaults.httpAgent = new Agent();
 axios.defaults.adapter = (request) => {
   const route = `${request.method.toUpperCase()} ${new URL(request.url).pathname}`;
   sentRoutes.push(route);
-  const sendRequest = () => (connectivity.isConnected ? sendHttpRequest(request) : rejectWithNetworkError());
+  const sendRequest = () =>
+    connectivity.isConnected && !isOutage ? sendHttpRequest(request) : rejectWithNetworkError();
   return interceptorsByRoute.get(route)?.(sendRequest, request) ?? sendRequest();
 };
 
 export function resetNetwork() {
   interceptorsByRoute.clear();
   sentRoutes = [];
+  isOutage = false;
   connectivity = ONLINE;
   connectivityListener = undefined;
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
@@ -55,6 +58,29 @@ export function holdRequests(route: string) {
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
   interceptRequests(route, (sendRequest) => release.then(sendRequest));
   return releaseRequests;
+}
+
+/** The server receives the next request to route, and its response is lost. */
+export function loseNextResponse(route: string) {
+  const removeInterceptor = interceptRequests(route, (sendRequest) => {
+    removeInterceptor();
+    return sendRequest().then(rejectWithNetworkError);
+  });
+}
+
+/** During an outage every request fails, while the phone still reports a connection. */
+export function setOutage(isActive: boolean) {
+  isOutage = isActive;
+}
+
+/** Starts an outage once the server has handled the next request to route. */
+export function startOutageAfter(route: string, { isResponseLost = false } = {}) {
+  const removeInterceptor = interceptRequests(route, async (sendRequest) => {
+    removeInterceptor();
+    const response = await sendRequest();
+    setOutage(true);
+    return isResponseLost ? rejectWithNetworkError() : response;
+  });
 }
 
 export function countRequests(route: string) {

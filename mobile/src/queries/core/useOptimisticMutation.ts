@@ -1,10 +1,12 @@
 import {
   useMutation,
   useQueryClient,
+  type MutationScope,
   type QueryClient,
   type QueryKey,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { invalidateAfterWrite } from './invalidation';
 
 export type Mutation<Variables = void, Result = unknown> = UseMutationResult<Result, Error, Variables>;
 
@@ -17,6 +19,11 @@ interface OptimisticMutationOptions<Variables> {
   staleQueryKeys: QueryKey[];
 }
 
+/** Mutations of one scope run one at a time, so the server applies quick taps in their order. */
+export function getMutationScope(queryKey: QueryKey): MutationScope {
+  return { id: JSON.stringify(queryKey) };
+}
+
 /** Shows a change at once, and rolls it back if the request fails. */
 export function useOptimisticMutation<Variables>(
   options: OptimisticMutationOptions<Variables>,
@@ -26,8 +33,7 @@ export function useOptimisticMutation<Variables>(
 
   return useMutation({
     mutationKey: queryKey,
-    // Requests of one scope are sent one at a time, so the server applies quick taps in their order.
-    scope: { id: JSON.stringify(queryKey) },
+    scope: getMutationScope(queryKey),
     mutationFn: sendRequest,
     onMutate: async (variables) => {
       await queryClient.cancelQueries({ queryKey, predicate: (query) => query.state.data !== undefined });
@@ -41,11 +47,7 @@ export function useOptimisticMutation<Variables>(
     onSettled: (_result, error) => {
       // A refetch while later taps are still queued would briefly show an older value.
       if (queryClient.isMutating({ mutationKey: queryKey }) === 1) {
-        for (const staleQueryKey of error ? [queryKey] : staleQueryKeys) {
-          // Invalidation alone would keep a query's first fetch, which may have started before the write.
-          const filters = { queryKey: staleQueryKey };
-          void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-        }
+        void invalidateAfterWrite(queryClient, error ? [queryKey] : staleQueryKeys);
       }
     },
   });

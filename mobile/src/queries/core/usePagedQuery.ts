@@ -7,10 +7,10 @@ import {
   type QueryClient,
   type QueryKey,
   type QueryMeta,
-  type QueryState as CachedQueryState,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useRefetchOnFocus } from './useScreenQuery';
+import { useIsInvalidated } from './invalidation';
+import { shouldRefetchWhenStale, useRefetchOnFocus } from './useScreenQuery';
 
 export interface Page<Item> {
   items: Item[];
@@ -31,7 +31,7 @@ export interface PagedQuery<Item, ItemPage = Page<Item>> extends QueryState<Item
   loadNextPage: () => void;
 }
 
-interface PagedQueryOptions<ItemPage> {
+export interface PagedQueryOptions<ItemPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<{ data: ItemPage }>;
   enabled?: boolean;
@@ -40,33 +40,40 @@ interface PagedQueryOptions<ItemPage> {
   meta?: QueryMeta;
 }
 
-/**
- * A refetch downloads every loaded page and can shift the scroll position, so age alone never
- * refetches a list of several pages. A failed fetchMore also sets isInvalidated, and is ignored.
- */
-function shouldRefetchStaleList(state: CachedQueryState<InfiniteData<unknown>>): boolean {
-  const pageCount = state.data?.pages.length ?? 0;
-  return pageCount <= 1 || (state.isInvalidated && state.fetchMeta?.fetchMore === undefined);
+interface InfiniteOptions<ItemPage> extends Omit<PagedQueryOptions<ItemPage>, 'fetchPage'> {
+  queryFn: (context: { pageParam: string }) => Promise<ItemPage>;
+  initialPageParam: string;
+  getNextPageParam: (lastPage: ItemPage) => string | null;
 }
 
-export function usePagedQuery<ItemPage extends Page<unknown>>({
+export function createPagedQueryOptions<ItemPage extends Page<unknown>>({
   fetchPage,
   ...options
-}: PagedQueryOptions<ItemPage>): PagedQuery<ItemPage['items'][number], ItemPage> {
-  const queryClient = useQueryClient();
-  const { data, error, fetchStatus, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+}: PagedQueryOptions<ItemPage>): InfiniteOptions<ItemPage> {
+  return {
     ...options,
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam || undefined)).data,
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    refetchOnWindowFocus: ({ state }) => shouldRefetchStaleList(state),
-    refetchOnReconnect: ({ state }) => shouldRefetchStaleList(state),
+  };
+}
+
+export function usePagedQuery<ItemPage extends Page<unknown>>(
+  options: PagedQueryOptions<ItemPage>,
+): PagedQuery<ItemPage['items'][number], ItemPage> {
+  const queryClient = useQueryClient();
+  const { data, error, fetchStatus, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    ...createPagedQueryOptions(options),
+    refetchOnWindowFocus: shouldRefetchWhenStale,
+    refetchOnReconnect: shouldRefetchWhenStale,
   });
-  useRefetchOnFocus(options.queryKey);
+  useRefetchOnFocus(options.queryKey, options.staleTime);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  // An empty state asserts that nothing exists, which an invalidated result cannot support.
+  const isUnknown = useIsInvalidated(options.queryKey) && items?.length === 0;
 
   return {
-    data: items,
+    data: isUnknown ? undefined : items,
     firstPage: data?.pages[0],
     error,
     fetchStatus,
@@ -74,28 +81,38 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
     refetch: () => {
       // Offline, the later pages could not be loaded again.
-      if (onlineManager.isOnline()) {
-        queryClient.setQueryData<InfiniteData<ItemPage>>(
-          options.queryKey,
-          (cached) =>
-            cached && { pages: cached.pages.slice(0, 1), pageParams: cached.pageParams.slice(0, 1) },
-        );
+      if (onlineManager.isOnline() && data !== undefined && data.pages.length > 1) {
+        queryClient.setQueryData(options.queryKey, {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        });
       }
       return refetch();
     },
   };
 }
 
+/** Updates the items of every list under queryKey. A list stays as stale as it was. */
 export function updateCachedItems<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   updateItem: (item: Item) => Item,
 ): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-    { queryKey },
-    (list) =>
-      list && { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(updateItem) })) },
-  );
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { dataUpdatedAt, isInvalidated } = query.state;
+    queryClient.setQueryData<InfiniteData<Page<Item>>>(
+      query.queryKey,
+      (list) =>
+        list && {
+          ...list,
+          pages: list.pages.map((page) => ({ ...page, items: page.items.map(updateItem) })),
+        },
+      { updatedAt: dataUpdatedAt },
+    );
+    if (isInvalidated) {
+      void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType: 'none' });
+    }
+  }
 }
 
 /** Spread it into a detail query's options, so that the screen opens at once with the item from a cached list. */

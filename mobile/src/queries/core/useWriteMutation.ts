@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { invalidateAfterWrite } from './invalidation';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { Mutation } from './useOptimisticMutation';
 
@@ -17,8 +18,7 @@ export function useWriteMutation<Result, Variables = void>({
   isErrorShownInline,
 }: WriteMutationOptions<Variables, Result>): Mutation<Variables, Result> {
   const queryClient = useQueryClient();
-  const refetchStaleQueries = (): Promise<unknown> =>
-    Promise.all(staleQueryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  const refetchStaleQueries = (): Promise<void> => invalidateAfterWrite(queryClient, staleQueryKeys);
 
   return useExclusiveMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,

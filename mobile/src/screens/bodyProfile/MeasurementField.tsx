@@ -44,7 +44,8 @@ export function MeasurementField({ control, name, unit }: MeasurementFieldProps)
         onChange(text.trim() === '' ? null : (parseMetricValue(text, unit) ?? NaN));
       }}
       onBlur={onBlur}
-      errorMessage={fieldState.error?.message}
+      // The stored message would keep the range of the unit in which it was validated.
+      errorMessage={fieldState.error && validateValue(value)}
       placeholder={REQUIRED_FIELD_NAMES.includes(name) ? undefined : t('common.optional')}
       keyboardType="decimal-pad"
       maxLength={6}

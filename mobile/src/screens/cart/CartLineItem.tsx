@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/ui/layout';
 import { QuantityStepper } from '../../components/ui/QuantityStepper';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFeedback } from '../../context/FeedbackContext';
+import { isLineForSale } from '../../domain/cart';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSetQuantityMutation } from '../../queries/cart';
 import { spacing } from '../../theme/tokens';
@@ -25,7 +26,7 @@ export function CartLineItem({ line }: { line: CartLine }): ReactElement {
   const { mutate: setQuantity } = useSetQuantityMutation(line.id);
   const title = localizeText(line.title);
   const optionValues = listOptionValues(line.options);
-  const isOrderable = line.issue !== 'unavailable' && line.stock > 0;
+  const isOrderable = isLineForSale(line);
 
   function confirmRemoval(): void {
     showDialog({

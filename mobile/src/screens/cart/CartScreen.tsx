@@ -1,52 +1,48 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCart } from '../../components/order/EmptyCart';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
+import { OrderOutcomeCheck } from '../../components/order/OrderOutcomeCheck';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import type { ScreenProps } from '../../navigation/types';
 import { useCartQuery } from '../../queries/cart';
+import { useIsOrderOutcomeUnknown } from '../../queries/checkout';
+import { CartFooter } from './CartFooter';
 import { CartStoreGroup } from './CartStoreGroup';
 import { CartTotals } from './CartTotals';
 
-export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
+export function CartScreen(): ReactElement {
   const { t } = useTranslation();
   const cartQuery = useCartQuery();
-  const lines = cartQuery.data?.lines ?? [];
-  const hasIssues = lines.some((line) => line.issue !== null);
+  const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
+  const cart = cartQuery.data;
+  const lines = cart?.lines ?? [];
   const storeIds = [...new Set(lines.map((line) => line.storeId))];
+  const header = <ScreenHeader title={t('cart.title')} />;
 
-  const footer = lines.length > 0 && (
-    <>
-      {hasIssues && <Notice message={t('cart.resolveIssues')} />}
-      <Button
-        label={t('cart.checkout')}
-        disabled={hasIssues}
-        requiresConnection
-        onPress={() => navigation.navigate('Checkout', {})}
-      />
-    </>
-  );
-
+  if (isOrderOutcomeUnknown) {
+    return (
+      <Screen header={header}>
+        <OrderOutcomeCheck />
+      </Screen>
+    );
+  }
+  if (cart === undefined || lines.length === 0) {
+    return (
+      <Screen header={header}>
+        <QueryBoundary query={cartQuery}>{() => <EmptyCart />}</QueryBoundary>
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<ScreenHeader title={t('cart.title')} />} footer={footer}>
-      <QueryBoundary query={cartQuery}>
-        {(cart) =>
-          cart.lines.length === 0 ? (
-            <EmptyCart />
-          ) : (
-            <ScrollContent onRefresh={cartQuery.refetch}>
-              {storeIds.map((storeId) => (
-                <CartStoreGroup key={storeId} lines={lines.filter((line) => line.storeId === storeId)} />
-              ))}
-              <CartTotals cart={cart} />
-            </ScrollContent>
-          )
-        }
-      </QueryBoundary>
+    <Screen header={header} footer={<CartFooter cart={cart} />}>
+      <ScrollContent onRefresh={cartQuery.refetch}>
+        {storeIds.map((storeId) => (
+          <CartStoreGroup key={storeId} lines={lines.filter((line) => line.storeId === storeId)} />
+        ))}
+        <CartTotals cart={cart} />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -11,21 +11,26 @@ import { Sheet } from '../../components/ui/Sheet';
 import { TextLink } from '../../components/ui/TextLink';
 import { useSheet } from '../../components/ui/useSheet';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useChooseAddress } from '../../queries/addresses';
 
 interface AddressChooserProps {
   addresses: Address[];
   address: Address | undefined;
-  onSelect: (addressId: string) => void;
 }
 
-export function AddressChooser({ addresses, address, onSelect }: AddressChooserProps): ReactElement {
+export function AddressChooser({ addresses, address }: AddressChooserProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { joinFacts } = useFormatters();
+  const chooseAddress = useChooseAddress();
   const sheet = useSheet();
 
   function addAddress(): void {
     navigation.navigate('AddressForm', { isForCheckout: true });
+  }
+
+  function editAddress(): void {
+    navigation.navigate('AddressForm', { address, isForCheckout: true });
   }
 
   if (address === undefined) {
@@ -53,12 +58,18 @@ export function AddressChooser({ addresses, address, onSelect }: AddressChooserP
               subtitle={joinFacts([recipientName, building, street])}
               isSelected={id === address.id}
               onPress={() => {
-                onSelect(id);
+                chooseAddress(id);
                 sheet.closeSheet();
               }}
             />
           </Card>
         ))}
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('address.editSelected')}
+          onPress={() => sheet.closeSheet(editAddress)}
+        />
         <Button
           variant="secondary"
           icon="plus"

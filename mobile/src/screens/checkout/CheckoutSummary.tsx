@@ -5,26 +5,32 @@ import type { Cart } from 'wislet-client/types';
 import { LineItemRow } from '../../components/order/LineItemRow';
 import { OrderTotals } from '../../components/order/OrderTotals';
 import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
 import { Card } from '../../components/ui/layout';
+import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useLbpPerUsd, type DeliveryQuote } from '../../queries/delivery';
+import type { CheckoutQuote } from './useCheckoutQuote';
 
-interface CheckoutSummaryProps {
-  cart: Cart;
-  delivery: DeliveryQuote;
-  totalUsd: number;
-}
-
-export function CheckoutSummary({ cart, delivery, totalUsd }: CheckoutSummaryProps): ReactElement {
+export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQuote }): ReactElement {
   const { t } = useTranslation();
   const { formatCash } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
-  const cash = formatCash(calculateCashAmount(totalUsd, useLbpPerUsd()));
+  const { delivery, totalUsd } = quote;
+  const exchangeRate = quote.exchangeRateQuery.data;
+  const cash = exchangeRate && formatCash(calculateCashAmount(totalUsd, exchangeRate.lbpPerUsd));
 
   return (
     <>
+      <Card>
+        <ListRow
+          start={<IconCircle icon="cash-multiple" />}
+          title={t('checkout.cashOnDelivery')}
+          end={<Icon name="check-circle" color="primary" />}
+        />
+      </Card>
       <Card>
         {cart.arrivalWindow && (
           <AppText variant="bodyStrong">{formatArrivalWindow(cart.arrivalWindow)}</AppText>
@@ -40,7 +46,7 @@ export function CheckoutSummary({ cart, delivery, totalUsd }: CheckoutSummaryPro
           totalUsd={totalUsd}
           weightGrams={cart.totalWeightGrams}
         />
-        {delivery.status === 'available' && (
+        {delivery.status === 'available' && cash !== undefined && (
           <Notice tone="primary" icon="cash-multiple" message={t('checkout.atTheDoor', { cash })} />
         )}
       </Card>

@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AddressCard } from '../../components/order/AddressCard';
 import { OrderHero } from '../../components/order/OrderHero';
 import { OrderItems } from '../../components/order/OrderItems';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Column } from '../../components/ui/layout';
+import { Notice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -22,8 +24,8 @@ export function OrderConfirmationScreen({
 }: ScreenProps<'OrderConfirmation'>): ReactElement {
   const { t } = useTranslation();
   const { localNotifier } = useServices();
-  const { isolateText, formatPhone } = useFormatters();
-  const { orderId } = route.params;
+  const { isolateText, joinFacts, formatPhone } = useFormatters();
+  const { orderId, isRecovered } = route.params;
   const orderQuery = useOrderQuery(orderId);
 
   // The permission is requested in context: the order will cause notifications.
@@ -56,7 +58,15 @@ export function OrderConfirmationScreen({
                 })}
               </AppText>
             </Column>
+            {isRecovered && (
+              <Notice
+                message={t('checkout.alreadyPlaced', {
+                  address: joinFacts([order.addressSnapshot.street, order.addressSnapshot.city]),
+                })}
+              />
+            )}
             <OrderHero order={order} />
+            <AddressCard title={t('checkout.deliverTo')} address={order.addressSnapshot} />
             <OrderItems order={order} />
           </ScrollContent>
         )}

@@ -8,15 +8,12 @@ import { Spacer } from '../../components/ui/layout';
 import { HeaderBar } from '../../components/ui/ScreenHeader';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
 import { useUnreadCountQuery } from '../../queries/notifications';
-import { useWishlistQuery } from '../../queries/wishlist';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runSignedIn } = useSignInPrompt();
   const unreadCount = useUnreadCountQuery().data;
-  // Starts the request with Home's others; the cards that need it mount a round trip later.
-  useWishlistQuery();
 
   return (
     <HeaderBar>

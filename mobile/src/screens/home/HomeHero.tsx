@@ -5,18 +5,30 @@ import { ORDER_STATUS_ICONS } from '../../components/order/orderStatusIcons';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
+import { isOrderOpen } from '../../domain/orders';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsOrderOutcomeUnknown } from '../../queries/checkout';
 import { useOpenOrderQuery } from '../../queries/orders';
 
-/** Shows the newest open order, or else the tagline. */
+/** Shows an order whose outcome is unknown, or the newest open order, or else the tagline. */
 export function HomeHero(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCash } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
-  const order = useOpenOrderQuery().data?.[0];
+  const order = useOpenOrderQuery().data?.find(isOrderOpen);
+  const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
 
+  if (isOrderOutcomeUnknown) {
+    return (
+      <HeroCard
+        icon="timer-sand"
+        title={t('checkout.checkingTitle')}
+        subtitle={t('checkout.checkingMessage')}
+      />
+    );
+  }
   if (order === undefined) {
     return <HeroCard icon="cash-multiple" title={t('brand.tagline')} subtitle={t('brand.promise')} />;
   }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { getArrivalWindow } from '../../domain/orders';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useAddressesQuery } from '../../queries/addresses';
+import { useDeliveryAddress } from '../../queries/addresses';
 import { useDeliveryQuote } from '../../queries/delivery';
 
 export function DeliveryEstimate({
@@ -20,7 +20,7 @@ export function DeliveryEstimate({
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
-  const governorate = useAddressesQuery().data?.[0]?.governorate ?? 'beirut';
+  const governorate = useDeliveryAddress()?.governorate ?? 'beirut';
   const { status, deliveryUsd } = useDeliveryQuote(governorate, weightGrams ?? DEFAULT_WEIGHT_GRAMS);
   const area = t(`governorates.${governorate}`);
   const arrivalWindow = getArrivalWindow(store);

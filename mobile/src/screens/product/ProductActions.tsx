@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, Variant } from 'wislet-client/types';
+import type { Product } from 'wislet-client/types';
 import { WishlistToggle } from '../../components/product/WishlistToggle';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/layout';
@@ -10,47 +9,27 @@ import { useSheet } from '../../components/ui/useSheet';
 import { CollectionPicker } from '../../components/wishlist/CollectionPicker';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
-import { useAddToCartMutation } from '../../queries/cart';
-import { playTapHaptic } from '../../services/haptics';
+import type { VariantSelection } from '../../domain/variants';
+import { AddToCartButton } from './AddToCartButton';
 import { AssistantChat } from './assistant/AssistantChat';
 import { RemainingQuestions } from './assistant/RemainingQuestions';
 
 interface ProductActionsProps {
   product: Product;
-  variant: Variant | undefined;
-  isInStock: boolean;
+  selection: VariantSelection;
   onSelectionMissing: () => void;
 }
 
 export function ProductActions({
   product,
-  variant,
-  isInStock,
+  selection,
   onSelectionMissing,
 }: ProductActionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { runSignedIn } = useSignInPrompt();
-  const addMutation = useAddToCartMutation();
   const assistantSheet = useSheet();
   const collectionSheet = useSheet();
-
-  function confirmAdded(): void {
-    playTapHaptic();
-    showToast({
-      message: t('product.addedToCart'),
-      action: { label: t('cart.view'), onPress: () => navigation.navigate('Cart') },
-    });
-  }
-
-  function addToCart(): void {
-    if (variant === undefined) {
-      onSelectionMissing();
-    } else {
-      runSignedIn(() => addMutation.mutate(variant.id, { onSuccess: confirmAdded }));
-    }
-  }
 
   function showCollectionToast(): void {
     showToast({
@@ -64,7 +43,7 @@ export function ProductActions({
       <Row gap="sm">
         <WishlistToggle
           productId={product.id}
-          variantId={variant?.id}
+          variantId={selection.variant?.id}
           tone="primary"
           shape="square"
           onSaved={showCollectionToast}
@@ -75,13 +54,10 @@ export function ProductActions({
           label={t('assistant.button')}
           onPress={() => runSignedIn(assistantSheet.openSheet)}
         />
-        <Button
-          label={t(isInStock ? 'product.addToCart' : 'product.outOfStock')}
-          isFlexible
-          disabled={!isInStock}
-          isLoading={addMutation.isPending}
-          requiresConnection
-          onPress={addToCart}
+        <AddToCartButton
+          productId={product.id}
+          selection={selection}
+          onSelectionMissing={onSelectionMissing}
         />
       </Row>
       <Sheet

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Product, Variant, VariantOptions } from 'wislet-client/types';
+import type { Product, VariantOptions } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/layout';
-import { isSelectionInStock, listOptionGroups } from '../../domain/variants';
+import { Notice } from '../../components/ui/Notice';
+import { isSelectionInStock, listOptionGroups, type VariantSelection } from '../../domain/variants';
 import { useFormatters } from '../../i18n/useFormatters';
 import { findSwatchName, swatches } from '../../theme/swatches';
 import { FindMySize } from './size/FindMySize';
 
 interface VariantSelectorsProps {
   product: Product;
-  selection: VariantOptions;
-  selectedVariant: Variant | undefined;
-  /** The option that the shopper must still choose before adding to the cart. */
-  missingOptionName: string | undefined;
+  selection: VariantSelection;
+  /** Marks the missing option, after a tap on Add to cart. */
+  isSelectionRequired: boolean;
   onSelect: (options: VariantOptions) => void;
 }
 
@@ -26,25 +26,26 @@ function findDotColor(optionName: string, value: string): string | undefined {
 export function VariantSelectors({
   product,
   selection,
-  selectedVariant,
-  missingOptionName,
+  isSelectionRequired,
   onSelect,
 }: VariantSelectorsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatOptionValue } = useFormatters();
+  const { formatOptionValue, listOptionValues } = useFormatters();
   const optionLabels = new Map(Object.entries(t('product.optionNames', { returnObjects: true })));
+  const { options, droppedOptions, missingOptionName } = selection;
+  const chosenValues = listOptionValues(options).join(t('common.listSeparator'));
   const groups = listOptionGroups(product.variants);
   const sizeFinder = product.sizeSupported && product.sizeChart !== null && (
-    <FindMySize product={product} onSelect={onSelect} />
+    <FindMySize product={product} colour={options.colour} onSelect={onSelect} />
   );
 
   return (
     <>
       {groups.map(({ name, values }) => {
         const label = optionLabels.get(name) ?? name.charAt(0).toUpperCase() + name.slice(1);
-        const selectedValue =
-          values.length === 1 ? values[0] : (selection[name] ?? selectedVariant?.options[name]);
-        const isMissing = name === missingOptionName;
+        const droppedValue = droppedOptions[name];
+        const selectedValue = values.length === 1 && droppedValue === undefined ? values[0] : options[name];
+        const isMissing = isSelectionRequired && name === missingOptionName;
         return (
           <Column key={name} gap="sm">
             <Row>
@@ -58,9 +59,17 @@ export function VariantSelectors({
               </AppText>
               {name === 'size' && sizeFinder}
             </Row>
+            {droppedValue !== undefined && (
+              <Notice
+                message={t(chosenValues === '' ? 'product.optionWithdrawn' : 'product.optionDropped', {
+                  value: formatOptionValue(name, droppedValue),
+                  chosenValues,
+                })}
+              />
+            )}
             <Row gap="sm" isWrapping>
               {values.map((value) => {
-                const isSoldOut = !isSelectionInStock(product.variants, { ...selection, [name]: value });
+                const isSoldOut = !isSelectionInStock(product.variants, { ...options, [name]: value });
                 return (
                   <Chip
                     key={value}

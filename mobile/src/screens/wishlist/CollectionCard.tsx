@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { Column } from '../../components/ui/layout';
 import { RemoteImage } from '../../components/ui/RemoteImage';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCollectionName } from '../../components/wishlist/useCollectionName';
-import { useWishlistItemsQuery } from '../../queries/wishlist';
 import { colors, radii, shadows, spacing } from '../../theme/tokens';
 
 const COVER_GAP = 2;
@@ -44,8 +43,6 @@ export function CollectionCard({ collection }: { collection: WishlistCollection 
   const navigation = useNavigation();
   const width = useGridItemWidth();
   const name = useCollectionName()(collection);
-  // Loading the items with the list makes every collection readable offline, not only those that were opened.
-  useWishlistItemsQuery(collection.id, useIsFocused() && collection.itemCount > 0);
   const itemCount = t('common.itemCount', { count: collection.itemCount });
 
   return (

@@ -15,7 +15,7 @@ import { useSheet } from '../../components/ui/useSheet';
 import { CollectionNameForm } from '../../components/wishlist/CollectionNameForm';
 import { useIsSignedIn } from '../../context/ServicesContext';
 import { useStartShoppingAction } from '../../navigation/actions';
-import { useWishlistQuery } from '../../queries/wishlist';
+import { isWishlistEmpty, useWishlistQuery } from '../../queries/wishlist';
 import { CollectionCard } from './CollectionCard';
 
 export function WishlistScreen(): ReactElement {
@@ -45,8 +45,8 @@ export function WishlistScreen(): ReactElement {
       {isSignedIn ? (
         <ScrollContent onRefresh={wishlistQuery.refetch}>
           <QueryBoundary query={wishlistQuery} skeleton={<GridSkeleton />}>
-            {({ collections, savedProductIds }) =>
-              collections.length === 1 && savedProductIds.length === 0 ? (
+            {(wishlist) =>
+              isWishlistEmpty(wishlist) ? (
                 <EmptyState
                   icon="heart-outline"
                   title={t('wishlist.emptyTitle')}
@@ -55,7 +55,7 @@ export function WishlistScreen(): ReactElement {
                 />
               ) : (
                 <Row isWrapping align="stretch">
-                  {collections.map((collection) => (
+                  {wishlist.collections.map((collection) => (
                     <CollectionCard key={collection.id} collection={collection} />
                   ))}
                 </Row>

@@ -14,9 +14,11 @@ type ProductScreenProps = ScreenProps<'ProductDetail'>;
 
 export function FindMySize({
   product,
+  colour,
   onSelect,
 }: {
   product: Product;
+  colour: string | undefined;
   onSelect: (options: VariantOptions) => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +57,7 @@ export function FindMySize({
       <Sheet controller={sheet} title={t('size.title')}>
         <SizeAdvice
           product={product}
+          colour={colour}
           onEditProfile={() => sheet.closeSheet(openBodyProfile)}
           onSelect={(options) => {
             onSelect(options);

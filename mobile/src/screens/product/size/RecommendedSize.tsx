@@ -47,7 +47,13 @@ export function RecommendedSize({ recommendation, productTitle, unit }: Recommen
             <Badge tone={CONFIDENCE_TONES[confidence]} label={t(`size.confidence.${confidence}`)} />
           </Column>
         </Row>
-        {!size.isInStock && <Notice tone="accent" icon="alert-circle-outline" message={t('size.soldOut')} />}
+        {!size.isInStock && (
+          <Notice
+            tone="accent"
+            icon="alert-circle-outline"
+            message={t(size.isInStockInAnyColour ? 'size.soldOutInColour' : 'size.soldOut')}
+          />
+        )}
       </Card>
       <Card>
         {differences.map((difference, index) => (

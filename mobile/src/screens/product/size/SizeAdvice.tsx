@@ -14,15 +14,17 @@ import { SizeChartComparison } from './SizeChartComparison';
 
 interface SizeAdviceProps {
   product: Product;
+  /** The colour that the shopper has chosen. */
+  colour: string | undefined;
   onSelect: (options: VariantOptions) => void;
   onEditProfile: () => void;
 }
 
-export function SizeAdvice({ product, onSelect, onEditProfile }: SizeAdviceProps): ReactElement {
+export function SizeAdvice({ product, colour, onSelect, onEditProfile }: SizeAdviceProps): ReactElement {
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
   const profileQuery = useBodyProfileQuery();
-  const chartSizes = listChartSizes(product);
+  const chartSizes = listChartSizes(product, colour);
   const recommendation = profileQuery.data ? recommendSize(profileQuery.data, chartSizes) : undefined;
   const unit = LENGTH_UNITS[profileQuery.data?.unitPref ?? 'metric'];
 

@@ -2,51 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { VariantOptions } from 'wislet-client/types';
-import { AppText } from '../../../components/ui/AppText';
 import { IconCircle } from '../../../components/ui/IconCircle';
-import { Card, Row } from '../../../components/ui/layout';
+import { Card } from '../../../components/ui/layout';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Touchable } from '../../../components/ui/Touchable';
 import {
+  findNearestSize,
   listChartMeasurementNames,
+  MIN_SHARED_MEASUREMENT_COUNT,
   type BodyMeasurements,
   type ChartSize,
 } from '../../../domain/sizeRecommendation';
 import type { Unit } from '../../../domain/units';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { colors, radii, sizes, spacing, type ColorName } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
+import { ChartRow } from './ChartRow';
 
 interface SizeChartComparisonProps {
   chartSizes: ChartSize[];
   body: BodyMeasurements;
   unit: Unit;
   onSelect: (options: VariantOptions) => void;
-}
-
-function ChartRow({
-  cells,
-  color,
-  isHighlighted,
-}: {
-  cells: string[];
-  color?: ColorName;
-  isHighlighted?: boolean;
-}): ReactElement {
-  return (
-    <Row gap="xs" style={[styles.row, isHighlighted && styles.highlighted]}>
-      {cells.map((cell, index) => (
-        <AppText
-          key={index}
-          variant={index === 0 || isHighlighted ? 'bodyStrong' : 'body'}
-          color={color}
-          isCentered={index > 0}
-          isFlexible
-        >
-          {cell}
-        </AppText>
-      ))}
-    </Row>
-  );
 }
 
 /** "Not enough data": names what to add, and shows the chart beside the shopper's own measurements. */
@@ -62,13 +38,24 @@ export function SizeChartComparison({
   const missingLabels = names
     .filter((name) => body[name] === null)
     .map((name) => t(`measurements.${name}`).toLowerCase());
-  const advice =
-    missingLabels.length > 0
-      ? t('size.addMeasurements', { names: missingLabels.join(t('common.listSeparator')) })
-      : t('size.compareYourself');
+  const nearestSize = findNearestSize(body, chartSizes);
+
+  function getAdvice(): string {
+    if (missingLabels.length === 0) {
+      return t('size.compareYourself');
+    }
+    // A chart with one measurement can never give a suggestion, so its prompt promises only the nearest row.
+    const key = names.length < MIN_SHARED_MEASUREMENT_COUNT ? 'size.addToCompare' : 'size.addMeasurements';
+    return t(key, { names: missingLabels.join(t('common.listSeparator')) });
+  }
 
   function formatCells(measurements: Partial<BodyMeasurements>): string[] {
     return names.map((name) => (measurements[name] ? formatMeasurement(measurements[name], unit) : '–'));
+  }
+
+  function formatSizeCells(size: ChartSize): string[] {
+    const label = size === nearestSize ? t('size.nearest', { size: size.label }) : size.label;
+    return [label, ...formatCells(size.measurements)];
   }
 
   return (
@@ -77,7 +64,7 @@ export function SizeChartComparison({
         <ListRow
           start={<IconCircle icon="tape-measure" tone="warning" />}
           title={t('size.notEnoughData')}
-          subtitle={advice}
+          subtitle={getAdvice()}
         />
       </Card>
       <Card gap="none" style={styles.table}>
@@ -85,16 +72,19 @@ export function SizeChartComparison({
           cells={[t('product.optionNames.size'), ...names.map((name) => t(`measurements.${name}`))]}
           color="textMuted"
         />
-        <ChartRow cells={[t('size.you'), ...formatCells(body)]} color="primary" isHighlighted />
+        <ChartRow cells={[t('size.you'), ...formatCells(body)]} color="primary" emphasis="filled" />
         {chartSizes.map((size) => (
           <Touchable
             key={size.label}
             label={t('size.choose', { size: size.label })}
-            accessibilityHint={formatCells(size.measurements).join(t('common.listSeparator'))}
+            accessibilityHint={formatSizeCells(size).join(t('common.listSeparator'))}
             disabled={!size.isInStock}
             onPress={() => onSelect(size.options)}
           >
-            <ChartRow cells={[size.label, ...formatCells(size.measurements)]} />
+            <ChartRow
+              cells={formatSizeCells(size)}
+              emphasis={size === nearestSize ? 'outlined' : undefined}
+            />
           </Touchable>
         ))}
       </Card>
@@ -104,6 +94,4 @@ export function SizeChartComparison({
 
 const styles = StyleSheet.create({
   table: { padding: spacing.sm },
-  row: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  highlighted: { borderRadius: radii.image, backgroundColor: colors.primaryTint },
 });
