@@ -1,3 +1,4 @@
+import type { Cart } from 'wislet-client/types';
 import type { AppDriver } from './app-driver.js';
 import { chainSteps, openScreen, type Scenario } from './scenario.js';
 
@@ -11,6 +12,19 @@ const placeOrder: Scenario = (app) => app.page.getByRole('button', { name: '$' }
 
 const loseOrderResponse: Scenario = (app) =>
   app.page.route(`${app.apiUrl}/orders`, (route) => route.fetch().then(() => route.abort()));
+
+// The scenarios share one catalogue, so the rise exists only in this page's responses.
+const raiseCartPrices: Scenario = async ({ page, apiUrl }) => {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(`${apiUrl}/orders`, (route) =>
+    route.fulfill({ status: 409, headers, json: { status: 409, code: 'cart_changed' } }),
+  );
+  await page.route(`${apiUrl}/cart`, async (route) => {
+    const cart = (await (await route.fetch()).json()) as Cart;
+    const lines = cart.lines.map((line) => ({ ...line, unitPriceUsd: 49, issue: 'price_changed' }));
+    await route.fulfill({ headers, json: { ...cart, lines } });
+  });
+};
 
 function failRequests(path: string): Scenario {
   return (app) => app.page.route(app.apiUrl + path, (route) => route.abort());
@@ -58,6 +72,12 @@ export const buyingScenarios: Record<string, Scenario> = {
     failRequests('/exchange-rate'),
     openCheckout,
     waitForText('checkout.retryCashAmount'),
+  ),
+  'checkout-lines-changed': chainSteps(
+    openCheckout,
+    raiseCartPrices,
+    placeOrder,
+    waitForText('checkout.linesChanged'),
   ),
   'address-closed-area': chainSteps(openCheckout, openAddressForm, (app) =>
     app.pickOption('address.governorate', 'akkar'),

@@ -5,6 +5,7 @@ import { preview } from 'vite';
 import { spawnInMemoryServer } from '../../server/dev/spawn-in-memory-server.js';
 import { launchChromium } from '../launch-chromium.js';
 import { AppDriver } from './app-driver.js';
+import { buyingScenarios } from './buying-scenarios.js';
 import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
@@ -22,9 +23,12 @@ const { values, positionals } = parseArgs({
 });
 const viewport = values.small ? { width: 320, height: 568 } : { width: 390, height: 844 };
 const namePattern = new RegExp(positionals[0] ?? '');
-const scenarios = Object.entries({ ...screenScenarios, ...communityScenarios, ...stateScenarios }).filter(
-  ([name]) => namePattern.test(name),
-);
+const scenarios = Object.entries({
+  ...screenScenarios,
+  ...communityScenarios,
+  ...buyingScenarios,
+  ...stateScenarios,
+}).filter(([name]) => namePattern.test(name));
 
 process.env.PORT = API_PORT;
 const pendingServer = spawnInMemoryServer('server', ['--demo']);
