@@ -42,6 +42,12 @@ it('keeps loading a list until it has grown', async () => {
   expect(await screen.findByText('Vase')).toBeOnTheScreen();
 });
 
+it('spaces rows without a container gap, which FlatList cannot measure', async () => {
+  await openFeed([['Lamp']]);
+
+  expect(screen.UNSAFE_getAllByType(FlatList)[0].props.contentContainerStyle).not.toHaveProperty('gap');
+});
+
 it('requests a photo that failed offline again on reconnection', async () => {
   await openFeed([['Lamp']]);
   setAirplaneMode(true);

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../queries/core/usePagedQuery';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from './Button';
@@ -59,10 +59,13 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ref={listRef}
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) =>
+        columnCount > 1 ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
+      }
       numColumns={columnCount}
-      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
+      columnWrapperStyle={columnCount > 1 ? [styles.row, styles.columns] : undefined}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={
         query.data === undefined ? (
           <QueryFallback query={{ ...query, refetch }} skeleton={skeleton} />
@@ -84,7 +87,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  // FlatList estimates offsets from row heights, which exclude a container's gap, and would miss a long list's end.
+  row: { paddingBottom: spacing.md },
   columns: { gap: spacing.md },
   spinner: { padding: spacing.lg },
 });
