@@ -2,18 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from 'wislet-client/time';
 import { pressButtons } from '../support/actions';
 import { createOrder } from '../support/api';
+import { advanceClock, freezeClock } from '../support/clock';
 import { createCart } from '../support/createCart';
 import { countRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 let timestamp = 0;
 
-/** Every tap is on the same spot, delayMs after the previous one by the touch's own clock. */
-async function tapButton(name: string | RegExp, delayMs = MINUTE_MS) {
+/** Every tap is on the same spot, delayMs after the previous one, on a button enabled for at least enabledMs. */
+async function tapButton(name: string | RegExp, delayMs = MINUTE_MS, enabledMs = delayMs) {
+  const button = await screen.findByRole('button', { name, disabled: false });
   timestamp += delayMs;
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }), {
-    nativeEvent: { pageX: 160, pageY: 500, timestamp },
-  });
+  advanceClock(enabledMs);
+  fireEvent.press(button, { nativeEvent: { pageX: 160, pageY: 500, timestamp } });
 }
 
 describe('a second tap on the same spot', () => {
@@ -22,6 +23,18 @@ describe('a second tap on the same spot', () => {
 
     await tapButton('Go to checkout');
     await tapButton(/^Place order/, 250);
+
+    await pressButtons('Back');
+    expect(await screen.findByText('Go to checkout')).toBeOnTheScreen();
+    expect(countRequests('POST /orders')).toBe(0);
+  });
+
+  it('does not place the order when a slow checkout has only just appeared', async () => {
+    await (await createCart()).openCart();
+    await tapButton('Go to checkout');
+    freezeClock();
+
+    await tapButton(/^Place order/, 3000, 100);
 
     await pressButtons('Back');
     expect(await screen.findByText('Go to checkout')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useIsOnline } from '../../queries/core/connectivity';
-import { detectStrayTap } from './doubleTapGuard';
+import { useStrayTapDetector } from './useStrayTapDetector';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Required, so that no control lacks an accessible name. */
@@ -32,9 +32,9 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const instanceId = useId();
   const isOnline = useIsOnline();
   const isDisabled = disabled === true || (requiresConnection === true && !isOnline);
+  const detectStrayTap = useStrayTapDetector(isDisabled, actionId);
 
   return (
     <Pressable
@@ -43,7 +43,7 @@ export function Touchable({
       aria-label={label}
       disabled={isDisabled}
       onPress={(event) => {
-        if (!detectStrayTap(actionId ?? instanceId, event)) {
+        if (!detectStrayTap(event)) {
           onPress?.(event);
         }
       }}
