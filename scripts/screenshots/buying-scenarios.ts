@@ -11,7 +11,7 @@ const openCheckout: Scenario = async (app, fixtures) => {
 const placeOrder: Scenario = (app) => app.page.getByRole('button', { name: '$' }).click();
 
 const loseOrderResponse: Scenario = (app) =>
-  app.page.route(`${app.apiUrl}/orders`, (route) => route.fetch().then(() => route.abort()));
+  app.page.route(`${app.apiUrl}/orders`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 // The scenarios share one catalogue, so the rise exists only in this page's responses.
 const raiseCartPrices: Scenario = async ({ page, apiUrl }) => {
@@ -80,7 +80,7 @@ export const buyingScenarios: Record<string, Scenario> = {
     waitForText('checkout.linesChanged'),
   ),
   'address-closed-area': chainSteps(openCheckout, openAddressForm, (app) =>
-    app.pickOption('address.governorate', 'akkar'),
+    app.pickOption('address.governorate', 'baalbek_hermel'),
   ),
   'address-phone-check': chainSteps(
     openCheckout,

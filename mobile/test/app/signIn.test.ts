@@ -133,7 +133,7 @@ describe('an expired access token', () => {
   it('is refreshed once for concurrent requests, which are all retried', async () => {
     await renderWithExpiredToken();
 
-    const routes = ['GET /feed', 'GET /cart', 'GET /orders', 'GET /followed-stores', 'GET /me'];
+    const routes = ['GET /feed', 'GET /cart', 'GET /wishlist', 'GET /followed-stores', 'GET /me'];
     await waitFor(() => expect(routes.map(countRequests)).toEqual([2, 2, 2, 2, 2]));
     expect(countRequests('POST /auth/refresh')).toBe(1);
   });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderOutcomeCard } from '../../components/order/OrderOutcomeCard';
 import { ORDER_STATUS_ICONS } from '../../components/order/orderStatusIcons';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Icon } from '../../components/ui/Icon';
@@ -21,13 +22,7 @@ export function HomeHero(): ReactElement {
   const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
 
   if (isOrderOutcomeUnknown) {
-    return (
-      <HeroCard
-        icon="timer-sand"
-        title={t('checkout.checkingTitle')}
-        subtitle={t('checkout.checkingMessage')}
-      />
-    );
+    return <OrderOutcomeCard />;
   }
   if (order === undefined) {
     return <HeroCard icon="cash-multiple" title={t('brand.tagline')} subtitle={t('brand.promise')} />;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderOutcomeCard } from '../../components/order/OrderOutcomeCard';
 import { OrderOutcomeCheck } from '../../components/order/OrderOutcomeCheck';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
@@ -14,25 +15,27 @@ export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const ordersQuery = useOrderListQuery();
   const startShoppingAction = useStartShoppingAction();
-  const outcomeCheck = useIsOrderOutcomeUnknown() ? <OrderOutcomeCheck /> : undefined;
+  const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
 
   return (
     <Screen header={<ScreenHeader title={t('orders.title')} />}>
-      <PagedList
-        query={ordersQuery}
-        header={ordersQuery.data?.length === 0 ? undefined : outcomeCheck}
-        renderItem={(order) => <OrderCard order={order} />}
-        emptyState={
-          outcomeCheck ?? (
+      {isOrderOutcomeUnknown && !ordersQuery.data?.length ? (
+        <OrderOutcomeCheck />
+      ) : (
+        <PagedList
+          query={ordersQuery}
+          header={isOrderOutcomeUnknown ? <OrderOutcomeCard /> : undefined}
+          renderItem={(order) => <OrderCard order={order} />}
+          emptyState={
             <EmptyState
               icon="package-variant-closed"
               title={t('orders.emptyTitle')}
               message={t('orders.emptyMessage')}
               action={startShoppingAction}
             />
-          )
-        }
-      />
+          }
+        />
+      )}
     </Screen>
   );
 }
