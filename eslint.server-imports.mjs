@@ -11,6 +11,8 @@ const FEATURES_BY_DOMAIN = {
     'product-images',
     'product-writer',
     'size-guides',
+    'supplier-values',
+    'store-pricing',
     'operator-products',
     'imports',
   ],
@@ -57,7 +59,7 @@ function restrictImports(files, pattern) {
 }
 
 export const serverImportRules = [
-  restrictImports('server/src/{http,database,jobs,workers,text}/**', {
+  restrictImports('server/src/{http,merging,database,jobs,workers,text}/**', {
     regex: '(^#|/)api/',
     message: 'Infrastructure imports no feature. Pass the dependency in from app.ts.',
   }),

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
+import { fileColumnSchema } from '#api/catalog/imports/catalog-import.schema.js';
 import { apiRoutes } from '#api/routes.js';
 import { cartLineSchema } from '#api/sales/cart/cart.schema.js';
 import { STATUS_BY_ERROR_CODE } from '#http/api-error.js';
@@ -17,6 +18,10 @@ const problemSchema = z
     errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
     lines: z.array(cartLineSchema).optional(),
     conflicts: z.array(editConflictSchema).optional(),
+    columns: z
+      .array(fileColumnSchema)
+      .optional()
+      .describe('The columns of an import file whose headers are unknown.'),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
   })
@@ -37,9 +42,17 @@ function describeBody({ upload, body }: Route): NonNullable<RouteConfig['request
       ...body?.shape,
       file: binarySchema.describe(`At most ${upload.maxBytes} bytes.`),
     });
-    return { required: true, content: { 'multipart/form-data': { schema } } };
+    return {
+      required: route.upload !== undefined || route.body?.safeParse({}).success !== true,
+      content: { 'multipart/form-data': { schema } },
+    };
   }
-  return body && { required: true, content: { 'application/json': { schema: body } } };
+  return (
+    body && {
+      required: route.upload !== undefined || route.body?.safeParse({}).success !== true,
+      content: { 'application/json': { schema: body } },
+    }
+  );
 }
 
 function describeSuccess({ response }: Route): RouteConfig['responses'] {

@@ -6,6 +6,11 @@ import { sendBroadcastJob } from './admin/broadcasts/broadcasts.jobs.js';
 import { reindexCategoryProductsJob } from './catalog/categories/categories.jobs.js';
 import { cleanUpCatalogImportJob, runCatalogImportJob } from './catalog/imports/catalog-import.jobs.js';
 import { downloadProductImageJob } from './catalog/product-images/product-images.jobs.js';
+import { applyDuePricesJob, checkDuePricesJob } from './catalog/product-writer/price-changes.jobs.js';
+import {
+  repriceStoreProductsJob,
+  republishStoreProductsJob,
+} from './catalog/store-pricing/store-pricing.jobs.js';
 import { indexProductImageJob } from './discovery/image-search/image-search.jobs.js';
 import { reconcileImageIndexJob } from './discovery/image-search/index-reconciliation.jobs.js';
 import { deleteExpiredKeysJob } from './platform/idempotency/idempotency.jobs.js';
@@ -28,4 +33,8 @@ export const jobDefinitions: JobDefinition[] = [
   cleanUpCatalogImportJob,
   downloadProductImageJob,
   reindexCategoryProductsJob,
+  checkDuePricesJob,
+  applyDuePricesJob,
+  republishStoreProductsJob,
+  repriceStoreProductsJob,
 ];

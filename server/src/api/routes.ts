@@ -12,8 +12,10 @@ import { shopperAccountRoutes } from './admin/shopper-accounts/shopper-accounts.
 import { categoryRoutes } from './catalog/categories/categories.routes.js';
 import { operatorCategoryRoutes } from './catalog/categories/operator-categories.routes.js';
 import { catalogImportRoutes } from './catalog/imports/catalog-import.routes.js';
+import { bulkEditRoutes } from './catalog/operator-products/bulk-edits.routes.js';
 import { operatorProductRoutes } from './catalog/operator-products/operator-products.routes.js';
 import { productRoutes } from './catalog/products/products.routes.js';
+import { storePricingRoutes } from './catalog/store-pricing/store-pricing.routes.js';
 import { operatorStoreRoutes } from './catalog/stores/operator-stores.routes.js';
 import { storeRoutes } from './catalog/stores/stores.routes.js';
 import { commentRoutes } from './community/comments/comments.routes.js';
@@ -82,6 +84,8 @@ export const apiRoutes: Route[] = [
   ...invoiceRoutes,
   ...dashboardRoutes,
   ...operatorProductRoutes,
+  ...bulkEditRoutes,
+  ...storePricingRoutes,
   ...operatorStoreRoutes,
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,

@@ -1,11 +1,25 @@
-import { Command } from 'commander';
-import { DEFAULT_STOCK } from '#api/catalog/imports/catalog-import.schema.js';
+import { Command, Option } from 'commander';
+import { DEFAULT_STOCK, MAPPED_FIELDS } from '#api/catalog/imports/catalog-import.schema.js';
+import { priceRoundingSchema } from '#api/catalog/stores/store-settings.schema.js';
 import { systemClock } from '#clock.js';
 import { closeStorage, openStorage, type StorageContext } from '#storage.js';
 import { createBackup } from './create-backup.js';
 import { importCatalog, type ImportFlags } from './import-catalog.js';
 import { removeOperator } from './remove-operator.js';
 import { restoreBackup } from './restore-backup.js';
+import {
+  changeStorePause,
+  type RepriceFlags,
+  repriceStore,
+  writeImportTemplate,
+  writeProductExport,
+} from './store-commands.js';
+
+function createRoundingOption(): Option {
+  return new Option('--price-rounding <rule>', 'how prices are rounded up').choices(
+    priceRoundingSchema.options,
+  );
+}
 
 /** getDataDirectory is called only when a command runs, so `--help` needs no configuration. */
 export function createProgram(getDataDirectory: () => string): Command {
@@ -40,16 +54,64 @@ export function createProgram(getDataDirectory: () => string): Command {
 
   program
     .command('import-catalog')
-    .description("create or update a store's products from a Shopify or WooCommerce product CSV")
+    .description("create or update a store's products from a CSV or XLSX file")
     .argument('<file>')
     .requiredOption('--store <name>', 'the store; it is created if no store has this name')
     .requiredOption('--category <id>', 'for new products whose type or category column names no category')
-    .requiredOption('--price-multiplier <number>', "US dollars charged per unit of the file's currency")
+    .option(
+      '--price-multiplier <number>',
+      "US dollars charged per unit of the file's currency; the store remembers it",
+    )
+    .addOption(createRoundingOption())
+    .option(
+      '--column <field=header...>',
+      `the columns of a sheet with unknown headers: ${MAPPED_FIELDS.join(', ')}`,
+    )
+    .option('--deactivate-missing', 'switch off the imported products that the file no longer has')
     .option('--default-stock <count>', 'for new variants whose stock is not tracked', String(DEFAULT_STOCK))
     .option('--dry-run', 'print the report and write nothing')
     .action((filePath: string, flags: ImportFlags) =>
       runWithStorage((context) => importCatalog(context, filePath, flags)),
     );
+
+  program
+    .command('create-import-template')
+    .description('write a plain sheet for a supplier to fill in')
+    .argument('<file>')
+    .action(writeImportTemplate);
+
+  program
+    .command('export-products')
+    .description("write a store's products, in both languages, as a CSV file to edit and import")
+    .argument('<store>')
+    .argument('<file>')
+    .action((storeName: string, filePath: string) =>
+      runWithStorage((context) => writeProductExport(context, storeName, filePath)),
+    );
+
+  program
+    .command('reprice-store')
+    .description("change a store's pricing, and reprice its products from their supplier's prices")
+    .argument('<store>')
+    .option('--price-multiplier <number>', "US dollars charged per unit of the supplier's currency")
+    .option('--cost-multiplier <number>', "US dollars paid per unit of the supplier's currency")
+    .addOption(createRoundingOption())
+    .option('--dry-run', 'print the changes and write nothing')
+    .action((storeName: string, flags: RepriceFlags) =>
+      runWithStorage((context) => repriceStore(context, storeName, flags)),
+    );
+
+  program
+    .command('pause-store')
+    .description("take a store's products off sale")
+    .argument('<store>')
+    .action((storeName: string) => runWithStorage((context) => changeStorePause(context, storeName, true)));
+
+  program
+    .command('resume-store')
+    .description("put a paused store's products back on sale")
+    .argument('<store>')
+    .action((storeName: string) => runWithStorage((context) => changeStorePause(context, storeName, false)));
 
   program
     .command('create-backup')

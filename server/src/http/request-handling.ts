@@ -21,6 +21,10 @@ interface Exchange {
   turnScheduler: TurnScheduler;
 }
 
+function isWrite({ method, isReadOnly }: Route): boolean {
+  return method !== 'get' && !isReadOnly;
+}
+
 function sendResult(route: Route, response: Response, result: unknown): void {
   response.setHeader('Cache-Control', 'private, no-store');
   if (route.response === undefined) {
@@ -47,7 +51,7 @@ function runAuditedHandler(
   services: RouteServices,
 ): unknown {
   const { user } = input;
-  if (route.access !== 'operator' || route.method === 'get' || user === undefined) {
+  if (route.access !== 'operator' || !isWrite(route) || user === undefined) {
     return route.handler(input);
   }
   const runWrite = route.isMultiStepWrite ? services.runAuditedMultiStepWrite : services.runAuditedWrite;
@@ -60,7 +64,7 @@ async function runHandler(
   input: RouteInput,
   idempotencyKey: string | undefined,
 ): Promise<unknown> {
-  if (route.method !== 'get' && !route.isReadOnly) {
+  if (isWrite(route)) {
     await input.context.database.waitUntilWritable();
   }
   let releaseQuota: (() => void) | undefined;

@@ -31,7 +31,7 @@ async function readUpload(request: Request, response: Response, maxBytes: number
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
     throw createFileSizeError(maxBytes);
   }
-  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096 };
   try {
     await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {

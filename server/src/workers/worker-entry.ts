@@ -10,8 +10,8 @@ async function runCall(call: WorkerCall): Promise<WorkerReply> {
   try {
     return { result: await executeWorkerCall(database, call) };
   } catch (error) {
-    const { message, stack, code } = error as NodeJS.ErrnoException;
-    return { errorFields: { message, stack, code } };
+    const { message, stack, code, extensions } = error as NodeJS.ErrnoException & { extensions?: object };
+    return { errorFields: { message, stack, code, extensions } };
   }
 }
 

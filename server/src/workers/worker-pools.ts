@@ -10,8 +10,8 @@ const WORKER_ENTRY_URL = new URL(`./worker-entry${path.extname(import.meta.url)}
 const POOL_OPTIONS_BY_LIFETIME = {
   // V8 lets less garbage accumulate under a lower heap limit.
   permanent: { minThreads: 1, resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 } },
-  // The thread has Node's default heap limit, and returns its memory by exiting.
-  temporary: { minThreads: 0, idleTimeout: 2 * SECOND_MS },
+  // The thread returns its memory by exiting.
+  temporary: { minThreads: 0, idleTimeout: 2 * SECOND_MS, resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 192 } },
 };
 
 export type ThreadLifetime = keyof typeof POOL_OPTIONS_BY_LIFETIME;

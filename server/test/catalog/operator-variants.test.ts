@@ -35,7 +35,7 @@ describe('PATCH /operator/products/:id/variants', () => {
       variants: [{ options: { size: 'M' } }],
     });
 
-    await patchVariants({ options: { size: 'S' }, priceUsd: 8 }).expect(200);
+    await patchVariants({ options: { size: 'S' }, priceUsd: 8, stock: 1 }).expect(200);
 
     expect((await getPublicProduct()).priceUsd).toBe(8);
   });

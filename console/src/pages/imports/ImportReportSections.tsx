@@ -14,6 +14,9 @@ import { formatCount } from '../../domain/formats';
 const FORMAT_NAMES: Record<ImportReport['format'], string> = {
   shopify: 'Shopify',
   woocommerce: 'WooCommerce',
+  feed: 'Product feed',
+  sheet: 'Plain sheet',
+  wislet: 'Wislet export',
 };
 
 /** Returns `2–4, 9` for rows 2, 3, 4 and 9. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createImportFixture, importIntoNewShop } from './import-helpers.js';
+import { getRefusal, importIntoNewShop } from './import-helpers.js';
 
 const HEADER = 'Handle,Title,Variant Price';
 
@@ -47,17 +47,33 @@ describe('an unreadable file', () => {
     ['no product rows', HEADER],
     ['Row 3 has a quote that is not closed', `${HEADER}\nmug,Mug,5\ncup,"Cup`],
     ['Row 2 has 4 cells', `${HEADER}\nmug,Mug,19,99`],
+    ['Row 3 has a price in LBP', `${HEADER}\nmug,Mug,$5\ncup,Cup,450000 ل.ل`],
+    [
+      'At row 2, the file passes the limit of 500 nested HTML tags',
+      `${HEADER},Body (HTML)\nmug,Mug,5,${'<b>'.repeat(501)}`,
+    ],
+    ['limit of 1,048,576 rows', HEADER + '\n'.repeat(1_100_000)],
+    ['At row 2, the file passes the limit of 2,000,000 bytes', `${HEADER}\nmug,"${'a'.repeat(3_000_000)}`],
+    ['limit of 10,000 rows for one product', HEADER + '\nmug,Mug,5'.repeat(10_001)],
     ['cut off', `${HEADER}\nmug,Mug,5\ncup,Cu`],
     ['two "Variant Price" columns', `${HEADER},Variant Price\nmug,Mug,5,6`],
   ])('is refused with "%s"', async (expectedCause, csv) => {
-    const { server, previewCsv } = await createImportFixture();
-    server.runWorkerTasksInline();
-
-    const { body } = await previewCsv(csv);
-
-    expect(body).toMatchObject({
+    expect(await getRefusal(csv)).toMatchObject({
       code: 'invalid_import_file',
       detail: expect.stringContaining(expectedCause),
     });
   });
+});
+
+it('reads a file whose characters, line endings and quotes span its chunks', async () => {
+  const rows = Array.from(
+    { length: 30 },
+    (_, index) => `m${index},Mug,5,"${'قميص ""كتان""\r\n'.repeat(2000)}"`,
+  );
+
+  const { products } = await importIntoNewShop([`${HEADER},Body (HTML)`, ...rows].join('\r\n'));
+
+  expect(products.map(({ description }) => description.ar)).toEqual(
+    Array(30).fill('قميص "كتان"\n'.repeat(2000).trim()),
+  );
 });

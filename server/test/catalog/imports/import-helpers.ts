@@ -40,13 +40,13 @@ export async function createImportFixture(...parameters: Parameters<typeof creat
       .attach('file', Buffer.from(csv), 'products.csv');
   }
 
-  async function startImport(csv: string, options?: Record<string, string>) {
+  async function startImport(csv: string | Buffer, options?: Record<string, string>) {
     const { body } = await previewCsv(csv, options).expect(200);
     await operator.post(`/operator/catalog-imports/${body.id}/start`).expect(200);
     return `/operator/catalog-imports/${body.id}`;
   }
 
-  async function importCsv(csv: string, options?: Record<string, string>): Promise<CatalogImport> {
+  async function importCsv(csv: string | Buffer, options?: Record<string, string>): Promise<CatalogImport> {
     const importPath = await startImport(csv, options);
     await server.runDueJobs();
     return (await operator.get(importPath).expect(200)).body;
@@ -64,10 +64,24 @@ export async function createImportFixture(...parameters: Parameters<typeof creat
 }
 
 /** Imports csv into a new shop. */
-export async function importIntoNewShop(csv: string, options?: Record<string, string>) {
+export async function importIntoNewShop(csv: string | Buffer, options?: Record<string, string>) {
   const fixture = await createImportFixture();
   fixture.server.runWorkerTasksInline();
   const { report } = await fixture.importCsv(csv, options);
   const products = await fixture.listProducts();
-  return { ...fixture, report, products, product: products[0] };
+  const [product] = products;
+  const editProduct = (fields: object) =>
+    fixture.operator.patch(`/operator/products/${product.id}`).send(fields).expect(200);
+  const editVariant = (fields: object) =>
+    editProduct({ variants: [{ id: product.variants[0].id, ...fields }] });
+  const getProduct = async (): Promise<Product> =>
+    (await fixture.server.guest.get(`/products/${product.id}`)).body;
+  return { ...fixture, report, products, product, editProduct, editVariant, getProduct };
+}
+
+/** Returns the problem with which file is refused. */
+export async function getRefusal(file: string | Buffer, options?: Record<string, string>) {
+  const { server, previewCsv } = await createImportFixture();
+  server.runWorkerTasksInline();
+  return (await previewCsv(file, options).expect(400)).body;
 }

@@ -7,8 +7,11 @@ import {
   updateImportProgress,
   updateImportStatus,
 } from './catalog-import.repository.js';
-import { writeProducts } from './import-batches.service.js';
-import { deleteStagedProducts, getStagingDirectory, readStagedProducts } from './staged-products.js';
+import type { ImportProgress } from './catalog-import.schema.js';
+import { type ImportRun, writeProductBatch } from './import-batches.service.js';
+import { deleteStagingDirectory, getStagingDirectory } from './staged-products.js';
+
+const BATCHES_PER_RUN = 25;
 
 interface ImportPayload {
   importId: string;
@@ -21,7 +24,7 @@ export const cleanUpCatalogImportJob: JobDefinition<{ stagingKey: string }> = {
   async runJob({ database, dataDirectory }, { stagingKey }) {
     deleteImportPreview(database, stagingKey);
     if (!isImportRunning(database, stagingKey)) {
-      await deleteStagedProducts(getStagingDirectory(dataDirectory, stagingKey));
+      await deleteStagingDirectory(getStagingDirectory(dataDirectory, stagingKey));
     }
   },
 };
@@ -33,7 +36,7 @@ function endImport(context: StorageContext, payload: ImportPayload, status: 'com
   });
 }
 
-/** Imports one staged file and queues itself for the next, so a shutdown never waits for a whole import. */
+/** Writes a few batches and queues itself for the next, so a shutdown never waits for a whole import. */
 export const runCatalogImportJob: JobDefinition<ImportPayload> = {
   type: 'run_catalog_import',
   maxAttemptCount: 4,
@@ -44,22 +47,21 @@ export const runCatalogImportJob: JobDefinition<ImportPayload> = {
     if (catalogImport?.status !== 'running') {
       return;
     }
-    const { options, processedCount, totalCount, changes } = catalogImport;
-    if (processedCount === totalCount) {
-      endImport(context, payload, 'completed');
-      return;
-    }
-    const products = await readStagedProducts(
-      getStagingDirectory(dataDirectory, payload.stagingKey),
-      processedCount,
-    );
-    await writeProducts(context, products, {
-      options,
-      progress: { processedCount, changes },
+    const run: ImportRun = {
+      ...catalogImport,
+      stagingDirectory: getStagingDirectory(dataDirectory, payload.stagingKey),
       onProgress: (progress) => updateImportProgress(database, payload.importId, progress),
-    });
+    };
+    let progress: ImportProgress = catalogImport;
+    for (let count = 0; count < BATCHES_PER_RUN && progress.processedCount < run.totalCount; count++) {
+      progress = await writeProductBatch(context, run, progress);
+    }
     await database.waitUntilWritable();
-    enqueueJob(context, runCatalogImportJob, payload);
+    if (progress.processedCount === run.totalCount) {
+      endImport(context, payload, 'completed');
+    } else {
+      enqueueJob(context, runCatalogImportJob, payload);
+    }
   },
   handleFinalFailure: (context, payload) => endImport(context, payload, 'failed'),
 };

@@ -3,6 +3,7 @@ import { createPage, getPageBounds, type Page, type PageQuery } from '#database/
 import type {
   CatalogImport,
   CatalogImportSummary,
+  ColumnMapping,
   ImportChanges,
   ImportOptions,
   ImportProgress,
@@ -27,9 +28,25 @@ function mapSummaryRow(row: SummaryRow): CatalogImportSummary {
   return {
     ...row,
     id: String(row.id),
-    options: JSON.parse(row.options) as ImportOptions,
+    options: { priceRounding: 'none', ...JSON.parse(row.options) } as ImportOptions,
     changes: JSON.parse(row.changes) as ImportChanges,
   };
+}
+
+/** A report that database version 9 stored lacks the members given here. */
+function parseReport(json: string): ImportReport {
+  const report = JSON.parse(json) as Pick<ImportReport, 'skippedRows'>;
+  const skippedRowCount = report.skippedRows.flatMap(({ rowNumbers }) => rowNumbers).length;
+  const defaults: Partial<ImportReport> = {
+    columns: [],
+    warnings: [],
+    valueChangeCount: 0,
+    valueChanges: [],
+    keptEditCount: 0,
+    keptEdits: [],
+    skippedRowCount,
+  };
+  return { ...defaults, ...report } as ImportReport;
 }
 
 export function insertCatalogImport(database: Database, catalogImport: NewCatalogImport): string {
@@ -50,7 +67,7 @@ export function findCatalogImport(database: Database, importId: string): Catalog
     `SELECT ${SUMMARY_COLUMNS_SQL}, report FROM catalog_imports WHERE id = @importId`,
     { importId },
   );
-  return row && { ...mapSummaryRow(row), report: JSON.parse(row.report) as ImportReport };
+  return row && { ...mapSummaryRow(row), report: parseReport(row.report) };
 }
 
 export function getStagingKey(database: Database, importId: string): string {
@@ -77,6 +94,13 @@ export function updateImportStatus(
     importId,
     status,
   });
+}
+
+export function markImportRunning(database: Database, importId: string, totalCount: number): void {
+  database.runStatement(
+    `UPDATE catalog_imports SET status = 'running', total_count = @totalCount WHERE id = @importId`,
+    { importId, totalCount },
+  );
 }
 
 export function updateImportProgress(database: Database, importId: string, progress: ImportProgress): void {
@@ -108,4 +132,19 @@ export function hasRunningImport(database: Database, storeName: string): boolean
       { storeName },
     ) !== undefined
   );
+}
+
+export function findColumnMapping(database: Database, storeName: string): ColumnMapping | undefined {
+  const row = database.findRow<{ json: string }>(
+    'SELECT column_mapping AS json FROM stores WHERE name = @storeName AND column_mapping IS NOT NULL',
+    { storeName },
+  );
+  return row && (JSON.parse(row.json) as ColumnMapping);
+}
+
+export function updateColumnMapping(database: Database, storeId: string, mapping: ColumnMapping): void {
+  database.runStatement('UPDATE stores SET column_mapping = @json WHERE id = @storeId', {
+    storeId,
+    json: JSON.stringify(mapping),
+  });
 }

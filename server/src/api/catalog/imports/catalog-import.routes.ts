@@ -6,16 +6,18 @@ import {
   catalogImportSchema,
   catalogImportSummarySchema,
   importOptionsInputSchema,
-  MAX_IMPORT_BYTES,
+  importStartSchema,
 } from './catalog-import.schema.js';
 import { getCatalogImport, previewCatalogImport, startCatalogImport } from './catalog-import.service.js';
+import { MAX_IMPORT_BYTES } from './import-limits.js';
+import { exportStoreProducts, readImportTemplate } from './product-export.service.js';
 
 export const catalogImportRoutes = [
   defineRoute({
     method: 'post',
     path: '/operator/catalog-imports',
     operationId: 'previewCatalogImport',
-    summary: 'Preview the import of a Shopify or WooCommerce file',
+    summary: 'Preview the import of a catalogue file',
     access: 'operator',
     upload: {
       maxBytes: MAX_IMPORT_BYTES,
@@ -38,8 +40,11 @@ export const catalogImportRoutes = [
     summary: 'Start a previewed import',
     access: 'operator',
     params: idParamsSchema,
+    body: importStartSchema,
     response: catalogImportSchema,
-    handler: ({ context, params }) => startCatalogImport(context, params.id),
+    auditFields: ['deactivateMissingProducts'],
+    handler: ({ context, params, body }) =>
+      startCatalogImport(context, params.id, body.deactivateMissingProducts),
     idempotency: { replayRequest: ({ context, params }) => getCatalogImport(context.database, params.id) },
   }),
   defineRoute({
@@ -61,5 +66,28 @@ export const catalogImportRoutes = [
     params: idParamsSchema,
     response: catalogImportSchema,
     handler: ({ context, params }) => getCatalogImport(context.database, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/import-template',
+    operationId: 'getImportTemplate',
+    summary: 'Get a plain sheet for a supplier to fill in',
+    access: 'operator',
+    response: 'text/csv',
+    handler: async () => ({ content: await readImportTemplate(), fileName: 'wislet-template.csv' }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/stores/:id/product-export',
+    operationId: 'exportStoreProducts',
+    summary: "Export a store's products in both languages",
+    access: 'operator',
+    queue: { concurrency: 1, clientConcurrency: 1, maxClientWaitingCount: 2 },
+    params: idParamsSchema,
+    response: 'text/csv',
+    handler: async ({ context, params }) => ({
+      content: await exportStoreProducts(context, params.id),
+      fileName: `wislet-store-${params.id}.csv`,
+    }),
   }),
 ];

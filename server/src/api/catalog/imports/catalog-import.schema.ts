@@ -1,12 +1,69 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '#http/schemas.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { parseDecimal } from '#numbers.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
-import { MAX_STOCK } from '../products/product-limits.js';
+import { MAX_LABEL_LENGTH, MAX_STOCK } from '../products/product-limits.js';
+import { MAX_MULTIPLIER, priceRoundingSchema } from '../stores/store-settings.schema.js';
 import { storeNameSchema } from '../stores/stores.schema.js';
+import { valueChangeSchema } from '../supplier-values/supplier-values.schema.js';
 
 export const DEFAULT_STOCK = 100;
-export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;
+
+/** The fields of a plain sheet that an operator can assign a column to. */
+export const MAPPED_FIELDS = [
+  'name',
+  'price',
+  'nameAr',
+  'description',
+  'descriptionAr',
+  'compareAtPrice',
+  'salePrice',
+  'saleStart',
+  'saleEnd',
+  'stock',
+  'availability',
+  'sku',
+  'productCode',
+  'category',
+  'brand',
+  'material',
+  'gender',
+  'size',
+  'colour',
+  'weight',
+  'weightKg',
+  'weightGrams',
+  'images',
+] as const;
+const mappedFieldSchema = z.enum(MAPPED_FIELDS).meta({
+  id: 'MappedField',
+  description: 'Rows with one productCode are one product. A weight cell holds its own unit.',
+});
+
+const columnMappingSchema = z
+  .partialRecord(mappedFieldSchema, createTextSchema(1, MAX_LABEL_LENGTH))
+  .refine(
+    ({ name, price }) => name !== undefined && price !== undefined,
+    'must name a column for name and for price',
+  );
+export type ColumnMapping = z.infer<typeof columnMappingSchema>;
+
+export const fileColumnSchema = z
+  .object({
+    name: z.string(),
+    samples: z.array(z.string()),
+    field: mappedFieldSchema.nullable().describe('The field that this header usually means.'),
+  })
+  .meta({ id: 'FileColumn' });
+export type FileColumn = z.infer<typeof fileColumnSchema>;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
 
 const decimalTextSchema = z.string().transform(parseDecimal);
 
@@ -15,18 +72,32 @@ export const importOptionsInputSchema = z.object({
   storeName: storeNameSchema.describe('The store is created if no store has this name.'),
   categoryId: categoryIdSchema.describe('For a new product whose type or category column names no category.'),
   priceMultiplier: decimalTextSchema
-    .pipe(z.number('must be a number, such as 1.25').positive())
-    .describe("US dollars charged per unit of the file's currency."),
+    .pipe(z.number('must be a number, such as 1.25').positive().max(MAX_MULTIPLIER))
+    .optional()
+    .describe(
+      "US dollars charged per unit of the file's currency. Defaults to the store's, which remembers it.",
+    ),
+  priceRounding: priceRoundingSchema.optional(),
+  columnMapping: z
+    .string()
+    .transform(parseJson)
+    .pipe(columnMappingSchema)
+    .optional()
+    .describe('A JSON object that gives a header for each MappedField to read. The store remembers it.'),
   defaultStock: decimalTextSchema
     .pipe(z.int('must be a whole number').min(0).max(MAX_STOCK))
     .prefault(String(DEFAULT_STOCK))
     .describe('For a new variant whose stock the file does not track.'),
 });
 
+export type ImportOptionsInput = z.infer<typeof importOptionsInputSchema>;
+
 const importOptionsSchema = z.object({
   storeName: z.string(),
   categoryId: categoryIdSchema,
   priceMultiplier: z.number(),
+  priceRounding: priceRoundingSchema,
+  columnMapping: z.record(z.string(), z.string()).optional(),
   defaultStock: z.int(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
@@ -41,22 +112,60 @@ const importChangesSchema = z
   .meta({ id: 'ImportChanges' });
 export type ImportChanges = z.infer<typeof importChangesSchema>;
 
+const importWarningSchema = z
+  .object({
+    kind: z.enum([
+      'price_change',
+      'heavy_weight',
+      'assumed_stock',
+      'no_lead_time',
+      'currency',
+      'ignored_column',
+      'ignored_sheet',
+    ]),
+    message: z.string(),
+    count: z.int(),
+    examples: z.array(z.string()).describe('The first 20.'),
+  })
+  .meta({ id: 'ImportWarning' });
+export type ImportWarning = z.infer<typeof importWarningSchema>;
+
+export const importStartSchema = z.object({
+  deactivateMissingProducts: z
+    .boolean()
+    .default(false)
+    .describe('Switches off their variants, until a later file has them.'),
+});
+
 const importReportSchema = z
   .object({
-    format: z.enum(['shopify', 'woocommerce']),
+    format: z.enum(['shopify', 'woocommerce', 'feed', 'sheet', 'wislet']),
+    columns: z.array(fileColumnSchema).describe('Only for a plain sheet.'),
     rowCount: z.int(),
     productCount: z.int(),
     variantCount: z.int(),
     sellableProductCount: z.int(),
     sellableVariantCount: z.int(),
+    skippedRowCount: z.int(),
     skippedRows: z
       .array(z.object({ cause: z.string(), rowNumbers: z.array(z.int()) }))
-      .describe('Rows are numbered as a spreadsheet numbers them.'),
+      .describe('At most 10,000 rows, numbered as a spreadsheet numbers them.'),
     ignoredImageCount: z
       .int()
       .describe('Image cells that hold a file path, which only the command line reads.'),
-    missingProductCount: z.int().describe("The store's products for sale that the file does not hold."),
+    missingProductCount: z
+      .int()
+      .describe("The store's imported products for sale that the file does not hold."),
     missingProductTitles: z.array(z.string()).describe('The first 100 of them.'),
+    warnings: z.array(importWarningSchema),
+    valueChangeCount: z.int(),
+    valueChanges: z
+      .array(valueChangeSchema)
+      .describe('The first 500 changes to existing products, with stock last.'),
+    keptEditCount: z.int(),
+    keptEdits: z
+      .array(valueChangeSchema)
+      .describe("The first 500 fields that keep an operator's oldValue instead of the supplier's newValue."),
     sampleProducts: z.array(
       z.object({
         title: z.string(),

@@ -1,35 +1,119 @@
 import type { Database } from '#database/database.js';
-import { ApiError } from '#http/api-error.js';
-import type { CatalogImport, ImportOptions } from './catalog-import.schema.js';
-import { parseCatalog } from './parsing/parse-catalog.js';
-import { calculateImportChanges } from './product-plan.js';
-import { writeStagedProducts } from './staged-products.js';
+import { createValidationError } from '#http/api-error.js';
+import { listImportedProductTitles } from '../product-writer/stored-products.repository.js';
+import { getStorePricing } from '../stores/store-settings.repository.js';
+import type { StorePricing } from '../stores/store-settings.schema.js';
+import { findStoreIdByName } from '../stores/stores.repository.js';
+import { getStore } from '../stores/stores.service.js';
+import { findColumnMapping } from './catalog-import.repository.js';
+import type { CatalogImport, ImportOptions, ImportOptionsInput } from './catalog-import.schema.js';
+import type { ImportedProduct } from './imported-product.js';
+import { describeColumns, locateTable, type Table } from './parsing/locate-table.js';
+import { type FileSummary, parseCatalog } from './parsing/parse-catalog.js';
+import { ImportWarnings } from './planning/import-warnings.js';
+import { PlanSummary } from './planning/plan-summary.js';
+import type { PlanSettings } from './planning/plan.js';
+import { planProduct } from './planning/product-plan.js';
+import { iterateStagedProducts, StagedProductWriter } from './staged-products.js';
 
-interface StagingRequest {
-  content: Uint8Array;
-  options: ImportOptions;
+export interface StagingRequest {
+  filePath: string;
   stagingDirectory: string;
+  input: ImportOptionsInput;
+  allowsImagePaths: boolean;
+  now: string;
 }
 
-/** An ApiError loses its class between threads, so an unreadable file is a result. */
-type StagingResult = Pick<CatalogImport, 'report' | 'changes' | 'totalCount'> | { fileError: string };
+export type StagedCatalog = Pick<CatalogImport, 'options' | 'report' | 'changes' | 'totalCount'>;
 
-export async function stageCatalog(
-  database: Database,
-  { content, options, stagingDirectory }: StagingRequest,
-): Promise<StagingResult> {
-  try {
-    const { products, report } = parseCatalog(database, { content, options, allowsImagePaths: false });
-    await writeStagedProducts(stagingDirectory, products);
-    return {
-      report,
-      changes: calculateImportChanges(database, products, options),
-      totalCount: products.length,
-    };
-  } catch (error) {
-    if (error instanceof ApiError) {
-      return { fileError: error.message };
-    }
-    throw error;
+const MAX_MISSING_TITLE_COUNT = 100;
+
+function resolveOptions(
+  input: ImportOptionsInput,
+  pricing: StorePricing | undefined,
+  { format }: Table,
+): ImportOptions {
+  // Our own export holds final prices.
+  if (format.name === 'wislet') {
+    return { ...input, priceMultiplier: 1, priceRounding: 'none' };
   }
+  const priceMultiplier = input.priceMultiplier ?? pricing?.priceMultiplier ?? undefined;
+  if (priceMultiplier === undefined) {
+    throw createValidationError('priceMultiplier', 'is required, because the store has none yet');
+  }
+  return {
+    ...input,
+    priceMultiplier,
+    priceRounding: input.priceRounding ?? pricing?.priceRounding ?? 'none',
+  };
+}
+
+/** Stages the products that the file lacks, without variants, so that importing them switches them off. Returns their titles. */
+function stageMissingProducts(database: Database, storeId: string, writer: StagedProductWriter): string[] {
+  const products = listImportedProductTitles(database, storeId).filter(
+    ({ handle }) => !writer.hasHandle(handle),
+  );
+  products.forEach(({ handle }) => writer.addProduct({ handle, values: {}, attributes: [], variants: [] }));
+  return products.map(({ title }) => title);
+}
+
+function summarizePlans(
+  database: Database,
+  products: Iterable<ImportedProduct>,
+  table: Table,
+  settings: PlanSettings,
+): PlanSummary {
+  const warnings = new ImportWarnings(settings);
+  const summary = new PlanSummary(warnings, settings.now);
+  for (const product of products) {
+    summary.addPlan(planProduct(database, product, settings));
+  }
+  warnings.checkTable(table);
+  warnings.checkStore(settings.storeId === undefined ? undefined : getStore(database, settings.storeId));
+  return summary;
+}
+
+/** Parses the file into stagingDirectory, and forecasts its import. The missing products follow the first totalCount. */
+export async function stageCatalog(database: Database, request: StagingRequest): Promise<StagedCatalog> {
+  const { filePath, stagingDirectory, input, now } = request;
+  const storeId = findStoreIdByName(database, input.storeName);
+  const table = await locateTable(filePath, {
+    chosen: input.columnMapping,
+    remembered: findColumnMapping(database, input.storeName),
+  });
+  const format = table.format.name;
+  const options = resolveOptions(
+    input,
+    storeId === undefined ? undefined : getStorePricing(database, storeId),
+    table,
+  );
+
+  const writer = new StagedProductWriter(stagingDirectory);
+  let fileSummary: FileSummary;
+  let missingTitles: string[];
+  try {
+    fileSummary = await parseCatalog(database, table, { ...request, ...options }, (product) =>
+      writer.addProduct(product),
+    );
+    missingTitles =
+      storeId === undefined || format === 'wislet' ? [] : stageMissingProducts(database, storeId, writer);
+  } finally {
+    writer.closeFile();
+  }
+
+  const totalCount = writer.productCount - missingTitles.length;
+  const summary = summarizePlans(database, iterateStagedProducts(stagingDirectory, 0, totalCount), table, {
+    storeId,
+    options,
+    now,
+  });
+  const report = {
+    format,
+    columns: format === 'sheet' ? describeColumns(table) : [],
+    ...fileSummary,
+    ...summary.buildReport(),
+    missingProductCount: missingTitles.length,
+    missingProductTitles: missingTitles.slice(0, MAX_MISSING_TITLE_COUNT),
+  };
+  return { options, report, changes: summary.changes, totalCount };
 }

@@ -1,8 +1,9 @@
 import { readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
+import type { Database } from '#database/database.js';
 import type { StorageContext } from '#storage.js';
 import { isHttpUrl } from '../product-images/image-sources.js';
-import { listProductImages } from '../product-images/product-images.repository.js';
+import { listProductImages, type ProductImage } from '../product-images/product-images.repository.js';
 import { copyProductImage, recordImageFailure } from '../product-images/product-images.service.js';
 import { findStoredProductByHandle } from '../product-writer/stored-products.repository.js';
 import type { ImportedProduct } from './imported-product.js';
@@ -17,18 +18,29 @@ async function readFileWithin(directory: string, relativePath: string): Promise<
   return readFile(filePath);
 }
 
+function listImagesWithPaths(
+  database: Database,
+  storeId: string,
+  products: Iterable<ImportedProduct>,
+): ProductImage[] {
+  const images: ProductImage[] = [];
+  for (const { handle, values } of products) {
+    const product =
+      values.images?.every(isHttpUrl) === false && findStoredProductByHandle(database, storeId, handle);
+    images.push(...(product ? listProductImages(database, product.id) : []));
+  }
+  return images;
+}
+
 /** Copies the images that products name by a path within directory. Returns one message per failure. */
 export async function copyLocalImages(
   context: StorageContext,
   storeId: string,
-  products: ImportedProduct[],
+  products: Iterable<ImportedProduct>,
   directory: string,
 ): Promise<string[]> {
   const { database } = context;
-  const images = products
-    .filter(({ imageSources }) => !imageSources.every(isHttpUrl))
-    .flatMap(({ handle }) => findStoredProductByHandle(database, storeId, handle) ?? [])
-    .flatMap(({ id }) => listProductImages(database, id));
+  const images = listImagesWithPaths(database, storeId, products);
   const failureMessages: string[] = [];
   for (const image of images) {
     if (image.mediaUrl === null && image.sourceUrl !== null && !isHttpUrl(image.sourceUrl)) {

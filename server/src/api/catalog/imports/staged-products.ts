@@ -1,44 +1,61 @@
-// An upload's parsed products wait on disk between its preview and the end of its import.
-// They are split into small JSON files, so the request thread never parses much at once.
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+// A file's parsed products wait on disk between its preview and the end of its import.
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import Sqlite from 'better-sqlite3';
 import type { ImportedProduct } from './imported-product.js';
 
-const PRODUCTS_PER_FILE = 200;
+const FILE_NAME = 'products.sqlite';
 
 export function getStagingDirectory(dataDirectory: string, stagingKey: string): string {
   return path.join(dataDirectory, 'imports', stagingKey);
 }
 
-function getFilePath(stagingDirectory: string, productIndex: number): string {
-  return path.join(stagingDirectory, `${Math.floor(productIndex / PRODUCTS_PER_FILE)}.json`);
-}
-
-export function deleteStagedProducts(stagingDirectory: string): Promise<void> {
+export function deleteStagingDirectory(stagingDirectory: string): Promise<void> {
   return rm(stagingDirectory, { recursive: true, force: true });
 }
 
-export async function writeStagedProducts(
-  stagingDirectory: string,
-  products: ImportedProduct[],
-): Promise<void> {
-  await mkdir(stagingDirectory, { recursive: true });
-  try {
-    for (let index = 0; index < products.length; index += PRODUCTS_PER_FILE) {
-      const json = JSON.stringify(products.slice(index, index + PRODUCTS_PER_FILE));
-      await writeFile(getFilePath(stagingDirectory, index), json, { flush: true });
-    }
-  } catch (error) {
-    await deleteStagedProducts(stagingDirectory);
-    throw error;
+export class StagedProductWriter {
+  productCount = 0;
+  private readonly connection: Sqlite.Database;
+  private readonly insertStatement: Sqlite.Statement;
+  private readonly handleStatement: Sqlite.Statement;
+
+  constructor(stagingDirectory: string) {
+    this.connection = new Sqlite(path.join(stagingDirectory, FILE_NAME)).exec(
+      'BEGIN; CREATE TABLE products (position INTEGER PRIMARY KEY, handle TEXT, json TEXT); CREATE INDEX handles ON products (handle)',
+    );
+    this.insertStatement = this.connection.prepare('INSERT INTO products VALUES (?, ?, ?)');
+    this.handleStatement = this.connection.prepare('SELECT 1 FROM products WHERE handle = ?');
+  }
+
+  addProduct(product: ImportedProduct): void {
+    this.insertStatement.run(this.productCount++, product.handle, JSON.stringify(product));
+  }
+
+  hasHandle(handle: string): boolean {
+    return this.handleStatement.get(handle) !== undefined;
+  }
+
+  closeFile(): void {
+    this.connection.exec('COMMIT').close();
   }
 }
 
-/** Returns the products from startIndex to the end of the file that holds it. */
-export async function readStagedProducts(
+/** Yields the products from startIndex until before endIndex. A field that was undefined is absent. */
+export function* iterateStagedProducts(
   stagingDirectory: string,
   startIndex: number,
-): Promise<ImportedProduct[]> {
-  const json = await readFile(getFilePath(stagingDirectory, startIndex), 'utf8');
-  return (JSON.parse(json) as ImportedProduct[]).slice(startIndex % PRODUCTS_PER_FILE);
+  endIndex: number,
+): Generator<ImportedProduct> {
+  const connection = new Sqlite(path.join(stagingDirectory, FILE_NAME), { readonly: true });
+  try {
+    const statement = connection.prepare(
+      'SELECT json FROM products WHERE position >= ? AND position < ? ORDER BY position',
+    );
+    for (const json of statement.pluck().iterate(startIndex, endIndex)) {
+      yield JSON.parse(json as string) as ImportedProduct;
+    }
+  } finally {
+    connection.close();
+  }
 }

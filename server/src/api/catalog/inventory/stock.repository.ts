@@ -24,3 +24,26 @@ export function adjustStock(database: Database, movement: StockMovement): void {
     movement,
   );
 }
+
+export function getStockLevels(database: Database, variantId: string): { stock: number; supplierStock: number | null; productId: string } {
+  return database.getRow(
+    'SELECT stock, supplier_stock AS supplierStock, CAST(product_id AS TEXT) AS productId FROM variants WHERE id = @variantId',
+    { variantId },
+  );
+}
+
+export function setSupplierStock(database: Database, variantId: string, supplierStock: number | null): void {
+  database.runStatement(
+    'UPDATE variants SET supplier_stock = @supplierStock WHERE id = @variantId AND supplier_stock IS NOT @supplierStock',
+    { variantId, supplierStock },
+  );
+}
+
+/** Counts the units that are ordered and not yet purchased, which the supplier's stock still includes. */
+export function countUnpurchasedUnits(database: Database, variantId: string): number {
+  return database.getRow<{ unitCount: number }>(
+    `SELECT coalesce(sum(quantity), 0) AS unitCount FROM order_lines CROSS JOIN orders ON orders.id = order_id
+     WHERE variant_id = @variantId AND status IN ('placed', 'confirmed')`,
+    { variantId },
+  ).unitCount;
+}

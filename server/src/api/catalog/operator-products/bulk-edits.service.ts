@@ -1,19 +1,24 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { addDays, getBeirutDayStart } from '#beirut-days.js';
+import { formatBeirutDate, getTimestamp } from '#clock.js';
+import { createValidationError } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
 import { type ProductChange, updateProduct } from '../product-writer/product-writer.service.js';
-import { findStoredProduct } from '../product-writer/stored-products.repository.js';
+import { findStoredProduct, type StoredProduct } from '../product-writer/stored-products.repository.js';
+import { listStoredVariants } from '../products/variants.repository.js';
 import { planSizeLabelRows } from '../size-guides/size-charts.service.js';
 import { getOperatorScope } from './operator-products.service.js';
-import type { BulkSizeChart } from './product-input.schema.js';
+import type { BulkSale, BulkSizeChart } from './product-input.schema.js';
 
 const BATCH_SIZE = 25;
+const MAX_SALE_DAY_COUNT = 730;
 
 /** planChange returns undefined to skip a product. Requests are served between batches. Returns the changed count. */
-async function editProducts(
+export async function editProducts(
   context: StorageContext,
   productIds: string[],
-  planChange: (productId: string) => ProductChange | undefined,
+  planChange: (product: StoredProduct) => ProductChange | undefined,
 ): Promise<number> {
   const { database } = context;
   let changedCount = 0;
@@ -23,7 +28,7 @@ async function editProducts(
         .slice(index, index + BATCH_SIZE)
         .flatMap((productId) => findStoredProduct(database, productId) ?? []);
       for (const product of products) {
-        const change = planChange(product.id);
+        const change = planChange(product);
         if (change !== undefined) {
           updateProduct(context, getOperatorScope(product), product.id, change);
           changedCount += 1;
@@ -49,8 +54,45 @@ export function applySizeChart(
   context: StorageContext,
   { productIds, rows }: BulkSizeChart,
 ): Promise<number> {
-  return editProducts(context, productIds, (productId) => {
-    const variants = planSizeLabelRows(context.database, productId, rows);
+  return editProducts(context, productIds, ({ id }) => {
+    const variants = planSizeLabelRows(context.database, id, rows);
+    return variants.length === 0 ? undefined : { variants };
+  });
+}
+
+export function setProductsActive(
+  context: StorageContext,
+  productIds: string[],
+  active: boolean,
+): Promise<number> {
+  return editProducts(context, productIds, ({ fields }) =>
+    fields.active === active ? undefined : { fields: { active } },
+  );
+}
+
+/** The discount is taken from the regular price, so a repeated request gives the same sale. */
+export function setProductsSale(context: StorageContext, { productIds, sale }: BulkSale): Promise<number> {
+  const today = formatBeirutDate(getTimestamp(context.clock));
+  if (sale !== null && (sale.lastDate < today || sale.lastDate > addDays(today, MAX_SALE_DAY_COUNT))) {
+    throw createValidationError('sale.lastDate', `must be from today to ${MAX_SALE_DAY_COUNT} days ahead`);
+  }
+  const discount = sale && {
+    factor: 1 - sale.percentOff / 100,
+    period: {
+      startsAt: getBeirutDayStart(sale.firstDate),
+      endsAt: getBeirutDayStart(addDays(sale.lastDate, 1)),
+    },
+  };
+  return editProducts(context, productIds, (product) => {
+    const variants = listStoredVariants(context.database, product.id)
+      .filter(({ fields }) => discount !== null || fields.sale !== null)
+      .map(({ id, fields }) => ({
+        id,
+        sale: discount && {
+          priceCents: Math.max(1, Math.round(fields.priceCents * discount.factor)),
+          ...discount.period,
+        },
+      }));
     return variants.length === 0 ? undefined : { variants };
   });
 }

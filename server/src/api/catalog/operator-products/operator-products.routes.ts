@@ -1,11 +1,17 @@
+import { createSinglePage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
-import { retryFailedImageDownloads } from '../product-images/product-images.jobs.js';
-import { applySizeChart, moveProductsToCategory } from './bulk-edits.service.js';
+import {
+  supplierDifferenceSchema,
+  supplierValueSelectionSchema,
+} from '../supplier-values/supplier-values.schema.js';
+import {
+  listSupplierDifferences,
+  restoreSupplierValues,
+} from '../supplier-values/supplier-values.service.js';
 import { listOperatorProducts } from './operator-products.repository.js';
 import {
-  bulkResultSchema,
   operatorProductListQuerySchema,
   operatorProductSchema,
   operatorProductSummarySchema,
@@ -16,20 +22,8 @@ import {
   getOperatorProduct,
   updateOperatorProduct,
 } from './operator-products.service.js';
-import {
-  getCountSubject,
-  getProductSubject,
-  readProductCategories,
-  readProductParts,
-} from './product-audit.js';
-import {
-  bulkCategorySchema,
-  bulkSizeChartSchema,
-  productInputSchema,
-  productSelectionSchema,
-  productUpdateSchema,
-  variantChangesSchema,
-} from './product-input.schema.js';
+import { getProductSubject, readProductParts } from './product-audit.js';
+import { productInputSchema, productUpdateSchema, variantChangesSchema } from './product-input.schema.js';
 
 export const operatorProductRoutes = [
   defineRoute({
@@ -103,43 +97,31 @@ export const operatorProductRoutes = [
     idempotency: { replayRequest: ({ context, params }) => getOperatorProduct(context.database, params.id) },
   }),
   defineRoute({
-    method: 'post',
-    path: '/operator/products/category',
-    operationId: 'moveProductsToCategory',
-    summary: 'Move products to a category',
+    method: 'get',
+    path: '/operator/products/:id/supplier-differences',
+    operationId: 'listSupplierDifferences',
+    summary: "List the fields in which a product differs from its supplier's file",
     access: 'operator',
-    body: bulkCategorySchema,
-    response: bulkResultSchema,
-    auditFields: ['productIds', 'categoryId'],
-    audit: { readParts: ({ context, body }) => readProductCategories(context.database, body.productIds) },
-    isMultiStepWrite: true,
-    handler: async ({ context, body }) => ({
-      changedCount: await moveProductsToCategory(context, body.productIds, body.categoryId),
-    }),
+    params: idParamsSchema,
+    response: createPageSchema(supplierDifferenceSchema),
+    handler: ({ context, params }) => createSinglePage(listSupplierDifferences(context, params.id)),
   }),
   defineRoute({
     method: 'post',
-    path: '/operator/products/size-chart',
-    operationId: 'applySizeChart',
-    summary: 'Apply a size chart to products',
+    path: '/operator/products/:id/supplier-values',
+    operationId: 'restoreSupplierValues',
+    summary: "Use the supplier's values",
     access: 'operator',
-    body: bulkSizeChartSchema,
-    response: bulkResultSchema,
-    auditFields: ['productIds'],
-    audit: { getSubject: ({ changedCount }) => getCountSubject(changedCount, 'product') },
-    isMultiStepWrite: true,
-    handler: async ({ context, body }) => ({ changedCount: await applySizeChart(context, body) }),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/operator/products/image-downloads',
-    operationId: 'retryImageDownloads',
-    summary: 'Retry failed image downloads',
-    access: 'operator',
-    body: productSelectionSchema,
-    response: bulkResultSchema,
-    auditFields: ['productIds'],
-    audit: { getSubject: ({ changedCount }) => getCountSubject(changedCount, 'download') },
-    handler: ({ context, body }) => ({ changedCount: retryFailedImageDownloads(context, body.productIds) }),
+    params: idParamsSchema,
+    body: supplierValueSelectionSchema,
+    response: operatorProductSchema,
+    audit: {
+      getSubject: getProductSubject,
+      readParts: ({ context, params }) => readProductParts(context.database, params.id),
+    },
+    handler({ context, params, body }) {
+      restoreSupplierValues(context, params.id, body);
+      return getOperatorProduct(context.database, params.id);
+    },
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '#http/pagination.js';
-import { createTextSchema, idSchema, localizedTextSchema } from '#http/schemas.js';
+import { createTextSchema, idSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import { attributeSchema, sizeChartRowSchema, variantSchema } from '../products/products.schema.js';
 
@@ -38,6 +38,10 @@ export const operatorProductSummarySchema = z
   .meta({ id: 'OperatorProductSummary' });
 export type OperatorProductSummary = z.infer<typeof operatorProductSummarySchema>;
 
+const saleSchema = z
+  .object({ priceUsd: z.number(), startsAt: timestampSchema.nullable(), endsAt: timestampSchema.nullable() })
+  .describe("From startsAt until endsAt, shoppers pay this priceUsd instead of the variant's.");
+
 export const operatorProductSchema = z
   .object({
     ...commonShape,
@@ -50,7 +54,9 @@ export const operatorProductSchema = z
       .describe('Imported images that are not yet in the media store.'),
     sizeChart: z.array(sizeChartRowSchema).nullable(),
     variants: z.array(
-      z.object({ ...variantSchema.shape, active: z.boolean() }).meta({ id: 'OperatorVariant' }),
+      z
+        .object({ ...variantSchema.shape, active: z.boolean(), sale: saleSchema.nullable() })
+        .meta({ id: 'OperatorVariant' }),
     ),
   })
   .meta({ id: 'OperatorProduct' });

@@ -21,7 +21,7 @@ function getStoredProduct(database: Database, productId: string): StoredProduct 
 }
 
 export function getOperatorProduct(database: Database, productId: string): OperatorProduct {
-  const { fields, ...product } = getStoredProduct(database, productId);
+  const { fields, handle, ...product } = getStoredProduct(database, productId);
   const images = listProductImages(database, productId);
   const variants = listStoredVariants(database, productId);
   return {
@@ -34,7 +34,7 @@ export function getOperatorProduct(database: Database, productId: string): Opera
     ),
     sizeChart: buildSizeChart(variants.map(({ id, measurements }) => ({ id, ...measurements }))),
     variants: variants.map(
-      ({ id, active, stock, fields: { priceCents, compareAtPriceCents, ...otherFields } }) => ({
+      ({ id, active, stock, fields: { priceCents, compareAtPriceCents, sale, ...otherFields } }) => ({
         ...otherFields,
         id,
         productId,
@@ -42,6 +42,7 @@ export function getOperatorProduct(database: Database, productId: string): Opera
         stock,
         priceUsd: convertCentsToUsd(priceCents),
         compareAtPriceUsd: convertCentsToUsd(compareAtPriceCents),
+        sale: sale && { priceUsd: convertCentsToUsd(sale.priceCents), startsAt: sale.startsAt, endsAt: sale.endsAt },
       }),
     ),
   };

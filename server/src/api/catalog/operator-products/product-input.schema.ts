@@ -7,6 +7,7 @@ import type { LocalizedText } from '#text/localized-text.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import * as limits from '../products/product-limits.js';
 import { attributeSchema, variantSchema } from '../products/products.schema.js';
+import { valueChangeSchema } from '../supplier-values/supplier-values.schema.js';
 
 const MAX_BULK_PRODUCT_COUNT = 1000;
 const MAX_ATTRIBUTE_COUNT = 100;
@@ -28,7 +29,7 @@ function createRequiredTextSchema(maxLength: number): z.ZodType<LocalizedText> {
   );
 }
 
-const attributesSchema = z
+export const attributesSchema = z
   .array(
     z.object({
       name: createRequiredTextSchema(limits.MAX_LABEL_LENGTH),
@@ -153,3 +154,32 @@ export const bulkSizeChartSchema = productSelectionSchema.extend({
     .max(100),
 });
 export type BulkSizeChart = z.infer<typeof bulkSizeChartSchema>;
+
+export const bulkActivationSchema = productSelectionSchema.extend({ active: z.boolean() });
+
+export const bulkSaleSchema = productSelectionSchema.extend({
+  sale: z
+    .object({ percentOff: z.number().min(1).max(95), firstDate: z.iso.date(), lastDate: z.iso.date() })
+    .refine(({ firstDate, lastDate }) => firstDate <= lastDate, {
+      path: ['lastDate'],
+      error: 'must not be before the first date',
+    })
+    .nullable()
+    .describe('Dates are in Asia/Beirut, and both are included. null removes the sale.'),
+});
+export type BulkSale = z.infer<typeof bulkSaleSchema>;
+
+export const bulkReplacementSchema = productSelectionSchema.extend({
+  find: z.string().min(1).max(1000).describe('Literal text. Letter case is ignored.'),
+  replacement: z.string().max(1000),
+  replacesWholeLine: z
+    .boolean()
+    .default(false)
+    .describe('Replaces each line that holds the text, instead of the text.'),
+});
+export type BulkReplacement = z.infer<typeof bulkReplacementSchema>;
+
+export const replacementPreviewSchema = z
+  .object({ changedCount: z.int(), changes: z.array(valueChangeSchema).describe('The first 20.') })
+  .meta({ id: 'ReplacementPreview' });
+export type ReplacementPreview = z.infer<typeof replacementPreviewSchema>;

@@ -7,7 +7,13 @@ import { publishProductChange } from '../products/product-publishing.service.js'
 import type { ProductFields } from '../products/products.repository.js';
 import { getStore } from '../stores/stores.service.js';
 import { replaceImportedImages, replaceProductImages } from './gallery-writer.service.js';
-import { findStoredProduct, insertProduct, updateProductFields } from './stored-products.repository.js';
+import {
+  findStoredProduct,
+  insertProduct,
+  type ProductClassification,
+  updateProductClassification,
+  updateProductFields,
+} from './stored-products.repository.js';
 import type { VariantChange } from './variant-fields.js';
 import { writeVariants } from './variant-writer.service.js';
 
@@ -23,6 +29,7 @@ interface ProductParts {
   images?: string[];
   /** A supplier's image URLs or file paths. They replace the images of earlier imports. */
   imageSources?: string[];
+  classification?: ProductClassification;
 }
 
 export interface ProductCreation extends ProductFields, ProductParts {
@@ -46,8 +53,11 @@ function writeProductParts(
   context: StorageContext,
   scope: WriteScope,
   productId: string,
-  { variants, images, imageSources }: ProductParts,
+  { variants, images, imageSources, classification }: ProductParts,
 ): void {
+  if (classification !== undefined) {
+    updateProductClassification(context.database, productId, classification);
+  }
   if (variants !== undefined) {
     writeVariants(context, productId, variants, scope.source);
   }

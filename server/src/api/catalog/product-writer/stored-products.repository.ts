@@ -6,6 +6,7 @@ import type { ProductAttribute } from '../products/products.schema.js';
 export interface StoredProduct {
   id: string;
   storeId: string;
+  handle: string;
   isListed: boolean;
   fields: ProductFields;
 }
@@ -13,6 +14,7 @@ export interface StoredProduct {
 interface StoredProductRow {
   id: number;
   storeId: number;
+  handle: string;
   categoryId: string;
   active: number;
   isListed: number;
@@ -24,7 +26,7 @@ interface StoredProductRow {
 }
 
 const SELECT_PRODUCT_SQL = `
-  SELECT id, store_id AS storeId, category_id AS categoryId, active, is_listed AS isListed, title_ar AS titleAr,
+  SELECT id, store_id AS storeId, handle, category_id AS categoryId, active, is_listed AS isListed, title_ar AS titleAr,
     title_en AS titleEn, description_ar AS descriptionAr, description_en AS descriptionEn, attributes
   FROM products`;
 
@@ -32,6 +34,7 @@ function mapProductRow(row: StoredProductRow): StoredProduct {
   return {
     id: String(row.id),
     storeId: String(row.storeId),
+    handle: row.handle,
     isListed: row.isListed === 1,
     fields: {
       categoryId: row.categoryId,
@@ -62,13 +65,16 @@ export function findStoredProductByHandle(
   return row && mapProductRow(row);
 }
 
-export function listListedProductTitles(
+/** Lists the listed products that came from a file. One that was made by hand has a UUID for a handle. */
+export function listImportedProductTitles(
   database: Database,
   storeId: string,
 ): { handle: string; title: string }[] {
   return database.listRows(
     `SELECT handle, iif(title_en = '', title_ar, title_en) AS title
-     FROM products WHERE store_id = @storeId AND is_listed = 1 ORDER BY id`,
+     FROM products WHERE store_id = @storeId AND is_listed = 1
+       AND (id IN (SELECT product_id FROM supplier_products) OR handle NOT LIKE '________-____-____-____-____________')
+     ORDER BY id`,
     { storeId },
   );
 }
@@ -107,4 +113,19 @@ export function insertProduct(database: Database, product: NewProduct, createdAt
        @attributes, @createdAt)`,
     { ...encodeProductFields(product), storeId: product.storeId, handle: product.handle, createdAt },
   );
+}
+
+/** The supplier's own words for the kind of product. */
+export interface ProductClassification {
+  /** Types and category paths, separated by ` | `. */
+  productType: string;
+  tags: string;
+}
+
+export function getProductClassification(database: Database, productId: string): ProductClassification {
+  return database.getRow('SELECT product_type AS productType, tags FROM products WHERE id = @productId', { productId });
+}
+
+export function updateProductClassification(database: Database, productId: string, classification: ProductClassification): void {
+  database.runStatement('UPDATE products SET product_type = @productType, tags = @tags WHERE id = @productId', { ...classification, productId });
 }

@@ -12,7 +12,7 @@ export interface VariantChange extends Partial<VariantFields> {
 }
 
 export function createDefaultVariantFields(priceCents: number): VariantFields {
-  return { options: {}, priceCents, compareAtPriceCents: null, sku: '', weightGrams: null };
+  return { options: {}, priceCents, compareAtPriceCents: null, sale: null, sku: '', weightGrams: null };
 }
 
 /** compareAtPriceCents is kept only while it exceeds priceCents. */
@@ -21,6 +21,7 @@ export function mergeVariantFields(fields: VariantFields, change: Partial<Varian
     options = fields.options,
     priceCents = fields.priceCents,
     compareAtPriceCents = fields.compareAtPriceCents,
+    sale = fields.sale,
     sku = fields.sku,
     weightGrams = fields.weightGrams,
   } = change;
@@ -29,6 +30,7 @@ export function mergeVariantFields(fields: VariantFields, change: Partial<Varian
     options,
     priceCents,
     compareAtPriceCents: isDiscounted ? compareAtPriceCents : null,
+    sale,
     sku,
     weightGrams,
   };

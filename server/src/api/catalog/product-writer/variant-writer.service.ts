@@ -3,7 +3,7 @@ import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import { adjustStock, type StockMovement } from '../inventory/stock.repository.js';
+import { adjustStock, setSupplierStock, type StockMovement } from '../inventory/stock.repository.js';
 import { MAX_VARIANT_COUNT } from '../products/product-limits.js';
 import {
   getOptionsKey,
@@ -130,9 +130,12 @@ export function writeVariants(
   const createdAt = getTimestamp(clock);
   const measuredIds = new Set<string>();
   for (const { stored, fields, active, stockChange, measurements } of writes) {
-    const variantId = stored?.id ?? insertVariant(database, productId, fields, active);
+    const variantId = stored?.id ?? insertVariant(database, productId, { fields, active }, createdAt);
     if (stored !== undefined) {
-      updateVariant(database, variantId, fields, active);
+      updateVariant(database, variantId, { fields, active }, createdAt);
+    }
+    if (stockChange !== 0 && stockReason !== 'import') {
+      setSupplierStock(database, variantId, null);
     }
     if (measurements !== undefined) {
       updateVariantMeasurements(database, variantId, measurements);

@@ -46,7 +46,8 @@ export function refreshProductListing(database: Database, productId: string): vo
   database.runStatement(
     `UPDATE products SET
        root_category_id = (SELECT coalesce(parent_id, id) FROM categories WHERE id = category_id),
-       is_listed = products.active AND cheapest.price_cents IS NOT NULL,
+       is_listed = products.active AND cheapest.price_cents IS NOT NULL
+         AND (SELECT NOT is_paused FROM stores WHERE id = store_id),
        price_cents = coalesce(cheapest.price_cents, products.price_cents),
        compare_at_price_cents = cheapest.compare_at_price_cents,
        image_url = (
@@ -54,8 +55,8 @@ export function refreshProductListing(database: Database, productId: string): vo
          WHERE product_id = @productId AND media_url IS NOT NULL ORDER BY position LIMIT 1
        )
      FROM (
-       -- With min(), SQLite takes the other column from the row that holds the minimum.
-       SELECT min(price_cents) AS price_cents, compare_at_price_cents
+       -- With min(), SQLite takes the other columns from the row that holds the minimum. Sold-out variants rank last.
+       SELECT min(price_cents + (stock = 0) * 1e9), price_cents, compare_at_price_cents
        FROM variants WHERE product_id = @productId AND active = 1
      ) AS cheapest
      WHERE id = @productId`,
@@ -71,4 +72,15 @@ export function listProductImageUrls(database: Database, productId: string): str
       { productId },
     )
     .map((row) => row.mediaUrl);
+}
+
+export function listStoreProductIds(database: Database, query: { storeId: string; afterId: string; limit: number }): string[] {
+  return database
+    .listRows<{ id: number }>('SELECT id FROM products WHERE store_id = @storeId AND id > @afterId ORDER BY id LIMIT @limit', query)
+    .map(({ id }) => String(id));
+}
+
+export function listAllStoreProductIds(database: Database, storeId: string): string[] {
+  // A negative LIMIT is none.
+  return listStoreProductIds(database, { storeId, afterId: '0', limit: -1 });
 }

@@ -44,7 +44,7 @@ export const productSummarySchema = z
   .object({
     id: idSchema,
     title: localizedTextSchema,
-    priceUsd: z.number().describe("The cheapest variant's price."),
+    priceUsd: z.number().describe('The price of the cheapest variant that is in stock, if any is.'),
     compareAtPriceUsd: z.number().nullable(),
     imageUrl: z.string().nullable(),
     active: z.boolean().describe('false only where a wishlist item or a post refers to a withdrawn product.'),

@@ -1,8 +1,8 @@
 import type { VariantOptions } from './products.schema.js';
 
 const STANDARD_OPTION_PATTERNS = {
-  colour: /^(colou?rs?|couleurs?|renk|(ال)?(لون|ألوان))$/,
-  size: /^(((euro?|us|uk|shoe|clothing) )?sizes?|tailles?|pointure|beden|(ال)?(مقاس|قياس|حجم))$/,
+  colour: /^(colou?rs?|couleurs?|coloris|renk|rengi|farbe|colore|kleur|cor|(ال)?(لون|ألوان))$/,
+  size: /^(((euro?|us|uk|shoe|clothing) )?sizes?|tailles?|pointures?|grandeurs?|beden|numara|gr(ö|oe)(ß|ss)e|talla|taglia|tama(ñ|nh)o|maat|(ال)?((مقاس|قياس)(ات)?|حجم|نمرة))$/,
 };
 
 /** Lower-cases the names, and renames every spelling of size and colour. */

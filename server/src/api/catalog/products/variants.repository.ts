@@ -1,4 +1,5 @@
 import type { Database } from '#database/database.js';
+import { calculateCurrentPrice, type PriceSchedule, removeEndedSale } from './price-schedules.js';
 import type { VariantOptions } from './products.schema.js';
 
 export interface VariantRow {
@@ -15,10 +16,8 @@ export interface VariantRow {
   footCm: number | null;
 }
 
-export interface VariantFields {
+export interface VariantFields extends PriceSchedule {
   options: VariantOptions;
-  priceCents: number;
-  compareAtPriceCents: number | null;
   sku: string;
   weightGrams: number | null;
 }
@@ -38,6 +37,8 @@ export interface StoredVariant {
   measurements: Required<Measurements>;
 }
 
+type WrittenVariant = Pick<StoredVariant, 'fields' | 'active'>;
+
 const VARIANT_COLUMNS_SQL = `
   id, options, price_cents AS priceCents, compare_at_price_cents AS compareAtPriceCents, stock, sku,
   weight_grams AS weightGrams, chest_cm AS chestCm, waist_cm AS waistCm, hips_cm AS hipsCm, foot_cm AS footCm`;
@@ -47,8 +48,17 @@ export function getOptionsKey(options: VariantOptions): string {
   return JSON.stringify(Object.entries(options).sort()).toLowerCase();
 }
 
-function encodeVariantFields(fields: VariantFields): object {
-  return { ...fields, options: JSON.stringify(fields.options), optionsKey: getOptionsKey(fields.options) };
+function encodeVariant({ fields, active }: WrittenVariant, now: string): object {
+  const { options, sku, weightGrams, ...schedule } = fields;
+  return {
+    ...calculateCurrentPrice(schedule, now),
+    priceSchedule: removeEndedSale(schedule.sale, now) && JSON.stringify(schedule),
+    options: JSON.stringify(options),
+    optionsKey: getOptionsKey(options),
+    sku,
+    weightGrams,
+    active: Number(active),
+  };
 }
 
 export function listActiveVariantRows(database: Database, productId: string): VariantRow[] {
@@ -62,13 +72,15 @@ export function listActiveVariantRows(database: Database, productId: string): Va
 export function insertVariant(
   database: Database,
   productId: string,
-  variant: VariantFields,
-  active: boolean,
+  variant: WrittenVariant,
+  now: string,
 ): string {
   return database.insertRow(
-    `INSERT INTO variants (product_id, active, price_cents, compare_at_price_cents, weight_grams, sku, options, options_key)
-     VALUES (@productId, @active, @priceCents, @compareAtPriceCents, @weightGrams, @sku, @options, @optionsKey)`,
-    { ...encodeVariantFields(variant), productId, active: Number(active) },
+    `INSERT INTO variants (product_id, active, price_cents, compare_at_price_cents, price_schedule, price_changes_at,
+       weight_grams, sku, options, options_key)
+     VALUES (@productId, @active, @priceCents, @compareAtPriceCents, @priceSchedule, @changesAt, @weightGrams, @sku,
+       @options, @optionsKey)`,
+    { ...encodeVariant(variant, now), productId },
   );
 }
 
@@ -88,15 +100,20 @@ export function updateVariantMeasurements(
 /** Includes the inactive variants. */
 export function listStoredVariants(database: Database, productId: string): StoredVariant[] {
   return database
-    .listRows<VariantRow & { active: number }>(
-      `SELECT ${VARIANT_COLUMNS_SQL}, active FROM variants WHERE product_id = @productId ORDER BY id`,
+    .listRows<VariantRow & { active: number; priceSchedule: string | null }>(
+      `SELECT ${VARIANT_COLUMNS_SQL}, active, price_schedule AS priceSchedule
+       FROM variants WHERE product_id = @productId ORDER BY id`,
       { productId },
     )
-    .map(({ id, active, stock, options, chestCm, waistCm, hipsCm, footCm, ...fields }) => ({
+    .map(({ id, active, stock, options, priceSchedule, chestCm, waistCm, hipsCm, footCm, ...fields }) => ({
       id: String(id),
       active: active === 1,
       stock,
-      fields: { ...fields, options: JSON.parse(options) as VariantOptions },
+      fields: {
+        ...fields,
+        options: JSON.parse(options) as VariantOptions,
+        ...(priceSchedule === null ? { sale: null } : (JSON.parse(priceSchedule) as PriceSchedule)),
+      },
       measurements: { chestCm, waistCm, hipsCm, footCm },
     }));
 }
@@ -109,13 +126,37 @@ export function releaseOptionsKey(database: Database, variantId: string): void {
 export function updateVariant(
   database: Database,
   variantId: string,
-  fields: VariantFields,
-  active: boolean,
+  variant: WrittenVariant,
+  now: string,
 ): void {
   database.runStatement(
     `UPDATE variants SET active = @active, price_cents = @priceCents, compare_at_price_cents = @compareAtPriceCents,
-       weight_grams = @weightGrams, sku = @sku, options = @options, options_key = @optionsKey
+       price_schedule = @priceSchedule, price_changes_at = @changesAt, weight_grams = @weightGrams, sku = @sku,
+       options = @options, options_key = @optionsKey
      WHERE id = @variantId`,
-    { ...encodeVariantFields(fields), variantId, active: Number(active) },
+    { ...encodeVariant(variant, now), variantId },
   );
+}
+
+/** Returns a product with a sale that has started or ended since its prices were written. */
+export function findProductWithDuePrice(
+  database: Database,
+  now: string,
+): { id: string; storeId: string } | undefined {
+  return database.findRow(
+    `SELECT CAST(product_id AS TEXT) AS id, CAST(store_id AS TEXT) AS storeId
+     FROM variants CROSS JOIN products ON products.id = product_id WHERE price_changes_at <= @now LIMIT 1`,
+    { now },
+  );
+}
+
+export function getVariantIdByOptions(
+  database: Database,
+  productId: string,
+  options: VariantOptions,
+): string {
+  return database.getRow<{ id: string }>(
+    'SELECT CAST(id AS TEXT) AS id FROM variants WHERE product_id = @productId AND options_key = @optionsKey',
+    { productId, optionsKey: getOptionsKey(options) },
+  ).id;
 }

@@ -1,9 +1,16 @@
+import { mapPage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { listAllStores } from './stores.repository.js';
-import { storeEditSchema, storeInputSchema, storeListQuerySchema, storeSchema } from './stores.schema.js';
-import { createStore, getStore, updateStore } from './stores.service.js';
+import {
+  operatorStoreSchema,
+  storeEditSchema,
+  storeInputSchema,
+  storeListQuerySchema,
+  storeSchema,
+} from './stores.schema.js';
+import { addStoreSettings, createStore, getStore, updateStore } from './stores.service.js';
 
 export const operatorStoreRoutes = [
   defineRoute({
@@ -13,8 +20,9 @@ export const operatorStoreRoutes = [
     summary: 'List every store, newest first',
     access: 'operator',
     query: storeListQuerySchema,
-    response: createPageSchema(storeSchema),
-    handler: ({ context, query }) => listAllStores(context.database, query),
+    response: createPageSchema(operatorStoreSchema),
+    handler: ({ context: { database }, query }) =>
+      mapPage(listAllStores(database, query), (store) => addStoreSettings(database, store)),
   }),
   defineRoute({
     method: 'post',

@@ -3,6 +3,7 @@ import { mediaUrlSchema } from '#api/platform/media/media.schema.js';
 import { pageQuerySchema } from '#http/pagination.js';
 import { createTextSchema, idSchema } from '#http/schemas.js';
 import { createBaseSchema } from '#merging/edit-conflicts.js';
+import { storePricingSchema } from './store-settings.schema.js';
 
 export const storeSchema = z
   .object({
@@ -54,3 +55,8 @@ export const storeListQuerySchema = pageQuerySchema.extend({
   q: createTextSchema(0, 120).default('').describe('Part of the name.'),
 });
 export type StoreListQuery = z.infer<typeof storeListQuerySchema>;
+
+export const operatorStoreSchema = z
+  .object({ ...storeSchema.shape, isPaused: z.boolean(), pricing: storePricingSchema })
+  .meta({ id: 'OperatorStore' });
+export type OperatorStore = z.infer<typeof operatorStoreSchema>;

@@ -4,13 +4,26 @@ import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
 import { applyEdit, assertNoConflicts, type Edit } from '#merging/edit-conflicts.js';
 import { createConflict } from '#merging/merge-values.js';
+import { getStorePricing, isStorePaused } from './store-settings.repository.js';
 import { findStoreById, findStoreIdByName, insertStore, updateStoreFields } from './stores.repository.js';
-import { type Store, type StoreFields, storeInputSchema } from './stores.schema.js';
+import { type OperatorStore, type Store, type StoreFields, storeInputSchema } from './stores.schema.js';
 
 const LEAD_TIME_FIELDS = ['minLeadTimeDays', 'maxLeadTimeDays'] as const;
 
 export function getStore(database: Database, storeId: string): Store {
   return requireFound(findStoreById(database, storeId), `store ${storeId}`);
+}
+
+export function addStoreSettings(database: Database, store: Store): OperatorStore {
+  return {
+    ...store,
+    isPaused: isStorePaused(database, store.id),
+    pricing: getStorePricing(database, store.id),
+  };
+}
+
+export function getOperatorStore(database: Database, storeId: string): OperatorStore {
+  return addStoreSettings(database, getStore(database, storeId));
 }
 
 function assertNameAvailable(database: Database, name: string, storeId?: string): void {

@@ -1,22 +1,11 @@
-import Papa from 'papaparse';
 import type { Database } from '#database/database.js';
 import { convertCentsToUsd } from '#money.js';
+import { BYTE_ORDER_MARK, escapeNumericText, formatCsvRows } from '#text/spreadsheet-csv.js';
 import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
 import { calculateCashDue, type Order } from '../orders/order.js';
 import { calculateWeightGrams } from '../totals/order-totals.js';
 import { listCourierOrders } from './operator-orders.repository.js';
 import type { CourierSheetQuery } from './operator-orders.schema.js';
-
-// Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-const BYTE_ORDER_MARK = '\ufeff';
-const LEFT_TO_RIGHT_MARK = '\u200e';
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
-const NUMERIC_TEXT_PATTERN = /^[+-]?\d[\d/.:-]+$/;
-
-/** An invisible mark keeps a spreadsheet from reading `+9613123456` as a number, or building `3-4` as a date. */
-function escapeNumericText(text: string): string {
-  return NUMERIC_TEXT_PATTERN.test(text) ? `${LEFT_TO_RIGHT_MARK}${text}` : text;
-}
 
 const COLUMNS: Record<string, (order: Order) => string | number> = {
   Order: (order) => order.number,
@@ -41,5 +30,5 @@ export function buildCourierSheet(database: Database, query: CourierSheetQuery):
       .map((getCell) => getCell(order))
       .map((cell) => (typeof cell === 'string' ? escapeNumericText(cell) : cell)),
   );
-  return BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PATTERN });
+  return BYTE_ORDER_MARK + formatCsvRows([Object.keys(COLUMNS), ...rows]);
 }

@@ -1,4 +1,5 @@
-import { adjustStock, type StockMovement } from '#api/catalog/inventory/stock.repository.js';
+import type { StockMovement } from '#api/catalog/inventory/stock.repository.js';
+import { moveOrderStock } from '#api/catalog/product-writer/order-stock.service.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
@@ -24,7 +25,7 @@ function applyStockEffect(database: Database, order: Order, createdAt: string): 
     return;
   }
   for (const { variantId, quantity } of order.lines) {
-    adjustStock(database, {
+    moveOrderStock(database, {
       variantId,
       quantityChange: effect.sign * quantity,
       reason: effect.reason,

@@ -1,36 +1,23 @@
 import type { Category } from '#api/catalog/categories/categories.schema.js';
+import { readVocabularyFile } from '#text/vocabulary-files.js';
+import { normalizeSpelling } from '../sheets/spellings.js';
 
 const AUDIENCE_PATTERN = /\b((wo)?men|ladies|kid|girl|boy|unisex)(['’]?s)?\b/g;
 
-/** Names that stores use for the built-in categories, by category id. */
+const NAME_SEPARATOR_PATTERN = /[,&/]| (?:and|et|ve) | و/i;
+
 const SYNONYMS = new Map(
-  Object.entries({
-    fashion: ['clothing', 'apparel', 'ملابس'],
-    accessories: ['belt', 'clothing accessories'],
-    dresses: ['فستان'],
-    tops: ['t-shirt', 'tee', 'blouse', 'button-up', 'tank top', 'polo', 'قميص'],
-    knitwear: ['knit', 'cardigan', 'sweatshirt', 'كنزة'],
-    trousers: ['pants', 'jeans', 'بنطلون'],
-    shoes: ['footwear', 'sneaker', 'boot', 'sandal', 'حذاء'],
-    bags: ['handbag', 'backpack', 'حقيبة'],
-    jewellery: ['jewelry', 'necklace', 'bracelet', 'earring', 'ring'],
-    eyewear: ['sunglasses'],
-    hats: ['beanie'],
-    scarves: ['scarf'],
-    phones: ['smartphone', 'mobile phone'],
-    computers: ['laptop'],
-    audio: ['headphone', 'speaker'],
-    fragrance: ['perfume', 'عطر'],
-  }),
+  readVocabularyFile('import/categories.txt').map(({ columns: [ids, names] }) => [ids?.[0], names]),
 );
 
 /** Ignores case, punctuation, the audience and the English plural: `Women's T-Shirts` equals `tshirt`. */
 function normalizeName(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(AUDIENCE_PATTERN, '')
-    .replace(/\band\b|[^\p{L}\d]/gu, '')
-    .replace(/(?<=ss|ch|sh|x)es$|(?<!s)s$/, '');
+  return normalizeSpelling(
+    name
+      .toLowerCase()
+      .replace(AUDIENCE_PATTERN, '')
+      .replace(/\band\b/g, ''),
+  ).replace(/(?<=ss|ch|sh|x)es$|(?<!s)s$/, '');
 }
 
 /** Returns a function that finds the most specific category that one of categoryPaths names. */
@@ -51,10 +38,17 @@ export function createCategoryMatcher(
   addNames(({ name }) => [name.en, name.ar]);
   categoriesByName.delete('');
 
+  /** A name such as `Perfumes & Colognes` matches by its first part that does. */
+  function findCategory(name: string): Category | undefined {
+    return [name, ...name.split(NAME_SEPARATOR_PATTERN)]
+      .map((part) => categoriesByName.get(normalizeName(part)))
+      .find(Boolean);
+  }
+
   return (categoryPaths) => {
     const matches = categoryPaths
       .flatMap((categoryPath) => categoryPath.split('>').reverse())
-      .flatMap((name) => categoriesByName.get(normalizeName(name)) ?? []);
+      .flatMap((name) => findCategory(name) ?? []);
     return (matches.find(({ parentId }) => parentId !== null) ?? matches[0])?.id;
   };
 }

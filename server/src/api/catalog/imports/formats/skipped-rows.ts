@@ -1,9 +1,11 @@
 import type { ImportReport } from '../catalog-import.schema.js';
-import { SkippedRowError } from './csv-row.js';
-import { groupItems } from './group-items.js';
+import { groupItems } from '../group-items.js';
+import { SkippedRowError } from '../sheets/sheet-row.js';
 
 export const UNPUBLISHED_CAUSE = 'Unpublished or draft';
 export const NOT_SHIPPED_CAUSE = 'Needs no shipping';
+
+const MAX_LISTED_ROW_COUNT = 10_000;
 
 interface NumberedRow {
   rowNumber: number;
@@ -11,11 +13,15 @@ interface NumberedRow {
 
 /** Collects the rows that are not offered for sale. */
 export class SkippedRows {
+  readonly rowNumbers = new Set<number>();
   private readonly causesByRowNumber = new Map<number, string>();
 
   addRows(rows: NumberedRow[], cause: string): void {
     for (const { rowNumber } of rows) {
-      this.causesByRowNumber.set(rowNumber, cause);
+      this.rowNumbers.add(rowNumber);
+      if (this.causesByRowNumber.size < MAX_LISTED_ROW_COUNT) {
+        this.causesByRowNumber.set(rowNumber, cause);
+      }
     }
   }
 

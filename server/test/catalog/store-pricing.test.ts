@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+import { buildShopifyCsv, importIntoNewShop } from './imports/import-helpers.js';
+
+async function createStoreFixture() {
+  const fixture = await importIntoNewShop(buildShopifyCsv({ 'Variant Price': 10 }));
+  const setPricing = (pricing: object) =>
+    fixture.operator
+      .put('/operator/stores/1/pricing')
+      .send({ priceMultiplier: 1, costMultiplier: null, priceRounding: 'none', ...pricing })
+      .expect(200);
+  const setPaused = (isPaused: boolean) =>
+    fixture.operator.put('/operator/stores/1/pause').send({ isPaused }).expect(200);
+  return { ...fixture, setPricing, setPaused };
+}
+
+describe('repricing', () => {
+  it.each([
+    ['none', 12.3],
+    ['ninety_nine', 12.99],
+    ['whole_dollar', 13],
+  ])('rounds by %s to %d', async (priceRounding, priceUsd) => {
+    const { setPricing, getProduct } = await createStoreFixture();
+
+    await setPricing({ priceMultiplier: 1.23, priceRounding });
+
+    expect(await getProduct()).toMatchObject({ priceUsd });
+  });
+
+  it('is previewed without a change', async () => {
+    const { operator, getProduct } = await createStoreFixture();
+
+    const { body } = await operator.get(
+      '/operator/stores/1/repricing-preview?priceMultiplier=2&priceRounding=none',
+    );
+
+    expect(body).toMatchObject({
+      changedVariantCount: 1,
+      changes: [{ oldValue: '$10.00', newValue: '$20.00' }],
+    });
+    expect((await getProduct()).priceUsd).toBe(10);
+  });
+
+  it("keeps an operator's price", async () => {
+    const { editVariant, setPricing, getProduct } = await createStoreFixture();
+    await editVariant({ priceUsd: 9 });
+
+    await setPricing({ priceMultiplier: 2 });
+
+    expect((await getProduct()).priceUsd).toBe(9);
+  });
+
+  it('reaches every product of a large store', async () => {
+    const { server, importCsv, setPricing } = await createStoreFixture();
+    await importCsv(buildShopifyCsv(...Array.from({ length: 120 }, (_, index) => ({ Handle: index }))));
+
+    await setPricing({ priceMultiplier: 2 });
+    await server.runDueJobs();
+
+    expect((await server.guest.get('/products?maxPriceUsd=19')).body.items).toEqual([]);
+  });
+
+  it('applies to the next file', async () => {
+    const { operator, setPricing } = await createStoreFixture();
+    await setPricing({ priceMultiplier: 2, priceRounding: 'ninety_nine' });
+
+    const { body } = await operator
+      .post('/operator/catalog-imports')
+      .field({ storeName: 'Test Store', categoryId: 'home' })
+      .attach('file', Buffer.from(buildShopifyCsv({ 'Variant Price': 11 })), 'products.csv');
+
+    expect(body.report.sampleProducts).toMatchObject([{ priceUsd: 21.99 }]);
+  });
+});
+
+describe('a paused store', () => {
+  it('sells nothing, also after an import', async () => {
+    const { setPaused, importCsv, listProducts } = await createStoreFixture();
+
+    await setPaused(true);
+    await importCsv(buildShopifyCsv({ Handle: 'mug' }));
+
+    expect(await listProducts()).toEqual([]);
+  });
+
+  it('sells again when it is resumed', async () => {
+    const { setPaused, listProducts, products } = await createStoreFixture();
+    await setPaused(true);
+
+    await setPaused(false);
+
+    expect(await listProducts()).toEqual(products);
+  });
+});
