@@ -43,13 +43,13 @@ function describeBody({ upload, body }: Route): NonNullable<RouteConfig['request
       file: binarySchema.describe(`At most ${upload.maxBytes} bytes.`),
     });
     return {
-      required: route.upload !== undefined || route.body?.safeParse({}).success !== true,
+      required: true,
       content: { 'multipart/form-data': { schema } },
     };
   }
   return (
     body && {
-      required: route.upload !== undefined || route.body?.safeParse({}).success !== true,
+      required: !body.safeParse({}).success,
       content: { 'application/json': { schema: body } },
     }
   );
