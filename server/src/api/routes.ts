@@ -15,6 +15,7 @@ import { catalogImportRoutes } from './catalog/imports/catalog-import.routes.js'
 import { bulkEditRoutes } from './catalog/operator-products/bulk-edits.routes.js';
 import { operatorProductRoutes } from './catalog/operator-products/operator-products.routes.js';
 import { productRoutes } from './catalog/products/products.routes.js';
+import { sizeGuideRoutes } from './catalog/size-guides/size-guides.routes.js';
 import { storePricingRoutes } from './catalog/store-pricing/store-pricing.routes.js';
 import { operatorStoreRoutes } from './catalog/stores/operator-stores.routes.js';
 import { storeRoutes } from './catalog/stores/stores.routes.js';
@@ -86,6 +87,7 @@ export const apiRoutes: Route[] = [
   ...operatorProductRoutes,
   ...bulkEditRoutes,
   ...storePricingRoutes,
+  ...sizeGuideRoutes,
   ...operatorStoreRoutes,
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,

@@ -8,6 +8,7 @@ import { type RequestInput, sendRequest } from './send-request.js';
 
 /** The POST routes whose repetition changes nothing further without a key, or only starts another session. */
 const REPEATABLE_OPERATION_IDS = [
+  'addStandardSizeGuides',
   'applySizeChart',
   'endSession',
   'markAllNotificationsRead',
@@ -61,6 +62,10 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   restorePost: {},
   removePost: {},
   replaceInDescriptions: { body: { productIds: ['1'], find: 'a', replacement: 'aa' } },
+  createSizeGuide: {
+    body: { storeId: '1', categoryId: 'tops', audience: 'kids', rows: [{ size: 'S', chestCm: 60 }] },
+  },
+  deleteSizeGuide: {},
   retryFailedJob: {},
   dismissFailedJob: {},
   createStore: { body: { name: 'New Store' } },

@@ -79,6 +79,8 @@ export const UNOWNED_IDENTIFIERS = [
   // The catalogue is the same for everyone.
   'listProducts query.categoryId',
   'listProducts query.storeId',
+  'listSizes query.categoryId',
+  'listSizes query.storeId',
   'getProduct path.id',
   'getProductSharePage path.id',
   'getPublicImage path.key',

@@ -67,6 +67,7 @@ async function fillOperatorQueues(server: TestServer, operator: TestUser) {
     error: 'timeout',
     failedAt: getTimestamp(server.clock),
   });
+  await operator.post('/operator/stores/1/standard-size-guides').expect(200);
   const text = { en: 'Sale', ar: 'تخفيضات' };
   await operator.post('/operator/broadcasts').send({ kind: 'offer', title: text, body: text }).expect(200);
 }

@@ -9,6 +9,6 @@ export function deactivateAccount(context: StorageContext, userId: string): void
   context.database.assertInTransaction();
   deleteUserSessions(context.database, userId);
   deleteUserDeviceTokens(context.database, userId);
-  discardShopperReports(context.database, userId);
+  discardShopperReports(context, userId);
   cancelPlacedOrders(context, userId);
 }

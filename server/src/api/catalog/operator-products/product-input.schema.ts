@@ -7,6 +7,7 @@ import type { LocalizedText } from '#text/localized-text.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import * as limits from '../products/product-limits.js';
 import { attributeSchema, variantSchema } from '../products/products.schema.js';
+import { measurementsShape, sizeLabelRowsSchema } from '../size-guides/size-guides.schema.js';
 import { valueChangeSchema } from '../supplier-values/supplier-values.schema.js';
 
 const MAX_BULK_PRODUCT_COUNT = 1000;
@@ -41,13 +42,6 @@ const imagesSchema = z.array(mediaUrlSchema).max(limits.MAX_IMAGE_COUNT);
 const labelSchema = createTextSchema(1, limits.MAX_LABEL_LENGTH);
 const priceSchema = createUsdSchema(0.01, MAX_PRICE_USD);
 const stockSchema = z.int().min(0).max(limits.MAX_STOCK);
-const measurementSchema = z.number().positive().max(500).nullish();
-const measurementsShape = {
-  chestCm: measurementSchema,
-  waistCm: measurementSchema,
-  hipsCm: measurementSchema,
-  footCm: measurementSchema,
-};
 
 const measurementsSchema = z.object(measurementsShape).meta({
   id: 'VariantMeasurements',
@@ -148,10 +142,7 @@ export const productSelectionSchema = z.object({
 export const bulkCategorySchema = productSelectionSchema.extend({ categoryId: categoryIdSchema });
 
 export const bulkSizeChartSchema = productSelectionSchema.extend({
-  rows: z
-    .array(z.object({ size: labelSchema, ...measurementsShape }).meta({ id: 'SizeLabelRow' }))
-    .min(1)
-    .max(100),
+  rows: sizeLabelRowsSchema,
 });
 export type BulkSizeChart = z.infer<typeof bulkSizeChartSchema>;
 

@@ -3,7 +3,8 @@ import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
 import { convertCentsToUsd, convertUsdToCents, MAX_PRICE_USD } from '#money.js';
 import { isRootCategory } from '../categories/categories.repository.js';
-import type { ProductListQuery, ProductSummary } from './products.schema.js';
+import { listRequiredFacets } from './facets.js';
+import type { ProductListQuery, ProductSummary, SizeListQuery } from './products.schema.js';
 
 interface ProductSummaryRow {
   id: number;
@@ -70,23 +71,49 @@ function getIndexName(filterColumn: string | undefined, sort: ProductListQuery['
   return `products_${columns.join('_') || 'listed'}_index`;
 }
 
-export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {
-  const { categoryId, storeId } = query;
+/** Returns the index and the conditions for the filters of query, other than price. */
+function buildFilterSql(
+  database: Database,
+  query: Partial<ProductListQuery>,
+): { indexName: string; conditions: string } {
+  const { categoryId, storeId, sort = 'newest' } = query;
   const categoryColumn =
     categoryId && (isRootCategory(database, categoryId) ? 'root_category_id' : 'category_id');
   const conditions = joinConditions([
     'is_listed = 1',
     storeId !== undefined && 'store_id = @storeId',
     categoryColumn !== undefined && `${categoryColumn} = @categoryId`,
+    query.isLocal === true && '+store_id IN (SELECT id FROM stores WHERE is_local = 1)',
+    ...listRequiredFacets(query).map((_, index) => `instr(facets, @facet${index})`),
   ]);
-  const indexName = getIndexName(storeId === undefined ? categoryColumn : 'store_id', query.sort);
+  return { indexName: getIndexName(storeId === undefined ? categoryColumn : 'store_id', sort), conditions };
+}
 
+/** Counts each string of facets among the limit newest products. */
+export function countFacets(
+  database: Database,
+  query: SizeListQuery,
+  limit: number,
+): { facets: string; productCount: number }[] {
+  const { indexName, conditions } = buildFilterSql(database, query);
+  return database.listRows(
+    `SELECT facets, count(*) AS productCount
+     FROM (SELECT facets FROM products INDEXED BY ${indexName} WHERE ${conditions} ORDER BY id DESC LIMIT @limit)
+     GROUP BY facets`,
+    { ...query, limit },
+  );
+}
+
+export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {
+  const { categoryId, storeId } = query;
+  const { indexName, conditions } = buildFilterSql(database, query);
   const rows = database.listRows<ProductSummaryRow>(
     `${SELECT_SUMMARY_SQL} FROM products INDEXED BY ${indexName} ${JOIN_STORE_SQL}
      WHERE ${conditions} AND ${RANGE_SQL_BY_SORT[query.sort]} LIMIT @limit + 1`,
     {
       ...getPageBounds(query),
       ...getPriceBounds(query),
+      ...Object.fromEntries(listRequiredFacets(query).map((facet, index) => [`facet${index}`, facet])),
       categoryId,
       storeId,
       cursorPriceCents: query.cursor?.[1],

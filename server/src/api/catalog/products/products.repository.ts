@@ -1,5 +1,7 @@
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
+import { type Audience, type AudienceSources, findAudience } from './audiences.js';
+import { buildFacets, SALE_FACET } from './facets.js';
 import type { ProductAttribute } from './products.schema.js';
 
 export interface ProductRow {
@@ -13,6 +15,7 @@ export interface ProductRow {
   priceCents: number;
   compareAtPriceCents: number | null;
   sizeSupported: number;
+  audience: Audience | null;
   createdAt: string;
 }
 
@@ -28,7 +31,8 @@ export function findListedProductRow(database: Database, productId: string): Pro
   return database.findRow<ProductRow>(
     `SELECT store_id AS storeId, category_id AS categoryId, title_ar AS titleAr, title_en AS titleEn,
        description_ar AS descriptionAr, description_en AS descriptionEn, attributes, price_cents AS priceCents,
-       compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, created_at AS createdAt
+       compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, audience,
+       created_at AS createdAt
      FROM products JOIN categories ON categories.id = category_id
      WHERE products.id = @productId AND is_listed = 1`,
     { productId },
@@ -43,6 +47,15 @@ export function isProductListed(database: Database, productId: string): boolean 
 }
 
 export function refreshProductListing(database: Database, productId: string): void {
+  const sources = database.getRow<AudienceSources & { sizes: string }>(
+    `SELECT product_type AS productType, title_en || ' ' || title_ar AS title, category_id AS categoryId,
+       name_en AS categoryName, tags,
+       (SELECT json_group_array(DISTINCT options ->> 'size') FROM variants
+        WHERE product_id = products.id AND variants.active = 1 AND stock > 0 AND options ->> 'size' <> '') AS sizes
+     FROM products JOIN categories ON categories.id = category_id WHERE products.id = @productId`,
+    { productId },
+  );
+  const audience = findAudience(sources);
   database.runStatement(
     `UPDATE products SET
        root_category_id = (SELECT coalesce(parent_id, id) FROM categories WHERE id = category_id),
@@ -50,6 +63,8 @@ export function refreshProductListing(database: Database, productId: string): vo
          AND (SELECT NOT is_paused FROM stores WHERE id = store_id),
        price_cents = coalesce(cheapest.price_cents, products.price_cents),
        compare_at_price_cents = cheapest.compare_at_price_cents,
+       audience = @audience,
+       facets = @facets || iif(cheapest.compare_at_price_cents IS NULL, '', '${SALE_FACET}|'),
        image_url = (
          SELECT media_url FROM product_images
          WHERE product_id = @productId AND media_url IS NOT NULL ORDER BY position LIMIT 1
@@ -60,7 +75,7 @@ export function refreshProductListing(database: Database, productId: string): vo
        FROM variants WHERE product_id = @productId AND active = 1
      ) AS cheapest
      WHERE id = @productId`,
-    { productId },
+    { productId, audience, facets: buildFacets(audience, JSON.parse(sources.sizes) as string[]) },
   );
 }
 
@@ -74,13 +89,34 @@ export function listProductImageUrls(database: Database, productId: string): str
     .map((row) => row.mediaUrl);
 }
 
-export function listStoreProductIds(database: Database, query: { storeId: string; afterId: string; limit: number }): string[] {
+export function listStoreProductIds(
+  database: Database,
+  query: { storeId: string; afterId: string; limit: number },
+): string[] {
   return database
-    .listRows<{ id: number }>('SELECT id FROM products WHERE store_id = @storeId AND id > @afterId ORDER BY id LIMIT @limit', query)
+    .listRows<{ id: number }>(
+      'SELECT id FROM products WHERE store_id = @storeId AND id > @afterId ORDER BY id LIMIT @limit',
+      query,
+    )
     .map(({ id }) => String(id));
 }
 
 export function listAllStoreProductIds(database: Database, storeId: string): string[] {
   // A negative LIMIT is none.
   return listStoreProductIds(database, { storeId, afterId: '0', limit: -1 });
+}
+
+/** A guide for the product's own audience comes before one for all, and then one for its subcategory before its root's. */
+export function listMatchingGuides(
+  database: Database,
+  productId: string,
+): { categoryId: string; audience: string; sizeRows: string }[] {
+  return database.listRows(
+    `SELECT guides.category_id AS categoryId, guides.audience, size_rows AS sizeRows
+     FROM products CROSS JOIN size_guides AS guides USING (store_id)
+     WHERE products.id = @productId AND guides.category_id IN (products.category_id, root_category_id)
+       AND guides.audience IN (products.audience, 'all')
+     ORDER BY guides.audience = 'all', guides.category_id = root_category_id`,
+    { productId },
+  );
 }

@@ -4,6 +4,7 @@ import { idSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js
 import { MAX_PRICE_USD } from '#money.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import { storeSchema } from '../stores/stores.schema.js';
+import { MAX_LABEL_LENGTH } from './product-limits.js';
 
 export const variantOptionsSchema = z
   .record(z.string(), z.string())
@@ -77,6 +78,8 @@ export type Product = z.infer<typeof productSchema>;
 
 const priceFilterSchema = z.coerce.number().min(0).max(MAX_PRICE_USD).optional();
 
+const flagSchema = z.stringbool().meta({ type: 'boolean' }).optional();
+
 export const searchTextSchema = z.string().trim().max(200);
 
 export const productListQuerySchema = pageQuerySchema.extend({
@@ -85,6 +88,19 @@ export const productListQuerySchema = pageQuerySchema.extend({
   storeId: idSchema.optional(),
   minPriceUsd: priceFilterSchema,
   maxPriceUsd: priceFilterSchema,
+  size: z
+    .string()
+    .trim()
+    .max(MAX_LABEL_LENGTH)
+    .optional()
+    .describe('In stock in this size, however it is spelled.'),
+  audience: z
+    .enum(['women', 'men', 'kids'])
+    .meta({ id: 'Audience' })
+    .optional()
+    .describe('Unisex products are for women and for men.'),
+  isLocal: flagSchema.describe('If true, only stores in Lebanon.'),
+  isOnSale: flagSchema.describe('If true, only products with a compareAtPriceUsd.'),
   sort: z
     .enum(['relevance', 'price_asc', 'price_desc', 'newest'])
     .meta({ id: 'ProductSort' })
@@ -103,3 +119,8 @@ export const productListSchema = z
   })
   .meta({ id: 'ProductList' });
 export type ProductList = z.infer<typeof productListSchema>;
+
+export const sizeListQuerySchema = productListQuerySchema.pick({ categoryId: true, storeId: true });
+export type SizeListQuery = z.infer<typeof sizeListQuerySchema>;
+
+export const sizeOptionSchema = z.object({ size: z.string() }).meta({ id: 'SizeOption' });

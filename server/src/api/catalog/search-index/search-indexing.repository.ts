@@ -17,7 +17,7 @@ export interface TitleStatistics {
 export function findSearchableText(database: Database, productId: string): SearchableText | undefined {
   return database.findRow<SearchableText>(
     `SELECT title_en AS titleEn, title_ar AS titleAr,
-       concat_ws(' ',
+       concat_ws(' ', replace(audience, 'unisex', 'women men'),
          (SELECT group_concat(DISTINCT ' ' || value) FROM variants, json_each(options)
           WHERE product_id = products.id AND variants.active = 1),
          (SELECT group_concat(concat_ws(' ', value ->> '$.value.en', value ->> '$.value.ar'), ' ')

@@ -1,8 +1,9 @@
 import type { Database } from '#database/database.js';
 import { createValidationError } from '#http/api-error.js';
-import { convertToLatinDigits } from '#numbers.js';
 import type { VariantChange } from '../product-writer/variant-fields.js';
+import { normalizeSizeLabel } from '../products/size-labels.js';
 import { listStoredVariants, type Measurements } from '../products/variants.repository.js';
+import type { SizeLabelRow } from './size-guides.schema.js';
 
 /** Returns the changes that make rows the product's size chart. A variant without a row loses its measurements. */
 export function planSizeChart(
@@ -22,21 +23,11 @@ export function planSizeChart(
   return [...variantIds].map((id) => ({ id, measurements: rowsByVariantId.get(id) ?? {} }));
 }
 
-/** Stores spell one size in several ways: `2XL`, `XXL` and `XX-Large` are equal, and so are `M` and `Medium`. */
-function normalizeSizeLabel(label: string): string {
-  return convertToLatinDigits(label)
-    .toLowerCase()
-    .replace(/\s|(?<=[a-z])-/g, '')
-    .replaceAll('extra', 'x')
-    .replace(/small|medium|large/, (word) => word.charAt(0))
-    .replace(/^(\d)x(?=[sl]$)/, (_match, count: string) => 'x'.repeat(Number(count)));
-}
-
 /** Returns a change for each variant whose size has a row. */
 export function planSizeLabelRows(
   database: Database,
   productId: string,
-  rows: (Measurements & { size: string })[],
+  rows: SizeLabelRow[],
 ): VariantChange[] {
   const rowsBySize = new Map(rows.map((row) => [normalizeSizeLabel(row.size), row]));
   return listStoredVariants(database, productId).flatMap(({ id, fields }) => {

@@ -10,7 +10,7 @@ import {
   storeListQuerySchema,
   storeSchema,
 } from './stores.schema.js';
-import { addStoreSettings, createStore, getStore, updateStore } from './stores.service.js';
+import { addStoreSettings, createStore, getOperatorStore, getStore, updateStore } from './stores.service.js';
 
 export const operatorStoreRoutes = [
   defineRoute({
@@ -55,5 +55,15 @@ export const operatorStoreRoutes = [
       readParts: ({ context, params }) => [{ values: getStore(context.database, params.id) }],
     },
     handler: ({ context, user, params, body }) => updateStore(context.database, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/stores/:id',
+    operationId: 'getOperatorStore',
+    summary: 'Get a store with its pricing',
+    access: 'operator',
+    params: idParamsSchema,
+    response: operatorStoreSchema,
+    handler: ({ context, params }) => getOperatorStore(context.database, params.id),
   }),
 ];

@@ -83,9 +83,16 @@ export function removeReviewedPost(context: StorageContext, postId: string): voi
 }
 
 /** A post that falls below HIDING_REPORT_COUNT is shown again. */
-export function discardShopperReports(database: Database, reporterId: string): void {
+export function discardShopperReports(context: StorageContext, reporterId: string): void {
+  const { database } = context;
   database.assertInTransaction();
   for (const postId of deletePendingReports(database, reporterId)) {
-    setPostHidden(database, postId, hasEnoughReportsToHide(database, postId));
+    const post = findModeratedPost(database, postId);
+    if (!hasEnoughReportsToHide(database, postId)) {
+      setPostHidden(database, postId, false);
+      if (post?.hidden) {
+        notifyAuthor(context, post, 'restored');
+      }
+    }
   }
 }

@@ -1,7 +1,8 @@
+import { listRequiredFacets } from '#api/catalog/products/facets.js';
 import type { ProductListQuery } from '#api/catalog/products/products.schema.js';
 import type { CatalogIndex } from './catalog-index.js';
 import type { ProductScores } from './product-scoring.js';
-import type { SearchDocument } from './search-index.repository.js';
+import { listLocalStoreIds, type SearchDocument } from './search-index.repository.js';
 
 // A cursor holds non-negative integers. The offset is above any score and any price.
 const RANK_OFFSET = 200_000_000;
@@ -39,16 +40,22 @@ function isBefore(first: SearchResult, id: number, rank: number): boolean {
   return first.rank === rank ? first.id > id : first.rank > rank;
 }
 
-function matchesFilters(query: SearchQuery, document: SearchDocument | undefined): boolean {
-  return (
+function createFilter(
+  { database }: CatalogIndex,
+  query: SearchQuery,
+): (document: SearchDocument | undefined) => boolean {
+  const requiredFacets = listRequiredFacets(query);
+  const localStoreIds = query.isLocal ? new Set(listLocalStoreIds(database)) : undefined;
+  return (document) =>
     document !== undefined &&
+    localStoreIds?.has(document.storeId) !== false &&
+    requiredFacets.every((facet) => document.facets.includes(facet)) &&
     document.priceCents >= query.minPriceCents &&
     document.priceCents <= query.maxPriceCents &&
     (query.storeId === undefined || Number(query.storeId) === document.storeId) &&
     (query.categoryId === undefined ||
       query.categoryId === document.categoryId ||
-      query.categoryId === document.rootCategoryId)
-  );
+      query.categoryId === document.rootCategoryId);
 }
 
 /** Returns the first limit + 1 results after the cursor, which is cheaper than sorting all of them. */
@@ -58,6 +65,7 @@ export function selectResults(
   query: SearchQuery,
 ): SearchResult[] {
   const getRank = createRankGetter(index, scores, query);
+  const matchesFilters = createFilter(index, query);
   const isByRelevance = query.sort === 'relevance';
   const [cursorId = 0, cursorRank = Infinity] = query.cursor ?? [];
   // Any change to the catalogue shifts every score, so a page continues from the last product's current one.
@@ -76,7 +84,7 @@ export function selectResults(
     const lastResult = results[query.limit];
     const isOnPage =
       isBefore(cursor, id, rank) && (lastResult === undefined || !isBefore(lastResult, id, rank));
-    if (isOnPage && scores.getTier(id) >= minTier && matchesFilters(query, index.documents[id])) {
+    if (isOnPage && scores.getTier(id) >= minTier && matchesFilters(index.documents[id])) {
       results.splice(results.findLastIndex((result) => isBefore(result, id, rank)) + 1, 0, { id, rank });
       results.splice(query.limit + 1);
     }

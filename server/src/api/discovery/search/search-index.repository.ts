@@ -9,6 +9,7 @@ export interface SearchDocument extends TitleStatistics {
   categoryId: string;
   rootCategoryId: string;
   priceCents: number;
+  facets: string;
 }
 
 export function getLatestRevision(database: Database): number {
@@ -27,7 +28,7 @@ export function listSearchDocuments(
     `SELECT json_group_array(json_object(
        'productId', product_id, 'storeId', store_id, 'categoryId', category_id,
        'rootCategoryId', root_category_id, 'priceCents', price_cents, 'headPosition', head_position,
-       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count
+       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count, 'facets', facets
      )) AS documents
      FROM product_search_documents CROSS JOIN products ON products.id = product_id
      WHERE revision > @afterRevision AND revision <= @afterRevision + @revisionCount`,
@@ -72,4 +73,8 @@ export function getProductTitle(database: Database, productId: number): Localize
   return database.getRow('SELECT title_ar AS ar, title_en AS en FROM products WHERE id = @productId', {
     productId,
   });
+}
+
+export function listLocalStoreIds(database: Database): number[] {
+  return database.listRows<{ id: number }>('SELECT id FROM stores WHERE is_local = 1').map(({ id }) => id);
 }

@@ -1,0 +1,31 @@
+import type { Audience } from './audiences.js';
+import type { ProductListQuery } from './products.schema.js';
+import { normalizeSizeLabel } from './size-labels.js';
+
+// A product's facets are one string, with a bar on both sides of each: `|women|size M|sale|`.
+export const SALE_FACET = 'sale';
+const SIZE_PREFIX = 'size ';
+
+/** The sale facet is appended by the statement that finds the product's price. */
+export function buildFacets(audience: Audience | undefined, sizesInStock: string[]): string {
+  const audiences = audience === 'unisex' ? ['women', 'men'] : [audience ?? []].flat();
+  const sizes = new Set(sizesInStock.map((size) => SIZE_PREFIX + normalizeSizeLabel(size)));
+  return ['', ...audiences, ...sizes, ''].join('|');
+}
+
+/** Returns the substrings that a product's facets must all contain. */
+export function listRequiredFacets({
+  audience,
+  size,
+  isOnSale,
+}: Pick<ProductListQuery, 'audience' | 'size' | 'isOnSale'>): string[] {
+  return [audience, size && SIZE_PREFIX + normalizeSizeLabel(size), isOnSale && SALE_FACET].flatMap(
+    (facet) => (facet ? `|${facet}|` : []),
+  );
+}
+
+export function listFacetSizes(facets: string): string[] {
+  return facets
+    .split('|')
+    .flatMap((facet) => (facet.startsWith(SIZE_PREFIX) ? facet.slice(SIZE_PREFIX.length) : []));
+}
