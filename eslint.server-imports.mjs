@@ -4,6 +4,7 @@ const FEATURES_BY_DOMAIN = {
   platform: ['media', 'notifications', 'audit', 'idempotency'],
   catalog: [
     'search-index',
+    'labels',
     'categories',
     'stores',
     'inventory',

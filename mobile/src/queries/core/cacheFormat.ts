@@ -5,11 +5,20 @@ export type StoredQuery = DehydratedState['queries'][number];
 
 type CacheMigration = (query: StoredQuery) => StoredQuery;
 
+/** Product summaries, cart lines and order lines, the objects that have a title and an imageUrl, gain labelAr. */
+function addArabicLabels(query: StoredQuery): StoredQuery {
+  return JSON.parse(JSON.stringify(query), (_key, value: unknown) =>
+    typeof value === 'object' && value !== null && 'title' in value && 'imageUrl' in value
+      ? { labelAr: null, ...value }
+      : value,
+  ) as StoredQuery;
+}
+
 /**
  * The migration at index n upgrades format version n + 1. Append one when a query that is kept offline
  * changes its key or gains a required field, and never edit a released one.
  */
-const CACHE_MIGRATIONS: CacheMigration[] = [];
+const CACHE_MIGRATIONS: CacheMigration[] = [addArabicLabels];
 
 export const CACHE_FORMAT_VERSION = CACHE_MIGRATIONS.length + 1;
 

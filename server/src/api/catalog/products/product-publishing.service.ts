@@ -1,4 +1,5 @@
 import type { Database } from '#database/database.js';
+import { refreshProductLabel } from '../labels/labels.service.js';
 import { indexProduct } from '../search-index/search-indexing.service.js';
 import { refreshProductListing } from './products.repository.js';
 
@@ -6,5 +7,6 @@ import { refreshProductListing } from './products.repository.js';
 export function publishProductChange(database: Database, productId: string): void {
   database.assertInTransaction();
   refreshProductListing(database, productId);
+  refreshProductLabel(database, productId);
   indexProduct(database, productId);
 }

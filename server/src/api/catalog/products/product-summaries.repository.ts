@@ -10,6 +10,7 @@ interface ProductSummaryRow {
   id: number;
   titleAr: string;
   titleEn: string;
+  labelAr: string | null;
   priceCents: number;
   compareAtPriceCents: number | null;
   imageUrl: string | null;
@@ -21,7 +22,7 @@ interface ProductSummaryRow {
 }
 
 const SELECT_SUMMARY_SQL = `
-  SELECT products.id, title_ar AS titleAr, title_en AS titleEn, price_cents AS priceCents,
+  SELECT products.id, title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, price_cents AS priceCents,
     compare_at_price_cents AS compareAtPriceCents, image_url AS imageUrl, is_listed AS isListed,
     EXISTS (SELECT 1 FROM variants WHERE product_id = products.id AND active = 1 AND stock > 0) AS inStock,
     store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry`;
@@ -48,6 +49,7 @@ function mapSummaryRow(row: ProductSummaryRow): ProductSummary {
   return {
     id: String(row.id),
     title: { ar: row.titleAr, en: row.titleEn },
+    labelAr: row.labelAr,
     priceUsd: convertCentsToUsd(row.priceCents),
     compareAtPriceUsd: convertCentsToUsd(row.compareAtPriceCents),
     imageUrl: row.imageUrl,

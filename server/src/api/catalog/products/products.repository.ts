@@ -9,6 +9,7 @@ export interface ProductRow {
   categoryId: string;
   titleAr: string;
   titleEn: string;
+  labelAr: string | null;
   descriptionAr: string;
   descriptionEn: string;
   attributes: string;
@@ -30,6 +31,7 @@ export interface ProductFields {
 export function findListedProductRow(database: Database, productId: string): ProductRow | undefined {
   return database.findRow<ProductRow>(
     `SELECT store_id AS storeId, category_id AS categoryId, title_ar AS titleAr, title_en AS titleEn,
+       label_ar AS labelAr,
        description_ar AS descriptionAr, description_en AS descriptionEn, attributes, price_cents AS priceCents,
        compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, audience,
        created_at AS createdAt

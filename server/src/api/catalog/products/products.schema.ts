@@ -41,10 +41,18 @@ export const sizeChartRowSchema = z
   .meta({ id: 'SizeChartRow' });
 export type SizeChartRow = z.infer<typeof sizeChartRowSchema>;
 
+export const arabicLabelSchema = z
+  .string()
+  .nullable()
+  .describe(
+    'A generated Arabic label to show with a title that has no Arabic. null otherwise, or when unsure.',
+  );
+
 export const productSummarySchema = z
   .object({
     id: idSchema,
     title: localizedTextSchema,
+    labelAr: arabicLabelSchema,
     priceUsd: z.number().describe('The price of the cheapest variant that is in stock, if any is.'),
     compareAtPriceUsd: z.number().nullable(),
     imageUrl: z.string().nullable(),
@@ -61,6 +69,7 @@ export const productSchema = z
     storeId: idSchema,
     categoryId: categoryIdSchema,
     title: localizedTextSchema,
+    labelAr: arabicLabelSchema,
     description: localizedTextSchema,
     images: z.array(z.string()),
     priceUsd: z.number(),

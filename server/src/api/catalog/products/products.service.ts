@@ -38,6 +38,7 @@ export function getProduct(database: Database, productId: string): Product {
     storeId,
     categoryId: row.categoryId,
     title: { ar: row.titleAr, en: row.titleEn },
+    labelAr: row.labelAr,
     description: { ar: row.descriptionAr, en: row.descriptionEn },
     images: listProductImageUrls(database, productId),
     priceUsd: convertCentsToUsd(row.priceCents),

@@ -45,7 +45,8 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
   const rows = database.listRows<CartLineRow>(
     `SELECT cart_lines.id, variant_id AS variantId, product_id AS productId, store_id AS storeId,
        stores.name AS storeName, min_lead_time_days AS minLeadTimeDays, max_lead_time_days AS maxLeadTimeDays,
-       title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, quantity, stock,
+       title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
+       image_url AS imageUrl, quantity, stock,
        weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
        variants.active AND is_listed AS isListed, added_at AS addedAt
      FROM cart_lines

@@ -14,7 +14,8 @@ interface PurchaseRow extends VariantSummaryRow {
 export function listStorePurchases(database: Database): StorePurchases[] {
   const rows = database.listRows<PurchaseRow>(
     `SELECT store_id AS storeId, stores.name AS storeName, variant_id AS variantId, product_id AS productId,
-       title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, sum(quantity) AS quantity,
+       title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
+       image_url AS imageUrl, sum(quantity) AS quantity,
        json_group_array(order_id ORDER BY order_id) AS orderIds
      FROM orders CROSS JOIN order_lines ON order_id = orders.id CROSS JOIN stores ON stores.id = store_id
      WHERE status = 'confirmed' GROUP BY variant_id, options ORDER BY stores.name, product_id, variant_id`,

@@ -15,9 +15,9 @@ interface OrderLineRow extends VariantSummaryRow {
 export function insertOrderLine(database: Database, orderId: string, position: number, line: LineItem): void {
   database.insertRow(
     `INSERT INTO order_lines (order_id, position, variant_id, product_id, store_id, quantity, unit_price_cents,
-       weight_grams, store_name, title_en, title_ar, options, sku, image_url)
+       weight_grams, store_name, title_en, title_ar, label_ar, options, sku, image_url)
      VALUES (@orderId, @position, @variantId, @productId, @storeId, @quantity, @unitPriceCents,
-       @weightGrams, @storeName, @titleEn, @titleAr, @options, @sku, @imageUrl)`,
+       @weightGrams, @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
     {
       ...line,
       orderId,
@@ -32,7 +32,8 @@ export function insertOrderLine(database: Database, orderId: string, position: n
 export function listOrderLines(database: Database, orderId: string): OrderLine[] {
   const rows = database.listRows<OrderLineRow>(
     `SELECT id, variant_id AS variantId, product_id AS productId, store_id AS storeId, store_name AS storeName,
-       title_ar AS titleAr, title_en AS titleEn, options, sku, image_url AS imageUrl, quantity,
+       title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
+       image_url AS imageUrl, quantity,
        unit_price_cents AS unitPriceCents, weight_grams AS weightGrams
      FROM order_lines WHERE order_id = @orderId ORDER BY position`,
     { orderId },
