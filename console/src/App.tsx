@@ -13,6 +13,7 @@ import { DashboardPage } from './pages/dashboard/DashboardPage';
 import { ImportListPage } from './pages/imports/ImportListPage';
 import { ImportPage } from './pages/imports/ImportPage';
 import { NewImportPage } from './pages/imports/NewImportPage';
+import { FailedJobListPage } from './pages/jobs/FailedJobListPage';
 import { OrderListPage } from './pages/orders/OrderListPage';
 import { OrderPage } from './pages/orders/OrderPage';
 import { PurchaseListPage } from './pages/orders/PurchaseListPage';
@@ -28,6 +29,7 @@ import { DeletionListPage } from './pages/shoppers/DeletionListPage';
 import { ShopperListPage } from './pages/shoppers/ShopperListPage';
 import { ShopperPage } from './pages/shoppers/ShopperPage';
 import { StoreListPage } from './pages/stores/StoreListPage';
+import { StorePage } from './pages/stores/StorePage';
 import { TicketListPage } from './pages/tickets/TicketListPage';
 import { TicketPage } from './pages/tickets/TicketPage';
 import { theme } from './theme';
@@ -58,7 +60,7 @@ export function App(): ReactElement {
       <Resource name="purchase-list" list={PurchaseListPage} />
       <Resource name="products" list={ProductListPage} edit={ProductPage} create={NewProductPage} />
       <Resource name="catalog-imports" list={ImportListPage} edit={ImportPage} create={NewImportPage} />
-      <Resource name="stores" list={StoreListPage} />
+      <Resource name="stores" list={StoreListPage} edit={StorePage} />
       <Resource name="categories" list={CategoryListPage} />
       <Resource name="shoppers" list={ShopperListPage} edit={ShopperPage} />
       <Resource name="tickets" list={TicketListPage} edit={TicketPage} />
@@ -68,6 +70,7 @@ export function App(): ReactElement {
       <Resource name="pending-deletions" list={DeletionListPage} />
       <Resource name="delivery-rates" list={DeliveryRatesPage} />
       <Resource name="settings" list={SettingsPage} />
+      <Resource name="failed-jobs" list={FailedJobListPage} />
       <Resource name="audit-entries" list={AuditLogPage} />
     </Admin>
   );

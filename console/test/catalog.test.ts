@@ -68,7 +68,7 @@ describe('an operator', () => {
     await dialog.getByLabel('Chest').nth(2).fill('96');
     await clickButton(dialog, 'Apply size chart');
 
-    await waitForText(page, 'The sizes matched 1 of 1 product.');
+    await waitForText(page, 'The sizes matched 1 product.');
     expect((await getProduct(product.id)).sizeChart).toMatchObject([{ chestCm: 96 }]);
   });
 });

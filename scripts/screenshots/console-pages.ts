@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import { TEST_OPERATOR } from '../../server/dev/test-logins.js';
+import { consoleCatalogueScenarios } from './console-catalogues.js';
 import { type ConsoleScenario, consoleStateScenarios } from './console-states.js';
 
 const RENDER_DELAY_MS = 1500;
@@ -26,6 +27,7 @@ const PATHS_BY_NAME = {
   'console-deletions': 'pending-deletions',
   'console-delivery-rates': 'delivery-rates',
   'console-settings': 'settings',
+  'console-failed-jobs': 'failed-jobs',
   'console-audit-log': 'audit-entries',
 };
 
@@ -34,7 +36,9 @@ export function listConsolePages(namePattern: RegExp): [name: string, scenario: 
     name,
     { path },
   ]);
-  return [...pages, ...Object.entries(consoleStateScenarios)].filter(([name]) => namePattern.test(name));
+  return [...pages, ...Object.entries({ ...consoleStateScenarios, ...consoleCatalogueScenarios })].filter(
+    ([name]) => namePattern.test(name),
+  );
 }
 
 export async function captureConsolePages(

@@ -8,12 +8,12 @@ export interface ConsoleScenario {
 
 type FormEdit = (page: Page) => Promise<void>;
 
-function clickButton(page: Page, name: string): Promise<void> {
+export function clickButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 /** Fills the first input of each label. */
-async function fillInputs(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
+export async function fillInputs(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name }).first().fill(value);
   }

@@ -32,10 +32,12 @@ const scenarios = Object.entries({
 
 process.env.PORT = API_PORT;
 const pendingServer = spawnInMemoryServer('server', ['--demo']);
-execSync('npx expo export --platform web', {
-  cwd: 'mobile/dev',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
-});
+if (scenarios.length > 0) {
+  execSync('npx expo export --platform web', {
+    cwd: 'mobile/dev',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
+  });
+}
 const server = await pendingServer;
 const previewServer = await preview({
   configFile: false,

@@ -1,5 +1,5 @@
 import { isAxiosError, type AxiosError } from 'axios';
-import type { EditConflict, ErrorCode, Problem } from 'wislet-client/types';
+import type { EditConflict, ErrorCode, FileColumn, Problem } from 'wislet-client/types';
 import { capitalizeText } from '../domain/formats';
 
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
@@ -15,8 +15,9 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
   ticket_closed: 'This ticket is already closed.',
-  payload_too_large: 'The file is too large.',
+  payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  server_busy: 'The server is busy, and did nothing. Try again in a moment.',
   storage_full: "The server's disk is full. Nothing was saved.",
 };
 
@@ -32,6 +33,8 @@ export class RequestError extends Error {
     readonly code?: ErrorCode,
     readonly fieldErrors: Record<string, string> = {},
     readonly conflicts: EditConflict[] = [],
+    /** The columns of an import file whose headers are unknown. */
+    readonly fileColumns: FileColumn[] = [],
   ) {
     super(message);
   }
@@ -64,9 +67,15 @@ export function convertToRequestError(error: unknown): RequestError {
   }
   // A proxy's own error page has none of these members.
   const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
-  const { code, detail, errors = [], conflicts } = problem ?? {};
+  const { code, detail, errors = [], conflicts, columns } = problem ?? {};
   if (code === 'invalid_import_file' && detail !== undefined) {
-    return new RequestError('The file cannot be imported. Nothing was changed.', code, { file: detail });
+    return new RequestError(
+      'The file cannot be imported. Nothing was changed.',
+      code,
+      { file: detail },
+      [],
+      columns,
+    );
   }
   const message = code && MESSAGES_BY_CODE[code];
   const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));

@@ -12,7 +12,7 @@ const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
   orders: { listItems: api.listOperatorOrders, getItem: api.getOperatorOrder },
   products: { listItems: api.listOperatorProducts, getItem: api.getOperatorProduct },
   'catalog-imports': { listItems: api.listCatalogImports, getItem: api.getCatalogImport },
-  stores: { listItems: api.listOperatorStores, getItem: api.getStore },
+  stores: { listItems: api.listOperatorStores, getItem: api.getOperatorStore },
   shoppers: { listItems: api.listOperatorShoppers, getItem: api.getOperatorShopper },
   tickets: { listItems: api.listOperatorTickets, getItem: api.getOperatorTicket },
   'seller-applications': {
@@ -22,6 +22,7 @@ const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
   'reported-posts': { listItems: api.listReportedPosts },
   broadcasts: { listItems: api.listBroadcasts },
   'pending-deletions': { listItems: api.listPendingDeletions },
+  'failed-jobs': { listItems: api.listFailedJobs },
   'audit-entries': { listItems: api.listAuditEntries },
 };
 

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  useGetList,
   useGetOne,
   useGetRecordId,
   useResourceContext,
@@ -7,7 +8,7 @@ import {
   type UseGetOneOptions,
 } from 'react-admin';
 import { getDashboard, getSettings, listCategories, listDeliveryRates } from 'wislet-client/api';
-import type { Category, Dashboard, DeliveryRate, Settings } from 'wislet-client/types';
+import type { Category, Dashboard, DeliveryRate, OperatorStore, Settings } from 'wislet-client/types';
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
 
@@ -60,4 +61,9 @@ export function useSettingsQuery(): UseQueryResult<Settings> {
     queryKey: SETTINGS_QUERY_KEY,
     queryFn: async () => (await getSettings()).data,
   });
+}
+
+export function useStoreByName(storeName: string): OperatorStore | undefined {
+  const { data: stores } = useGetList<OperatorStore>('stores', { filter: { q: storeName } });
+  return stores?.find(({ name }) => name.toLowerCase() === storeName.trim().toLowerCase());
 }

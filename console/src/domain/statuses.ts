@@ -56,3 +56,7 @@ export function getShopperStatus({ suspendedAt, deletionRequestedAt }: OperatorS
   }
   return suspendedAt === null ? { label: 'Active', tone: 'primary' } : { label: 'Suspended', tone: 'error' };
 }
+
+export function getStoreStatus(isPaused: boolean): StatusAppearance {
+  return isPaused ? { label: 'Paused', tone: 'warning' } : { label: 'Open', tone: 'primary' };
+}

@@ -14,6 +14,7 @@ import {
   SpaceDashboardOutlined,
   StorefrontOutlined,
   SupportOutlined,
+  SyncProblemOutlined,
   UploadFileOutlined,
 } from '@mui/icons-material';
 import { Divider, Stack } from '@mui/material';
@@ -95,6 +96,12 @@ export function ConsoleMenu(): ReactElement {
       <Divider />
       <MenuEntry to="/delivery-rates" label="Delivery rates" icon={<LocalShippingOutlined />} />
       <MenuEntry to="/settings" label="Settings" icon={<SettingsOutlined />} />
+      <MenuEntry
+        to="/failed-jobs"
+        label="Failed jobs"
+        icon={<SyncProblemOutlined />}
+        waitingCount={dashboard?.failedJobCount}
+      />
       <MenuEntry to="/audit-entries" label="Audit log" icon={<HistoryOutlined />} />
     </Menu>
   );

@@ -5,7 +5,7 @@ import type { Column } from './RecordTable';
 const TABLE_STYLES = {
   minWidth: 400,
   tableLayout: 'fixed',
-  '& tr > :first-of-type': { paddingLeft: 0, width: '45%' },
+  '& tr > :first-of-type': { paddingLeft: 0 },
   '& tr > :last-of-type': { paddingRight: 0 },
   '& tr:last-of-type td': { border: 0 },
 };
@@ -14,13 +14,15 @@ const TABLE_STYLES = {
 export function PlainTable<Item>({
   items,
   columns,
+  firstColumnWidth = '45%',
 }: {
   items: Item[];
   columns: Column<Item>[];
+  firstColumnWidth?: string;
 }): ReactElement {
   return (
     <TableContainer>
-      <Table size="small" sx={TABLE_STYLES}>
+      <Table size="small" sx={{ ...TABLE_STYLES, '& th:first-of-type': { width: firstColumnWidth } }}>
         <TableHead>
           <TableRow>
             {columns.map(({ label, align }) => (

@@ -2,6 +2,7 @@ import { Close } from '@mui/icons-material';
 import { IconButton, Paper, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useListContext, type RaRecord } from 'react-admin';
+import { formatNumber } from 'wislet-client/numbers';
 
 const BAR_STYLES = {
   position: 'fixed',
@@ -17,11 +18,16 @@ const BAR_STYLES = {
 };
 
 interface SelectionBarProps<Item> {
+  /** Given if the actions reach beyond the ticked rows. */
+  selectedCount?: number;
   children: (selectedItems: Item[], clearSelection: () => void) => ReactNode;
 }
 
 /** Acts only on the selected rows that the current filter shows. */
-export function SelectionBar<Item extends RaRecord>({ children }: SelectionBarProps<Item>): ReactNode {
+export function SelectionBar<Item extends RaRecord>({
+  selectedCount,
+  children,
+}: SelectionBarProps<Item>): ReactNode {
   const { data = [], selectedIds, onUnselectItems } = useListContext<Item>();
   const selectedItems = data.filter(({ id }) => selectedIds.includes(id));
 
@@ -32,7 +38,7 @@ export function SelectionBar<Item extends RaRecord>({ children }: SelectionBarPr
           <Close />
         </IconButton>
         <Typography sx={{ fontWeight: 'bold', marginInlineEnd: 1 }}>
-          {selectedItems.length} selected
+          {formatNumber(selectedCount ?? selectedItems.length)} selected
         </Typography>
         {children(selectedItems, onUnselectItems)}
       </Paper>

@@ -1,10 +1,11 @@
 import { Box, Button, Typography } from '@mui/material';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { formatUsd } from 'wislet-client/money';
-import type { AuditChange } from 'wislet-client/types';
+import type { AuditChange, PriceRounding } from 'wislet-client/types';
 import { CategoryName } from '../../components/CategoryName';
 import { getCountryName } from '../../domain/countries';
 import { capitalizeText, formatCount } from '../../domain/formats';
+import { PRICE_ROUNDING_NAMES } from '../../domain/supplierFields';
 
 const COLLAPSED_CHANGE_COUNT = 4;
 
@@ -17,6 +18,7 @@ const LABELS_BY_FIELD: Partial<Record<string, string>> = {
   compareAtPriceUsd: '“Was” price',
   dailySmsCodeLimit: 'SMS codes per day',
   isLocal: 'Local business',
+  isPaused: 'Pause',
   lbpPerUsd: 'LBP per $1',
   logoUrl: 'Logo',
   maxLeadTimeDays: 'Longest lead time',
@@ -41,13 +43,18 @@ function renderValue(field: string, value: unknown): ReactNode {
     return value ? 'on' : 'off';
   }
   if (typeof value === 'number') {
-    return field.endsWith('Usd') && field !== 'lbpPerUsd' ? formatUsd(value) : value.toLocaleString('en-US');
+    return field.endsWith('Usd') && field !== 'lbpPerUsd'
+      ? formatUsd(value)
+      : value.toLocaleString('en-US', { maximumFractionDigits: 10 });
   }
   if (typeof value !== 'string' || value === '') {
     return 'empty';
   }
   if (field === 'categoryId') {
     return <CategoryName categoryId={value} />;
+  }
+  if (field === 'priceRounding') {
+    return PRICE_ROUNDING_NAMES[value as PriceRounding];
   }
   return field === 'country' ? getCountryName(value) : value;
 }

@@ -26,6 +26,7 @@ const RESOURCE_CHOICES = [
   { id: 'products', name: 'Products' },
   { id: 'catalog-imports', name: 'Imports' },
   { id: 'stores', name: 'Stores' },
+  { id: 'size-guides', name: 'Size guides' },
   { id: 'categories', name: 'Categories' },
   { id: 'shoppers', name: 'Shoppers' },
   { id: 'tickets', name: 'Tickets' },
@@ -34,6 +35,7 @@ const RESOURCE_CHOICES = [
   { id: 'broadcasts', name: 'Offers and updates' },
   { id: 'delivery-rates', name: 'Delivery rates' },
   { id: 'settings', name: 'Settings' },
+  { id: 'failed-jobs', name: 'Failed jobs' },
 ];
 
 const FILTER_INPUTS = (

@@ -1,5 +1,6 @@
 import { formatUsd } from 'wislet-client/money';
 import { formatNumber } from 'wislet-client/numbers';
+import { formatDate } from 'wislet-client/time';
 import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from 'wislet-client/types';
 import { formatCount, truncateText } from '../../domain/formats';
 import { GOVERNORATE_CHOICES } from '../../domain/governorates';
@@ -21,6 +22,10 @@ interface AuditDetails {
   baseUsd: number;
   perKgUsd: number;
   priceMultiplier: number;
+  deactivateMissingProducts: boolean;
+  sale: { percentOff: number; firstDate: string; lastDate: string } | null;
+  find: string;
+  replacement: string;
   lbpPerUsd: number | null;
   maxPlacedOrderCount: number;
   dailySmsCodeLimit: number;
@@ -51,6 +56,13 @@ const FORMATTERS: { [Name in keyof AuditDetails]: (value: AuditDetails[Name]) =>
   baseUsd: (usd) => `${formatUsd(usd)} base`,
   perKgUsd: (usd) => `${formatUsd(usd)} per kg`,
   priceMultiplier: (multiplier) => `Prices × ${multiplier}`,
+  deactivateMissingProducts: (isChosen) => (isChosen ? 'Missing products switched off' : ''),
+  sale: (sale) =>
+    sale === null
+      ? 'Sale removed'
+      : `${sale.percentOff}% off, ${formatDate(sale.firstDate)} to ${formatDate(sale.lastDate)}`,
+  find: (text) => `“${truncateText(text)}”`,
+  replacement: (text) => (text === '' ? 'removed' : `replaced by “${truncateText(text)}”`),
   lbpPerUsd: (rate) => (rate === null ? 'No exchange rate' : `${formatNumber(rate)} LBP per $1`),
   maxPlacedOrderCount: (count) => `${formatCount(count, 'unconfirmed order')} per shopper`,
   dailySmsCodeLimit: (count) => `${formatCount(count, 'SMS code')} per day`,

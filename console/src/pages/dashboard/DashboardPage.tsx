@@ -89,6 +89,7 @@ export function DashboardPage(): ReactElement {
                 count={dashboard.failedImageCount}
                 to={getListPath('products', { issue: 'failed_image' })}
               />
+              <CountTile label="Failed jobs to retry" count={dashboard.failedJobCount} to="/failed-jobs" />
             </CountTileGrid>
             <Suspense fallback={<Skeleton variant="rounded" height={340} />}>
               <SalesCharts dailySales={dashboard.dailySales} />

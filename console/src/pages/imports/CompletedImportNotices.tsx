@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useGetList } from 'react-admin';
-import type { Store } from 'wislet-client/types';
+import { useStoreByName } from '../../api/queries';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { getListPath } from '../../domain/paths';
 import { StoreDialogButton } from '../stores/StoreDialogButton';
 
 export function CompletedImportNotices({ storeName }: { storeName: string }): ReactElement {
-  const { data: stores } = useGetList<Store>('stores', { filter: { q: storeName } });
-  const store = stores?.find(({ name }) => name.toLowerCase() === storeName.toLowerCase());
+  const store = useStoreByName(storeName);
 
   return (
     <>

@@ -35,7 +35,7 @@ const COLUMNS: Column<CatalogImportSummary>[] = [
 export function ImportListPage(): ReactElement {
   return (
     <Page title="Imports" actions={<LinkButton label="Import a file" to="/catalog-imports/create" />}>
-      <ResourceList emptyMessage="No imports yet. Start with a store's Shopify or WooCommerce product export.">
+      <ResourceList emptyMessage="No imports yet. Start with a supplier's product file.">
         <RecordTable columns={COLUMNS} hasRecordPage />
       </ResourceList>
     </Page>

@@ -1,5 +1,6 @@
 import { LinearProgress } from '@mui/material';
 import type { ReactElement } from 'react';
+import { BooleanInput } from 'react-admin';
 import { startCatalogImport } from 'wislet-client/api';
 import { formatNumber } from 'wislet-client/numbers';
 import { formatDateTime } from 'wislet-client/time';
@@ -7,6 +8,7 @@ import type { CatalogImport } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
+import { DialogButton } from '../../components/DialogButton';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -19,17 +21,39 @@ import { ImportReportSections } from './ImportReportSections';
 
 const PROGRESS_POLL_INTERVAL_MS = 500;
 
-function ImportState({ id, status, options, processedCount, totalCount }: CatalogImport): ReactElement {
-  const progress = `${formatNumber(processedCount)} of ${formatCount(totalCount, 'product')}`;
-
-  async function startImport(): Promise<undefined> {
-    await startCatalogImport({ path: { id } });
+function StartButton({ id, report: { missingProductCount } }: CatalogImport): ReactElement {
+  async function startImport(body?: { deactivateMissingProducts: boolean }): Promise<undefined> {
+    await startCatalogImport({ path: { id }, body });
   }
+
+  return missingProductCount === 0 ? (
+    <ActionButton label="Start import" variant="contained" onClick={startImport} />
+  ) : (
+    <DialogButton
+      label="Start import"
+      title={`The file lacks ${formatCount(missingProductCount, 'product')} of the store`}
+      message="A product that you switch off here comes back when a later file has it."
+      variant="contained"
+      initialValues={{ deactivateMissingProducts: false }}
+      onSubmit={startImport}
+    >
+      <BooleanInput
+        source="deactivateMissingProducts"
+        label="Switch off what the file lacks"
+        helperText={false}
+      />
+    </DialogButton>
+  );
+}
+
+function ImportState(catalogImport: CatalogImport): ReactElement {
+  const { status, options, processedCount, totalCount } = catalogImport;
+  const progress = `${formatNumber(processedCount)} of ${formatCount(totalCount, 'product')}`;
 
   switch (status) {
     case 'previewed':
       return (
-        <Notice action={<ActionButton label="Start import" variant="contained" onClick={startImport} />}>
+        <Notice action={<StartButton {...catalogImport} />}>
           Nothing has changed yet. Check the prices below, then start the import.
         </Notice>
       );
@@ -78,10 +102,7 @@ function ImportDetails(catalogImport: CatalogImport): ReactElement {
         <CountTile label="Updated products" count={changes.updatedProductCount} />
         <CountTile label="Unchanged products" count={changes.unchangedProductCount} />
         <CountTile label="Withdrawn variants" count={changes.deactivatedVariantCount} />
-        <CountTile
-          label="Skipped rows"
-          count={report.skippedRows.flatMap(({ rowNumbers }) => rowNumbers).length}
-        />
+        <CountTile label="Skipped rows" count={report.skippedRowCount} />
       </CountTileGrid>
       <ImportReportSections report={report} options={options} />
     </Page>

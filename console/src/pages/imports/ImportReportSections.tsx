@@ -10,6 +10,8 @@ import { PlainTable } from '../../components/lists/PlainTable';
 import type { Column } from '../../components/lists/RecordTable';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
+import { PRICE_ROUNDING_NAMES } from '../../domain/supplierFields';
+import { ImportChangeSections } from './ImportChangeSections';
 
 const FORMAT_NAMES: Record<ImportReport['format'], string> = {
   shopify: 'Shopify',
@@ -53,6 +55,7 @@ export function ImportReportSections({
   return (
     <Columns weights={[2, 1]}>
       <Stack spacing={2}>
+        <ImportChangeSections {...report} />
         {report.sampleProducts.length > 0 && (
           <Section title="First products" hint="With the prices that shoppers pay">
             <PlainTable items={report.sampleProducts} columns={SAMPLE_COLUMNS} />
@@ -74,6 +77,7 @@ export function ImportReportSections({
               'Products for sale': `${formatNumber(report.sellableProductCount)} of ${formatNumber(report.productCount)}`,
               'Variants for sale': formatNumber(report.sellableVariantCount),
               'Price multiplier': `× ${options.priceMultiplier}`,
+              Rounding: PRICE_ROUNDING_NAMES[options.priceRounding],
               'Default stock': formatNumber(options.defaultStock),
             }}
           />
@@ -81,7 +85,7 @@ export function ImportReportSections({
         {report.missingProductCount > 0 && (
           <Section
             title="Not in this file"
-            hint={`${formatCount(report.missingProductCount, 'product')} of the store, left for sale`}
+            hint={`${formatCount(report.missingProductCount, 'product')} of the store`}
           >
             <Box
               component="ul"

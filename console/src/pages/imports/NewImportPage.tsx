@@ -1,18 +1,19 @@
-import { UploadFileOutlined } from '@mui/icons-material';
+import { FileDownloadOutlined, UploadFileOutlined } from '@mui/icons-material';
 import { Stack, Typography } from '@mui/material';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FileInput, required, TextField, useRedirect } from 'react-admin';
-import { previewCatalogImport } from 'wislet-client/api';
-import { VariantInputSchema } from 'wislet-client/schemas';
-import { RequestError } from '../../api/RequestError';
+import { useFormContext } from 'react-hook-form';
+import { getImportTemplate, previewCatalogImport } from 'wislet-client/api';
+import type { FileColumn } from 'wislet-client/types';
+import { convertToRequestError, RequestError } from '../../api/RequestError';
+import { saveAttachment } from '../../api/saveAttachment';
+import { ActionButton } from '../../components/ActionButton';
 import { ActionForm } from '../../components/ActionForm';
-import { Columns } from '../../components/Columns';
 import { SubmitBar } from '../../components/forms/SubmitBar';
-import { CategoryInput } from '../../components/inputs/CategoryInput';
-import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
-import { StoreNameInput } from './StoreNameInput';
+import { buildColumnMapping, ColumnMappingSection } from './ColumnMappingSection';
+import { ImportSettingsSection } from './ImportSettingsSection';
 
 interface ImportValues {
   file: { rawFile: File } | null;
@@ -20,6 +21,7 @@ interface ImportValues {
   categoryId: string;
   priceMultiplier: number | null;
   defaultStock: number;
+  columns: FileColumn[];
 }
 
 // priceMultiplier has no default, because 1 would import prices in another currency as USD.
@@ -29,6 +31,7 @@ const INITIAL_VALUES: ImportValues = {
   categoryId: '',
   priceMultiplier: null,
   defaultStock: 100,
+  columns: [],
 };
 
 const FILE_INPUT_STYLES = {
@@ -40,78 +43,105 @@ const FILE_INPUT_STYLES = {
   },
 };
 
+const MAPPING_MESSAGE = 'Some headers are new to us. Say which column is which, then preview again.';
+
+/** Puts the columns that the server has asked about into the form. */
+function useColumnValues(columns: FileColumn[]): void {
+  const { setValue } = useFormContext<ImportValues>();
+  useEffect(() => setValue('columns', columns), [columns, setValue]);
+}
+
+function FileSection({
+  fileColumns,
+  onChange,
+}: {
+  fileColumns: FileColumn[];
+  onChange: () => void;
+}): ReactElement {
+  useColumnValues(fileColumns);
+
+  return (
+    <Section
+      title="Catalogue file"
+      hint="CSV or Excel, up to 100 MB: a Shopify or WooCommerce export, a Google or Meta feed, our own export, or any sheet with names and prices"
+    >
+      <FileInput
+        source="file"
+        label={false}
+        helperText={false}
+        validate={required()}
+        onChange={onChange}
+        placeholder={
+          <>
+            <UploadFileOutlined />
+            <Typography>Drop the file here, or click to choose it</Typography>
+          </>
+        }
+        sx={FILE_INPUT_STYLES}
+      >
+        <TextField source="title" />
+      </FileInput>
+    </Section>
+  );
+}
+
 export function NewImportPage(): ReactElement {
   const redirect = useRedirect();
+  const [fileColumns, setFileColumns] = useState<FileColumn[]>([]);
+
+  function askForMapping(columns: FileColumn[]): never {
+    setFileColumns(columns);
+    throw new RequestError(MAPPING_MESSAGE);
+  }
 
   async function previewImport({
     file,
     priceMultiplier,
     defaultStock,
+    columns,
     ...target
   }: ImportValues): Promise<undefined> {
     if (file === null) {
-      throw new RequestError('Choose a CSV file.');
+      throw new RequestError('Choose a file.');
     }
-    const { data: catalogImport } = await previewCatalogImport({
-      body: {
-        ...target,
-        priceMultiplier: String(priceMultiplier),
-        defaultStock: String(defaultStock),
-        file: file.rawFile,
-      },
+    const body = {
+      ...target,
+      priceMultiplier: priceMultiplier?.toString(),
+      defaultStock: String(defaultStock),
+      columnMapping: columns.length === 0 ? undefined : buildColumnMapping(columns),
+      file: file.rawFile,
+    };
+    const { data: preview } = await previewCatalogImport({ body }).catch((error: unknown) => {
+      const requestError = convertToRequestError(error);
+      return requestError.fileColumns.length > 0
+        ? askForMapping(requestError.fileColumns)
+        : Promise.reject(requestError);
     });
-    redirect('edit', 'catalog-imports', catalogImport.id);
+    if (preview.report.columns.some(({ field }) => field === null)) {
+      askForMapping(preview.report.columns);
+    }
+    redirect('edit', 'catalog-imports', preview.id);
   }
 
+  const templateButton = (
+    <ActionButton
+      label="Download a template"
+      startIcon={<FileDownloadOutlined />}
+      onClick={() => getImportTemplate({ responseType: 'blob' }).then(saveAttachment)}
+    />
+  );
   return (
-    <Page title="Import a file" subtitle="You see a preview before anything changes" hasBackLink>
+    <Page
+      title="Import a file"
+      subtitle="You see a preview before anything changes"
+      actions={templateButton}
+      hasBackLink
+    >
       <ActionForm initialValues={INITIAL_VALUES} onSubmit={previewImport} warnWhenUnsavedChanges>
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
-          <Section
-            title="Product export"
-            hint="A Shopify or WooCommerce product CSV, as exported, up to 100 MB"
-          >
-            <FileInput
-              source="file"
-              label={false}
-              helperText={false}
-              validate={required()}
-              placeholder={
-                <>
-                  <UploadFileOutlined />
-                  <Typography>Drop the file here, or click to choose it</Typography>
-                </>
-              }
-              sx={FILE_INPUT_STYLES}
-            >
-              <TextField source="title" />
-            </FileInput>
-          </Section>
-          <Section title="How to import it">
-            <Columns>
-              <StoreNameInput />
-              <CategoryInput
-                isRequired
-                helperText="For new products whose type names none of our categories."
-              />
-              <DecimalInput
-                source="priceMultiplier"
-                label="Price multiplier"
-                min={0.000001}
-                max={1_000_000}
-                decimalCount={10}
-                isRequired
-                helperText="Exchange rate, customs and margin in one number. Enter 1 if the file has final prices in US dollars."
-              />
-              <DecimalInput
-                source="defaultStock"
-                label="Default stock"
-                max={VariantInputSchema.properties.stock.maximum}
-                isRequired
-                helperText="For new variants whose stock the store does not track."
-              />
-            </Columns>
-          </Section>
+          <FileSection fileColumns={fileColumns} onChange={() => setFileColumns([])} />
+          <ColumnMappingSection />
+          <ImportSettingsSection />
           <SubmitBar label="Preview" />
         </Stack>
       </ActionForm>

@@ -1,23 +1,14 @@
 import { FileDownloadOutlined } from '@mui/icons-material';
-import type { AxiosResponse } from 'axios';
 import type { ReactElement } from 'react';
 import { exportCourierSheet, getInvoicePdf } from 'wislet-client/api';
 import type { ExportCourierSheetData } from 'wislet-client/types';
 import { RequestError } from '../../api/RequestError';
+import { saveAttachment } from '../../api/saveAttachment';
 import { ActionButton } from '../../components/ActionButton';
 import { formatCount } from '../../domain/formats';
 
 const ORDER_ROW_PATTERN = /\r\nW-\d+,/g;
 const COURIER_SHEET_RULE = 'It takes only orders that have arrived in Lebanon or are out for delivery.';
-
-/** The request needs the bearer token, so a plain link cannot download the file. */
-function saveAttachment({ data, headers }: AxiosResponse<Blob>): undefined {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(data);
-  link.download = /filename="?([^";]+)/.exec(String(headers['content-disposition']))?.[1] ?? '';
-  link.click();
-  URL.revokeObjectURL(link.href);
-}
 
 export function InvoiceButton({ orderId }: { orderId: string }): ReactElement {
   return (

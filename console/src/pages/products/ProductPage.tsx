@@ -12,6 +12,8 @@ import { mapProductError } from './productErrors';
 import { ProductFields } from './ProductFields';
 import { buildProductEdit } from './productRequests';
 import { convertToValues, type ProductValues } from './productValues';
+import { SaleNotice } from './SaleNotice';
+import { SupplierValuesSection } from './SupplierValuesSection';
 import { assertValidVariants } from './variantRules';
 
 export function ProductPage(): ReactElement {
@@ -45,6 +47,8 @@ export function ProductPage(): ReactElement {
           status={getSaleStatus(product.isListed)}
           hasBackLink
         >
+          <SaleNotice {...product} />
+          <SupplierValuesSection productId={product.id} />
           <RecordForm
             storedValues={convertToValues(product)}
             onSubmit={saveProduct}

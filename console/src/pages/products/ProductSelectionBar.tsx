@@ -1,80 +1,60 @@
-import type { ReactElement } from 'react';
-import { useListFilterContext } from 'react-admin';
-import { applySizeChart, moveProductsToCategory } from 'wislet-client/api';
-import type { OperatorProductSummary, ProductIssue, SizeLabelRow } from 'wislet-client/types';
-import { RequestError } from '../../api/RequestError';
-import { DialogButton } from '../../components/DialogButton';
-import { CategoryInput } from '../../components/inputs/CategoryInput';
+import { useState, type ReactElement } from 'react';
+import { useListContext, useListFilterContext } from 'react-admin';
+import { listOperatorProducts } from 'wislet-client/api';
+import type { ListOperatorProductsData, OperatorProductSummary } from 'wislet-client/types';
+import { ActionButton } from '../../components/ActionButton';
 import { SelectionBar } from '../../components/lists/SelectionBar';
-import { formatCount } from '../../domain/formats';
+import { BATCH_SIZE } from './bulk/editInBatches';
+import { ActivationButton, CategoryButton, SizeChartButton } from './bulk/FieldButtons';
+import { ReplacementButton } from './bulk/ReplacementButton';
+import { SaleButton } from './bulk/SaleButton';
 import { RetryDownloadsButton } from './RetryDownloadsButton';
-import { createSizeRow, SizeChartInput } from './SizeChartInput';
-import { hasMeasurement } from './sizeRows';
 
-const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL'];
+type ProductFilters = NonNullable<ListOperatorProductsData['query']>;
 
-interface BulkButtonProps {
-  productIds: string[];
-  onSuccess: () => void;
-}
-
-function CategoryButton({ productIds, onSuccess }: BulkButtonProps): ReactElement {
-  async function moveProducts({ categoryId }: { categoryId: string }): Promise<string> {
-    const { changedCount } = (await moveProductsToCategory({ body: { productIds, categoryId } })).data;
-    onSuccess();
-    return `${formatCount(changedCount, 'product')} moved.`;
-  }
-
-  return (
-    <DialogButton
-      label="Set category"
-      title={`Category of ${formatCount(productIds.length, 'product')}`}
-      initialValues={{ categoryId: '' }}
-      onSubmit={moveProducts}
-    >
-      <CategoryInput isRequired />
-    </DialogButton>
-  );
-}
-
-function SizeChartButton({ productIds, onSuccess }: BulkButtonProps): ReactElement {
-  async function applyRows({ sizeRows }: { sizeRows: SizeLabelRow[] }): Promise<string> {
-    const rows = sizeRows.filter(hasMeasurement);
-    if (rows.length === 0 || rows.some(({ size }) => size.trim() === '')) {
-      throw new RequestError('Enter a size and at least one measurement for it.');
-    }
-    const { changedCount } = (await applySizeChart({ body: { productIds, rows } })).data;
-    onSuccess();
-    return `The sizes matched ${changedCount} of ${formatCount(productIds.length, 'product')}.`;
-  }
-
-  return (
-    <DialogButton
-      label="Apply size chart"
-      title={`Size chart for ${formatCount(productIds.length, 'product')}`}
-      message="Body measurements in cm. M also matches Medium, and 2XL matches XXL. Sizes that you leave empty stay as they are."
-      initialValues={{ sizeRows: COMMON_SIZES.map((size) => createSizeRow(size)) }}
-      onSubmit={applyRows}
-    >
-      <SizeChartInput />
-    </DialogButton>
-  );
+async function listMatchingIds(filters: ProductFilters): Promise<string[]> {
+  const productIds: string[] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = (await listOperatorProducts({ query: { ...filters, cursor, limit: 100 } }))
+      .data;
+    productIds.push(...items.map(({ id }) => id));
+    cursor = nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return productIds;
 }
 
 export function ProductSelectionBar(): ReactElement {
-  const { issue } = useListFilterContext().filterValues as { issue?: ProductIssue };
+  const { selectedIds, hasNextPage, hasPreviousPage } = useListContext<OperatorProductSummary>();
+  const filterValues = useListFilterContext().filterValues as ProductFilters;
+  const [wideSelection, setWideSelection] = useState<{ key: string; productIds: string[] }>();
+  // The selection of every page lasts until a filter or a tick changes.
+  const selectionKey = JSON.stringify([filterValues, selectedIds]);
+  if (wideSelection !== undefined && wideSelection.key !== selectionKey) {
+    setWideSelection(undefined);
+  }
+
+  async function selectAllPages(): Promise<undefined> {
+    setWideSelection({ key: selectionKey, productIds: await listMatchingIds(filterValues) });
+  }
 
   return (
-    <SelectionBar<OperatorProductSummary>>
-      {(products, clearSelection) => {
-        const productIds = products.map(({ id }) => id);
+    <SelectionBar<OperatorProductSummary> selectedCount={wideSelection?.productIds.length}>
+      {(products, onSuccess) => {
+        const props = { productIds: wideSelection?.productIds ?? products.map(({ id }) => id), onSuccess };
         return (
           <>
-            {issue === 'failed_image' && (
-              <RetryDownloadsButton productIds={productIds} onSuccess={clearSelection} />
+            {wideSelection === undefined && (hasNextPage || hasPreviousPage) && (
+              <ActionButton label="Select all pages" variant="text" onClick={selectAllPages} />
             )}
-            <CategoryButton productIds={productIds} onSuccess={clearSelection} />
-            <SizeChartButton productIds={productIds} onSuccess={clearSelection} />
+            {filterValues.issue === 'failed_image' && (
+              <RetryDownloadsButton {...props} productIds={props.productIds.slice(0, BATCH_SIZE)} />
+            )}
+            <CategoryButton {...props} />
+            <SizeChartButton {...props} />
+            <SaleButton {...props} />
+            <ReplacementButton {...props} />
+            <ActivationButton {...props} />
           </>
         );
       }}

@@ -13,20 +13,20 @@ export function createSizeRow(size: string): SizeLabelRow {
   return { size, ...completeMeasurements() };
 }
 
-/** Edits the form's `sizeRows`, a chart that belongs to no one product. */
+/** Edits the form's `rows`, a chart that belongs to no one product. */
 export function SizeChartInput(): ReactElement {
-  const { fields, append } = useFieldArray<{ sizeRows: SizeLabelRow[] }>({ name: 'sizeRows' });
+  const { fields, append } = useFieldArray<{ rows: SizeLabelRow[] }>({ name: 'rows' });
 
   return (
     <Stack spacing={1.5}>
       {fields.map(({ id }, index) => (
         <Columns key={id} weights={[1, 1, 1, 1, 1]}>
           <ContentInput
-            source={`sizeRows.${index}.size`}
+            source={`rows.${index}.size`}
             label="Size"
             maxLength={SizeLabelRowSchema.properties.size.maxLength}
           />
-          <MeasurementInputs source={`sizeRows.${index}`} />
+          <MeasurementInputs source={`rows.${index}`} />
         </Columns>
       ))}
       <Button startIcon={<Add />} onClick={() => append(createSizeRow(''))} sx={{ alignSelf: 'start' }}>

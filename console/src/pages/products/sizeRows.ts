@@ -1,4 +1,5 @@
-import type { VariantMeasurements } from 'wislet-client/types';
+import type { SizeLabelRow, VariantMeasurements } from 'wislet-client/types';
+import { RequestError } from '../../api/RequestError';
 import type { ProductValues } from './productValues';
 
 /** A row of a product's size chart. It edits one variant's measurements, which the server gives to the whole size. */
@@ -29,4 +30,13 @@ export function listSizeRows({ optionNames, variants }: ProductValues): SizeRow[
     }
   }
   return [...rowsBySize.values()];
+}
+
+/** Drops the rows without a measurement, and throws if what remains is no chart. */
+export function listFilledSizeRows(rows: SizeLabelRow[]): SizeLabelRow[] {
+  const filledRows = rows.filter(hasMeasurement);
+  if (filledRows.length === 0 || filledRows.some(({ size }) => size.trim() === '')) {
+    throw new RequestError('Enter a size and at least one measurement for it.');
+  }
+  return filledRows;
 }

@@ -1,6 +1,7 @@
 import { Avatar, Link } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useGetOne } from 'react-admin';
+import { collapseLineBreaks } from 'wislet-client/text';
 import { formatDate, formatDateTime } from 'wislet-client/time';
 import type { OperatorShopper, SellerApplication } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
@@ -59,7 +60,9 @@ function ApplicationDetails({ application }: { application: SellerApplication })
               sx={{ width: 120, height: 120 }}
             />
           )}
-          <UserText text={application.description || 'The applicant gave no description.'} />
+          <UserText
+            text={collapseLineBreaks(application.description) || 'The applicant gave no description.'}
+          />
         </Section>
         <Section title="Details">
           <FactList

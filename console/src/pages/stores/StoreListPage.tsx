@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
 import { formatNumber } from 'wislet-client/numbers';
-import type { Store } from 'wislet-client/types';
+import type { OperatorStore } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
@@ -10,15 +10,17 @@ import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
 import { getCountryName } from '../../domain/countries';
 import { getListPath } from '../../domain/paths';
+import { getStoreStatus } from '../../domain/statuses';
 import { StoreDialogButton } from './StoreDialogButton';
 
-const COLUMNS: Column<Store>[] = [
+const COLUMNS: Column<OperatorStore>[] = [
   {
     label: 'Store',
-    render: ({ name, logoUrl, country, isLocal }) => (
+    render: ({ id, name, logoUrl, country, isLocal }) => (
       <ItemLabel
         imageUrl={logoUrl}
         title={name}
+        to={`/stores/${id}`}
         details={[getCountryName(country), isLocal ? 'Local business' : null]}
       />
     ),
@@ -32,7 +34,9 @@ const COLUMNS: Column<Store>[] = [
         `${minLeadTimeDays}–${maxLeadTimeDays} days`
       ),
   },
+  { label: 'Status', render: ({ isPaused }) => <StatusChip {...getStoreStatus(isPaused)} /> },
   { label: 'Followers', render: ({ followerCount }) => formatNumber(followerCount) },
+  { label: 'Settings', render: ({ id }) => <Link to={`/stores/${id}`}>Prices and sizes</Link> },
   {
     label: 'Catalogue',
     render: ({ id }) => <Link to={getListPath('products', { storeId: id })}>View products</Link>,

@@ -22,6 +22,8 @@ export const MAPPED_FIELDS = [
   'saleEnd',
   'stock',
   'availability',
+  'published',
+  'id',
   'sku',
   'productCode',
   'category',
@@ -35,10 +37,7 @@ export const MAPPED_FIELDS = [
   'weightGrams',
   'images',
 ] as const;
-const mappedFieldSchema = z.enum(MAPPED_FIELDS).meta({
-  id: 'MappedField',
-  description: 'Rows with one productCode are one product. A weight cell holds its own unit.',
-});
+const mappedFieldSchema = z.enum(MAPPED_FIELDS);
 
 const columnMappingSchema = z
   .partialRecord(mappedFieldSchema, createTextSchema(1, MAX_LABEL_LENGTH))
@@ -83,7 +82,9 @@ export const importOptionsInputSchema = z.object({
     .transform(parseJson)
     .pipe(columnMappingSchema)
     .optional()
-    .describe('A JSON object that gives a header for each MappedField to read. The store remembers it.'),
+    .describe(
+      'A JSON object that gives a header for each field to read, named as in FileColumn. The store remembers it.',
+    ),
   defaultStock: decimalTextSchema
     .pipe(z.int('must be a whole number').min(0).max(MAX_STOCK))
     .prefault(String(DEFAULT_STOCK))
@@ -140,7 +141,9 @@ export const importStartSchema = z.object({
 const importReportSchema = z
   .object({
     format: z.enum(['shopify', 'woocommerce', 'feed', 'sheet', 'wislet']),
-    columns: z.array(fileColumnSchema).describe('Only for a plain sheet.'),
+    columns: z
+      .array(fileColumnSchema)
+      .describe('Only for a plain sheet that was read by its usual headers, without a mapping.'),
     rowCount: z.int(),
     productCount: z.int(),
     variantCount: z.int(),

@@ -8,7 +8,7 @@ import { getStore } from '../stores/stores.service.js';
 import { findColumnMapping } from './catalog-import.repository.js';
 import type { CatalogImport, ImportOptions, ImportOptionsInput } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
-import { describeColumns, locateTable, type Table } from './parsing/locate-table.js';
+import { describeColumns, locateTable, SHEET_FORMAT, type Table } from './parsing/locate-table.js';
 import { type FileSummary, parseCatalog } from './parsing/parse-catalog.js';
 import { ImportWarnings } from './planning/import-warnings.js';
 import { PlanSummary } from './planning/plan-summary.js';
@@ -109,7 +109,7 @@ export async function stageCatalog(database: Database, request: StagingRequest):
   });
   const report = {
     format,
-    columns: format === 'sheet' ? describeColumns(table) : [],
+    columns: table.format === SHEET_FORMAT ? describeColumns(table) : [],
     ...fileSummary,
     ...summary.buildReport(),
     missingProductCount: missingTitles.length,

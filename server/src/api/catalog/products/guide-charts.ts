@@ -8,7 +8,12 @@ import type { Measurements } from './variants.repository.js';
 
 type GuideRow = Measurements & { size: string };
 
-const NO_MEASUREMENTS: Required<Measurements> = { chestCm: null, waistCm: null, hipsCm: null, footCm: null };
+export const NO_MEASUREMENTS: Required<Measurements> = {
+  chestCm: null,
+  waistCm: null,
+  hipsCm: null,
+  footCm: null,
+};
 
 /** What a guide for all of Fashion does not say about these subcategories. */
 const UNRELATED_MEASUREMENTS = new Map<string, Measurements>([

@@ -1,5 +1,6 @@
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
+import { NO_MEASUREMENTS } from '../products/guide-charts.js';
 import type { SizeGuide, SizeGuideInput, SizeGuideListQuery, SizeLabelRow } from './size-guides.schema.js';
 
 interface GuideRow extends Omit<SizeGuide, 'id' | 'rows'> {
@@ -13,7 +14,11 @@ const SELECT_GUIDE_SQL = `
   FROM size_guides CROSS JOIN stores ON stores.id = store_id`;
 
 function mapGuideRow({ id, sizeRows, ...fields }: GuideRow): SizeGuide {
-  return { ...fields, id: String(id), rows: JSON.parse(sizeRows) as SizeLabelRow[] };
+  return {
+    ...fields,
+    id: String(id),
+    rows: (JSON.parse(sizeRows) as SizeLabelRow[]).map((row) => ({ ...NO_MEASUREMENTS, ...row })),
+  };
 }
 
 export function findSizeGuide(database: Database, guideId: string): SizeGuide | undefined {

@@ -4,11 +4,9 @@ import { type Column, loadColumns } from '../sheets/spellings.js';
 // A flat file has one row per variant: a plain sheet, a product feed, or our own export.
 const FLAT_FIELDS = [
   ...MAPPED_FIELDS,
-  'id',
   'attributes',
   'attributesAr',
   'salePeriod',
-  'published',
   'taxonomyCategory',
   'ageGroup',
   'options',

@@ -20,7 +20,7 @@ const SHOP_FORMATS = [
   wooCommerceFormat,
   createFlatFormat('feed', FEED_COLUMNS, ['id', 'availability']),
 ];
-const SHEET_FORMAT = createFlatFormat('sheet', SHEET_COLUMNS);
+export const SHEET_FORMAT = createFlatFormat('sheet', SHEET_COLUMNS);
 
 interface HeaderRow {
   sheet: Sheet;

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { DateInput, required } from 'react-admin';
+import { setProductsSale } from 'wislet-client/api';
+import { getBeirutTime } from 'wislet-client/time';
+import { convertToRequestError, RequestError } from '../../../api/RequestError';
+import { Columns } from '../../../components/Columns';
+import { DialogButton } from '../../../components/DialogButton';
+import { DecimalInput } from '../../../components/inputs/DecimalInput';
+import { formatCount } from '../../../domain/formats';
+import { editInBatches, type BulkButtonProps } from './editInBatches';
+
+interface SaleValues {
+  percentOff: number | null;
+  firstDate: string;
+  lastDate: string;
+}
+
+const MAX_PERCENT_OFF = 95;
+const DEFAULT_DAY_COUNT = 7;
+
+/** Returns YYYY-MM-DD in Beirut. */
+function getDateAfter(dayCount: number): string {
+  const { year, monthIndex, day } = getBeirutTime(new Date().toISOString());
+  return new Date(Date.UTC(year, monthIndex, day + dayCount)).toISOString().replace(/T.*/, '');
+}
+
+export function SaleButton(props: BulkButtonProps): ReactElement {
+  async function saveSale({ percentOff, ...dates }: SaleValues): Promise<string> {
+    const sale = percentOff ? { percentOff, ...dates } : null;
+    const products = await editInBatches(props, (productIds) =>
+      setProductsSale({ body: { productIds, sale } }),
+    ).catch((error: unknown) => {
+      const { message, code, fieldErrors } = convertToRequestError(error);
+      const lastDate = fieldErrors['sale.lastDate'];
+      throw lastDate === undefined ? error : new RequestError(message, code, { lastDate });
+    });
+    return sale === null ? `Sale removed from ${products}.` : `Sale set for ${products}.`;
+  }
+
+  return (
+    <DialogButton<SaleValues>
+      label="Sale"
+      title={`Sale on ${formatCount(props.productIds.length, 'product')}`}
+      message="It starts and ends by itself, at midnight in Beirut, and replaces any other dated sale."
+      submitLabel="Save"
+      initialValues={{
+        percentOff: null,
+        firstDate: getDateAfter(0),
+        lastDate: getDateAfter(DEFAULT_DAY_COUNT - 1),
+      }}
+      onSubmit={saveSale}
+    >
+      <Columns weights={[1, 1, 1]}>
+        <DecimalInput
+          source="percentOff"
+          label="Discount"
+          unit="%"
+          max={MAX_PERCENT_OFF}
+          isRequired
+          helperText="0 removes the sale."
+        />
+        <DateInput source="firstDate" label="First day" validate={required()} helperText={false} />
+        <DateInput source="lastDate" label="Last day" validate={required()} helperText={false} />
+      </Columns>
+    </DialogButton>
+  );
+}
