@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toFormData } from 'axios';
 import { expect, it } from 'vitest';
 import { getListPath } from '../src/domain/paths';
 import { createProduct, getProduct, guest, operator, patchProduct } from './support/api';
@@ -11,13 +12,9 @@ async function listProducts(storeName: string) {
 
 async function importStore(csv: string) {
   const storeName = randomUUID();
-  const fields = {
-    storeName,
-    categoryId: 'home',
-    priceMultiplier: '2',
-    file: new File([csv], 'products.csv'),
-  };
-  const importPath = `/operator/catalog-imports/${(await operator.postForm('/operator/catalog-imports', fields)).data.id}`;
+  const form = toFormData({ storeName, categoryId: 'home', priceMultiplier: '2' }, new FormData());
+  form.append('file', new File([csv], 'products.csv'));
+  const importPath = `/operator/catalog-imports/${(await operator.post('/operator/catalog-imports', form)).data.id}`;
   await operator.post(`${importPath}/start`);
   await expect
     .poll(async () => (await operator.get(importPath)).data.status, { timeout: 20_000 })

@@ -47,8 +47,10 @@ function createDialogScenario(
 export const consoleCatalogueScenarios: Record<string, ConsoleScenario> = {
   'console-catalogue-columns': {
     path: 'catalog-imports/create',
-    enterState: (page) =>
-      previewCsv(page, 'Atelier', 'Artikel;Preis;Stock\nLeinenhemd;20,00;5\nWollmantel;90,00;2'),
+    async enterState(page) {
+      await previewCsv(page, 'Atelier', 'Artikel;Preis;Stock\nLeinenhemd;20,00;5\nWollmantel;90,00;2');
+      await page.getByText('Which column is which?').waitFor();
+    },
   },
   'console-catalogue-preview': {
     path: 'catalog-imports/create',
