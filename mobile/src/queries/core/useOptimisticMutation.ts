@@ -19,6 +19,36 @@ interface OptimisticMutationOptions<Variables> {
   staleQueryKeys: QueryKey[];
 }
 
+interface OptimisticUpdate {
+  /** Saves the cached data for rollBackUpdate, then changes it. */
+  applyUpdate: () => void;
+  rollBackUpdate: () => void;
+}
+
+function createOptimisticUpdate(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateCache: () => void,
+): OptimisticUpdate {
+  let snapshot: [QueryKey, unknown][] = [];
+
+  return {
+    applyUpdate: () => {
+      snapshot = queryClient.getQueriesData({ queryKey });
+      updateCache();
+    },
+    rollBackUpdate: () =>
+      snapshot.forEach(([snapshotKey, data]) => queryClient.setQueryData(snapshotKey, data)),
+  };
+}
+
+function listPendingUpdates(queryClient: QueryClient, queryKey: QueryKey): OptimisticUpdate[] {
+  return queryClient
+    .getMutationCache()
+    .findAll({ mutationKey: queryKey, status: 'pending' })
+    .flatMap(({ state }) => (state.context as OptimisticUpdate | undefined) ?? []);
+}
+
 /** Mutations of one scope run one at a time, so the server applies quick taps in their order. */
 export function getMutationScope(queryKey: QueryKey): MutationScope {
   return { id: JSON.stringify(queryKey) };
@@ -37,12 +67,16 @@ export function useOptimisticMutation<Variables>(
     mutationFn: sendRequest,
     onMutate: async (variables) => {
       await queryClient.cancelQueries({ queryKey, predicate: (query) => query.state.data !== undefined });
-      const snapshot = queryClient.getQueriesData({ queryKey });
-      updateCache(queryClient, variables);
-      return snapshot;
+      const update = createOptimisticUpdate(queryClient, queryKey, () => updateCache(queryClient, variables));
+      update.applyUpdate();
+      return update;
     },
-    onError: (_error, _variables, snapshot) => {
-      snapshot?.forEach(([snapshotKey, data]) => queryClient.setQueryData(snapshotKey, data));
+    onError: (_error, _variables, failedUpdate) => {
+      failedUpdate?.rollBackUpdate();
+      // The rollback also undid the queued updates, whose snapshots contain failedUpdate.
+      listPendingUpdates(queryClient, queryKey)
+        .filter((update) => update !== failedUpdate)
+        .forEach((update) => update.applyUpdate());
     },
     onSettled: (_result, error) => {
       // A refetch while later taps are still queued would briefly show an older value.
