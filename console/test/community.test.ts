@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { TEST_OPERATOR } from '../../server/dev/test-logins';
 import { createProduct, guest, registerShopper } from './support/api';
 import { clickButton, openConsole, waitForText } from './support/browser';
+import { loseNextResponse } from './support/network';
 
 async function createHiddenPost() {
   const author = await registerShopper();
@@ -138,6 +139,20 @@ describe('a ticket page', async () => {
 
     await page.getByText('Answered', { exact: true }).waitFor();
     expect((await shopper.get(path)).data.replies).toMatchObject([{ text: 'We will replace it' }]);
+  });
+
+  it('does not confirm a retried close of a ticket that was reopened meanwhile', async () => {
+    const { shopper, path, page } = await openTicket();
+    await loseNextResponse(page, `**${path}/close`);
+    await clickButton(page, 'Close ticket');
+    await clickButton(page.getByRole('dialog'), 'Close ticket');
+    await waitForText(page, 'The server did not answer');
+    await postAsOperator(`${path}/reopen`, {});
+
+    await clickButton(page.getByRole('dialog'), 'Close ticket');
+
+    await waitForText(page, 'This ticket was reopened after your first attempt');
+    expect((await shopper.get(path)).data.status).toBe('open');
   });
 
   it("enlarges a reply's photo", async () => {
