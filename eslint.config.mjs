@@ -27,6 +27,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['**/metro.config.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['*/src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [devImportPattern] }] },
   },

@@ -1,6 +1,7 @@
-// Exports the iOS and Android production bundles, and fails if one is too large or holds a module from dev/.
+// Exports the iOS and Android production bundles, and fails if one is too large, holds a module from dev/
+// or has no debug ID.
 import { execSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'mobile/dist';
@@ -21,7 +22,11 @@ execSync(`npx expo export --platform ios --platform android --source-maps ${BYTE
 
 const { fileMetadata } = readJsonFile<{ fileMetadata: Record<string, { bundle: string }> }>('metadata.json');
 for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
-  const { sources } = readJsonFile<{ sources: string[] }>(`${bundle}.map`);
+  const { sources, debugId } = readJsonFile<{ sources: string[]; debugId?: string }>(`${bundle}.map`);
+  const content = readFileSync(path.join(OUTPUT_DIRECTORY, bundle));
+  if (debugId === undefined || !content.includes(`sentry-dbid-${debugId}`)) {
+    throw new Error(`the ${platform} bundle does not report its source map's debugId to Sentry`);
+  }
   if (!sources.some((source) => source.endsWith('mobile/src/App.tsx'))) {
     throw new Error(
       `the ${platform} source map does not list mobile/src/App.tsx, so its paths cannot be checked`,
@@ -31,7 +36,7 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   if (devModules.length > 0) {
     throw new Error(`the ${platform} bundle holds development modules: ${devModules.join(', ')}`);
   }
-  const { size } = statSync(path.join(OUTPUT_DIRECTORY, bundle));
+  const size = content.byteLength;
   if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`the ${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, measured ${size}`);
   }

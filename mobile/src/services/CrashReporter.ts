@@ -45,7 +45,11 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     Sentry.init({
       dsn,
       sendDefaultPii: false,
-      // Native crashes bypass beforeSend, and their breadcrumbs hold request URLs, so none is recorded.
+      // The native SDKs' own events bypass beforeSend, and carry an installation ID and unfiltered messages.
+      enableNativeCrashHandling: false,
+      enableNdk: false,
+      enableAppHangTracking: false,
+      enableWatchdogTerminationTracking: false,
       maxBreadcrumbs: 0,
       enableAutoSessionTracking: false,
       beforeSend: removePersonalData,

@@ -35,6 +35,19 @@ it('does not start Sentry without a DSN', () => {
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
+it('disables the native events, which beforeSend cannot filter', () => {
+  jest.mocked(Sentry.init).mockImplementationOnce(() => undefined);
+
+  createSentryCrashReporter('http://key@127.0.0.1/1');
+
+  expect(jest.mocked(Sentry.init).mock.lastCall[0]).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+  });
+});
+
 it('reports a crash during checkout without the token, phone, address or search text', async () => {
   const shopper = await registerShopper();
   const address = await addAddress(shopper);
