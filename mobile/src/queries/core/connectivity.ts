@@ -1,22 +1,60 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS, SECOND_MS } from 'wislet-client/time';
+
+const PROBE_TIMEOUT_MS = 15 * SECOND_MS;
+const ONLINE_PROBE_INTERVAL_MS = MINUTE_MS;
+const OFFLINE_PROBE_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Requests `/health` repeatedly, until the returned function is called. */
+function startProbing(apiUrl: string, onResult: (isReachable: boolean) => void): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function probeApi(): Promise<void> {
+    const isReachable = await axios.head(`${apiUrl}/health`, { signal, timeout: PROBE_TIMEOUT_MS }).then(
+      () => true,
+      () => false,
+    );
+    if (!signal.aborted) {
+      timer = setTimeout(
+        () => void probeApi(),
+        isReachable ? ONLINE_PROBE_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS,
+      );
+      onResult(isReachable);
+    }
+  }
+
+  void probeApi();
+  return () => {
+    controller.abort();
+    clearTimeout(timer);
+  };
+}
 
 /** Tells the query cache when the API is reachable and when the app is in the foreground. */
 export function trackConnectivity(apiUrl: string): void {
-  NetInfo.configure({
-    // The OS's own probe host can be blocked on a network that still reaches the API.
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+  // NetInfo's isInternetReachable is unused: on Android it reports the OS's own probe whatever the
+  // configuration, and that probe's host can be blocked on a network that still reaches the API.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) => {
+    let stopProbing: (() => void) | undefined;
+    const removeListener = NetInfo.addEventListener(({ isConnected }) => {
+      // A network counts as online until a probe fails. null means that its state is not known yet.
+      const hasNetwork = isConnected !== false;
+      stopProbing?.();
+      stopProbing = hasNetwork ? startProbing(apiUrl, setOnline) : undefined;
+      setOnline(hasNetwork);
+    });
+    return () => {
+      removeListener();
+      stopProbing?.();
+    };
   });
-  onlineManager.setEventListener((setOnline) =>
-    // null means that the probe has not finished, which is not offline.
-    NetInfo.addEventListener((state) =>
-      setOnline(state.isConnected !== false && state.isInternetReachable !== false),
-    ),
-  );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
       setFocused(state === 'active');
@@ -37,6 +75,7 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
 }
 
+/** NetInfo notifies its listeners after a refresh, even of an unchanged state, which restarts the probe. */
 export function recheckConnectivity(): void {
   void NetInfo.refresh();
 }
