@@ -1,11 +1,10 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import type { NotificationKind } from 'wislet-client/types';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { refreshPost } from '../queries/posts';
 import { queryKeys } from '../queries/queryKeys';
-import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';
+import { ensureInstallationId } from '../storage/deviceSettings';
 
 const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   order: [queryKeys.orders],
@@ -15,12 +14,6 @@ const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
 };
 
 const POST_TARGET_PATTERN = /^posts\/(\d+)$/;
-
-async function getInstallationId(): Promise<string> {
-  const installationId = (await readDeviceSetting('installationId')) ?? randomUUID();
-  await writeDeviceSetting('installationId', installationId);
-  return installationId;
-}
 
 /** While a shopper is signed in, raises each new notification and refreshes the data that it is about. */
 export function useInboxSubscription(): void {
@@ -32,7 +25,7 @@ export function useInboxSubscription(): void {
     if (!isSignedIn) {
       return undefined;
     }
-    void getInstallationId().then((installationId) => pushGateway.register(installationId));
+    void ensureInstallationId().then((installationId) => pushGateway.register(installationId));
     return pushGateway.onMessage((notification) => {
       void localNotifier.showNotification(notification);
       for (const queryKey of [queryKeys.notifications, ...STALE_KEYS_BY_KIND[notification.kind]]) {

@@ -2,12 +2,13 @@ import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
 import { I18nManager } from 'react-native';
 import type { Direction } from '../i18n/useLocale';
+import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';
 import { deleteUserFiles } from './userFiles';
 
 export interface DeviceSystem {
   /** Opens the app's page in the phone's settings. */
   openSettings(): Promise<void>;
-  /** Called only when the shopper switches language, never at start-up, so it cannot loop. */
+  /** Reloads the app at most once for each change of direction. */
   applyLayoutDirection(direction: Direction): Promise<void>;
   deleteUserFiles(): void;
 }
@@ -20,7 +21,10 @@ export const expoDeviceSystem: DeviceSystem = {
     // allowRTL(false) keeps English left-to-right on an Arabic phone.
     I18nManager.allowRTL(isRtl);
     I18nManager.forceRTL(isRtl);
-    if (I18nManager.isRTL !== isRtl) {
+    const previousDirection = await readDeviceSetting('layoutDirection');
+    await writeDeviceSetting('layoutDirection', direction);
+    // Expo Go ignores forceRTL, so comparing isRTL alone would reload it without end.
+    if (I18nManager.isRTL !== isRtl && previousDirection !== direction) {
       await reloadAppAsync('layout direction changed');
     }
   },

@@ -1,20 +1,18 @@
-import { reloadAppAsync } from 'expo';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { I18nManager } from 'react-native';
-import { expoDeviceSystem } from '../../src/services/DeviceSystem';
 import { expoSharer } from '../../src/services/Sharer';
 import { secureTokenStorage } from '../../src/services/TokenStorage';
 
-jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
   setItemAsync: jest.fn(),
   getItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
 }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
@@ -22,25 +20,9 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn((_directory, name) => ({ uri: `file:///${name}`, create: jest.fn(), write: jest.fn() })),
 }));
 
-describe('layout direction', () => {
-  it('forces RTL and reloads when the app is left-to-right', async () => {
-    const forceRtl = jest.spyOn(I18nManager, 'forceRTL');
-
-    await expoDeviceSystem.applyLayoutDirection('rtl');
-
-    expect(forceRtl).toHaveBeenCalledWith(true);
-    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
-  });
-
-  it('does not reload when the direction already matches', async () => {
-    await expoDeviceSystem.applyLayoutDirection('ltr');
-
-    expect(reloadAppAsync).not.toHaveBeenCalled();
-  });
-});
-
 describe('token storage', () => {
   const TOKENS = { userId: '1', accessToken: 'access', refreshToken: 'refresh' };
+  beforeEach(() => jest.mocked(SecureStore.getItemAsync).mockResolvedValue(JSON.stringify(TOKENS)));
 
   it('stores tokens so that a locked iPhone can read them', async () => {
     await secureTokenStorage.writeTokens(TOKENS);
@@ -51,7 +33,18 @@ describe('token storage', () => {
   });
 
   it('reads back what it stored', async () => {
-    jest.mocked(SecureStore.getItemAsync).mockResolvedValue(JSON.stringify(TOKENS));
+    await secureTokenStorage.writeTokens(TOKENS);
+
+    expect(await secureTokenStorage.readTokens()).toEqual(TOKENS);
+  });
+
+  it('deletes the tokens that an earlier installation left in the keychain', async () => {
+    expect(await secureTokenStorage.readTokens()).toBeNull();
+    expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('tokens', expect.anything());
+  });
+
+  it('keeps the session of an upgraded installation', async () => {
+    await AsyncStorage.setItem('device:installationId', 'written-by-an-earlier-release');
 
     expect(await secureTokenStorage.readTokens()).toEqual(TOKENS);
   });

@@ -1,13 +1,14 @@
 import type { ImageContentFit } from 'expo-image';
-import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useDirection } from '../../i18n/useLocale';
 import { spacing } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Touchable } from '../ui/Touchable';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
+const PRELOADED_PAGE_COUNT = 1;
 
 interface PhotoPagerProps {
   imageUrls: string[];
@@ -21,6 +22,10 @@ interface PhotoPagerProps {
   onPress: (index: number) => void;
 }
 
+/**
+ * The scroll view is always left-to-right, and Arabic reverses its pages, so an offset means the same on every
+ * platform. A FlatList would interpret offsets by I18nManager.isRTL, which can disagree with the layout.
+ */
 export function PhotoPager({
   imageUrls,
   height,
@@ -33,37 +38,49 @@ export function PhotoPager({
   const { isolateText } = useFormatters();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isRtl = useDirection() === 'rtl';
+  const lastIndex = imageUrls.length - 1;
 
-  // Scroll offsets run in opposite directions on iOS and Android under RTL; viewability does not.
-  const trackVisiblePage = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setPageIndex((currentIndex) => viewableItems[0]?.index ?? currentIndex);
-  }, []);
+  function getPageOffset(index: number): { x: number; y: number } {
+    return { x: width * (isRtl ? lastIndex - index : index), y: 0 };
+  }
+
+  function trackVisiblePage(offsetX: number): void {
+    const indexFromLeft = Math.max(0, Math.min(Math.round(offsetX / width), lastIndex));
+    setPageIndex(isRtl ? lastIndex - indexFromLeft : indexFromLeft);
+  }
 
   return (
     <View style={{ height }}>
-      <FlatList
+      <ScrollView
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
-        data={imageUrls}
-        renderItem={({ item, index }) => (
-          <Touchable label={pressLabel} onPress={() => onPress(index)}>
-            <RemoteImage
-              url={item}
-              size="large"
-              previewSize={hasPreview ? 'medium' : undefined}
-              contentFit={contentFit}
-              style={{ width, height }}
-            />
-          </Touchable>
-        )}
-        getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
-        windowSize={3}
         showsHorizontalScrollIndicator={false}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={trackVisiblePage}
-      />
+        contentOffset={getPageOffset(initialIndex)}
+        onContentSizeChange={() =>
+          scrollViewRef.current?.scrollTo({ ...getPageOffset(pageIndex), animated: false })
+        }
+        onScroll={({ nativeEvent }) => trackVisiblePage(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={16}
+        style={{ direction: 'ltr' }}
+        contentContainerStyle={isRtl && styles.reversed}
+      >
+        {imageUrls.map((url, index) => (
+          <Touchable key={index} label={pressLabel} onPress={() => onPress(index)} style={{ width, height }}>
+            {Math.abs(index - pageIndex) <= PRELOADED_PAGE_COUNT && (
+              <RemoteImage
+                url={url}
+                size="large"
+                previewSize={hasPreview ? 'medium' : undefined}
+                contentFit={contentFit}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </Touchable>
+        ))}
+      </ScrollView>
       {imageUrls.length > 1 && (
         <Badge
           tone="surface"
@@ -76,5 +93,6 @@ export function PhotoPager({
 }
 
 const styles = StyleSheet.create({
+  reversed: { flexDirection: 'row-reverse' },
   counter: { position: 'absolute', bottom: spacing.md, end: spacing.screen },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ProductCard } from '../../components/product/ProductCard';
 import { Column } from '../../components/ui/layout';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -16,16 +16,16 @@ export function SimilarProducts({ productId }: { productId: string }): ReactElem
   return products.length === 0 ? null : (
     <Column gap="none">
       <SectionHeader title={t('product.similar')} />
-      <FlatList
+      <ScrollView
         horizontal
-        data={products}
-        renderItem={({ item }) => <ProductCard product={item} width={CARD_WIDTH} />}
-        initialNumToRender={3}
-        windowSize={2}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}
-      />
+      >
+        {products.map((product) => (
+          <ProductCard key={product.id} product={product} width={CARD_WIDTH} />
+        ))}
+      </ScrollView>
     </Column>
   );
 }
