@@ -1,11 +1,17 @@
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { ensureUserFileDirectory } from './userFiles';
 
 const MAX_SIDE_PIXELS = 1024;
 const MAX_PHOTO_BYTES = 1_000_000;
-const JPEG_QUALITIES = [0.8, 0.6, 0.3];
+const COMPRESSION_QUALITIES = [0.8, 0.6, 0.3];
+const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif'];
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'] };
 
 export type PhotoSource = 'camera' | 'gallery';
@@ -15,29 +21,58 @@ export type PhotoResult = { status: 'picked'; uri: string } | { status: 'cancell
 export type FormFilePart = Blob | { uri: string; name: string; type: string };
 
 export interface PhotoPicker {
-  /** A picked photo is a JPEG of at most 1024 px and 1 MB. */
+  /** A picked photo is a JPEG or WebP of at most 1024 px and 1 MB. */
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
   /** Returns the photo that was picked while Android had destroyed the app. */
   recoverPendingPhoto(): Promise<PhotoResult>;
   createFormPart(uri: string): Promise<FormFilePart>;
 }
 
-async function shrinkPhoto(sourceUri: string): Promise<string> {
-  // The rendered image is upright, whereas the picker's width and height can ignore the orientation tag.
-  let image = await ImageManipulator.manipulate(sourceUri).renderAsync();
-  if (Math.max(image.width, image.height) > MAX_SIDE_PIXELS) {
-    const size = image.width >= image.height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS };
-    image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
+/** The caller releases the result. The context references the bitmap too, so it is released here. */
+async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
   }
-  for (const compress of JPEG_QUALITIES) {
-    const file = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri);
+}
+
+async function loadResizedImage(uri: string): Promise<ImageRef> {
+  // The rendered image is upright, whereas the picker's width and height can ignore the orientation tag.
+  const original = await renderImage(ImageManipulator.manipulate(uri));
+  if (Math.max(original.width, original.height) <= MAX_SIDE_PIXELS) {
+    return original;
+  }
+  const size = original.width >= original.height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS };
+  try {
+    return await renderImage(ImageManipulator.manipulate(original).resize(size));
+  } finally {
+    // A 50 MP bitmap takes 200 MB, which must not wait for JavaScript's garbage collector.
+    original.release();
+  }
+}
+
+async function saveCompressedImage(image: ImageRef, format: SaveFormat): Promise<string> {
+  for (const compress of COMPRESSION_QUALITIES) {
+    const file = new File((await image.saveAsync({ format, compress })).uri);
     if (file.size <= MAX_PHOTO_BYTES) {
       await file.move(ensureUserFileDirectory());
       return file.uri;
     }
     file.delete();
   }
-  throw new Error(`photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest JPEG quality`);
+  throw new Error(`photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest ${format} quality`);
+}
+
+async function shrinkPhoto({ uri, mimeType = '' }: ImagePicker.ImagePickerAsset): Promise<string> {
+  // JPEG has no alpha channel, and Android encodes a logo's transparent pixels as black.
+  const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const image = await loadResizedImage(uri);
+  try {
+    return await saveCompressedImage(image, format);
+  } finally {
+    image.release();
+  }
 }
 
 async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
@@ -45,7 +80,7 @@ async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<Phot
   if (asset === undefined) {
     return { status: 'cancelled' };
   }
-  const uri = await shrinkPhoto(asset.uri);
+  const uri = await shrinkPhoto(asset);
   // The picker's full-size copy can hold a GPS position. Only a file in the app's cache directory is deleted.
   if (asset.uri.startsWith(Paths.cache.uri)) {
     new File(asset.uri).delete();
@@ -68,5 +103,8 @@ export const expoPhotoPicker: PhotoPicker = {
     const result = await ImagePicker.getPendingResultAsync();
     return result !== null && 'assets' in result ? preparePhoto(result) : { status: 'cancelled' };
   },
-  createFormPart: (uri) => Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+  createFormPart(uri) {
+    const format = uri.endsWith('.webp') ? SaveFormat.WEBP : SaveFormat.JPEG;
+    return Promise.resolve({ uri, name: `photo.${format}`, type: `image/${format}` });
+  },
 };

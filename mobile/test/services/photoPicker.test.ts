@@ -10,7 +10,7 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -24,8 +24,13 @@ const deleteFile = jest.fn();
 beforeEach(() => deleteFile.mockClear());
 
 function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 } } = {}) {
-  const image = { width, height, saveAsync: async ({ compress }) => ({ uri: String(compress) }) };
-  const context = { resize: jest.fn(() => context), renderAsync: async () => image };
+  const image = {
+    width,
+    height,
+    saveAsync: jest.fn(async ({ compress }) => ({ uri: String(compress) })),
+    release: jest.fn(),
+  };
+  const context = { resize: jest.fn(() => context), renderAsync: async () => image, release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
   jest.mocked(File).mockImplementation((uri) => ({
     uri,
@@ -34,7 +39,7 @@ function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 
     delete: () => deleteFile(uri),
   }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKER_RESULT);
-  return context;
+  return { context, image };
 }
 
 it.each([
@@ -42,7 +47,7 @@ it.each([
   [3000, 4000, [[{ height: 1024 }]]],
   [800, 600, []],
 ])('resizes a %i × %i photo with %j', async (width, height, expectedCalls) => {
-  const context = stubPhoto({ width, height });
+  const { context } = stubPhoto({ width, height });
 
   await expoPhotoPicker.pickPhoto('gallery');
 
@@ -53,6 +58,42 @@ it('lowers the JPEG quality until the photo is at most 1 MB', async () => {
   stubPhoto({ bytesByQuality: { 0.8: 1_200_000, 0.6: 900_000 } });
 
   expect(await expoPhotoPicker.pickPhoto('gallery')).toEqual({ status: 'picked', uri: '0.6' });
+});
+
+it('rejects a photo that exceeds 1 MB at every quality', async () => {
+  stubPhoto({ bytesByQuality: { 0.8: 3_000_000, 0.6: 2_000_000, 0.3: 1_000_001 } });
+
+  await expect(expoPhotoPicker.pickPhoto('gallery')).rejects.toThrow('photo exceeds 1000000 bytes');
+});
+
+it('releases the original and the resized bitmap, and the context of each', async () => {
+  const { context, image } = stubPhoto({ width: 8160, height: 6120 });
+
+  await expoPhotoPicker.pickPhoto('gallery');
+
+  expect(image.release).toHaveBeenCalledTimes(2);
+  expect(context.release).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['image/png', 'webp'],
+  ['image/heic', 'jpeg'],
+  [undefined, 'jpeg'],
+])('saves a photo of type %s as %s', async (mimeType, format) => {
+  const { image } = stubPhoto();
+  const assets = [{ uri: 'file:///DCIM/logo', mimeType }];
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  await expoPhotoPicker.pickPhoto('gallery');
+
+  expect(image.saveAsync).toHaveBeenCalledWith({ format, compress: 0.8 });
+});
+
+it.each([
+  ['file:///logo.webp', 'image/webp'],
+  ['file:///photo.jpg', 'image/jpeg'],
+])('uploads %s as %s', async (uri, type) => {
+  expect(await expoPhotoPicker.createFormPart(uri)).toMatchObject({ uri, type });
 });
 
 it.each([
