@@ -25,7 +25,12 @@ export function installBrowserShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
   const style = document.createElement('style');
-  style.textContent = `input, textarea, select { outline: none; } * { scrollbar-width: none; } ${createMirroringCss()}`;
+  style.textContent = [
+    'input, textarea, select { outline: none; }',
+    'textarea { field-sizing: content; }',
+    '* { scrollbar-width: none; }',
+    createMirroringCss(),
+  ].join('\n');
   document.head.append(style);
 }
 

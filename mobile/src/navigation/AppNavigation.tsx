@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { SignInPromptProvider } from '../context/SignInPromptContext';
 import { useDirection } from '../i18n/useLocale';
 import { AppLifecycle } from '../lifecycle/AppLifecycle';
@@ -32,9 +32,9 @@ export function AppNavigation({ linking }: { linking: LinkingOptions<RootStackPa
       onReady={() => setIsReady(true)}
     >
       <SignInPromptProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootStack />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </SignInPromptProvider>
       {isReady && <AppLifecycle />}
     </NavigationContainer>

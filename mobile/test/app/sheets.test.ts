@@ -1,5 +1,5 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { pressButtons } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
@@ -10,7 +10,28 @@ it('defers closing a sheet until its opening animation has started', async () =>
   await pressButtons('Search by photo', 'Close');
   expect(dismissSpy).not.toHaveBeenCalled();
 
-  fireEvent(screen.getByTestId('sheet'), 'animate');
+  fireEvent(screen.UNSAFE_getByType(BottomSheetModal), 'animate');
 
   expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen();
+});
+
+describe('a screen reader', () => {
+  async function openSheet() {
+    await renderApp({ path: 'search' });
+    const searchField = await screen.findByRole('searchbox');
+    await pressButtons('Search by photo');
+    return searchField;
+  }
+
+  it('cannot reach the screen behind a sheet', async () => {
+    expect(isHiddenFromAccessibility(await openSheet())).toBe(true);
+  });
+
+  it('returns to the screen with its escape gesture', async () => {
+    const searchField = await openSheet();
+
+    fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
+
+    expect(isHiddenFromAccessibility(searchField)).toBe(false);
+  });
 });

@@ -29,7 +29,8 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('@gorhom/bottom-sheet', () => {
   const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
-  // The library's mock never reports that a sheet has opened or closed.
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  // The library's mock never reports that a sheet has opened or closed, and renders it without a portal.
   class BottomSheetModal extends libraryMock.BottomSheetModal {
     present() {
       this.props.onAnimate();
@@ -38,8 +39,12 @@ jest.mock('@gorhom/bottom-sheet', () => {
     dismiss() {
       this.props.onDismiss();
     }
+
+    render() {
+      return <Portal>{super.render()}</Portal>;
+    }
   }
-  return { ...libraryMock, BottomSheetModal };
+  return { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
 
 // The preset reports version 1000, which makes React Navigation load a deprecated module.

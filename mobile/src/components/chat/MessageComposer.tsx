@@ -4,7 +4,6 @@ import { useIsOnline } from '../../queries/core/connectivity';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { Column, Row } from '../ui/layout';
-import { GrowingInput } from './GrowingInput';
 
 interface MessageComposerProps {
   placeholder: string;
@@ -35,7 +34,6 @@ export function MessageComposer({
   const { t } = useTranslation();
   const isEditable = useIsOnline() && !disabled;
   const canSend = isEditable && !isSending && (hasAttachments || text.trim() !== '');
-  const Input = isMultiline ? GrowingInput : InputBox;
 
   function sendText(): void {
     if (canSend) {
@@ -47,12 +45,14 @@ export function MessageComposer({
     <Row gap="sm" align="flex-end">
       {attachButton}
       <Column isFlexible>
-        <Input
+        <InputBox
           {...inputProps}
           label={placeholder}
           placeholder={placeholder}
           value={text}
           editable={isEditable}
+          multiline={isMultiline}
+          isCompact
           returnKeyType={isMultiline ? 'default' : 'send'}
           submitBehavior={isMultiline ? 'newline' : 'submit'}
           onSubmitEditing={sendText}

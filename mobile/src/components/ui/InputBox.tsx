@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { useDirection } from '../../i18n/useLocale';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { fonts, MAX_FONT_SCALE } from '../../theme/typography';
+import { AppTextInput } from './AppTextInput';
 import { Row } from './layout';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -13,6 +13,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   hasError?: boolean;
   /** For phones, emails, passwords and codes, which read left to right in Arabic too. */
   isLeftToRight?: boolean;
+  /** A compact multiline input starts one line high and grows to about five, after which it scrolls. */
+  isCompact?: boolean;
 }
 
 /** A bordered text input. label is its accessible name; TextField also shows it. */
@@ -22,6 +24,7 @@ export function InputBox({
   end,
   hasError,
   isLeftToRight,
+  isCompact,
   onFocus,
   onBlur,
   ...inputProps
@@ -41,12 +44,11 @@ export function InputBox({
       ]}
     >
       {start}
-      <TextInput
+      <AppTextInput
         {...inputProps}
         aria-label={label}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isFocused={isFocused}
+        isRightAligned={isRtl && !isLeftToRight}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -55,12 +57,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        // Unlike Text, TextInput does not mirror textAlign.
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          { textAlign: isRtl && !isLeftToRight ? 'right' : 'left' },
-        ]}
+        style={[styles.input, inputProps.multiline && (isCompact ? styles.compact : styles.multiline)]}
       />
       {end}
     </Row>
@@ -80,15 +77,7 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.accent },
   disabled: { backgroundColor: colors.placeholder },
-  input: {
-    flex: 1,
-    alignSelf: 'stretch',
-    minWidth: 0,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: 15,
-    color: colors.text,
-  },
+  input: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  compact: { maxHeight: 132 },
   multiline: { minHeight: 112, maxHeight: 200, textAlignVertical: 'top' },
 });

@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
   useEffect,
@@ -17,10 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { useSheetRegistration } from './SheetProvider';
 import type { SheetController } from './useSheet';
 
 const TALL_SNAP_POINTS = ['94%'];
@@ -33,10 +30,6 @@ interface SheetProps extends PropsWithChildren {
   isTall?: boolean;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
-}
-
 function OpenSheet({ controller, title, headerEnd, isTall = false, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { state, closeSheet, handleClosed } = controller;
@@ -46,6 +39,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isPresented, setIsPresented] = useState(false);
 
+  useSheetRegistration();
   useEffect(() => modalRef.current?.present(), []);
 
   // Before the opening animation starts, the library drops dismiss() and never calls onDismiss.
@@ -70,6 +64,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
     <View
       role="dialog"
       aria-modal
+      onAccessibilityEscape={() => closeSheet()}
       testID="sheet"
       style={[
         styles.content,
@@ -91,16 +86,18 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
   return (
     <BottomSheetModal
       ref={modalRef}
-      // By default a screen reader sees the whole sheet as one element.
+      // By default a screen reader sees the whole sheet as one element, named in English.
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       topInset={insets.top + spacing.sm}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       // The pan gesture would take drags from chip rows and picker wheels.
       enableContentPanningGesture={false}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onAnimate={() => setIsPresented(true)}
       onDismiss={handleClosed}
     >
@@ -119,8 +116,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   tall: { flex: 1 },
   title: { flexGrow: 1 },

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Column } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldFrameProps {
   label: string;
@@ -19,6 +20,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactElement {
   const note = errorMessage ?? hint;
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   return (
     <Column gap="xs">
@@ -27,11 +29,7 @@ export function FieldFrame({
       </AppText>
       {children}
       {note !== undefined && (
-        <AppText
-          variant="caption"
-          color={errorMessage === undefined ? 'textMuted' : 'accent'}
-          aria-live="polite"
-        >
+        <AppText variant="caption" color={errorMessage === undefined ? 'textMuted' : 'accent'}>
           {note}
         </AppText>
       )}
@@ -42,7 +40,11 @@ export function FieldFrame({
 export function TextField({ hint, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   return (
     <FieldFrame label={inputProps.label} hint={hint} errorMessage={errorMessage}>
-      <InputBox {...inputProps} hasError={errorMessage !== undefined} />
+      <InputBox
+        {...inputProps}
+        accessibilityHint={errorMessage ?? hint}
+        hasError={errorMessage !== undefined}
+      />
     </FieldFrame>
   );
 }

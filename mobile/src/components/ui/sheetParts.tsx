@@ -1,0 +1,36 @@
+// The library's own parts have English accessibility labels, and roles that offer no action.
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../theme/tokens';
+
+export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
+}
+
+export function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background, { pointerEvents }]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.indicator} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { pointerEvents: 'box-none' },
+  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
+  handle: { alignItems: 'center', padding: 10 },
+  indicator: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.borderStrong },
+});
