@@ -120,6 +120,15 @@ describe('Sell With Us', () => {
     expect(await screen.findByText('Application submitted')).toBeOnTheScreen();
   });
 
+  it('asks before it submits a phone with a likely typo', async () => {
+    await fillApplication();
+    await fillFields({ 'Contact phone': '71 222 33' });
+
+    await pressButtons('Submit application');
+
+    expect(await screen.findByText('Check this number')).toBeOnTheScreen();
+  });
+
   it('submits one application when it is retried after a lost response', async () => {
     const shopper = await fillApplication();
     const restoreConnection = interceptRequests(

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { FieldFrame } from '../../src/components/ui/TextField';
-import { fillFields, pressButtons, pressControl } from '../support/actions';
+import { fillFields, pickOption, pressButtons, pressControl } from '../support/actions';
 import { createUniqueWord, registerShopper, TEST_PASSWORD } from '../support/api';
+import { createCart } from '../support/createCart';
 import { interceptRequests, rejectWithNetworkError } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
@@ -26,11 +27,15 @@ async function submitRegistration(fields: Record<string, string>) {
   await pressButtons('Create account');
 }
 
-async function submitAlteredTicket(fields: object) {
-  interceptRequests('POST /tickets', (sendRequest, request) => {
+function alterRequests(route: string, fields: object) {
+  interceptRequests(route, (sendRequest, request) => {
     request.data = JSON.stringify({ ...JSON.parse(request.data), ...fields });
     return sendRequest();
   });
+}
+
+async function submitAlteredTicket(fields: object) {
+  alterRequests('POST /tickets', fields);
   await renderApp({ shopper: await registerShopper(), path: 'tickets' });
   await pressButtons('New ticket');
   await fillFields({ 'Your message': 'It is torn' });
@@ -64,6 +69,43 @@ describe('a field that the server refuses', () => {
     await submitAlteredTicket({ photos: ['deleted'] });
 
     await expectErrorUnderField('Photos (up to 3)', /^We couldn't use that photo/);
+  });
+
+  it('is marked in an address', async () => {
+    await (await createCart({ governorate: null })).openCart();
+    await pressButtons('Go to checkout', 'Add an address');
+    await pickOption('Governorate', 'beirut');
+    await fillFields({
+      'Phone number': '03 123 456',
+      'City or village': 'Hamra',
+      Street: 'A\0B',
+      Building: '1',
+    });
+
+    await pressButtons('Save address');
+
+    await expectErrorUnderField('Street', /^This isn't right/);
+  });
+
+  it('is marked in a body profile', async () => {
+    alterRequests('PUT /body-profile', { heightCm: 500 });
+    await renderApp({ shopper: await registerShopper(), path: 'profile' });
+    await pressButtons(/^Body profile/);
+    await fillFields({ Height: '175', Weight: '70' });
+
+    await pressButtons('Save');
+
+    await expectErrorUnderField('Height', /^This isn't right/);
+  });
+
+  it('is marked in a collection', async () => {
+    await renderApp({ shopper: await registerShopper(), path: 'wishlist' });
+    await pressButtons('New collection');
+    await fillFields({ 'Collection name': 'A\0B' });
+
+    await pressButtons('Create');
+
+    await expectErrorUnderField('Collection name', /^This isn't right/);
   });
 
   it('gets the general error if the form does not show it', async () => {

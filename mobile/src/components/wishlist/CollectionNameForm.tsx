@@ -6,6 +6,7 @@ import type { WishlistCollection } from 'wislet-client/types';
 import { useSaveCollectionMutation } from '../../queries/wishlist';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitFooter } from '../forms/SubmitFooter';
+import { useFieldErrors } from '../forms/useFieldErrors';
 
 interface CollectionNameFormProps {
   /** The collection to rename; without one, the form creates a collection. */
@@ -15,8 +16,9 @@ interface CollectionNameFormProps {
 
 export function CollectionNameForm({ collection, onSaved }: CollectionNameFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { name: collection?.name ?? '' } });
-  const mutation = useSaveCollectionMutation(collection?.id);
+  const form = useForm({ defaultValues: { name: collection?.name ?? '' } });
+  const { control, handleSubmit } = form;
+  const mutation = useFieldErrors(form, useSaveCollectionMutation(collection?.id));
   const submitForm = handleSubmit(({ name }) => mutation.mutate(name, { onSuccess: onSaved }));
 
   return (

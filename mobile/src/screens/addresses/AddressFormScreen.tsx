@@ -5,6 +5,7 @@ import { formatNationalPhone } from 'wislet-client/phoneNumbers';
 import type { Address, AddressInput, User } from 'wislet-client/types';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { usePhoneConfirmation } from '../../components/forms/usePhoneConfirmation';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
@@ -35,11 +36,12 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
   const { address, isForCheckout } = route.params;
   const user = useCurrentUserQuery().data;
   const canBecomeDefault = Boolean(useAddressesQuery().data?.length) && !address?.isDefault;
-  const { control, handleSubmit, formState } = useForm<Required<AddressInput>>({
+  const form = useForm<Required<AddressInput>>({
     defaultValues: getDefaultValues(address, user),
   });
+  const { control, handleSubmit, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const saveMutation = useSaveAddressMutation(address?.id);
+  const saveMutation = useFieldErrors(form, useSaveAddressMutation(address?.id));
   const chooseAddress = useChooseAddress();
   const confirmPhone = usePhoneConfirmation();
   const submitForm = handleSubmit((values) =>

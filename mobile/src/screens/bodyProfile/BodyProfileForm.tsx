@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { BodyProfile, BodyProfileInput } from 'wislet-client/types';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { useGridItemWidth } from '../../components/product/ProductGrid';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/layout';
@@ -30,15 +31,16 @@ export function BodyProfileForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
-  const { control, handleSubmit, formState } = useForm<BodyProfileInput>({
+  const form = useForm<BodyProfileInput>({
     defaultValues: profile ?? { unitPref: 'metric' },
   });
+  const { control, handleSubmit, formState } = form;
   const { value: unitSystem = 'metric', onChange: setUnitSystem } = useController({
     control,
     name: 'unitPref',
   }).field;
   const { allowLeaving } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
-  const saveMutation = useSaveBodyProfileMutation();
+  const saveMutation = useFieldErrors(form, useSaveBodyProfileMutation());
   const deleteMutation = useDeleteBodyProfileMutation();
   const fieldWidth = useGridItemWidth();
 

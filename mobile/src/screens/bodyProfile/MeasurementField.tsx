@@ -44,8 +44,8 @@ export function MeasurementField({ control, name, unit }: MeasurementFieldProps)
         onChange(text.trim() === '' ? null : (parseMetricValue(text, unit) ?? NaN));
       }}
       onBlur={onBlur}
-      // The stored message would keep the range of the unit in which it was validated.
-      errorMessage={fieldState.error && validateValue(value)}
+      // validateValue's stored message would keep the range of the unit in which it was validated.
+      errorMessage={fieldState.error?.type === 'validate' ? validateValue(value) : fieldState.error?.message}
       placeholder={REQUIRED_FIELD_NAMES.includes(name) ? undefined : t('common.optional')}
       keyboardType="decimal-pad"
       maxLength={6}

@@ -12,6 +12,7 @@ import { PhoneField } from '../../components/forms/PhoneField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
+import { usePhoneConfirmation } from '../../components/forms/usePhoneConfirmation';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -44,7 +45,8 @@ export function ApplicationForm({ categories, logoUri }: ApplicationFormProps): 
   const { control, handleSubmit, formState } = form;
   useDiscardGuard(formState.isDirty);
   const mutation = useFieldErrors(form, useSubmitApplicationMutation());
-  const submitForm = handleSubmit((draft) => mutation.mutate(draft));
+  const confirmPhone = usePhoneConfirmation();
+  const submitForm = handleSubmit((draft) => confirmPhone(draft.phone, () => mutation.mutate(draft)));
 
   return (
     <Screen
