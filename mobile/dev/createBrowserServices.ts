@@ -33,6 +33,7 @@ const tokenStorage: TokenStorage = {
 };
 
 const localNotifier: LocalNotifier = {
+  getPermissionStatus: () => Promise.resolve('granted'),
   requestPermission: doNothing,
   showNotification: (notification) => logAction('Notification', notification),
   dismissNotifications: doNothing,

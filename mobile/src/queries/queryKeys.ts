@@ -31,6 +31,7 @@ export const queryKeys = {
   openOrder: ['orders', 'list', 'open'],
   order: (orderId: string) => ['orders', 'detail', orderId],
   notifications: ['notifications'],
+  notificationPermission: ['notificationPermission'],
   notificationList: ['notifications', 'list'],
   unreadCount: ['notifications', 'unreadCount'],
   wishlist: ['wishlist'],

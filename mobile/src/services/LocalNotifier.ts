@@ -7,7 +7,11 @@ import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings
 
 const CHANNEL_IDS: NotificationKind[] = ['order', 'offer', 'update', 'social'];
 
+/** Only the phone's settings can change 'denied'; requestPermission prompts while it is 'undetermined'. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
 export interface LocalNotifier {
+  getPermissionStatus(): Promise<PermissionStatus>;
   /** Asks once per installation. */
   requestPermission(): Promise<void>;
   /** Does nothing for a silent notification, or without permission. */
@@ -33,6 +37,10 @@ async function createChannels(): Promise<void> {
   }
 }
 
+async function hasAskedPermission(): Promise<boolean> {
+  return (await readDeviceSetting('hasAskedNotificationPermission')) !== null;
+}
+
 function takeTarget(response: Notifications.NotificationResponse): string {
   // Otherwise a reload of the app would open the same target again.
   Notifications.clearLastNotificationResponse();
@@ -52,10 +60,17 @@ export function createExpoLocalNotifier(): LocalNotifier {
   });
 
   return {
+    async getPermissionStatus() {
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) {
+        return 'granted';
+      }
+      return canAskAgain && !(await hasAskedPermission()) ? 'undetermined' : 'denied';
+    },
     async requestPermission() {
       await createChannels();
       // Android would show its prompt a second time after a refusal.
-      if ((await readDeviceSetting('hasAskedNotificationPermission')) === null) {
+      if (!(await hasAskedPermission())) {
         await Notifications.requestPermissionsAsync();
         await writeDeviceSetting('hasAskedNotificationPermission', 'true');
       }

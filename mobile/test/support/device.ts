@@ -17,7 +17,8 @@ export function createFakeDevice(initialTokens: StoredTokens | null) {
     },
     backgroundPolling: { startPolling: jest.fn(), stopPolling: jest.fn() },
     localNotifier: {
-      requestPermission: jest.fn(),
+      getPermissionStatus: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => undefined),
       showNotification: jest.fn(),
       dismissNotifications: jest.fn(),
       takeLaunchTarget: jest.fn(),

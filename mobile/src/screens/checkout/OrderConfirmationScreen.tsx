@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddressCard } from '../../components/order/AddressCard';
@@ -12,9 +12,9 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { useServices } from '../../context/ServicesContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { useNotificationPermissionPrompt } from '../../queries/notificationPermission';
 import { useOrderQuery } from '../../queries/orders';
 import { spacing } from '../../theme/tokens';
 
@@ -23,13 +23,10 @@ export function OrderConfirmationScreen({
   route,
 }: ScreenProps<'OrderConfirmation'>): ReactElement {
   const { t } = useTranslation();
-  const { localNotifier } = useServices();
   const { isolateText, joinFacts, formatPhone } = useFormatters();
   const { orderId, isRecovered } = route.params;
   const orderQuery = useOrderQuery(orderId);
-
-  // The permission is requested in context: the order will cause notifications.
-  useEffect(() => void localNotifier.requestPermission(), [localNotifier]);
+  useNotificationPermissionPrompt();
 
   const footer = (
     <>

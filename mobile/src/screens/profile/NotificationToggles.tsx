@@ -4,28 +4,30 @@ import type { NotificationSettings } from 'wislet-client/types';
 import { Card } from '../../components/ui/layout';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useServices } from '../../context/ServicesContext';
 import { useNotificationSettingsMutation } from '../../queries/account';
 import { useIsOnline } from '../../queries/core/connectivity';
+import { useRequestNotificationPermission } from '../../queries/notificationPermission';
+import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 
 const SETTING_NAMES: (keyof NotificationSettings)[] = ['orders', 'offers', 'social'];
 
 export function NotificationToggles({ settings }: { settings: NotificationSettings }): ReactElement {
   const { t } = useTranslation();
-  const { localNotifier } = useServices();
+  const requestPermission = useRequestNotificationPermission();
   const isOnline = useIsOnline();
   const { mutate: updateSettings } = useNotificationSettingsMutation();
 
   function changeSetting(name: keyof NotificationSettings, isEnabled: boolean): void {
     updateSettings({ [name]: isEnabled });
     if (isEnabled) {
-      void localNotifier.requestPermission();
+      requestPermission();
     }
   }
 
   return (
     <Card gap="sm">
       <SectionHeader title={t('notifications.title')} />
+      <NotificationPermissionNotice />
       {SETTING_NAMES.map((name) => (
         <SwitchRow
           key={name}

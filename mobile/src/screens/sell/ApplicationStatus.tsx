@@ -12,6 +12,7 @@ import { Card } from '../../components/ui/layout';
 import { Notice } from '../../components/ui/Notice';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useNotificationPermissionPrompt } from '../../queries/notificationPermission';
 import type { Tone } from '../../theme/tokens';
 
 const APPEARANCE_BY_STATUS: Record<SellerApplicationStatus, { icon: IconName; tone: Tone }> = {
@@ -38,6 +39,7 @@ export function ApplicationStatus({ application, canReapply }: ApplicationStatus
   const { formatPhone } = useFormatters();
   const { formatDate } = useDateFormatters();
   const { status, reviewerNote, reapplyAt, storeId } = application;
+  useNotificationPermissionPrompt(status === 'submitted' || status === 'under_review');
 
   return (
     <>

@@ -9,6 +9,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { ScreenProps } from '../../navigation/types';
+import { useNotificationPermissionPrompt } from '../../queries/notificationPermission';
 import { useEarlierRepliesQuery, useTicketQuery } from '../../queries/tickets';
 import { ReplyComposer } from './ReplyComposer';
 import { TicketMessage } from './TicketMessage';
@@ -30,6 +31,7 @@ function TicketConversation({ ticket, onRefresh }: TicketConversationProps): Rea
     ? earlierQuery.hasNextPage
     : ticket.earlierRepliesCursor !== null;
   const replies = [...(earlierQuery.data ?? [])].reverse().concat(ticket.replies);
+  useNotificationPermissionPrompt(ticket.status === 'open');
 
   function loadEarlierReplies(): void {
     setRequestedCursor(ticket.earlierRepliesCursor);
