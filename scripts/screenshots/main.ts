@@ -9,6 +9,7 @@ import { buyingScenarios } from './buying-scenarios.js';
 import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
+import { galleryScenarios } from './gallery-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
 
@@ -25,6 +26,7 @@ const viewport = values.small ? { width: 320, height: 568 } : { width: 390, heig
 const namePattern = new RegExp(positionals[0] ?? '');
 const scenarios = Object.entries({
   ...screenScenarios,
+  ...galleryScenarios,
   ...communityScenarios,
   ...buyingScenarios,
   ...stateScenarios,
