@@ -16,6 +16,7 @@ const FEATURES_BY_DOMAIN = {
     'store-pricing',
     'operator-products',
     'imports',
+    'translation-drafts',
   ],
   discovery: ['search', 'image-search', 'feed', 'assistant', 'wishlist', 'store-follows', 'share'],
   sales: [

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import { BuiltInAssistant } from '#api/discovery/assistant/built-in-assistant.js';
-import { ASSISTANT_TIMEOUT_MS } from '#config.js';
+import { ASSISTANT_TIMEOUT_MS, TRANSLATION_TIMEOUT_MS } from '#config.js';
 import type { AppContext } from '#context.js';
 import { HttpImageDownloader } from '#integrations/image-downloader.js';
 import type { StorageContext } from '#storage.js';
@@ -23,6 +23,7 @@ export function createDevContext(storage: StorageContext, logger: Logger): DevCo
       rateLimitPerMinute: 1_000_000,
       imageDownloadConcurrency: Number(process.env.IMAGE_DOWNLOAD_CONCURRENCY ?? 4),
       assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
+      translationTimeoutMs: TRANSLATION_TIMEOUT_MS,
     },
     logger,
     smsSender: new FakeSmsSender(logger),

@@ -6,6 +6,8 @@ import { isLoopbackHost } from './loopback.js';
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 1200;
 
 export const ASSISTANT_TIMEOUT_MS = 15 * SECOND_MS;
+// Below the console's request timeout of 60 s.
+export const TRANSLATION_TIMEOUT_MS = 55 * SECOND_MS;
 
 const requiredSchema = z.string({ error: 'is required' });
 

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { ProductTranslator } from './api/catalog/translation-drafts/product-translator.js';
 import type { ProductAssistant } from './api/discovery/assistant/product-assistant.js';
 import type { EmailSender } from './integrations/email-sender.js';
 import type { ImageDownloader } from './integrations/image-downloader.js';
@@ -11,6 +12,7 @@ export interface AppConfig {
   rateLimitPerMinute: number;
   imageDownloadConcurrency: number;
   assistantTimeoutMs: number;
+  translationTimeoutMs: number;
 }
 
 /** Every dependency of a route or job. An entry point builds it, with real or fake integrations. */
@@ -21,4 +23,6 @@ export interface AppContext extends StorageContext {
   emailSender: EmailSender;
   imageDownloader: ImageDownloader;
   productAssistant: ProductAssistant;
+  /** Absent unless a model server is configured. */
+  productTranslator?: ProductTranslator;
 }

@@ -2,11 +2,13 @@ import { BuiltInAssistant } from './api/discovery/assistant/built-in-assistant.j
 import { preloadSearchIndex } from './api/discovery/search/search.service.js';
 import { createApp } from './app.js';
 import { SECOND_MS, systemClock } from './clock.js';
-import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment } from './config.js';
+import { ASSISTANT_TIMEOUT_MS, parseServerEnvironment, TRANSLATION_TIMEOUT_MS } from './config.js';
 import type { AppContext } from './context.js';
 import { SmtpEmailSender } from './integrations/email-sender.js';
 import { HttpImageDownloader } from './integrations/image-downloader.js';
 import { ModelServerAssistant } from './integrations/model-server-assistant.js';
+import { ModelServerClient } from './integrations/model-server-client.js';
+import { ModelServerTranslator } from './integrations/model-server-translator.js';
 import { KannelSmsSender } from './integrations/sms-sender.js';
 import { createLogger } from './logger.js';
 import { runEntryPoint } from './run-entry-point.js';
@@ -22,6 +24,14 @@ await runEntryPoint(async () => {
   // A second server would run every job twice, and could migrate the database under the first.
   const lock = acquireLock(environment.DATA_DIRECTORY, 'server');
   const storage = await openStorage({ dataDirectory: environment.DATA_DIRECTORY, clock: systemClock });
+  const modelServer =
+    environment.ASSISTANT_BASE_URL === undefined
+      ? undefined
+      : new ModelServerClient(
+          environment.ASSISTANT_BASE_URL,
+          environment.ASSISTANT_MODEL,
+          environment.ASSISTANT_API_KEY,
+        );
   const context: AppContext = {
     ...storage,
     config: {
@@ -30,19 +40,16 @@ await runEntryPoint(async () => {
       rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
       imageDownloadConcurrency: environment.IMAGE_DOWNLOAD_CONCURRENCY,
       assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
+      translationTimeoutMs: TRANSLATION_TIMEOUT_MS,
     },
     logger: createLogger('info'),
     smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),
     emailSender: new SmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
     imageDownloader: new HttpImageDownloader(systemClock),
-    productAssistant:
-      environment.ASSISTANT_BASE_URL === undefined
-        ? new BuiltInAssistant(storage.workerPools)
-        : new ModelServerAssistant(
-            environment.ASSISTANT_BASE_URL,
-            environment.ASSISTANT_MODEL,
-            environment.ASSISTANT_API_KEY,
-          ),
+    productAssistant: modelServer
+      ? new ModelServerAssistant(modelServer)
+      : new BuiltInAssistant(storage.workerPools),
+    productTranslator: modelServer && new ModelServerTranslator(modelServer),
   };
 
   const server = await startServer(context, createApp(context), {

@@ -19,6 +19,7 @@ import { sizeGuideRoutes } from './catalog/size-guides/size-guides.routes.js';
 import { storePricingRoutes } from './catalog/store-pricing/store-pricing.routes.js';
 import { operatorStoreRoutes } from './catalog/stores/operator-stores.routes.js';
 import { storeRoutes } from './catalog/stores/stores.routes.js';
+import { translationDraftRoutes } from './catalog/translation-drafts/translation-drafts.routes.js';
 import { commentRoutes } from './community/comments/comments.routes.js';
 import { moderationRoutes } from './community/moderation/moderation.routes.js';
 import { postRoutes } from './community/posts/posts.routes.js';
@@ -86,6 +87,7 @@ export const apiRoutes: Route[] = [
   ...dashboardRoutes,
   ...operatorProductRoutes,
   ...bulkEditRoutes,
+  ...translationDraftRoutes,
   ...storePricingRoutes,
   ...sizeGuideRoutes,
   ...operatorStoreRoutes,

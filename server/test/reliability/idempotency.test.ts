@@ -10,6 +10,7 @@ import { type RequestInput, sendRequest } from './send-request.js';
 const REPEATABLE_OPERATION_IDS = [
   'addStandardSizeGuides',
   'applySizeChart',
+  'draftTranslation',
   'endSession',
   'markAllNotificationsRead',
   'markNotificationRead',

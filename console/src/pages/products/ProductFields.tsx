@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
 import { AttributesSection } from './AttributesSection';
+import { DraftTranslation } from './DraftTranslation';
 import { RetryDownloadsButton } from './RetryDownloadsButton';
 import { SizeChartSection } from './SizeChartSection';
 import { VariantsSection } from './VariantsSection';
@@ -57,6 +58,7 @@ export function ProductFields({ product }: { product?: OperatorProduct }): React
           maxLength={ProductInputSchema.properties.description.properties.en.maxLength}
           multiline
         />
+        <DraftTranslation />
         <Columns>
           {product === undefined && <StoreInput isRequired />}
           <CategoryInput isRequired />

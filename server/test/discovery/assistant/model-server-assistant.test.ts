@@ -1,44 +1,15 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import express, { type Response } from 'express';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { ModelServerAssistant } from '#integrations/model-server-assistant.js';
+import { type Responder, respondWithMessage, startModelServer } from '../../support/model-server.js';
 import { createShirtChat } from './assistant-helpers.js';
-
-type Responder = (response: Response) => unknown;
-
-function respondWithMessage(message: object, finishReason = 'stop'): Responder {
-  const choice = {
-    index: 0,
-    finish_reason: finishReason,
-    message: { role: 'assistant', content: null, refusal: null, ...message },
-  };
-  return (response) =>
-    response.json({
-      id: 'chatcmpl-1',
-      object: 'chat.completion',
-      created: 0,
-      model: 'test-model',
-      choices: [choice],
-    });
-}
 
 function respondWithSources(sources: string[]) {
   return respondWithMessage({ content: JSON.stringify({ answer: 'It is linen.', sources }) });
 }
 
 async function createModelChat(sendResponse: Responder, assistantTimeoutMs = 15_000) {
-  const requestBodies: { model: string; messages: { role: string; content: string }[] }[] = [];
-  const modelServer = express()
-    .post('/v1/chat/completions', express.json(), (request, response) => {
-      requestBodies.push(request.body);
-      sendResponse(response);
-    })
-    .listen(0, '127.0.0.1');
-  await once(modelServer, 'listening');
-  onTestFinished(() => modelServer.close().closeAllConnections());
-  const baseUrl = `http://127.0.0.1:${(modelServer.address() as AddressInfo).port}/v1`;
-  const productAssistant = new ModelServerAssistant(baseUrl, 'test-model', 'test-key');
+  const { client, requestBodies } = await startModelServer(sendResponse);
+  const productAssistant = new ModelServerAssistant(client);
   return { ...(await createShirtChat({ productAssistant, config: { assistantTimeoutMs } })), requestBodies };
 }
 
