@@ -6,6 +6,7 @@ import { spawnInMemoryServer } from '../../server/dev/spawn-in-memory-server.js'
 import { launchChromium } from '../launch-chromium.js';
 import { AppDriver } from './app-driver.js';
 import { buyingScenarios } from './buying-scenarios.js';
+import { catalogScenarios } from './catalog-scenarios.js';
 import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
@@ -29,6 +30,7 @@ const scenarios = Object.entries({
   ...galleryScenarios,
   ...communityScenarios,
   ...buyingScenarios,
+  ...catalogScenarios,
   ...stateScenarios,
 }).filter(([name]) => namePattern.test(name));
 

@@ -6,11 +6,13 @@ import {
   listFeed,
   listProducts,
   listSimilarProducts,
+  listSizes,
   recordProductView,
 } from 'wislet-client/api';
 import type {
   Category,
   ListProductsData,
+  ListSizesData,
   Product,
   ProductList,
   ProductSummary,
@@ -61,6 +63,14 @@ export function useProductListQuery(
     fetchPage: (cursor) => listProducts({ query: { ...filters, cursor } }),
     staleTime: staleTimesMs.catalog,
     enabled,
+  });
+}
+
+export function useSizesQuery(scope: ListSizesData['query']): UseQueryResult<string[]> {
+  return useScreenQuery({
+    queryKey: queryKeys.sizes(scope),
+    queryFn: async () => (await listSizes({ query: scope })).data.items.map(({ size }) => size),
+    staleTime: staleTimesMs.catalog,
   });
 }
 

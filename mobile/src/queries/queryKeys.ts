@@ -1,4 +1,4 @@
-import type { ListPostsData, ListProductsData } from 'wislet-client/types';
+import type { ListPostsData, ListProductsData, ListSizesData } from 'wislet-client/types';
 
 /** A key starts with its parent's key, so invalidating the parent covers it. */
 export const queryKeys = {
@@ -7,6 +7,7 @@ export const queryKeys = {
   feed: ['feed'],
   productLists: ['productList'],
   productList: (filters: ListProductsData['query']) => ['productList', filters],
+  sizes: (scope: ListSizesData['query']) => ['sizes', scope],
   product: (productId: string) => ['product', productId],
   similarProducts: (productId: string) => ['similarProducts', productId],
   productChat: (productId: string) => ['productChat', productId],

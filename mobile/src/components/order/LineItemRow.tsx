@@ -2,25 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderLine } from 'wislet-client/types';
 import { useFormatters } from '../../i18n/useFormatters';
+import { ProductTitle } from '../product/ProductTitle';
 import { Thumbnail } from '../product/Thumbnail';
 import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
+import { Column, Row } from '../ui/layout';
 
 interface LineItemRowProps {
-  line: Pick<OrderLine, 'title' | 'options' | 'imageUrl' | 'unitPriceUsd'>;
+  line: Pick<OrderLine, 'title' | 'labelAr' | 'options' | 'imageUrl' | 'unitPriceUsd'>;
   quantity: number;
 }
 
 export function LineItemRow({ line, quantity }: LineItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { localizeText, joinFacts, listOptionValues, formatPrice } = useFormatters();
+  const { joinFacts, listOptionValues, formatPrice } = useFormatters();
 
   return (
-    <ListRow
-      start={<Thumbnail url={line.imageUrl} />}
-      title={localizeText(line.title)}
-      subtitle={joinFacts([...listOptionValues(line.options), t('cart.shortQuantity', { quantity })])}
-      end={<AppText variant="priceSmall">{formatPrice(line.unitPriceUsd * quantity)}</AppText>}
-    />
+    <Row>
+      <Thumbnail url={line.imageUrl} />
+      <Column gap="none" isFlexible>
+        <ProductTitle product={line} variant="bodyStrong" numberOfLines={3} />
+        <AppText variant="caption" color="textMuted">
+          {joinFacts([...listOptionValues(line.options), t('cart.shortQuantity', { quantity })])}
+        </AppText>
+      </Column>
+      <AppText variant="priceSmall">{formatPrice(line.unitPriceUsd * quantity)}</AppText>
+    </Row>
   );
 }

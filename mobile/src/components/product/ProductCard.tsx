@@ -12,6 +12,7 @@ import { Column } from '../ui/layout';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Touchable } from '../ui/Touchable';
 import { PriceLabel } from './PriceLabel';
+import { ProductTitle, useProductNames } from './ProductTitle';
 import { WishlistToggle } from './WishlistToggle';
 
 interface ProductCardProps extends PropsWithChildren {
@@ -44,15 +45,15 @@ export const ProductCard = memo(function ProductCard({
   width,
   children,
 }: ProductCardProps): ReactElement {
-  const { localizeText, joinFacts, formatCountry, formatPrice } = useFormatters();
+  const { joinFacts, formatCountry, formatPrice } = useFormatters();
   const openProduct = useOpenProduct();
-  const title = localizeText(product.title);
+  const getProductNames = useProductNames();
   const isAvailable = product.active && product.inStock;
 
   return (
     <View style={[styles.card, { width }]}>
       <Touchable
-        label={title}
+        label={getProductNames(product).fullName}
         accessibilityHint={formatPrice(product.priceUsd)}
         onPress={() => openProduct(product)}
         style={styles.body}
@@ -66,9 +67,7 @@ export const ProductCard = memo(function ProductCard({
           <ProductBadge product={product} />
         </View>
         <Column gap="none" style={[styles.details, !isAvailable && styles.greyedOut]}>
-          <AppText variant="label" numberOfLines={2}>
-            {title}
-          </AppText>
+          <ProductTitle product={product} variant="label" numberOfLines={2} />
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
             {joinFacts([product.store.name, formatCountry(product.store.country)])}
           </AppText>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewCartLineSchema } from 'wislet-client/schemas';
 import type { CartLine } from 'wislet-client/types';
+import { ProductTitle, useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/layout';
@@ -22,16 +23,17 @@ export function CartLineItem({ line }: { line: CartLine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
-  const { localizeText, joinFacts, listOptionValues, formatPrice } = useFormatters();
+  const { joinFacts, listOptionValues, formatPrice } = useFormatters();
   const { mutate: setQuantity } = useSetQuantityMutation(line.id);
-  const title = localizeText(line.title);
+  const getProductNames = useProductNames();
+  const { fullName } = getProductNames(line);
   const optionValues = listOptionValues(line.options);
   const isOrderable = isLineForSale(line);
 
   function confirmRemoval(): void {
     showDialog({
       title: t('cart.removeTitle'),
-      message: title,
+      message: fullName,
       actions: [{ label: t('common.remove'), isDestructive: true, onPress: () => setQuantity(0) }],
     });
   }
@@ -40,16 +42,14 @@ export function CartLineItem({ line }: { line: CartLine }): ReactElement {
     <Column gap="sm">
       <Row align="flex-start">
         <Touchable
-          label={title}
+          label={fullName}
           disabled={!isOrderable}
           onPress={() => navigation.navigate('ProductDetail', { productId: line.productId })}
         >
           <Thumbnail url={line.imageUrl} size={68} />
         </Touchable>
         <Column gap="none" isFlexible>
-          <AppText variant="label" numberOfLines={2}>
-            {title}
-          </AppText>
+          <ProductTitle product={line} variant="label" numberOfLines={3} />
           {optionValues.length > 0 && (
             <AppText variant="caption" color="textMuted">
               {joinFacts(optionValues)}

@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Category } from 'wislet-client/types';
+import { FacetFilters } from '../../components/filters/FacetFilters';
+import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { ProductGrid } from '../../components/product/ProductGrid';
+import { ChipRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useRefreshHome } from '../../queries/home';
-import { useFeedQuery, useProductListQuery } from '../../queries/products';
+import { useFeedQuery, useProductListQuery, type ProductFilters } from '../../queries/products';
 import { RootCategoryChips, SubcategoryChips } from './CategoryChips';
 import { HomeHeader } from './HomeHeader';
 import { HomeHero } from './HomeHero';
@@ -17,8 +20,12 @@ import { StoreStrip } from './StoreStrip';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<Category>();
+  const [facets, setFacets] = useState<ProductFilters>({});
+  // The feed takes no filters.
+  const filters = category === undefined ? {} : { ...facets, categoryId: category.id };
+  const filterProps = { filters, onChange: (change: ProductFilters) => setFacets({ ...facets, ...change }) };
   const feedQuery = useFeedQuery();
-  const categoryQuery = useProductListQuery({ categoryId: category?.id }, category !== undefined);
+  const categoryQuery = useProductListQuery(filters, category !== undefined);
   const query = category === undefined ? feedQuery : categoryQuery;
   const refreshHome = useRefreshHome();
   // On a short screen the header would push the retry button out of view.
@@ -35,7 +42,12 @@ export function HomeScreen(): ReactElement {
           <SectionHeader title={t('home.forYou')} />
         </>
       ) : (
-        <SubcategoryChips category={category} onChange={setCategory} />
+        <>
+          <SubcategoryChips category={category} onChange={setCategory} />
+          <ChipRow>
+            <FacetFilters {...filterProps} />
+          </ChipRow>
+        </>
       )}
     </Column>
   );
@@ -47,12 +59,14 @@ export function HomeScreen(): ReactElement {
         header={hasFeedFailed ? undefined : header}
         onRefresh={refreshHome}
         emptyState={
-          <EmptyState
-            icon="storefront-outline"
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-            action={{ label: t('common.refresh'), onPress: () => void query.refetch() }}
-          />
+          <FilteredEmptyState {...filterProps}>
+            <EmptyState
+              icon="storefront-outline"
+              title={t('home.emptyTitle')}
+              message={t('home.emptyMessage')}
+              action={{ label: t('common.refresh'), onPress: () => void query.refetch() }}
+            />
+          </FilteredEmptyState>
         }
       />
     </Screen>

@@ -54,7 +54,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
       >
         <ProductGallery imageUrls={product.images} />
         <Column gap="lg" style={styles.content}>
-          <ProductHeading title={product.title} offer={variant ?? product} stock={stock} />
+          <ProductHeading product={product} offer={variant ?? product} stock={stock} />
           <VariantSelectors
             product={product}
             selection={selection}

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalizedText, Variant } from 'wislet-client/types';
+import type { Variant } from 'wislet-client/types';
 import { PriceLabel } from '../../components/product/PriceLabel';
-import { AppText } from '../../components/ui/AppText';
+import { ProductTitle, type TitledProduct } from '../../components/product/ProductTitle';
 import { Badge } from '../../components/ui/Badge';
 import { Column, Row, Spacer } from '../../components/ui/layout';
-import { useFormatters } from '../../i18n/useFormatters';
 
 const LOW_STOCK_THRESHOLD = 5;
 
 interface ProductHeadingProps {
-  title: LocalizedText;
+  product: TitledProduct;
   offer: Pick<Variant, 'priceUsd' | 'compareAtPriceUsd'>;
   stock?: number;
 }
@@ -28,14 +27,10 @@ function StockBadge({ stock }: { stock: number }): ReactElement {
   );
 }
 
-export function ProductHeading({ title, offer, stock }: ProductHeadingProps): ReactElement {
-  const { localizeText } = useFormatters();
-
+export function ProductHeading({ product, offer, stock }: ProductHeadingProps): ReactElement {
   return (
     <Column gap="none">
-      <AppText variant="heading" role="heading" selectable>
-        {localizeText(title)}
-      </AppText>
+      <ProductTitle product={product} variant="heading" role="heading" selectable />
       <Row gap="xs">
         <PriceLabel
           variant="priceLarge"

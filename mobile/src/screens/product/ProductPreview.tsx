@@ -17,7 +17,7 @@ export function ProductPreview({
       <ProductGallery imageUrls={preview?.imageUrl ? [preview.imageUrl] : []} />
       <Column gap="lg" style={styles.content}>
         {preview ? (
-          <ProductHeading title={preview.title} offer={preview} />
+          <ProductHeading product={preview} offer={preview} />
         ) : (
           <Skeleton width="70%" height={56} />
         )}

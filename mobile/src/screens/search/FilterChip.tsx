@@ -6,13 +6,7 @@ import { Card } from '../../components/ui/layout';
 import { RadioRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
-import type { ProductFilters } from '../../queries/products';
 import { spacing } from '../../theme/tokens';
-
-export interface FilterProps {
-  filters: ProductFilters;
-  onChange: (change: ProductFilters) => void;
-}
 
 interface FilterChipProps<Value> extends PropsWithChildren {
   title: string;

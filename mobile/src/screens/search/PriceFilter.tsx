@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseDecimal } from 'wislet-client/numbers';
+import type { FilterProps } from '../../components/filters/filterProps';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
@@ -9,7 +10,6 @@ import { Column, Row } from '../../components/ui/layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { FilterProps } from './FilterChip';
 
 const MAX_PRICE_USD = 1_000_000;
 

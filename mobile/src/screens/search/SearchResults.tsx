@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FacetFilters } from '../../components/filters/FacetFilters';
+import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { ProductGrid } from '../../components/product/ProductGrid';
 import { AppText } from '../../components/ui/AppText';
 import { ChipRow } from '../../components/ui/Chip';
@@ -35,6 +37,7 @@ export function SearchResults({
       <ChipRow>
         <SortFilter {...filterProps} />
         <PriceFilter {...filterProps} />
+        <FacetFilters {...filterProps} />
         <CategoryFilter {...filterProps} />
         <StoreFilter {...filterProps} />
       </ChipRow>
@@ -52,12 +55,14 @@ export function SearchResults({
       query={query}
       header={header}
       emptyState={
-        <EmptyState
-          icon="magnify-close"
-          title={t('search.noMatches')}
-          message={t('search.noMatchesMessage')}
-          action={{ label: t('search.browseCategories'), onPress: onBrowseCategories }}
-        />
+        <FilteredEmptyState {...filterProps}>
+          <EmptyState
+            icon="magnify-close"
+            title={t('search.noMatches')}
+            message={t('search.noMatchesMessage')}
+            action={{ label: t('search.browseCategories'), onPress: onBrowseCategories }}
+          />
+        </FilteredEmptyState>
       }
     />
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductSort } from 'wislet-client/types';
+import type { FilterProps } from '../../components/filters/filterProps';
 import { Button } from '../../components/ui/Button';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCategoriesQuery } from '../../queries/products';
 import { useStoreListQuery } from '../../queries/stores';
-import { FilterChip, type FilterProps } from './FilterChip';
+import { FilterChip } from './FilterChip';
 
 const EXPLICIT_SORTS: ProductSort[] = ['price_asc', 'price_desc', 'newest'];
 

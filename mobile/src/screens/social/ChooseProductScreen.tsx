@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { SearchField } from '../../components/SearchField';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -8,13 +9,12 @@ import { LinkRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useFeedQuery, useProductListQuery } from '../../queries/products';
 
 export function ChooseProductScreen({ navigation }: ScreenProps<'ChooseProduct'>): ReactElement {
   const { t } = useTranslation();
-  const { localizeText } = useFormatters();
+  const getProductNames = useProductNames();
   const [text, setText] = useState('');
   const [submittedText, setSubmittedText] = useState('');
   const feedQuery = useFeedQuery();
@@ -34,7 +34,7 @@ export function ChooseProductScreen({ navigation }: ScreenProps<'ChooseProduct'>
           <Card>
             <LinkRow
               start={<Thumbnail url={product.imageUrl} />}
-              title={localizeText(product.title)}
+              title={getProductNames(product).fullName}
               subtitle={product.store.name}
               onPress={() => navigation.replace('CreatePost', { productId: product.id })}
             />

@@ -8,6 +8,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
+import { useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { Card } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
@@ -16,14 +17,13 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { CardListSkeleton } from '../../components/ui/Skeleton';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreatePostMutation, type PostDraft } from '../../queries/posts';
 import { useProductQuery } from '../../queries/products';
 
 export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'>): ReactElement {
   const { t } = useTranslation();
-  const { localizeText } = useFormatters();
+  const getProductNames = useProductNames();
   const { productId, photoUri } = route.params;
   const productQuery = useProductQuery(productId);
   const form = useForm<PostDraft>({
@@ -50,7 +50,7 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
             <Card>
               <ListRow
                 start={<Thumbnail url={product.images[0] ?? null} />}
-                title={localizeText(product.title)}
+                title={getProductNames(product).fullName}
                 subtitle={product.store.name}
               />
             </Card>

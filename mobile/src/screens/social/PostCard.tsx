@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { collapseLineBreaks } from 'wislet-client/text';
 import type { Post } from 'wislet-client/types';
+import { useProductNames } from '../../components/product/ProductTitle';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Card, Column, Row } from '../../components/ui/layout';
@@ -26,11 +27,12 @@ interface PostCardProps {
 export const PostCard = memo(function PostCard({ post, onRemoved }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { localizeText, formatPrice } = useFormatters();
+  const getProductNames = useProductNames();
+  const { formatPrice } = useFormatters();
   const openProduct = useOpenProduct();
   const { mutate: setLiked } = useLikePostMutation(post.id);
   const { product } = post;
-  const productTitle = localizeText(product.title);
+  const productTitle = getProductNames(product).fullName;
 
   return (
     <Card gap="none" style={styles.card}>

@@ -1,15 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../components/CartButton';
+import { FacetFilters } from '../../components/filters/FacetFilters';
+import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { GridSkeleton, ProductGrid } from '../../components/product/ProductGrid';
+import { ChipRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Column } from '../../components/ui/layout';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScreenSkeleton } from '../../components/ui/Skeleton';
 import { useStartShoppingAction } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
-import { useProductListQuery } from '../../queries/products';
+import { useProductListQuery, type ProductFilters } from '../../queries/products';
 import { useStoreQuery } from '../../queries/stores';
 import { StoreSummary } from './StoreSummary';
 
@@ -17,7 +21,10 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
   const { t } = useTranslation();
   const { storeId } = route.params;
   const storeQuery = useStoreQuery(storeId);
-  const productsQuery = useProductListQuery({ storeId });
+  const [facets, setFacets] = useState<ProductFilters>({});
+  const filters = { ...facets, storeId };
+  const filterProps = { filters, onChange: (change: ProductFilters) => setFacets({ ...facets, ...change }) };
+  const productsQuery = useProductListQuery(filters);
   const startShoppingAction = useStartShoppingAction();
 
   return (
@@ -40,14 +47,23 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
           <ProductGrid
             query={productsQuery}
             onRefresh={storeQuery.refetch}
-            header={<StoreSummary store={store} />}
+            header={
+              <Column>
+                <StoreSummary store={store} />
+                <ChipRow>
+                  <FacetFilters {...filterProps} isSingleStore />
+                </ChipRow>
+              </Column>
+            }
             emptyState={
-              <EmptyState
-                icon="storefront-outline"
-                title={t('home.emptyTitle')}
-                message={t('stores.emptyMessage')}
-                action={startShoppingAction}
-              />
+              <FilteredEmptyState {...filterProps}>
+                <EmptyState
+                  icon="storefront-outline"
+                  title={t('home.emptyTitle')}
+                  message={t('stores.emptyMessage')}
+                  action={startShoppingAction}
+                />
+              </FilteredEmptyState>
             }
           />
         )}
