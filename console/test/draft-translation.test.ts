@@ -41,7 +41,6 @@ it('stores a draft only when the product is saved', async () => {
 
   await clickButton(page, BUTTON_NAME);
   await waitForText(page, 'machine translation');
-  await page.screenshot({ path: '/tmp/labels/console.png' });
   expect((await getProduct(product.id)).title.ar).toBe('');
   await saveProduct(page);
 

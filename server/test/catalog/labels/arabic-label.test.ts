@@ -24,6 +24,7 @@ it.each([
   ['2 in 1 Shampoo', 'شامبو'],
   ['The Luna - Wrap Skirt', 'تنورة'],
   ['Wool Coat Chocolate', 'معطف صوف'],
+  ['Lip Balm Honey', 'مرطّب شفاه'],
   ['Laptop Stand', 'حامل لابتوب'],
 ])('finds the head noun: %s', (title, expected) => {
   expect(getLabel(title)).toBe(expected);
@@ -70,6 +71,7 @@ it.each([
   ['a noun that only says what the product is for', 'Dynamo for Bicycles', {}],
   ['a type that lists several kinds', 'The Nomad', { productType: 'Hats & scarves' }],
   ['a holder of something unknown', 'Dynamo Holder', {}],
+  ['a model name that is a French noun', 'Collier', { background: 'Made by hand for the beach.' }],
   ['a title in Arabic', 'فستان Dress', {}],
 ])('gives no label for %s', (_reason, title, fields) => {
   expect(getLabel(title, fields)).toBeNull();

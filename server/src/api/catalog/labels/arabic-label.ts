@@ -43,7 +43,7 @@ export function generateArabicLabel(source: LabelSource): string | null {
   if (hasArabicLetter(source.title)) {
     return null;
   }
-  const language = detectLanguage(`${source.title} ${source.productType}`);
+  const language = detectLanguage(`${source.title} ${source.productType}`, source.background);
   const noun = findProductNoun(source, language);
   if (noun === undefined) {
     return null;

@@ -39,8 +39,10 @@ export function parseNounPhrase(text: string, language: Language, resolveSense: 
     .map((term) => ({ isQualifier: isQualifier(term), sense: resolveSense(term) }))
     .filter((candidate) => !candidate.isQualifier || candidate.sense !== undefined);
   // "Cream" is a colour in "Linen shirt cream", and the product in "Foot cream".
-  const [first, second] =
-    candidates[0]?.isQualifier && candidates[1]?.sense?.takesColour ? candidates.slice(1) : candidates;
+  const nextSense = candidates[1]?.sense;
+  const startsWithShade =
+    candidates[0]?.isQualifier && nextSense && (nextSense.takesColour || nextSense.isAlwaysHead);
+  const [first, second] = startsWithShade ? candidates.slice(1) : candidates;
   const head = first?.sense;
 
   return {

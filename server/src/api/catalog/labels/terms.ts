@@ -55,18 +55,27 @@ export function isQualifier(term: Term): boolean {
 
 function countKnownWords(words: string[], language: Language): number {
   const termIndex = getLabelVocabulary().meanings[language];
+  // An ambiguous French or Turkish name may be an English word: thé, top.
+  const isEvidence = (meaning: Meaning): boolean =>
+    language === 'en' || meaning.kind !== 'noun' || !meaning.sense.needsContext;
   return words
     .flatMap((_word, index) => termIndex.findTerm(words, index) ?? [])
-    .filter(({ values }) => values.some((meaning) => meaning.kind !== 'noun' || !meaning.sense.needsContext))
+    .filter(({ values }) => values.some(isEvidence))
     .reduce((total, { wordCount }) => total + wordCount, 0);
 }
 
-/** Returns the language that knows the most words of text. English wins a tie. */
-export function detectLanguage(text: string): Language {
+/** Returns the languages that know the most words of text, English first. */
+function listLikeliestLanguages(text: string): Language[] {
   if (TURKISH_LETTER_PATTERN.test(text)) {
-    return 'tr';
+    return ['tr'];
   }
   const words = splitLabelWords(text);
   const counts = LANGUAGES.map((language) => countKnownWords(words, language));
-  return LANGUAGES[counts.indexOf(Math.max(...counts))] ?? 'en';
+  return LANGUAGES.filter((_language, index) => counts[index] === Math.max(...counts));
+}
+
+/** The background decides for a name that is not plainly English, such as "Collier". */
+export function detectLanguage(name: string, background: string): Language {
+  const isEnglish = listLikeliestLanguages(name).every((language) => language === 'en');
+  return isEnglish ? 'en' : (listLikeliestLanguages(`${name} ${background}`)[0] ?? 'en');
 }
