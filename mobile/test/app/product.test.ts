@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { pressButtons, submitField } from '../support/actions';
 import { API_URL, createProduct } from '../support/api';
@@ -16,6 +16,14 @@ describe('Product detail', () => {
 
     expect(await screen.findByText('Choose your size first')).toBeOnTheScreen();
     expect((await shopper.get('/cart')).lines).toEqual([]);
+  });
+
+  it('announces the missing size to a screen reader', async () => {
+    await openProduct(await createShirt());
+
+    await pressButtons('Add to cart');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Choose your size first');
   });
 
   it('disables Add for a variant with no stock', async () => {

@@ -45,16 +45,17 @@ export const ProductCard = memo(function ProductCard({
   width,
   children,
 }: ProductCardProps): ReactElement {
+  const { t } = useTranslation();
   const { joinFacts, formatCountry, formatPrice } = useFormatters();
   const openProduct = useOpenProduct();
   const getProductNames = useProductNames();
   const isAvailable = product.active && product.inStock;
+  const stockFacts = isAvailable ? [] : [t(product.active ? 'product.outOfStock' : 'product.unavailable')];
 
   return (
     <View style={[styles.card, { width }]}>
       <Touchable
-        label={getProductNames(product).fullName}
-        accessibilityHint={formatPrice(product.priceUsd)}
+        label={joinFacts([getProductNames(product).fullName, formatPrice(product.priceUsd), ...stockFacts])}
         onPress={() => openProduct(product)}
         style={styles.body}
       >

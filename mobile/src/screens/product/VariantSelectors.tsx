@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/layout';
 import { Notice } from '../../components/ui/Notice';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { isSelectionInStock, listOptionGroups, type VariantSelection } from '../../domain/variants';
 import { useFormatters } from '../../i18n/useFormatters';
 import { findSwatchName, swatches } from '../../theme/swatches';
@@ -38,24 +39,25 @@ export function VariantSelectors({
   const sizeFinder = product.sizeSupported && product.sizeChart !== null && (
     <FindMySize product={product} colour={options.colour} onSelect={onSelect} />
   );
+  const getOptionLabel = (name: string): string =>
+    optionLabels.get(name) ?? name.charAt(0).toUpperCase() + name.slice(1);
+  const missingOptionPrompt =
+    missingOptionName &&
+    t('product.chooseOption', { option: getOptionLabel(missingOptionName).toLowerCase() });
+  useAnnouncement(isSelectionRequired ? missingOptionPrompt : undefined);
 
   return (
     <>
       {groups.map(({ name, values }) => {
-        const label = optionLabels.get(name) ?? name.charAt(0).toUpperCase() + name.slice(1);
+        const label = getOptionLabel(name);
         const droppedValue = droppedOptions[name];
         const selectedValue = values.length === 1 && droppedValue === undefined ? values[0] : options[name];
         const isMissing = isSelectionRequired && name === missingOptionName;
         return (
           <Column key={name} gap="sm">
             <Row>
-              <AppText
-                variant="bodyStrong"
-                color={isMissing ? 'accent' : 'text'}
-                aria-live="polite"
-                isFlexible
-              >
-                {isMissing ? t('product.chooseOption', { option: label.toLowerCase() }) : label}
+              <AppText variant="bodyStrong" color={isMissing ? 'accent' : 'text'} isFlexible>
+                {isMissing ? missingOptionPrompt : label}
               </AppText>
               {name === 'size' && sizeFinder}
             </Row>
