@@ -16,6 +16,8 @@ export class Database {
   readonly connection: Sqlite.Database;
   private readonly statements = new Map<string, Sqlite.Statement>();
   private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
+  /** undefined outside runTransaction. */
+  private deferredWrites: { sql: string; parameters: object }[] | undefined;
   private lockRelease: Promise<void> | undefined;
 
   constructor(databasePath: string, options?: Sqlite.Options) {
@@ -27,6 +29,8 @@ export class Database {
     // Overwrites deleted content, so erased personal data does not stay in free pages.
     this.connection.pragma('secure_delete = ON');
     this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB[options?.readonly ? 'readonly' : 'writable']}`);
+    // The journal of a statement that updates many indexes would otherwise spill to a file.
+    this.connection.pragma(`temp_store = ${options?.readonly ? 'FILE' : 'MEMORY'}`);
     attachDerivedDatabase(this.connection);
     this.transaction = this.connection.transaction((operation) => operation());
   }
@@ -65,7 +69,32 @@ export class Database {
 
   /** BEGIN IMMEDIATE acquires the write lock before operation reads. A nested call is a savepoint. */
   runTransaction<Result>(operation: () => Result): Result {
-    return this.transaction.immediate(operation) as Result;
+    const outerWrites = this.deferredWrites;
+    const writes: typeof outerWrites = [];
+    this.deferredWrites = writes;
+    try {
+      return this.transaction.immediate(() => {
+        const result = operation();
+        // A savepoint passes its writes to the enclosing transaction, and the outermost one runs them.
+        this.deferredWrites = outerWrites;
+        writes.forEach(({ sql, parameters }) => this.deferStatement(sql, parameters));
+        return result;
+      }) as Result;
+    } finally {
+      this.deferredWrites = outerWrites;
+    }
+  }
+
+  /**
+   * Runs the statement last in the transaction. FTS5 writes a new index segment whenever another statement follows
+   * one of its own, so a batch of its writes is much faster when they are consecutive.
+   */
+  deferStatement(sql: string, parameters: object): void {
+    if (this.deferredWrites === undefined) {
+      this.runStatement(sql, parameters);
+    } else {
+      this.deferredWrites.push({ sql, parameters });
+    }
   }
 
   /** Returns at once whether a write could start without waiting for another connection. */

@@ -17,6 +17,8 @@ const DROPPED_OBJECT_NAMES = [
   'order_lines_popularity_trigger',
   'product_images_insert_indexing_trigger',
   'product_images_update_indexing_trigger',
+  'product_titles_insert',
+  'product_titles_update',
   'product_views_popularity_trigger',
   'wishlist_items_popularity_trigger',
 ];

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { assertFound, createValidationError } from '#http/api-error.js';
@@ -5,6 +6,7 @@ import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
 import type { ProductFields } from '../products/products.repository.js';
+import { replaceIndexedTitle } from '../search-index/search-indexing.repository.js';
 import { getStore } from '../stores/stores.service.js';
 import { replaceImportedImages, replaceProductImages } from './gallery-writer.service.js';
 import {
@@ -80,6 +82,7 @@ export function createProduct(context: StorageContext, scope: WriteScope, produc
     { ...product, storeId: getStore(database, scope.storeId).id },
     getTimestamp(clock),
   );
+  replaceIndexedTitle(database, productId, product.title);
   writeProductParts(context, scope, productId, product);
   return productId;
 }
@@ -99,6 +102,9 @@ export function updateProduct(
     const fields = { ...stored.fields, ...change.fields };
     assertValidFields(database, fields);
     updateProductFields(database, productId, fields);
+    if (!isDeepStrictEqual(fields.title, stored.fields.title)) {
+      replaceIndexedTitle(database, productId, fields.title, stored.fields.title);
+    }
   }
   writeProductParts(context, scope, productId, change);
 }

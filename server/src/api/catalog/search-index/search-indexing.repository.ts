@@ -1,4 +1,5 @@
 import type { Database } from '#database/database.js';
+import type { LocalizedText } from '#text/localized-text.js';
 
 interface SearchableText {
   titleEn: string;
@@ -36,7 +37,7 @@ export function findSearchableText(database: Database, productId: string): Searc
 }
 
 export function replaceIndexedText(database: Database, productId: string, text: SearchableText): void {
-  database.runStatement(
+  database.deferStatement(
     `INSERT OR REPLACE INTO product_search (rowid, title_en, title_ar, details, description)
      VALUES (CAST(@productId AS INTEGER), @titleEn, @titleAr, @details, @description)`,
     { productId, ...text },
@@ -44,7 +45,7 @@ export function replaceIndexedText(database: Database, productId: string, text: 
 }
 
 export function deleteIndexedText(database: Database, productId: string): void {
-  database.runStatement('DELETE FROM product_search WHERE rowid = CAST(@productId AS INTEGER)', {
+  database.deferStatement('DELETE FROM product_search WHERE rowid = CAST(@productId AS INTEGER)', {
     productId,
   });
 }
@@ -53,6 +54,26 @@ export function replaceSearchDocument(database: Database, productId: string, tit
   database.runStatement(
     `INSERT OR REPLACE INTO product_search_documents (product_id, title_en_word_count, title_ar_word_count, head_position)
      VALUES (@productId, @titleEnWordCount, @titleArWordCount, @headPosition)`,
+    { productId, ...title },
+  );
+}
+
+/** product_titles serves the console's search. It stores no text, so removing a title needs that title. */
+export function replaceIndexedTitle(
+  database: Database,
+  productId: string,
+  title: LocalizedText,
+  oldTitle?: LocalizedText,
+): void {
+  if (oldTitle !== undefined) {
+    database.deferStatement(
+      `INSERT INTO product_titles (product_titles, rowid, title_en, title_ar)
+       VALUES ('delete', CAST(@productId AS INTEGER), @en, @ar)`,
+      { productId, ...oldTitle },
+    );
+  }
+  database.deferStatement(
+    'INSERT INTO product_titles (rowid, title_en, title_ar) VALUES (CAST(@productId AS INTEGER), @en, @ar)',
     { productId, ...title },
   );
 }
