@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getRefusal, importIntoNewShop } from './import-helpers.js';
 
 const HEADER = 'Handle,Title,Variant Price';
+const SIZES = Array.from({ length: 45 }, (_, index) => index).join('|');
 
 describe('a file as a spreadsheet saves it', () => {
   it.each([
@@ -55,6 +56,10 @@ describe('an unreadable file', () => {
     ['limit of 1,048,576 rows', HEADER + '\n'.repeat(1_100_000)],
     ['At row 2, the file passes the limit of 2,000,000 bytes', `${HEADER}\nmug,"${'a'.repeat(3_000_000)}`],
     ['limit of 10,000 rows for one product', HEADER + '\nmug,Mug,5'.repeat(10_001)],
+    [
+      'limit of 100,000 variants',
+      `Name,Price,Size,Colour${Array.from({ length: 51 }, (_, index) => `\n${index},5,${SIZES},${SIZES}`).join('')}`,
+    ],
     ['cut off', `${HEADER}\nmug,Mug,5\ncup,Cu`],
     ['two "Variant Price" columns', `${HEADER},Variant Price\nmug,Mug,5,6`],
   ])('is refused with "%s"', async (expectedCause, csv) => {

@@ -125,7 +125,7 @@ describe('a cell', () => {
     ['1,125 g', 'Name,Weight (g),Price\nPot,"1,125",7', { weightGrams: 1125 }],
     ['a stock of 1.000 between semicolons', 'Name;Stock;Price\nPot;1.000;7', { stock: 1000 }],
     ['1.299 beside a decimal comma', 'Name;Price\nPot;1.299\nMug;7,50', { priceUsd: 1299 }],
-    ['an HTML entity', 'Name,SKU,Price\nPot,S&amp;P,7', { sku: 'S&P' }],
+    ['HTML', 'Name,SKU,Price\nPot,<b>S&amp;P</b>&nbsp;,7', { sku: 'S&P' }],
     [
       'a German option name',
       buildShopifyCsv({ 'Option1 Name': 'Größe', 'Option1 Value': 'M' }),

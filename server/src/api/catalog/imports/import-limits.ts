@@ -8,7 +8,8 @@ export const MAX_ROW_NUMBER = 1_048_576;
 export const MAX_FILLED_ROW_COUNT = 500_000;
 export const MAX_COLUMN_COUNT = 2000;
 export const MAX_ROW_LENGTH = 2_000_000;
-export const MAX_FILE_VARIANT_COUNT = 500_000;
+/** A row can stand for many variants. This bounds how many more variants than rows a file has. */
+export const MAX_IMPLIED_VARIANT_COUNT = 100_000;
 /** It also bounds the variants that one product's rows stand for. */
 export const MAX_PRODUCT_ROW_COUNT = 10_000;
 export const MAX_OPTION_COUNT = 10;

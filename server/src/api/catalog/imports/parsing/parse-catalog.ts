@@ -8,7 +8,7 @@ import type { ImportReport } from '../catalog-import.schema.js';
 import { SkippedRows } from '../formats/skipped-rows.js';
 import type { SourceProduct } from '../formats/source-product.js';
 import type { Group } from '../group-items.js';
-import { assertWithinLimit, MAX_FILE_VARIANT_COUNT } from '../import-limits.js';
+import { assertWithinLimit, MAX_IMPLIED_VARIANT_COUNT } from '../import-limits.js';
 import type { ImportedProduct } from '../imported-product.js';
 import type { SheetRow } from '../sheets/sheet-row.js';
 import { createCategoryMatcher } from './category-matcher.js';
@@ -62,7 +62,7 @@ export async function parseCatalog(
     sellableVariantCount: 0,
     ignoredImageCount: 0,
   };
-  let expandedVariantCount = 0;
+  let impliedVariantCount = 0;
 
   function convertProduct({ categoryPaths, tags, imageSources, ...product }: SourceProduct): ImportedProduct {
     const sources = [...new Set(imageSources)].filter(Boolean);
@@ -89,8 +89,13 @@ export async function parseCatalog(
     counts.productCount += productCount;
     counts.variantCount += variantCount;
     for (const product of skippedRows.readOrSkip(rows, () => [format.readProduct(rows, skippedRows)])) {
-      expandedVariantCount += product.variants.length;
-      assertWithinLimit(expandedVariantCount, MAX_FILE_VARIANT_COUNT, 'variants', rows[0].rowNumber);
+      impliedVariantCount += Math.max(0, product.variants.length - rows.length);
+      assertWithinLimit(
+        impliedVariantCount,
+        MAX_IMPLIED_VARIANT_COUNT,
+        'variants without a row of their own',
+        rows[0].rowNumber,
+      );
       handleProduct(convertProduct(product));
     }
   }

@@ -34,8 +34,8 @@ export class RowGroups {
 
   addRow({ rowNumber, cells }: SheetRow, { groupKey, aliases = [] }: RowGrouping): void {
     this.statements.insertCells.run(rowNumber, JSON.stringify(cells));
-    this.statements.insertKey.run(rowNumber, groupKey);
-    aliases.forEach((alias) => this.statements.insertAlias.run(alias, groupKey));
+    this.statements.insertKey.run(rowNumber, groupKey.normalize());
+    aliases.forEach((alias) => this.statements.insertAlias.run(alias.normalize(), groupKey.normalize()));
   }
 
   /** Yields the groups in the order of their first rows. */

@@ -4,6 +4,7 @@ import type { SheetHeader } from './sheet-header.js';
 import { type Column, loadValueSpellings, normalizeSpelling } from './spellings.js';
 
 const MAX_QUOTED_LENGTH = 40;
+const HTML_TAG_PATTERN = /<\/?(b|br|em|i|p|small|span|strong|sub|sup|u)\b[^<>]*>/gi;
 const BOOLEANS_BY_SPELLING = loadValueSpellings<boolean>('boolean');
 
 /** Skips one row. The report shows the message as the cause. */
@@ -42,9 +43,12 @@ export class SheetRow {
     return this.getText(column, maxLength).replace(/^'/, '');
   }
 
-  /** For text that shoppers read. Shop software exports it with HTML entities, such as `&amp;`. */
+  /** For text that shoppers read. Shop software exports it with HTML tags and entities, such as `&amp;`. */
   getLabel(column: Column, maxLength = MAX_LABEL_LENGTH): string {
-    return decodeHTMLStrict(this.getText(column, maxLength));
+    const text = this.getText(column, maxLength).normalize();
+    return /[<&]/.test(text)
+      ? decodeHTMLStrict(text.replace(HTML_TAG_PATTERN, ' ')).replace(/\s+/g, ' ').trim()
+      : text;
   }
 
   getBoolean(column: Column): boolean | undefined {
