@@ -1,7 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Admin, memoryStore, Resource } from 'react-admin';
 import { authProvider } from './api/authProvider';
+import { createQueryClient } from './api/createQueryClient';
 import { dataProvider } from './api/dataProvider';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { SignInPage } from './layout/SignInPage';
@@ -35,11 +35,7 @@ import { TicketPage } from './pages/tickets/TicketPage';
 import { theme } from './theme';
 
 const store = memoryStore();
-
-// The default networkMode would queue an offline request and send it on reconnection.
-const queryClient = new QueryClient({
-  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
-});
+const queryClient = createQueryClient();
 
 export function App(): ReactElement {
   return (

@@ -35,6 +35,8 @@ export class RequestError extends Error {
     readonly conflicts: EditConflict[] = [],
     /** The columns of an import file whose headers are unknown. */
     readonly fileColumns: FileColumn[] = [],
+    /** The HTTP status, if the API itself responded. */
+    readonly status?: number,
   ) {
     super(message);
   }
@@ -42,6 +44,11 @@ export class RequestError extends Error {
   /** The request was refused because the page shows records as they no longer are. */
   get isStaleData(): boolean {
     return STALE_DATA_CODES.includes(this.code);
+  }
+
+  /** A 4xx response: repeating the same request cannot succeed. */
+  get isClientError(): boolean {
+    return this.status !== undefined && this.status < 500;
   }
 
   get isOutcomeUnknown(): boolean {
@@ -67,7 +74,7 @@ export function convertToRequestError(error: unknown): RequestError {
   }
   // A proxy's own error page has none of these members.
   const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
-  const { code, detail, errors = [], conflicts, columns } = problem ?? {};
+  const { status, code, detail, errors = [], conflicts, columns } = problem ?? {};
   if (code === 'invalid_import_file' && detail !== undefined) {
     return new RequestError(
       'The file cannot be imported. Nothing was changed.',
@@ -75,9 +82,17 @@ export function convertToRequestError(error: unknown): RequestError {
       { file: detail },
       [],
       columns,
+      status,
     );
   }
   const message = code && MESSAGES_BY_CODE[code];
   const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));
-  return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors, conflicts);
+  return new RequestError(
+    message ?? 'Something went wrong. Try again.',
+    code,
+    fieldErrors,
+    conflicts,
+    [],
+    status,
+  );
 }

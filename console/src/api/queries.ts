@@ -9,6 +9,7 @@ import {
 } from 'react-admin';
 import { getDashboard, getSettings, listCategories, listDeliveryRates } from 'wislet-client/api';
 import type { Category, Dashboard, DeliveryRate, OperatorStore, Settings } from 'wislet-client/types';
+import { getRefetchInterval } from './createQueryClient';
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
 
@@ -30,7 +31,7 @@ export function useDashboardQuery(): UseQueryResult<Dashboard> {
   return useQuery({
     queryKey: ['dashboard'],
     queryFn: async () => (await getDashboard()).data,
-    refetchInterval: DASHBOARD_REFETCH_INTERVAL_MS,
+    refetchInterval: (query) => getRefetchInterval(query) || DASHBOARD_REFETCH_INTERVAL_MS,
   });
 }
 

@@ -63,7 +63,8 @@ export function ResourceList({
   return (
     <InfiniteListBase
       resource={resource}
-      queryOptions={queryOptions}
+      // QueryBoundary shows the error. The default onError would add a toast for each repeated refetch.
+      queryOptions={{ onError: () => undefined, ...queryOptions }}
       filter={filter}
       filterDefaultValues={contentProps.filterDefaultValues}
       perPage={PAGE_SIZE}

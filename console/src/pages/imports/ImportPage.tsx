@@ -5,6 +5,7 @@ import { startCatalogImport } from 'wislet-client/api';
 import { formatNumber } from 'wislet-client/numbers';
 import { formatDateTime } from 'wislet-client/time';
 import type { CatalogImport } from 'wislet-client/types';
+import { getRefetchInterval } from '../../api/createQueryClient';
 import { useRecordQuery } from '../../api/queries';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
@@ -111,7 +112,8 @@ function ImportDetails(catalogImport: CatalogImport): ReactElement {
 
 export function ImportPage(): ReactElement {
   const importQuery = useRecordQuery<CatalogImport>({
-    refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'running' ? PROGRESS_POLL_INTERVAL_MS : getRefetchInterval({ state }),
   });
   return (
     <QueryBoundary query={importQuery}>
