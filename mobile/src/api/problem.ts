@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosError } from 'axios';
 import type { ErrorCode, Problem } from 'wislet-client/types';
 
 /** Returns the API's error body, or undefined for a network failure or a proxy's own error page. */
@@ -15,6 +15,11 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 export function isClientError(error: unknown): boolean {
   const problem = findProblem(error);
   return problem !== undefined && problem.status < 500;
+}
+
+/** No response came from the API, so a write may have been committed. */
+export function isOutcomeUnknown(error: unknown): error is AxiosError {
+  return isAxiosError(error) && findProblem(error) === undefined;
 }
 
 /** Returns the seconds to wait after code_requested_too_soon, and 0 for any other error. */
