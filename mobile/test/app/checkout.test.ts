@@ -15,6 +15,33 @@ describe('Checkout', () => {
     expect(screen.getByLabelText('Total: $25.00')).toBeOnTheScreen();
   });
 
+  it('asks for an address in place of the delivery charge', async () => {
+    await (await createCart({ governorate: null })).openCart();
+
+    await pressButtons('Go to checkout');
+
+    expect(await screen.findByLabelText(/^Delivery.*: Add an address first$/)).toBeOnTheScreen();
+  });
+
+  it('shows an address that was edited on another device before it orders to it', async () => {
+    const { shopper, openCart } = await createCart();
+    const [address] = (await shopper.get('/addresses')).items;
+    await openCart();
+    const releaseOrder = holdRequests('POST /orders');
+    await pressButtons('Go to checkout', /^Place order/);
+    await shopper.put(`/addresses/${address.id}`, { ...address, street: 'Makdisi Street' });
+
+    releaseOrder();
+    await screen.findByText('This address was edited. Check it, then place your order.');
+    await screen.findByText(/Makdisi Street/);
+    await pressButtons(/^Place order/);
+
+    await screen.findByText('Order placed');
+    expect((await shopper.get('/orders')).items).toMatchObject([
+      { addressSnapshot: { street: 'Makdisi Street' } },
+    ]);
+  });
+
   it('blocks an unavailable governorate with the area message', async () => {
     await (await createCart({ governorate: 'akkar' })).openCart();
 

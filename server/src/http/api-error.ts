@@ -26,6 +26,7 @@ export const STATUS_BY_ERROR_CODE = {
   stock_changed: 409,
   price_changed: 409,
   total_changed: 409,
+  address_changed: 409,
   exchange_rate_changed: 409,
   edit_conflict: 409,
   delivery_unavailable: 409,

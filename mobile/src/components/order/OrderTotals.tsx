@@ -12,6 +12,8 @@ interface OrderTotalsProps {
   delivery: DeliveryQuote;
   totalUsd: number;
   weightGrams?: number;
+  /** Replaces the text of a delivery that has no charge yet. */
+  deliveryHint?: string;
 }
 
 function TotalsRow({
@@ -38,6 +40,7 @@ export function OrderTotals({
   delivery,
   totalUsd,
   weightGrams,
+  deliveryHint,
 }: OrderTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
@@ -54,7 +57,7 @@ export function OrderTotals({
         value={
           delivery.status === 'available'
             ? formatPrice(delivery.deliveryUsd)
-            : t(`totals.deliveryStatus.${delivery.status}`)
+            : (deliveryHint ?? t(`totals.deliveryStatus.${delivery.status}`))
         }
       />
       <TotalsRow label={t('totals.customs')} value={t('totals.included')} />

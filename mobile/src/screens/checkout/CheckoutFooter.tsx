@@ -59,6 +59,7 @@ export function CheckoutFooter({ quote, orderMutation }: CheckoutFooterProps): R
         onPress={() =>
           orderMutation.mutate({
             addressId: address.id,
+            expectedAddress: address,
             expectedTotalUsd: totalUsd,
             expectedLbpPerUsd: lbpPerUsd,
           })

@@ -45,6 +45,7 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
           delivery={delivery}
           totalUsd={totalUsd}
           weightGrams={cart.totalWeightGrams}
+          deliveryHint={delivery.status === 'no_address' ? t('totals.addressRequired') : undefined}
         />
         {delivery.status === 'available' && cash !== undefined && (
           <Notice tone="primary" icon="cash-multiple" message={t('checkout.atTheDoor', { cash })} />

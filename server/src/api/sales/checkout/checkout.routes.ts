@@ -24,6 +24,7 @@ export const checkoutRoutes = [
           userId: user.id,
           idempotencyKey: headers['idempotency-key'],
           addressId: body.addressId,
+          expectedAddress: body.expectedAddress,
           expectedTotalCents: convertUsdToCents(body.expectedTotalUsd),
           expectedLbpPerUsd: body.expectedLbpPerUsd,
         }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { settingsSchema } from '#api/accounts/settings/settings.schema.js';
 import { createUsdSchema, idempotencyKeySchema, idSchema } from '#http/schemas.js';
+import { addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { orderSchema } from '../orders/orders.schema.js';
 
 const MAX_TOTAL_USD = 2_000_000_000;
@@ -9,6 +10,9 @@ export const orderHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySc
 
 export const orderRequestSchema = z.object({
   addressId: idSchema,
+  expectedAddress: addressFieldsSchema
+    .optional()
+    .describe('The address that the shopper saw. The order is refused if the saved address differs.'),
   expectedTotalUsd: createUsdSchema(0, MAX_TOTAL_USD),
   expectedLbpPerUsd: settingsSchema.shape.lbpPerUsd
     .optional()

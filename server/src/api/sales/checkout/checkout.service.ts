@@ -5,6 +5,7 @@ import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
 import { calculateCashAmount, convertCentsToUsd } from '#money.js';
 import type { StorageContext } from '#storage.js';
+import { type AddressFields, addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { getAddress } from '../addresses/addresses.service.js';
 import { type Cart, findLineIssue } from '../cart/cart.js';
 import { mapCartLine } from '../cart/cart.mapper.js';
@@ -24,6 +25,8 @@ import { assertKeyIsNotVoided, type OrderAttempt } from './order-attempts.servic
 
 interface Checkout extends OrderAttempt {
   addressId: string;
+  /** The address that the shopper saw. undefined skips the check. */
+  expectedAddress?: AddressFields;
   /** The total that the shopper saw. */
   expectedTotalCents: number;
   /** The rate of the cash amount that the shopper saw. undefined skips the check. */
@@ -44,6 +47,22 @@ function assertCartIsOrderable(cart: Cart): void {
       'cart_changed',
       `${lines.length} of the cart's lines changed in price, stock or availability`,
       { lines },
+    );
+  }
+}
+
+function assertExpectedAddress({ expectedAddress }: Checkout, address: AddressFields): void {
+  if (expectedAddress === undefined) {
+    return;
+  }
+  const changedNames = addressFieldsSchema
+    .keyof()
+    .options.filter((name) => address[name] !== expectedAddress[name]);
+  if (changedNames.length > 0) {
+    throw new ApiError(
+      'address_changed',
+      `expectedAddress differs from the saved address in ${changedNames.join(', ')}`,
+      { lines: [] },
     );
   }
 }
@@ -105,6 +124,7 @@ function createOrder(context: StorageContext, checkout: Checkout): Order {
   const address = getAddress(database, userId, checkout.addressId);
   const cart = getCart(context, userId);
   assertCartIsOrderable(cart);
+  assertExpectedAddress(checkout, address);
   const deliveryPricing = getAvailableRate(database, address.governorate);
   const totals = calculateOrderTotals(cart.lines, deliveryPricing);
   assertExpectedTotal(totals.totalCents, checkout.expectedTotalCents);
