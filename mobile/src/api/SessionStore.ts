@@ -25,6 +25,7 @@ export class SessionStore {
   };
   private readonly guestStorage = new UserStorage(null);
   private readonly listeners = new Set<() => void>();
+  private revocationHandler: (() => Promise<void>) | undefined;
 
   constructor(private readonly tokenStorage: TokenStorage) {}
 
@@ -67,9 +68,19 @@ export class SessionStore {
     this.applyTokens(tokens);
   }
 
+  /** While handler is set, it ends a session that the server refuses, which is then not reported as expired. */
+  setRevocationHandler(handler: (() => Promise<void>) | undefined): void {
+    this.revocationHandler = handler;
+  }
+
+  endRefusedSession(): Promise<void> {
+    return this.revocationHandler?.() ?? this.clearSession('expired');
+  }
+
   async clearSession(reason: 'signed_out' | 'expired'): Promise<void> {
     const { userStorage, signOutCount } = this.state;
     this.tokens = null;
+    this.revocationHandler = undefined;
     this.setState({
       userId: null,
       userStorage: new UserStorage(null),

@@ -23,7 +23,7 @@ async function refreshTokens(sessionStore: SessionStore, refreshToken: string): 
   } catch (error) {
     // Only the server's refusal ends the session; a network failure keeps the shopper signed in.
     if (hasErrorCode(error, 'unauthenticated') && isSessionCurrent()) {
-      await sessionStore.clearSession('expired');
+      await sessionStore.endRefusedSession();
     }
     throw error;
   }
@@ -58,6 +58,14 @@ export function configureApiClient(apiUrl: string, sessionStore: SessionStore): 
 
     request.headers.Authorization = `Bearer ${await refresh.accessToken}`;
     return axios.request(request);
+  });
+
+  httpClient.interceptors.response.use((response) => {
+    // The server still accepts the session, so an expected revocation did not happen.
+    if (response.config.headers.has('Authorization')) {
+      sessionStore.setRevocationHandler(undefined);
+    }
+    return response;
   });
 
   addIdempotencyKeys(httpClient, randomUUID);

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { deleteAccount, endSession, getCurrentUser, updateCurrentUser } from 'wislet-client/api';
 import type { Locale, NotificationSettings, User } from 'wislet-client/types';
+import { hasErrorCode, isOutcomeUnknown } from '../api/problem';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
@@ -70,13 +71,28 @@ export function useSignOut(): () => Promise<void> {
 export function useDeleteAccountMutation(onDeleted: () => void): Mutation {
   const { sessionStore } = useServices();
 
-  return useWriteMutation({
-    sendRequest: async () => {
-      const response = await deleteAccount();
-      await sessionStore.clearSession('signed_out');
-      onDeleted();
-      return response;
-    },
-    staleQueryKeys: [],
-  });
+  async function completeDeletion(): Promise<void> {
+    await sessionStore.clearSession('signed_out');
+    onDeleted();
+  }
+
+  async function requestDeletion(): Promise<{ data: undefined }> {
+    try {
+      await deleteAccount();
+      await completeDeletion();
+    } catch (error) {
+      // A deletion revokes the session, so after a lost response a 401 to any request confirms it.
+      // The method excludes a failed token refresh, which follows a deletion that was refused.
+      if (isOutcomeUnknown(error) && error.config?.method === 'delete') {
+        sessionStore.setRevocationHandler(completeDeletion);
+      }
+      // The end of the session has its own message.
+      if (!hasErrorCode(error, 'unauthenticated')) {
+        throw error;
+      }
+    }
+    return { data: undefined };
+  }
+
+  return useWriteMutation({ sendRequest: requestDeletion, staleQueryKeys: [] });
 }

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, pickOption, pressButtons, pressControl } from '../support/actions';
 import { addAddress } from '../support/api';
 import { createCart } from '../support/createCart';
-import { countRequests, loseNextResponse } from '../support/network';
+import { loseWriteResponses } from '../support/lostResponse';
+import { countRequests } from '../support/network';
 
 async function fillNewAddress({ phone = '03 123 456', governorate = 'beirut' } = {}) {
   const { shopper, openCart } = await createCart({ governorate: null });
@@ -73,7 +74,7 @@ describe('the address form', () => {
 
   it('saves one address when it is retried after a lost response', async () => {
     const shopper = await fillNewAddress();
-    loseNextResponse('POST /addresses');
+    loseWriteResponses('POST /addresses');
 
     await pressButtons('Save address', 'Try again');
 

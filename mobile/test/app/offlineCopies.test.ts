@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillFields, openTab, pressButtons, pressControl } from '../support/actions';
 import { createOrder, createProduct, operator, registerShopper } from '../support/api';
 import { createCart } from '../support/createCart';
+import { loseWriteResponses } from '../support/lostResponse';
 import {
   countRequests,
   interceptRequests,
-  loseNextResponse,
   rejectWithNetworkError,
   setAirplaneMode,
   startOutageAfter,
@@ -123,7 +123,7 @@ describe('the wishlist', () => {
     await openTab('Wishlist');
     await pressButtons('New collection');
     await fillFields({ 'Collection name': 'Summer' });
-    loseNextResponse('POST /wishlist/collections');
+    loseWriteResponses('POST /wishlist/collections');
 
     await pressButtons('Create', 'Try again');
 
@@ -143,4 +143,14 @@ it('does not call the cart empty while an add has no known outcome', async () =>
   await pressButtons('Cart');
 
   expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
+});
+
+it('does not claim to show a saved cart when the empty one cannot be checked', async () => {
+  const { device } = await renderApp({ shopper: await registerShopper(), path: 'cart' });
+  await waitUntilStored('"lines":[]');
+
+  await restartOffline(device, 'cart');
+
+  await screen.findByText('No connection');
+  expect(screen.getByText('Offline. Only saved pages open.')).toBeOnTheScreen();
 });

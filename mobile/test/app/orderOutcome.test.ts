@@ -5,6 +5,7 @@ import { pressButtons } from '../support/actions';
 import { createOrder } from '../support/api';
 import { advanceClock } from '../support/clock';
 import { createCart } from '../support/createCart';
+import { loseWriteResponses } from '../support/lostResponse';
 import {
   countRequests,
   interceptRequests,
@@ -155,7 +156,7 @@ it('shows an order as cancelled when a cancellation with a lost response is retr
   const { shopper, order } = await createOrder();
   await renderApp({ shopper, path: `orders/${order.id}` });
   await pressButtons('Cancel order');
-  loseNextResponse(`POST /orders/${order.id}/cancel`);
+  loseWriteResponses(`POST /orders/${order.id}/cancel`);
   interceptRequests(`GET /orders/${order.id}`, rejectWithNetworkError);
   await pressButtons('Yes, cancel it');
   await screen.findByText(/We can't reach Wislet/);

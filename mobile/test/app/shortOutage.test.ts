@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButtons } from '../support/actions';
 import { createOrder } from '../support/api';
 import { createCart } from '../support/createCart';
+import { loseWriteResponses } from '../support/lostResponse';
 import {
   countRequests,
   holdRequests,
   interceptRequests,
-  loseNextResponse,
   rejectWithNetworkError,
   setOutage,
 } from '../support/network';
@@ -28,7 +28,7 @@ describe('A short outage', () => {
     await pressButtons('Cancel order');
     // The cancellation's notification would also refetch the order.
     interceptRequests('GET /notifications', rejectWithNetworkError);
-    loseNextResponse(`POST /orders/${order.id}/cancel`);
+    loseWriteResponses(`POST /orders/${order.id}/cancel`);
     failNextFetch(`GET /orders/${order.id}`);
 
     await pressButtons('Yes, cancel it');

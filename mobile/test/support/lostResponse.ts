@@ -11,3 +11,11 @@ export async function pressAndLoseResponse(buttonName: string, route: string) {
   await screen.findByText(/We can't reach Wislet/);
   restoreConnection();
 }
+
+/** The server receives the next write to route and its automatic resend, and both responses are lost. */
+export function loseWriteResponses(route: string) {
+  let remainingLossCount = 2;
+  interceptRequests(route, (sendRequest) =>
+    remainingLossCount-- > 0 ? sendRequest().then(rejectWithNetworkError) : sendRequest(),
+  );
+}

@@ -1,9 +1,13 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { isOutcomeUnknown } from '../../api/problem';
 import { invalidateAfterWrite } from './invalidation';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { Mutation } from './useOptimisticMutation';
 
+const MAX_RESEND_COUNT = 1;
+
 interface WriteMutationOptions<Variables, Result> {
+  /** Runs again after a lost response. The API client then repeats the Idempotency-Key. */
   sendRequest: (variables: Variables) => Promise<{ data: Result }>;
   /** The queries that the write makes stale. */
   staleQueryKeys: QueryKey[];
@@ -22,6 +26,7 @@ export function useWriteMutation<Result, Variables = void>({
 
   return useExclusiveMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
+    retry: (failureCount, error) => isOutcomeUnknown(error) && failureCount < MAX_RESEND_COUNT,
     meta: { isErrorShownInline },
     onSuccess: refetchStaleQueries,
     // A conflict means that the screen showed an outdated state.
