@@ -55,15 +55,25 @@ describe('an upgrade from version 9', () => {
     ]);
   });
 
+  it('gives every user one default collection', () => {
+    expect(
+      upgradedDatabase.listRows(
+        'SELECT user_id AS id FROM wishlist_collections WHERE is_default = 1 ORDER BY user_id',
+      ),
+    ).toEqual(upgradedDatabase.listRows('SELECT id FROM users ORDER BY id'));
+  });
+
   it('keeps every AUTOINCREMENT counter', () => {
     const sql = 'SELECT * FROM main.sqlite_sequence UNION ALL SELECT * FROM derived.sqlite_sequence';
 
-    // An upgrade may queue jobs.
+    // An upgrade may queue jobs and add default collections.
     const expectedRows = releasedDatabase
       .listRows<{ name: string; seq: number }>(sql)
       .map(({ name, seq }) => ({
         name,
-        seq: name === 'jobs' ? expect.toSatisfy((value) => value >= seq) : seq,
+        seq: ['jobs', 'wishlist_collections'].includes(name)
+          ? expect.toSatisfy((value) => value >= seq)
+          : seq,
       }));
 
     expect(upgradedDatabase.listRows(sql)).toEqual(expect.arrayContaining(expectedRows));

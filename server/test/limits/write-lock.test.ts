@@ -19,3 +19,15 @@ it('serves reads while a write waits for another connection', async () => {
   expect(read.body.displayName).toBe('Test Shopper');
   expect((await write).body.displayName).toBe('Rana');
 });
+
+it("serves a shopper's first wishlist while another connection holds the write lock", async () => {
+  const server = await createTestServer();
+  const shopper = createShopper(server);
+  const otherConnection = new Sqlite(server.context.database.connection.name);
+  onTestFinished(() => void otherConnection.close());
+  otherConnection.exec('BEGIN IMMEDIATE');
+
+  const { body } = await shopper.get('/wishlist');
+
+  expect(body.collections).toMatchObject([{ name: 'Saved', isDefault: true }]);
+});

@@ -48,11 +48,12 @@ export function findCollection(
   return row && mapCollectionRow(row);
 }
 
-export function findDefaultCollectionId(database: Database, userId: string): string | undefined {
-  return database.findRow<{ id: string }>(
+/** users_default_collection_trigger creates the default collection with its user. */
+export function getDefaultCollectionId(database: Database, userId: string): string {
+  return database.getRow<{ id: string }>(
     'SELECT CAST(id AS TEXT) AS id FROM wishlist_collections WHERE user_id = @userId AND is_default = 1',
     { userId },
-  )?.id;
+  ).id;
 }
 
 export function findCollectionIdByName(database: Database, userId: string, name: string): string | undefined {
@@ -68,13 +69,10 @@ export function countCollections(database: Database, userId: string): number {
   });
 }
 
-export function insertCollection(
-  database: Database,
-  collection: { userId: string; name: string; isDefault: boolean },
-): string {
+export function insertCollection(database: Database, userId: string, name: string): string {
   return database.insertRow(
-    'INSERT INTO wishlist_collections (user_id, name, is_default) VALUES (@userId, @name, @isDefault)',
-    { ...collection, isDefault: Number(collection.isDefault) },
+    'INSERT INTO wishlist_collections (user_id, name, is_default) VALUES (@userId, @name, 0)',
+    { userId, name },
   );
 }
 

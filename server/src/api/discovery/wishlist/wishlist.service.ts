@@ -10,7 +10,7 @@ import {
   deleteCollectionRow,
   findCollection,
   findCollectionIdByName,
-  findDefaultCollectionId,
+  getDefaultCollectionId,
   insertCollection,
   listCollections,
   updateCollectionName,
@@ -32,19 +32,10 @@ import type {
   WishlistItemInput,
 } from './wishlist.schema.js';
 
-const DEFAULT_COLLECTION_NAME = 'Saved';
 // The name that the app shows for the default collection in Arabic.
 const DEFAULT_COLLECTION_ARABIC_NAME = 'المحفوظات';
 const MAX_COLLECTION_COUNT = 50;
 const MAX_ITEM_COUNT = 1000;
-
-/** Returns the default collection's id, creating the collection on first use. */
-function ensureDefaultCollection(database: Database, userId: string): string {
-  return (
-    findDefaultCollectionId(database, userId) ??
-    insertCollection(database, { userId, name: DEFAULT_COLLECTION_NAME, isDefault: true })
-  );
-}
 
 export function getCollection(database: Database, userId: string, collectionId: string): WishlistCollection {
   return requireFound(findCollection(database, userId, collectionId), `collection ${collectionId}`);
@@ -53,18 +44,14 @@ export function getCollection(database: Database, userId: string, collectionId: 
 function assertNameAvailable(database: Database, userId: string, name: string, collectionId?: string): void {
   const existingId =
     name === DEFAULT_COLLECTION_ARABIC_NAME
-      ? findDefaultCollectionId(database, userId)
+      ? getDefaultCollectionId(database, userId)
       : findCollectionIdByName(database, userId, name);
   if (existingId !== undefined && existingId !== collectionId) {
     throw new ApiError('name_taken', `collection ${existingId} already has this name`);
   }
 }
 
-export async function getWishlist(database: Database, userId: string): Promise<Wishlist> {
-  if (findDefaultCollectionId(database, userId) === undefined) {
-    await database.waitUntilWritable();
-    ensureDefaultCollection(database, userId);
-  }
+export function getWishlist(database: Database, userId: string): Wishlist {
   return {
     collections: listCollections(database, userId),
     savedProductIds: listSavedProductIds(database, userId),
@@ -73,7 +60,6 @@ export async function getWishlist(database: Database, userId: string): Promise<W
 
 export function createCollection(database: Database, userId: string, name: string): WishlistCollection {
   return database.runTransaction(() => {
-    ensureDefaultCollection(database, userId);
     if (countCollections(database, userId) >= MAX_COLLECTION_COUNT) {
       throw new ApiError(
         'collection_limit_reached',
@@ -81,7 +67,7 @@ export function createCollection(database: Database, userId: string, name: strin
       );
     }
     assertNameAvailable(database, userId, name);
-    return getCollection(database, userId, insertCollection(database, { userId, name, isDefault: false }));
+    return getCollection(database, userId, insertCollection(database, userId, name));
   });
 }
 
@@ -113,7 +99,7 @@ export function deleteCollection(
       throw new ApiError('invalid_state', 'the default collection cannot be deleted');
     }
     if (items === 'keep') {
-      moveCollectionItems(database, collectionId, ensureDefaultCollection(database, userId));
+      moveCollectionItems(database, collectionId, getDefaultCollectionId(database, userId));
     }
     deleteCollectionRow(database, collectionId);
   });
@@ -149,7 +135,7 @@ export function saveWishlistItem(
       assertCanAddItem(database, userId, productId);
     }
     const {
-      collectionId = savedItem?.collectionId ?? ensureDefaultCollection(database, userId),
+      collectionId = savedItem?.collectionId ?? getDefaultCollectionId(database, userId),
       variantId = savedItem?.variantId ?? null,
     } = input;
     if (variantId !== null && !isVariantOfProduct(database, variantId, productId)) {
