@@ -55,6 +55,16 @@ it("repeats a form's key after its text was edited", async () => {
   expect(await sendPost('/posts', { caption: 'Fits well' })).toBe(firstKey);
 });
 
+it.each(['/posts/1/comments', '/tickets/1/replies'])(
+  'sends a new key with another text to %s',
+  async (path) => {
+    const sendPost = createKeyRecorder();
+    const firstKey = await sendPost(path, { text: 'Which size?' }, 'lost');
+
+    expect(await sendPost(path, { text: 'Thank you' })).not.toBe(firstKey);
+  },
+);
+
 it('sends a new key 30 minutes after a lost response', async () => {
   const sendPost = createKeyRecorder();
   const firstKey = await sendPost('/posts', {}, 'lost');

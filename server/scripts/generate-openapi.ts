@@ -22,6 +22,10 @@ const problemSchema = z
       .array(fileColumnSchema)
       .optional()
       .describe('The columns of an import file whose headers are unknown.'),
+    recordId: z
+      .string()
+      .optional()
+      .describe('The record that the first request with a reused Idempotency-Key stored.'),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
   })

@@ -1,6 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
 import { createAddress, deleteAddress, listAddresses, updateAddress } from 'wislet-client/api';
 import type { Address, AddressInput } from 'wislet-client/types';
+import { findProblem } from '../api/problem';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
@@ -42,11 +45,30 @@ export function useChooseAddress(): (addressId: string) => void {
   return (addressId) => void queryClient.setQueryData(queryKeys.chosenAddressId, addressId);
 }
 
-/** Without addressId it creates an address. */
+/** Without addressId it creates one address. If an earlier save created it unnoticed, the next save edits it. */
 export function useSaveAddressMutation(addressId: string | undefined): Mutation<AddressInput, Address> {
+  // The key belongs to this form, so that another form can never edit the address that this one created.
+  const [idempotencyKey] = useState(randomUUID);
+  const createdIdRef = useRef<string>(undefined);
+
+  async function saveAddress(body: AddressInput): Promise<{ data: Address }> {
+    const id = addressId ?? createdIdRef.current;
+    if (id !== undefined) {
+      return updateAddress({ path: { id }, body });
+    }
+    try {
+      return await createAddress({ body, headers: { 'idempotency-key': idempotencyKey } });
+    } catch (error) {
+      createdIdRef.current = findProblem(error)?.recordId;
+      if (createdIdRef.current === undefined) {
+        throw error;
+      }
+      return saveAddress(body);
+    }
+  }
+
   return useWriteMutation({
-    sendRequest: (body) =>
-      addressId === undefined ? createAddress({ body }) : updateAddress({ path: { id: addressId }, body }),
+    sendRequest: saveAddress,
     staleQueryKeys: [queryKeys.addresses],
     isErrorShownInline: true,
   });

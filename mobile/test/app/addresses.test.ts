@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillFields, pickOption, pressButtons, pressControl } from '../support/actions';
 import { addAddress } from '../support/api';
 import { createCart } from '../support/createCart';
@@ -70,6 +70,19 @@ describe('the address form', () => {
 
     await screen.findByText(/^Place order/);
     expect((await shopper.get('/addresses')).items).toMatchObject([{ phone: '+9617122233' }]);
+  });
+
+  it('corrects the saved address when it is edited after a lost response', async () => {
+    const shopper = await fillNewAddress();
+    loseWriteResponses('POST /addresses');
+    await pressButtons('Save address');
+    await screen.findByText(/We can't reach Wislet/);
+
+    fireEvent.changeText(screen.getByLabelText(/^Floor/), '4');
+    await pressButtons('Try again');
+
+    await screen.findByText(/^Place order/);
+    expect((await shopper.get('/addresses')).items).toMatchObject([{ floor: '4', isDefault: true }]);
   });
 
   it('saves one address when it is retried after a lost response', async () => {

@@ -18,6 +18,15 @@ describe('an Idempotency-Key', () => {
     expect(body).toMatchObject({ status: 409, code: 'idempotency_key_reused' });
   });
 
+  it('names the stored record when it is refused', async () => {
+    const shopper = createShopper(await createTestServer());
+    const { body: ticket } = await sendWithKey(shopper, '/tickets', { message: 'First' }).expect(200);
+
+    const { body } = await sendWithKey(shopper, '/tickets', { message: 'Second' });
+
+    expect(body.recordId).toBe(ticket.id);
+  });
+
   it('is scoped to its user', async () => {
     const server = await createTestServer();
     const otherShopper = createShopper(server);

@@ -24,10 +24,13 @@ function hashRequest({ operationId }: Route, { context, params, body, file }: Ro
 }
 
 /** Returns undefined if no request with this key has succeeded. */
-function findRecordId({ input: { context }, keyHash, requestHash }: KeyedRequest): string | undefined {
+function findRecordId({ input: { context, user }, keyHash, requestHash }: KeyedRequest): string | undefined {
   const storedKey = findStoredKey(context.database, keyHash, getTimestamp(context.clock));
   if (storedKey !== undefined && storedKey.requestHash !== requestHash) {
-    throw new ApiError('idempotency_key_reused', 'Idempotency-Key was used with another request');
+    // Guests share one key scope, so a guest's key may be another guest's.
+    const extensions =
+      user !== undefined && storedKey.recordId !== '' ? { recordId: storedKey.recordId } : {};
+    throw new ApiError('idempotency_key_reused', 'Idempotency-Key was used with another request', extensions);
   }
   return storedKey?.recordId;
 }
