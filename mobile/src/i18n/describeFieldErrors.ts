@@ -8,6 +8,8 @@ const FIELD_NAMES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_code: 'code',
   email_taken: 'email',
   name_taken: 'name',
+  invalid_image: 'photoUris',
+  payload_too_large: 'photoUris',
 };
 
 // A request holds uploaded photos under these paths; its form holds them in photoUris.

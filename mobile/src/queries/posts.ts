@@ -15,7 +15,7 @@ import type { ListPostsData, Post } from 'wislet-client/types';
 import { hasErrorCode } from '../api/problem';
 import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
 import { updateCachedItems, useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
-import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { usePhotoUpload, type UploadState } from './core/usePhotoUpload';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -83,8 +83,8 @@ export function usePostQuery(postId: string): UseQueryResult<Post> {
   return query;
 }
 
-export function useCreatePostMutation(productId: string): Mutation<PostDraft, Post> & UploadProgress {
-  const { uploadPhotos, uploadProgress } = usePhotoUpload('post');
+export function useCreatePostMutation(productId: string): Mutation<PostDraft, Post> & UploadState {
+  const { uploadPhotos, ...uploadState } = usePhotoUpload('post');
   const mutation = useWriteMutation({
     sendRequest: async ({ caption, photoUris }: PostDraft) => {
       const [photoUrl] = await uploadPhotos(photoUris);
@@ -93,7 +93,7 @@ export function useCreatePostMutation(productId: string): Mutation<PostDraft, Po
     staleQueryKeys: [queryKeys.social],
     isErrorShownInline: true,
   });
-  return { ...mutation, uploadProgress };
+  return { ...mutation, ...uploadState };
 }
 
 export function useLikePostMutation(postId: string): Mutation<boolean> {

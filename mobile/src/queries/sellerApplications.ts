@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { listSellerApplications, submitSellerApplication } from 'wislet-client/api';
 import type { Governorate, SellerApplication } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
-import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { usePhotoUpload, type UploadState } from './core/usePhotoUpload';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -36,9 +36,8 @@ export function useLatestApplicationQuery(): UseQueryResult<ApplicationState> {
   });
 }
 
-export function useSubmitApplicationMutation(): Mutation<ApplicationDraft, SellerApplication> &
-  UploadProgress {
-  const { uploadPhotos, uploadProgress } = usePhotoUpload('logo');
+export function useSubmitApplicationMutation(): Mutation<ApplicationDraft, SellerApplication> & UploadState {
+  const { uploadPhotos, ...uploadState } = usePhotoUpload('logo');
   const mutation = useWriteMutation({
     sendRequest: async ({ photoUris, socialLink, ...fields }: ApplicationDraft) => {
       const [logoUrl] = await uploadPhotos(photoUris);
@@ -47,5 +46,5 @@ export function useSubmitApplicationMutation(): Mutation<ApplicationDraft, Selle
     staleQueryKeys: [queryKeys.sellerApplication],
     isErrorShownInline: true,
   });
-  return { ...mutation, uploadProgress };
+  return { ...mutation, ...uploadState };
 }

@@ -3,7 +3,7 @@ import { createTicket, getTicket, listTicketReplies, listTickets, replyToTicket 
 import type { SupportTicket, TicketReply } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
-import { usePhotoUpload, type UploadProgress } from './core/usePhotoUpload';
+import { usePhotoUpload, type UploadState } from './core/usePhotoUpload';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -46,19 +46,19 @@ export function useEarlierRepliesQuery(
   });
 }
 
-export function useCreateTicketMutation(): Mutation<TicketDraft, SupportTicket> & UploadProgress {
-  const { uploadPhotos, uploadProgress } = usePhotoUpload('support');
+export function useCreateTicketMutation(): Mutation<TicketDraft, SupportTicket> & UploadState {
+  const { uploadPhotos, ...uploadState } = usePhotoUpload('support');
   const mutation = useWriteMutation({
     sendRequest: async ({ orderId, message, photoUris }: TicketDraft) =>
       createTicket({ body: { orderId: orderId || null, message, photos: await uploadPhotos(photoUris) } }),
     staleQueryKeys: [queryKeys.tickets],
     isErrorShownInline: true,
   });
-  return { ...mutation, uploadProgress };
+  return { ...mutation, ...uploadState };
 }
 
-export function useReplyToTicketMutation(ticketId: string): Mutation<MessageDraft> & UploadProgress {
-  const { uploadPhotos, uploadProgress } = usePhotoUpload('support');
+export function useReplyToTicketMutation(ticketId: string): Mutation<MessageDraft> & UploadState {
+  const { uploadPhotos, ...uploadState } = usePhotoUpload('support');
   const mutation = useWriteMutation({
     sendRequest: async ({ message, photoUris }: MessageDraft) =>
       replyToTicket({
@@ -68,5 +68,5 @@ export function useReplyToTicketMutation(ticketId: string): Mutation<MessageDraf
     staleQueryKeys: [queryKeys.tickets],
     isErrorShownInline: true,
   });
-  return { ...mutation, uploadProgress };
+  return { ...mutation, ...uploadState };
 }

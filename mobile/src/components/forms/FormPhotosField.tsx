@@ -19,6 +19,7 @@ interface FormPhotosFieldProps<Values extends FieldValues> {
   name: FieldPathByValue<Values, string[]>;
   label: string;
   maxCount: number;
+  rejectedUri: string | undefined;
   destination: PhotoDestination;
 }
 
@@ -27,6 +28,7 @@ export function FormPhotosField<Values extends FieldValues>({
   name,
   label,
   maxCount,
+  rejectedUri,
   destination,
 }: FormPhotosFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +45,7 @@ export function FormPhotosField<Values extends FieldValues>({
             <PickedPhoto
               key={uri}
               uri={uri}
+              isRejected={uri === rejectedUri}
               onRemove={() => onChange(uris.filter((otherUri) => otherUri !== uri))}
             />
           ))}

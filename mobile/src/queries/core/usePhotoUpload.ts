@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { uploadImage } from 'wislet-client/api';
 import { MINUTE_MS } from 'wislet-client/time';
 import type { MediaPurpose } from 'wislet-client/types';
+import { hasErrorCode } from '../../api/problem';
 import { useServices } from '../../context/ServicesContext';
 import type { FormFilePart } from '../../services/PhotoPicker';
 
@@ -32,12 +33,14 @@ export function createMultipartRequest<Fields extends Record<string, string>>(
   };
 }
 
-export interface UploadProgress {
+export interface UploadState {
   /** From 0 to 1 while photos are uploading. */
   uploadProgress: number | undefined;
+  /** The last photo that the server could not use. */
+  rejectedPhotoUri: string | undefined;
 }
 
-interface PhotoUpload extends UploadProgress {
+interface PhotoUpload extends UploadState {
   /** Returns the media URLs. A retry skips the photos that were already uploaded. */
   uploadPhotos: (uris: string[]) => Promise<string[]>;
 }
@@ -46,15 +49,23 @@ export function usePhotoUpload(purpose: MediaPurpose): PhotoUpload {
   const { photoPicker } = useServices();
   const [mediaUrlsByUri] = useState(() => new Map<string, string>());
   const [uploadProgress, setUploadProgress] = useState<number>();
+  const [rejectedPhotoUri, setRejectedPhotoUri] = useState<string>();
 
   async function uploadPhoto(
     uri: string,
     onUploadProgress: (event: AxiosProgressEvent) => void,
   ): Promise<string> {
     const request = createMultipartRequest(await photoPicker.createFormPart(uri), { purpose });
-    const { data } = await uploadImage({ ...request, onUploadProgress });
-    mediaUrlsByUri.set(uri, data.url);
-    return data.url;
+    try {
+      const { data } = await uploadImage({ ...request, onUploadProgress });
+      mediaUrlsByUri.set(uri, data.url);
+      return data.url;
+    } catch (error) {
+      if (hasErrorCode(error, 'invalid_image') || hasErrorCode(error, 'payload_too_large')) {
+        setRejectedPhotoUri(uri);
+      }
+      throw error;
+    }
   }
 
   async function uploadPhotos(uris: string[]): Promise<string[]> {
@@ -71,5 +82,5 @@ export function usePhotoUpload(purpose: MediaPurpose): PhotoUpload {
     }
   }
 
-  return { uploadProgress, uploadPhotos };
+  return { uploadProgress, rejectedPhotoUri, uploadPhotos };
 }

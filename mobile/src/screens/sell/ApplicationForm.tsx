@@ -97,6 +97,7 @@ export function ApplicationForm({ categories, logoUri }: ApplicationFormProps): 
           name="photoUris"
           label={t('sell.logo')}
           maxCount={1}
+          rejectedUri={mutation.rejectedPhotoUri}
           destination={{ name: 'SellWithUs' }}
         />
       </ScrollContent>

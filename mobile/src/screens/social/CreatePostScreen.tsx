@@ -70,6 +70,7 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
           name="photoUris"
           label={t('social.photo')}
           maxCount={1}
+          rejectedUri={mutation.rejectedPhotoUri}
           destination={{ name: 'CreatePost', params: { productId } }}
         />
       </ScrollContent>

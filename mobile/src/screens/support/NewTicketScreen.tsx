@@ -56,6 +56,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
           name="photoUris"
           label={t('support.photos')}
           maxCount={TicketInputSchema.properties.photos.maxItems}
+          rejectedUri={mutation.rejectedPhotoUri}
           destination={{ name: 'NewTicket', params: { orderId } }}
         />
         <Notice tone="primary" icon="lock-outline" message={t('support.privacy')} />

@@ -28,7 +28,7 @@ interface ReplyComposerProps {
 export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mutate, error, isPending, uploadProgress } = useReplyToTicketMutation(ticket.id);
+  const { mutate, error, isPending, uploadProgress, rejectedPhotoUri } = useReplyToTicketMutation(ticket.id);
   const { text, setText, removeSentText } = useMessageDraft();
   const [photoUris, setPhotoUris] = useState(recoveredPhotoUri ? [recoveredPhotoUri] : []);
   const photoSelection = usePhotoSelection({ name: 'Ticket', params: { ticketId: ticket.id } }, (uri) =>
@@ -82,7 +82,12 @@ export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps)
       {photoUris.length > 0 && (
         <Row gap="sm">
           {photoUris.map((uri) => (
-            <PickedPhoto key={uri} uri={uri} onRemove={() => removePhotos([uri])} />
+            <PickedPhoto
+              key={uri}
+              uri={uri}
+              isRejected={uri === rejectedPhotoUri}
+              onRemove={() => removePhotos([uri])}
+            />
           ))}
         </Row>
       )}
