@@ -39,6 +39,13 @@ const features = Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, names]) =>
   names.map((name) => ({ domain, name })),
 );
 
+// An import's stages are directories of one feature, and follow the same rule.
+const IMPORT_STAGES = ['sheets', 'formats', 'parsing', 'planning'].map((name) => ({
+  domain: 'catalog/imports',
+  name,
+}));
+const importsIndex = features.findIndex(({ name }) => name === 'imports');
+
 export const devImportPattern = { regex: '/dev/', message: 'Production code must not import from dev/.' };
 
 /** Matches an import of any feature but allowedFeatures, written `#api/domain/name/` or `../name/`. */
@@ -69,6 +76,12 @@ export const serverImportRules = [
   restrictImports('server/src/api/*/*/**', createFeaturePattern([])),
   ...features.map(({ domain, name }, index) =>
     restrictImports(`server/src/api/${domain}/${name}/**`, createFeaturePattern(features.slice(0, index))),
+  ),
+  ...IMPORT_STAGES.map(({ domain, name }, index) =>
+    restrictImports(
+      `server/src/api/${domain}/${name}/**`,
+      createFeaturePattern([...features.slice(0, importsIndex), ...IMPORT_STAGES.slice(0, index)]),
+    ),
   ),
   {
     files: ['server/src/**/*.repository.ts'],

@@ -67,7 +67,7 @@ export const consoleCatalogueScenarios: Record<string, ConsoleScenario> = {
       await page.getByRole('heading', { name: 'Wool coat' }).hover();
     },
   },
-  'console-catalogue-store': {
+  'console-catalogue-standard-guides': {
     path: 'stores/1',
     enterState: (page) => clickButton(page, 'Add the standard guides'),
   },

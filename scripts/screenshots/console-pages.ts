@@ -15,6 +15,7 @@ const PATHS_BY_NAME = {
   'console-new-product': 'products/create',
   'console-import': 'catalog-imports/create',
   'console-stores': 'stores',
+  'console-store': 'stores/1',
   'console-categories': 'categories',
   'console-shoppers': 'shoppers',
   'console-shopper': 'shoppers/2',

@@ -14,6 +14,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   edit_conflict: 'The marked values changed while you were editing. Choose which to keep, then save again.',
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
+  price_changed: "The store's prices were changed after this preview. Upload the file again.",
   ticket_closed: 'This ticket is already closed.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',

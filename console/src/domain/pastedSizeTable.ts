@@ -2,6 +2,7 @@ import { parseDecimal, roundToDecimals } from 'wislet-client/numbers';
 import type { SizeLabelRow, VariantMeasurements } from 'wislet-client/types';
 
 const CM_PER_INCH = 2.54;
+const MIN_GIRTH_CM = 40;
 const INCH_PATTERN = /\b(in|inch|inches|pouces?)\b|["″]|إنش|انش/i;
 
 const HEADER_PATTERNS: Record<keyof VariantMeasurements, RegExp> = {
@@ -61,5 +62,6 @@ export function parsePastedSizeTable(text: string): SizeLabelRow[] | string {
     }
     rows.push(row);
   }
-  return rows;
+  const isInInches = rows.some(({ chestCm, hipsCm }) => (chestCm ?? hipsCm ?? Infinity) < MIN_GIRTH_CM);
+  return isInInches ? 'These look like inches. Add “(in)” to their headers, and paste again.' : rows;
 }

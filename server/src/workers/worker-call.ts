@@ -11,7 +11,8 @@ export interface WorkerCall {
 
 /** An error loses its `code`, such as ENOSPC, when it is copied between threads, so its fields are sent instead. */
 export type WorkerReply =
-  { result: unknown } | { errorFields: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> & { extensions?: object } };
+  | { result: unknown }
+  | { errorFields: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> & { extensions?: object } };
 
 export async function executeWorkerCall(database: Database, call: WorkerCall): Promise<unknown> {
   const workerModule = (await import(call.moduleUrl)) as Record<string, WorkerFunction>;

@@ -11,7 +11,11 @@ const POOL_OPTIONS_BY_LIFETIME = {
   // V8 lets less garbage accumulate under a lower heap limit.
   permanent: { minThreads: 1, resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 } },
   // The thread returns its memory by exiting.
-  temporary: { minThreads: 0, idleTimeout: 2 * SECOND_MS, resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 192 } },
+  temporary: {
+    minThreads: 0,
+    idleTimeout: 2 * SECOND_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 192 },
+  },
 };
 
 export type ThreadLifetime = keyof typeof POOL_OPTIONS_BY_LIFETIME;

@@ -66,6 +66,25 @@ describe("an operator's sale", () => {
     expect(await listPricesAt(fixture, ...TIMES)).toEqual(EXPECTED_PRICES);
   });
 
+  it('follows a new regular price', async () => {
+    const fixture = await startSale();
+
+    await fixture.importCsv(buildShopifyCsv({ 'Variant Price': 15 }));
+
+    expect(await listPricesAt(fixture, '14T12:00')).toEqual([[12, 15]]);
+  });
+
+  it("leaves the supplier's running sale", async () => {
+    const { operator, getProduct } = await importIntoNewShop(buildSaleCsv('2027-01-01', '2027-01-31'));
+
+    await operator
+      .post('/operator/products/sale')
+      .send({ productIds: ['1'], sale: { percentOff: 10, firstDate: '2027-03-01', lastDate: '2027-03-31' } })
+      .expect(200);
+
+    expect((await getProduct()).priceUsd).toBe(8);
+  });
+
   it('can be removed', async () => {
     const fixture = await startSale();
 
@@ -79,4 +98,13 @@ describe("an operator's sale", () => {
 
     await setSale({ percentOff: 20, firstDate: '2026-01-14', lastDate: '2026-01-15' }).expect(400);
   });
+});
+
+it("keeps an operator's price during a supplier's sale", async () => {
+  const { editVariant, importCsv, getProduct } = await importIntoNewShop(buildWooCommerceCsv({}));
+  await editVariant({ priceUsd: 18 });
+
+  await importCsv(buildSaleCsv('2027-01-01', '2027-01-31'));
+
+  expect((await getProduct()).priceUsd).toBe(18);
 });

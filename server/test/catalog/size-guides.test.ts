@@ -4,15 +4,13 @@ import { importIntoNewShop } from './imports/import-helpers.js';
 async function createFixture(category = "Women's shirts", size = 'Medium') {
   const fixture = await importIntoNewShop(`Name,Category,Size,Price\nLinen,${category},${size},10`);
   const createGuide = (fields: object = {}) =>
-    fixture.operator
-      .post('/operator/size-guides')
-      .send({
-        storeId: '1',
-        categoryId: 'fashion',
-        audience: 'all',
-        rows: [{ size: 'M', chestCm: 96, waistCm: 80 }],
-        ...fields,
-      });
+    fixture.operator.post('/operator/size-guides').send({
+      storeId: '1',
+      categoryId: 'fashion',
+      audience: 'all',
+      rows: [{ size: 'M', chestCm: 96, waistCm: 80 }],
+      ...fields,
+    });
   return { ...fixture, createGuide, getChart: async () => (await fixture.getProduct()).sizeChart };
 }
 
@@ -104,4 +102,24 @@ it("keeps a store's own guide when the standard ones are added", async () => {
   await operator.post('/operator/stores/1/standard-size-guides').expect(200);
 
   expect(await getChart()).toMatchObject([{ chestCm: 96 }]);
+});
+
+it("gives no chart from a guide that has few of the product's sizes", async () => {
+  const { createGuide, getChart } = await createFixture('Shirts', '42-43-44');
+
+  await createGuide({ rows: [{ size: '44', chestCm: 88 }] }).expect(200);
+
+  expect(await getChart()).toBeNull();
+});
+
+it.each([
+  [null, undefined],
+  ['FR', 89],
+  ['IT', 82],
+])('reads a bare 38 in the system %s', async (largeNumbers, expectedChestCm) => {
+  const { operator, getChart } = await createFixture('Dresses', '38');
+
+  await operator.post('/operator/stores/1/standard-size-guides').send({ largeNumbers }).expect(200);
+
+  expect((await getChart())?.[0].chestCm).toBe(expectedChestCm);
 });

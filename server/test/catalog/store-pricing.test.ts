@@ -59,6 +59,15 @@ describe('repricing', () => {
     expect((await server.guest.get('/products?maxPriceUsd=19')).body.items).toEqual([]);
   });
 
+  it('is not undone by an earlier preview', async () => {
+    const { operator, previewCsv, setPricing } = await createStoreFixture();
+    const { body } = await previewCsv(buildShopifyCsv({}));
+
+    await setPricing({ priceMultiplier: 3 });
+
+    await operator.post(`/operator/catalog-imports/${body.id}/start`).expect(409);
+  });
+
   it('applies to the next file', async () => {
     const { operator, setPricing } = await createStoreFixture();
     await setPricing({ priceMultiplier: 2, priceRounding: 'ninety_nine' });

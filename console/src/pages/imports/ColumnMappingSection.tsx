@@ -46,9 +46,11 @@ export function buildColumnMapping(columns: FileColumn[]): string {
   if (!fields.includes('name') || !fields.includes('price')) {
     throw new RequestError('Choose the column that holds the name, and the one that holds the price.');
   }
-  return JSON.stringify(
-    Object.fromEntries(columns.flatMap(({ field, name }) => (field ? [[field, name]] : []))),
-  );
+  const entries = Object.keys(MAPPED_FIELD_NAMES).map((field) => [
+    field,
+    columns.find((column) => column.field === field)?.name ?? '',
+  ]);
+  return JSON.stringify(Object.fromEntries(entries));
 }
 
 /** Edits the form's `columns`. It is hidden until the server has asked about them. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BooleanInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { VariantInputSchema } from 'wislet-client/schemas';
 import { useStoreByName } from '../../api/queries';
@@ -35,6 +36,11 @@ export function ImportSettingsSection(): ReactElement {
           helperText="For variants whose stock the store does not track."
         />
       </Columns>
+      <BooleanInput
+        source="choosesColumns"
+        label="Let me choose a plain sheet's columns"
+        helperText={false}
+      />
     </Section>
   );
 }

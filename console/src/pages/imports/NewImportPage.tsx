@@ -22,6 +22,7 @@ interface ImportValues {
   priceMultiplier: number | null;
   defaultStock: number;
   columns: FileColumn[];
+  choosesColumns: boolean;
 }
 
 // priceMultiplier has no default, because 1 would import prices in another currency as USD.
@@ -32,6 +33,7 @@ const INITIAL_VALUES: ImportValues = {
   priceMultiplier: null,
   defaultStock: 100,
   columns: [],
+  choosesColumns: false,
 };
 
 const FILE_INPUT_STYLES = {
@@ -43,7 +45,7 @@ const FILE_INPUT_STYLES = {
   },
 };
 
-const MAPPING_MESSAGE = 'Some headers are new to us. Say which column is which, then preview again.';
+const MAPPING_MESSAGE = 'Say which column is which, then preview again.';
 
 /** Puts the columns that the server has asked about into the form. */
 function useColumnValues(columns: FileColumn[]): void {
@@ -99,6 +101,7 @@ export function NewImportPage(): ReactElement {
     priceMultiplier,
     defaultStock,
     columns,
+    choosesColumns,
     ...target
   }: ImportValues): Promise<undefined> {
     if (file === null) {
@@ -117,8 +120,10 @@ export function NewImportPage(): ReactElement {
         ? askForMapping(requestError.fileColumns)
         : Promise.reject(requestError);
     });
-    if (preview.report.columns.some(({ field }) => field === null)) {
-      askForMapping(preview.report.columns);
+    const { report } = preview;
+    const hasUnknownHeader = !report.isMapped && report.columns.some(({ field }) => field === null);
+    if (hasUnknownHeader || (choosesColumns && columns.length === 0 && report.columns.length > 0)) {
+      askForMapping(report.columns);
     }
     redirect('edit', 'catalog-imports', preview.id);
   }

@@ -1,10 +1,9 @@
 import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { addStandardSizeGuides, deleteSizeGuide, getSizeCoverage, listSizeGuides } from 'wislet-client/api';
+import { deleteSizeGuide, getSizeCoverage, listSizeGuides } from 'wislet-client/api';
 import { formatNumber } from 'wislet-client/numbers';
 import type { SizeCoverage, SizeGuide } from 'wislet-client/types';
-import { ActionButton } from '../../components/ActionButton';
 import { CategoryName } from '../../components/CategoryName';
 import { DialogButton } from '../../components/DialogButton';
 import { PlainTable } from '../../components/lists/PlainTable';
@@ -14,6 +13,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
 import { AUDIENCE_NAMES, SizeGuideDialogButton } from './SizeGuideDialogButton';
+import { StandardGuidesButton } from './StandardGuidesButton';
 
 const MAX_GUIDE_COUNT = 100;
 
@@ -64,13 +64,6 @@ export function SizeGuidesSection({ storeId }: { storeId: string }): ReactElemen
     queryFn: async () => (await getSizeCoverage({ path })).data,
   });
 
-  async function addStandardGuides(): Promise<string> {
-    const { addedCount } = (await addStandardSizeGuides({ path })).data;
-    return addedCount === 0
-      ? 'The store has these guides already.'
-      : `${formatCount(addedCount, 'guide')} added, with typical measurements. Correct them if the supplier has its own.`;
-  }
-
   return (
     <Section
       title="Size guides"
@@ -84,7 +77,7 @@ export function SizeGuidesSection({ storeId }: { storeId: string }): ReactElemen
       </QueryBoundary>
       <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap' }}>
         <SizeGuideDialogButton storeId={storeId} />
-        <ActionButton label="Add the standard guides" onClick={addStandardGuides} />
+        <StandardGuidesButton storeId={storeId} />
       </Stack>
     </Section>
   );

@@ -105,8 +105,10 @@ describe('unknown headers', () => {
     ]);
   });
 
-  it('are read by a mapping', async () => {
-    expect((await importIntoNewShop(CSV, { columnMapping })).product.priceUsd).toBe(4);
+  it('are read by a mapping, beside the usual ones', async () => {
+    expect((await importIntoNewShop(CSV, { columnMapping })).product.variants).toMatchObject([
+      { priceUsd: 4, stock: 8 },
+    ]);
   });
 
   it("need no mapping in the store's next file", async () => {
@@ -125,6 +127,8 @@ describe('a cell', () => {
     ['1,125 g', 'Name,Weight (g),Price\nPot,"1,125",7', { weightGrams: 1125 }],
     ['a stock of 1.000 between semicolons', 'Name;Stock;Price\nPot;1.000;7', { stock: 1000 }],
     ['1.299 beside a decimal comma', 'Name;Price\nPot;1.299\nMug;7,50', { priceUsd: 1299 }],
+    ['2.499 TL', 'Name,Price\nPot,2.499 TL', { priceUsd: 2499 }],
+    ['a stock of 3 pcs', 'Name,Stock,Price\nPot,3 pcs,7', { stock: 3 }],
     ['HTML', 'Name,SKU,Price\nPot,<b>S&amp;P</b>&nbsp;,7', { sku: 'S&P' }],
     [
       'a German option name',
@@ -153,4 +157,22 @@ describe('a cell', () => {
       'M | 96',
     );
   });
+});
+
+it.each(['Name,Price\nPot,2.499', 'Name,Weight (g),Price\nPot,1.250,7.50'])(
+  'skips the ambiguous dot of %j',
+  async (csv) => {
+    expect((await importIntoNewShop(csv)).report.skippedRows[0].cause).toContain('ambiguous');
+  },
+);
+
+it.each([
+  ['Tee,5,S/M/L', ['S', 'M', 'L']],
+  ['Tee,5,S/M', ['S/M']],
+  ['Tee,5,"2,4,6"', ['2', '4', '6']],
+  ['Tee,5,S\n,5,M', ['S', 'M']],
+])('reads the sizes of %j', async (rows, expectedSizes) => {
+  const { product } = await importIntoNewShop(`Name,Price,Size\n${rows}`);
+
+  expect(product.variants.map(({ options }) => options.size)).toEqual(expectedSizes);
 });

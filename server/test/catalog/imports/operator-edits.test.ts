@@ -158,3 +158,24 @@ it.each([
 
   expect(body.report.warnings).toMatchObject([{ kind, examples: [example] }, { kind: 'no_lead_time' }]);
 });
+
+it('leaves a product as it is when its row has an unreadable cell', async () => {
+  const { importCsv, getProduct, product } = await importIntoNewShop('Name,Price,Stock\nCap,5,3');
+
+  await importCsv('Name,Price,Stock\nCap,5,a few');
+
+  expect(await getProduct()).toEqual(product);
+});
+
+it('keeps edits when a sheet respells a name and a size', async () => {
+  const { editVariant, importCsv, listProducts } = await importIntoNewShop(
+    'SKU,Name,Size,Price\nA1,Dres,M,10',
+  );
+  await editVariant({ priceUsd: 9 });
+
+  await importCsv('SKU,Name,Size,Price\nA1,Dress,Medium,10');
+
+  expect(await listProducts()).toMatchObject([
+    { title: { en: 'Dress' }, variants: [{ options: { size: 'Medium' }, priceUsd: 9 }] },
+  ]);
+});

@@ -41,7 +41,7 @@ export function SaleButton(props: BulkButtonProps): ReactElement {
     <DialogButton<SaleValues>
       label="Sale"
       title={`Sale on ${formatCount(props.productIds.length, 'product')}`}
-      message="It starts and ends by itself, at midnight in Beirut, and replaces any other dated sale."
+      message="It starts and ends by itself, at midnight in Beirut, and replaces a sale that you set before."
       submitLabel="Save"
       initialValues={{
         percentOff: null,

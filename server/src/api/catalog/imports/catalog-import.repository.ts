@@ -39,6 +39,7 @@ function parseReport(json: string): ImportReport {
   const skippedRowCount = report.skippedRows.flatMap(({ rowNumbers }) => rowNumbers).length;
   const defaults: Partial<ImportReport> = {
     columns: [],
+    isMapped: false,
     warnings: [],
     valueChangeCount: 0,
     valueChanges: [],

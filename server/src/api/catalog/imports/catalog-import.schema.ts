@@ -3,7 +3,7 @@ import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { parseDecimal } from '#numbers.js';
 import { categoryIdSchema } from '../categories/categories.schema.js';
 import { MAX_LABEL_LENGTH, MAX_STOCK } from '../products/product-limits.js';
-import { MAX_MULTIPLIER, priceRoundingSchema } from '../stores/store-settings.schema.js';
+import { MAX_MULTIPLIER, priceRoundingSchema, storePricingSchema } from '../stores/store-settings.schema.js';
 import { storeNameSchema } from '../stores/stores.schema.js';
 import { valueChangeSchema } from '../supplier-values/supplier-values.schema.js';
 
@@ -40,18 +40,15 @@ export const MAPPED_FIELDS = [
 const mappedFieldSchema = z.enum(MAPPED_FIELDS);
 
 const columnMappingSchema = z
-  .partialRecord(mappedFieldSchema, createTextSchema(1, MAX_LABEL_LENGTH))
-  .refine(
-    ({ name, price }) => name !== undefined && price !== undefined,
-    'must name a column for name and for price',
-  );
+  .partialRecord(mappedFieldSchema, createTextSchema(0, MAX_LABEL_LENGTH))
+  .refine(({ name, price }) => Boolean(name && price), 'must name a column for name and for price');
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 export const fileColumnSchema = z
   .object({
     name: z.string(),
     samples: z.array(z.string()),
-    field: mappedFieldSchema.nullable().describe('The field that this header usually means.'),
+    field: mappedFieldSchema.nullable().describe('The field that the column is read as.'),
   })
   .meta({ id: 'FileColumn' });
 export type FileColumn = z.infer<typeof fileColumnSchema>;
@@ -83,7 +80,7 @@ export const importOptionsInputSchema = z.object({
     .pipe(columnMappingSchema)
     .optional()
     .describe(
-      'A JSON object that gives a header for each field to read, named as in FileColumn. The store remembers it.',
+      "A JSON object of headers, by FileColumn's field. An absent field has its usual header, and an empty one is not read. The store remembers it.",
     ),
   defaultStock: decimalTextSchema
     .pipe(z.int('must be a whole number').min(0).max(MAX_STOCK))
@@ -98,6 +95,7 @@ const importOptionsSchema = z.object({
   categoryId: categoryIdSchema,
   priceMultiplier: z.number(),
   priceRounding: priceRoundingSchema,
+  storePricing: storePricingSchema.optional().describe("The store's, when the file was previewed."),
   columnMapping: z.record(z.string(), z.string()).optional(),
   defaultStock: z.int(),
 });
@@ -117,6 +115,8 @@ const importWarningSchema = z
   .object({
     kind: z.enum([
       'price_change',
+      'unusual_price',
+      'multiplier_change',
       'heavy_weight',
       'assumed_stock',
       'no_lead_time',
@@ -141,9 +141,8 @@ export const importStartSchema = z.object({
 const importReportSchema = z
   .object({
     format: z.enum(['shopify', 'woocommerce', 'feed', 'sheet', 'wislet']),
-    columns: z
-      .array(fileColumnSchema)
-      .describe('Only for a plain sheet that was read by its usual headers, without a mapping.'),
+    columns: z.array(fileColumnSchema).describe('Only for a plain sheet.'),
+    isMapped: z.boolean().describe("The columns were read by an operator's mapping."),
     rowCount: z.int(),
     productCount: z.int(),
     variantCount: z.int(),

@@ -21,7 +21,7 @@ import {
   updateColumnMapping,
   updateImportProgress,
 } from './catalog-import.repository.js';
-import type { CatalogImport, ImportOptionsInput } from './catalog-import.schema.js';
+import type { CatalogImport, ImportOptions, ImportOptionsInput } from './catalog-import.schema.js';
 import type * as importExports from './catalog-import.worker.js';
 import type { StagedCatalog } from './catalog-import.worker.js';
 import { createFileError } from './import-limits.js';
@@ -99,6 +99,26 @@ export async function previewCatalogImport(
   return getCatalogImport(database, importId);
 }
 
+/** Refuses to undo a change of pricing that was made after the preview. */
+function applyPricing(database: Database, storeId: string, options: ImportOptions): void {
+  const stored = getStorePricing(database, storeId);
+  const isExpected = [options, options.storePricing].some(
+    (pricing) =>
+      pricing?.priceMultiplier === stored.priceMultiplier && pricing.priceRounding === stored.priceRounding,
+  );
+  if (stored.priceMultiplier !== null && !isExpected) {
+    throw new ApiError(
+      'price_changed',
+      "the store's pricing has changed since the preview; preview the file again",
+    );
+  }
+  updateStorePricing(database, storeId, {
+    ...stored,
+    priceMultiplier: options.priceMultiplier,
+    priceRounding: options.priceRounding,
+  });
+}
+
 /** Creates the store if need be, and makes it remember the file's pricing and columns. Returns how many products to write. */
 export function prepareImport(
   database: Database,
@@ -109,17 +129,12 @@ export function prepareImport(
     if (hasRunningImport(database, options.storeName)) {
       throw new ApiError('invalid_state', `another import into store "${options.storeName}" is running`);
     }
-    const { priceMultiplier, priceRounding, columnMapping } = options;
     const storeId = findOrCreateStore(database, options.storeName);
     if (report.format !== 'wislet') {
-      updateStorePricing(database, storeId, {
-        ...getStorePricing(database, storeId),
-        priceMultiplier,
-        priceRounding,
-      });
+      applyPricing(database, storeId, options);
     }
-    if (columnMapping !== undefined) {
-      updateColumnMapping(database, storeId, columnMapping);
+    if (options.columnMapping !== undefined) {
+      updateColumnMapping(database, storeId, options.columnMapping);
     }
     return totalCount + (deactivatesMissingProducts ? report.missingProductCount : 0);
   });

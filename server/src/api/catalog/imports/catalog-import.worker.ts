@@ -1,6 +1,10 @@
 import type { Database } from '#database/database.js';
 import { createValidationError } from '#http/api-error.js';
-import { listImportedProductTitles } from '../product-writer/stored-products.repository.js';
+import {
+  findStoredProductByHandle,
+  listImportedProductTitles,
+} from '../product-writer/stored-products.repository.js';
+import { listStoredVariants } from '../products/variants.repository.js';
 import { getStorePricing } from '../stores/store-settings.repository.js';
 import type { StorePricing } from '../stores/store-settings.schema.js';
 import { findStoreIdByName } from '../stores/stores.repository.js';
@@ -8,7 +12,7 @@ import { getStore } from '../stores/stores.service.js';
 import { findColumnMapping } from './catalog-import.repository.js';
 import type { CatalogImport, ImportOptions, ImportOptionsInput } from './catalog-import.schema.js';
 import type { ImportedProduct } from './imported-product.js';
-import { describeColumns, locateTable, SHEET_FORMAT, type Table } from './parsing/locate-table.js';
+import { describeColumns, locateTable, type Table } from './parsing/locate-table.js';
 import { type FileSummary, parseCatalog } from './parsing/parse-catalog.js';
 import { ImportWarnings } from './planning/import-warnings.js';
 import { PlanSummary } from './planning/plan-summary.js';
@@ -45,7 +49,22 @@ function resolveOptions(
     ...input,
     priceMultiplier,
     priceRounding: input.priceRounding ?? pricing?.priceRounding ?? 'none',
+    storePricing: pricing,
   };
+}
+
+/** A plain sheet's handle can be the product's name. A new name with the SKU of a missing product is that product. */
+function matchRenamedProducts(database: Database, storeId: string, writer: StagedProductWriter): void {
+  for (const product of listImportedProductTitles(database, storeId).filter(
+    ({ handle }) => !writer.hasHandle(handle),
+  )) {
+    const handle = writer.findHandleByFirstSku(
+      listStoredVariants(database, product.id).map(({ fields }) => fields.sku),
+    );
+    if (handle !== undefined && findStoredProductByHandle(database, storeId, handle) === undefined) {
+      writer.replaceHandle(handle, product.handle);
+    }
+  }
 }
 
 /** Stages the products that the file lacks, without variants, so that importing them switches them off. Returns their titles. */
@@ -95,6 +114,9 @@ export async function stageCatalog(database: Database, request: StagingRequest):
     fileSummary = await parseCatalog(database, table, { ...request, ...options }, (product) =>
       writer.addProduct(product),
     );
+    if (storeId !== undefined && format === 'sheet') {
+      matchRenamedProducts(database, storeId, writer);
+    }
     missingTitles =
       storeId === undefined || format === 'wislet' ? [] : stageMissingProducts(database, storeId, writer);
   } finally {
@@ -109,7 +131,8 @@ export async function stageCatalog(database: Database, request: StagingRequest):
   });
   const report = {
     format,
-    columns: table.format === SHEET_FORMAT ? describeColumns(table) : [],
+    columns: table.format.sheetColumns ? describeColumns(table, table.format.sheetColumns) : [],
+    isMapped: table.isMapped,
     ...fileSummary,
     ...summary.buildReport(),
     missingProductCount: missingTitles.length,

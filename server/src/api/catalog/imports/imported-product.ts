@@ -27,6 +27,8 @@ export interface ImportedProduct {
   classification?: ProductClassification;
   /** Empty if nothing of the product is for sale. */
   variants: ImportedVariant[];
+  /** If so, variants may lack some that the supplier still sells. */
+  hasUnreadableRows?: boolean;
   /** Only in our own export, which holds an operator's edits and not a supplier's values. */
   editedFields?: (keyof ProductValues)[];
 }

@@ -22,18 +22,43 @@ export class StagedProductWriter {
 
   constructor(stagingDirectory: string) {
     this.connection = new Sqlite(path.join(stagingDirectory, FILE_NAME)).exec(
-      'BEGIN; CREATE TABLE products (position INTEGER PRIMARY KEY, handle TEXT, json TEXT); CREATE INDEX handles ON products (handle)',
+      `BEGIN;
+       CREATE TABLE products (position INTEGER PRIMARY KEY, handle TEXT, first_sku TEXT, json TEXT);
+       CREATE INDEX handles ON products (handle);
+       CREATE INDEX skus ON products (first_sku);`,
     );
-    this.insertStatement = this.connection.prepare('INSERT INTO products VALUES (?, ?, ?)');
+    this.insertStatement = this.connection.prepare('INSERT INTO products VALUES (?, ?, ?, ?)');
     this.handleStatement = this.connection.prepare('SELECT 1 FROM products WHERE handle = ?');
   }
 
   addProduct(product: ImportedProduct): void {
-    this.insertStatement.run(this.productCount++, product.handle, JSON.stringify(product));
+    this.insertStatement.run(
+      this.productCount++,
+      product.handle,
+      product.variants[0]?.sku,
+      JSON.stringify(product),
+    );
   }
 
   hasHandle(handle: string): boolean {
     return this.handleStatement.get(handle) !== undefined;
+  }
+
+  findHandleByFirstSku(skus: string[]): string | undefined {
+    return this.connection
+      .prepare<[string], string>(
+        'SELECT handle FROM products WHERE first_sku IN (SELECT value FROM json_each(?))',
+      )
+      .pluck()
+      .get(JSON.stringify(skus));
+  }
+
+  replaceHandle(handle: string, newHandle: string): void {
+    this.connection
+      .prepare(
+        `UPDATE products SET handle = @newHandle, json = json_set(json, '$.handle', @newHandle) WHERE handle = @handle`,
+      )
+      .run({ handle, newHandle });
   }
 
   closeFile(): void {

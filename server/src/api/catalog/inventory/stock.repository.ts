@@ -25,7 +25,10 @@ export function adjustStock(database: Database, movement: StockMovement): void {
   );
 }
 
-export function getStockLevels(database: Database, variantId: string): { stock: number; supplierStock: number | null; productId: string } {
+export function getStockLevels(
+  database: Database,
+  variantId: string,
+): { stock: number; supplierStock: number | null; productId: string } {
   return database.getRow(
     'SELECT stock, supplier_stock AS supplierStock, CAST(product_id AS TEXT) AS productId FROM variants WHERE id = @variantId',
     { variantId },

@@ -70,29 +70,21 @@ export function setProductsActive(
   );
 }
 
-/** The discount is taken from the regular price, so a repeated request gives the same sale. */
+/** Replaces the operator's earlier sale. A supplier's sale stays, and the lower price applies. */
 export function setProductsSale(context: StorageContext, { productIds, sale }: BulkSale): Promise<number> {
   const today = formatBeirutDate(getTimestamp(context.clock));
   if (sale !== null && (sale.lastDate < today || sale.lastDate > addDays(today, MAX_SALE_DAY_COUNT))) {
     throw createValidationError('sale.lastDate', `must be from today to ${MAX_SALE_DAY_COUNT} days ahead`);
   }
   const discount = sale && {
-    factor: 1 - sale.percentOff / 100,
-    period: {
-      startsAt: getBeirutDayStart(sale.firstDate),
-      endsAt: getBeirutDayStart(addDays(sale.lastDate, 1)),
-    },
+    percentOff: sale.percentOff,
+    startsAt: getBeirutDayStart(sale.firstDate),
+    endsAt: getBeirutDayStart(addDays(sale.lastDate, 1)),
   };
   return editProducts(context, productIds, (product) => {
     const variants = listStoredVariants(context.database, product.id)
-      .filter(({ fields }) => discount !== null || fields.sale !== null)
-      .map(({ id, fields }) => ({
-        id,
-        sale: discount && {
-          priceCents: Math.max(1, Math.round(fields.priceCents * discount.factor)),
-          ...discount.period,
-        },
-      }));
+      .filter(({ fields }) => discount !== null || fields.discount !== null)
+      .map(({ id }) => ({ id, discount }));
     return variants.length === 0 ? undefined : { variants };
   });
 }

@@ -40,7 +40,7 @@ export type OperatorProductSummary = z.infer<typeof operatorProductSummarySchema
 
 const saleSchema = z
   .object({ priceUsd: z.number(), startsAt: timestampSchema.nullable(), endsAt: timestampSchema.nullable() })
-  .describe("From startsAt until endsAt, shoppers pay this priceUsd instead of the variant's.");
+  .describe('From startsAt until endsAt, shoppers pay this priceUsd, unless another is lower.');
 
 export const operatorProductSchema = z
   .object({
@@ -55,7 +55,12 @@ export const operatorProductSchema = z
     sizeChart: z.array(sizeChartRowSchema).nullable(),
     variants: z.array(
       z
-        .object({ ...variantSchema.shape, active: z.boolean(), sale: saleSchema.nullable() })
+        .object({
+          ...variantSchema.shape,
+          active: z.boolean(),
+          sale: saleSchema.nullable(),
+          supplierSale: saleSchema.nullable(),
+        })
         .meta({ id: 'OperatorVariant' }),
     ),
   })

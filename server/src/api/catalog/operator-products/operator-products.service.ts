@@ -7,6 +7,7 @@ import { listProductImages } from '../product-images/product-images.repository.j
 import { createProduct, updateProduct, type WriteScope } from '../product-writer/product-writer.service.js';
 import { findStoredProduct, type StoredProduct } from '../product-writer/stored-products.repository.js';
 import type { VariantChange } from '../product-writer/variant-fields.js';
+import { convertDiscountToSale, type Sale } from '../products/price-schedules.js';
 import { buildSizeChart } from '../products/size-chart.js';
 import { normalizeOptions } from '../products/variant-options.js';
 import { listStoredVariants } from '../products/variants.repository.js';
@@ -18,6 +19,12 @@ import { mergeProductUpdate } from './product-merge.js';
 
 function getStoredProduct(database: Database, productId: string): StoredProduct {
   return requireFound(findStoredProduct(database, productId), `product ${productId}`);
+}
+
+function mapSale(sale: Sale | null): OperatorProduct['variants'][number]['sale'] {
+  return (
+    sale && { priceUsd: convertCentsToUsd(sale.priceCents), startsAt: sale.startsAt, endsAt: sale.endsAt }
+  );
 }
 
 export function getOperatorProduct(database: Database, productId: string): OperatorProduct {
@@ -33,18 +40,19 @@ export function getOperatorProduct(database: Database, productId: string): Opera
       mediaUrl === null && sourceUrl !== null ? { sourceUrl, downloadError } : [],
     ),
     sizeChart: buildSizeChart(variants.map(({ id, measurements }) => ({ id, ...measurements }))),
-    variants: variants.map(
-      ({ id, active, stock, fields: { priceCents, compareAtPriceCents, sale, ...otherFields } }) => ({
-        ...otherFields,
-        id,
-        productId,
-        active,
-        stock,
-        priceUsd: convertCentsToUsd(priceCents),
-        compareAtPriceUsd: convertCentsToUsd(compareAtPriceCents),
-        sale: sale && { priceUsd: convertCentsToUsd(sale.priceCents), startsAt: sale.startsAt, endsAt: sale.endsAt },
-      }),
-    ),
+    variants: variants.map(({ id, active, stock, fields: variant }) => ({
+      id,
+      productId,
+      active,
+      stock,
+      options: variant.options,
+      sku: variant.sku,
+      weightGrams: variant.weightGrams,
+      priceUsd: convertCentsToUsd(variant.priceCents),
+      compareAtPriceUsd: convertCentsToUsd(variant.compareAtPriceCents),
+      sale: mapSale(convertDiscountToSale(variant)),
+      supplierSale: mapSale(variant.sale),
+    })),
   };
 }
 

@@ -69,9 +69,9 @@ export function findStoredProductByHandle(
 export function listImportedProductTitles(
   database: Database,
   storeId: string,
-): { handle: string; title: string }[] {
+): { id: string; handle: string; title: string }[] {
   return database.listRows(
-    `SELECT handle, iif(title_en = '', title_ar, title_en) AS title
+    `SELECT CAST(id AS TEXT) AS id, handle, iif(title_en = '', title_ar, title_en) AS title
      FROM products WHERE store_id = @storeId AND is_listed = 1
        AND (id IN (SELECT product_id FROM supplier_products) OR handle NOT LIKE '________-____-____-____-____________')
      ORDER BY id`,
@@ -123,9 +123,18 @@ export interface ProductClassification {
 }
 
 export function getProductClassification(database: Database, productId: string): ProductClassification {
-  return database.getRow('SELECT product_type AS productType, tags FROM products WHERE id = @productId', { productId });
+  return database.getRow('SELECT product_type AS productType, tags FROM products WHERE id = @productId', {
+    productId,
+  });
 }
 
-export function updateProductClassification(database: Database, productId: string, classification: ProductClassification): void {
-  database.runStatement('UPDATE products SET product_type = @productType, tags = @tags WHERE id = @productId', { ...classification, productId });
+export function updateProductClassification(
+  database: Database,
+  productId: string,
+  classification: ProductClassification,
+): void {
+  database.runStatement(
+    'UPDATE products SET product_type = @productType, tags = @tags WHERE id = @productId',
+    { ...classification, productId },
+  );
 }

@@ -12,7 +12,15 @@ export interface VariantChange extends Partial<VariantFields> {
 }
 
 export function createDefaultVariantFields(priceCents: number): VariantFields {
-  return { options: {}, priceCents, compareAtPriceCents: null, sale: null, sku: '', weightGrams: null };
+  return {
+    options: {},
+    priceCents,
+    compareAtPriceCents: null,
+    sale: null,
+    discount: null,
+    sku: '',
+    weightGrams: null,
+  };
 }
 
 /** compareAtPriceCents is kept only while it exceeds priceCents. */
@@ -21,7 +29,9 @@ export function mergeVariantFields(fields: VariantFields, change: Partial<Varian
     options = fields.options,
     priceCents = fields.priceCents,
     compareAtPriceCents = fields.compareAtPriceCents,
-    sale = fields.sale,
+    // The supplier's sale belongs to the price that it came with.
+    sale = priceCents === fields.priceCents ? fields.sale : null,
+    discount = fields.discount,
     sku = fields.sku,
     weightGrams = fields.weightGrams,
   } = change;
@@ -31,6 +41,7 @@ export function mergeVariantFields(fields: VariantFields, change: Partial<Varian
     priceCents,
     compareAtPriceCents: isDiscounted ? compareAtPriceCents : null,
     sale,
+    discount,
     sku,
     weightGrams,
   };

@@ -22,7 +22,7 @@ const UNRELATED_MEASUREMENTS = new Map<string, Measurements>([
   ['shoes', { chestCm: null, waistCm: null, hipsCm: null }],
 ]);
 
-/** Returns the chart from the most specific of the store's size guides that has one of the product's sizes. */
+/** Returns the chart from the most specific of the store's size guides that has at least half of the product's sizes. */
 export function findGuideChart(
   database: Database,
   product: { id: string; categoryId: string; audience: Audience | null },
@@ -43,7 +43,8 @@ export function findGuideChart(
         id,
       })),
     );
-    if (chart !== null) {
+    // A guide that has few of them is in another system, as collar sizes are to jacket sizes.
+    if (chart !== null && 2 * chart.length >= variants.length) {
       return chart;
     }
   }

@@ -13,24 +13,50 @@ export interface Sale extends SalePeriod {
   priceCents: number;
 }
 
-/** The regular price, and the sale that replaces it for a period. */
+/** An operator's sale. It follows the regular price. */
+export interface Discount extends SalePeriod {
+  percentOff: number;
+}
+
+/** The regular price, and what lowers it for a period. */
 export interface PriceSchedule extends Price {
+  /** The supplier's. */
   sale: Sale | null;
+  discount: Discount | null;
 }
 
 export function removeEndedSale<Period extends SalePeriod>(sale: Period | null, now: string): Period | null {
   return sale?.endsAt && sale.endsAt <= now ? null : sale;
 }
 
-/** changesAt is when the result next changes. */
-export function calculateCurrentPrice(schedule: PriceSchedule, now: string): Price & { changesAt: string | null } {
-  const { priceCents, compareAtPriceCents } = schedule;
-  const sale = removeEndedSale(schedule.sale, now);
-  if (sale?.startsAt && sale.startsAt > now) {
-    return { priceCents, compareAtPriceCents, changesAt: sale.startsAt };
-  }
-  if (sale === null || sale.priceCents >= priceCents) {
-    return { priceCents, compareAtPriceCents, changesAt: sale?.endsAt ?? null };
-  }
-  return { priceCents: sale.priceCents, compareAtPriceCents: compareAtPriceCents ?? priceCents, changesAt: sale.endsAt };
+export function convertDiscountToSale({ priceCents, discount }: PriceSchedule): Sale | null {
+  return (
+    discount && {
+      priceCents: Math.max(1, Math.round(priceCents * (1 - discount.percentOff / 100))),
+      startsAt: discount.startsAt,
+      endsAt: discount.endsAt,
+    }
+  );
+}
+
+/** The lowest running price applies. changesAt is when a sale next starts or ends. */
+export function calculateCurrentPrice(
+  schedule: PriceSchedule,
+  now: string,
+): Price & { changesAt: string | null } {
+  const sales = [schedule.sale, convertDiscountToSale(schedule)].flatMap(
+    (sale) => removeEndedSale(sale, now) ?? [],
+  );
+  const runningSales = sales.filter(({ startsAt }) => startsAt === null || startsAt <= now);
+  const priceCents = Math.min(schedule.priceCents, ...runningSales.map((sale) => sale.priceCents));
+  const [changesAt = null] = sales
+    .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+    .filter((time) => time !== null && time > now)
+    .sort();
+  return {
+    priceCents,
+    compareAtPriceCents:
+      schedule.compareAtPriceCents ?? (priceCents < schedule.priceCents ? schedule.priceCents : null),
+    changesAt,
+  };
 }

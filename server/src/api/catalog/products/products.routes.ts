@@ -20,7 +20,7 @@ export const productRoutes = [
     method: 'get',
     path: '/sizes',
     operationId: 'listSizes',
-    summary: 'List the 30 commonest sizes in stock, to filter products by',
+    summary: 'List the 60 commonest sizes in stock, to filter products by',
     access: 'public',
     query: sizeListQuerySchema,
     response: createPageSchema(sizeOptionSchema),

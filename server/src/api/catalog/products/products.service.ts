@@ -8,11 +8,11 @@ import { countFacets } from './product-summaries.repository.js';
 import { findListedProductRow, listProductImageUrls } from './products.repository.js';
 import type { Product, ProductAttribute, SizeListQuery, Variant, VariantOptions } from './products.schema.js';
 import { buildSizeChart } from './size-chart.js';
-import { listCommonestSizes } from './size-labels.js';
+import { listCommonestSizes, ONE_SIZE } from './size-labels.js';
 import { listActiveVariantRows, type VariantRow } from './variants.repository.js';
 
 const SIZE_SAMPLE_PRODUCT_COUNT = 5000;
-const MAX_SIZE_OPTION_COUNT = 30;
+const MAX_SIZE_OPTION_COUNT = 60;
 
 function mapVariantRow(productId: string, row: VariantRow): Variant {
   return {
@@ -63,5 +63,6 @@ export function listSizeOptions(database: Database, query: SizeListQuery): { siz
       countsBySize.set(size, (countsBySize.get(size) ?? 0) + productCount);
     }
   }
+  countsBySize.delete(ONE_SIZE);
   return listCommonestSizes(countsBySize, MAX_SIZE_OPTION_COUNT).map((size) => ({ size }));
 }

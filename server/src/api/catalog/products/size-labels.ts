@@ -1,5 +1,7 @@
 import { convertToLatinDigits } from '#numbers.js';
 
+export const ONE_SIZE = 'ONE SIZE';
+
 const LETTER_SIZES = [
   '4XS',
   '3XS',

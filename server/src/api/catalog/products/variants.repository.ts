@@ -52,7 +52,9 @@ function encodeVariant({ fields, active }: WrittenVariant, now: string): object 
   const { options, sku, weightGrams, ...schedule } = fields;
   return {
     ...calculateCurrentPrice(schedule, now),
-    priceSchedule: removeEndedSale(schedule.sale, now) && JSON.stringify(schedule),
+    priceSchedule:
+      (removeEndedSale(schedule.sale, now) ?? removeEndedSale(schedule.discount, now)) &&
+      JSON.stringify(schedule),
     options: JSON.stringify(options),
     optionsKey: getOptionsKey(options),
     sku,
@@ -112,7 +114,9 @@ export function listStoredVariants(database: Database, productId: string): Store
       fields: {
         ...fields,
         options: JSON.parse(options) as VariantOptions,
-        ...(priceSchedule === null ? { sale: null } : (JSON.parse(priceSchedule) as PriceSchedule)),
+        sale: null,
+        discount: null,
+        ...(priceSchedule !== null && (JSON.parse(priceSchedule) as PriceSchedule)),
       },
       measurements: { chestCm, waistCm, hipsCm, footCm },
     }));

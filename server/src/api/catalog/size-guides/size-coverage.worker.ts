@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import { isProductListed, listAllStoreProductIds } from '../products/products.repository.js';
 import { getProduct } from '../products/products.service.js';
-import { listCommonestSizes, normalizeSizeLabel } from '../products/size-labels.js';
+import { listCommonestSizes, normalizeSizeLabel, ONE_SIZE } from '../products/size-labels.js';
 import type { SizeCoverage } from './size-guides.schema.js';
 
 const MAX_MISSING_SIZE_COUNT = 20;
@@ -16,7 +16,7 @@ export function measureSizeCoverage(database: Database, storeId: string): SizeCo
     const sizes = variants.flatMap(({ options }) =>
       options.size === undefined ? [] : normalizeSizeLabel(options.size),
     );
-    if (sizeSupported && sizes.length > 0) {
+    if (sizeSupported && sizes.some((size) => size !== ONE_SIZE)) {
       coverage.sizedProductCount++;
       if (sizeChart === null) {
         sizes.forEach((size) => countsBySize.set(size, (countsBySize.get(size) ?? 0) + 1));

@@ -13,6 +13,7 @@ import {
   sizeGuideInputSchema,
   sizeGuideListQuerySchema,
   sizeGuideSchema,
+  sizeNumberingSchema,
   standardSizeGuideSchema,
 } from './size-guides.schema.js';
 import {
@@ -92,12 +93,15 @@ export const sizeGuideRoutes = [
     summary: 'Add the standard size guides to a store',
     access: 'operator',
     params: idParamsSchema,
+    body: sizeNumberingSchema,
     response: z.object({ addedCount: z.int() }),
     audit: {
       getSubject: ({ addedCount }, { context, params }) =>
         addedCount === 0 ? undefined : getStore(context.database, params.id).name,
     },
-    handler: ({ context, params }) => ({ addedCount: addStandardSizeGuides(context.database, params.id) }),
+    handler: ({ context, params, body }) => ({
+      addedCount: addStandardSizeGuides(context.database, params.id, body),
+    }),
   }),
   defineRoute({
     method: 'get',

@@ -59,3 +59,12 @@ export const sizeCoverageSchema = z
   })
   .meta({ id: 'SizeCoverage' });
 export type SizeCoverage = z.infer<typeof sizeCoverageSchema>;
+
+export const sizeNumberingSchema = z.object({
+  smallNumbers: z
+    .enum(['US', 'UK'])
+    .nullish()
+    .describe("The system of the store's bare women's sizes up to 18."),
+  largeNumbers: z.enum(['FR', 'IT', 'DE']).nullish().describe('The system of those from 30.'),
+});
+export type SizeNumbering = z.infer<typeof sizeNumberingSchema>;

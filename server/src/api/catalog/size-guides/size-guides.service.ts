@@ -11,7 +11,13 @@ import {
   insertSizeGuide,
   updateSizeGuideFields,
 } from './size-guides.repository.js';
-import type { SizeGuide, SizeGuideFields, SizeGuideInput, SizeLabelRow } from './size-guides.schema.js';
+import type {
+  SizeGuide,
+  SizeGuideFields,
+  SizeGuideInput,
+  SizeLabelRow,
+  SizeNumbering,
+} from './size-guides.schema.js';
 
 export function getSizeGuide(database: Database, guideId: string): SizeGuide {
   return requireFound(findSizeGuide(database, guideId), `size guide ${guideId}`);
@@ -42,7 +48,8 @@ export function updateSizeGuide(database: Database, guideId: string, edit: Edit<
   });
 }
 
-export function listStandardSizeGuides(): SizeGuideFields[] {
+/** A size of one of numberSystems, such as `FR 38`, also gets a row for its bare number. */
+export function listStandardSizeGuides(numberSystems: string[] = []): SizeGuideFields[] {
   const fileRows = readVocabularyFile('standard-sizes.txt');
   function listRows(sectionName: string): SizeLabelRow[] {
     return fileRows
@@ -51,7 +58,16 @@ export function listStandardSizeGuides(): SizeGuideFields[] {
         const [chestCm, waistCm, hipsCm, footCm] = cells.map(([text]) =>
           text === undefined ? undefined : Number(text),
         );
-        return sizes.map((size) => ({ size, chestCm, waistCm, hipsCm, footCm }));
+        const bareSizes = sizes
+          .map((size) => size.split(' '))
+          .flatMap(([system = '', number = []]) => (numberSystems.includes(system) ? number : []));
+        return [...new Set([...sizes, ...bareSizes])].map((size) => ({
+          size,
+          chestCm,
+          waistCm,
+          hipsCm,
+          footCm,
+        }));
       })
       .sort((first, second) => compareSizeLabels(first.size, second.size));
   }
@@ -61,14 +77,23 @@ export function listStandardSizeGuides(): SizeGuideFields[] {
       audience,
       rows: listRows(audience),
     })),
+    ...(['women', 'men'] as const).map((audience) => ({
+      categoryId: 'trousers',
+      audience,
+      rows: listRows(`${audience}'s trousers`),
+    })),
     { categoryId: 'shoes', audience: 'all', rows: listRows('shoes') },
   ];
 }
 
 /** Gives the store each standard guide that it has no guide of its own for. Returns how many. */
-export function addStandardSizeGuides(database: Database, storeId: string): number {
+export function addStandardSizeGuides(
+  database: Database,
+  storeId: string,
+  { smallNumbers, largeNumbers }: SizeNumbering,
+): number {
   return database.runTransaction(() => {
-    const guides = listStandardSizeGuides()
+    const guides = listStandardSizeGuides([smallNumbers ?? '', largeNumbers ?? ''])
       .map((guide) => ({ ...guide, storeId }))
       .filter((guide) => findSizeGuideId(database, guide) === undefined);
     guides.forEach((guide) => createSizeGuide(database, guide));

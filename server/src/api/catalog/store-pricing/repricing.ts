@@ -2,7 +2,7 @@ import type { Database } from '#database/database.js';
 import { listStoredVariants } from '../products/variants.repository.js';
 import { applySupplierPrice, type PriceRule } from '../supplier-values/supplier-prices.js';
 import {
-  mergeSupplierValues,
+  mergeSupplierVariant,
   type SupplierMerge,
   type SupplierVariant,
   type VariantValues,
@@ -35,7 +35,7 @@ export function planRepricing(
       id: variant.id,
       stored,
       supplierVariant: { ...previous, values },
-      ...mergeSupplierValues(stored, previous.values, values),
+      ...mergeSupplierVariant(stored, previous.values, values),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Price, Sale } from '../products/price-schedules.js';
+import { calculateCurrentPrice, type Price, type Sale } from '../products/price-schedules.js';
 import type { ProductAttribute, VariantOptions } from '../products/products.schema.js';
 import type { SupplierPrice } from './supplier-prices.js';
 
@@ -64,4 +64,23 @@ export function mergeSupplierValues<Values extends object>(
   const conflicts = changedFields.filter((field) => !isDeepStrictEqual(stored[field], previous[field]));
   const appliedFields = changedFields.filter((field) => !conflicts.includes(field));
   return { result: { ...stored, ...pickFields(next, appliedFields) }, conflicts };
+}
+
+/** A supplier's sale never undercuts a price that an operator has set. */
+export function mergeSupplierVariant(
+  stored: VariantValues,
+  previous: VariantValues,
+  next: VariantValues,
+): SupplierMerge<VariantValues> {
+  const { result, conflicts } = mergeSupplierValues(stored, previous, next);
+  const isSaleRefused =
+    result.sale !== null && result.sale !== stored.sale && result.price.priceCents !== next.price.priceCents;
+  return isSaleRefused
+    ? { result: { ...result, sale: stored.sale }, conflicts: [...conflicts, 'sale'] }
+    : { result, conflicts };
+}
+
+/** The price at now, without any sale of an operator's. */
+export function calculatePriceCents({ price, sale }: VariantValues, now: string): number {
+  return calculateCurrentPrice({ ...price, sale, discount: null }, now).priceCents;
 }

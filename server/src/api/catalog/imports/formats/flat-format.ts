@@ -15,13 +15,17 @@ const IMAGE_SEPARATOR_PATTERN = /\s*[,;|]\s+|[\s,;|]+(?=https?:\/\/)/;
 const TOTAL_ROW_PATTERN = /^(grand )?total:?$|^(المجموع|الإجمالي)$/i;
 const ATTRIBUTE_NAMES = { brand: 'Brand', material: 'Material', pattern: 'Pattern' };
 
+function isSheetVariant(row: SheetRow, columns: FlatColumns): boolean {
+  return (
+    columns !== FEED_COLUMNS &&
+    [columns.size, columns.colour, columns.options].some((column) => row.getText(column) !== '')
+  );
+}
+
 /** In a plain sheet, rows with one name and different sizes or colours are one product. A feed names its groups. */
 function getHandle(row: SheetRow, columns: FlatColumns): string {
   const name = row.getText(columns.name) || row.getText(columns.nameAr);
-  const isVariant =
-    columns !== FEED_COLUMNS &&
-    [columns.size, columns.colour, columns.options].some((column) => row.getText(column) !== '');
-  const code = isVariant ? '' : row.getLiteral(columns.id) || row.getLiteral(columns.sku);
+  const code = isSheetVariant(row, columns) ? '' : row.getLiteral(columns.id) || row.getLiteral(columns.sku);
   return row.getLiteral(columns.productCode) || code || name.toLowerCase();
 }
 
@@ -72,9 +76,10 @@ export function createFlatFormat(
     name,
     requiredColumns: [columns.name, columns.price, ...requiredFields.map((field) => columns[field])],
     priceColumns: [columns.price, columns.salePrice, columns.compareAtPrice],
-    knownColumns: name === 'sheet' ? Object.values(columns) : undefined,
-    groupRow(row) {
-      const groupKey = getHandle(row, columns);
+    sheetColumns: name === 'sheet' ? columns : undefined,
+    groupRow(row, previousGroupKey) {
+      // Under a merged cell, only the first variant has the name.
+      const groupKey = getHandle(row, columns) || (isSheetVariant(row, columns) ? previousGroupKey : '');
       if (groupKey === '' || TOTAL_ROW_PATTERN.test(groupKey)) {
         throw new SkippedRowError(groupKey === '' ? 'No name' : 'A total, not a product');
       }

@@ -9,7 +9,14 @@ import { readWeightGrams } from './weights.js';
 
 const AVAILABILITY_BY_SPELLING = loadValueSpellings<boolean>('availability');
 // The comma of a half size, such as 38,5, separates nothing.
-const LIST_SEPARATOR_PATTERN = /\s*(?:[;|،]|,(?!\d(?!\d)))\s*/;
+const LIST_SEPARATOR_PATTERN = /\s*(?:[;|،]|,(?!5(?!\d)))\s*/;
+
+/** `S/M` is one size and `S/M/L` is three. `Red/White/Blue` is one colour. */
+function splitOptionValues(text: string, optionName: string): string[] {
+  const sizes = text.split(/ ?[-/] ?/);
+  const values = text.split(LIST_SEPARATOR_PATTERN);
+  return optionName === 'size' && values.length === 1 && sizes.length > 2 ? sizes : values;
+}
 
 function parseAvailability(text: string): boolean | undefined {
   return text === ''
@@ -61,7 +68,7 @@ export function readFlatVariants(
   const options = [
     ...(['size', 'colour'] as const).map((name) => ({
       name,
-      values: row.getLabel(columns[name], Infinity).split(LIST_SEPARATOR_PATTERN),
+      values: splitOptionValues(row.getLabel(columns[name], Infinity), name),
     })),
     ...varyingFields.map((name) => ({ name, values: [row.getLabel(columns[name])] })),
     ...readNamedValues(row, columns.options).map(([name, value]) => ({ name, values: [value] })),

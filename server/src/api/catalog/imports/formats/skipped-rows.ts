@@ -1,6 +1,6 @@
 import type { ImportReport } from '../catalog-import.schema.js';
 import { groupItems } from '../group-items.js';
-import { SkippedRowError } from '../sheets/sheet-row.js';
+import { SkippedRowError, UnreadableCellError } from '../sheets/sheet-row.js';
 
 export const UNPUBLISHED_CAUSE = 'Unpublished or draft';
 export const NOT_SHIPPED_CAUSE = 'Needs no shipping';
@@ -13,6 +13,7 @@ interface NumberedRow {
 
 /** Collects the rows that are not offered for sale. */
 export class SkippedRows {
+  unreadableCount = 0;
   readonly rowNumbers = new Set<number>();
   private readonly causesByRowNumber = new Map<number, string>();
 
@@ -33,6 +34,7 @@ export class SkippedRows {
       if (!(error instanceof SkippedRowError)) {
         throw error;
       }
+      this.unreadableCount += Number(error instanceof UnreadableCellError);
       this.addRows(rows, error.message);
       return [];
     }

@@ -3,6 +3,7 @@ import type { Group } from '../group-items.js';
 import type { ImportedProduct, ImportedVariant } from '../imported-product.js';
 import type { SheetRow } from '../sheets/sheet-row.js';
 import type { Column } from '../sheets/spellings.js';
+import type { FlatColumns } from './flat-columns.js';
 import type { SkippedRows } from './skipped-rows.js';
 
 export type NamedValue = [name: string, value: string];
@@ -36,10 +37,10 @@ export interface CatalogFormat {
   name: ImportReport['format'];
   requiredColumns: Column[];
   priceColumns: Column[];
-  /** Given if a column that the format does not read is worth a warning. */
-  knownColumns?: Column[];
+  /** Only for a plain sheet, whose columns an operator can reassign. */
+  sheetColumns?: FlatColumns;
   /** Throws a SkippedRowError for a row that belongs to no product. */
-  groupRow(row: SheetRow): RowGrouping;
+  groupRow(row: SheetRow, previousGroupKey: string): RowGrouping;
   /** Both counts include what is not for sale. */
   countItems(rows: SheetRow[]): { productCount: number; variantCount: number };
   readProduct(rows: Group<SheetRow>, skippedRows: SkippedRows): SourceProduct;

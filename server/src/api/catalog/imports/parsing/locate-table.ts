@@ -20,7 +20,7 @@ const SHOP_FORMATS = [
   wooCommerceFormat,
   createFlatFormat('feed', FEED_COLUMNS, ['id', 'availability']),
 ];
-export const SHEET_FORMAT = createFlatFormat('sheet', SHEET_COLUMNS);
+const SHEET_FORMAT = createFlatFormat('sheet', SHEET_COLUMNS);
 
 interface HeaderRow {
   sheet: Sheet;
@@ -30,6 +30,7 @@ interface HeaderRow {
 
 export interface Table extends HeaderRow {
   format: CatalogFormat;
+  isMapped: boolean;
   /** The other worksheets that hold something. */
   ignoredSheetNames: string[];
 }
@@ -42,15 +43,13 @@ export interface ColumnMappings {
 }
 
 function listFormats({ chosen, remembered }: ColumnMappings): CatalogFormat[] {
-  const mappedFormats = [chosen ?? remembered ?? []]
-    .flat()
-    .map((mapping) =>
-      createFlatFormat(
-        'sheet',
-        createMappedColumns(mapping),
-        Object.keys(mapping) as (keyof ColumnMapping)[],
-      ),
-    );
+  const mappedFormats = [chosen ?? remembered ?? []].flat().map((mapping) =>
+    createFlatFormat(
+      'sheet',
+      createMappedColumns(mapping),
+      MAPPED_FIELDS.filter((field) => mapping[field]),
+    ),
+  );
   return chosen === undefined ? [...SHOP_FORMATS, ...mappedFormats, SHEET_FORMAT] : mappedFormats;
 }
 
@@ -58,15 +57,17 @@ function countFilledCells(cells: string[]): number {
   return cells.filter((cell) => cell.trim() !== '').length;
 }
 
-/** field is what a plain sheet's usual headers make of the column. */
-export function describeColumns({ sheet, header, headerRowNumber }: HeaderRow): FileColumn[] {
+export function describeColumns(
+  { sheet, header, headerRowNumber }: HeaderRow,
+  columns = SHEET_COLUMNS,
+): FileColumn[] {
   const sampleRows = sheet.firstRows.slice(headerRowNumber);
   return header.names
     .slice(0, MAX_COLUMN_COUNT)
     .map((name, index) => ({
       name: name.trim().slice(0, MAX_LABEL_LENGTH),
       samples: sampleRows.flatMap((cells) => cells[index]?.trim().slice(0, 60) || []).slice(0, SAMPLE_COUNT),
-      field: MAPPED_FIELDS.find((field) => header.findIndex(SHEET_COLUMNS[field]) === index) ?? null,
+      field: MAPPED_FIELDS.find((field) => header.findIndex(columns[field]) === index) ?? null,
     }))
     .filter(({ name }) => name !== '');
 }
@@ -112,7 +113,12 @@ export async function locateTable(filePath: string, mappings: ColumnMappings): P
       const ignoredSheets = sheets.filter(
         ({ name, firstRows }) => name !== headerRow.sheet.name && firstRows.length > 1,
       );
-      return { ...headerRow, format, ignoredSheetNames: ignoredSheets.map(({ name }) => name) };
+      return {
+        ...headerRow,
+        format,
+        isMapped: format.name === 'sheet' && format !== SHEET_FORMAT,
+        ignoredSheetNames: ignoredSheets.map(({ name }) => name),
+      };
     }
   }
   throw createHeaderError(headerRows, mappings);

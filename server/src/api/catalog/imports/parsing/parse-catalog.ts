@@ -88,6 +88,7 @@ export async function parseCatalog(
     const { productCount, variantCount } = format.countItems(rows);
     counts.productCount += productCount;
     counts.variantCount += variantCount;
+    const { unreadableCount } = skippedRows;
     for (const product of skippedRows.readOrSkip(rows, () => [format.readProduct(rows, skippedRows)])) {
       impliedVariantCount += Math.max(0, product.variants.length - rows.length);
       assertWithinLimit(
@@ -96,7 +97,10 @@ export async function parseCatalog(
         'variants without a row of their own',
         rows[0].rowNumber,
       );
-      handleProduct(convertProduct(product));
+      handleProduct({
+        ...convertProduct(product),
+        hasUnreadableRows: skippedRows.unreadableCount > unreadableCount,
+      });
     }
   }
 
@@ -107,7 +111,7 @@ export async function parseCatalog(
         header.numberStyle.observePrice(row.getText(column), row.rowNumber),
       );
       skippedRows
-        .readOrSkip([row], () => [format.groupRow(row)])
+        .readOrSkip([row], () => [format.groupRow(row, rowGroups.lastGroupKey)])
         .forEach((grouping) => rowGroups.addRow(row, grouping));
     });
     for (const rows of rowGroups.iterateGroups()) {

@@ -8,6 +8,7 @@ import { SheetRow } from '../sheets/sheet-row.js';
 
 /** A product's rows can be anywhere in the file. They are brought together on disk, so memory does not grow with it. */
 export class RowGroups {
+  lastGroupKey = '';
   private readonly connection: Sqlite.Database;
   private readonly statements: Record<
     'insertCells' | 'insertKey' | 'insertAlias' | 'selectCells',
@@ -33,6 +34,7 @@ export class RowGroups {
   }
 
   addRow({ rowNumber, cells }: SheetRow, { groupKey, aliases = [] }: RowGrouping): void {
+    this.lastGroupKey = groupKey;
     this.statements.insertCells.run(rowNumber, JSON.stringify(cells));
     this.statements.insertKey.run(rowNumber, groupKey.normalize());
     aliases.forEach((alias) => this.statements.insertAlias.run(alias.normalize(), groupKey.normalize()));

@@ -1,11 +1,12 @@
-import { calculateCurrentPrice } from '#api/catalog/products/price-schedules.js';
 import type { Store } from '#api/catalog/stores/stores.schema.js';
+import { calculatePriceCents } from '#api/catalog/supplier-values/supplier-values.js';
 import { formatCents, formatVariantName } from '#api/catalog/supplier-values/value-differences.js';
 import type { ImportWarning } from '../catalog-import.schema.js';
 import type { Table } from '../parsing/locate-table.js';
 import type { PlanSettings, VariantPlan } from './plan.js';
 
 const MAX_PRICE_CHANGE_PERCENT = 30;
+const USUAL_PRICE_CENTS = { min: 25, max: 1_000_000 };
 const MAX_WEIGHT_KG = 30;
 const MAX_EXAMPLE_COUNT = 20;
 
@@ -22,6 +23,13 @@ export class ImportWarnings {
   }
 
   checkStore(store: Store | undefined): void {
+    const { priceMultiplier, storePricing } = this.settings.options;
+    if ((storePricing?.priceMultiplier ?? priceMultiplier) !== priceMultiplier) {
+      this.addWarning(
+        'multiplier_change',
+        `The store's multiplier changes from ${String(storePricing?.priceMultiplier)} to ${priceMultiplier}. Products that the file lacks keep their prices.`,
+      );
+    }
     if ((store?.maxLeadTimeDays ?? null) === null) {
       this.addWarning('no_lead_time', 'The store has no lead time, so shoppers get no arrival date.');
     }
@@ -36,7 +44,9 @@ export class ImportWarnings {
       );
     }
     const readIndexes = new Set(
-      format.knownColumns?.map((column) => header.findIndex(column)) ?? header.names.keys(),
+      format.sheetColumns
+        ? Object.values(format.sheetColumns).map((column) => header.findIndex(column))
+        : header.names.keys(),
     );
     for (const name of header.names.filter((name, index) => name.trim() !== '' && !readIndexes.has(index))) {
       this.addWarning('ignored_column', 'These columns are not imported.', name);
@@ -49,14 +59,20 @@ export class ImportWarnings {
   checkVariant(productTitle: string, { stored, result, isAssumed }: VariantPlan): void {
     const { options, now } = this.settings;
     const name = [productTitle, formatVariantName(result.options)].filter(Boolean).join(', ');
-    const oldCents =
-      stored && calculateCurrentPrice({ ...stored.values.price, sale: stored.values.sale }, now).priceCents;
-    const newCents = calculateCurrentPrice({ ...result.price, sale: result.sale }, now).priceCents;
+    const oldCents = stored && calculatePriceCents(stored.values, now);
+    const newCents = calculatePriceCents(result, now);
     if (oldCents !== undefined && 100 * Math.abs(newCents - oldCents) > MAX_PRICE_CHANGE_PERCENT * oldCents) {
       this.addWarning(
         'price_change',
         `The price moves by more than ${MAX_PRICE_CHANGE_PERCENT}%.`,
         `${name}: ${formatCents(oldCents)} → ${formatCents(newCents)}`,
+      );
+    }
+    if (oldCents === undefined && (newCents < USUAL_PRICE_CENTS.min || newCents > USUAL_PRICE_CENTS.max)) {
+      this.addWarning(
+        'unusual_price',
+        'The price is unusually low or high. Check its currency.',
+        `${name}: ${formatCents(newCents)}`,
       );
     }
     const weightKg = (result.weightGrams ?? 0) / 1000;

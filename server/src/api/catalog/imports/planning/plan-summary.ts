@@ -1,5 +1,8 @@
-import { calculateCurrentPrice } from '#api/catalog/products/price-schedules.js';
-import type { ProductValues, VariantValues } from '#api/catalog/supplier-values/supplier-values.js';
+import {
+  calculatePriceCents,
+  type ProductValues,
+  type VariantValues,
+} from '#api/catalog/supplier-values/supplier-values.js';
 import type { ValueChange } from '#api/catalog/supplier-values/supplier-values.schema.js';
 import {
   describeDifferences,
@@ -105,9 +108,7 @@ export class PlanSummary {
   private addSample(title: string, { result, variants }: ProductPlan): void {
     const activeVariants = variants.map((variant) => variant.result).filter(({ active }) => active);
     if (this.sampleProducts.length < SAMPLE_PRODUCT_COUNT && activeVariants.length > 0) {
-      const prices = activeVariants.map(
-        ({ price, sale }) => calculateCurrentPrice({ ...price, sale }, this.now).priceCents,
-      );
+      const prices = activeVariants.map((values) => calculatePriceCents(values, this.now));
       this.sampleProducts.push({
         title,
         categoryId: result.categoryId,

@@ -68,7 +68,10 @@ function planEditedVariant({ imported, stored }: VariantMatch, settings: PlanSet
   if (stored === undefined) {
     return { stored, result: values, conflicts: [], stock };
   }
-  const result = { ...stored.values, ...pickFields(values, editedFields) };
+  const result = {
+    ...stored.values,
+    ...pickFields(values, editedFields.includes('price') ? [...editedFields, 'sale'] : editedFields),
+  };
   return { stored, result, conflicts: [], stock: editedFields.includes('stock') ? stock : stored.stock };
 }
 

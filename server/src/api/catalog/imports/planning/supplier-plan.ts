@@ -1,4 +1,4 @@
-import { mergeSupplierValues } from '#api/catalog/supplier-values/supplier-values.js';
+import { mergeSupplierVariant } from '#api/catalog/supplier-values/supplier-values.js';
 import type { Database } from '#database/database.js';
 import type { ImportedProduct } from '../imported-product.js';
 import { overlayVariantValues } from './imported-values.js';
@@ -17,7 +17,7 @@ function planListedVariant(
   return {
     // A variant that was added by hand has no previous values, and so keeps the operator's.
     ...(stored
-      ? mergeSupplierValues(stored.values, previous?.values ?? values, values)
+      ? mergeSupplierVariant(stored.values, previous?.values ?? values, values)
       : { result: values, conflicts: [] }),
     ...stockPlan,
     stored,
@@ -26,9 +26,9 @@ function planListedVariant(
 }
 
 /** A variant that an operator switched off keeps its record, so it stays off when the supplier has it again. */
-function planDroppedVariant(stored: KnownVariant): VariantPlan {
+function planDroppedVariant(stored: KnownVariant, { hasUnreadableRows }: ImportedProduct): VariantPlan {
   const { values, stock, supplierVariant } = stored;
-  if (supplierVariant?.values.active !== true || !values.active) {
+  if (hasUnreadableRows || supplierVariant?.values.active !== true || !values.active) {
     return { stored, stock, result: values, conflicts: [], supplierVariant };
   }
   return {
@@ -52,6 +52,8 @@ export function planSupplierVariants(
   const matchedVariants = new Set(matches.map(({ stored }) => stored));
   return [
     ...matches.map((match) => planListedVariant(match, getStockPlan(match), settings)),
-    ...storedVariants.filter((stored) => !matchedVariants.has(stored)).map(planDroppedVariant),
+    ...storedVariants
+      .filter((stored) => !matchedVariants.has(stored))
+      .map((stored) => planDroppedVariant(stored, product)),
   ];
 }

@@ -1,4 +1,4 @@
-import type { VariantOptions } from '#api/catalog/products/products.schema.js';
+import { normalizeSizeLabel } from '#api/catalog/products/size-labels.js';
 import { normalizeOptions } from '#api/catalog/products/variant-options.js';
 import { getOptionsKey } from '#api/catalog/products/variants.repository.js';
 import type { SupplierVariant, VariantValues } from '#api/catalog/supplier-values/supplier-values.js';
@@ -17,35 +17,53 @@ export interface VariantMatch {
   stored: KnownVariant | undefined;
 }
 
-/** An option name that a later release learnt to normalise still matches. */
-function getMatchingKey(options: VariantOptions): string {
-  return getOptionsKey(normalizeOptions(Object.entries(options)));
+type Identity = Pick<VariantValues, 'options'>;
+
+/** Ignores how option names and sizes are spelled. */
+function getLooseKey({ options }: Identity): string {
+  const { size = '', ...otherOptions } = normalizeOptions(Object.entries(options));
+  return getOptionsKey({ ...otherOptions, size: normalizeSizeLabel(size) });
+}
+
+function getExactKey({ options }: Identity): string {
+  return getOptionsKey(options);
+}
+
+function getSupplierValues({ supplierVariant, values }: KnownVariant): VariantValues {
+  return supplierVariant?.values ?? values;
 }
 
 /**
- * Matches by the supplier's options, which an operator may have renamed, and else by the stored ones. An imported
- * variant is dropped if an operator has given its options to a variant that matches another.
+ * Matches by the supplier's options, which an operator may have renamed, then by the stored ones, and then despite a new
+ * spelling. An imported variant is dropped if an operator has given its options to a variant that matches another.
  */
 export function matchVariants(
   importedVariants: ImportedVariant[],
   storedVariants: KnownVariant[],
 ): VariantMatch[] {
-  const byStoredKey = new Map(
-    storedVariants.map((stored) => [getMatchingKey(stored.values.options), stored]),
-  );
-  const bySupplierKey = new Map(
-    storedVariants.flatMap((stored) =>
-      stored.supplierVariant ? [[getMatchingKey(stored.supplierVariant.values.options), stored]] : [],
-    ),
-  );
-  const claimedVariants = new Set(
-    importedVariants.flatMap(({ options }) => bySupplierKey.get(getOptionsKey(options)) ?? []),
-  );
-  return importedVariants.flatMap((imported) => {
-    const key = getOptionsKey(imported.options);
-    const stored = bySupplierKey.get(key) ?? byStoredKey.get(key);
-    return stored !== undefined && !bySupplierKey.has(key) && claimedVariants.has(stored)
+  const matches = importedVariants.map((imported): VariantMatch => ({ imported, stored: undefined }));
+  const unmatchedVariants = new Set(storedVariants);
+
+  function matchByKey(
+    getKey: (variant: Identity) => string,
+    getValues: (stored: KnownVariant) => Identity,
+  ): void {
+    const variantsByKey = new Map(
+      [...unmatchedVariants].map((stored) => [getKey(getValues(stored)), stored]),
+    );
+    for (const match of variantsByKey.size === 0
       ? []
-      : { imported, stored };
-  });
+      : matches.filter(({ stored }) => stored === undefined)) {
+      const stored = variantsByKey.get(getKey(match.imported));
+      match.stored = stored && unmatchedVariants.delete(stored) ? stored : undefined;
+    }
+  }
+
+  matchByKey(getExactKey, getSupplierValues);
+  matchByKey(getExactKey, ({ values }) => values);
+  matchByKey(getLooseKey, getSupplierValues);
+  const storedKeys = new Set(storedVariants.map(({ values }) => getExactKey(values)));
+  return matches.filter(
+    ({ imported, stored }) => stored !== undefined || !storedKeys.has(getExactKey(imported)),
+  );
 }

@@ -6,6 +6,7 @@ import type { Column } from './spellings.js';
 
 // One separator before exactly three digits may group thousands or start decimals.
 const THREE_DIGIT_PATTERN = /^(\d{1,3})([.,])(\d{3})$/;
+const COUNT_SUFFIX_PATTERN = /(\+|pcs?\.?|pi[eè]ces?|units?|unités?|adet|قطعة|قطع|حبة)$/i;
 
 /** whole: a count, or grams. fraction: a weight in kilograms or pounds, where three decimals are usual. */
 type NumberKind = 'price' | 'whole' | 'fraction';
@@ -18,14 +19,20 @@ function interpretSeparator(
   if (kind === 'fraction') {
     return 'decimal';
   }
-  const hasDecimalCommas = style.getDecimalMark() === ',';
-  if (separator === ',') {
-    return hasDecimalCommas ? 'ambiguous' : 'grouping';
+  if (kind === 'price' && style.hasLowValueCurrency()) {
+    return 'grouping';
   }
-  if (!style.mayUseDecimalComma()) {
+  if (style.hasDecimalMark(',')) {
+    return separator === '.' ? 'grouping' : 'ambiguous';
+  }
+  if (separator === ',') {
+    return 'grouping';
+  }
+  if (style.hasDecimalMark('.')) {
     return 'decimal';
   }
-  return hasDecimalCommas || kind === 'whole' ? 'grouping' : 'ambiguous';
+  // A spreadsheet that separates cells with semicolons writes decimal commas.
+  return kind === 'whole' && style.delimiter === ';' ? 'grouping' : 'ambiguous';
 }
 
 /** text is the cell without its currency or unit. Returns undefined for a blank cell. */
@@ -50,7 +57,9 @@ export function parseCellNumber(
     return value;
   }
   const meaning = whole === '0' ? 'decimal' : interpretSeparator(separator, kind, row.header.numberStyle);
-  if (meaning === 'ambiguous') {
+  const isFractionalCount =
+    kind === 'whole' && meaning === 'decimal' && whole.length === 1 && digits !== '000';
+  if (meaning === 'ambiguous' || isFractionalCount) {
     throw row.createCellError(column, `is ambiguous: "${separator}" may separate thousands or decimals`);
   }
   return Number(meaning === 'decimal' ? `${whole}.${digits}` : whole + digits);
@@ -62,7 +71,12 @@ export function readAmount(row: SheetRow, column: Column): number | undefined {
 
 /** A negative count is 0. */
 export function readStockCount(row: SheetRow, column: Column): number | undefined {
-  const count = parseCellNumber(row, column, row.getLiteral(column), 'whole');
+  const count = parseCellNumber(
+    row,
+    column,
+    row.getLiteral(column).replace(COUNT_SUFFIX_PATTERN, ''),
+    'whole',
+  );
   if (count !== undefined && (count > MAX_STOCK || !Number.isInteger(count))) {
     throw row.createCellError(column, count > MAX_STOCK ? 'is too large' : 'is not a whole number');
   }

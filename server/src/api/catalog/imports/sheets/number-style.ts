@@ -16,7 +16,10 @@ const CURRENCY_CODES: Record<string, string> = {
   ليرة: 'LBP',
 };
 
-export type DecimalMark = '.' | ',';
+// A mark that cannot be one that groups thousands.
+const DECIMAL_MARK_PATTERN = /(?<=\d)[.,](?=(\d{1,2}|\d{4,})$)|(?<=^0|\d{4})[.,](?=\d{3}$)/;
+// Their prices never have three decimals.
+const LOW_VALUE_CURRENCIES = ['LBP', 'TRY'];
 
 export function removeCurrency(text: string): string {
   return text.replace(CURRENCY_PATTERN, '').trim();
@@ -27,11 +30,11 @@ export class NumberStyle {
   currency: string | undefined;
   private readonly decimalMarks = new Set<string>();
 
-  constructor(private readonly delimiter: string) {}
+  constructor(readonly delimiter: string) {}
 
   /** Throws if the price is in another currency than the earlier ones, since one multiplier converts them all. */
   observePrice(text: string, rowNumber: number): void {
-    const decimalMark = /\d([.,])\d{1,2}$/.exec(removeCurrency(text))?.[1];
+    const decimalMark = DECIMAL_MARK_PATTERN.exec(removeCurrency(text))?.[0];
     if (decimalMark !== undefined) {
       this.decimalMarks.add(decimalMark);
     }
@@ -45,13 +48,12 @@ export class NumberStyle {
     }
   }
 
-  /** Returns the mark if every price with decimals uses it. */
-  getDecimalMark(): DecimalMark | undefined {
-    return this.decimalMarks.size === 1 ? ([...this.decimalMarks][0] as DecimalMark) : undefined;
+  /** True if every price with decimals has mark before them. */
+  hasDecimalMark(mark: '.' | ','): boolean {
+    return this.decimalMarks.size === 1 && this.decimalMarks.has(mark);
   }
 
-  /** A spreadsheet that separates cells with semicolons writes decimal commas, unless its prices show otherwise. */
-  mayUseDecimalComma(): boolean {
-    return this.decimalMarks.has(',') || (this.delimiter === ';' && !this.decimalMarks.has('.'));
+  hasLowValueCurrency(): boolean {
+    return LOW_VALUE_CURRENCIES.includes(this.currency ?? '');
   }
 }

@@ -10,6 +10,9 @@ const BOOLEANS_BY_SPELLING = loadValueSpellings<boolean>('boolean');
 /** Skips one row. The report shows the message as the cause. */
 export class SkippedRowError extends Error {}
 
+/** The row may well be for sale, so a stored variant stays as it is. */
+export class UnreadableCellError extends SkippedRowError {}
+
 export function parseBoolean(text: string): boolean | undefined {
   return BOOLEANS_BY_SPELLING.get(normalizeSpelling(text));
 }
@@ -63,7 +66,7 @@ export class SheetRow {
   createCellError(column: Column, problem: string): SkippedRowError {
     const index = this.header.findIndex(column);
     const columnName = index === undefined ? column[0] : this.header.names[index];
-    return new SkippedRowError(
+    return new UnreadableCellError(
       `${columnName?.trim() ?? ''} "${this.getText(column).slice(0, MAX_QUOTED_LENGTH)}" ${problem}`,
     );
   }

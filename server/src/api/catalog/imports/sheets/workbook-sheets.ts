@@ -36,10 +36,11 @@ function formatCell(value: unknown): string {
     // A workbook's dates have no time zone.
     return value.toISOString().slice(0, -'.000Z'.length);
   }
-  // Excel shows 15 digits, so the result of a formula is 0.3 and not 0.30000000000000004.
-  return typeof value === 'number'
-    ? String(Number(value.toPrecision(15)))
-    : String((value as string | boolean | null) ?? '');
+  if (typeof value === 'number') {
+    // Excel shows 15 digits, so a formula gives 0.3 and not 0.30000000000000004. A fourth decimal rules out thousands.
+    return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+  }
+  return String((value as string | boolean | null) ?? '');
 }
 
 export async function openWorkbookSheets(filePath: string): Promise<Sheet[]> {
