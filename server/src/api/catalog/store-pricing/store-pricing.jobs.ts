@@ -9,7 +9,7 @@ import { mapToVariantChange } from '../supplier-values/supplier-values.mapper.js
 import { upsertSupplierVariant } from '../supplier-values/supplier-values.repository.js';
 import { planRepricing } from './repricing.js';
 
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 20;
 
 export interface StoreCursor {
   storeId: string;
