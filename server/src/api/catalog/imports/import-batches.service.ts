@@ -9,9 +9,11 @@ import { planProduct } from './planning/product-plan.js';
 import { writePlan } from './planning/write-plan.js';
 import { iterateStagedProducts } from './staged-products.js';
 
-const BATCH_DURATIONS_MS = { withServer: 15, withoutServer: 500 };
+const BATCH_DURATIONS_MS = { withServer: 12, withoutServer: 500 };
 // Longer than the interval at which the server polls for the write lock.
-const BATCH_PAUSE_MS = 4;
+const BATCH_PAUSE_MS = 3;
+const MAX_PAUSE_COUNT = 20;
+const MAX_IDLE_UTILIZATION = 0.25;
 
 export interface ImportRun {
   stagingDirectory: string;
@@ -19,6 +21,17 @@ export interface ImportRun {
   totalCount: number;
   /** Runs inside each batch's transaction. */
   onProgress: (progress: ImportProgress) => void;
+}
+
+/** Pauses again for as long as requests use the pause. */
+async function pauseForRequests(): Promise<void> {
+  for (let pauseCount = 0; pauseCount < MAX_PAUSE_COUNT; pauseCount++) {
+    const start = performance.eventLoopUtilization();
+    await sleep(BATCH_PAUSE_MS);
+    if (performance.eventLoopUtilization(start).utilization < MAX_IDLE_UTILIZATION) {
+      return;
+    }
+  }
 }
 
 /** Writes the next staged products in one short transaction, then pauses for other requests. Returns the new progress. */
@@ -50,6 +63,6 @@ export async function writeProductBatch(
     }
     run.onProgress({ processedCount, changes });
   });
-  await sleep(BATCH_PAUSE_MS);
+  await pauseForRequests();
   return { processedCount, changes };
 }
