@@ -96,7 +96,7 @@ function runQueued(
     .runOperation(getClientKey(request, response), () => (response.closed ? Promise.resolve() : operation()));
 }
 
-export async function handleRequest(exchange: Exchange): Promise<void> {
+async function serveRequest(exchange: Exchange): Promise<void> {
   const { route, request, response, context, turnScheduler } = exchange;
   response.locals.operationId = route.operationId;
 
@@ -126,4 +126,24 @@ export async function handleRequest(exchange: Exchange): Promise<void> {
       sendResult(route, response, await runHandler(exchange, input, idempotencyKey));
     });
   });
+}
+
+/** Node would read the unread body at full speed, ahead of other clients' requests. */
+function discardBody({ request, response, turnScheduler }: Exchange): void {
+  const turnKey = `${getClientKey(request, response)} body`;
+  request.on('data', () => {
+    request.pause();
+    void Promise.resolve(turnScheduler.waitForTurn(turnKey)).then(() => request.resume());
+  });
+}
+
+export async function handleRequest(exchange: Exchange): Promise<void> {
+  try {
+    await serveRequest(exchange);
+  } catch (error) {
+    if (exchange.route.upload !== undefined) {
+      discardBody(exchange);
+    }
+    throw error;
+  }
 }
