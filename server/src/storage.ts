@@ -29,6 +29,20 @@ export function createDataDirectory(dataDirectory: string): void {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
 }
 
+export function createStorageContext(
+  database: Database,
+  dataDirectory: string,
+  clock: Clock,
+): StorageContext {
+  return {
+    dataDirectory,
+    clock,
+    database,
+    mediaStore: new MediaStore(path.join(dataDirectory, MEDIA_DIRECTORY_NAME)),
+    workerPools: new WorkerPools(database),
+  };
+}
+
 export async function openStorage({
   dataDirectory,
   clock,
@@ -37,13 +51,7 @@ export async function openStorage({
   createDataDirectory(dataDirectory);
   const database = new Database(databasePath ?? path.join(dataDirectory, DATABASE_FILE_NAME));
   await runMigrations(database);
-  return {
-    dataDirectory,
-    clock,
-    database,
-    mediaStore: new MediaStore(path.join(dataDirectory, MEDIA_DIRECTORY_NAME)),
-    workerPools: new WorkerPools(database),
-  };
+  return createStorageContext(database, dataDirectory, clock);
 }
 
 export async function closeStorage({ database, workerPools }: StorageContext): Promise<void> {

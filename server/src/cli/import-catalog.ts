@@ -5,11 +5,11 @@ import {
   type ImportChanges,
   type ImportOptionsInput,
   importOptionsInputSchema,
-  type ImportProgress,
 } from '#api/catalog/imports/catalog-import.schema.js';
 import { prepareImport, stageCatalogFile } from '#api/catalog/imports/catalog-import.service.js';
-import { type ImportRun, writeProductBatch } from '#api/catalog/imports/import-batches.service.js';
 import { MAX_IMPORT_BYTES } from '#api/catalog/imports/import-limits.js';
+import { continueImport } from '#api/catalog/imports/import-writing.service.js';
+import type { WritingRequest } from '#api/catalog/imports/import-writing.worker.js';
 import { copyLocalImages } from '#api/catalog/imports/local-images.service.js';
 import { NO_CHANGES } from '#api/catalog/imports/planning/plan.js';
 import {
@@ -22,8 +22,6 @@ import { ApiError } from '#http/api-error.js';
 import { parseInput } from '#http/parse-input.js';
 import type { StorageContext } from '#storage.js';
 import { formatImportReport } from './import-report.js';
-
-const PROGRESS_STEP_COUNT = 10;
 
 export interface ImportFlags {
   store: string;
@@ -42,17 +40,6 @@ async function assertWithinSizeLimit(filePath: string): Promise<void> {
   if (size > MAX_IMPORT_BYTES) {
     throw new Error(`${filePath} has ${size} bytes; the limit is ${MAX_IMPORT_BYTES} (100 MB)`);
   }
-}
-
-function createProgressPrinter(totalCount: number): (progress: ImportProgress) => void {
-  let printedStep = 0;
-  return ({ processedCount }) => {
-    const step = Math.floor((PROGRESS_STEP_COUNT * processedCount) / totalCount);
-    if (step > printedStep) {
-      printedStep = step;
-      console.error(`Processed ${processedCount} of ${totalCount} products`);
-    }
-  };
 }
 
 function parseFlags({ store, category, column, ...flags }: ImportFlags): ImportOptionsInput {
@@ -74,10 +61,14 @@ function explainColumnFlag(error: unknown): never {
   throw error;
 }
 
-async function writeCatalog(context: StorageContext, run: ImportRun): Promise<ImportChanges> {
+async function writeCatalog(
+  context: StorageContext,
+  request: Pick<WritingRequest, 'stagingKey' | 'options' | 'totalCount'>,
+): Promise<ImportChanges> {
   let progress = { processedCount: 0, changes: NO_CHANGES };
-  while (progress.processedCount < run.totalCount) {
-    progress = await writeProductBatch(context, run, progress);
+  while (progress.processedCount < request.totalCount) {
+    progress = await continueImport(context, { ...request, progress });
+    console.error(`Processed ${progress.processedCount} of ${request.totalCount} products`);
   }
   return progress.changes;
 }
@@ -99,12 +90,7 @@ export async function importCatalog(
       return;
     }
     const totalCount = prepareImport(database, staged, flags.deactivateMissing ?? false);
-    const changes = await writeCatalog(context, {
-      stagingDirectory,
-      options,
-      totalCount,
-      onProgress: createProgressPrinter(totalCount),
-    });
+    const changes = await writeCatalog(context, { stagingKey: staged.stagingKey, options, totalCount });
     const products = iterateStagedProducts(stagingDirectory, 0, totalCount);
     const imageFailures = await copyLocalImages(
       context,

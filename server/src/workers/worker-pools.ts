@@ -14,7 +14,7 @@ const POOL_OPTIONS_BY_LIFETIME = {
   temporary: {
     minThreads: 0,
     idleTimeout: 2 * SECOND_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 192 },
+    resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 192 },
   },
 };
 

@@ -4,14 +4,10 @@ import {
   deleteImportPreview,
   findCatalogImport,
   isImportRunning,
-  updateImportProgress,
   updateImportStatus,
 } from './catalog-import.repository.js';
-import type { ImportProgress } from './catalog-import.schema.js';
-import { type ImportRun, writeProductBatch } from './import-batches.service.js';
+import { continueImport } from './import-writing.service.js';
 import { deleteStagingDirectory, getStagingDirectory } from './staged-products.js';
-
-const BATCHES_PER_RUN = 25;
 
 interface ImportPayload {
   importId: string;
@@ -42,22 +38,20 @@ export const runCatalogImportJob: JobDefinition<ImportPayload> = {
   maxAttemptCount: 4,
   isFailureShownElsewhere: true,
   async runJob(context, payload) {
-    const { database, dataDirectory } = context;
+    const { database } = context;
     const catalogImport = findCatalogImport(database, payload.importId);
     if (catalogImport?.status !== 'running') {
       return;
     }
-    const run: ImportRun = {
-      ...catalogImport,
-      stagingDirectory: getStagingDirectory(dataDirectory, payload.stagingKey),
-      onProgress: (progress) => updateImportProgress(database, payload.importId, progress),
-    };
-    let progress: ImportProgress = catalogImport;
-    for (let count = 0; count < BATCHES_PER_RUN && progress.processedCount < run.totalCount; count++) {
-      progress = await writeProductBatch(context, run, progress);
-    }
+    const { options, totalCount, processedCount, changes } = catalogImport;
+    const progress = await continueImport(context, {
+      ...payload,
+      options,
+      totalCount,
+      progress: { processedCount, changes },
+    });
     await database.waitUntilWritable();
-    if (progress.processedCount === run.totalCount) {
+    if (progress.processedCount === totalCount) {
       endImport(context, payload, 'completed');
     } else {
       enqueueJob(context, runCatalogImportJob, payload);

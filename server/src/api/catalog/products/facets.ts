@@ -3,14 +3,17 @@ import type { ProductListQuery } from './products.schema.js';
 import { normalizeSizeLabel } from './size-labels.js';
 
 // A product's facets are one string, with a bar on both sides of each: `|women|size M|sale|`.
-export const SALE_FACET = 'sale';
+const SALE_FACET = 'sale';
 const SIZE_PREFIX = 'size ';
 
-/** The sale facet is appended by the statement that finds the product's price. */
-export function buildFacets(audience: Audience | undefined, sizesInStock: string[]): string {
+export function buildFacets(
+  audience: Audience | undefined,
+  sizesInStock: string[],
+  isOnSale: boolean,
+): string {
   const audiences = audience === 'unisex' ? ['women', 'men'] : [audience ?? []].flat();
   const sizes = new Set(sizesInStock.map((size) => SIZE_PREFIX + normalizeSizeLabel(size)));
-  return ['', ...audiences, ...sizes, ''].join('|');
+  return ['', ...audiences, ...sizes, ...(isOnSale ? [SALE_FACET] : []), ''].join('|');
 }
 
 /** Returns the substrings that a product's facets must all contain. */

@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
 import { type Audience, type AudienceSources, findAudience } from './audiences.js';
-import { buildFacets, SALE_FACET } from './facets.js';
+import { buildFacets } from './facets.js';
 import type { ProductAttribute } from './products.schema.js';
 
 export interface ProductRow {
@@ -48,36 +48,45 @@ export function isProductListed(database: Database, productId: string): boolean 
   );
 }
 
-export function refreshProductListing(database: Database, productId: string): void {
-  const sources = database.getRow<AudienceSources & { sizes: string }>(
-    `SELECT product_type AS productType, title_en || ' ' || title_ar AS title, category_id AS categoryId,
-       name_en AS categoryName, tags,
-       (SELECT json_group_array(DISTINCT options ->> 'size') FROM variants
-        WHERE product_id = products.id AND variants.active = 1 AND stock > 0 AND options ->> 'size' <> '') AS sizes
-     FROM products JOIN categories ON categories.id = category_id WHERE products.id = @productId`,
+interface ListingSources extends AudienceSources {
+  /** null without an active variant. */
+  priceCents: number | null;
+  compareAtPriceCents: number | null;
+  /** A JSON array of the sizes in stock. */
+  sizes: string;
+  rootCategoryId: string;
+  isPaused: number;
+  imageUrl: string | null;
+}
+
+function getListingSources(database: Database, productId: string): ListingSources {
+  // With min(), SQLite takes the prices from the row that holds the minimum. Sold-out variants rank last.
+  return database.getRow(
+    `SELECT min(variants.price_cents + (stock = 0) * 1e9), variants.price_cents AS priceCents,
+       variants.compare_at_price_cents AS compareAtPriceCents,
+       json_group_array(options ->> 'size') FILTER (WHERE stock > 0 AND options ->> 'size' <> '') AS sizes,
+       product_type AS productType, title_en || ' ' || title_ar AS title, tags, category_id AS categoryId,
+       name_en AS categoryName, coalesce(parent_id, category_id) AS rootCategoryId, is_paused AS isPaused,
+       (SELECT media_url FROM product_images WHERE product_id = @productId AND media_url IS NOT NULL
+        ORDER BY position LIMIT 1) AS imageUrl
+     FROM products CROSS JOIN categories ON categories.id = category_id CROSS JOIN stores ON stores.id = store_id
+       LEFT JOIN variants ON product_id = products.id AND variants.active = 1
+     WHERE products.id = @productId`,
     { productId },
   );
+}
+
+export function refreshProductListing(database: Database, productId: string): void {
+  const sources = getListingSources(database, productId);
+  const { priceCents, compareAtPriceCents, rootCategoryId, isPaused, imageUrl } = sources;
   const audience = findAudience(sources);
+  const facets = buildFacets(audience, JSON.parse(sources.sizes) as string[], compareAtPriceCents !== null);
   database.runStatement(
-    `UPDATE products SET
-       root_category_id = (SELECT coalesce(parent_id, id) FROM categories WHERE id = category_id),
-       is_listed = products.active AND cheapest.price_cents IS NOT NULL
-         AND (SELECT NOT is_paused FROM stores WHERE id = store_id),
-       price_cents = coalesce(cheapest.price_cents, products.price_cents),
-       compare_at_price_cents = cheapest.compare_at_price_cents,
-       audience = @audience,
-       facets = @facets || iif(cheapest.compare_at_price_cents IS NULL, '', '${SALE_FACET}|'),
-       image_url = (
-         SELECT media_url FROM product_images
-         WHERE product_id = @productId AND media_url IS NOT NULL ORDER BY position LIMIT 1
-       )
-     FROM (
-       -- With min(), SQLite takes the other columns from the row that holds the minimum. Sold-out variants rank last.
-       SELECT min(price_cents + (stock = 0) * 1e9), price_cents, compare_at_price_cents
-       FROM variants WHERE product_id = @productId AND active = 1
-     ) AS cheapest
+    `UPDATE products SET root_category_id = @rootCategoryId, price_cents = coalesce(@priceCents, price_cents),
+       compare_at_price_cents = @compareAtPriceCents, image_url = @imageUrl, audience = @audience, facets = @facets,
+       is_listed = active AND @priceCents IS NOT NULL AND NOT @isPaused
      WHERE id = @productId`,
-    { productId, audience, facets: buildFacets(audience, JSON.parse(sources.sizes) as string[]) },
+    { productId, priceCents, compareAtPriceCents, rootCategoryId, isPaused, imageUrl, audience, facets },
   );
 }
 
