@@ -35,6 +35,10 @@ export function formatUsd(usd: number): string {
   return usdFormat.format(usd);
 }
 
+export function formatCents(cents: number): string {
+  return formatUsd(convertCentsToUsd(cents));
+}
+
 export function formatCashAmount({ usd, lbp }: CashAmount): string {
   const dollars = formatUsd(usd).replace(/\.00$/, '');
   return lbp === 0 ? dollars : `${dollars} + ${lbp.toLocaleString('en-US')} LBP`;

@@ -73,3 +73,9 @@ it('lists the sizes in stock in order', async () => {
 
   expect(body.items).toEqual([{ size: 'XS' }, { size: 'M' }, { size: '42' }]);
 });
+
+it("lists only the sizes of a search's best matches", async () => {
+  const { body } = await server.guest.get('/sizes?q=men+shoes');
+
+  expect(body.items).toEqual([{ size: 'XS' }, { size: '42' }]);
+});

@@ -8,10 +8,13 @@ import type { FilterProps } from './filterProps';
 
 const AUDIENCES = ['women', 'men', 'kids'] as const;
 
-function SizeFilter({ filters: { size, categoryId, storeId }, onChange }: FilterProps): ReactElement | null {
+function SizeFilter({
+  filters: { size, q, categoryId, storeId },
+  onChange,
+}: FilterProps): ReactElement | null {
   const { t } = useTranslation();
   const { joinFacts } = useFormatters();
-  const sizes = useSizesQuery({ categoryId, storeId }).data ?? [];
+  const sizes = useSizesQuery({ q, categoryId, storeId }).data ?? [];
 
   // A chosen size stays removable in a category that has no sizes.
   return sizes.length === 0 && size === undefined ? null : (

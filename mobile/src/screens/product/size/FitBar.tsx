@@ -42,7 +42,7 @@ export function FitBar({ difference, sizeLabel, unit }: FitBarProps): ReactEleme
         <View style={styles.closeFit} />
         <View style={[styles.marker, { start: `${markerPercent}%` }]} />
       </View>
-      <Row gap="xs">
+      <Row gap="md">
         <AppText variant="caption" color="textMuted">
           {t('size.tight')}
         </AppText>

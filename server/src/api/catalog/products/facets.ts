@@ -1,10 +1,14 @@
 import type { Audience } from './audiences.js';
 import type { ProductListQuery } from './products.schema.js';
-import { normalizeSizeLabel } from './size-labels.js';
+import { listCommonestSizes, normalizeSizeLabel, ONE_SIZE } from './size-labels.js';
 
 // A product's facets are one string, with a bar on both sides of each: `|women|size M|sale|`.
 const SALE_FACET = 'sale';
 const SIZE_PREFIX = 'size ';
+const MAX_SIZE_OPTION_COUNT = 60;
+
+/** The size filter's options come from this many products. */
+export const SIZE_SAMPLE_PRODUCT_COUNT = 2000;
 
 export function buildFacets(
   audience: Audience | undefined,
@@ -27,8 +31,16 @@ export function listRequiredFacets({
   );
 }
 
-export function listFacetSizes(facets: string): string[] {
-  return facets
+/** Lists the commonest sizes among some products' facets, in display order. */
+export function listFacetSizes(productFacets: string[]): string[] {
+  const countsBySize = new Map<string, number>();
+  for (const facet of productFacets
+    .join('')
     .split('|')
-    .flatMap((facet) => (facet.startsWith(SIZE_PREFIX) ? facet.slice(SIZE_PREFIX.length) : []));
+    .filter((facet) => facet.startsWith(SIZE_PREFIX))) {
+    const size = facet.slice(SIZE_PREFIX.length);
+    countsBySize.set(size, (countsBySize.get(size) ?? 0) + 1);
+  }
+  countsBySize.delete(ONE_SIZE);
+  return listCommonestSizes(countsBySize, MAX_SIZE_OPTION_COUNT);
 }

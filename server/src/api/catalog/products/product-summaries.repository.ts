@@ -91,19 +91,15 @@ function buildFilterSql(
   return { indexName: getIndexName(storeId === undefined ? categoryColumn : 'store_id', sort), conditions };
 }
 
-/** Counts each string of facets among the limit newest products. */
-export function countFacets(
-  database: Database,
-  query: SizeListQuery,
-  limit: number,
-): { facets: string; productCount: number }[] {
+/** Lists the facets of the limit newest products. */
+export function listNewestFacets(database: Database, query: SizeListQuery, limit: number): string[] {
   const { indexName, conditions } = buildFilterSql(database, query);
-  return database.listRows(
-    `SELECT facets, count(*) AS productCount
-     FROM (SELECT facets FROM products INDEXED BY ${indexName} WHERE ${conditions} ORDER BY id DESC LIMIT @limit)
-     GROUP BY facets`,
-    { ...query, limit },
-  );
+  return database
+    .listRows<{ facets: string }>(
+      `SELECT facets FROM products INDEXED BY ${indexName} WHERE ${conditions} ORDER BY id DESC LIMIT @limit`,
+      { ...query, limit },
+    )
+    .map(({ facets }) => facets);
 }
 
 export function listProductSummaries(database: Database, query: ProductListQuery): Page<ProductSummary> {

@@ -129,7 +129,7 @@ export const productListSchema = z
   .meta({ id: 'ProductList' });
 export type ProductList = z.infer<typeof productListSchema>;
 
-export const sizeListQuerySchema = productListQuerySchema.pick({ categoryId: true, storeId: true });
+export const sizeListQuerySchema = productListQuerySchema.pick({ q: true, categoryId: true, storeId: true });
 export type SizeListQuery = z.infer<typeof sizeListQuerySchema>;
 
 export const sizeOptionSchema = z.object({ size: z.string() }).meta({ id: 'SizeOption' });

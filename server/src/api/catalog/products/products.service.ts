@@ -2,17 +2,11 @@ import type { Database } from '#database/database.js';
 import { requireFound } from '#http/api-error.js';
 import { convertCentsToUsd } from '#money.js';
 import { findStoreById } from '../stores/stores.repository.js';
-import { listFacetSizes } from './facets.js';
 import { findGuideChart } from './guide-charts.js';
-import { countFacets } from './product-summaries.repository.js';
 import { findListedProductRow, listProductImageUrls } from './products.repository.js';
-import type { Product, ProductAttribute, SizeListQuery, Variant, VariantOptions } from './products.schema.js';
+import type { Product, ProductAttribute, Variant, VariantOptions } from './products.schema.js';
 import { buildSizeChart } from './size-chart.js';
-import { listCommonestSizes, ONE_SIZE } from './size-labels.js';
 import { listActiveVariantRows, type VariantRow } from './variants.repository.js';
-
-const SIZE_SAMPLE_PRODUCT_COUNT = 5000;
-const MAX_SIZE_OPTION_COUNT = 60;
 
 function mapVariantRow(productId: string, row: VariantRow): Variant {
   return {
@@ -53,16 +47,4 @@ export function getProduct(database: Database, productId: string): Product {
     store: requireFound(findStoreById(database, storeId), `store ${storeId}`),
     createdAt: row.createdAt,
   };
-}
-
-/** Lists the commonest sizes in stock, in display order. */
-export function listSizeOptions(database: Database, query: SizeListQuery): { size: string }[] {
-  const countsBySize = new Map<string, number>();
-  for (const { facets, productCount } of countFacets(database, query, SIZE_SAMPLE_PRODUCT_COUNT)) {
-    for (const size of listFacetSizes(facets)) {
-      countsBySize.set(size, (countsBySize.get(size) ?? 0) + productCount);
-    }
-  }
-  countsBySize.delete(ONE_SIZE);
-  return listCommonestSizes(countsBySize, MAX_SIZE_OPTION_COUNT).map((size) => ({ size }));
 }

@@ -1,5 +1,5 @@
 import { formatBeirutDate } from '#clock.js';
-import { convertCentsToUsd, formatUsd } from '#money.js';
+import { formatCents } from '#money.js';
 import type { Sale } from '../products/price-schedules.js';
 import type { ProductAttribute, VariantOptions } from '../products/products.schema.js';
 import { listDifferentFields, type ProductValues, type VariantValues } from './supplier-values.js';
@@ -13,10 +13,6 @@ export interface ValueDifference<Field> {
   field: Field;
   oldValue: string;
   newValue: string;
-}
-
-export function formatCents(cents: number): string {
-  return formatUsd(convertCentsToUsd(cents));
 }
 
 export function formatVariantName(options: VariantOptions): string {

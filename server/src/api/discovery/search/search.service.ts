@@ -1,9 +1,11 @@
+import { listFacetSizes, SIZE_SAMPLE_PRODUCT_COUNT } from '#api/catalog/products/facets.js';
 import {
   getPriceBounds,
+  listNewestFacets,
   listProductSummaries,
   listProductSummariesByIds,
 } from '#api/catalog/products/product-summaries.repository.js';
-import type { ProductList, ProductListQuery } from '#api/catalog/products/products.schema.js';
+import type { ProductList, ProductListQuery, SizeListQuery } from '#api/catalog/products/products.schema.js';
 import { createPage } from '#database/pages.js';
 import type { StorageContext } from '#storage.js';
 import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
@@ -15,6 +17,7 @@ const searchWorker: WorkerModule<typeof searchExports> = {
   threadLifetime: 'permanent',
 };
 const runSearchTask = defineWorkerTask(searchWorker, 'searchProducts');
+const runSizesTask = defineWorkerTask(searchWorker, 'listResultSizes');
 const runSuggestionTask = defineWorkerTask(searchWorker, 'suggestQueries');
 
 export async function listProducts(
@@ -36,6 +39,18 @@ export async function listProducts(
     ({ id, rank }) => [id, rank],
   );
   return { items: listProductSummariesByIds(database, productIds), nextCursor, interpretation };
+}
+
+export async function listSizeOptions(
+  { database, workerPools }: StorageContext,
+  { q, ...scope }: SizeListQuery,
+): Promise<{ size: string }[]> {
+  // Unlike relevance, this sort leaves out weak matches.
+  const query = { ...scope, sort: 'newest', limit: SIZE_SAMPLE_PRODUCT_COUNT } as const;
+  const sizes = q
+    ? await runSizesTask(workerPools, { ...query, ...getPriceBounds(query), q })
+    : listFacetSizes(listNewestFacets(database, scope, query.limit));
+  return sizes.map((size) => ({ size }));
 }
 
 export async function listSearchSuggestions(

@@ -1,3 +1,4 @@
+import { listFacetSizes } from '#api/catalog/products/facets.js';
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
 import { CatalogIndex } from './catalog-index.js';
@@ -35,4 +36,10 @@ export function searchProducts(
 
 export function suggestQueries(database: Database, text: string): string[] {
   return buildSuggestions(getCurrentIndex(database), text);
+}
+
+export function listResultSizes(database: Database, query: SearchQuery): string[] {
+  const index = getCurrentIndex(database);
+  const { results } = searchProducts(database, query);
+  return listFacetSizes(results.map(({ id }) => index.documents[id]?.facets ?? ''));
 }

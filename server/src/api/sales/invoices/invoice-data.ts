@@ -1,5 +1,5 @@
 import { isolateLeftToRight } from '#bidi.js';
-import { convertCentsToUsd, formatCashAmount, formatUsd } from '#money.js';
+import { formatCashAmount, formatCents } from '#money.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
 import { calculateCashDue, isOrderVoid, type Order } from '../orders/order.js';
@@ -16,10 +16,6 @@ function isolateText(text: string): string {
   return /\p{Script=Arabic}/u.test(text)
     ? `\u2067${text.replace(LATIN_RUN_PATTERN, isolateLeftToRight)}\u2069`
     : text;
-}
-
-function formatCents(cents: number): string {
-  return formatUsd(convertCentsToUsd(cents));
 }
 
 function formatLine(line: InvoiceLine): object {

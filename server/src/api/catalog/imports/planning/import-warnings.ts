@@ -1,6 +1,7 @@
 import type { Store } from '#api/catalog/stores/stores.schema.js';
 import { calculatePriceCents } from '#api/catalog/supplier-values/supplier-values.js';
-import { formatCents, formatVariantName } from '#api/catalog/supplier-values/value-differences.js';
+import { formatVariantName } from '#api/catalog/supplier-values/value-differences.js';
+import { formatCents } from '#money.js';
 import type { ImportWarning } from '../catalog-import.schema.js';
 import type { Table } from '../parsing/locate-table.js';
 import type { PlanSettings, VariantPlan } from './plan.js';

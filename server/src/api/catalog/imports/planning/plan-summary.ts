@@ -4,12 +4,8 @@ import {
   type VariantValues,
 } from '#api/catalog/supplier-values/supplier-values.js';
 import type { ValueChange } from '#api/catalog/supplier-values/supplier-values.schema.js';
-import {
-  describeDifferences,
-  formatCents,
-  formatVariantName,
-} from '#api/catalog/supplier-values/value-differences.js';
-import { convertCentsToUsd } from '#money.js';
+import { describeDifferences, formatVariantName } from '#api/catalog/supplier-values/value-differences.js';
+import { convertCentsToUsd, formatCents } from '#money.js';
 import type { ImportReport } from '../catalog-import.schema.js';
 import type { ImportWarnings } from './import-warnings.js';
 import { addPlanToChanges, NO_CHANGES, type ProductPlan, type VariantPlan } from './plan.js';
