@@ -35,8 +35,8 @@ async function previewFile(storeName: string, csv: string) {
 }
 
 it("maps unknown columns, and uses the store's multiplier", async () => {
-  const { storeName } = await importStore('Name,Price\nMug,4');
-  const page = await previewFile(storeName, 'Name,Preis\nMug,5');
+  const { storeName } = await importStore('Name,Price\nJug,4');
+  const page = await previewFile(storeName, 'Name,Preis\nJug,5');
 
   await page.getByRole('combobox', { name: 'Preis holds' }).click();
   await page.getByRole('option', { name: 'Price', exact: true }).click();
@@ -46,29 +46,29 @@ it("maps unknown columns, and uses the store's multiplier", async () => {
 });
 
 it('switches off the products that a file lacks', async () => {
-  const { storeName } = await importStore('Name,Price\nMug,4\nCup,3');
-  const page = await previewFile(storeName, 'Name,Price\nMug,4');
+  const { storeName } = await importStore('Name,Price\nJug,4\nCup,3');
+  const page = await previewFile(storeName, 'Name,Price\nJug,4');
 
   await clickButton(page, 'Start import');
   await page.getByLabel('Switch off what the file lacks').check();
   await clickButton(page.getByRole('dialog'), 'Start import');
 
   await waitForText(page, 'The import is complete.');
-  expect(await listProducts(storeName)).toMatchObject([{ title: { en: 'Mug' } }]);
+  expect(await listProducts(storeName)).toMatchObject([{ title: { en: 'Jug' } }]);
 });
 
 it("uses the supplier's value", async () => {
-  const { productId } = await importStore('Name,Price\nMug,4');
-  await patchProduct(productId, { title: { en: 'Our mug' } });
+  const { productId } = await importStore('Name,Price\nJug,4');
+  await patchProduct(productId, { title: { en: 'Our jug' } });
   const page = await openConsole(`/products/${productId}`);
 
   await clickButton(page, "Use the supplier's value");
 
-  await expect.poll(() => page.getByLabel('Title in English').inputValue(), { timeout: 20_000 }).toBe('Mug');
+  await expect.poll(() => page.getByLabel('Title in English').inputValue(), { timeout: 20_000 }).toBe('Jug');
 });
 
 it('previews and reprices a store', async () => {
-  const { storeId, productId } = await importStore('Name,Price\nMug,4');
+  const { storeId, productId } = await importStore('Name,Price\nJug,4');
   const page = await openConsole(`/stores/${storeId}`);
 
   await clickButton(page, 'Change prices');
@@ -94,7 +94,7 @@ it('pastes a size guide', async () => {
 });
 
 it('replaces text in the products of every page', async () => {
-  const rows = Array.from({ length: 60 }, (_, index) => `Mug ${index},4,Buy at supplier.test`);
+  const rows = Array.from({ length: 60 }, (_, index) => `Jug ${index},4,Buy at supplier.test`);
   const { storeId } = await importStore(['Name,Price,Description', ...rows].join('\n'));
   const page = await openConsole(getListPath('products', { storeId }));
 

@@ -50,7 +50,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
             unit="per day"
             max={FIELD_SCHEMAS.dailySmsCodeLimit.maximum}
             isRequired
-            helperText="For all shoppers together. It caps the SMS bill."
+            helperText="Past it, only existing accounts get a code. 0 turns SMS sign-in off."
           />
         </Columns>
       </Section>
