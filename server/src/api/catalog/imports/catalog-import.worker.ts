@@ -54,24 +54,33 @@ function resolveOptions(
 }
 
 /** A plain sheet's handle can be the product's name. A new name with the SKU of a missing product is that product. */
-function matchRenamedProducts(database: Database, storeId: string, writer: StagedProductWriter): void {
-  for (const product of listImportedProductTitles(database, storeId).filter(
-    ({ handle }) => !writer.hasHandle(handle),
-  )) {
-    const handle = writer.findHandleByFirstSku(
-      listStoredVariants(database, product.id).map(({ fields }) => fields.sku),
-    );
-    if (handle !== undefined && findStoredProductByHandle(database, storeId, handle) === undefined) {
-      writer.replaceHandle(handle, product.handle);
-    }
+function matchRenamedProduct(
+  database: Database,
+  storeId: string,
+  writer: StagedProductWriter,
+  product: { id: string; handle: string },
+): void {
+  const handle = writer.findHandleByFirstSku(
+    listStoredVariants(database, product.id).map(({ fields }) => fields.sku),
+  );
+  if (handle !== undefined && findStoredProductByHandle(database, storeId, handle) === undefined) {
+    writer.replaceHandle(handle, product.handle);
   }
 }
 
 /** Stages the products that the file lacks, without variants, so that importing them switches them off. Returns their titles. */
-function stageMissingProducts(database: Database, storeId: string, writer: StagedProductWriter): string[] {
-  const products = listImportedProductTitles(database, storeId).filter(
-    ({ handle }) => !writer.hasHandle(handle),
-  );
+function stageMissingProducts(
+  database: Database,
+  storeId: string,
+  writer: StagedProductWriter,
+  { format }: Table,
+): string[] {
+  const isMissing = ({ handle }: { handle: string }): boolean => !writer.hasHandle(handle);
+  let products = listImportedProductTitles(database, storeId).filter(isMissing);
+  if (format.name === 'sheet') {
+    products.forEach((product) => matchRenamedProduct(database, storeId, writer, product));
+    products = products.filter(isMissing);
+  }
   products.forEach(({ handle }) => writer.addProduct({ handle, values: {}, attributes: [], variants: [] }));
   return products.map(({ title }) => title);
 }
@@ -114,11 +123,10 @@ export async function stageCatalog(database: Database, request: StagingRequest):
     fileSummary = await parseCatalog(database, table, { ...request, ...options }, (product) =>
       writer.addProduct(product),
     );
-    if (storeId !== undefined && format === 'sheet') {
-      matchRenamedProducts(database, storeId, writer);
-    }
     missingTitles =
-      storeId === undefined || format === 'wislet' ? [] : stageMissingProducts(database, storeId, writer);
+      storeId === undefined || format === 'wislet'
+        ? []
+        : stageMissingProducts(database, storeId, writer, table);
   } finally {
     writer.closeFile();
   }
