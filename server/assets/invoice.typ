@@ -1,5 +1,6 @@
-// The data comes from src/api/invoices/invoice-data.ts, with every value already formatted.
-#let invoice = json(bytes(sys.inputs.invoice))
+// An invoice or a credit note. The data comes from src/api/sales/invoice-pdfs/invoice-data.ts, already formatted.
+#let data = json(bytes(sys.inputs.data))
+#let is-invoice = data.kind == "invoice"
 
 #let primary = rgb("#14604B")
 #let primary-tint = rgb("#E4F1EA")
@@ -27,16 +28,16 @@
   )),
 )
 
-#set document(title: "Invoice " + invoice.number + if invoice.isVoid { " (void)" })
+#set document(title: (if is-invoice { "Invoice " } else { "Credit note " }) + data.number + if data.isVoid { " (void)" })
 #set text(font: "IBM Plex Sans Arabic", size: 10pt, fill: rgb("#17201C"))
 #set par(leading: 0.8em)
 #set page(
   paper: "a4",
   margin: (x: 18mm, top: 18mm, bottom: 22mm),
   footer: context text(size: 8.5pt, fill: muted)[
-    #invoice.number #h(1fr) #counter(page).display("1 / 1", both: true)
+    #data.number #h(1fr) #counter(page).display("1 / 1", both: true)
   ],
-  foreground: if invoice.isVoid {
+  foreground: if data.isVoid {
     rotate(-30deg, text(size: 72pt, weight: "bold", fill: accent.transparentize(80%), bilingual[VOID][ملغاة]))
   },
 )
@@ -47,15 +48,22 @@
   align: horizon,
   image("logo.svg", width: 40pt),
   text(size: 18pt, weight: "bold", fill: primary, bilingual[Wislet][وصلت]),
-  text(size: 18pt, weight: "bold", bilingual[Invoice][فاتورة]),
+  text(size: 18pt, weight: "bold", if is-invoice { bilingual[Invoice][فاتورة] } else { bilingual[Credit note][إشعار دائن] }),
 )
 
 #v(8pt)
 #block(stroke: (y: border), inset: (y: 12pt), grid(
-  columns: (1fr, 1fr, 1fr),
-  [#caption[Invoice number][رقم الفاتورة] \ *#invoice.number*],
-  [#caption[Order number][رقم الطلب] \ *#invoice.orderNumber*],
-  [#caption[Date][التاريخ] \ *#invoice.date*],
+  columns: (1fr,) * if is-invoice { 3 } else { 4 },
+  ..if is-invoice {
+    ([#caption[Invoice number][رقم الفاتورة] \ *#data.number*],)
+  } else {
+    (
+      [#caption[Number][رقم الإشعار] \ *#data.number*],
+      [#caption[For invoice][عن الفاتورة] \ *#data.invoiceNumber*],
+    )
+  },
+  [#caption[Order number][رقم الطلب] \ *#data.orderNumber*],
+  [#caption[Date][التاريخ] \ *#data.date*],
 ))
 
 #grid(
@@ -63,17 +71,17 @@
   inset: (right: 12pt),
   [
     #caption[Sold by][البائع] \
-    #party(invoice.business)
-    #if invoice.business.registrationNumber != "" [
-      \ #caption[Registration][رقم التسجيل] \ #invoice.business.registrationNumber
+    #party(data.business)
+    #if data.business.registrationNumber != "" [
+      \ #caption[Registration][رقم التسجيل] \ #data.business.registrationNumber
     ]
   ],
   [
     #caption[Deliver to][التوصيل إلى] \
-    #if invoice.recipient == none {
+    #if data.recipient == none {
       bilingual[Personal details erased][حُذفت البيانات الشخصية]
     } else {
-      party(invoice.recipient)
+      party(data.recipient)
     }
   ],
 )
@@ -91,7 +99,7 @@
     column-header[Unit price][سعر الوحدة],
     column-header[Amount][المبلغ],
   ),
-  ..for line in invoice.lines {
+  ..for line in data.lines {
     (
       table.cell(breakable: false)[
         #line.titles.join(linebreak()) \ #text(size: 8.5pt, fill: muted, line.details)
@@ -109,17 +117,20 @@
     align: (left, right),
     inset: (x: 10pt, y: 7pt),
     stroke: none,
-    bilingual[Subtotal][المجموع الفرعي], invoice.subtotal,
-    bilingual[Delivery][التوصيل], invoice.delivery,
+    bilingual[Subtotal][المجموع الفرعي], data.subtotal,
+    ..if data.discount != none { (bilingual[Discount][الحسم], data.discount) },
+    bilingual[Delivery][التوصيل], data.delivery,
     bilingual[Customs and tax][الجمارك والضريبة], bilingual[Included][مشمولة],
     table.hline(stroke: border),
     text(size: 13pt, weight: "bold", bilingual[Total][الإجمالي]),
-    text(size: 13pt, weight: "bold", invoice.total),
+    text(size: 13pt, weight: "bold", data.total),
   ))
 
-  #if invoice.isVoid {
+  #if not is-invoice {
+    notice(primary-tint, primary, amount: data.total, data.cause.en, data.cause.ar)
+  } else if data.isVoid {
     notice(accent-tint, accent)[This invoice is void. There is nothing to pay.][هذه الفاتورة ملغاة، وليس عليك أي مبلغ.]
   } else {
-    notice(primary-tint, primary, amount: invoice.cashDue)[Cash on delivery][الدفع نقداً عند الاستلام]
+    notice(primary-tint, primary, amount: data.cashDue)[Cash on delivery][الدفع نقداً عند الاستلام]
   }
 ]

@@ -1,6 +1,6 @@
 import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
 import { updateSettings } from '#api/accounts/settings/settings.repository.js';
-import { findCredentialsByEmail } from '#api/accounts/users/users.repository.js';
+import { findCredentialsByEmail, updateUserPhone } from '#api/accounts/users/users.repository.js';
 import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
@@ -38,6 +38,7 @@ export async function loadDemoData(context: AppContext): Promise<void> {
     for (const rate of DELIVERY_RATES) {
       updateDeliveryRate(database, { ...rate, available: true });
     }
+    updateUserPhone(database, testShopperId, TEST_SHOPPER.phone);
     updateSettings(database, { lbpPerUsd: 89_500, businessAddress: 'Beirut, Lebanon' });
     const demoContext: DemoContext = {
       ...context,

@@ -2,25 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { getUser } from '#api/accounts/users/users.repository.js';
 import { createTicket } from '#api/community/tickets/tickets.service.js';
 import { createAddress } from '#api/sales/addresses/addresses.service.js';
-import { addCartLine } from '#api/sales/cart/cart.service.js';
+import { addCartLine, getCart } from '#api/sales/cart/cart.service.js';
 import { placeOrder } from '#api/sales/checkout/checkout.service.js';
 import { getDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { Governorate } from '#api/sales/delivery/delivery.schema.js';
+import { recordDeliveryAttempt } from '#api/sales/order-changes/delivery-attempts.service.js';
+import { cancelOrderLines } from '#api/sales/order-changes/line-cancellations.service.js';
 import { changeOrderStatus } from '#api/sales/order-status/order-status.service.js';
+import { listNextStatuses } from '#api/sales/orders/order-actions.js';
 import type { Order } from '#api/sales/orders/order.js';
-import { type OrderStatus, orderStatusSchema } from '#api/sales/orders/orders.schema.js';
-import { calculateOrderTotals } from '#api/sales/totals/order-totals.js';
+import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
+import { calculateDeliveryCents } from '#api/sales/totals/order-totals.js';
 import { submitApplication } from '#api/sellers/applications/applications.service.js';
 import { requireFound } from '#http/api-error.js';
 import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
 
-const DEMO_PHONE = '+9613000000';
+// From placed to delivered.
+const MAX_STATUS_COUNT = 7;
 
 interface DemoOrder {
   shopper: DemoShopperKey;
-  productHandle: string;
+  productHandles: string[];
   status: OrderStatus;
   ageHours: number;
+  /** Runs once the order has reached status. */
+  runException?: (context: DemoContext, order: Order) => void;
   ticketMessage?: string;
 }
 
@@ -35,70 +41,108 @@ const LOCATIONS: Record<
   home: { governorate: 'south', city: 'صيدا', street: 'الكورنيش البحري', building: 'بناية الليمون' },
 };
 
+function cancelLastLine(context: DemoContext, { id, lines }: Order): void {
+  const lastLines = lines.slice(-1).map((line) => ({ lineId: line.id, quantity: line.quantity }));
+  cancelOrderLines(context, id, { lines: lastLines, reason: 'supplier_unavailable' });
+}
+
+function recordAbsence(context: DemoContext, { id }: Order): void {
+  recordDeliveryAttempt(context, id, { outcome: 'absent' });
+}
+
+function recordRefusal(context: DemoContext, { id, status }: Order): void {
+  const update = { expectedStatus: status, status: 'delivery_failed', reason: 'refused_at_door' } as const;
+  changeOrderStatus(context, 'operator', id, update);
+}
+
 // Oldest first.
 const ORDERS: DemoOrder[] = [
-  { shopper: 'runner', productHandle: 'knit-running-shoes', status: 'delivered', ageHours: 620 },
-  { shopper: 'closet', productHandle: 'canvas-high-tops', status: 'delivered', ageHours: 560 },
-  { shopper: 'home', productHandle: 'moulded-armchair', status: 'out_for_delivery', ageHours: 260 },
+  { shopper: 'runner', productHandles: ['knit-running-shoes'], status: 'delivered', ageHours: 620 },
+  { shopper: 'closet', productHandles: ['canvas-high-tops'], status: 'delivered', ageHours: 560 },
+  {
+    shopper: 'runner',
+    productHandles: ['hiking-boots'],
+    status: 'out_for_delivery',
+    ageHours: 400,
+    runException: recordRefusal,
+  },
+  { shopper: 'closet', productHandles: ['wool-blend-coat'], status: 'in_transit', ageHours: 380 },
+  {
+    shopper: 'balcony',
+    productHandles: ['night-cream'],
+    status: 'out_for_delivery',
+    ageHours: 260,
+    runException: recordAbsence,
+  },
   {
     shopper: 'film',
-    productHandle: 'instant-camera',
+    productHandles: ['instant-camera'],
     status: 'in_transit',
     ageHours: 150,
     ticketMessage: "I'm at work until 5 pm on weekdays. Can the courier come after that?",
   },
-  { shopper: 'balcony', productHandle: 'cactus-in-a-clay-pot', status: 'confirmed', ageHours: 30 },
-  { shopper: 'runner', productHandle: 'colour-block-sneakers', status: 'placed', ageHours: 3 },
+  { shopper: 'home', productHandles: ['moulded-armchair'], status: 'out_for_delivery', ageHours: 70 },
+  {
+    shopper: 'closet',
+    productHandles: ['v-neck-blouse', 'rose-soap-bar', 'draped-evening-dress'],
+    status: 'confirmed',
+    ageHours: 40,
+    runException: cancelLastLine,
+  },
+  { shopper: 'balcony', productHandles: ['cactus-in-a-clay-pot'], status: 'confirmed', ageHours: 30 },
+  { shopper: 'runner', productHandles: ['colour-block-sneakers'], status: 'placed', ageHours: 3 },
 ];
 
-function placeDemoOrder(context: DemoContext, { shopper, productHandle }: DemoOrder): Order {
+function placeDemoOrder(context: DemoContext, { shopper, productHandles }: DemoOrder): Order {
   const { database } = context;
   const userId = context.shopperIds[shopper];
+  const { displayName, phone } = getUser(database, userId);
   const address = createAddress(database, userId, {
     ...LOCATIONS[shopper],
-    recipientName: getUser(database, userId).displayName,
+    recipientName: displayName,
     floor: '2',
     landmark: '',
-    phone: DEMO_PHONE,
+    phone: phone ?? '',
     isDefault: true,
   });
-  const { variants } = getDemoProduct(context, productHandle);
-  const variant = requireFound(
-    variants.find(({ stock }) => stock > 0),
-    `stock of ${productHandle}`,
-  );
-  const cart = addCartLine(context, userId, { variantId: variant.id, quantity: 1 });
-  const { totalCents } = calculateOrderTotals(cart.lines, getDeliveryRate(database, address.governorate));
+  for (const handle of productHandles) {
+    const { variants } = getDemoProduct(context, handle);
+    const variant = requireFound(
+      variants.find(({ stock }) => stock > 0),
+      `stock of ${handle}`,
+    );
+    addCartLine(context, userId, { variantId: variant.id, quantity: 1 });
+  }
+  const cart = getCart(context, userId);
+  const deliveryCents = calculateDeliveryCents(cart.lines, getDeliveryRate(database, address.governorate));
   return placeOrder(context, {
     userId,
     addressId: address.id,
-    expectedTotalCents: totalCents,
+    expectedTotalCents: cart.subtotalCents + deliveryCents,
     idempotencyKey: randomUUID(),
   });
 }
 
-/** Spreads the status changes evenly over the order's age. */
-function advanceDemoOrder(context: DemoContext, orderId: string, demoOrder: DemoOrder): void {
-  const statuses = orderStatusSchema.options.slice(
-    1,
-    orderStatusSchema.options.indexOf(demoOrder.status) + 1,
-  );
-  let expectedStatus: OrderStatus = 'placed';
-  for (const [index, status] of statuses.entries()) {
-    const changeContext = createPastContext(
-      context,
-      demoOrder.ageHours * (1 - (index + 1) / (statuses.length + 1)),
-    );
-    changeOrderStatus(changeContext, 'operator', orderId, { status, expectedStatus });
-    expectedStatus = status;
+/** Spreads the status changes evenly over the order's age. The first of the next statuses leads toward delivered. */
+function advanceDemoOrder(context: DemoContext, placedOrder: Order, demoOrder: DemoOrder): Order {
+  let order = placedOrder;
+  while (order.status !== demoOrder.status) {
+    const status = requireFound(listNextStatuses(order, 'operator')[0], `a status after ${order.status}`);
+    const ageHours = demoOrder.ageHours * (1 - order.events.length / MAX_STATUS_COUNT);
+    order = changeOrderStatus(createPastContext(context, ageHours), 'operator', order.id, {
+      status,
+      expectedStatus: order.status,
+    });
   }
+  return order;
 }
 
 /** Fills the operator's queues: orders, a support ticket and a seller application. */
 export function createDemoOperations(context: DemoContext): void {
   for (const demoOrder of ORDERS) {
     const order = placeDemoOrder(createPastContext(context, demoOrder.ageHours), demoOrder);
-    advanceDemoOrder(context, order.id, demoOrder);
+    const advancedOrder = advanceDemoOrder(context, order, demoOrder);
+    demoOrder.runException?.(createPastContext(context, 2), advancedOrder);
     if (demoOrder.ticketMessage !== undefined) {
       const ticket = { orderId: order.id, message: demoOrder.ticketMessage, photos: [] };
       createTicket(createPastContext(context, 5), context.shopperIds[demoOrder.shopper], ticket);
@@ -108,7 +152,7 @@ export function createDemoOperations(context: DemoContext): void {
     businessName: 'مشتل البلكونة',
     category: 'home',
     governorate: 'north',
-    phone: DEMO_PHONE,
+    phone: '+9613000002',
     socialLink: null,
     description: 'شتول حبق وزعتر وغاردينيا بأحواض فخار، نزرعها في طرابلس.',
     logoUrl: null,

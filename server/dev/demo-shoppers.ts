@@ -2,23 +2,23 @@ import { insertUser } from '#api/accounts/users/users.repository.js';
 import type { Product } from '#api/catalog/products/products.schema.js';
 import { getProduct } from '#api/catalog/products/products.service.js';
 import { getTimestamp, HOUR_MS } from '#clock.js';
+import type { AppContext } from '#context.js';
 import { requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import type { Locale } from '#text/localized-text.js';
 
 export type DemoShopperKey = 'closet' | 'balcony' | 'runner' | 'film' | 'home';
 
-/** The storage, with the ids of the demo records that the demo activity refers to. */
-export interface DemoContext extends StorageContext {
+/** The context, with the ids of the demo records that the demo activity refers to. */
+export interface DemoContext extends AppContext {
   productIdsByHandle: Map<string, string>;
   shopperIds: Record<DemoShopperKey, string>;
   testShopperId: string;
 }
 
-/** The demo shoppers have no password, so nobody signs in as them. */
 export function createDemoShoppers({ database, clock }: StorageContext): DemoContext['shopperIds'] {
-  function createShopper(key: DemoShopperKey, displayName: string, locale: Locale): string {
-    const credentials = { email: `${key}@wislet.test`, phone: null, passwordHash: null };
+  function createShopper(key: DemoShopperKey, displayName: string, locale: Locale, phone: string): string {
+    const credentials = { email: `${key}@wislet.test`, phone, passwordHash: null };
     return insertUser(database, {
       ...credentials,
       role: 'shopper',
@@ -29,11 +29,11 @@ export function createDemoShoppers({ database, clock }: StorageContext): DemoCon
   }
 
   return {
-    closet: createShopper('closet', 'linen.days', 'en'),
-    balcony: createShopper('balcony', 'بلكونة_خضرا', 'ar'),
-    runner: createShopper('runner', 'corniche_5k', 'en'),
-    film: createShopper('film', 'beirut35mm', 'en'),
-    home: createShopper('home', 'زاوية_البيت', 'ar'),
+    closet: createShopper('closet', 'linen.days', 'en', '+9613000001'),
+    balcony: createShopper('balcony', 'بلكونة_خضرا', 'ar', '+9613000002'),
+    runner: createShopper('runner', 'corniche_5k', 'en', '+9613000003'),
+    film: createShopper('film', 'beirut35mm', 'en', '+9613000004'),
+    home: createShopper('home', 'زاوية_البيت', 'ar', '+9613000005'),
   };
 }
 

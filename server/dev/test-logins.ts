@@ -2,6 +2,7 @@ export const TEST_SHOPPER = {
   email: 'shopper@wislet.test',
   password: 'wislet-shopper',
   displayName: 'Demo Shopper',
+  phone: '+9613000000',
 };
 export const TEST_OPERATOR = {
   email: 'operator@wislet.test',

@@ -26,6 +26,7 @@ const problemSchema = z
       .string()
       .optional()
       .describe('The record that the first request with a reused Idempotency-Key stored.'),
+    limitUsd: z.number().optional().describe("The most that the shopper's open orders can total."),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
   })

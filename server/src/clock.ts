@@ -22,6 +22,10 @@ export function formatBeirutDate(timestamp: string): string {
   return beirutDateFormat.format(new Date(timestamp));
 }
 
+export function getBeirutDate(clock: Clock): string {
+  return formatBeirutDate(getTimestamp(clock));
+}
+
 export interface TimeWindow {
   since: string;
   until: string;

@@ -7,8 +7,10 @@ export interface CashAmount {
   lbp: number;
 }
 
-export function convertUsdToCents(usd: number): number {
-  return Math.round(usd * CENTS_PER_USD);
+export function convertUsdToCents(usd: number): number;
+export function convertUsdToCents(usd: number | null): number | null;
+export function convertUsdToCents(usd: number | null): number | null {
+  return usd === null ? null : Math.round(usd * CENTS_PER_USD);
 }
 
 export function convertCentsToUsd(cents: number): number;

@@ -16,7 +16,13 @@ import { queryKeys } from './queryKeys';
 // The key is stored before the request is sent and kept until its outcome is known, also across a restart.
 const PENDING_KEY_NAME = 'pendingIdempotencyKey';
 const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
-const EMPTY_CART: Cart = { lines: [], subtotalUsd: 0, totalWeightGrams: 0, arrivalWindow: null };
+const EMPTY_CART: Cart = {
+  lines: [],
+  subtotalUsd: 0,
+  totalWeightGrams: 0,
+  arrivalWindow: null,
+  separateShipments: null,
+};
 const CHECKOUT_QUERY_KEYS = [
   queryKeys.cart,
   queryKeys.addresses,

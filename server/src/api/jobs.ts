@@ -15,7 +15,8 @@ import { indexProductImageJob } from './discovery/image-search/image-search.jobs
 import { reconcileImageIndexJob } from './discovery/image-search/index-reconciliation.jobs.js';
 import { deleteExpiredKeysJob } from './platform/idempotency/idempotency.jobs.js';
 import { deleteImageFilesJob, deleteUnusedMediaJob } from './platform/media/media.jobs.js';
-import { sendDeliverySmsJob } from './sales/order-status/order-status.jobs.js';
+import { cancelExpiredOrdersJob } from './sales/order-limits/order-expiry.jobs.js';
+import { sendDeliverySmsJob } from './sales/order-status/delivery-sms.jobs.js';
 
 export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
@@ -23,6 +24,7 @@ export const jobDefinitions: JobDefinition[] = [
   deleteImageFilesJob,
   deleteUnusedMediaJob,
   sendDeliverySmsJob,
+  cancelExpiredOrdersJob,
   eraseAccountJob,
   vacuumDatabaseJob,
   truncateWriteAheadLogJob,

@@ -3,11 +3,13 @@ import { authRoutes } from './accounts/auth/auth.routes.js';
 import { bodyProfileRoutes } from './accounts/body-profiles/body-profiles.routes.js';
 import { settingsRoutes } from './accounts/settings/settings.routes.js';
 import { userRoutes } from './accounts/users/users.routes.js';
+import { accountContactRoutes } from './admin/account-contacts/account-contacts.routes.js';
 import { accountDeletionRoutes } from './admin/account-deletion/account-deletion.routes.js';
 import { broadcastRoutes } from './admin/broadcasts/broadcasts.routes.js';
 import { dashboardRoutes } from './admin/dashboard/dashboard.routes.js';
 import { failedJobRoutes } from './admin/failed-jobs/failed-jobs.routes.js';
 import { createHealthRoutes } from './admin/health/health.routes.js';
+import { operatorNoteRoutes } from './admin/operator-notes/operator-notes.routes.js';
 import { shopperAccountRoutes } from './admin/shopper-accounts/shopper-accounts.routes.js';
 import { categoryRoutes } from './catalog/categories/categories.routes.js';
 import { operatorCategoryRoutes } from './catalog/categories/operator-categories.routes.js';
@@ -42,9 +44,13 @@ import { cartRoutes } from './sales/cart/cart.routes.js';
 import { checkoutRoutes } from './sales/checkout/checkout.routes.js';
 import { deliveryRoutes } from './sales/delivery/delivery.routes.js';
 import { operatorOrderRoutes } from './sales/fulfilment/operator-orders.routes.js';
-import { invoiceRoutes } from './sales/invoices/invoices.routes.js';
+import { invoicePdfRoutes } from './sales/invoice-pdfs/invoice-pdfs.routes.js';
+import { changePreviewRoutes } from './sales/order-changes/change-previews.routes.js';
+import { orderChangeRoutes } from './sales/order-changes/order-changes.routes.js';
 import { orderStatusRoutes } from './sales/order-status/order-status.routes.js';
 import { orderRoutes } from './sales/orders/orders.routes.js';
+import { phoneHistoryRoutes } from './sales/phone-history/phone-history.routes.js';
+import { purchasingRoutes } from './sales/purchasing/purchasing.routes.js';
 import { sellerApplicationRoutes } from './sellers/applications/applications.routes.js';
 
 // Express tries routes in order, so the most requested come first.
@@ -80,10 +86,16 @@ export const apiRoutes: Route[] = [
   ...addressRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...accountContactRoutes,
   ...settingsRoutes,
   ...createHealthRoutes(jobDefinitions),
   ...operatorOrderRoutes,
-  ...invoiceRoutes,
+  ...orderChangeRoutes,
+  ...changePreviewRoutes,
+  ...purchasingRoutes,
+  ...phoneHistoryRoutes,
+  ...operatorNoteRoutes,
+  ...invoicePdfRoutes,
   ...dashboardRoutes,
   ...operatorProductRoutes,
   ...bulkEditRoutes,

@@ -7,6 +7,25 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const timestampSchema = z.iso.datetime();
 
+/** A calendar day. The bounds keep date arithmetic within four-digit years. */
+export const dateSchema = z.iso
+  .date()
+  .refine((date) => date >= '2000' && date < '3000', 'must be a date from 2000 to 2999')
+  .describe('A day in Asia/Beirut.');
+
+/** A list of 1 to maxLength items, no two of which have the same key. */
+export function createUniqueListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+  getKey: (item: z.output<Item>) => string,
+): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .min(1)
+    .max(maxLength)
+    .refine((items) => new Set(items.map(getKey)).size === items.length, 'must not name a record twice');
+}
+
 export const localeSchema = z.enum(['ar', 'en']).meta({ id: 'Locale' });
 
 /** Text that a person typed, trimmed. SQLite's string functions stop at a NUL character, so it is refused. */

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { sendDeliverySmsJob } from '#api/sales/order-status/order-status.jobs.js';
+import { sendDeliverySmsJob } from '#api/sales/order-status/delivery-sms.jobs.js';
 import { JobRunner } from '#jobs/job-runner.js';
 import { advanceOrder, placeTestOrder } from '../support/orders.js';
 import { createTestServer } from '../support/test-server.js';

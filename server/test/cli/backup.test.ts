@@ -46,7 +46,7 @@ describe('create-backup', () => {
     await createBackup();
 
     const { database, mediaStore } = await restoreBackup();
-    expect(mapOrder(getOrder(database, order.id))).toEqual(order);
+    expect(mapOrder(getOrder(database, order.id), server.clock)).toEqual(order);
     expect(await mediaStore.readImage(photoUrl, 'large')).toEqual((await server.guest.get(photoUrl)).body);
   });
 

@@ -2,19 +2,22 @@ import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { cancelExpiredOrdersJob } from '#api/sales/order-limits/order-expiry.jobs.js';
+import { DAY_MS } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { runMigrations } from '#database/migrations.js';
 import { DATABASE_FILE_NAME } from '#storage.js';
 import { getVariantStock } from '../support/catalog.js';
 import { readInvoiceText } from '../support/invoices.js';
 import { createTestServer } from '../support/test-server.js';
-import { signInAs } from '../support/users.js';
+import { createOperator, signInAs } from '../support/users.js';
 import { createReleasedDatabase } from './released-database.js';
 
 /** The indexes and triggers of version 9 that a later migration drops on purpose. */
 const DROPPED_OBJECT_NAMES = [
   'jobs_type_run_at_index',
   'order_lines_popularity_trigger',
+  'orders_placed_user_id_index',
   'product_images_insert_indexing_trigger',
   'product_images_update_indexing_trigger',
   'product_titles_insert',
@@ -22,6 +25,11 @@ const DROPPED_OBJECT_NAMES = [
   'product_views_popularity_trigger',
   'wishlist_items_popularity_trigger',
 ];
+
+/** Selects the rows of a version 9 table that a later migration replaces. */
+const REPLACEMENT_SQL_BY_TABLE_NAME: Record<string, string> = {
+  order_status_changes: '(SELECT *, note AS reason FROM order_events)',
+};
 
 function listNames(database: Database, sql: string) {
   return database.listRows<{ name: string }>(sql).map(({ name }) => name);
@@ -42,11 +50,13 @@ describe('an upgrade from version 9', () => {
     const columnsSql = listNames(releasedDatabase, `SELECT name FROM pragma_table_info('${tableName}')`).join(
       ', ',
     );
-    const sql = `SELECT ${columnsSql} FROM ${tableName} ORDER BY ${columnsSql}`;
-    const releasedRows = releasedDatabase.listRows(sql);
+    const upgradedTableSql = REPLACEMENT_SQL_BY_TABLE_NAME[tableName] ?? tableName;
+    const releasedRows = releasedDatabase.listRows(`SELECT ${columnsSql} FROM ${tableName}`);
 
     expect(releasedRows).not.toEqual([]);
-    expect(upgradedDatabase.listRows(sql)).toEqual(expect.arrayContaining(releasedRows));
+    expect(upgradedDatabase.listRows(`SELECT ${columnsSql} FROM ${upgradedTableSql}`)).toEqual(
+      expect.arrayContaining(releasedRows),
+    );
   });
 
   it("gives only a cover's queued download the high priority", () => {
@@ -129,6 +139,27 @@ describe('a server that starts on a version 9 database', () => {
     await shopper.post('/orders/2/cancel').expect(200);
 
     expect(getVariantStock(server, '1')).toBe(10);
+  });
+
+  it("keeps a stored order's delivery charge when a unit is cancelled", async () => {
+    const { server, shopper } = await startUpgradedServer();
+    const { lines } = (await shopper.get('/orders/2')).body;
+
+    const { body } = await createOperator(server)
+      .post('/operator/orders/2/line-cancellations')
+      .send({ lines: [{ lineId: lines[0].id, quantity: 1 }], reason: 'shopper_request' });
+
+    expect(body).toMatchObject({ deliveryUsd: 3, totalUsd: 23.4, creditNotes: [{ amountUsd: 12 }] });
+  });
+
+  it('never expires a stored order of an unverified account', async () => {
+    const { server } = await startUpgradedServer();
+    server.context.database.runStatement('UPDATE users SET phone = NULL');
+
+    server.clock.advanceTime(30 * DAY_MS);
+    await cancelExpiredOrdersJob.runJob(server.context, null);
+
+    expect((await signInAs(server, '1').get('/orders/2')).body.status).toBe('placed');
   });
 
   it('returns a stored order for its Idempotency-Key', async () => {

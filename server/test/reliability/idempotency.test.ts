@@ -16,6 +16,8 @@ const REPEATABLE_OPERATION_IDS = [
   'markNotificationRead',
   'moveProductsToCategory',
   'previewDescriptionReplacement',
+  'previewLineCancellation',
+  'previewOrderSplit',
   'recordProductView',
   'refreshSession',
   'registerDeviceToken',
@@ -32,6 +34,8 @@ const REPEATABLE_OPERATION_IDS = [
 
 const shop = await createPopulatedShop(afterAll);
 const { database } = shop.server.context;
+const { reducedOrder, dispatchedOrder, failedOrder } = shop;
+const lineId = reducedOrder.lines[0].id;
 const text = { en: 'Sale', ar: 'تخفيضات' };
 
 /** A path parameter defaults to record 1. */
@@ -85,6 +89,26 @@ const INPUTS_BY_OPERATION_ID: Record<string, RequestInput> = {
   },
   startCatalogImport: {},
   changeOrderStatus: { body: { expectedStatus: 'placed', status: 'confirmed' } },
+  cancelOrderLines: {
+    path: { id: reducedOrder.id },
+    body: { lines: [{ lineId, quantity: 1 }], reason: 'shopper_request' },
+  },
+  splitOrder: { path: { id: reducedOrder.id }, body: { lineIds: [lineId] } },
+  recordPurchase: { body: { lines: [{ lineId }] } },
+  undoLinePurchase: { path: { id: lineId } },
+  reviseArrivalWindow: { body: { arrival: { earliestDate: '2027-02-01', latestDate: '2027-02-03' } } },
+  recordDeliveryAttempt: { path: { id: dispatchedOrder.id }, body: { outcome: 'absent' } },
+  revertOrderStatus: {
+    path: { id: reducedOrder.id },
+    body: { expectedStatus: 'confirmed', reason: 'marked_by_mistake' },
+  },
+  disposeOrderLines: {
+    path: { id: failedOrder.id },
+    body: { lines: [{ lineId: failedOrder.lines[0].id, disposition: 'restocked' }] },
+  },
+  addOrderNote: { body: { text: 'Call after 5' } },
+  addShopperNote: { path: { id: shop.owner.id }, body: { text: 'Prefers WhatsApp' } },
+  requestAccountPhoneCode: { body: { phone: '71 111 222' } },
   changeOrderStatuses: { body: { orderIds: ['1', '2'], expectedStatus: 'placed', status: 'confirmed' } },
 };
 

@@ -44,6 +44,10 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
   'getOrder path.id': {},
   'cancelOrder path.id': {},
   'getInvoicePdf path.id': {},
+  'getCreditNotePdf path.id': { buildInput: ({ reducedOrder }) => ({ path: { id: reducedOrder.id } }) },
+  'getCreditNotePdf path.creditNoteId': {
+    buildInput: ({ reducedOrder }) => ({ path: { id: reducedOrder.id } }),
+  },
   'renameWishlistCollection path.id': {
     buildInput: ({ collectionId }) => ({ path: { id: collectionId }, body: { name: 'Winter' } }),
   },

@@ -1,10 +1,17 @@
 import { onTestFinished } from 'vitest';
+import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { getTimestamp } from '#clock.js';
 import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
 import { buildShopifyCsv, createImportFixture } from '../catalog/imports/import-helpers.js';
 import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
-import { prepareCheckout } from '../support/orders.js';
+import {
+  advanceOrder,
+  cancelUnits,
+  changeStatus,
+  placeMultiLineOrder,
+  prepareCheckout,
+} from '../support/orders.js';
 import { createTestComment, createTestPost, reportTestPost } from '../support/posts.js';
 import type { TestServer } from '../support/test-server.js';
 import { createShopper, type TestUser } from '../support/users.js';
@@ -22,10 +29,6 @@ async function createShopperRecords(server: TestServer, shopper: TestUser) {
   const { submitOrder } = await prepareCheckout(server, { shopper, variant });
   const idempotencyKey = `key-${shopper.id}`;
   const { body: order } = await submitOrder({ idempotencyKey }).expect(200);
-  const { body: cart } = await shopper
-    .post('/cart/lines')
-    .send({ variantId: variant.id, quantity: 1 })
-    .expect(200);
   const { body: collection } = await shopper
     .post('/wishlist/collections')
     .send({ name: 'Summer' })
@@ -48,13 +51,32 @@ async function createShopperRecords(server: TestServer, shopper: TestUser) {
     .expect(200);
   return {
     idempotencyKey,
-    cartLineId: cart.lines[0].id,
     deviceToken,
     collectionId: collection.id,
     photoUrl,
     supportPhotoUrl,
     logoUrl,
   };
+}
+
+/** Returns an order in each state that some change of an order needs. */
+async function createChangeableOrders(server: TestServer, operator: TestUser, shopper: TestUser) {
+  async function placeOrderInStatus(status: OrderStatus) {
+    const { order } = await placeMultiLineOrder(server, [{ quantity: 3 }, {}], shopper);
+    await advanceOrder(operator, order.id, status);
+    return order;
+  }
+  const reducedOrder = await placeOrderInStatus('confirmed');
+  await cancelUnits(operator, reducedOrder).expect(200);
+  const dispatchedOrder = await placeOrderInStatus('out_for_delivery');
+  const failedOrder = await placeOrderInStatus('in_transit');
+  await changeStatus(operator, failedOrder.id, 'in_transit', 'delivery_failed', 'Refused').expect(200);
+  return { reducedOrder, dispatchedOrder, failedOrder };
+}
+
+async function addCartLine(shopper: TestUser) {
+  const { body: cart } = await shopper.post('/cart/lines').send({ variantId: '1', quantity: 1 }).expect(200);
+  return cart.lines[0].id;
 }
 
 async function fillOperatorQueues(server: TestServer, operator: TestUser) {
@@ -78,6 +100,9 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
   const [owner, otherShopper] = [createShopper(server), createShopper(server)];
   const ownerRecords = await createShopperRecords(server, owner);
   await createShopperRecords(server, otherShopper);
+  const orders = await createChangeableOrders(server, operator, owner);
+  const cartLineId = await addCartLine(owner);
+  await addCartLine(otherShopper);
   await fillOperatorQueues(server, operator);
   await previewCsv(buildShopifyCsv({})).expect(200);
   const productImageUrl = await uploadTestImage(operator, 'product');
@@ -93,7 +118,17 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
     }
   }
 
-  return { server, operator, owner, otherShopper, ...ownerRecords, productImageUrl, runAndRollBack };
+  return {
+    server,
+    operator,
+    owner,
+    otherShopper,
+    ...ownerRecords,
+    ...orders,
+    cartLineId,
+    productImageUrl,
+    runAndRollBack,
+  };
 }
 
 export type PopulatedShop = Awaited<ReturnType<typeof createPopulatedShop>>;

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { updateSettings } from '#api/accounts/settings/settings.repository.js';
 import { addCartLine } from '#api/sales/cart/cart.service.js';
-import { buildInvoiceData } from '#api/sales/invoices/invoice-data.js';
-import { renderInvoice } from '#api/sales/invoices/invoice.worker.js';
-import { getOrderInvoice } from '#api/sales/invoices/invoices.repository.js';
+import { buildInvoiceData } from '#api/sales/invoice-pdfs/invoice-data.js';
+import { renderDocument } from '#api/sales/invoice-pdfs/invoice.worker.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { createTestVariant } from '../support/catalog.js';
 import { readInvoiceText } from '../support/invoices.js';
@@ -74,14 +73,12 @@ describe('an invoice', () => {
       quantity: 3,
     });
 
-    expect(buildInvoiceData(getOrderInvoice(database, order.id), getOrder(database, order.id))).toMatchObject(
-      {
-        subtotal: '$31.44',
-        delivery: '$3.00',
-        total: '$34.44',
-        cashDue: '$34 + 35,000 LBP',
-      },
-    );
+    expect(buildInvoiceData(getOrder(database, order.id))).toMatchObject({
+      subtotal: '$31.44',
+      delivery: '$3.00',
+      total: '$34.44',
+      cashDue: '$34 + 35,000 LBP',
+    });
   });
 
   it.each([
@@ -129,25 +126,27 @@ describe('an invoice', () => {
   it('runs over several pages', async () => {
     const server = await createTestServer();
     const { database } = server.context;
-    const shopper = createShopper(server);
+    const shopper = createShopper(server, { phone: '+96171111222' });
     for (const { variants } of createTestProducts(server, 29)) {
       addCartLine(server.context, shopper.id, { variantId: variants[0].id, quantity: 1 });
     }
     const { order } = await placeTestOrder(server, { shopper });
 
-    expect(countPages(renderInvoice(database, getOrder(database, order.id)))).toBeGreaterThan(1);
+    expect(
+      countPages(renderDocument(database, buildInvoiceData(getOrder(database, order.id)))),
+    ).toBeGreaterThan(1);
   });
 
   it('treats Typst markup in an address as text', async () => {
     const { database, order } = await createStoredOrder({ recipientName: '#panic("x") $ [' });
 
-    expect(countPages(renderInvoice(database, order))).toBe(1);
+    expect(countPages(renderDocument(database, buildInvoiceData(order)))).toBe(1);
   });
 
   it('renders for an anonymised order', async () => {
     const { database, order } = await createStoredOrder();
 
-    expect(countPages(renderInvoice(database, { ...order, userId: null }))).toBe(1);
+    expect(countPages(renderDocument(database, buildInvoiceData({ ...order, userId: null })))).toBe(1);
   });
 
   it.each(['iPhone 15 (128GB)', '+9613123456'])(
@@ -155,7 +154,7 @@ describe('an invoice', () => {
     async (latinText) => {
       const { database, order } = await createStoredOrder({ recipientName: `محل ${latinText} للهواتف` });
 
-      expect(buildInvoiceData(getOrderInvoice(database, order.id), order)).toMatchObject({
+      expect(buildInvoiceData(order)).toMatchObject({
         recipient: { name: `\u2067محل \u2066${latinText}\u2069 للهواتف\u2069` },
       });
     },

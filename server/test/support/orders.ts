@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { VariantChange } from '#api/catalog/product-writer/variant-fields.js';
 import type { Variant } from '#api/catalog/products/products.schema.js';
 import { parseDeliveryRate } from '#api/sales/delivery/delivery.mapper.js';
 import { updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { DeliveryRateResponse } from '#api/sales/delivery/delivery.schema.js';
 import type { OrderResponse, OrderStatus } from '#api/sales/orders/orders.schema.js';
-import { createTestVariant } from './catalog.js';
+import { createTestProduct, createTestStore, createTestVariant } from './catalog.js';
 import type { TestServer } from './test-server.js';
 import { createShopper, type TestUser } from './users.js';
 
@@ -80,12 +81,65 @@ export async function placeTestOrder(server: TestServer, options: CheckoutOption
   return { shopper, variant, order: body as OrderResponse };
 }
 
+export type TestLine = Partial<VariantChange> & { quantity?: number; isLocal?: boolean };
+
+/** Gives each line its own store: a foreign one takes 10 to 14 days, and a local one 1 to 2. */
+export async function fillCart(server: TestServer, shopper: TestUser, lines: TestLine[]) {
+  const variants = [];
+  for (const { quantity = 1, isLocal = false, ...fields } of lines) {
+    const storeId = createTestStore(
+      server,
+      isLocal ? { isLocal, country: 'LB', minLeadTimeDays: 1, maxLeadTimeDays: 2 } : {},
+    );
+    const [variant] = createTestProduct(server, { storeId, variants: [fields] }).variants;
+    await shopper.post('/cart/lines').send({ variantId: variant.id, quantity }).expect(200);
+    variants.push(variant);
+  }
+  return variants;
+}
+
+/** Delivery is $3 plus $2 a kilogram. By default a line is one unit of $10 and 500 g. */
+export async function placeMultiLineOrder(
+  server: TestServer,
+  lines: TestLine[],
+  shopper = createShopper(server),
+) {
+  setDeliveryRate(server, { governorate: 'north', perKgUsd: 2 });
+  const { body: address } = await shopper.post('/addresses').send({ ...TEST_ADDRESS, governorate: 'north' });
+  const variants = await fillCart(server, shopper, lines);
+  const { body: cart } = await shopper.get('/cart');
+  const { body } = await shopper
+    .post('/orders')
+    .set('Idempotency-Key', randomUUID())
+    .send({ addressId: address.id, expectedTotalUsd: cart.subtotalUsd + 3 + cart.totalWeightGrams / 500 })
+    .expect(200);
+  return { shopper, variants, order: body as OrderResponse };
+}
+
+export function changeStatus(
+  operator: TestUser,
+  orderId: string,
+  expectedStatus: OrderStatus,
+  status: OrderStatus,
+  reason?: string,
+) {
+  return operator.post(`/operator/orders/${orderId}/status`).send({ expectedStatus, status, reason });
+}
+
+/** Cancels units of the order's first line. */
+export function cancelUnits(
+  operator: TestUser,
+  order: OrderResponse,
+  { quantity = 1, ...fields }: Record<string, unknown> = {},
+) {
+  return operator
+    .post(`/operator/orders/${order.id}/line-cancellations`)
+    .send({ lines: [{ lineId: order.lines[0].id, quantity }], reason: 'shopper_request', ...fields });
+}
+
 /** Moves a placed order, step by step, to a status on the way to delivered. */
 export async function advanceOrder(operator: TestUser, orderId: string, targetStatus: OrderStatus) {
   for (let index = 0; index < DELIVERY_PATH.indexOf(targetStatus); index++) {
-    await operator
-      .post(`/operator/orders/${orderId}/status`)
-      .send({ expectedStatus: DELIVERY_PATH[index], status: DELIVERY_PATH[index + 1] })
-      .expect(200);
+    await changeStatus(operator, orderId, DELIVERY_PATH[index], DELIVERY_PATH[index + 1]).expect(200);
   }
 }

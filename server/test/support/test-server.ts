@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,9 +9,11 @@ import { jobDefinitions } from '#api/jobs.js';
 import { createApp } from '#app.js';
 import type { Clock } from '#clock.js';
 import type { AppConfig, AppContext } from '#context.js';
+import { Database } from '#database/database.js';
+import { runMigrations } from '#database/migrations.js';
 import { JobRunner } from '#jobs/job-runner.js';
 import { createLogger } from '#logger.js';
-import { closeStorage, openStorage } from '#storage.js';
+import { closeStorage, DATABASE_FILE_NAME, openStorage } from '#storage.js';
 import { executeWorkerCall } from '#workers/worker-call.js';
 import { createDevContext } from '../../dev/dev-context.js';
 
@@ -31,6 +33,16 @@ class FakeClock implements Clock {
   }
 }
 
+// Running the migrations takes longer than most tests, so each test starts from a copy of their result.
+const migratedDatabase = new Database(':memory:');
+await runMigrations(migratedDatabase);
+
+function createTestDataDirectory() {
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
+  writeFileSync(path.join(dataDirectory, DATABASE_FILE_NAME), migratedDatabase.connection.serialize());
+  return dataDirectory;
+}
+
 type Overrides = Partial<Omit<AppContext, 'config' | 'smsSender' | 'emailSender'>> & {
   config?: Partial<AppConfig>;
 };
@@ -38,7 +50,7 @@ type Overrides = Partial<Omit<AppContext, 'config' | 'smsSender' | 'emailSender'
 /** Starts the real app on a new database in a temporary directory; both end in registerCleanup's hook. */
 export async function createTestServer(overrides: Overrides = {}, registerCleanup = onTestFinished) {
   const clock = new FakeClock();
-  const dataDirectory = overrides.dataDirectory ?? mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
+  const dataDirectory = overrides.dataDirectory ?? createTestDataDirectory();
   const defaults = createDevContext(await openStorage({ dataDirectory, clock }), createLogger('fatal'));
   const logLines: string[] = [];
   const context = {

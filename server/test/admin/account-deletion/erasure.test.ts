@@ -20,6 +20,13 @@ async function placeFailedOrder(server: TestServer, shopper: TestUser) {
   const { body: order } = await submitOrder({ idempotencyKey: MARKER }).expect(200);
   const operator = createOperator(server);
   await advanceOrder(operator, order.id, 'in_transit');
+  await operator.post(`/operator/orders/${order.id}/notes`).send({ text: MARKER }).expect(204);
+  await operator.post(`/operator/shoppers/${shopper.id}/notes`).send({ text: MARKER }).expect(204);
+  await operator.put('/operator/phone-blocks').send({ phone: MARKER_PHONE, isBlocked: true }).expect(200);
+  await operator
+    .post(`/operator/orders/${order.id}/arrival-revisions`)
+    .send({ arrival: { earliestDate: '2027-02-01', latestDate: '2027-02-01' }, note: MARKER })
+    .expect(200);
   await operator
     .post(`/operator/orders/${order.id}/status`)
     .send({ expectedStatus: 'in_transit', status: 'delivery_failed', reason: MARKER })
@@ -148,7 +155,7 @@ it("keeps the invoice's total without the marker", async () => {
   expect(invoiceText).not.toMatch(markerPattern);
 });
 
-it('cascades from users in every table but orders, media and the audit log', async () => {
+it('cascades from users in every table but orders, media, the audit log and the authors of notes', async () => {
   const { context } = await createTestServer();
 
   const tables = context.database.listRows(
@@ -156,5 +163,10 @@ it('cascades from users in every table but orders, media and the audit log', asy
      WHERE type = 'table' AND "table" = 'users' AND on_delete <> 'CASCADE' ORDER BY name`,
   );
 
-  expect(tables).toEqual([{ name: 'audit_entries' }, { name: 'media' }, { name: 'orders' }]);
+  expect(tables).toEqual([
+    { name: 'audit_entries' },
+    { name: 'media' },
+    { name: 'operator_notes' },
+    { name: 'orders' },
+  ]);
 });

@@ -48,6 +48,11 @@ export type PhoneCodeRequest = z.infer<typeof phoneCodeRequestSchema>;
 export const phoneSignInSchema = phoneCodeRequestSchema.extend({ code: codeSchema });
 export type PhoneSignIn = z.infer<typeof phoneSignInSchema>;
 
+export const accountPhoneSchema = z.object({ phone: mobilePhoneSchema });
+
+export const phoneVerificationSchema = accountPhoneSchema.extend({ code: codeSchema });
+export type PhoneVerification = z.infer<typeof phoneVerificationSchema>;
+
 export const passwordResetRequestSchema = z.object({
   email: emailSchema,
   locale: localeSchema.default('en'),

@@ -1,11 +1,16 @@
 import type { Database } from '#database/database.js';
+import { convertUsdToCents } from '#money.js';
 import type { Settings } from './settings.schema.js';
 
 export function getSettings(database: Database): Settings {
   return database.getRow<Settings>(
     `SELECT lbp_per_usd AS lbpPerUsd, max_placed_order_count AS maxPlacedOrderCount,
        daily_sms_code_limit AS dailySmsCodeLimit, business_name AS businessName, business_address AS businessAddress,
-       business_phone AS businessPhone, business_registration_number AS businessRegistrationNumber
+       business_phone AS businessPhone, business_registration_number AS businessRegistrationNumber,
+       max_open_order_value_cents / 100.0 AS maxOpenOrderValueUsd,
+       max_unverified_order_value_cents / 100.0 AS maxUnverifiedOrderValueUsd,
+       max_unverified_order_count AS maxUnverifiedOrderCount,
+       unverified_order_expiry_days AS unverifiedOrderExpiryDays
      FROM settings`,
   );
 }
@@ -16,8 +21,16 @@ export function updateSettings(database: Database, update: Partial<Settings>): S
     database.runStatement(
       `UPDATE settings SET lbp_per_usd = @lbpPerUsd, max_placed_order_count = @maxPlacedOrderCount,
        daily_sms_code_limit = @dailySmsCodeLimit, business_name = @businessName, business_address = @businessAddress,
-       business_phone = @businessPhone, business_registration_number = @businessRegistrationNumber`,
-      settings,
+       business_phone = @businessPhone, business_registration_number = @businessRegistrationNumber,
+       max_open_order_value_cents = @maxOpenOrderValueCents,
+       max_unverified_order_value_cents = @maxUnverifiedOrderValueCents,
+       max_unverified_order_count = @maxUnverifiedOrderCount,
+       unverified_order_expiry_days = @unverifiedOrderExpiryDays`,
+      {
+        ...settings,
+        maxOpenOrderValueCents: convertUsdToCents(settings.maxOpenOrderValueUsd),
+        maxUnverifiedOrderValueCents: convertUsdToCents(settings.maxUnverifiedOrderValueUsd),
+      },
     );
     return settings;
   });

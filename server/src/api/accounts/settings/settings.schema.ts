@@ -1,11 +1,27 @@
 import { z } from 'zod';
-import { createTextSchema } from '#http/schemas.js';
+import { createTextSchema, createUsdSchema } from '#http/schemas.js';
 import { createBaseSchema } from '#merging/edit-conflicts.js';
+
+export const orderValueLimitSchema = createUsdSchema(0, 10_000_000);
 
 export const settingsSchema = z
   .object({
     lbpPerUsd: z.int().min(1).max(10_000_000).nullable(),
     maxPlacedOrderCount: z.int().min(1).max(1_000_000),
+    maxOpenOrderValueUsd: orderValueLimitSchema.describe(
+      "The most that one shopper's open orders can total.",
+    ),
+    maxUnverifiedOrderValueUsd: orderValueLimitSchema.describe('Open orders above it need a verified phone.'),
+    maxUnverifiedOrderCount: z
+      .int()
+      .min(0)
+      .max(100_000)
+      .describe('Once this many orders of unverified accounts are placed, a new one needs a verified phone.'),
+    unverifiedOrderExpiryDays: z
+      .int()
+      .min(1)
+      .max(365)
+      .describe("An unverified account's order that is still placed after this many days is cancelled."),
     dailySmsCodeLimit: z.int().min(0).max(1_000_000),
     businessName: createTextSchema(1, 120),
     businessAddress: createTextSchema(0, 300),

@@ -90,6 +90,10 @@ export function updateUser(database: Database, userId: string, update: UserUpdat
   );
 }
 
+export function updateUserPhone(database: Database, userId: string, phone: string | null): void {
+  database.runStatement('UPDATE users SET phone = @phone WHERE id = @userId', { userId, phone });
+}
+
 export function updatePasswordHash(database: Database, userId: string, passwordHash: string): void {
   database.runStatement('UPDATE users SET password_hash = @passwordHash WHERE id = @userId', {
     userId,

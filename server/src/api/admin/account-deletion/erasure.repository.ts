@@ -6,10 +6,8 @@ export function anonymizeOrders(database: Database, userId: string, retainedOrde
   const orderIdsSql = `
     SELECT id FROM orders WHERE user_id = @userId AND id NOT IN (SELECT value FROM json_each(@retainedOrderIds))`;
   const parameters = { userId, retainedOrderIds: JSON.stringify(retainedOrderIds.map(Number)) };
-  database.runStatement(
-    `UPDATE order_status_changes SET reason = NULL WHERE order_id IN (${orderIdsSql})`,
-    parameters,
-  );
+  database.runStatement(`UPDATE order_events SET note = NULL WHERE order_id IN (${orderIdsSql})`, parameters);
+  database.runStatement(`DELETE FROM operator_notes WHERE order_id IN (${orderIdsSql})`, parameters);
   database.runStatement(
     `UPDATE orders SET user_id = NULL, idempotency_key = NULL, request_fingerprint = '', recipient_name = '',
        city = '', street = '', building = '', floor = '', landmark = '', phone = ''

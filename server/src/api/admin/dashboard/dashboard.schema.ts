@@ -18,6 +18,9 @@ export type DailySales = z.infer<typeof dailySalesSchema>;
 export const dashboardSchema = z
   .object({
     openOrders: z.array(z.object({ status: orderStatusSchema, orderCount: z.int() })),
+    lateOrderCount: z.int(),
+    rebookOrderCount: z.int().describe('Back from a delivery attempt, with no next date or one that is due.'),
+    restockOrderCount: z.int().describe('Failed deliveries with lines to restock or write off.'),
     ...queueCountsSchema.shape,
     missingTranslationCount: z.int(),
     missingImageCount: z.int(),

@@ -1,7 +1,8 @@
 import { countProductIssues } from '#api/catalog/operator-products/operator-products.repository.js';
+import { countOrdersNeedingAttention } from '#api/sales/fulfilment/order-attention.repository.js';
 import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
 import { addDays } from '#beirut-days.js';
-import { formatBeirutDate, getTimestamp } from '#clock.js';
+import { getBeirutDate } from '#clock.js';
 import { countFailedJobs } from '#jobs/failed-jobs.repository.js';
 import type { StorageContext } from '#storage.js';
 import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
@@ -10,12 +11,16 @@ import type { Dashboard } from './dashboard.schema.js';
 const SALES_DAY_COUNT = 30;
 
 export function getDashboard({ database, clock }: StorageContext): Dashboard {
-  const firstDate = addDays(formatBeirutDate(getTimestamp(clock)), 1 - SALES_DAY_COUNT);
+  const today = getBeirutDate(clock);
+  const firstDate = addDays(today, 1 - SALES_DAY_COUNT);
   return {
     openOrders: OPEN_STATUSES.map((status) => ({
       status,
       orderCount: countOrdersInStatus(database, status),
     })),
+    lateOrderCount: countOrdersNeedingAttention(database, 'late', today),
+    rebookOrderCount: countOrdersNeedingAttention(database, 'rebook', today),
+    restockOrderCount: countOrdersNeedingAttention(database, 'restock', today),
     ...getQueueCounts(database),
     ...countProductIssues(database),
     failedJobCount: countFailedJobs(database),

@@ -1,3 +1,4 @@
+import { ORDER_IS_OPEN_SQL } from '#api/sales/orders/orders.repository.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
@@ -13,7 +14,10 @@ const SELECT_SHOPPER_SQL = `
     deletion_requested_at AS deletionRequestedAt, created_at AS createdAt,
     (SELECT count(*) FROM orders WHERE user_id = users.id) AS orderCount,
     (SELECT count(*) FILTER (WHERE status = 'delivery_failed') FROM orders WHERE user_id = users.id)
-      AS failedDeliveryCount
+      AS failedDeliveryCount,
+    (SELECT total(total_cents) FILTER (WHERE ${ORDER_IS_OPEN_SQL}) / 100 FROM orders WHERE user_id = users.id)
+      AS openOrderValueUsd,
+    max_open_order_value_cents / 100.0 AS maxOpenOrderValueUsd
   FROM users WHERE role = 'shopper'`;
 
 function mapShopperRow(row: ShopperRow): OperatorShopper {

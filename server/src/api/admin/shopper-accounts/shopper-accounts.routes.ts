@@ -2,8 +2,18 @@ import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
 import { listOperatorShoppers } from './shopper-accounts.repository.js';
-import { operatorShopperSchema, shopperListQuerySchema } from './shopper-accounts.schema.js';
-import { getOperatorShopper, reinstateShopper, suspendShopper } from './shopper-accounts.service.js';
+import {
+  operatorShopperSchema,
+  orderLimitEditSchema,
+  shopperListQuerySchema,
+} from './shopper-accounts.schema.js';
+import {
+  editOrderLimit,
+  getOperatorShopper,
+  getOrderLimit,
+  reinstateShopper,
+  suspendShopper,
+} from './shopper-accounts.service.js';
 
 export const shopperAccountRoutes = [
   defineRoute({
@@ -45,5 +55,17 @@ export const shopperAccountRoutes = [
     params: idParamsSchema,
     response: operatorShopperSchema,
     handler: ({ context, params }) => reinstateShopper(context.database, params.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/operator/shoppers/:id/order-limit',
+    operationId: 'setShopperOrderLimit',
+    summary: "Set the limit on a shopper's open orders",
+    access: 'operator',
+    params: idParamsSchema,
+    body: orderLimitEditSchema,
+    response: operatorShopperSchema,
+    audit: { readParts: ({ context, params }) => [{ values: getOrderLimit(context.database, params.id) }] },
+    handler: ({ context, params, body }) => editOrderLimit(context.database, params.id, body),
   }),
 ];

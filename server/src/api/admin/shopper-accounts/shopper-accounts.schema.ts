@@ -1,6 +1,19 @@
 import { z } from 'zod';
+import { orderValueLimitSchema } from '#api/accounts/settings/settings.schema.js';
 import { pageQuerySchema } from '#http/pagination.js';
 import { createTextSchema, idSchema, localeSchema, timestampSchema } from '#http/schemas.js';
+import { createBaseSchema } from '#merging/edit-conflicts.js';
+
+const orderLimitSchema = z.object({
+  maxOpenOrderValueUsd: orderValueLimitSchema
+    .nullable()
+    .describe('null if the setting of the same name applies.'),
+});
+export type OrderLimit = z.infer<typeof orderLimitSchema>;
+
+export const orderLimitEditSchema = orderLimitSchema.extend({
+  base: createBaseSchema(orderLimitSchema.shape),
+});
 
 export const operatorShopperSchema = z
   .object({
@@ -11,6 +24,8 @@ export const operatorShopperSchema = z
     locale: localeSchema,
     orderCount: z.int(),
     failedDeliveryCount: z.int(),
+    openOrderValueUsd: z.number(),
+    ...orderLimitSchema.shape,
     suspendedAt: timestampSchema.nullable(),
     deletionRequestedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,

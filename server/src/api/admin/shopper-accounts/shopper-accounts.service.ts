@@ -1,10 +1,13 @@
+import { updateShopperOrderLimit } from '#api/sales/order-limits/order-limits.repository.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { requireFound } from '#http/api-error.js';
+import { applyEdit, type Edit } from '#merging/edit-conflicts.js';
+import { convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import { deactivateAccount } from './deactivation.service.js';
 import { findOperatorShopper, setSuspendedAt } from './shopper-accounts.repository.js';
-import type { OperatorShopper } from './shopper-accounts.schema.js';
+import type { OperatorShopper, OrderLimit } from './shopper-accounts.schema.js';
 
 export function getOperatorShopper(database: Database, shopperId: string): OperatorShopper {
   return requireFound(findOperatorShopper(database, shopperId), `shopper ${shopperId}`);
@@ -26,5 +29,21 @@ export function reinstateShopper(database: Database, shopperId: string): Operato
     const shopper = getOperatorShopper(database, shopperId);
     setSuspendedAt(database, shopperId, null);
     return { ...shopper, suspendedAt: null };
+  });
+}
+
+export function getOrderLimit(database: Database, shopperId: string): OrderLimit {
+  return { maxOpenOrderValueUsd: getOperatorShopper(database, shopperId).maxOpenOrderValueUsd };
+}
+
+export function editOrderLimit(
+  database: Database,
+  shopperId: string,
+  edit: Edit<OrderLimit>,
+): OperatorShopper {
+  return database.runTransaction(() => {
+    const { maxOpenOrderValueUsd } = applyEdit(getOrderLimit(database, shopperId), edit);
+    updateShopperOrderLimit(database, shopperId, convertUsdToCents(maxOpenOrderValueUsd));
+    return getOperatorShopper(database, shopperId);
   });
 }

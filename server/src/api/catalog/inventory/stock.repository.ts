@@ -3,7 +3,7 @@ import type { Database } from '#database/database.js';
 export interface StockMovement {
   variantId: string;
   quantityChange: number;
-  reason: 'import' | 'operator' | 'sale' | 'cancellation';
+  reason: 'import' | 'operator' | 'sale' | 'cancellation' | 'supplier_unavailable' | 'restock';
   orderId: string | null;
   createdAt: string;
 }
@@ -46,7 +46,7 @@ export function setSupplierStock(database: Database, variantId: string, supplier
 export function countUnpurchasedUnits(database: Database, variantId: string): number {
   return database.getRow<{ unitCount: number }>(
     `SELECT coalesce(sum(quantity), 0) AS unitCount FROM order_lines CROSS JOIN orders ON orders.id = order_id
-     WHERE variant_id = @variantId AND status IN ('placed', 'confirmed')`,
+     WHERE variant_id = @variantId AND purchased_at IS NULL AND status IN ('placed', 'confirmed')`,
     { variantId },
   ).unitCount;
 }

@@ -1,5 +1,5 @@
 import { CENTS_PER_USD, MAX_PRICE_USD } from '#money.js';
-import { removeEndedSale, type SalePeriod } from '../products/price-schedules.js';
+import { calculateCurrentPrice, removeEndedSale, type SalePeriod } from '../products/price-schedules.js';
 import type { StorePricing } from '../stores/store-settings.schema.js';
 import type { VariantValues } from './supplier-values.js';
 
@@ -47,4 +47,20 @@ export function applySupplierPrice(
       endsAt: openSale.endsAt,
     },
   };
+}
+
+/** What the supplier charges at now, sale included, in US cents. */
+export function calculateCostCents(
+  { amount, sale }: SupplierPrice,
+  costMultiplier: number,
+  now: string,
+): number {
+  const rule: PriceRule = { priceMultiplier: costMultiplier, priceRounding: 'none' };
+  const schedule = {
+    priceCents: convertAmountToCents(amount, rule),
+    compareAtPriceCents: null,
+    sale: sale === undefined ? null : { ...sale, priceCents: convertAmountToCents(sale.amount, rule) },
+    discount: null,
+  };
+  return calculateCurrentPrice(schedule, now).priceCents;
 }

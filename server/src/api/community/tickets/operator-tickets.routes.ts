@@ -26,7 +26,7 @@ export const operatorTicketRoutes = [
     access: 'operator',
     query: ticketQueueQuerySchema,
     response: createPageSchema(operatorTicketSchema),
-    handler: ({ context, query }) => listOperatorTickets(context.database, query),
+    handler: ({ context, query }) => listOperatorTickets(context, query),
   }),
   defineRoute({
     method: 'get',
@@ -36,7 +36,7 @@ export const operatorTicketRoutes = [
     access: 'operator',
     params: idParamsSchema,
     response: operatorTicketSchema,
-    handler: ({ context, params }) => getOperatorTicket(context.database, params.id),
+    handler: ({ context, params }) => getOperatorTicket(context, params.id),
   }),
   defineRoute({
     method: 'get',
@@ -47,8 +47,8 @@ export const operatorTicketRoutes = [
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(ticketReplySchema),
-    handler: ({ context: { database }, params, query }) =>
-      listTicketReplies(database, getOperatorTicket(database, params.id).id, query),
+    handler: ({ context, params, query }) =>
+      listTicketReplies(context.database, getOperatorTicket(context, params.id).id, query),
   }),
   defineRoute({
     method: 'post',
@@ -60,7 +60,7 @@ export const operatorTicketRoutes = [
     body: answerInputSchema,
     response: operatorTicketSchema,
     handler: ({ context, params, body }) => answerTicket(context, params.id, body),
-    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context, params.id) },
   }),
   defineRoute({
     method: 'post',
@@ -72,7 +72,7 @@ export const operatorTicketRoutes = [
     body: ticketPreconditionSchema,
     response: operatorTicketSchema,
     handler: ({ context, params, body }) => closeTicket(context, params.id, body),
-    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context, params.id) },
   }),
   defineRoute({
     method: 'post',
@@ -83,6 +83,6 @@ export const operatorTicketRoutes = [
     params: idParamsSchema,
     response: operatorTicketSchema,
     handler: ({ context, params }) => reopenTicket(context, params.id),
-    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context.database, params.id) },
+    idempotency: { replayRequest: ({ context, params }) => getOperatorTicket(context, params.id) },
   }),
 ];

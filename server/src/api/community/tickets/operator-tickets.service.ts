@@ -3,7 +3,6 @@ import { sendNotification } from '#api/platform/notifications/notifications.serv
 import { mapOrder } from '#api/sales/orders/orders.mapper.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
 import { getTimestamp } from '#clock.js';
-import type { Database } from '#database/database.js';
 import { mapPage, type Page } from '#database/pages.js';
 import { ApiError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
@@ -18,20 +17,23 @@ import type {
 } from './tickets.schema.js';
 import { appendReply } from './tickets.service.js';
 
-function addTicketDetails(database: Database, ticket: SupportTicket): OperatorTicket {
+function addTicketDetails({ database, clock }: StorageContext, ticket: SupportTicket): OperatorTicket {
   return {
     ...ticket,
     shopper: getUser(database, ticket.userId),
-    order: ticket.orderId === null ? null : mapOrder(getOrder(database, ticket.orderId)),
+    order: ticket.orderId === null ? null : mapOrder(getOrder(database, ticket.orderId), clock),
   };
 }
 
-export function listOperatorTickets(database: Database, query: TicketQueueQuery): Page<OperatorTicket> {
-  return mapPage(listTicketQueue(database, query), (ticket) => addTicketDetails(database, ticket));
+export function listOperatorTickets(context: StorageContext, query: TicketQueueQuery): Page<OperatorTicket> {
+  return mapPage(listTicketQueue(context.database, query), (ticket) => addTicketDetails(context, ticket));
 }
 
-export function getOperatorTicket(database: Database, ticketId: string): OperatorTicket {
-  return addTicketDetails(database, requireFound(findTicket(database, ticketId), `ticket ${ticketId}`));
+export function getOperatorTicket(context: StorageContext, ticketId: string): OperatorTicket {
+  return addTicketDetails(
+    context,
+    requireFound(findTicket(context.database, ticketId), `ticket ${ticketId}`),
+  );
 }
 
 function assertTicketUnchanged(
@@ -53,11 +55,11 @@ function notifyShopper(context: StorageContext, { id, userId }: SupportTicket, e
 export function answerTicket(context: StorageContext, ticketId: string, answer: AnswerInput): OperatorTicket {
   const { database } = context;
   return database.runTransaction(() => {
-    const ticket = getOperatorTicket(database, ticketId);
+    const ticket = getOperatorTicket(context, ticketId);
     assertTicketUnchanged(ticket, answer);
     appendReply(context, ticket, { from: 'operator', text: answer.text, photos: [] });
     notifyShopper(context, ticket, 'answered');
-    return getOperatorTicket(database, ticketId);
+    return getOperatorTicket(context, ticketId);
   });
 }
 
@@ -69,13 +71,13 @@ export function closeTicket(
 ): OperatorTicket {
   const { database, clock } = context;
   return database.runTransaction(() => {
-    const ticket = getOperatorTicket(database, ticketId);
+    const ticket = getOperatorTicket(context, ticketId);
     assertTicketUnchanged(ticket, precondition);
     if (ticket.status !== 'closed') {
       updateTicketStatus(database, { id: ticketId, status: 'closed', updatedAt: getTimestamp(clock) });
       notifyShopper(context, ticket, 'closed');
     }
-    return getOperatorTicket(database, ticketId);
+    return getOperatorTicket(context, ticketId);
   });
 }
 
@@ -83,11 +85,11 @@ export function closeTicket(
 export function reopenTicket(context: StorageContext, ticketId: string): OperatorTicket {
   const { database, clock } = context;
   return database.runTransaction(() => {
-    const ticket = getOperatorTicket(database, ticketId);
+    const ticket = getOperatorTicket(context, ticketId);
     if (ticket.status === 'closed') {
       updateTicketStatus(database, { id: ticketId, status: 'open', updatedAt: getTimestamp(clock) });
       notifyShopper(context, ticket, 'reopened');
     }
-    return getOperatorTicket(database, ticketId);
+    return getOperatorTicket(context, ticketId);
   });
 }

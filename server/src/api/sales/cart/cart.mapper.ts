@@ -1,7 +1,7 @@
 import { pickVariantSummary } from '#api/catalog/products/variant-summary.js';
 import { convertCentsToUsd } from '#money.js';
-import { type Cart, type CartLine, findLineIssue } from './cart.js';
-import type { CartLineResponse, CartResponse } from './cart.schema.js';
+import { type Cart, type CartLine, findLineIssue, type Shipment } from './cart.js';
+import type { CartLineResponse, CartResponse, ShipmentResponse } from './cart.schema.js';
 
 export function mapCartLine(line: CartLine): CartLineResponse {
   return {
@@ -9,6 +9,7 @@ export function mapCartLine(line: CartLine): CartLineResponse {
     ...pickVariantSummary(line),
     storeId: line.storeId,
     storeName: line.storeName,
+    isLocal: line.isLocal,
     quantity: line.quantity,
     stock: line.stock,
     weightGrams: line.weightGrams,
@@ -19,11 +20,21 @@ export function mapCartLine(line: CartLine): CartLineResponse {
   };
 }
 
-export function mapCart(cart: Cart): CartResponse {
+function mapShipment(shipment: Shipment): ShipmentResponse {
+  return {
+    subtotalUsd: convertCentsToUsd(shipment.subtotalCents),
+    totalWeightGrams: shipment.weightGrams,
+    arrivalWindow: shipment.arrivalWindow,
+  };
+}
+
+export function mapCart({ separateShipments, ...cart }: Cart): CartResponse {
   return {
     lines: cart.lines.map(mapCartLine),
-    subtotalUsd: convertCentsToUsd(cart.subtotalCents),
-    totalWeightGrams: cart.weightGrams,
-    arrivalWindow: cart.arrivalWindow,
+    ...mapShipment(cart),
+    separateShipments: separateShipments && {
+      local: mapShipment(separateShipments.local),
+      foreign: mapShipment(separateShipments.foreign),
+    },
   };
 }

@@ -8,6 +8,7 @@ interface CartLineRow extends VariantSummaryRow {
   id: number;
   storeId: number;
   storeName: string;
+  isLocal: number;
   minLeadTimeDays: number | null;
   maxLeadTimeDays: number | null;
   quantity: number;
@@ -30,8 +31,10 @@ function mapCartLineRow(row: CartLineRow): CartLine {
     ...mapVariantSummaryRow(row),
     storeId: String(row.storeId),
     storeName: row.storeName,
+    isLocal: row.isLocal === 1,
     quantity: row.quantity,
     unitPriceCents: row.priceCents,
+    discountCents: 0,
     weightGrams: row.weightGrams ?? DEFAULT_WEIGHT_GRAMS,
     addedPriceCents: row.addedPriceCents,
     stock: row.stock,
@@ -46,7 +49,7 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
     `SELECT cart_lines.id, variant_id AS variantId, product_id AS productId, store_id AS storeId,
        stores.name AS storeName, min_lead_time_days AS minLeadTimeDays, max_lead_time_days AS maxLeadTimeDays,
        title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
-       image_url AS imageUrl, quantity, stock,
+       image_url AS imageUrl, stores.is_local AS isLocal, quantity, stock,
        weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
        variants.active AND is_listed AS isListed, added_at AS addedAt
      FROM cart_lines

@@ -4,6 +4,7 @@ import { createUsdSchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { MAX_PRICE_USD } from '#money.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
 
+export const MAX_LINE_COUNT = 100;
 export const MAX_LINE_QUANTITY = 10;
 
 const quantitySchema = z
@@ -20,6 +21,7 @@ export const cartLineSchema = z
     ...variantSummarySchema.shape,
     storeId: idSchema,
     storeName: z.string(),
+    isLocal: z.boolean().describe('The store is in Lebanon.'),
     quantity: z.int(),
     stock: z.int(),
     weightGrams: z.int(),
@@ -34,12 +36,25 @@ export const cartLineSchema = z
   .meta({ id: 'CartLine' });
 export type CartLineResponse = z.infer<typeof cartLineSchema>;
 
-export const cartSchema = z
+const shipmentSchema = z
   .object({
-    lines: z.array(cartLineSchema),
     subtotalUsd: z.number().describe('Excludes unavailable lines, as do the weight and the window.'),
     totalWeightGrams: z.int(),
     arrivalWindow: arrivalWindowSchema.nullable(),
+  })
+  .meta({ id: 'Shipment' });
+export type ShipmentResponse = z.infer<typeof shipmentSchema>;
+
+export const cartSchema = z
+  .object({
+    lines: z.array(cartLineSchema),
+    ...shipmentSchema.shape,
+    separateShipments: z
+      .object({ local: shipmentSchema, foreign: shipmentSchema })
+      .nullable()
+      .describe(
+        'The two orders that deliverLocalItemsFirst places. null unless the cart mixes Lebanese and foreign stores.',
+      ),
   })
   .meta({ id: 'Cart' });
 export type CartResponse = z.infer<typeof cartSchema>;

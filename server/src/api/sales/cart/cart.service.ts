@@ -1,11 +1,11 @@
-import { getTimestamp } from '#clock.js';
+import { type Clock, getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
 import { convertCentsToUsd } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import { calculateArrivalWindow } from '../delivery/arrival-window.js';
 import { calculateSubtotalCents, calculateWeightGrams } from '../totals/order-totals.js';
-import type { Cart, CartLine } from './cart.js';
+import type { Cart, CartLine, Shipment } from './cart.js';
 import {
   deleteCartLineRow,
   findListedVariant,
@@ -14,9 +14,7 @@ import {
   updateCartLineRow,
   upsertCartLine,
 } from './cart.repository.js';
-import { MAX_LINE_QUANTITY, type NewCartLine } from './cart.schema.js';
-
-const MAX_LINE_COUNT = 100;
+import { MAX_LINE_COUNT, MAX_LINE_QUANTITY, type NewCartLine } from './cart.schema.js';
 
 interface CartLineUpdate {
   quantity?: number;
@@ -35,8 +33,7 @@ function assertInStock(quantity: number, stock: number): void {
   }
 }
 
-export function getCart({ database, clock }: StorageContext, userId: string): Cart {
-  const lines = listCartLines(database, userId);
+function createShipment(clock: Clock, lines: CartLine[]): Shipment {
   const listedLines = lines.filter((line) => line.isListed);
   const leadTimes = listedLines.map((line) => line.leadTime);
   return {
@@ -44,6 +41,19 @@ export function getCart({ database, clock }: StorageContext, userId: string): Ca
     subtotalCents: calculateSubtotalCents(listedLines),
     weightGrams: calculateWeightGrams(listedLines),
     arrivalWindow: calculateArrivalWindow(clock, leadTimes),
+  };
+}
+
+export function getCart({ database, clock }: StorageContext, userId: string): Cart {
+  const lines = listCartLines(database, userId);
+  const localLines = lines.filter((line) => line.isListed && line.isLocal);
+  const foreignLines = lines.filter((line) => line.isListed && !line.isLocal);
+  return {
+    ...createShipment(clock, lines),
+    separateShipments:
+      localLines.length > 0 && foreignLines.length > 0
+        ? { local: createShipment(clock, localLines), foreign: createShipment(clock, foreignLines) }
+        : null,
   };
 }
 

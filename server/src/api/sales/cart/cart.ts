@@ -7,6 +7,8 @@ import type { PricedLine } from '../totals/order-totals.js';
 export interface LineItem extends VariantSummary, PricedLine {
   storeId: string;
   storeName: string;
+  /** The store is in Lebanon. */
+  isLocal: boolean;
 }
 
 /** unitPriceCents is the variant's current price. */
@@ -20,12 +22,17 @@ export interface CartLine extends LineItem {
   addedAt: string;
 }
 
-/** The subtotal, weight and window leave out the lines that are not listed. */
-export interface Cart {
+/** Lines that travel together. The subtotal, weight and window leave out those that are not listed. */
+export interface Shipment {
   lines: CartLine[];
   subtotalCents: number;
   weightGrams: number;
   arrivalWindow: ArrivalWindow | null;
+}
+
+export interface Cart extends Shipment {
+  /** null unless the cart mixes Lebanese and foreign stores. */
+  separateShipments: { local: Shipment; foreign: Shipment } | null;
 }
 
 /** Returns why line cannot be ordered, or null if it can. */

@@ -24,10 +24,12 @@ export const checkoutRoutes = [
           userId: user.id,
           idempotencyKey: headers['idempotency-key'],
           addressId: body.addressId,
+          deliverLocalItemsFirst: body.deliverLocalItemsFirst,
           expectedAddress: body.expectedAddress,
           expectedTotalCents: convertUsdToCents(body.expectedTotalUsd),
           expectedLbpPerUsd: body.expectedLbpPerUsd,
         }),
+        context.clock,
       ),
   }),
   defineRoute({
@@ -44,7 +46,7 @@ export const checkoutRoutes = [
         userId: user.id,
         idempotencyKey: headers['idempotency-key'],
       });
-      return { order: order && mapOrder(order) };
+      return { order: order && mapOrder(order, context.clock) };
     },
   }),
 ];

@@ -10,10 +10,16 @@ export const orderHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySc
 
 export const orderRequestSchema = z.object({
   addressId: idSchema,
+  deliverLocalItemsFirst: z
+    .boolean()
+    .optional()
+    .describe(
+      'Places two linked orders if the cart mixes Lebanese and foreign stores. The local one is returned.',
+    ),
   expectedAddress: addressFieldsSchema
     .optional()
     .describe('The address that the shopper saw. The order is refused if the saved address differs.'),
-  expectedTotalUsd: createUsdSchema(0, MAX_TOTAL_USD),
+  expectedTotalUsd: createUsdSchema(0, MAX_TOTAL_USD).describe('Of both orders, if there are two.'),
   expectedLbpPerUsd: settingsSchema.shape.lbpPerUsd
     .optional()
     .describe(

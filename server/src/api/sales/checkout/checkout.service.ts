@@ -1,174 +1,133 @@
 import { getSettings } from '#api/accounts/settings/settings.repository.js';
 import { recordPopularitySignal } from '#api/discovery/feed/popularity.service.js';
-import { getTimestamp } from '#clock.js';
-import type { Database } from '#database/database.js';
+import { DAY_MS, getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
 import { ApiError } from '#http/api-error.js';
-import { calculateCashAmount, convertCentsToUsd } from '#money.js';
-import type { StorageContext } from '#storage.js';
-import { type AddressFields, addressFieldsSchema } from '../addresses/addresses.schema.js';
+import type { AddressFields } from '../addresses/addresses.schema.js';
 import { getAddress } from '../addresses/addresses.service.js';
-import { type Cart, findLineIssue } from '../cart/cart.js';
-import { mapCartLine } from '../cart/cart.mapper.js';
+import type { Cart, Shipment } from '../cart/cart.js';
 import { clearCart } from '../cart/cart.repository.js';
 import { getCart } from '../cart/cart.service.js';
-import { type DeliveryRate, getDeliveryRate } from '../delivery/delivery.repository.js';
-import type { Governorate } from '../delivery/delivery.schema.js';
-import { issueInvoice } from '../invoices/invoices.service.js';
-import { transitionOrder } from '../order-status/order-transition.service.js';
-import { insertOrderLine } from '../orders/order-lines.repository.js';
-import { countPlacedOrders } from '../orders/order-status.repository.js';
+import { getDeliveryRate } from '../delivery/delivery.repository.js';
+import { getShopperOrderUsage } from '../order-limits/order-limits.repository.js';
+import { assertOrdersAllowed } from '../order-limits/order-limits.service.js';
+import { createOrder } from '../order-status/order-creation.service.js';
+import { linkOrders } from '../orders/order-writes.repository.js';
 import type { Order } from '../orders/order.js';
-import { findIdempotentRequest, insertOrder } from '../orders/orders.repository.js';
+import { findIdempotentRequest } from '../orders/orders.repository.js';
 import { getOrder } from '../orders/orders.service.js';
-import { calculateOrderTotals } from '../totals/order-totals.js';
+import {
+  calculateDeliveryCents,
+  calculateOrderTotals,
+  type DeliveryPricing,
+  type OrderTotals,
+} from '../totals/order-totals.js';
+import {
+  assertCartIsOrderable,
+  assertDeliveryAvailable,
+  assertExpectedAddress,
+  assertExpectedCash,
+  assertExpectedTotal,
+} from './checkout-checks.js';
 import { assertKeyIsNotVoided, type OrderAttempt } from './order-attempts.service.js';
 
 interface Checkout extends OrderAttempt {
   addressId: string;
-  /** The address that the shopper saw. undefined skips the check. */
+  deliverLocalItemsFirst?: boolean;
+  /** The address that the shopper saw. */
   expectedAddress?: AddressFields;
-  /** The total that the shopper saw. */
+  /** The total that the shopper saw, of both orders if there are two. */
   expectedTotalCents: number;
-  /** The rate of the cash amount that the shopper saw. undefined skips the check. */
+  /** The rate of the cash amount that the shopper saw. */
   expectedLbpPerUsd?: number | null;
 }
 
-function getRequestFingerprint({ addressId, expectedTotalCents }: Checkout): string {
-  return `${addressId}:${expectedTotalCents}`;
+type PricedShipment = Shipment & OrderTotals;
+
+function getRequestFingerprint({ addressId, expectedTotalCents, deliverLocalItemsFirst }: Checkout): string {
+  return `${addressId}:${expectedTotalCents}${deliverLocalItemsFirst ? ':local-first' : ''}`;
 }
 
-function assertCartIsOrderable(cart: Cart): void {
-  if (cart.lines.length === 0) {
-    throw new ApiError('cart_empty', 'the cart has no lines', { lines: [] });
-  }
-  const lines = cart.lines.filter((line) => findLineIssue(line) !== null).map(mapCartLine);
-  if (lines.length > 0) {
-    throw new ApiError(
-      'cart_changed',
-      `${lines.length} of the cart's lines changed in price, stock or availability`,
-      { lines },
-    );
-  }
+function priceShipment(shipment: Shipment, pricing: DeliveryPricing): PricedShipment {
+  return {
+    ...shipment,
+    ...calculateOrderTotals(shipment.lines, calculateDeliveryCents(shipment.lines, pricing)),
+  };
 }
 
-function assertExpectedAddress({ expectedAddress }: Checkout, address: AddressFields): void {
-  if (expectedAddress === undefined) {
-    return;
-  }
-  const changedNames = addressFieldsSchema
-    .keyof()
-    .options.filter((name) => address[name] !== expectedAddress[name]);
-  if (changedNames.length > 0) {
-    throw new ApiError(
-      'address_changed',
-      `expectedAddress differs from the saved address in ${changedNames.join(', ')}`,
-      { lines: [] },
-    );
-  }
+/** Each shipment becomes one order. */
+function planShipments(
+  cart: Cart,
+  { deliverLocalItemsFirst }: Checkout,
+  pricing: DeliveryPricing,
+): [PricedShipment, ...PricedShipment[]] {
+  const { separateShipments } = cart;
+  return deliverLocalItemsFirst && separateShipments !== null
+    ? [priceShipment(separateShipments.local, pricing), priceShipment(separateShipments.foreign, pricing)]
+    : [priceShipment(cart, pricing)];
 }
 
-function getAvailableRate(database: Database, governorate: Governorate): DeliveryRate {
-  const rate = getDeliveryRate(database, governorate);
-  if (!rate.available) {
-    throw new ApiError(
-      'delivery_unavailable',
-      `Delivery not available to this area (governorate ${governorate})`,
-      { lines: [] },
-    );
-  }
-  return rate;
-}
-
-function assertExpectedTotal(totalCents: number, expectedTotalCents: number): void {
-  if (totalCents !== expectedTotalCents) {
-    throw new ApiError(
-      'total_changed',
-      `expectedTotalUsd is ${convertCentsToUsd(expectedTotalCents)}, the total is ${convertCentsToUsd(totalCents)}`,
-      { lines: [] },
-    );
-  }
-}
-
-/** A new rate that leaves the cash amount unchanged is accepted. */
-function assertExpectedCash(
-  { expectedTotalCents, expectedLbpPerUsd }: Checkout,
-  lbpPerUsd: number | null,
-): void {
-  if (expectedLbpPerUsd === undefined) {
-    return;
-  }
-  const cash = calculateCashAmount(expectedTotalCents, lbpPerUsd);
-  const expectedCash = calculateCashAmount(expectedTotalCents, expectedLbpPerUsd);
-  if (cash.usd !== expectedCash.usd || cash.lbp !== expectedCash.lbp) {
-    throw new ApiError(
-      'exchange_rate_changed',
-      `expectedLbpPerUsd is ${expectedLbpPerUsd}, the rate is ${lbpPerUsd}`,
-      { lines: [] },
-    );
-  }
-}
-
-function assertBelowOrderLimit(database: Database, userId: string, maxPlacedOrderCount: number): void {
-  if (countPlacedOrders(database, userId) >= maxPlacedOrderCount) {
-    throw new ApiError(
-      'placed_order_limit_reached',
-      `a shopper can have at most ${maxPlacedOrderCount} orders in status placed`,
-    );
-  }
-}
-
-function createOrder(context: StorageContext, checkout: Checkout): Order {
+/** Returns the id of the first order. */
+function orderCart(context: AppContext, checkout: Checkout): string {
   const { database, clock } = context;
   const { userId, idempotencyKey } = checkout;
   const settings = getSettings(database);
   const address = getAddress(database, userId, checkout.addressId);
+  const deliveryPricing = getDeliveryRate(database, address.governorate);
+  const usage = getShopperOrderUsage(database, userId);
   const cart = getCart(context, userId);
-  assertCartIsOrderable(cart);
-  assertExpectedAddress(checkout, address);
-  const deliveryPricing = getAvailableRate(database, address.governorate);
-  const totals = calculateOrderTotals(cart.lines, deliveryPricing);
-  assertExpectedTotal(totals.totalCents, checkout.expectedTotalCents);
-  assertExpectedCash(checkout, settings.lbpPerUsd);
-  assertBelowOrderLimit(database, userId, settings.maxPlacedOrderCount);
+  const shipments = planShipments(cart, checkout, deliveryPricing);
+  const totalCents = shipments.reduce((sum, shipment) => sum + shipment.totalCents, 0);
 
-  const createdAt = getTimestamp(clock);
-  const orderId = insertOrder(database, {
-    ...totals,
+  assertCartIsOrderable(cart);
+  assertExpectedAddress(address, checkout.expectedAddress);
+  assertDeliveryAvailable(deliveryPricing);
+  assertExpectedTotal(totalCents, checkout.expectedTotalCents);
+  for (const shipment of shipments) {
+    assertExpectedCash(shipment.totalCents, settings.lbpPerUsd, checkout.expectedLbpPerUsd);
+  }
+  assertOrdersAllowed(context, settings, usage, {
+    orderCount: shipments.length,
+    totalCents,
+    deliveryPhone: address.phone,
+  });
+
+  const isUnverified = usage.phone === null;
+  const terms = {
     userId,
-    idempotencyKey,
-    requestFingerprint: getRequestFingerprint(checkout),
     address,
     deliveryPricing,
     lbpPerUsd: settings.lbpPerUsd,
-    arrivalWindow: cart.arrivalWindow,
-    createdAt,
-  });
-  for (const [position, line] of cart.lines.entries()) {
-    insertOrderLine(database, orderId, position, line);
+    isUnverified,
+    expiresAt: isUnverified ? getTimestamp(clock, settings.unverifiedOrderExpiryDays * DAY_MS) : null,
+    createdAt: getTimestamp(clock),
+  };
+  const request = { idempotencyKey, fingerprint: getRequestFingerprint(checkout) };
+  const [firstShipment, ...laterShipments] = shipments;
+  const orderId = createOrder(context, { ...terms, ...firstShipment, request }, settings);
+  for (const shipment of laterShipments) {
+    linkOrders(database, orderId, createOrder(context, { ...terms, ...shipment }, settings));
+  }
+  for (const line of cart.lines) {
     recordPopularitySignal(context, 'order', line.productId);
   }
-  issueInvoice(
-    database,
-    { ...totals, id: orderId, lines: cart.lines, lbpPerUsd: settings.lbpPerUsd, createdAt },
-    settings,
-  );
   clearCart(database, userId);
-  return transitionOrder(context, getOrder(database, orderId), 'placed');
+  return orderId;
 }
 
 /** A repeated idempotencyKey returns the order that it created. */
-export function placeOrder(context: StorageContext, checkout: Checkout): Order {
+export function placeOrder(context: AppContext, checkout: Checkout): Order {
   const { database } = context;
   return database.runTransaction(() => {
     const earlierRequest = findIdempotentRequest(database, checkout.userId, checkout.idempotencyKey);
     if (earlierRequest === undefined) {
       assertKeyIsNotVoided(context, checkout);
-      return createOrder(context, checkout);
+      return getOrder(database, orderCart(context, checkout));
     }
     if (earlierRequest.requestFingerprint !== getRequestFingerprint(checkout)) {
       throw new ApiError(
         'idempotency_key_reused',
-        'Idempotency-Key was used with another addressId or expectedTotalUsd',
+        'Idempotency-Key was used with another addressId, expectedTotalUsd or deliverLocalItemsFirst',
       );
     }
     return getOrder(database, earlierRequest.orderId);

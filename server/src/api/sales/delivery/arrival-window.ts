@@ -1,5 +1,6 @@
 import type { Store } from '#api/catalog/stores/stores.schema.js';
-import { type Clock, DAY_MS, getTimestamp } from '#clock.js';
+import { getBeirutDayStart } from '#beirut-days.js';
+import { type Clock, DAY_MS, getTimestamp, HOUR_MS } from '#clock.js';
 import type { ArrivalWindow } from './delivery.schema.js';
 
 export type LeadTime = Pick<Store, 'minLeadTimeDays' | 'maxLeadTimeDays'>;
@@ -25,4 +26,14 @@ export function calculateArrivalWindow(clock: Clock, leadTimes: LeadTime[]): Arr
       latestAt: getTimestamp(clock, slowest.maxDays * DAY_MS),
     }
   );
+}
+
+/** Noon is the same calendar day on a phone in nearly any time zone. */
+function getBeirutNoon(date: string): string {
+  return new Date(Date.parse(getBeirutDayStart(date)) + 12 * HOUR_MS).toISOString();
+}
+
+/** The dates are YYYY-MM-DD, in Asia/Beirut. */
+export function createArrivalWindow(earliestDate: string, latestDate: string): ArrivalWindow {
+  return { earliestAt: getBeirutNoon(earliestDate), latestAt: getBeirutNoon(latestDate) };
 }

@@ -1,14 +1,42 @@
-import type { Database } from '#database/database.js';
-import { ORDER_TRANSITIONS } from '../orders/order-transitions.js';
-import type { Order } from '../orders/order.js';
-import { mapOrder } from '../orders/orders.mapper.js';
+import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-costs.repository.js';
+import { getTimestamp } from '#clock.js';
+import type { AppContext } from '#context.js';
+import { convertCentsToUsd } from '#money.js';
+import { listAllowedActions, listNextStatuses } from '../orders/order-actions.js';
+import { findPreviousStatus } from '../orders/order-events.js';
+import type { Order, OrderLine } from '../orders/order.js';
+import { mapOrder, mapOrderLine } from '../orders/orders.mapper.js';
+import { getPhoneHistory } from '../phone-history/phone-history.service.js';
 import { isDeletionRequested } from './operator-orders.repository.js';
-import type { OperatorOrderResponse } from './operator-orders.schema.js';
+import type { OperatorOrderLine, OperatorOrderResponse } from './operator-orders.schema.js';
 
-export function mapOperatorOrder(database: Database, order: Order): OperatorOrderResponse {
+function mapOperatorOrderLine({ database, clock }: AppContext, line: OrderLine): OperatorOrderLine {
+  const { purchase } = line;
+  const estimatedCents =
+    purchase === null ? estimateUnitCostCents(database, line.variantId, getTimestamp(clock)) : null;
   return {
-    ...mapOrder(order),
-    nextStatuses: ORDER_TRANSITIONS[order.status].operator,
-    isDeletionRequested: isDeletionRequested(database, order.userId),
+    ...mapOrderLine(line),
+    purchase: purchase && {
+      purchasedAt: purchase.purchasedAt,
+      unitCostUsd: convertCentsToUsd(purchase.unitCostCents),
+      supplierReference: purchase.supplierReference,
+    },
+    estimatedUnitCostUsd: convertCentsToUsd(estimatedCents),
+    disposition: line.disposition,
+  };
+}
+
+export function mapOperatorOrder(context: AppContext, order: Order): OperatorOrderResponse {
+  return {
+    ...mapOrder(order, context.clock),
+    lines: order.lines.map((line) => mapOperatorOrderLine(context, line)),
+    revision: order.events.length,
+    nextStatuses: listNextStatuses(order, 'operator'),
+    previousStatus: findPreviousStatus(order.events),
+    actions: listAllowedActions(order),
+    phoneHistory: order.userId === null ? undefined : getPhoneHistory(context, order.address.phone),
+    isUnverified: order.isUnverified,
+    expiresAt: order.status === 'placed' ? order.expiresAt : null,
+    isDeletionRequested: isDeletionRequested(context.database, order.userId),
   };
 }

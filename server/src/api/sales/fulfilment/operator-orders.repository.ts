@@ -1,19 +1,24 @@
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import type { Database } from '#database/database.js';
-import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
+import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
 import { normalizePhoneNumber } from '#phone-number.js';
-import type { AddressFields } from '../addresses/addresses.schema.js';
 import { parseOrderNumber } from '../orders/order-numbers.js';
 import type { Order } from '../orders/order.js';
 import { loadOrder, type OrderRow, SELECT_ORDER_SQL } from '../orders/orders.repository.js';
-import type { CourierSheetQuery, OrderFilter } from './operator-orders.schema.js';
+import type { CourierSheetQuery, OperatorOrderListQuery, OrderFilter } from './operator-orders.schema.js';
+import { getAttentionParameters, ORDER_IDS_SQL_BY_ATTENTION } from './order-attention.repository.js';
 
 // Ids rise with time, so a date range is an id range, which every index of orders can serve in page order.
 const FROM_DATE_SQL = `orders.id >= (
   SELECT min(id) FROM orders WHERE created_at = (SELECT min(created_at) FROM orders WHERE created_at >= @startAt))`;
 const TO_DATE_SQL = `orders.id < min(@beforeId, 1 + (
   SELECT max(id) FROM orders WHERE created_at = (SELECT max(created_at) FROM orders WHERE created_at < @endAt)))`;
+
+// An order of only Lebanese stores is ready as soon as it is purchased.
+const IS_READY_OR_OUT_SQL = `status IN ('purchased_from_supplier', 'arrived_lebanon', 'out_for_delivery') AND (
+  status <> 'purchased_from_supplier'
+  OR NOT EXISTS (SELECT 1 FROM order_lines WHERE order_id = orders.id AND quantity > 0 AND is_local = 0))`;
 
 function buildFilter(filter: OrderFilter, beforeId: number): { conditions: string; parameters: object } {
   const { q, status, governorate, userId, fromDate, toDate } = filter;
@@ -48,12 +53,20 @@ export function isDeletionRequested(database: Database, userId: string | null): 
   );
 }
 
-export function listOperatorOrders(database: Database, query: OrderFilter & PageQuery): Page<Order> {
+export function listOperatorOrders(
+  database: Database,
+  query: OperatorOrderListQuery,
+  today: string,
+): Page<Order> {
   const { beforeId, limit } = getPageBounds(query);
   const { conditions, parameters } = buildFilter(query, beforeId);
+  const allConditions = joinConditions([
+    conditions,
+    query.attention !== undefined && `orders.id IN (${ORDER_IDS_SQL_BY_ATTENTION[query.attention]})`,
+  ]);
   const rows = database.listRows<OrderRow>(
-    `${SELECT_ORDER_SQL} WHERE ${conditions} ORDER BY orders.id DESC LIMIT @limit + 1`,
-    { ...parameters, limit },
+    `${SELECT_ORDER_SQL} WHERE ${allConditions} ORDER BY orders.id DESC LIMIT @limit + 1`,
+    { ...parameters, ...getAttentionParameters(today), limit },
   );
   return createPage(rows, limit, (row) => loadOrder(database, row));
 }
@@ -63,7 +76,7 @@ export function listCourierOrders(database: Database, { orderIds, ...filter }: C
   const { conditions, parameters } = buildFilter(filter, Number.MAX_SAFE_INTEGER);
   const allConditions = joinConditions([
     conditions,
-    `status IN ('arrived_lebanon', 'out_for_delivery')`,
+    IS_READY_OR_OUT_SQL,
     orderIds !== undefined && 'orders.id IN (SELECT value FROM json_each(@orderIds))',
   ]);
   return database
@@ -72,13 +85,4 @@ export function listCourierOrders(database: Database, { orderIds, ...filter }: C
       orderIds: JSON.stringify(orderIds?.map(Number)),
     })
     .map((row) => loadOrder(database, row));
-}
-
-export function updateOrderAddress(database: Database, orderId: string, address: AddressFields): void {
-  database.runStatement(
-    `UPDATE orders SET recipient_name = @recipientName, city = @city, street = @street, building = @building,
-       floor = @floor, landmark = @landmark, phone = @phone
-     WHERE id = @orderId`,
-    { ...address, orderId },
-  );
 }

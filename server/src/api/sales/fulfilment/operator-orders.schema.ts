@@ -1,20 +1,51 @@
 import { z } from 'zod';
-import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
 import { pageQuerySchema } from '#http/pagination.js';
-import { createTextSchema, idSchema } from '#http/schemas.js';
+import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { createBaseSchema } from '#merging/edit-conflicts.js';
 import { addressFieldsInputSchema, addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { governorateSchema } from '../delivery/delivery.schema.js';
-import { orderSchema, orderStatusSchema, statusUpdateSchema } from '../orders/orders.schema.js';
+import {
+  lineDispositionSchema,
+  orderActionSchema,
+  orderLineSchema,
+  orderSchema,
+  orderStatusSchema,
+  statusUpdateSchema,
+} from '../orders/orders.schema.js';
+import { phoneHistorySchema } from '../phone-history/phone-history.schema.js';
+import { estimatedCostSchema } from '../purchasing/purchasing.schema.js';
 
 const MAX_BULK_ORDER_COUNT = 10_000;
 
 const orderIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_ORDER_COUNT);
 
+const operatorOrderLineSchema = z
+  .object({
+    ...orderLineSchema.shape,
+    purchase: z
+      .object({
+        purchasedAt: timestampSchema,
+        unitCostUsd: z.number().nullable(),
+        supplierReference: z.string(),
+      })
+      .nullable(),
+    estimatedUnitCostUsd: estimatedCostSchema,
+    disposition: lineDispositionSchema.nullable().describe('null unless the delivery failed.'),
+  })
+  .meta({ id: 'OperatorOrderLine' });
+export type OperatorOrderLine = z.infer<typeof operatorOrderLineSchema>;
+
 export const operatorOrderSchema = z
   .object({
     ...orderSchema.shape,
+    lines: z.array(operatorOrderLineSchema),
+    revision: z.int().describe('Rises with every timeline entry. A change sends it as expectedRevision.'),
     nextStatuses: z.array(orderStatusSchema),
+    previousStatus: orderStatusSchema.optional(),
+    actions: z.array(orderActionSchema).describe('What the state allows, besides nextStatuses.'),
+    phoneHistory: phoneHistorySchema.optional(),
+    isUnverified: z.boolean().describe('The account has no verified phone.'),
+    expiresAt: timestampSchema.nullable().describe('When the order is cancelled unless it is confirmed.'),
     isDeletionRequested: z.boolean().describe('The shopper asked to delete the account.'),
   })
   .meta({ id: 'OperatorOrder' });
@@ -30,7 +61,19 @@ const orderFilterSchema = z.object({
 });
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
-export const operatorOrderListQuerySchema = pageQuerySchema.extend(orderFilterSchema.shape);
+const orderAttentionSchema = z.enum(['late', 'rebook', 'restock']).meta({
+  id: 'OrderAttention',
+  description:
+    'rebook: back from a delivery attempt, with no next date or one that is due. ' +
+    'restock: a failed delivery with lines to restock or write off.',
+});
+export type OrderAttention = z.infer<typeof orderAttentionSchema>;
+
+export const operatorOrderListQuerySchema = pageQuerySchema.extend({
+  ...orderFilterSchema.shape,
+  attention: orderAttentionSchema.optional(),
+});
+export type OperatorOrderListQuery = z.infer<typeof operatorOrderListQuerySchema>;
 
 export const courierSheetQuerySchema = orderFilterSchema.extend({
   orderIds: z
@@ -43,6 +86,7 @@ export const courierSheetQuerySchema = orderFilterSchema.extend({
 export type CourierSheetQuery = z.infer<typeof courierSheetQuerySchema>;
 
 export const bulkStatusUpdateSchema = statusUpdateSchema
+  .omit({ expectedRevision: true })
   .extend({ orderIds: orderIdsSchema })
   .meta({ id: 'BulkStatusUpdate' });
 export type BulkStatusUpdate = z.infer<typeof bulkStatusUpdateSchema>;
@@ -50,7 +94,9 @@ export type BulkStatusUpdate = z.infer<typeof bulkStatusUpdateSchema>;
 export const bulkStatusResultSchema = z
   .object({
     changedCount: z.int(),
-    skippedOrderNumbers: z.array(z.string()).describe('The orders that were not in expectedStatus.'),
+    skippedOrderNumbers: z
+      .array(z.string())
+      .describe('The orders that were not in expectedStatus, or cannot go from it to status.'),
   })
   .meta({ id: 'BulkStatusResult' });
 export type BulkStatusResult = z.infer<typeof bulkStatusResultSchema>;
@@ -58,16 +104,3 @@ export type BulkStatusResult = z.infer<typeof bulkStatusResultSchema>;
 export const addressCorrectionSchema = z
   .object({ ...addressFieldsInputSchema.shape, base: createBaseSchema(addressFieldsSchema.shape) })
   .meta({ id: 'AddressCorrection' });
-
-const purchaseLineSchema = z
-  .object({
-    ...variantSummarySchema.shape,
-    quantity: z.int(),
-    orders: z.array(z.object({ id: idSchema, number: z.string() })),
-  })
-  .meta({ id: 'PurchaseLine' });
-
-export const storePurchasesSchema = z
-  .object({ storeId: idSchema, storeName: z.string(), lines: z.array(purchaseLineSchema) })
-  .meta({ id: 'StorePurchases' });
-export type StorePurchases = z.infer<typeof storePurchasesSchema>;

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { formatBeirutDate, getTimestamp } from '#clock.js';
+import { getBeirutDate } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError } from '#http/api-error.js';
 import type { FileResponse } from '#http/route.js';
@@ -8,13 +8,14 @@ import type { StorageContext } from '#storage.js';
 import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { changeOrderStatus } from '../order-status/order-status.service.js';
+import { listNextStatuses } from '../orders/order-actions.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
-import { OPEN_STATUSES } from '../orders/order-transitions.js';
+import { listAllowedStatuses } from '../orders/order-transitions.js';
+import { updateOrderAddress } from '../orders/order-writes.repository.js';
 import type { Order } from '../orders/order.js';
 import { findOrderById } from '../orders/orders.repository.js';
-import { getOrder } from '../orders/orders.service.js';
+import { getOrder, getOrderForAction } from '../orders/orders.service.js';
 import type * as courierSheetExports from './courier-sheet.worker.js';
-import { updateOrderAddress } from './operator-orders.repository.js';
 import type { BulkStatusResult, BulkStatusUpdate, CourierSheetQuery } from './operator-orders.schema.js';
 
 const courierSheetWorker: WorkerModule<typeof courierSheetExports> = {
@@ -23,14 +24,19 @@ const courierSheetWorker: WorkerModule<typeof courierSheetExports> = {
 };
 const runCourierSheetTask = defineWorkerTask(courierSheetWorker, 'buildCourierSheet');
 
-/** Each order has its own transaction, so one that is not in expectedStatus is skipped and the others commit. */
+/** Each order has its own transaction, so one that cannot make the transition is skipped and the others commit. */
 export async function changeOrderStatuses(
   context: StorageContext,
   { orderIds, ...update }: BulkStatusUpdate,
 ): Promise<BulkStatusResult> {
+  const { status, expectedStatus } = update;
+  if (!listAllowedStatuses(expectedStatus, 'operator', true).includes(status)) {
+    throw new ApiError('invalid_transition', `no order can move from ${expectedStatus} to ${status}`);
+  }
   const result: BulkStatusResult = { changedCount: 0, skippedOrderNumbers: [] };
   for (const orderId of new Set(orderIds)) {
-    if (findOrderById(context.database, orderId)?.status === update.expectedStatus) {
+    const order = findOrderById(context.database, orderId);
+    if (order?.status === expectedStatus && listNextStatuses(order, 'operator').includes(status)) {
       changeOrderStatus(context, 'operator', orderId, update);
       result.changedCount += 1;
     } else {
@@ -52,13 +58,7 @@ export function listChangedOrderNumbers({ orderIds }: BulkStatusUpdate, result: 
 /** governorate is immutable, because deliveryCents was calculated from its rate. */
 export function correctOrderAddress(database: Database, orderId: string, edit: Edit<AddressFields>): Order {
   return database.runTransaction(() => {
-    const { number, status, userId, address: storedAddress } = getOrder(database, orderId);
-    if (!OPEN_STATUSES.includes(status) || userId === null) {
-      throw new ApiError(
-        'invalid_state',
-        `order ${number} has ended or is anonymised, so its address is final`,
-      );
-    }
+    const storedAddress = getOrderForAction(database, orderId, 'correct_address').address;
     const address = applyEdit(storedAddress, edit);
     if (address.governorate !== storedAddress.governorate) {
       throw createValidationError('governorate', `must stay ${storedAddress.governorate}`);
@@ -73,7 +73,7 @@ export async function exportCourierSheet(
   query: CourierSheetQuery,
 ): Promise<FileResponse> {
   return {
-    fileName: `courier-${formatBeirutDate(getTimestamp(clock))}.csv`,
+    fileName: `courier-${getBeirutDate(clock)}.csv`,
     content: await runCourierSheetTask(workerPools, query),
   };
 }

@@ -13,10 +13,31 @@ export type BusinessDetails = Pick<
 >;
 
 /** A snapshot that never changes. The recipient is not part of it: it follows the order's corrections and erasure. */
-export interface Invoice extends OrderTotals, BusinessDetails {
+export interface BillingDocument extends OrderTotals {
   number: string;
-  orderId: string;
   issuedAt: string;
-  lbpPerUsd: number | null;
   lines: InvoiceLine[];
+}
+
+export interface Invoice extends BillingDocument, BusinessDetails {
+  lbpPerUsd: number | null;
+}
+
+/** A reduction of its order's invoice, whose business details it shares. Its amounts are positive. */
+export interface CreditNote extends BillingDocument {
+  id: string;
+  cause: 'cancellation' | 'split';
+}
+
+export function formatInvoiceNumber(sequence: number): string {
+  return `INV-${String(sequence).padStart(6, '0')}`;
+}
+
+export function formatCreditNoteNumber(sequence: number): string {
+  return `CN-${String(sequence).padStart(6, '0')}`;
+}
+
+export function pickInvoiceLine(line: InvoiceLine): InvoiceLine {
+  const { title, storeName, options, sku, quantity, unitPriceCents } = line;
+  return { title, storeName, options, sku, quantity, unitPriceCents };
 }

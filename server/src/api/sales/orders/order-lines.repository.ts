@@ -1,27 +1,35 @@
 import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import type { Database } from '#database/database.js';
 import type { LineItem } from '../cart/cart.js';
-import type { OrderLine } from './order.js';
+import type { LinePurchase, OrderLine } from './order.js';
+import type { LineDisposition } from './orders.schema.js';
 
 interface OrderLineRow extends VariantSummaryRow {
   id: number;
   storeId: number;
   storeName: string;
+  isLocal: number;
   quantity: number;
   unitPriceCents: number;
+  discountCents: number;
   weightGrams: number;
+  purchasedAt: string | null;
+  unitCostCents: number | null;
+  supplierReference: string;
+  disposition: LineDisposition | null;
 }
 
 export function insertOrderLine(database: Database, orderId: string, position: number, line: LineItem): void {
   database.insertRow(
     `INSERT INTO order_lines (order_id, position, variant_id, product_id, store_id, quantity, unit_price_cents,
-       weight_grams, store_name, title_en, title_ar, label_ar, options, sku, image_url)
+       discount_cents, weight_grams, is_local, store_name, title_en, title_ar, label_ar, options, sku, image_url)
      VALUES (@orderId, @position, @variantId, @productId, @storeId, @quantity, @unitPriceCents,
-       @weightGrams, @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
+       @discountCents, @weightGrams, @isLocal, @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
     {
       ...line,
       orderId,
       position,
+      isLocal: Number(line.isLocal),
       titleEn: line.title.en,
       titleAr: line.title.ar,
       options: JSON.stringify(line.options),
@@ -33,18 +41,63 @@ export function listOrderLines(database: Database, orderId: string): OrderLine[]
   const rows = database.listRows<OrderLineRow>(
     `SELECT id, variant_id AS variantId, product_id AS productId, store_id AS storeId, store_name AS storeName,
        title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
-       image_url AS imageUrl, quantity,
-       unit_price_cents AS unitPriceCents, weight_grams AS weightGrams
-     FROM order_lines WHERE order_id = @orderId ORDER BY position`,
+       image_url AS imageUrl, is_local AS isLocal, quantity, unit_price_cents AS unitPriceCents,
+       discount_cents AS discountCents, weight_grams AS weightGrams, purchased_at AS purchasedAt,
+       unit_cost_cents AS unitCostCents, supplier_reference AS supplierReference, disposition
+     FROM order_lines WHERE order_id = @orderId AND quantity > 0 ORDER BY position`,
     { orderId },
   );
-  return rows.map((row) => ({
+  return rows.map(({ purchasedAt, unitCostCents, supplierReference, ...row }) => ({
     id: String(row.id),
     ...mapVariantSummaryRow(row),
     storeId: String(row.storeId),
     storeName: row.storeName,
+    isLocal: row.isLocal === 1,
     quantity: row.quantity,
     unitPriceCents: row.unitPriceCents,
+    discountCents: row.discountCents,
     weightGrams: row.weightGrams,
+    purchase: purchasedAt === null ? null : { purchasedAt, unitCostCents, supplierReference },
+    disposition: row.disposition,
   }));
+}
+
+export function findLineOrderId(database: Database, lineId: string): string | undefined {
+  return database.findRow<{ orderId: string }>(
+    'SELECT CAST(order_id AS TEXT) AS orderId FROM order_lines WHERE id = @lineId',
+    { lineId },
+  )?.orderId;
+}
+
+/** units is a part of a line, as divideLine takes it. */
+export function subtractLineUnits(database: Database, units: OrderLine): void {
+  database.runStatement(
+    `UPDATE order_lines SET quantity = quantity - @quantity, discount_cents = discount_cents - @discountCents
+     WHERE id = @id`,
+    units,
+  );
+}
+
+export function moveOrderLine(database: Database, lineId: string, orderId: string): void {
+  database.runStatement('UPDATE order_lines SET order_id = @orderId WHERE id = @lineId', { lineId, orderId });
+}
+
+export function updateLinePurchase(database: Database, lineId: string, purchase: LinePurchase | null): void {
+  database.runStatement(
+    `UPDATE order_lines
+     SET purchased_at = @purchasedAt, unit_cost_cents = @unitCostCents, supplier_reference = @supplierReference
+     WHERE id = @lineId`,
+    { purchasedAt: null, unitCostCents: null, supplierReference: '', ...purchase, lineId },
+  );
+}
+
+export function updateLineDisposition(
+  database: Database,
+  lineId: string,
+  disposition: LineDisposition,
+): void {
+  database.runStatement('UPDATE order_lines SET disposition = @disposition WHERE id = @lineId', {
+    lineId,
+    disposition,
+  });
 }

@@ -6,10 +6,6 @@ export function formatOrderNumber(orderId: number): string {
   return `W-${ORDER_NUMBER_OFFSET + orderId}`;
 }
 
-export function formatInvoiceNumber(sequence: number): string {
-  return `INV-${String(sequence).padStart(6, '0')}`;
-}
-
 /** Returns the order id that text names, with or without its `W-`. A phone number has more digits than a bare one. */
 export function parseOrderNumber(text: string): number | undefined {
   const match = /^#?(?:w[-\s]?(\d{5,15})|(\d{5,6}))$/i.exec(

@@ -2,7 +2,7 @@ import type { Role } from '#roles.js';
 import { type OrderStatus, orderStatusSchema } from './orders.schema.js';
 
 /** The statuses to which each role may move an order. */
-export const ORDER_TRANSITIONS: Record<OrderStatus, Record<Role, OrderStatus[]>> = {
+const ORDER_TRANSITIONS: Record<OrderStatus, Record<Role, OrderStatus[]>> = {
   placed: { operator: ['confirmed', 'cancelled'], shopper: ['cancelled'] },
   confirmed: { operator: ['purchased_from_supplier', 'cancelled'], shopper: [] },
   purchased_from_supplier: { operator: ['in_transit', 'cancelled'], shopper: [] },
@@ -13,6 +13,14 @@ export const ORDER_TRANSITIONS: Record<OrderStatus, Record<Role, OrderStatus[]>>
   cancelled: { operator: [], shopper: [] },
   delivery_failed: { operator: [], shopper: [] },
 };
+
+/** An order of only Lebanese stores can skip the two statuses of the journey to Lebanon. */
+export function listAllowedStatuses(status: OrderStatus, role: Role, isLocal: boolean): OrderStatus[] {
+  const statuses = ORDER_TRANSITIONS[status][role];
+  return isLocal && role === 'operator' && status === 'purchased_from_supplier'
+    ? ['out_for_delivery', ...statuses]
+    : statuses;
+}
 
 export const OPEN_STATUSES = orderStatusSchema.options.filter(
   (status) => ORDER_TRANSITIONS[status].operator.length > 0,

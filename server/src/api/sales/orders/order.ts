@@ -1,13 +1,26 @@
+import { formatBeirutDate } from '#clock.js';
 import { calculateCashAmount, type CashAmount } from '#money.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import type { LineItem } from '../cart/cart.js';
 import type { ArrivalWindow } from '../delivery/delivery.schema.js';
+import type { CreditNote, Invoice } from '../invoices/invoice.js';
 import type { DeliveryPricing, OrderTotals } from '../totals/order-totals.js';
-import { VOID_STATUSES } from './order-transitions.js';
-import type { OrderStatus, OrderStatusChange } from './orders.schema.js';
+import type { OrderEvent } from './order-events.js';
+import { OPEN_STATUSES, VOID_STATUSES } from './order-transitions.js';
+import type { LineDisposition, LinkedOrder, OrderStatus } from './orders.schema.js';
+
+export interface LinePurchase {
+  purchasedAt: string;
+  /** null if the cost is unknown. */
+  unitCostCents: number | null;
+  supplierReference: string;
+}
 
 export interface OrderLine extends LineItem {
   id: string;
+  purchase: LinePurchase | null;
+  /** null unless the delivery failed. */
+  disposition: LineDisposition | null;
 }
 
 export interface Order extends OrderTotals {
@@ -16,14 +29,21 @@ export interface Order extends OrderTotals {
   userId: string | null;
   number: string;
   status: OrderStatus;
-  statusHistory: OrderStatusChange[];
+  events: OrderEvent[];
   address: AddressFields;
+  /** The lines that still have units. */
   lines: OrderLine[];
   /** The governorate's rate at checkout. null for an order that was placed before rates were stored. */
   deliveryPricing: DeliveryPricing | null;
   lbpPerUsd: number | null;
   arrivalWindow: ArrivalWindow | null;
-  invoice: { number: string; issuedAt: string };
+  invoice: Invoice;
+  creditNotes: CreditNote[];
+  linkedOrders: LinkedOrder[];
+  /** The account has no verified phone. */
+  isUnverified: boolean;
+  /** When the order is cancelled if it is still placed. */
+  expiresAt: string | null;
   createdAt: string;
 }
 
@@ -36,4 +56,19 @@ export function calculateCashDue({
 
 export function isOrderVoid(order: Order): boolean {
   return VOID_STATUSES.includes(order.status);
+}
+
+export function isOrderOpen(order: Order): boolean {
+  return OPEN_STATUSES.includes(order.status);
+}
+
+/** Whether every line is from a store in Lebanon. */
+export function isOrderLocal(order: Order): boolean {
+  return order.lines.every((line) => line.isLocal);
+}
+
+/** An open order is late from the day after its arrival window, in Asia/Beirut. */
+export function isOrderLate(order: Order, now: string): boolean {
+  const latestAt = order.arrivalWindow?.latestAt ?? now;
+  return isOrderOpen(order) && latestAt < now && formatBeirutDate(latestAt) < formatBeirutDate(now);
 }

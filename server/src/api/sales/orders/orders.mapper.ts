@@ -1,36 +1,91 @@
 import { pickVariantSummary } from '#api/catalog/products/variant-summary.js';
+import { type Clock, getTimestamp } from '#clock.js';
 import { convertCentsToUsd } from '#money.js';
-import { calculateCashDue, isOrderVoid, type Order, type OrderLine } from './order.js';
-import type { OrderLineResponse, OrderResponse } from './orders.schema.js';
+import { mapCreditNote, mapInvoice } from '../invoices/invoices.mapper.js';
+import { mapTotals } from '../totals/totals.mapper.js';
+import {
+  countDeliveryAttempts,
+  isStatusEvent,
+  listEffectiveEvents,
+  type OrderEvent,
+} from './order-events.js';
+import { formatOrderNumber } from './order-numbers.js';
+import { REASON_TEXTS } from './order-reasons.js';
+import {
+  calculateCashDue,
+  isOrderLate,
+  isOrderLocal,
+  isOrderVoid,
+  type Order,
+  type OrderLine,
+} from './order.js';
+import type { OrderLineResponse, OrderResponse, OrderStatusChange, TimelineEntry } from './orders.schema.js';
 
-function mapOrderLine(line: OrderLine): OrderLineResponse {
+export function mapOrderLine(line: OrderLine): OrderLineResponse {
   return {
+    id: line.id,
     ...pickVariantSummary(line),
     storeId: line.storeId,
     storeName: line.storeName,
+    isLocal: line.isLocal,
     qty: line.quantity,
     unitPriceUsd: convertCentsToUsd(line.unitPriceCents),
+    discountUsd: convertCentsToUsd(line.discountCents),
     weightGrams: line.weightGrams,
   };
 }
 
-export function mapOrder(order: Order): OrderResponse {
+function mapStatusChange({ status, at, reasonCode, note }: OrderEvent): OrderStatusChange {
+  const texts = [reasonCode && REASON_TEXTS[reasonCode].en, note];
+  return { status, at, reason: texts.filter(Boolean).join(' ') || null };
+}
+
+function mapTimeline(events: OrderEvent[]): TimelineEntry[] {
+  const effectiveEvents = listEffectiveEvents(events);
+  return events.map((event) => {
+    const { kind, status, at, reasonCode, note } = event;
+    const { lines, previousTotalCents, totalCents, linkedOrderId, arrivalWindow } = event.details;
+    return {
+      kind,
+      status,
+      at,
+      reason: reasonCode && REASON_TEXTS[reasonCode],
+      note,
+      isReverted: isStatusEvent(event) && kind !== 'status_reverted' && !effectiveEvents.includes(event),
+      lines,
+      previousTotalUsd: previousTotalCents && convertCentsToUsd(previousTotalCents),
+      totalUsd: totalCents && convertCentsToUsd(totalCents),
+      linkedOrder:
+        linkedOrderId === undefined
+          ? undefined
+          : { id: linkedOrderId, number: formatOrderNumber(Number(linkedOrderId)) },
+      arrivalWindow,
+    };
+  });
+}
+
+export function mapOrder(order: Order, clock: Clock): OrderResponse {
   return {
     id: order.id,
     userId: order.userId,
     number: order.number,
     status: order.status,
-    statusHistory: order.statusHistory,
+    statusHistory: order.events.filter(isStatusEvent).map(mapStatusChange),
+    timeline: mapTimeline(order.events),
     addressSnapshot: order.address,
     lines: order.lines.map(mapOrderLine),
-    subtotalUsd: convertCentsToUsd(order.subtotalCents),
-    deliveryUsd: convertCentsToUsd(order.deliveryCents),
-    totalUsd: convertCentsToUsd(order.totalCents),
+    ...mapTotals(order),
     paymentMethod: 'cod',
     lbpPerUsd: order.lbpPerUsd,
     cashDue: calculateCashDue(order),
     arrivalWindow: order.arrivalWindow,
-    invoice: { ...order.invoice, pdfUrl: `/orders/${order.id}/invoice`, isVoid: isOrderVoid(order) },
+    isLocal: isOrderLocal(order),
+    isLate: isOrderLate(order, getTimestamp(clock)),
+    deliveryAttemptCount: countDeliveryAttempts(order.events),
+    invoice: mapInvoice(order.id, order.invoice, isOrderVoid(order)),
+    creditNotes: order.creditNotes.map((creditNote) => mapCreditNote(order.id, creditNote)),
+    linkedOrderIds: order.linkedOrders.map(({ id }) => id),
+    linkedOrders: order.linkedOrders,
     createdAt: order.createdAt,
   };
 }

@@ -2,13 +2,14 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { formatNullableId, joinConditions } from '#database/sql.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
-import type { DeliveryPricing, OrderTotals } from '../totals/order-totals.js';
+import { getOrderInvoice, listCreditNotes } from '../invoices/invoices.repository.js';
+import type { OrderTotals } from '../totals/order-totals.js';
+import { listOrderEvents } from './order-events.repository.js';
 import { listOrderLines } from './order-lines.repository.js';
-import { formatInvoiceNumber, formatOrderNumber } from './order-numbers.js';
-import { listStatusChanges } from './order-status.repository.js';
+import { formatOrderNumber } from './order-numbers.js';
 import { OPEN_STATUSES } from './order-transitions.js';
 import type { Order } from './order.js';
-import type { OrderListQuery, OrderStatus } from './orders.schema.js';
+import type { LinkedOrder, OrderListQuery, OrderStatus } from './orders.schema.js';
 
 export interface OrderRow extends AddressFields, OrderTotals {
   id: number;
@@ -19,28 +20,33 @@ export interface OrderRow extends AddressFields, OrderTotals {
   lbpPerUsd: number | null;
   earliestAt: string | null;
   latestAt: string | null;
+  linkId: number | null;
+  isUnverified: number;
+  expiresAt: string | null;
   createdAt: string;
-  invoiceSequence: number;
-  invoiceIssuedAt: string;
-}
-
-interface NewOrder extends OrderTotals, Pick<Order, 'address' | 'lbpPerUsd' | 'arrivalWindow' | 'createdAt'> {
-  userId: string;
-  idempotencyKey: string;
-  requestFingerprint: string;
-  deliveryPricing: DeliveryPricing;
 }
 
 export const SELECT_ORDER_SQL = `
-  SELECT orders.id, orders.user_id AS userId, orders.status, orders.subtotal_cents AS subtotalCents,
-    orders.delivery_cents AS deliveryCents, orders.total_cents AS totalCents, orders.lbp_per_usd AS lbpPerUsd,
+  SELECT id, user_id AS userId, status, subtotal_cents AS subtotalCents, discount_cents AS discountCents,
+    delivery_cents AS deliveryCents, total_cents AS totalCents, lbp_per_usd AS lbpPerUsd,
     delivery_base_cents AS baseCents, delivery_per_kg_cents AS perKgCents,
-    earliest_arrival_at AS earliestAt, latest_arrival_at AS latestAt, orders.created_at AS createdAt,
-    recipient_name AS recipientName, governorate, city, street, building, floor, landmark, orders.phone,
-    invoices.id AS invoiceSequence, issued_at AS invoiceIssuedAt
-  FROM orders CROSS JOIN invoices ON invoices.order_id = orders.id`;
+    earliest_arrival_at AS earliestAt, latest_arrival_at AS latestAt, link_id AS linkId,
+    is_unverified AS isUnverified, expires_at AS expiresAt, created_at AS createdAt,
+    recipient_name AS recipientName, governorate, city, street, building, floor, landmark, phone
+  FROM orders`;
 
 export const ORDER_IS_OPEN_SQL = `orders.status IN (${OPEN_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+
+function listLinkedOrders(database: Database, { id, linkId }: OrderRow): LinkedOrder[] {
+  if (linkId === null) {
+    return [];
+  }
+  const rows = database.listRows<Pick<OrderRow, 'id' | 'status'>>(
+    'SELECT id, status FROM orders WHERE link_id = @linkId AND id <> @id ORDER BY id',
+    { id, linkId },
+  );
+  return rows.map((row) => ({ id: String(row.id), number: formatOrderNumber(row.id), status: row.status }));
+}
 
 export function loadOrder(database: Database, row: OrderRow): Order {
   const id = String(row.id);
@@ -51,16 +57,21 @@ export function loadOrder(database: Database, row: OrderRow): Order {
     userId: formatNullableId(row.userId),
     number: formatOrderNumber(row.id),
     status: row.status,
-    statusHistory: listStatusChanges(database, id),
+    events: listOrderEvents(database, id),
     address: { recipientName, governorate, city, street, building, floor, landmark, phone },
     lines: listOrderLines(database, id),
     subtotalCents: row.subtotalCents,
+    discountCents: row.discountCents,
     deliveryCents: row.deliveryCents,
     totalCents: row.totalCents,
     deliveryPricing: baseCents === null || perKgCents === null ? null : { baseCents, perKgCents },
     lbpPerUsd: row.lbpPerUsd,
     arrivalWindow: earliestAt === null || latestAt === null ? null : { earliestAt, latestAt },
-    invoice: { number: formatInvoiceNumber(row.invoiceSequence), issuedAt: row.invoiceIssuedAt },
+    invoice: getOrderInvoice(database, id),
+    creditNotes: listCreditNotes(database, id),
+    linkedOrders: listLinkedOrders(database, row),
+    isUnverified: row.isUnverified === 1,
+    expiresAt: row.expiresAt,
     createdAt: row.createdAt,
   };
 }
@@ -95,23 +106,19 @@ export function findIdempotentRequest(
   );
 }
 
-export function insertOrder(
-  database: Database,
-  { address, arrivalWindow, deliveryPricing, ...order }: NewOrder,
-): string {
-  return database.insertRow(
-    `INSERT INTO orders (user_id, idempotency_key, request_fingerprint, status, subtotal_cents, delivery_cents,
-       total_cents, delivery_base_cents, delivery_per_kg_cents, lbp_per_usd, earliest_arrival_at, latest_arrival_at,
-       created_at, recipient_name, governorate, city, street, building, floor, landmark, phone)
-     VALUES (@userId, @idempotencyKey, @requestFingerprint, 'placed', @subtotalCents, @deliveryCents,
-       @totalCents, @baseCents, @perKgCents, @lbpPerUsd, @earliestAt, @latestAt,
-       @createdAt, @recipientName, @governorate, @city, @street, @building, @floor, @landmark, @phone)`,
-    {
-      ...deliveryPricing,
-      ...address,
-      ...order,
-      earliestAt: arrivalWindow?.earliestAt,
-      latestAt: arrivalWindow?.latestAt,
-    },
-  );
+export function listPlacedOrderIds(database: Database, userId: string): string[] {
+  // The unary + keeps SQLite on the index of user_id.
+  return database
+    .listRows<{ id: number }>(`SELECT id FROM orders WHERE user_id = @userId AND +status = 'placed'`, {
+      userId,
+    })
+    .map((row) => String(row.id));
+}
+
+export function findExpiredOrderId(database: Database, now: string): string | undefined {
+  return database.findRow<{ id: string }>(
+    `SELECT CAST(id AS TEXT) AS id FROM orders INDEXED BY orders_expires_at_index
+     WHERE status = 'placed' AND expires_at <= @now`,
+    { now },
+  )?.id;
 }

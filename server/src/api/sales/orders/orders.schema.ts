@@ -1,9 +1,17 @@
 import { z } from 'zod';
 import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
 import { pageQuerySchema } from '#http/pagination.js';
-import { createTextSchema, idempotencyKeySchema, idSchema, timestampSchema } from '#http/schemas.js';
+import {
+  createTextSchema,
+  idempotencyKeySchema,
+  idSchema,
+  localizedTextSchema,
+  timestampSchema,
+} from '#http/schemas.js';
 import { addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
+import { creditNoteSchema, invoiceSchema } from '../invoices/invoices.schema.js';
+import { cashAmountSchema, totalsSchema } from '../totals/totals.schema.js';
 
 export const orderStatusSchema = z
   .enum([
@@ -20,13 +28,33 @@ export const orderStatusSchema = z
   .meta({ id: 'OrderStatus' });
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
-const orderLineSchema = z
+export const orderActionSchema = z
+  .enum([
+    'correct_address',
+    'purchase_lines',
+    'cancel_lines',
+    'split',
+    'revise_arrival',
+    'record_attempt',
+    'revert_status',
+    'dispose_lines',
+  ])
+  .meta({ id: 'OrderAction' });
+export type OrderAction = z.infer<typeof orderActionSchema>;
+
+export const lineDispositionSchema = z.enum(['pending', 'restocked', 'written_off']);
+export type LineDisposition = z.infer<typeof lineDispositionSchema>;
+
+export const orderLineSchema = z
   .object({
+    id: idSchema,
     ...variantSummarySchema.shape,
     storeId: idSchema,
     storeName: z.string(),
+    isLocal: z.boolean().describe('The store is in Lebanon.'),
     qty: z.int(),
     unitPriceUsd: z.number(),
+    discountUsd: z.number().describe("For all of the line's units together."),
     weightGrams: z.int(),
   })
   .meta({ id: 'OrderLine' });
@@ -37,6 +65,49 @@ const statusChangeSchema = z
   .meta({ id: 'OrderStatusChange' });
 export type OrderStatusChange = z.infer<typeof statusChangeSchema>;
 
+const orderReferenceSchema = z.object({ id: idSchema, number: z.string() });
+
+const linkedOrderSchema = orderReferenceSchema
+  .extend({ status: orderStatusSchema })
+  .meta({ id: 'LinkedOrder' });
+export type LinkedOrder = z.infer<typeof linkedOrderSchema>;
+
+const timelineEntrySchema = z
+  .object({
+    kind: z.enum([
+      'status_changed',
+      'status_reverted',
+      'delivery_attempted',
+      'lines_cancelled',
+      'lines_moved_out',
+      'lines_moved_in',
+      'arrival_revised',
+    ]),
+    status: orderStatusSchema,
+    at: timestampSchema,
+    reason: z.union([localizedTextSchema, z.null()]),
+    note: z.string().nullable().describe("An operator's free text."),
+    isReverted: z.boolean().describe('A later status_reverted entry undid this one.'),
+    lines: z
+      .array(
+        variantSummarySchema
+          .pick({ title: true, labelAr: true, options: true })
+          .extend({ quantity: z.int() }),
+      )
+      .optional()
+      .describe('The units that were cancelled or moved.'),
+    previousTotalUsd: z.number().optional(),
+    totalUsd: z.number().optional(),
+    linkedOrder: orderReferenceSchema.optional().describe('The other order of a split.'),
+    arrivalWindow: arrivalWindowSchema
+      .nullable()
+      .optional()
+      .describe('The window that this entry set. null if a date is still to be agreed.'),
+  })
+  .meta({ id: 'TimelineEntry', description: "status is the order's status after the entry." });
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+export type OrderEventKind = TimelineEntry['kind'];
+
 export const orderSchema = z
   .object({
     id: idSchema,
@@ -44,21 +115,23 @@ export const orderSchema = z
     number: z.string(),
     status: orderStatusSchema,
     statusHistory: z.array(statusChangeSchema),
+    timeline: z.array(timelineEntrySchema).describe('Every change, oldest first, status changes included.'),
     addressSnapshot: addressFieldsSchema,
-    lines: z.array(orderLineSchema),
-    subtotalUsd: z.number(),
-    deliveryUsd: z.number(),
-    totalUsd: z.number(),
+    lines: z
+      .array(orderLineSchema)
+      .describe('The lines that still have units, with their current quantities.'),
+    ...totalsSchema.shape,
     paymentMethod: z.literal('cod'),
     lbpPerUsd: z.int().nullable(),
-    cashDue: z.object({ usd: z.number(), lbp: z.int() }).meta({ id: 'CashAmount' }),
+    cashDue: cashAmountSchema,
     arrivalWindow: arrivalWindowSchema.nullable(),
-    invoice: z.object({
-      number: z.string(),
-      issuedAt: timestampSchema,
-      pdfUrl: z.string(),
-      isVoid: z.boolean(),
-    }),
+    isLocal: z.boolean().describe('Every line is from a store in Lebanon.'),
+    isLate: z.boolean().describe("The order is open, and its arrival window's last day has passed."),
+    deliveryAttemptCount: z.int().describe('The attempts that ended in absent or postponed.'),
+    invoice: invoiceSchema,
+    creditNotes: z.array(creditNoteSchema),
+    linkedOrderIds: z.array(idSchema),
+    linkedOrders: z.array(linkedOrderSchema),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Order' });
@@ -72,9 +145,22 @@ export const orderListQuerySchema = pageQuerySchema.extend({
 });
 export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
 
-export const statusUpdateSchema = z.object({
+/** The fields that every change of an order by an operator takes. */
+export const orderChangeSchema = z.object({
+  note: createTextSchema(0, 300).optional().describe('Free text that the shopper reads after the reason.'),
+  expectedRevision: z
+    .int()
+    .optional()
+    .describe('The revision that the operator saw. The change is refused if the order has changed since.'),
+});
+
+export const reasonSchema = createTextSchema(0, 300).describe(
+  'A code from GET /operator/order-reasons, which the shopper reads in their language. Other text is shown as written.',
+);
+
+export const statusUpdateSchema = orderChangeSchema.extend({
   status: orderStatusSchema,
   expectedStatus: orderStatusSchema,
-  reason: createTextSchema(0, 300).optional().describe('The shopper sees it. Required for delivery_failed.'),
+  reason: reasonSchema.optional(),
 });
 export type StatusUpdate = z.infer<typeof statusUpdateSchema>;

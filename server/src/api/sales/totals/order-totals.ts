@@ -1,8 +1,12 @@
+import { prorateCents } from './prorate.js';
+
 const GRAMS_PER_KG = 1000;
 
 export interface PricedLine {
   quantity: number;
   unitPriceCents: number;
+  /** For all of the line's units together. */
+  discountCents: number;
   /** The weight of one unit. */
   weightGrams: number;
 }
@@ -14,6 +18,7 @@ export interface DeliveryPricing {
 
 export interface OrderTotals {
   subtotalCents: number;
+  discountCents: number;
   deliveryCents: number;
   totalCents: number;
 }
@@ -31,9 +36,35 @@ export function calculateWeightGrams(lines: PricedLine[]): number {
 }
 
 /** The weight charge is the only rounded amount: half up, once for the whole order. */
-export function calculateOrderTotals(lines: PricedLine[], pricing: DeliveryPricing): OrderTotals {
+export function calculateDeliveryCents(lines: PricedLine[], pricing: DeliveryPricing): number {
+  return pricing.baseCents + Math.round((pricing.perKgCents * calculateWeightGrams(lines)) / GRAMS_PER_KG);
+}
+
+export function calculateOrderTotals(lines: PricedLine[], deliveryCents: number): OrderTotals {
   const subtotalCents = calculateSubtotalCents(lines);
-  const deliveryCents =
-    pricing.baseCents + Math.round((pricing.perKgCents * calculateWeightGrams(lines)) / GRAMS_PER_KG);
-  return { subtotalCents, deliveryCents, totalCents: subtotalCents + deliveryCents };
+  const discountCents = lines.reduce((sum, line) => sum + line.discountCents, 0);
+  const totalCents = subtotalCents - discountCents + deliveryCents;
+  return { subtotalCents, discountCents, deliveryCents, totalCents };
+}
+
+export function subtractTotals(minuend: OrderTotals, subtrahend: OrderTotals): OrderTotals {
+  return {
+    subtotalCents: minuend.subtotalCents - subtrahend.subtotalCents,
+    discountCents: minuend.discountCents - subtrahend.discountCents,
+    deliveryCents: minuend.deliveryCents - subtrahend.deliveryCents,
+    totalCents: minuend.totalCents - subtrahend.totalCents,
+  };
+}
+
+/** Takes quantity units from line, with their share of its discount. */
+export function divideLine<Line extends PricedLine>(
+  line: Line,
+  quantity: number,
+): { kept: Line; taken: Line } {
+  const keptQuantity = line.quantity - quantity;
+  const [keptDiscountCents = 0] = prorateCents(line.discountCents, [keptQuantity, quantity]);
+  return {
+    kept: { ...line, quantity: keptQuantity, discountCents: keptDiscountCents },
+    taken: { ...line, quantity, discountCents: line.discountCents - keptDiscountCents },
+  };
 }

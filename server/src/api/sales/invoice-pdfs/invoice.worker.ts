@@ -4,9 +4,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import type { Database } from '#database/database.js';
-import type { Order } from '../orders/order.js';
-import { buildInvoiceData } from './invoice-data.js';
-import { getOrderInvoice } from './invoices.repository.js';
+import type { DocumentData } from './invoice-data.js';
 
 const ASSETS_DIRECTORY = fileURLToPath(new URL('../../../../assets/', import.meta.url));
 
@@ -18,11 +16,11 @@ const fontBlobs = ['400Regular', '700Bold'].map((weight) =>
 );
 const compiler = NodeCompiler.create({ workspace: ASSETS_DIRECTORY, fontArgs: [{ fontBlobs }] });
 
-export function renderInvoice(database: Database, order: Order): Uint8Array {
+export function renderDocument(_database: Database, data: DocumentData): Uint8Array {
   try {
     // The data is JSON, never Typst source, so no text in an order can run as markup.
-    const invoice = JSON.stringify(buildInvoiceData(getOrderInvoice(database, order.id), order));
-    return compiler.pdf({ mainFilePath: path.join(ASSETS_DIRECTORY, 'invoice.typ'), inputs: { invoice } });
+    const inputs = { data: JSON.stringify(data) };
+    return compiler.pdf({ mainFilePath: path.join(ASSETS_DIRECTORY, 'invoice.typ'), inputs });
   } finally {
     // Typst memoises every layout, so its cache would grow with each invoice.
     compiler.evictCache(1);

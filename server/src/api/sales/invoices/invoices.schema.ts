@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { variantSummarySchema } from '#api/catalog/products/variant-summary.js';
+import { idSchema, timestampSchema } from '#http/schemas.js';
+import { totalsSchema } from '../totals/totals.schema.js';
+
+const invoiceLineSchema = variantSummarySchema
+  .pick({ title: true, options: true, sku: true })
+  .extend({ storeName: z.string(), qty: z.int(), unitPriceUsd: z.number() })
+  .meta({ id: 'InvoiceLine' });
+export type InvoiceLineResponse = z.infer<typeof invoiceLineSchema>;
+
+const documentShape = {
+  number: z.string(),
+  issuedAt: timestampSchema,
+  pdfUrl: z.string(),
+  lines: z.array(invoiceLineSchema),
+};
+
+export const invoiceSchema = z
+  .object({ ...documentShape, ...totalsSchema.shape, isVoid: z.boolean() })
+  .meta({ id: 'Invoice', description: 'Its lines and amounts are those of the order when it was created.' });
+export type InvoiceResponse = z.infer<typeof invoiceSchema>;
+
+export const creditNoteSchema = z
+  .object({
+    id: idSchema,
+    ...documentShape,
+    cause: z.enum(['cancellation', 'split']),
+    amountUsd: z.number(),
+  })
+  .meta({ id: 'CreditNote' });
+export type CreditNoteResponse = z.infer<typeof creditNoteSchema>;
