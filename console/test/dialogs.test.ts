@@ -66,7 +66,7 @@ describe('a dialog whose records have changed', () => {
     const order = await createOrder();
     const page = await openConsole(`/orders/${order.id}`);
     await clickButton(page, 'Cancel order');
-    await page.getByLabel('Reason').fill('No answer');
+    await page.getByLabel('Message to the shopper').fill('No answer');
     await advanceOrder(order.id, 'confirmed');
     await page.evaluate("window.dispatchEvent(new Event('visibilitychange'))");
     await waitForText(page, 'Mark as purchased');
@@ -86,7 +86,7 @@ describe('a dialog whose records have changed', () => {
 
     await clickButton(page, 'Cancel order');
 
-    expect(await page.getByLabel('Reason').inputValue()).toBe('No answer');
+    expect(await page.getByLabel('Message to the shopper').inputValue()).toBe('No answer');
   });
 });
 
@@ -113,11 +113,11 @@ describe('a dialog with typed text', () => {
   });
 });
 
-it('asks for a failure reason that is only spaces', async () => {
+it('asks for the reason for a failed delivery', async () => {
   const page = await openConsole(`/orders/${(await createOrder('in_transit')).id}`);
   await clickButton(page, 'Delivery failed');
 
-  await page.getByLabel('Reason').fill('  ');
+  await page.getByLabel('Message to the shopper').fill('Sorry');
   await clickButton(page.getByRole('dialog'), 'Delivery failed');
 
   await waitForText(page, /^Required$/);

@@ -1,6 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 import { TEST_OPERATOR } from '../../server/dev/test-logins.js';
 import { consoleCatalogueScenarios } from './console-catalogues.js';
+import { consoleOrderScenarios } from './console-orders.js';
 import { type ConsoleScenario, consoleStateScenarios } from './console-states.js';
 
 const RENDER_DELAY_MS = 1500;
@@ -37,9 +38,10 @@ export function listConsolePages(namePattern: RegExp): [name: string, scenario: 
     name,
     { path },
   ]);
-  return [...pages, ...Object.entries({ ...consoleStateScenarios, ...consoleCatalogueScenarios })].filter(
-    ([name]) => namePattern.test(name),
-  );
+  return [
+    ...pages,
+    ...Object.entries({ ...consoleStateScenarios, ...consoleCatalogueScenarios, ...consoleOrderScenarios }),
+  ].filter(([name]) => namePattern.test(name));
 }
 
 export async function captureConsolePages(

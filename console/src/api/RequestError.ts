@@ -14,6 +14,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   edit_conflict: 'The marked values changed while you were editing. Choose which to keep, then save again.',
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
+  order_changed: 'Someone else has just changed this order. Check it, then try again.',
   price_changed: "The store's prices were changed after this preview. Upload the file again.",
   ticket_closed: 'This ticket is already closed.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
@@ -25,7 +26,12 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
 const UNKNOWN_OUTCOME_MESSAGE =
   'The server did not answer, so this may already have gone through. Try again: it will not be done twice.';
 
-const STALE_DATA_CODES: (ErrorCode | undefined)[] = ['order_status_changed', 'invalid_state', 'not_found'];
+const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
+  'order_status_changed',
+  'order_changed',
+  'invalid_state',
+  'not_found',
+];
 
 /** message is shown to the operator. fieldErrors is keyed by an input's source. */
 export class RequestError extends Error {

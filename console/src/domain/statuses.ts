@@ -1,5 +1,6 @@
 import type {
   CatalogImportStatus,
+  OperatorOrderLine,
   OperatorShopper,
   OrderStatus,
   SellerApplicationStatus,
@@ -24,6 +25,19 @@ export const ORDER_STATUSES: Record<OrderStatus, StatusAppearance> = {
   delivered: { label: 'Delivered', tone: 'info' },
   cancelled: { label: 'Cancelled', tone: 'error' },
   delivery_failed: { label: 'Delivery failed', tone: 'error' },
+};
+
+/** An order of only Lebanese stores does not travel to Lebanon. */
+export function getOrderStatus(status: OrderStatus, isLocal: boolean): StatusAppearance {
+  return isLocal && status === 'arrived_lebanon'
+    ? { label: 'Ready for delivery', tone: 'primary' }
+    : ORDER_STATUSES[status];
+}
+
+export const LINE_DISPOSITIONS: Record<NonNullable<OperatorOrderLine['disposition']>, StatusAppearance> = {
+  pending: { label: 'To restock', tone: 'warning' },
+  restocked: { label: 'Restocked', tone: 'primary' },
+  written_off: { label: 'Written off', tone: 'info' },
 };
 
 export const TICKET_STATUSES: Record<TicketStatus, StatusAppearance> = {

@@ -15,6 +15,9 @@ export const guest = createClient();
 
 export const operator = createClient((await guest.post('/auth/password', TEST_OPERATOR)).data.accessToken);
 
+// The tests share one server, and leave many orders of unverified shoppers unconfirmed.
+await operator.patch('/operator/settings', { maxUnverifiedOrderCount: 100_000 });
+
 export async function registerShopper() {
   const credentials = { email: `${randomUUID()}@wislet.test`, password: 'test-password' };
   const { data: session } = await guest.post('/auth/register', {
@@ -65,7 +68,15 @@ export async function placeOrder(shopper: AxiosInstance, variantId: string, quan
   return (await shopper.post('/orders', body, { headers: { 'Idempotency-Key': randomUUID() } })).data;
 }
 
-const DELIVERY_PATH = ['placed', 'confirmed', 'purchased_from_supplier', 'in_transit', 'arrived_lebanon'];
+const DELIVERY_PATH = [
+  'placed',
+  'confirmed',
+  'purchased_from_supplier',
+  'in_transit',
+  'arrived_lebanon',
+  'out_for_delivery',
+  'delivered',
+];
 
 /** Moves a placed order, step by step, to targetStatus. */
 export async function advanceOrder(orderId: string, targetStatus: string) {

@@ -21,6 +21,11 @@ export async function chooseOption(page: Page, label: string, name: string) {
   await page.getByRole('option', { name, exact: true }).click();
 }
 
+export async function selectOption(page: Page, label: string, name: string) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name, exact: true }).click();
+}
+
 /** Opens path in a new browser profile, which ends with the test, and submits the sign-in form that it leads to. */
 export async function openConsole(
   path: string,

@@ -23,12 +23,14 @@ const NOUNS_BY_RESOURCE: Partial<Record<string, string>> = {
 /** Each id is the API's path segment after /operator/. */
 const RESOURCE_CHOICES = [
   { id: 'orders', name: 'Orders' },
+  { id: 'purchases', name: 'Purchases' },
   { id: 'products', name: 'Products' },
   { id: 'catalog-imports', name: 'Imports' },
   { id: 'stores', name: 'Stores' },
   { id: 'size-guides', name: 'Size guides' },
   { id: 'categories', name: 'Categories' },
   { id: 'shoppers', name: 'Shoppers' },
+  { id: 'phone-blocks', name: 'Phone blocks' },
   { id: 'tickets', name: 'Tickets' },
   { id: 'seller-applications', name: 'Seller applications' },
   { id: 'posts', name: 'Posts' },

@@ -1,8 +1,14 @@
 import { formatUsd } from 'wislet-client/money';
 import { formatNumber } from 'wislet-client/numbers';
 import { formatDate } from 'wislet-client/time';
-import type { AuditEntry, LocalizedText, OrderStatus, VariantChange } from 'wislet-client/types';
-import { formatCount, truncateText } from '../../domain/formats';
+import type {
+  ArrivalRevision,
+  AuditEntry,
+  LocalizedText,
+  OrderStatus,
+  VariantChange,
+} from 'wislet-client/types';
+import { capitalizeText, formatCount, truncateText } from '../../domain/formats';
 import { GOVERNORATE_CHOICES } from '../../domain/governorates';
 import { ORDER_STATUSES } from '../../domain/statuses';
 
@@ -17,6 +23,11 @@ interface AuditDetails {
   productIds: string[];
   variants: VariantChange[];
   status: OrderStatus;
+  reason: string;
+  outcome: string;
+  nextAttemptDate: string;
+  arrival: ArrivalRevision['arrival'];
+  supplierReference: string;
   active: boolean;
   available: boolean;
   baseUsd: number;
@@ -51,6 +62,11 @@ const FORMATTERS: { [Name in keyof AuditDetails]: (value: AuditDetails[Name]) =>
       ? formatCount(variants.length, 'variant')
       : variants.map(describeVariantChange).join('; '),
   status: (status) => ORDER_STATUSES[status].label,
+  reason: (code) => capitalizeText(code.replaceAll('_', ' ')),
+  outcome: capitalizeText,
+  nextAttemptDate: (date) => `Next on ${formatDate(date)}`,
+  arrival: ({ earliestDate, latestDate }) => `${formatDate(earliestDate)} to ${formatDate(latestDate)}`,
+  supplierReference: (reference) => reference,
   active: (active) => (active ? 'Shown to shoppers' : 'Hidden from shoppers'),
   available: (available) => (available ? 'Delivery on' : 'Delivery off'),
   baseUsd: (usd) => `${formatUsd(usd)} base`,

@@ -52,6 +52,24 @@ export function DashboardPage(): ReactElement {
                 />
               ))}
             </CountTileGrid>
+            <Typography variant="h2">Orders that need you</Typography>
+            <CountTileGrid>
+              <CountTile
+                label="Late orders"
+                count={dashboard.lateOrderCount}
+                to={getListPath('orders', { attention: 'late' })}
+              />
+              <CountTile
+                label="Attempts to rebook"
+                count={dashboard.rebookOrderCount}
+                to={getListPath('orders', { attention: 'rebook' })}
+              />
+              <CountTile
+                label="Failed deliveries to restock"
+                count={dashboard.restockOrderCount}
+                to={getListPath('orders', { attention: 'restock' })}
+              />
+            </CountTileGrid>
             <Typography variant="h2">Also waiting</Typography>
             <CountTileGrid>
               <CountTile

@@ -10,6 +10,7 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 import { PhoneLink } from '../../components/PhoneLink';
 import { Section } from '../../components/Section';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
+import { PhoneHistoryRow } from '../shoppers/PhoneHistoryRow';
 
 const FIELD_SCHEMAS = AddressCorrectionSchema.properties;
 
@@ -55,7 +56,7 @@ function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement
 
 export function OrderAddress({ order }: { order: OperatorOrder }): ReactElement {
   const address = order.addressSnapshot;
-  const isCorrectable = order.nextStatuses.length > 0 && order.userId !== null;
+  const isCorrectable = order.actions.includes('correct_address');
 
   return (
     <Section title="Deliver to" action={isCorrectable && <CorrectAddressButton order={order} />}>
@@ -76,6 +77,7 @@ export function OrderAddress({ order }: { order: OperatorOrder }): ReactElement 
           Shopper: order.userId && <Link to={`/shoppers/${order.userId}`}>Account and other orders</Link>,
         }}
       />
+      {order.phoneHistory && <PhoneHistoryRow phone={address.phone} history={order.phoneHistory} />}
     </Section>
   );
 }

@@ -1,37 +1,48 @@
 import { Divider, Stack, Typography } from '@mui/material';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { formatCashAmount, formatUsd } from 'wislet-client/money';
-import type { Order } from 'wislet-client/types';
+import type { Order, OrderLine } from 'wislet-client/types';
 import { FactList } from '../../components/FactList';
 import { Notice } from '../../components/Notice';
 import { OrderLineLabel } from './OrderLineLabel';
 
+const ROW_STYLES = { justifyContent: 'space-between', alignItems: 'center' };
+
+interface OrderItemsProps<Line> {
+  order: Omit<Order, 'lines'> & { lines: Line[] };
+  renderStoreAction?: (storeName: string, lines: Line[]) => ReactNode;
+  renderLineDetails?: (line: Line) => ReactNode;
+}
+
 /** An order's lines by store, its totals and the cash to collect. */
-export function OrderItems({ order }: { order: Order }): ReactElement {
-  const storeNames = [...new Set(order.lines.map(({ storeName }) => storeName))];
+export function OrderItems<Line extends OrderLine>(props: OrderItemsProps<Line>): ReactElement {
+  const { order, renderStoreAction, renderLineDetails } = props;
+  const stores = [...new Set(order.lines.map(({ storeName }) => storeName))].map((name) => ({
+    name,
+    lines: order.lines.filter(({ storeName }) => storeName === name),
+  }));
 
   return (
     <>
-      {storeNames.map((storeName) => (
-        <Stack key={storeName} spacing={1.5}>
-          <Typography variant="subtitle2" component="h3" color="textSecondary">
-            <bdi>{storeName}</bdi>
-          </Typography>
-          {order.lines
-            .filter((line) => line.storeName === storeName)
-            .map((line) => (
-              <Stack
-                key={line.variantId}
-                direction="row"
-                spacing={2}
-                sx={{ justifyContent: 'space-between', alignItems: 'center' }}
-              >
+      {stores.map(({ name, lines }) => (
+        <Stack key={name} role="group" aria-label={name} spacing={1.5}>
+          <Stack direction="row" sx={ROW_STYLES}>
+            <Typography variant="subtitle2" component="h3" color="textSecondary">
+              <bdi>{name}</bdi>
+            </Typography>
+            {renderStoreAction?.(name, lines)}
+          </Stack>
+          {lines.map((line) => (
+            <div key={line.id}>
+              <Stack direction="row" spacing={2} sx={ROW_STYLES}>
                 <OrderLineLabel line={line} />
                 <Typography sx={{ whiteSpace: 'nowrap' }}>
                   <strong>{line.qty}</strong> × {formatUsd(line.unitPriceUsd)}
                 </Typography>
               </Stack>
-            ))}
+              {renderLineDetails?.(line)}
+            </div>
+          ))}
         </Stack>
       ))}
       <Divider />
@@ -39,6 +50,7 @@ export function OrderItems({ order }: { order: Order }): ReactElement {
         align="right"
         facts={{
           Subtotal: formatUsd(order.subtotalUsd),
+          Discount: order.discountUsd > 0 ? `−${formatUsd(order.discountUsd)}` : null,
           Delivery: formatUsd(order.deliveryUsd),
           Total: <strong>{formatUsd(order.totalUsd)}</strong>,
         }}

@@ -1,7 +1,7 @@
 import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DateInput, SelectInput, useListFilterContext } from 'react-admin';
-import type { OperatorOrder } from 'wislet-client/types';
+import type { OperatorOrder, OrderAttention } from 'wislet-client/types';
 import { useDashboardQuery } from '../../api/queries';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable } from '../../components/lists/RecordTable';
@@ -13,9 +13,15 @@ import { formatCount } from '../../domain/formats';
 import { GOVERNORATE_CHOICES } from '../../domain/governorates';
 import { ORDER_STATUSES } from '../../domain/statuses';
 import { changeManyStatuses } from './changeManyStatuses';
-import { CourierSheetButton } from './DownloadButtons';
+import { CourierSheetButton } from './CourierSheetButton';
 import { ORDER_COLUMNS } from './orderColumns';
 import { StatusButtons } from './StatusButtons';
+
+const ATTENTION_CHOICES: { id: OrderAttention; name: string }[] = [
+  { id: 'late', name: 'Late' },
+  { id: 'rebook', name: 'To rebook' },
+  { id: 'restock', name: 'To restock' },
+];
 
 function OrderFilters(): ReactElement {
   const filterValues = useListFilterContext().filterValues as object;
@@ -27,6 +33,13 @@ function OrderFilters(): ReactElement {
         source="governorate"
         label="Governorate"
         choices={GOVERNORATE_CHOICES}
+        emptyText="All"
+        helperText={false}
+      />
+      <SelectInput
+        source="attention"
+        label="Needs action"
+        choices={ATTENTION_CHOICES}
         emptyText="All"
         helperText={false}
       />
@@ -49,13 +62,15 @@ function renderSelectionActions(orders: OperatorOrder[], clearSelection: () => v
       {firstOrder && orders.every(({ status }) => status === firstOrder.status) ? (
         <StatusButtons
           subject={formatCount(orders.length, 'order')}
-          nextStatuses={firstOrder.nextStatuses}
-          onChange={async (status, reason) => {
+          nextStatuses={firstOrder.nextStatuses.filter((status) =>
+            orders.every(({ nextStatuses }) => nextStatuses.includes(status)),
+          )}
+          isLocal={orders.every(({ isLocal }) => isLocal)}
+          onChange={async (change) => {
             const message = await changeManyStatuses({
               orderIds,
               expectedStatus: firstOrder.status,
-              status,
-              reason,
+              ...change,
             });
             clearSelection();
             return message;

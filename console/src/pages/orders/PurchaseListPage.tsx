@@ -16,6 +16,7 @@ import { formatCount } from '../../domain/formats';
 import { changeManyStatuses } from './changeManyStatuses';
 import { OrderLineLabel } from './OrderLineLabel';
 import { OrderLinks } from './OrderLinks';
+import { PurchaseButton } from './PurchaseButton';
 
 const COLUMNS: Column<PurchaseLine>[] = [
   { label: 'Item', render: (line) => <OrderLineLabel line={line} /> },
@@ -33,10 +34,9 @@ function PurchaseActions({ stores }: { stores: StorePurchases[] }): ReactElement
         Print
       </Button>
       <DialogButton
-        variant="contained"
         label={`Mark ${formatCount(orderIds.length, 'order')} as purchased`}
         title="Have you bought everything on this list?"
-        message="Each shopper is notified, and their order leaves the list."
+        message="Each shopper is notified, and their order leaves the list. Costs are taken from the suppliers' prices, where known."
         initialValues={{}}
         onSubmit={() =>
           changeManyStatuses({ orderIds, expectedStatus: 'confirmed', status: 'purchased_from_supplier' })
@@ -69,7 +69,11 @@ export function PurchaseListPage(): ReactElement {
             </Card>
           ) : (
             stores.map(({ storeId, storeName, lines }) => (
-              <Section key={storeId} title={storeName}>
+              <Section
+                key={storeId}
+                title={storeName}
+                action={<PurchaseButton variant="contained" storeName={storeName} lines={lines} />}
+              >
                 <PlainTable items={lines} columns={COLUMNS} />
               </Section>
             ))

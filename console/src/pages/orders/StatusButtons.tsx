@@ -1,59 +1,71 @@
 import type { ReactElement } from 'react';
-import { BulkStatusUpdateSchema } from 'wislet-client/schemas';
 import type { OrderStatus } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
-import { ContentInput } from '../../components/inputs/ContentInput';
-import { ORDER_STATUSES } from '../../domain/statuses';
+import { getOrderStatus } from '../../domain/statuses';
+import { NO_REASON, ReasonInputs, type ReasonValues } from './changes/ReasonInputs';
+import { StockEffectNotice } from './changes/StockEffectNotice';
 
-const ENDING_DIALOGS: Partial<Record<OrderStatus, { label: string; message: string }>> = {
+const ENDING_DIALOGS: Partial<
+  Record<OrderStatus, { label: string; message: string; children: ReactElement }>
+> = {
   cancelled: {
     label: 'Cancel order',
-    message: 'The items go back in stock and the invoice becomes void. This cannot be undone.',
+    message: 'The invoice becomes void, and there is nothing to pay. This cannot be undone.',
+    children: (
+      <>
+        <ReasonInputs kind="cancellation" />
+        <StockEffectNotice />
+      </>
+    ),
   },
   delivery_failed: {
     label: 'Delivery failed',
-    message: 'The invoice becomes void and the items are not restocked. This cannot be undone.',
+    message:
+      'There will be no further attempt, and the invoice becomes void. You restock or write off the items afterwards. This cannot be undone.',
+    children: <ReasonInputs kind="deliveryFailure" isRequired />,
   },
 };
+
+export interface StatusChange extends Partial<ReasonValues> {
+  status: OrderStatus;
+}
 
 interface StatusButtonsProps {
   /** Names the orders in a dialog's title. */
   subject: string;
+  /** The usual one comes first. */
   nextStatuses: OrderStatus[];
-  onChange: (status: OrderStatus, reason?: string) => Promise<string | undefined>;
+  isLocal: boolean;
+  onChange: (change: StatusChange) => Promise<string | undefined>;
 }
 
 /** A forward transition is a button; a transition that voids the order opens a confirmation dialog. */
-export function StatusButtons({ subject, nextStatuses, onChange }: StatusButtonsProps): ReactElement[] {
+export function StatusButtons({
+  subject,
+  nextStatuses,
+  isLocal,
+  onChange,
+}: StatusButtonsProps): ReactElement[] {
   return nextStatuses.toReversed().map((status) => {
     const dialog = ENDING_DIALOGS[status];
-    const { label } = ORDER_STATUSES[status];
+    const { label } = getOrderStatus(status, isLocal);
     return dialog === undefined ? (
       <ActionButton
         key={status}
-        variant="contained"
+        variant={status === nextStatuses[0] ? 'contained' : 'outlined'}
         label={`Mark as ${label.charAt(0).toLowerCase()}${label.slice(1)}`}
-        onClick={() => onChange(status)}
+        onClick={() => onChange({ status })}
       />
     ) : (
-      <DialogButton
+      <DialogButton<ReasonValues>
         key={status}
         {...dialog}
         color="error"
         title={`${dialog.label}: ${subject}`}
-        initialValues={{ reason: '' }}
-        onSubmit={({ reason }) => onChange(status, reason)}
-      >
-        <ContentInput
-          source="reason"
-          label="Reason"
-          helperText="The shopper sees it."
-          maxLength={BulkStatusUpdateSchema.properties.reason.maxLength}
-          isRequired={status === 'delivery_failed'}
-          autoFocus
-        />
-      </DialogButton>
+        initialValues={NO_REASON}
+        onSubmit={(values) => onChange({ status, ...values })}
+      />
     );
   });
 }

@@ -1,4 +1,5 @@
 import { Stack } from '@mui/material';
+import type { ReactElement } from 'react';
 import { formatUsd } from 'wislet-client/money';
 import { formatInternationalPhone } from 'wislet-client/phoneNumbers';
 import { formatDateTime } from 'wislet-client/time';
@@ -6,8 +7,30 @@ import type { OperatorOrder } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import type { Column } from '../../components/lists/RecordTable';
 import { StatusChip } from '../../components/StatusChip';
+import { formatCount } from '../../domain/formats';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
-import { ORDER_STATUSES } from '../../domain/statuses';
+import { getOrderStatus, LINE_DISPOSITIONS } from '../../domain/statuses';
+
+function OrderChips({ order }: { order: OperatorOrder }): ReactElement {
+  const { phoneHistory, deliveryAttemptCount } = order;
+  const isOpen = order.nextStatuses.length > 0;
+
+  return (
+    <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 0.5, maxWidth: 280 }}>
+      <StatusChip {...getOrderStatus(order.status, order.isLocal)} />
+      {order.isLate && <StatusChip label="Late" tone="error" />}
+      {isOpen && order.isLocal && <StatusChip label="Local" tone="info" />}
+      {isOpen && deliveryAttemptCount > 0 && (
+        <StatusChip label={formatCount(deliveryAttemptCount, 'attempt')} tone="warning" />
+      )}
+      {isOpen && phoneHistory?.isBlocked && <StatusChip label="Blocked phone" tone="error" />}
+      {isOpen && Boolean(phoneHistory?.refusedCount) && <StatusChip label="Refused before" tone="error" />}
+      {order.status === 'placed' && order.isUnverified && <StatusChip label="Unverified" tone="info" />}
+      {order.actions.includes('dispose_lines') && <StatusChip {...LINE_DISPOSITIONS.pending} />}
+      {order.isDeletionRequested && <StatusChip label="Account deleted" tone="error" />}
+    </Stack>
+  );
+}
 
 export const ORDER_COLUMNS: Column<OperatorOrder>[] = [
   {
@@ -37,12 +60,7 @@ export const ORDER_COLUMNS: Column<OperatorOrder>[] = [
   },
   {
     label: 'Status',
-    render: (order) => (
-      <Stack direction="row" spacing={0.5}>
-        <StatusChip {...ORDER_STATUSES[order.status]} />
-        {order.isDeletionRequested && <StatusChip label="Account deleted" tone="error" />}
-      </Stack>
-    ),
+    render: (order) => <OrderChips order={order} />,
   },
   {
     label: 'Items',

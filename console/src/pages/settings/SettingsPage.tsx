@@ -11,6 +11,7 @@ import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
+import { OrderLimitsSection } from './OrderLimitsSection';
 
 const FIELD_SCHEMAS = SettingsSchema.properties;
 
@@ -25,8 +26,8 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
 
   return (
     <RecordForm storedValues={settings} onSubmit={saveSettings} submitLabel="Save settings" maxWidth={880}>
-      <Section title="Cash and limits">
-        <Columns weights={[1, 1, 1]}>
+      <Section title="Cash and SMS">
+        <Columns>
           <DecimalInput
             source="lbpPerUsd"
             label="Exchange rate"
@@ -34,15 +35,6 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
             min={FIELD_SCHEMAS.lbpPerUsd.minimum}
             max={FIELD_SCHEMAS.lbpPerUsd.maximum}
             helperText="Cents are paid in pounds at this rate. Orders already placed keep theirs."
-          />
-          <DecimalInput
-            source="maxPlacedOrderCount"
-            label="Unconfirmed orders"
-            unit="per shopper"
-            min={FIELD_SCHEMAS.maxPlacedOrderCount.minimum}
-            max={FIELD_SCHEMAS.maxPlacedOrderCount.maximum}
-            isRequired
-            helperText="A shopper at this limit waits for your call before ordering again."
           />
           <DecimalInput
             source="dailySmsCodeLimit"
@@ -54,6 +46,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           />
         </Columns>
       </Section>
+      <OrderLimitsSection />
       <Section title="Business details" hint="Printed on every invoice">
         <Columns weights={[1, 1, 1]}>
           <ContentInput

@@ -12,6 +12,7 @@ import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
 import { formatShopperName } from '../../domain/formats';
 import { getShopperStatus } from '../../domain/statuses';
+import { PhoneLookupButton } from './PhoneLookupButton';
 
 const STATES = { active: { label: 'Active' }, suspended: { label: 'Suspended' } };
 
@@ -38,7 +39,7 @@ const COLUMNS: Column<OperatorShopper>[] = [
 
 export function ShopperListPage(): ReactElement {
   return (
-    <Page title="Shoppers">
+    <Page title="Shoppers" actions={<PhoneLookupButton />}>
       <ResourceList
         tabs={<FilterTabs source="state" choices={STATES} />}
         filterInputs={<SearchFilter label="Name, email or phone" />}

@@ -1,7 +1,9 @@
+import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { formatDate } from 'wislet-client/time';
 import type { OperatorShopper } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
+import { Columns } from '../../components/Columns';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Notice } from '../../components/Notice';
@@ -10,7 +12,10 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
 import { formatCount, formatShopperName } from '../../domain/formats';
 import { getShopperStatus } from '../../domain/statuses';
+import { NotesSection } from '../notes/NotesSection';
 import { ORDER_COLUMNS } from '../orders/orderColumns';
+import { OrderLimitSection } from './OrderLimitSection';
+import { LoadedPhoneHistoryRow } from './PhoneHistoryRow';
 import { ShopperActions } from './ShopperActions';
 import { ShopperContact } from './ShopperContact';
 
@@ -32,9 +37,16 @@ export function ShopperPage(): ReactElement {
               Delivery failed for {shopper.failedDeliveryCount} of {formatCount(shopper.orderCount, 'order')}.
             </Notice>
           )}
-          <Section title="Contact">
-            <ShopperContact {...shopper} />
-          </Section>
+          <Columns>
+            <Stack spacing={2}>
+              <Section title="Contact">
+                <ShopperContact {...shopper} />
+                {shopper.phone !== null && <LoadedPhoneHistoryRow phone={shopper.phone} />}
+              </Section>
+              <OrderLimitSection shopper={shopper} />
+            </Stack>
+            <NotesSection subject="shopper" id={shopper.id} />
+          </Columns>
           <ResourceList
             resource="orders"
             filter={{ userId: shopper.id }}

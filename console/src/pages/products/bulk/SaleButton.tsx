@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { DateInput, required } from 'react-admin';
 import { setProductsSale } from 'wislet-client/api';
-import { getBeirutTime } from 'wislet-client/time';
 import { convertToRequestError, RequestError } from '../../../api/RequestError';
 import { Columns } from '../../../components/Columns';
 import { DialogButton } from '../../../components/DialogButton';
 import { DecimalInput } from '../../../components/inputs/DecimalInput';
+import { getDateAfter } from '../../../domain/dates';
 import { formatCount } from '../../../domain/formats';
 import { editInBatches, type BulkButtonProps } from './editInBatches';
 
@@ -17,12 +17,6 @@ interface SaleValues {
 
 const MAX_PERCENT_OFF = 95;
 const DEFAULT_DAY_COUNT = 7;
-
-/** Returns YYYY-MM-DD in Beirut. */
-function getDateAfter(dayCount: number): string {
-  const { year, monthIndex, day } = getBeirutTime(new Date().toISOString());
-  return new Date(Date.UTC(year, monthIndex, day + dayCount)).toISOString().replace(/T.*/, '');
-}
 
 export function SaleButton(props: BulkButtonProps): ReactElement {
   async function saveSale({ percentOff, ...dates }: SaleValues): Promise<string> {

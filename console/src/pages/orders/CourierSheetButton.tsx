@@ -1,6 +1,6 @@
 import { FileDownloadOutlined } from '@mui/icons-material';
 import type { ReactElement } from 'react';
-import { exportCourierSheet, getInvoicePdf } from 'wislet-client/api';
+import { exportCourierSheet } from 'wislet-client/api';
 import type { ExportCourierSheetData } from 'wislet-client/types';
 import { RequestError } from '../../api/RequestError';
 import { saveAttachment } from '../../api/saveAttachment';
@@ -8,17 +8,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { formatCount } from '../../domain/formats';
 
 const ORDER_ROW_PATTERN = /\r\nW-\d+,/g;
-const COURIER_SHEET_RULE = 'It takes only orders that have arrived in Lebanon or are out for delivery.';
-
-export function InvoiceButton({ orderId }: { orderId: string }): ReactElement {
-  return (
-    <ActionButton
-      label="Invoice"
-      startIcon={<FileDownloadOutlined />}
-      onClick={() => getInvoicePdf({ path: { id: orderId } }).then(saveAttachment)}
-    />
-  );
-}
+const COURIER_SHEET_RULE = 'It takes only orders that are ready or out for delivery.';
 
 export function CourierSheetButton({ query }: Pick<ExportCourierSheetData, 'query'>): ReactElement {
   async function downloadSheet(): Promise<string> {

@@ -1,0 +1,24 @@
+import { Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import type { OperatorOrder } from 'wislet-client/types';
+import { ArrivalButton } from './ArrivalButton';
+import { AttemptButton } from './AttemptButton';
+import { CancelItemsButton } from './CancelItemsButton';
+import { DispositionButton } from './DispositionButton';
+import { RevertButton } from './RevertButton';
+import { SplitButton } from './SplitButton';
+
+export function OrderChangeButtons({ order }: { order: OperatorOrder }): ReactElement | null {
+  const { actions } = order;
+
+  return actions.length === 0 ? null : (
+    <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1 }}>
+      {actions.includes('dispose_lines') && <DispositionButton order={order} />}
+      {actions.includes('record_attempt') && <AttemptButton order={order} />}
+      {actions.includes('cancel_lines') && <CancelItemsButton order={order} />}
+      {actions.includes('split') && <SplitButton order={order} />}
+      {actions.includes('revise_arrival') && <ArrivalButton order={order} />}
+      {actions.includes('revert_status') && <RevertButton order={order} />}
+    </Stack>
+  );
+}

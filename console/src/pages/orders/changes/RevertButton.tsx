@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { revertOrderStatus } from 'wislet-client/api';
+import type { OperatorOrder } from 'wislet-client/types';
+import { DialogButton } from '../../../components/DialogButton';
+import { getOrderStatus } from '../../../domain/statuses';
+import { ReasonInputs, type ReasonValues } from './ReasonInputs';
+
+export function RevertButton({ order }: { order: OperatorOrder }): ReactElement {
+  const { status, previousStatus = status, isLocal } = order;
+
+  async function revertStatus(values: ReasonValues): Promise<string> {
+    await revertOrderStatus({
+      path: { id: order.id },
+      body: { ...values, expectedStatus: status, expectedRevision: order.revision },
+    });
+    return 'Undone. The shopper has been told.';
+  }
+
+  return (
+    <DialogButton<ReasonValues>
+      label="Undo last step"
+      size="small"
+      title={`Undo the last step of ${order.number}?`}
+      message={`It goes back from “${getOrderStatus(status, isLocal).label}” to “${getOrderStatus(previousStatus, isLocal).label}”.`}
+      submitLabel="Undo"
+      initialValues={{ reason: 'marked_by_mistake', note: '' }}
+      onSubmit={revertStatus}
+    >
+      <ReasonInputs kind="revert" isRequired />
+    </DialogButton>
+  );
+}
