@@ -75,6 +75,9 @@
     #if data.business.registrationNumber != "" [
       \ #caption[Registration][رقم التسجيل] \ #data.business.registrationNumber
     ]
+    #if data.vat != none [
+      \ #caption[VAT number][الرقم الضريبي] \ #data.vat.number
+    ]
   ],
   [
     #caption[Deliver to][التوصيل إلى] \
@@ -118,12 +121,20 @@
     inset: (x: 10pt, y: 7pt),
     stroke: none,
     bilingual[Subtotal][المجموع الفرعي], data.subtotal,
-    ..if data.discount != none { (bilingual[Discount][الحسم], data.discount) },
+    ..if data.discount != none {
+      (if data.isExchange { bilingual[Exchange, already paid][تبديل مدفوع مسبقاً] } else { bilingual[Discount][الحسم] }, data.discount)
+    },
     bilingual[Delivery][التوصيل], data.delivery,
     bilingual[Customs and tax][الجمارك والضريبة], bilingual[Included][مشمولة],
     table.hline(stroke: border),
     text(size: 13pt, weight: "bold", bilingual[Total][الإجمالي]),
     text(size: 13pt, weight: "bold", data.total),
+    ..if data.vat != none {
+      (
+        bilingual[Includes #data.vat.rate VAT][يشمل الضريبة على القيمة المضافة],
+        (data.vat.dollars, data.vat.pounds).filter(amount => amount != none).join(linebreak()),
+      )
+    },
   ))
 
   #if not is-invoice {

@@ -1,6 +1,7 @@
 import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
 import { updateSettings } from '#api/accounts/settings/settings.repository.js';
 import { findCredentialsByEmail, updateUserPhone } from '#api/accounts/users/users.repository.js';
+import { createCourier } from '#api/sales/couriers/couriers.service.js';
 import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
@@ -45,6 +46,7 @@ export async function loadDemoData(context: AppContext): Promise<void> {
       productIdsByHandle: createDemoCatalog(context, products),
       shopperIds: createDemoShoppers(context),
       testShopperId,
+      courierId: createCourier(database, { name: 'Coastal route', phone: '+9613000009', active: true }).id,
     };
     createDemoOperations(demoContext);
     createDemoPosts(demoContext);

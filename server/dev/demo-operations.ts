@@ -15,6 +15,7 @@ import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { calculateDeliveryCents } from '#api/sales/totals/order-totals.js';
 import { submitApplication } from '#api/sellers/applications/applications.service.js';
 import { requireFound } from '#http/api-error.js';
+import { requestDemoReturn, settleDemoOrder } from './demo-returns.js';
 import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
 
 // From placed to delivered.
@@ -26,7 +27,7 @@ interface DemoOrder {
   status: OrderStatus;
   ageHours: number;
   /** Runs once the order has reached status. */
-  runException?: (context: DemoContext, order: Order) => void;
+  runFollowUp?: (context: DemoContext, order: Order) => void;
   ticketMessage?: string;
 }
 
@@ -57,14 +58,26 @@ function recordRefusal(context: DemoContext, { id, status }: Order): void {
 
 // Oldest first.
 const ORDERS: DemoOrder[] = [
-  { shopper: 'runner', productHandles: ['knit-running-shoes'], status: 'delivered', ageHours: 620 },
-  { shopper: 'closet', productHandles: ['canvas-high-tops'], status: 'delivered', ageHours: 560 },
+  {
+    shopper: 'runner',
+    productHandles: ['knit-running-shoes'],
+    status: 'delivered',
+    ageHours: 620,
+    runFollowUp: settleDemoOrder,
+  },
+  {
+    shopper: 'closet',
+    productHandles: ['canvas-high-tops'],
+    status: 'delivered',
+    ageHours: 560,
+    runFollowUp: requestDemoReturn,
+  },
   {
     shopper: 'runner',
     productHandles: ['hiking-boots'],
     status: 'out_for_delivery',
     ageHours: 400,
-    runException: recordRefusal,
+    runFollowUp: recordRefusal,
   },
   { shopper: 'closet', productHandles: ['wool-blend-coat'], status: 'in_transit', ageHours: 380 },
   {
@@ -72,7 +85,7 @@ const ORDERS: DemoOrder[] = [
     productHandles: ['night-cream'],
     status: 'out_for_delivery',
     ageHours: 260,
-    runException: recordAbsence,
+    runFollowUp: recordAbsence,
   },
   {
     shopper: 'film',
@@ -87,7 +100,7 @@ const ORDERS: DemoOrder[] = [
     productHandles: ['v-neck-blouse', 'rose-soap-bar', 'draped-evening-dress'],
     status: 'confirmed',
     ageHours: 40,
-    runException: cancelLastLine,
+    runFollowUp: cancelLastLine,
   },
   { shopper: 'balcony', productHandles: ['cactus-in-a-clay-pot'], status: 'confirmed', ageHours: 30 },
   { shopper: 'runner', productHandles: ['colour-block-sneakers'], status: 'placed', ageHours: 3 },
@@ -132,6 +145,7 @@ function advanceDemoOrder(context: DemoContext, placedOrder: Order, demoOrder: D
     order = changeOrderStatus(createPastContext(context, ageHours), 'operator', order.id, {
       status,
       expectedStatus: order.status,
+      courierId: context.courierId,
     });
   }
   return order;
@@ -142,7 +156,7 @@ export function createDemoOperations(context: DemoContext): void {
   for (const demoOrder of ORDERS) {
     const order = placeDemoOrder(createPastContext(context, demoOrder.ageHours), demoOrder);
     const advancedOrder = advanceDemoOrder(context, order, demoOrder);
-    demoOrder.runException?.(createPastContext(context, 2), advancedOrder);
+    demoOrder.runFollowUp?.(createPastContext(context, 2), advancedOrder);
     if (demoOrder.ticketMessage !== undefined) {
       const ticket = { orderId: order.id, message: demoOrder.ticketMessage, photos: [] };
       createTicket(createPastContext(context, 5), context.shopperIds[demoOrder.shopper], ticket);

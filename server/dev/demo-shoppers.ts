@@ -14,6 +14,7 @@ export interface DemoContext extends AppContext {
   productIdsByHandle: Map<string, string>;
   shopperIds: Record<DemoShopperKey, string>;
   testShopperId: string;
+  courierId: string;
 }
 
 export function createDemoShoppers({ database, clock }: StorageContext): DemoContext['shopperIds'] {

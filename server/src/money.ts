@@ -41,7 +41,11 @@ export function formatCents(cents: number): string {
   return formatUsd(convertCentsToUsd(cents));
 }
 
+export function formatLbp(lbp: number): string {
+  return `${lbp.toLocaleString('en-US')} LBP`;
+}
+
 export function formatCashAmount({ usd, lbp }: CashAmount): string {
   const dollars = formatUsd(usd).replace(/\.00$/, '');
-  return lbp === 0 ? dollars : `${dollars} + ${lbp.toLocaleString('en-US')} LBP`;
+  return lbp === 0 ? dollars : `${dollars} + ${formatLbp(lbp)}`;
 }

@@ -21,6 +21,7 @@ const EMPTY_CART: Cart = {
   subtotalUsd: 0,
   totalWeightGrams: 0,
   arrivalWindow: null,
+  returnWindowDays: 0,
   separateShipments: null,
 };
 const CHECKOUT_QUERY_KEYS = [

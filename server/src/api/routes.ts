@@ -35,6 +35,9 @@ import { searchRoutes } from './discovery/search/search.routes.js';
 import { shareRoutes } from './discovery/share/share.routes.js';
 import { storeFollowRoutes } from './discovery/store-follows/store-follows.routes.js';
 import { wishlistRoutes } from './discovery/wishlist/wishlist.routes.js';
+import { courierAccountRoutes } from './finance/courier-accounts/courier-accounts.routes.js';
+import { salesReportRoutes } from './finance/sales-reports/sales-reports.routes.js';
+import { settlementRoutes } from './finance/settlements/settlements.routes.js';
 import { jobDefinitions } from './jobs.js';
 import { auditRoutes } from './platform/audit/audit.routes.js';
 import { mediaRoutes } from './platform/media/media.routes.js';
@@ -51,6 +54,8 @@ import { orderStatusRoutes } from './sales/order-status/order-status.routes.js';
 import { orderRoutes } from './sales/orders/orders.routes.js';
 import { phoneHistoryRoutes } from './sales/phone-history/phone-history.routes.js';
 import { purchasingRoutes } from './sales/purchasing/purchasing.routes.js';
+import { operatorReturnRoutes } from './sales/return-handling/operator-returns.routes.js';
+import { returnRoutes } from './sales/return-handling/returns.routes.js';
 import { sellerApplicationRoutes } from './sellers/applications/applications.routes.js';
 
 // Express tries routes in order, so the most requested come first.
@@ -96,6 +101,11 @@ export const apiRoutes: Route[] = [
   ...phoneHistoryRoutes,
   ...operatorNoteRoutes,
   ...invoicePdfRoutes,
+  ...returnRoutes,
+  ...operatorReturnRoutes,
+  ...courierAccountRoutes,
+  ...settlementRoutes,
+  ...salesReportRoutes,
   ...dashboardRoutes,
   ...operatorProductRoutes,
   ...bulkEditRoutes,

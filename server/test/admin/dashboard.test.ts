@@ -3,6 +3,7 @@ import { createOrderFixture } from '../support/order-fixture.js';
 import { advanceOrder, placeTestOrder } from '../support/orders.js';
 import { createTestPost, reportTestPost } from '../support/posts.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
+import { advanceReturn, createReturnFixture } from '../support/returns.js';
 import { createOperator } from '../support/users.js';
 
 async function getDashboard(server: TestServer) {
@@ -13,7 +14,11 @@ describe('the dashboard', () => {
   it('counts the orders that wait in each status', async () => {
     const { server } = await createOrderFixture();
 
-    expect((await getDashboard(server)).openOrders).toContainEqual({ status: 'placed', orderCount: 1 });
+    expect((await getDashboard(server)).openOrders).toContainEqual({
+      status: 'placed',
+      orderCount: 1,
+      totalUsd: 13,
+    });
   });
 
   it('counts open tickets', async () => {
@@ -42,10 +47,12 @@ describe('the dashboard', () => {
   );
 
   it('starts a sales day at midnight in Beirut', async () => {
-    const { server } = await createOrderFixture();
+    const { server, operator, order } = await createOrderFixture();
+    const { order: laterOrder } = await placeTestOrder(server, { quantity: 2 });
+    await advanceOrder(operator, order.id, 'delivered');
     server.clock.setTime('2027-01-08T22:00:00Z');
 
-    await placeTestOrder(server, { quantity: 2 });
+    await advanceOrder(createOperator(server), laterOrder.id, 'delivered');
 
     expect((await getDashboard(server)).dailySales.slice(-2)).toEqual([
       { date: '2027-01-08', orderCount: 1, revenueUsd: 13 },
@@ -71,6 +78,25 @@ describe('the dashboard', () => {
     await advanceOrder(operator, order.id, 'delivered');
 
     expect((await getDashboard(server)).dailySales.at(-1)).toMatchObject({ orderCount: 1, revenueUsd: 13 });
+  });
+
+  it('shows an order on its way apart from sales', async () => {
+    const { server } = await createOrderFixture();
+
+    const { dailySales, openOrders } = await getDashboard(server);
+
+    expect([dailySales.at(-1).revenueUsd, openOrders[0].totalUsd]).toEqual([0, 13]);
+  });
+
+  it('shows the cash with couriers and the refunds owed', async () => {
+    const { server, operator, requestReturn } = await createReturnFixture();
+
+    await advanceReturn(operator, (await requestReturn()).body.id, ['approved']);
+
+    expect(await getDashboard(server)).toMatchObject({
+      courierCash: { usd: 56, lbp: 0 },
+      refundsOwedUsd: 10,
+    });
   });
 
   it('leaves a cancelled order out of sales', async () => {

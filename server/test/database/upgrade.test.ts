@@ -2,8 +2,10 @@ import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { buildSalesReport } from '#api/finance/sales-reports/sales-report.worker.js';
 import { cancelExpiredOrdersJob } from '#api/sales/order-limits/order-expiry.jobs.js';
-import { DAY_MS } from '#clock.js';
+import { getOrder } from '#api/sales/orders/orders.service.js';
+import { DAY_MS, formatBeirutDate } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { runMigrations } from '#database/migrations.js';
 import { DATABASE_FILE_NAME } from '#storage.js';
@@ -98,6 +100,33 @@ describe('an upgrade from version 9', () => {
     );
   });
 });
+
+it.each([
+  ['2027-01-07T22:00:00.000Z', '2027-01-08'],
+  ['2026-03-28T21:59:00.000Z', '2026-03-28'],
+  ['2026-03-29T21:00:00.000Z', '2026-03-30'],
+  ['2026-10-23T21:00:00.000Z', '2026-10-24'],
+  ['2026-10-24T21:30:00.000Z', '2026-10-24'],
+])(
+  'counts an order that version 9 delivered at %s as settled, and as a sale on %s',
+  async (deliveredAt, date) => {
+    const database = await createReleasedDatabase();
+    database.runStatement(`UPDATE orders SET status = 'delivered' WHERE id = 2`);
+    database.runStatement(
+      `INSERT INTO order_status_changes VALUES (NULL, 2, 'delivered', NULL, @deliveredAt)`,
+      { deliveredAt },
+    );
+
+    await runMigrations(database);
+
+    expect(formatBeirutDate(deliveredAt)).toBe(date);
+    expect(buildSalesReport(database, { from: date, to: date })).toMatchObject({
+      salesUsd: 35.4,
+      uncostedLineCount: 2,
+    });
+    expect(getOrder(database, '2').isCashHeld).toBe(false);
+  },
+);
 
 describe('a server that starts on a version 9 database', () => {
   async function startUpgradedServer() {

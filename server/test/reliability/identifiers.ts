@@ -12,6 +12,7 @@ interface OwnedIdentifier {
 
 const INVALID_FIELD = { status: 400 };
 const EMPTY_PAGE = { status: 200, text: '{"items":[],"nextCursor":null}' };
+const RETURN_OF_OWNED_ORDER: OwnedIdentifier = { buildInput: ({ returnInput }) => returnInput };
 
 export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
   'getPrivateImage path.key': {
@@ -48,6 +49,19 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
   'getCreditNotePdf path.creditNoteId': {
     buildInput: ({ reducedOrder }) => ({ path: { id: reducedOrder.id } }),
   },
+  'listExchangeOptions path.id': {},
+  'previewReturn path.id': RETURN_OF_OWNED_ORDER,
+  'previewReturn body.lines.lineId': RETURN_OF_OWNED_ORDER,
+  'requestReturn path.id': RETURN_OF_OWNED_ORDER,
+  'requestReturn body.lines.lineId': RETURN_OF_OWNED_ORDER,
+  'requestReturn body.photos': {
+    buildInput: ({ returnInput, supportPhotoUrl }) => ({
+      ...returnInput,
+      body: { ...returnInput.body, photos: [supportPhotoUrl] },
+    }),
+  },
+  'getReturn path.id': {},
+  'cancelReturn path.id': {},
   'renameWishlistCollection path.id': {
     buildInput: ({ collectionId }) => ({ path: { id: collectionId }, body: { name: 'Winter' } }),
   },
@@ -93,6 +107,8 @@ export const UNOWNED_IDENTIFIERS = [
   'askProductQuestion path.id',
   'getProductChat path.id',
   'addCartLine body.variantId',
+  'previewReturn body.lines.exchangeVariantId',
+  'requestReturn body.lines.exchangeVariantId',
   'saveWishlistItem path.productId',
   'saveWishlistItem body.variantId',
   'removeWishlistItem path.productId',

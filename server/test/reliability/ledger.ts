@@ -1,6 +1,14 @@
 import { expect } from 'vitest';
 import type { Database } from '#database/database.js';
 
+function buildCashViolationSql(unit: 'cents' | 'lbp', feeSql: string) {
+  return `
+    SELECT 1 WHERE (SELECT total(${unit}) FROM payments WHERE kind = 'collection')
+      <> (SELECT total(${unit}) FROM payments WHERE kind IN ('handover', 'courier_fee'))
+        + (SELECT total(${unit}) FROM collections JOIN payments ON id = payment_id WHERE collections.settlement_id IS NULL)
+        + (SELECT total(expected_${unit} - ${feeSql} - received_${unit}) FROM settlements WHERE reversed_at IS NULL)`;
+}
+
 /** Each query selects the rows that break its invariant. */
 const VIOLATION_SQL_BY_INVARIANT = {
   'stock equals the sum of its movements': `
@@ -17,9 +25,19 @@ const VIOLATION_SQL_BY_INVARIANT = {
   "a document's subtotal equals its lines": `
     SELECT * FROM (SELECT subtotal_cents, lines FROM invoices UNION ALL SELECT subtotal_cents, lines FROM credit_notes)
     WHERE subtotal_cents <> (SELECT total((value ->> 'quantity') * (value ->> 'unitPriceCents')) FROM json_each(lines))`,
-  "an invoice less its credit notes equals its order's total": `
+  "an invoice less its credit notes, except those of returns, equals its order's total": `
     SELECT id FROM orders WHERE total_cents <> (SELECT total_cents FROM invoices WHERE order_id = orders.id)
-      - (SELECT total(total_cents) FROM credit_notes WHERE order_id = orders.id)`,
+      - (SELECT total(total_cents) FROM credit_notes WHERE order_id = orders.id AND cause <> 'return')`,
+  'refunds equal their credit notes, and never exceed what was paid': `
+    SELECT order_id FROM payments WHERE order_id NOT NULL GROUP BY order_id
+    HAVING total(value_cents) FILTER (WHERE kind = 'refund') > total(value_cents) FILTER (WHERE kind = 'collection')
+      OR total(value_cents) FILTER (WHERE kind = 'refund')
+        <> (SELECT total(total_cents) FROM credit_notes WHERE order_id = payments.order_id AND cause = 'return')`,
+  'what was collected equals the totals of the delivered orders': `
+    SELECT 1 WHERE (SELECT total(value_cents) FROM payments WHERE kind = 'collection')
+      <> (SELECT total(total_cents) FROM orders WHERE status = 'delivered')`,
+  'dollars collected are settled, held or short': buildCashViolationSql('cents', 'fee_cents'),
+  'pounds collected are settled, held or short': buildCashViolationSql('lbp', '0'),
   'invoice numbers have no gaps': 'SELECT id FROM invoices WHERE id > (SELECT count(*) FROM invoices)',
   'credit note numbers have no gaps':
     'SELECT id FROM credit_notes WHERE id > (SELECT count(*) FROM credit_notes)',
@@ -27,7 +45,7 @@ const VIOLATION_SQL_BY_INVARIANT = {
     SELECT id FROM orders WHERE status IS NOT
       (SELECT status FROM order_events WHERE order_id = orders.id ORDER BY id DESC LIMIT 1)`,
   'every event has one notification, except the history that a split copies': `
-    SELECT 1 WHERE (SELECT count(*) FROM notifications WHERE kind = 'order') <> (
+    SELECT 1 WHERE (SELECT count(*) FROM notifications WHERE kind = 'order') <> (SELECT count(*) FROM return_events) + (
       SELECT count(*) FROM order_events AS events WHERE NOT EXISTS (
         SELECT 1 FROM order_events WHERE order_id = events.order_id AND kind = 'lines_moved_in' AND id > events.id))`,
   'an order beyond confirmed has no unpurchased units': `

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { buildSalesReport } from '#api/finance/sales-reports/sales-report.worker.js';
 import { getVariantStock } from '../support/catalog.js';
 import { expectBalancedLedger } from './ledger.js';
+import {
+  advanceReturn,
+  cancelReturn,
+  requestReturn,
+  reverseSettlement,
+  settleOrder,
+} from './sequences/cash-steps.js';
 import {
   cancelUnits,
   changeStatus,
@@ -40,6 +48,11 @@ const GUARDED_STEPS = [
   revertStatus,
   reviseArrival,
   disposeLine,
+  requestReturn,
+  advanceReturn,
+  cancelReturn,
+  settleOrder,
+  reverseSettlement,
 ];
 const OTHER_STEPS = [
   addToCart,
@@ -74,6 +87,30 @@ function expectModelState({ server, variants, orders }: Shop) {
   }
 }
 
+function expectReportMatchesModel({ server, orders, returns }: Shop) {
+  const report = buildSalesReport(server.context.database, { from: '2027-01-01', to: '2027-01-31' });
+  const deliveredOrders = orders.filter((order) => getStatus(order) === 'delivered');
+  const refundedReturns = returns.filter(({ status, isExchange }) => status === 'completed' && !isExchange);
+  const refundedDeliveryUsd = report.stores.at(-1)!.refundsUsd;
+
+  expect(report.salesUsd).toBe(sumBy(deliveredOrders, getTotalCents) / 100);
+  expect(report.refundsUsd - refundedDeliveryUsd).toBeCloseTo(
+    sumBy(refundedReturns, ({ line }) => line.priceCents) / 100,
+    3,
+  );
+  for (const name of [
+    'salesUsd',
+    'refundsUsd',
+    'costUsd',
+    'courierFeesUsd',
+    'vatUsd',
+    'marginUsd',
+  ] as const) {
+    expect(sumBy(report.days, (day) => day[name])).toBeCloseTo(report[name], 3);
+    expect(sumBy(report.stores, (store) => store[name])).toBeCloseTo(report[name], 3);
+  }
+}
+
 it('keeps stock, money and document numbers balanced through any sequence of operations', async () => {
   const outcomes = new Set<string>();
   const property = fc.asyncProperty(
@@ -103,6 +140,7 @@ it('keeps stock, money and document numbers balanced through any sequence of ope
 
         expectBalancedLedger(server.context.database);
         expectModelState(shop);
+        expectReportMatchesModel(shop);
       }
     },
   );

@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
+import type { OrderResponse, OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { getTimestamp } from '#clock.js';
 import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
 import { buildShopifyCsv, createImportFixture } from '../catalog/imports/import-helpers.js';
@@ -13,6 +13,7 @@ import {
   prepareCheckout,
 } from '../support/orders.js';
 import { createTestComment, createTestPost, reportTestPost } from '../support/posts.js';
+import { completeReturn } from '../support/returns.js';
 import type { TestServer } from '../support/test-server.js';
 import { createShopper, type TestUser } from '../support/users.js';
 
@@ -71,7 +72,21 @@ async function createChangeableOrders(server: TestServer, operator: TestUser, sh
   const dispatchedOrder = await placeOrderInStatus('out_for_delivery');
   const failedOrder = await placeOrderInStatus('in_transit');
   await changeStatus(operator, failedOrder.id, 'in_transit', 'delivery_failed', 'Refused').expect(200);
-  return { reducedOrder, dispatchedOrder, failedOrder };
+  const deliveredOrder = await placeOrderInStatus('delivered');
+  return { reducedOrder, dispatchedOrder, failedOrder, deliveredOrder };
+}
+
+/** Return 1 is requested, return 2 is refunded, and one more unit can be returned. */
+async function createReturns(operator: TestUser, shopper: TestUser, { id, lines: [line] }: OrderResponse) {
+  const returnRequest = { lines: [{ lineId: line.id, quantity: 1 }], reason: 'damaged' };
+  await shopper.post(`/orders/${id}/returns`).send(returnRequest).expect(200);
+  await shopper.post(`/orders/${id}/returns`).send(returnRequest).expect(200);
+  const { payments } = await completeReturn(operator, '2');
+  await operator
+    .post('/operator/settlements')
+    .send({ courierId: '1', orderIds: [], receivedUsd: 1, receivedLbp: 0 })
+    .expect(200);
+  return { returnInput: { path: { id }, body: returnRequest }, refundPaymentId: payments[0].id };
 }
 
 async function addCartLine(shopper: TestUser) {
@@ -101,6 +116,7 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
   const ownerRecords = await createShopperRecords(server, owner);
   await createShopperRecords(server, otherShopper);
   const orders = await createChangeableOrders(server, operator, owner);
+  const returns = await createReturns(operator, owner, orders.deliveredOrder);
   const cartLineId = await addCartLine(owner);
   await addCartLine(otherShopper);
   await fillOperatorQueues(server, operator);
@@ -125,6 +141,7 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
     otherShopper,
     ...ownerRecords,
     ...orders,
+    ...returns,
     cartLineId,
     productImageUrl,
     runAndRollBack,

@@ -34,14 +34,14 @@ function releaseUnits({ orders }: OrderStep, variant: ModelVariant, quantity: nu
   }
 }
 
-function restockUnits(variant: ModelVariant, quantity: number) {
+export function restockUnits(variant: ModelVariant, quantity: number) {
   variant.stock += quantity;
   if (variant.supplierStock !== undefined) {
     variant.supplierStock += quantity;
   }
 }
 
-function enterStatus(step: OrderStep, status: OrderStatus, reason?: string) {
+export function enterStatus(step: OrderStep, status: OrderStatus, reason?: string) {
   const { order } = step;
   const purchasedLines =
     status === 'purchased_from_supplier' ? order.lines.filter((line) => !line.isPurchased) : [];
@@ -49,6 +49,10 @@ function enterStatus(step: OrderStep, status: OrderStatus, reason?: string) {
   purchasedLines.forEach((line) => (line.isPurchased = true));
   if (status === 'cancelled') {
     order.lines.forEach((line) => releaseUnits(step, line.variant, line.quantity, reason));
+  }
+  if (order.exchangedReturn && ['cancelled', 'delivery_failed'].includes(status)) {
+    order.exchangedReturn.isExchange = false;
+    order.exchangedReturn.status = order.exchangedReturn.status.replace('completed', 'received');
   }
 }
 
@@ -76,7 +80,7 @@ export async function changeStatus(step: OrderStep) {
 }
 
 /** Moves the order toward delivered, and stops at targetStatus. */
-async function advanceToStatus(step: OrderStep, targetStatus: OrderStatus) {
+export async function advanceToStatus(step: OrderStep, targetStatus: OrderStatus) {
   const { operator, order } = step;
   while (OPEN_STATUSES.includes(getStatus(order)) && getStatus(order) !== targetStatus) {
     const [status] = (await operator.get(`/operator/orders/${order.id}`)).body.nextStatuses;
@@ -117,6 +121,7 @@ export async function cancelUnits(step: OrderStep) {
   const reason = ['supplier_unavailable', 'lost_or_damaged'][amount % 7] ?? 'shopper_request';
   const cancelsOrder = order.lines.length === 1 && quantity === line.quantity;
   const isAllowed =
+    !order.exchangedReturn &&
     quantity <= line.quantity &&
     (cancelsOrder ? CANCELLABLE_STATUSES : UNDISPATCHED_STATUSES).includes(getStatus(order));
 
@@ -179,7 +184,10 @@ export async function recordAttempt(step: OrderStep) {
 export async function revertStatus(step: OrderStep) {
   const { order } = step;
   const expectedStatus = getStatus(order);
-  const isAllowed = !['placed', 'cancelled', 'delivery_failed'].includes(expectedStatus);
+  const isAllowed =
+    !['placed', 'cancelled', 'delivery_failed'].includes(expectedStatus) &&
+    order.settlementId === undefined &&
+    step.returns.every((orderReturn) => orderReturn.order !== order);
   await changeOrder(step, 'revert-status', { expectedStatus, reason: 'marked_by_mistake' }, isAllowed);
   if (isAllowed) {
     const { purchasedLines = [] } = order.changes.pop()!;

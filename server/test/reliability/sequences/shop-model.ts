@@ -39,6 +39,17 @@ export interface ModelOrder {
   deliveryCents: number;
   /** The status changes that are not reverted. */
   changes: { status: OrderStatus; isAttempt?: boolean; purchasedLines?: ModelLine[] }[];
+  settlementId?: string;
+  exchangedReturn?: ModelReturn;
+}
+
+/** A return of one unit. */
+export interface ModelReturn {
+  id: string;
+  order: ModelOrder;
+  line: ModelLine;
+  isExchange: boolean;
+  status: string;
 }
 
 /** variants and orders are the model: the stock, prices, statuses and totals that the server must have. */
@@ -47,6 +58,7 @@ export async function createShop() {
   setDeliveryRate(server, { baseUsd: BASE_CENTS / 100, perKgUsd: PER_KG_CENTS / 100 });
   updateSettings(server.context.database, {
     lbpPerUsd: 89_500,
+    vatRatePercent: 11,
     maxPlacedOrderCount: 1000,
     maxOpenOrderValueUsd: 10_000_000,
     maxUnverifiedOrderValueUsd: 10_000_000,
@@ -65,7 +77,15 @@ export async function createShop() {
       addressId: (await client.post('/addresses').send(TEST_ADDRESS)).body.id,
     })),
   );
-  return { server, operator: createOperator(server), variants, shoppers, orders: [] as ModelOrder[] };
+  return {
+    server,
+    operator: createOperator(server),
+    variants,
+    shoppers,
+    orders: [] as ModelOrder[],
+    returns: [] as ModelReturn[],
+    settlementIds: [] as string[],
+  };
 }
 
 export type Shop = Awaited<ReturnType<typeof createShop>>;
@@ -96,8 +116,12 @@ export function getDeliveryCents(lines: Pick<ModelLine, 'variant' | 'quantity'>[
   return BASE_CENTS + Math.round((PER_KG_CENTS * getWeightGrams(lines)) / 1000);
 }
 
-export function getTotalCents({ lines, deliveryCents }: Pick<ModelOrder, 'lines' | 'deliveryCents'>) {
-  return sumBy(lines, (line) => line.quantity * line.priceCents) + deliveryCents;
+export function getTotalCents({
+  lines,
+  deliveryCents,
+  exchangedReturn,
+}: Pick<ModelOrder, 'lines' | 'deliveryCents' | 'exchangedReturn'>) {
+  return exchangedReturn ? 0 : sumBy(lines, (line) => line.quantity * line.priceCents) + deliveryCents;
 }
 
 export function getStatus(order: ModelOrder) {

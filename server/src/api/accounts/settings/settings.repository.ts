@@ -10,9 +10,14 @@ export function getSettings(database: Database): Settings {
        max_open_order_value_cents / 100.0 AS maxOpenOrderValueUsd,
        max_unverified_order_value_cents / 100.0 AS maxUnverifiedOrderValueUsd,
        max_unverified_order_count AS maxUnverifiedOrderCount,
-       unverified_order_expiry_days AS unverifiedOrderExpiryDays
+       unverified_order_expiry_days AS unverifiedOrderExpiryDays, return_window_days AS returnWindowDays,
+       vat_rate_percent AS vatRatePercent, vat_number AS vatNumber
      FROM settings`,
   );
+}
+
+export function getReturnWindowDays(database: Database): number {
+  return database.getRow<{ days: number }>('SELECT return_window_days AS days FROM settings').days;
 }
 
 export function updateSettings(database: Database, update: Partial<Settings>): Settings {
@@ -25,7 +30,8 @@ export function updateSettings(database: Database, update: Partial<Settings>): S
        max_open_order_value_cents = @maxOpenOrderValueCents,
        max_unverified_order_value_cents = @maxUnverifiedOrderValueCents,
        max_unverified_order_count = @maxUnverifiedOrderCount,
-       unverified_order_expiry_days = @unverifiedOrderExpiryDays`,
+       unverified_order_expiry_days = @unverifiedOrderExpiryDays, return_window_days = @returnWindowDays,
+       vat_rate_percent = @vatRatePercent, vat_number = @vatNumber`,
       {
         ...settings,
         maxOpenOrderValueCents: convertUsdToCents(settings.maxOpenOrderValueUsd),

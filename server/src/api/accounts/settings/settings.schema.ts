@@ -22,6 +22,19 @@ export const settingsSchema = z
       .min(1)
       .max(365)
       .describe("An unverified account's order that is still placed after this many days is cancelled."),
+    returnWindowDays: z
+      .int()
+      .min(0)
+      .max(365)
+      .describe('Counted from delivery. An order keeps the window of its checkout.'),
+    vatRatePercent: z
+      .number()
+      .min(0.01)
+      .max(100)
+      .multipleOf(0.01)
+      .nullable()
+      .describe('Included in prices. null if the shop charges no VAT.'),
+    vatNumber: createTextSchema(0, 60),
     dailySmsCodeLimit: z.int().min(0).max(1_000_000),
     businessName: createTextSchema(1, 120),
     businessAddress: createTextSchema(0, 300),

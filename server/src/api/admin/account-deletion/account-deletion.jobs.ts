@@ -4,7 +4,12 @@ import { HOUR_MS } from '#clock.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
 import type { PendingDeletion } from './account-deletion.schema.js';
-import { anonymizeOrders, deleteUserRow, replaceUserWithTombstone } from './erasure.repository.js';
+import {
+  anonymizeOrders,
+  deleteUserRow,
+  eraseReturnContent,
+  replaceUserWithTombstone,
+} from './erasure.repository.js';
 import { findPendingDeletion } from './pending-deletions.repository.js';
 import { scheduleVacuum, truncateWriteAheadLogJob } from './vacuum.jobs.js';
 
@@ -16,10 +21,11 @@ function eraseAccount(
 ): void {
   const { database, clock } = context;
   const remainingMs = Date.parse(deadlineAt) - clock.getTimeMs();
-  // An open order keeps its address for delivery, until it reaches a final status or deadlineAt passes.
+  // An order keeps its address while it or one of its returns is open, until deadlineAt passes.
   const retainedOrderIds = remainingMs > 0 ? openOrders.map((order) => order.id) : [];
   const mediaUrls = listOwnedMediaUrls(database, userId);
 
+  eraseReturnContent(database, userId);
   anonymizeOrders(database, userId, retainedOrderIds);
   if (retainedOrderIds.length === 0) {
     deleteUserRow(database, userId);

@@ -7,6 +7,10 @@ export function anonymizeOrders(database: Database, userId: string, retainedOrde
     SELECT id FROM orders WHERE user_id = @userId AND id NOT IN (SELECT value FROM json_each(@retainedOrderIds))`;
   const parameters = { userId, retainedOrderIds: JSON.stringify(retainedOrderIds.map(Number)) };
   database.runStatement(`UPDATE order_events SET note = NULL WHERE order_id IN (${orderIdsSql})`, parameters);
+  database.runStatement(
+    `UPDATE return_events SET note = NULL WHERE return_id IN (SELECT id FROM returns WHERE order_id IN (${orderIdsSql}))`,
+    parameters,
+  );
   database.runStatement(`DELETE FROM operator_notes WHERE order_id IN (${orderIdsSql})`, parameters);
   database.runStatement(
     `UPDATE orders SET user_id = NULL, idempotency_key = NULL, request_fingerprint = '', recipient_name = '',
@@ -14,6 +18,14 @@ export function anonymizeOrders(database: Database, userId: string, retainedOrde
      WHERE id IN (${orderIdsSql})`,
     parameters,
   );
+}
+
+/** Removes what the user wrote and photographed for returns. Their lines, amounts and payments stay. */
+export function eraseReturnContent(database: Database, userId: string): void {
+  const returnIdsSql =
+    'SELECT id FROM returns WHERE order_id IN (SELECT id FROM orders WHERE user_id = @userId)';
+  database.runStatement(`DELETE FROM return_photos WHERE return_id IN (${returnIdsSql})`, { userId });
+  database.runStatement(`UPDATE returns SET note = '' WHERE id IN (${returnIdsSql})`, { userId });
 }
 
 /** The deletion cascades to every table that holds personal data, except orders and media. */

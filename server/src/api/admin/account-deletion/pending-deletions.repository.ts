@@ -18,7 +18,8 @@ const SELECT_DELETION_SQL = `
 
 function loadPendingDeletion(database: Database, { id, deletionRequestedAt }: DeletionRow): PendingDeletion {
   const orderRows = database.listRows<{ id: number }>(
-    `SELECT id FROM orders WHERE user_id = @id AND ${ORDER_IS_OPEN_SQL}`,
+    `SELECT id FROM orders WHERE user_id = @id AND (${ORDER_IS_OPEN_SQL} OR EXISTS (
+       SELECT 1 FROM returns WHERE order_id = orders.id AND +returns.status IN ('requested', 'approved', 'received')))`,
     { id },
   );
   return {

@@ -1,13 +1,41 @@
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import { WITH_HIDDEN_USERS_SQL } from '#api/community/profiles/blocks.repository.js';
-import { VOID_STATUSES } from '#api/sales/orders/order-transitions.js';
+import { OPEN_ORDERS_SQL } from '#api/sales/fulfilment/order-attention.repository.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
+import type { Money } from '#api/sales/payments/payment.js';
 import type { Database } from '#database/database.js';
 import { convertCentsToUsd } from '#money.js';
-import type { DailySales, QueueCounts } from './dashboard.schema.js';
+import type { DailySales, OpenOrders, QueueCounts, ReturnQueues } from './dashboard.schema.js';
 
-export function countOrdersInStatus(database: Database, status: OrderStatus): number {
-  return database.countRows('SELECT count(*) AS rowCount FROM orders WHERE status = @status', { status });
+export function sumOrdersInStatus(database: Database, status: OrderStatus): OpenOrders {
+  return database.getRow(
+    `SELECT @status AS status, count(*) AS orderCount, total(total_cents) / 100 AS totalUsd
+     FROM ${OPEN_ORDERS_SQL} AND status = @status`,
+    { status },
+  );
+}
+
+export function getReturnQueues(database: Database): ReturnQueues {
+  return database.getRow(
+    `SELECT count(*) FILTER (WHERE status = 'requested') AS requestedReturnCount,
+       count(*) FILTER (WHERE status = 'approved') AS approvedReturnCount,
+       count(*) FILTER (WHERE status = 'received') AS receivedReturnCount,
+       total(owed_cents) FILTER (WHERE status <> 'requested') / 100 AS refundsOwedUsd
+     FROM returns WHERE status IN ('requested', 'approved', 'received')`,
+  );
+}
+
+/** The cash of the orders that are not settled, plus the shortfalls of the settlements. */
+export function sumCourierCash(database: Database): Money {
+  return database.getRow(
+    `SELECT total(cents) AS cents, total(lbp) AS lbp FROM (
+       SELECT cents, lbp FROM collections CROSS JOIN payments ON payments.id = payment_id
+       WHERE collections.settlement_id IS NULL
+       UNION ALL
+       SELECT expected_cents - fee_cents - received_cents, expected_lbp - received_lbp FROM settlements
+       WHERE reversed_at IS NULL
+     )`,
+  );
 }
 
 export function getQueueCounts(database: Database): QueueCounts {
@@ -27,12 +55,8 @@ export function getQueueCounts(database: Database): QueueCounts {
 export function getDailySales(database: Database, date: string): DailySales {
   const { orderCount, revenueCents } = database.getRow<{ orderCount: number; revenueCents: number }>(
     `SELECT count(*) AS orderCount, coalesce(sum(total_cents), 0) AS revenueCents FROM orders
-     WHERE created_at >= @startAt AND created_at < @endAt AND status NOT IN (SELECT value FROM json_each(@voidStatuses))`,
-    {
-      startAt: getBeirutDayStart(date),
-      endAt: getBeirutDayStart(addDays(date, 1)),
-      voidStatuses: JSON.stringify(VOID_STATUSES),
-    },
+     WHERE delivered_at >= @startAt AND delivered_at < @endAt`,
+    { startAt: getBeirutDayStart(date), endAt: getBeirutDayStart(addDays(date, 1)) },
   );
   return { date, orderCount, revenueUsd: convertCentsToUsd(revenueCents) };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { orderStatusSchema } from '#api/sales/orders/orders.schema.js';
+import { cashAmountSchema } from '#api/sales/totals/totals.schema.js';
 
 const queueCountsSchema = z.object({
   openTicketCount: z.int(),
@@ -9,15 +10,28 @@ const queueCountsSchema = z.object({
 });
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 
+const openOrdersSchema = z.object({ status: orderStatusSchema, orderCount: z.int(), totalUsd: z.number() });
+export type OpenOrders = z.infer<typeof openOrdersSchema>;
+
+const returnQueuesSchema = z.object({
+  requestedReturnCount: z.int(),
+  approvedReturnCount: z.int(),
+  receivedReturnCount: z.int(),
+  refundsOwedUsd: z.number().describe('For the returns that are approved or received.'),
+});
+export type ReturnQueues = z.infer<typeof returnQueuesSchema>;
+
 const dailySalesSchema = z.object({ date: z.iso.date(), orderCount: z.int(), revenueUsd: z.number() }).meta({
   id: 'DailySales',
-  description: 'The orders placed on a day in Asia/Beirut, less the cancelled and failed.',
+  description: 'The orders delivered on a day in Asia/Beirut.',
 });
 export type DailySales = z.infer<typeof dailySalesSchema>;
 
 export const dashboardSchema = z
   .object({
-    openOrders: z.array(z.object({ status: orderStatusSchema, orderCount: z.int() })),
+    openOrders: z.array(openOrdersSchema),
+    courierCash: cashAmountSchema,
+    ...returnQueuesSchema.shape,
     lateOrderCount: z.int(),
     rebookOrderCount: z.int().describe('Back from a delivery attempt, with no next date or one that is due.'),
     restockOrderCount: z.int().describe('Failed deliveries with lines to restock or write off.'),

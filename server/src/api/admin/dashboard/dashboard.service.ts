@@ -1,11 +1,18 @@
 import { countProductIssues } from '#api/catalog/operator-products/operator-products.repository.js';
 import { countOrdersNeedingAttention } from '#api/sales/fulfilment/order-attention.repository.js';
 import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
+import { mapMoney } from '#api/sales/payments/payments.mapper.js';
 import { addDays } from '#beirut-days.js';
 import { getBeirutDate } from '#clock.js';
 import { countFailedJobs } from '#jobs/failed-jobs.repository.js';
 import type { StorageContext } from '#storage.js';
-import { countOrdersInStatus, getDailySales, getQueueCounts } from './dashboard.repository.js';
+import {
+  getDailySales,
+  getQueueCounts,
+  getReturnQueues,
+  sumCourierCash,
+  sumOrdersInStatus,
+} from './dashboard.repository.js';
 import type { Dashboard } from './dashboard.schema.js';
 
 const SALES_DAY_COUNT = 30;
@@ -14,10 +21,9 @@ export function getDashboard({ database, clock }: StorageContext): Dashboard {
   const today = getBeirutDate(clock);
   const firstDate = addDays(today, 1 - SALES_DAY_COUNT);
   return {
-    openOrders: OPEN_STATUSES.map((status) => ({
-      status,
-      orderCount: countOrdersInStatus(database, status),
-    })),
+    openOrders: OPEN_STATUSES.map((status) => sumOrdersInStatus(database, status)),
+    courierCash: mapMoney(sumCourierCash(database)),
+    ...getReturnQueues(database),
     lateOrderCount: countOrdersNeedingAttention(database, 'late', today),
     rebookOrderCount: countOrdersNeedingAttention(database, 'rebook', today),
     restockOrderCount: countOrdersNeedingAttention(database, 'restock', today),

@@ -12,6 +12,9 @@ export const categorySchema = z
     name: localizedTextSchema,
     parentId: categoryIdSchema.nullable(),
     sizeSupported: z.boolean(),
+    returnsOnlyIfFaulty: z
+      .boolean()
+      .describe('Its products, and those of its subcategories, are returnable only when damaged or wrong.'),
     hasProducts: z.boolean(),
   })
   .meta({ id: 'Category' });
@@ -20,11 +23,14 @@ export type Category = z.infer<typeof categorySchema>;
 const categoryUpdateSchema = z.object({
   name: z.object({ ar: createTextSchema(1, 50), en: createTextSchema(1, 50) }),
   sizeSupported: z.boolean(),
+  returnsOnlyIfFaulty: z.boolean().optional(),
 });
 export type CategoryUpdate = z.infer<typeof categoryUpdateSchema>;
 
 export const categoryEditSchema = categoryUpdateSchema.extend({
-  base: createBaseSchema(categorySchema.pick({ name: true, sizeSupported: true }).shape),
+  base: createBaseSchema(
+    categorySchema.pick({ name: true, sizeSupported: true, returnsOnlyIfFaulty: true }).shape,
+  ),
 });
 
 export const categoryInputSchema = categoryUpdateSchema

@@ -1,5 +1,6 @@
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
+import { RETURNS_ONLY_IF_FAULTY_SQL } from '../categories/categories.repository.js';
 import { type Audience, type AudienceSources, findAudience } from './audiences.js';
 import { buildFacets } from './facets.js';
 import type { ProductAttribute } from './products.schema.js';
@@ -16,6 +17,8 @@ export interface ProductRow {
   priceCents: number;
   compareAtPriceCents: number | null;
   sizeSupported: number;
+  returnsOnlyIfFaulty: number;
+  returnWindowDays: number;
   audience: Audience | null;
   createdAt: string;
 }
@@ -34,7 +37,8 @@ export function findListedProductRow(database: Database, productId: string): Pro
        label_ar AS labelAr,
        description_ar AS descriptionAr, description_en AS descriptionEn, attributes, price_cents AS priceCents,
        compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, audience,
-       created_at AS createdAt
+       created_at AS createdAt, ${RETURNS_ONLY_IF_FAULTY_SQL} AS returnsOnlyIfFaulty,
+       (SELECT return_window_days FROM settings) AS returnWindowDays
      FROM products JOIN categories ON categories.id = category_id
      WHERE products.id = @productId AND is_listed = 1`,
     { productId },

@@ -80,6 +80,8 @@ export const productSchema = z
     attributes: z.array(attributeSchema),
     variants: z.array(variantSchema),
     store: storeSchema,
+    returnWindowDays: z.int().describe('Counted from delivery. 0 means no returns.'),
+    returnsOnlyIfFaulty: z.boolean().describe('It is returnable only when damaged or wrong.'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Product' });

@@ -45,6 +45,8 @@ export function getProduct(database: Database, productId: string): Product {
     attributes: JSON.parse(row.attributes) as ProductAttribute[],
     variants,
     store: requireFound(findStoreById(database, storeId), `store ${storeId}`),
+    returnWindowDays: row.returnWindowDays,
+    returnsOnlyIfFaulty: row.returnsOnlyIfFaulty === 1,
     createdAt: row.createdAt,
   };
 }

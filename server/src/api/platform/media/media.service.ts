@@ -68,6 +68,13 @@ export function attachMedia(database: Database, media: MediaRecord, fieldPath: s
   markMediaAttached(database, media.url);
 }
 
+/** For the private photos of a ticket or a return. */
+export function attachSupportPhotos(database: Database, ownerId: string, photos: string[]): void {
+  for (const [position, url] of photos.entries()) {
+    attachMedia(database, { url, ownerId, purpose: 'support' }, `photos.${position}`);
+  }
+}
+
 export async function readImage(
   { mediaStore }: StorageContext,
   url: string,

@@ -10,6 +10,7 @@ export function mapCartLine(line: CartLine): CartLineResponse {
     storeId: line.storeId,
     storeName: line.storeName,
     isLocal: line.isLocal,
+    returnsOnlyIfFaulty: line.returnsOnlyIfFaulty,
     quantity: line.quantity,
     stock: line.stock,
     weightGrams: line.weightGrams,
@@ -32,6 +33,7 @@ export function mapCart({ separateShipments, ...cart }: Cart): CartResponse {
   return {
     lines: cart.lines.map(mapCartLine),
     ...mapShipment(cart),
+    returnWindowDays: cart.returnWindowDays,
     separateShipments: separateShipments && {
       local: mapShipment(separateShipments.local),
       foreign: mapShipment(separateShipments.foreign),

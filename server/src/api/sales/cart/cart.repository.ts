@@ -1,3 +1,4 @@
+import { RETURNS_ONLY_IF_FAULTY_SQL } from '#api/catalog/categories/categories.repository.js';
 import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import type { Database } from '#database/database.js';
 import type { CartLine } from './cart.js';
@@ -9,6 +10,7 @@ interface CartLineRow extends VariantSummaryRow {
   storeId: number;
   storeName: string;
   isLocal: number;
+  returnsOnlyIfFaulty: number;
   minLeadTimeDays: number | null;
   maxLeadTimeDays: number | null;
   quantity: number;
@@ -32,6 +34,7 @@ function mapCartLineRow(row: CartLineRow): CartLine {
     storeId: String(row.storeId),
     storeName: row.storeName,
     isLocal: row.isLocal === 1,
+    returnsOnlyIfFaulty: row.returnsOnlyIfFaulty === 1,
     quantity: row.quantity,
     unitPriceCents: row.priceCents,
     discountCents: 0,
@@ -51,7 +54,8 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
        title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
        image_url AS imageUrl, stores.is_local AS isLocal, quantity, stock,
        weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
-       variants.active AND is_listed AS isListed, added_at AS addedAt
+       variants.active AND is_listed AS isListed, added_at AS addedAt,
+       ${RETURNS_ONLY_IF_FAULTY_SQL} AS returnsOnlyIfFaulty
      FROM cart_lines
        JOIN variants ON variants.id = variant_id
        JOIN products ON products.id = product_id

@@ -22,6 +22,7 @@ export const cartLineSchema = z
     storeId: idSchema,
     storeName: z.string(),
     isLocal: z.boolean().describe('The store is in Lebanon.'),
+    returnsOnlyIfFaulty: z.boolean().describe('It is returnable only when damaged or wrong.'),
     quantity: z.int(),
     stock: z.int(),
     weightGrams: z.int(),
@@ -49,6 +50,7 @@ export const cartSchema = z
   .object({
     lines: z.array(cartLineSchema),
     ...shipmentSchema.shape,
+    returnWindowDays: z.int().describe('Counted from delivery. 0 means no returns.'),
     separateShipments: z
       .object({ local: shipmentSchema, foreign: shipmentSchema })
       .nullable()

@@ -1,3 +1,4 @@
+import { getReturnWindowDays } from '#api/accounts/settings/settings.repository.js';
 import { type Clock, getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
@@ -50,6 +51,7 @@ export function getCart({ database, clock }: StorageContext, userId: string): Ca
   const foreignLines = lines.filter((line) => line.isListed && !line.isLocal);
   return {
     ...createShipment(clock, lines),
+    returnWindowDays: getReturnWindowDays(database),
     separateShipments:
       localLines.length > 0 && foreignLines.length > 0
         ? { local: createShipment(clock, localLines), foreign: createShipment(clock, foreignLines) }

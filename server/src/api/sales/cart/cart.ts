@@ -9,6 +9,7 @@ export interface LineItem extends VariantSummary, PricedLine {
   storeName: string;
   /** The store is in Lebanon. */
   isLocal: boolean;
+  returnsOnlyIfFaulty: boolean;
 }
 
 /** unitPriceCents is the variant's current price. */
@@ -31,6 +32,7 @@ export interface Shipment {
 }
 
 export interface Cart extends Shipment {
+  returnWindowDays: number;
   /** null unless the cart mixes Lebanese and foreign stores. */
   separateShipments: { local: Shipment; foreign: Shipment } | null;
 }

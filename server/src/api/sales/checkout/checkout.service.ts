@@ -98,6 +98,8 @@ function orderCart(context: AppContext, checkout: Checkout): string {
     address,
     deliveryPricing,
     lbpPerUsd: settings.lbpPerUsd,
+    returnWindowDays: settings.returnWindowDays,
+    exchangedReturnId: null,
     isUnverified,
     expiresAt: isUnverified ? getTimestamp(clock, settings.unverifiedOrderExpiryDays * DAY_MS) : null,
     createdAt: getTimestamp(clock),

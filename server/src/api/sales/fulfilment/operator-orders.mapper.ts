@@ -2,6 +2,7 @@ import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-cos
 import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { convertCentsToUsd } from '#money.js';
+import { findCourier } from '../couriers/couriers.repository.js';
 import { listAllowedActions, listNextStatuses } from '../orders/order-actions.js';
 import { findPreviousStatus } from '../orders/order-events.js';
 import type { Order, OrderLine } from '../orders/order.js';
@@ -10,12 +11,16 @@ import { getPhoneHistory } from '../phone-history/phone-history.service.js';
 import { isDeletionRequested } from './operator-orders.repository.js';
 import type { OperatorOrderLine, OperatorOrderResponse } from './operator-orders.schema.js';
 
-function mapOperatorOrderLine({ database, clock }: AppContext, line: OrderLine): OperatorOrderLine {
+function mapOperatorOrderLine(
+  { database, clock }: AppContext,
+  order: Order,
+  line: OrderLine,
+): OperatorOrderLine {
   const { purchase } = line;
   const estimatedCents =
     purchase === null ? estimateUnitCostCents(database, line.variantId, getTimestamp(clock)) : null;
   return {
-    ...mapOrderLine(line),
+    ...mapOrderLine(order, line),
     purchase: purchase && {
       purchasedAt: purchase.purchasedAt,
       unitCostUsd: convertCentsToUsd(purchase.unitCostCents),
@@ -29,12 +34,14 @@ function mapOperatorOrderLine({ database, clock }: AppContext, line: OrderLine):
 export function mapOperatorOrder(context: AppContext, order: Order): OperatorOrderResponse {
   return {
     ...mapOrder(order, context.clock),
-    lines: order.lines.map((line) => mapOperatorOrderLine(context, line)),
+    lines: order.lines.map((line) => mapOperatorOrderLine(context, order, line)),
     revision: order.events.length,
     nextStatuses: listNextStatuses(order, 'operator'),
     previousStatus: findPreviousStatus(order.events),
     actions: listAllowedActions(order),
     phoneHistory: order.userId === null ? undefined : getPhoneHistory(context, order.address.phone),
+    courier: findCourier(context.database, order.courierId),
+    isCashHeld: order.isCashHeld,
     isUnverified: order.isUnverified,
     expiresAt: order.status === 'placed' ? order.expiresAt : null,
     isDeletionRequested: isDeletionRequested(context.database, order.userId),

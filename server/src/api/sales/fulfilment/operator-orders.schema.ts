@@ -3,6 +3,7 @@ import { pageQuerySchema } from '#http/pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '#http/schemas.js';
 import { createBaseSchema } from '#merging/edit-conflicts.js';
 import { addressFieldsInputSchema, addressFieldsSchema } from '../addresses/addresses.schema.js';
+import { courierSchema } from '../couriers/couriers.schema.js';
 import { governorateSchema } from '../delivery/delivery.schema.js';
 import {
   lineDispositionSchema,
@@ -44,6 +45,8 @@ export const operatorOrderSchema = z
     previousStatus: orderStatusSchema.optional(),
     actions: z.array(orderActionSchema).describe('What the state allows, besides nextStatuses.'),
     phoneHistory: phoneHistorySchema.optional(),
+    courier: courierSchema.optional(),
+    isCashHeld: z.boolean().describe('It is delivered, and its cash is not settled.'),
     isUnverified: z.boolean().describe('The account has no verified phone.'),
     expiresAt: timestampSchema.nullable().describe('When the order is cancelled unless it is confirmed.'),
     isDeletionRequested: z.boolean().describe('The shopper asked to delete the account.'),
@@ -56,6 +59,7 @@ const orderFilterSchema = z.object({
   status: orderStatusSchema.optional(),
   governorate: governorateSchema.optional(),
   userId: idSchema.optional(),
+  courierId: idSchema.optional(),
   fromDate: z.iso.date().optional().describe('The first day, in Asia/Beirut.'),
   toDate: z.iso.date().optional().describe('The last day, in Asia/Beirut.'),
 });

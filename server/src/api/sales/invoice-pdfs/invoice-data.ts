@@ -1,11 +1,12 @@
 import { isolateLeftToRight } from '#bidi.js';
-import { formatCashAmount, formatCents } from '#money.js';
+import { CENTS_PER_USD, formatCashAmount, formatCents, formatLbp } from '#money.js';
 import type { LocalizedText } from '#text/localized-text.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { GOVERNORATE_NAMES } from '../delivery/governorate-names.js';
 import { calculateCashDue, isOrderVoid, type Order } from '../orders/order.js';
 import { calculateLineCents } from '../totals/order-totals.js';
-import type { BillingDocument, CreditNote, InvoiceLine } from '../invoices/invoice.js';
+import { calculateIncludedVatCents } from '../totals/vat.js';
+import type { BillingDocument, CreditNote, Invoice, InvoiceLine } from '../invoices/invoice.js';
 
 // A run of Latin words and numbers, such as `iPhone 15 (128GB)` or `+961 3 123 456`.
 const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d .,/+-]*\))*/gi;
@@ -13,6 +14,7 @@ const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d 
 const CREDIT_NOTE_CAUSES: Record<CreditNote['cause'], LocalizedText> = {
   cancellation: { en: 'Cancelled, and deducted from the invoice', ar: 'أُلغيت وحُسمت من الفاتورة' },
   split: { en: 'Moved to an order with its own invoice', ar: 'نُقلت إلى طلب آخر له فاتورته' },
+  return: { en: 'Returned, and refunded', ar: 'أُرجعت وأُعيد ثمنها' },
 };
 
 /** The JSON value that assets/invoice.typ reads. */
@@ -54,6 +56,19 @@ function formatRecipient(address: AddressFields): object {
   };
 }
 
+function formatVat({ vatRatePercent, vatNumber, lbpPerUsd }: Invoice, totalCents: number): object | null {
+  if (vatRatePercent === null) {
+    return null;
+  }
+  const vatCents = calculateIncludedVatCents(totalCents, vatRatePercent);
+  return {
+    number: isolateArabicText(vatNumber),
+    rate: `${vatRatePercent}%`,
+    dollars: formatCents(vatCents),
+    pounds: lbpPerUsd === null ? null : formatLbp(Math.round((vatCents * lbpPerUsd) / CENTS_PER_USD)),
+  };
+}
+
 function buildDocumentData(order: Order, document: BillingDocument): DocumentData {
   const { invoice } = order;
   return {
@@ -74,6 +89,8 @@ function buildDocumentData(order: Order, document: BillingDocument): DocumentDat
     discount: document.discountCents === 0 ? null : `−${formatCents(document.discountCents)}`,
     delivery: formatCents(document.deliveryCents),
     total: formatCents(document.totalCents),
+    vat: formatVat(invoice, document.totalCents),
+    isExchange: order.exchangedReturnId !== null,
   };
 }
 

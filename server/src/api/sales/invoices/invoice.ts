@@ -9,7 +9,12 @@ export type InvoiceLine = Pick<
 
 export type BusinessDetails = Pick<
   Settings,
-  'businessName' | 'businessAddress' | 'businessPhone' | 'businessRegistrationNumber'
+  | 'businessName'
+  | 'businessAddress'
+  | 'businessPhone'
+  | 'businessRegistrationNumber'
+  | 'vatRatePercent'
+  | 'vatNumber'
 >;
 
 /** A snapshot that never changes. The recipient is not part of it: it follows the order's corrections and erasure. */
@@ -26,7 +31,7 @@ export interface Invoice extends BillingDocument, BusinessDetails {
 /** A reduction of its order's invoice, whose business details it shares. Its amounts are positive. */
 export interface CreditNote extends BillingDocument {
   id: string;
-  cause: 'cancellation' | 'split';
+  cause: 'cancellation' | 'split' | 'return';
 }
 
 export function formatInvoiceNumber(sequence: number): string {

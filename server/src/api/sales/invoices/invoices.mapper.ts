@@ -1,5 +1,6 @@
 import { convertCentsToUsd } from '#money.js';
 import { mapTotals } from '../totals/totals.mapper.js';
+import { calculateIncludedVatCents } from '../totals/vat.js';
 import type { CreditNote, Invoice, InvoiceLine } from './invoice.js';
 import type { CreditNoteResponse, InvoiceLineResponse, InvoiceResponse } from './invoices.schema.js';
 
@@ -8,12 +9,20 @@ function mapInvoiceLine({ quantity, unitPriceCents, ...fields }: InvoiceLine): I
 }
 
 export function mapInvoice(orderId: string, invoice: Invoice, isVoid: boolean): InvoiceResponse {
+  const ratePercent = invoice.vatRatePercent;
   return {
     number: invoice.number,
     issuedAt: invoice.issuedAt,
     pdfUrl: `/orders/${orderId}/invoice`,
     lines: invoice.lines.map(mapInvoiceLine),
     ...mapTotals(invoice),
+    vat:
+      ratePercent === null
+        ? null
+        : {
+            ratePercent,
+            amountUsd: convertCentsToUsd(calculateIncludedVatCents(invoice.totalCents, ratePercent)),
+          },
     isVoid,
   };
 }
@@ -21,6 +30,7 @@ export function mapInvoice(orderId: string, invoice: Invoice, isVoid: boolean): 
 export function mapCreditNote(orderId: string, creditNote: CreditNote): CreditNoteResponse {
   return {
     id: creditNote.id,
+    orderId,
     number: creditNote.number,
     issuedAt: creditNote.issuedAt,
     pdfUrl: `/orders/${orderId}/credit-notes/${creditNote.id}`,

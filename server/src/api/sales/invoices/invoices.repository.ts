@@ -18,9 +18,11 @@ export function insertInvoice(database: Database, orderId: string, invoice: Omit
   database.assertInTransaction();
   database.insertRow(
     `INSERT INTO invoices (order_id, issued_at, subtotal_cents, discount_cents, delivery_cents, total_cents,
-       lbp_per_usd, business_name, business_address, business_phone, business_registration_number, lines)
+       lbp_per_usd, business_name, business_address, business_phone, business_registration_number,
+       vat_rate_percent, vat_number, lines)
      VALUES (@orderId, @issuedAt, @subtotalCents, @discountCents, @deliveryCents, @totalCents,
-       @lbpPerUsd, @businessName, @businessAddress, @businessPhone, @businessRegistrationNumber, @lines)`,
+       @lbpPerUsd, @businessName, @businessAddress, @businessPhone, @businessRegistrationNumber,
+       @vatRatePercent, @vatNumber, @lines)`,
     { ...invoice, orderId, lines: JSON.stringify(invoice.lines.map(pickInvoiceLine)) },
   );
 }
@@ -29,7 +31,8 @@ export function getOrderInvoice(database: Database, orderId: string): Invoice {
   const { id, lines, ...fields } = database.getRow<DocumentRow<Invoice>>(
     `SELECT ${DOCUMENT_COLUMNS_SQL}, lbp_per_usd AS lbpPerUsd, business_name AS businessName,
        business_address AS businessAddress, business_phone AS businessPhone,
-       business_registration_number AS businessRegistrationNumber
+       business_registration_number AS businessRegistrationNumber, vat_rate_percent AS vatRatePercent,
+       vat_number AS vatNumber
      FROM invoices WHERE order_id = @orderId`,
     { orderId },
   );

@@ -17,15 +17,24 @@ const documentShape = {
 };
 
 export const invoiceSchema = z
-  .object({ ...documentShape, ...totalsSchema.shape, isVoid: z.boolean() })
+  .object({
+    ...documentShape,
+    ...totalsSchema.shape,
+    vat: z
+      .object({ ratePercent: z.number(), amountUsd: z.number() })
+      .nullable()
+      .describe('The VAT that the total includes.'),
+    isVoid: z.boolean(),
+  })
   .meta({ id: 'Invoice', description: 'Its lines and amounts are those of the order when it was created.' });
 export type InvoiceResponse = z.infer<typeof invoiceSchema>;
 
 export const creditNoteSchema = z
   .object({
     id: idSchema,
+    orderId: idSchema,
     ...documentShape,
-    cause: z.enum(['cancellation', 'split']),
+    cause: z.enum(['cancellation', 'split', 'return']),
     amountUsd: z.number(),
   })
   .meta({ id: 'CreditNote' });

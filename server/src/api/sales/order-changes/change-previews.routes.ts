@@ -4,6 +4,7 @@ import { calculateCashAmount } from '#money.js';
 import { REASON_CODES, REASON_TEXTS } from '../orders/order-reasons.js';
 import type { Order } from '../orders/order.js';
 import { getOrderForAction } from '../orders/orders.service.js';
+import { REJECTION_REASON_CODES, RETURN_STEP_REASON_TEXTS } from '../returns/return-terms.js';
 import type { OrderTotals } from '../totals/order-totals.js';
 import { mapTotals } from '../totals/totals.mapper.js';
 import { planLineCancellation } from './line-cancellations.service.js';
@@ -18,10 +19,13 @@ import {
 } from './order-changes.schema.js';
 import { planOrderSplit } from './order-splits.service.js';
 
+const CODES_BY_KIND = { ...REASON_CODES, returnRejection: REJECTION_REASON_CODES };
+const TEXTS_BY_CODE = { ...REASON_TEXTS, ...RETURN_STEP_REASON_TEXTS };
+
 const ORDER_REASONS = Object.fromEntries(
-  Object.entries(REASON_CODES).map(([kind, codes]) => [
+  Object.entries(CODES_BY_KIND).map(([kind, codes]) => [
     kind,
-    codes.map((code) => ({ code, text: REASON_TEXTS[code] })),
+    codes.map((code) => ({ code, text: TEXTS_BY_CODE[code] })),
   ]),
 ) as OrderReasons;
 

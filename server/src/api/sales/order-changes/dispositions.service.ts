@@ -5,6 +5,7 @@ import { getOrderedUnits } from '../order-status/order-stock.service.js';
 import { updateLineDisposition } from '../orders/order-lines.repository.js';
 import type { Order } from '../orders/order.js';
 import { getOrder, getOrderForAction, getOrderLine } from '../orders/orders.service.js';
+import { refreshSalesEntries } from '../sales-entries/sales-entries.service.js';
 import type { LineDispositions } from './order-changes.schema.js';
 
 /** Restocks or writes off lines of a failed delivery, each once. */
@@ -25,6 +26,7 @@ export function disposeOrderLines(
         restockReturnedUnits(database, getOrderedUnits(clock, orderId, line));
       }
     }
+    refreshSalesEntries(database, orderId);
     return getOrder(database, orderId);
   });
 }

@@ -98,6 +98,7 @@ export const orderReasonsSchema = z
     split: reasonListSchema,
     arrivalRevision: reasonListSchema,
     revert: reasonListSchema,
+    returnRejection: reasonListSchema,
   })
   .meta({ id: 'OrderReasons' });
 export type OrderReasons = z.infer<typeof orderReasonsSchema>;

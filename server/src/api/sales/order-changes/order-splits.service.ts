@@ -11,7 +11,7 @@ import { insertOrderEvent } from '../orders/order-events.repository.js';
 import { moveOrderLine } from '../orders/order-lines.repository.js';
 import { parseReason, REASON_CODES } from '../orders/order-reasons.js';
 import { insertOrder, linkOrders, updateOrderStatus } from '../orders/order-writes.repository.js';
-import type { Order } from '../orders/order.js';
+import { inheritVat, type Order } from '../orders/order.js';
 import { getOrder, getOrderForAction, getOrderLine } from '../orders/orders.service.js';
 import {
   calculateOrderTotals,
@@ -61,7 +61,7 @@ function moveLinesToNewOrder(
   }
   updateOrderStatus(database, newOrderId, order.status, countDeliveryAttempts(order.events));
   insertInvoice(database, newOrderId, {
-    ...getSettings(database),
+    ...inheritVat(getSettings(database), order),
     ...movedTotals,
     lbpPerUsd: order.lbpPerUsd,
     lines: removedLines,

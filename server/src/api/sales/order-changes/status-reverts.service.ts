@@ -1,15 +1,21 @@
 import type { StorageContext } from '#storage.js';
+import { undoDelivery } from '../order-status/deliveries.service.js';
 import { recordOrderEvent } from '../order-status/order-events.service.js';
 import { assertExpectedStatus } from '../order-status/order-status.service.js';
 import { findPreviousStatus, listEffectiveEvents } from '../orders/order-events.js';
 import { updateLinePurchase } from '../orders/order-lines.repository.js';
 import { parseReason, REASON_CODES } from '../orders/order-reasons.js';
-import { clearOrderExpiry, updateArrivalWindow } from '../orders/order-writes.repository.js';
+import {
+  clearOrderExpiry,
+  updateArrivalWindow,
+  updateOrderCourier,
+} from '../orders/order-writes.repository.js';
 import type { Order } from '../orders/order.js';
 import { getOrder, getOrderForAction } from '../orders/orders.service.js';
 import type { StatusRevert } from './order-changes.schema.js';
 
-function undoLastStatusEffects({ database }: StorageContext, order: Order): void {
+function undoLastStatusEffects(context: StorageContext, order: Order): void {
+  const { database } = context;
   const { purchasedLineIds = [], previousArrivalWindow } =
     listEffectiveEvents(order.events).at(-1)?.details ?? {};
   for (const line of order.lines.filter(({ id }) => purchasedLineIds.includes(id))) {
@@ -17,6 +23,12 @@ function undoLastStatusEffects({ database }: StorageContext, order: Order): void
   }
   if (previousArrivalWindow !== undefined) {
     updateArrivalWindow(database, order.id, previousArrivalWindow);
+  }
+  if (order.status === 'out_for_delivery') {
+    updateOrderCourier(database, order.id, null);
+  }
+  if (order.status === 'delivered') {
+    undoDelivery(context, order);
   }
 }
 

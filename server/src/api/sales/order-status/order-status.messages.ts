@@ -1,11 +1,23 @@
 import type { NotificationContent } from '#api/platform/notifications/notifications.schema.js';
 import { isolateLeftToRight } from '#bidi.js';
 import { formatCashAmount } from '#money.js';
-import type { Locale } from '#text/localized-text.js';
+import type { Locale, LocalizedText } from '#text/localized-text.js';
 import { calculateCashDue, isOrderLocal, type Order } from '../orders/order.js';
 import type { OrderStatus } from '../orders/orders.schema.js';
 
-function createStatusMessages(number: string, cash: string): Record<OrderStatus, NotificationContent> {
+const NOTHING_TO_PAY = { en: 'There is nothing to pay.', ar: 'ليس عليك أي مبلغ.' };
+
+function describePayment(order: Order): LocalizedText {
+  const cash = formatCashAmount(calculateCashDue(order));
+  return order.totalCents === 0
+    ? NOTHING_TO_PAY
+    : { en: `Have ${cash} ready.`, ar: `جهّز ${isolateLeftToRight(cash)}.` };
+}
+
+function createStatusMessages(
+  number: string,
+  payment: LocalizedText,
+): Record<OrderStatus, NotificationContent> {
   const arNumber = isolateLeftToRight(number);
   return {
     placed: {
@@ -40,8 +52,8 @@ function createStatusMessages(number: string, cash: string): Record<OrderStatus,
     out_for_delivery: {
       title: { en: 'Out for delivery', ar: 'طلبك مع عامل التوصيل' },
       body: {
-        en: `Order ${number} is on its way to your door. Have ${cash} ready.`,
-        ar: `الطلب ${arNumber} في طريقه إلى بابك. جهّز ${isolateLeftToRight(cash)}.`,
+        en: `Order ${number} is on its way to your door. ${payment.en}`,
+        ar: `الطلب ${arNumber} في طريقه إلى بابك. ${payment.ar}`,
       },
     },
     delivered: {
@@ -66,7 +78,7 @@ function createStatusMessages(number: string, cash: string): Record<OrderStatus,
 }
 
 export function createOrderStatusMessage(order: Order): NotificationContent {
-  const message = createStatusMessages(order.number, formatCashAmount(calculateCashDue(order)))[order.status];
+  const message = createStatusMessages(order.number, describePayment(order))[order.status];
   return order.status === 'arrived_lebanon' && isOrderLocal(order)
     ? { ...message, title: { en: 'Ready for delivery', ar: 'طلبك جاهز للتوصيل' } }
     : message;
@@ -76,8 +88,9 @@ export function createOrderStatusMessage(order: Order): NotificationContent {
 export function createDeliverySms(locale: Locale, order: Order): string {
   const { number } = order;
   const cash = formatCashAmount(calculateCashDue(order));
+  const arabicPayment = order.totalCents === 0 ? NOTHING_TO_PAY.ar : `جهّز المبلغ:\n${cash}`;
   return {
-    ar: `وصلت: طلبك مع عامل التوصيل. جهّز المبلغ:\n${cash}\n${number}`,
-    en: `Wislet: order ${number} is out for delivery. Have ${cash} ready.`,
+    ar: `وصلت: طلبك مع عامل التوصيل. ${arabicPayment}\n${number}`,
+    en: `Wislet: order ${number} is out for delivery. ${describePayment(order).en}`,
   }[locale];
 }

@@ -1,8 +1,12 @@
+import type { Database } from '#database/database.js';
 import { ApiError, createValidationError } from '#http/api-error.js';
 import type { Role } from '#roles.js';
 import type { StorageContext } from '#storage.js';
+import { UNNAMED_COURIER_ID } from '../couriers/couriers.repository.js';
+import { assertCourierIsActive } from '../couriers/couriers.service.js';
 import { listNextStatuses } from '../orders/order-actions.js';
 import { parseReason, REASON_CODES, type ReasonCode } from '../orders/order-reasons.js';
+import { updateOrderCourier } from '../orders/order-writes.repository.js';
 import type { Order } from '../orders/order.js';
 import { listPlacedOrderIds } from '../orders/orders.repository.js';
 import type { OrderStatus, StatusUpdate } from '../orders/orders.schema.js';
@@ -34,6 +38,13 @@ export function assertTransitionAllowed(order: Order, role: Role, status: OrderS
   }
 }
 
+function assignCourier(database: Database, orderId: string, courierId: string | undefined): void {
+  if (courierId !== undefined) {
+    assertCourierIsActive(database, courierId);
+  }
+  updateOrderCourier(database, orderId, courierId ?? UNNAMED_COURIER_ID);
+}
+
 export function changeOrderStatus(
   context: StorageContext,
   role: Role,
@@ -49,6 +60,9 @@ export function changeOrderStatus(
     assertTransitionAllowed(order, role, status);
     if (status === 'delivery_failed' && !update.reason) {
       throw createValidationError('reason', 'is required for status delivery_failed');
+    }
+    if (status === 'out_for_delivery') {
+      assignCourier(database, orderId, update.courierId);
     }
     transitionOrder(context, order, status, parseReason(update, REASON_CODES_BY_STATUS[status] ?? []));
     return getOrder(database, orderId);

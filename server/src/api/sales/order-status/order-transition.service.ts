@@ -5,9 +5,12 @@ import { enqueueJob } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
 import { updateLineDisposition, updateLinePurchase } from '../orders/order-lines.repository.js';
 import { NO_REASON, type Reason } from '../orders/order-reasons.js';
+import { VOID_STATUSES } from '../orders/order-transitions.js';
 import type { Order, OrderLine } from '../orders/order.js';
 import type { OrderStatus } from '../orders/orders.schema.js';
 import { getOrder } from '../orders/orders.service.js';
+import { refundVoidedExchange } from '../return-events/return-events.service.js';
+import { recordDelivery } from './deliveries.service.js';
 import { sendDeliverySmsJob } from './delivery-sms.jobs.js';
 import { recordOrderEvent } from './order-events.service.js';
 import { getOrderedUnits, updateCancelledStock } from './order-stock.service.js';
@@ -52,6 +55,7 @@ const STATUS_EFFECTS: Partial<
   placed: takeStock,
   purchased_from_supplier: purchaseRemainingLines,
   out_for_delivery: queueDeliverySms,
+  delivered: recordDelivery,
   cancelled: releaseStock,
   delivery_failed: requestDispositions,
 };
@@ -69,6 +73,9 @@ export function transitionOrder(
       : {};
   recordOrderEvent(context, order, { kind: 'status_changed', status, ...reason, details });
   STATUS_EFFECTS[status]?.(context, order, reason);
+  if (VOID_STATUSES.includes(status)) {
+    refundVoidedExchange(context, order);
+  }
 }
 
 /** Moves a confirmed order on once it has no line left to purchase. purchasedLineIds are those that a revert unmarks. */

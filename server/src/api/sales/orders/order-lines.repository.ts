@@ -9,6 +9,7 @@ interface OrderLineRow extends VariantSummaryRow {
   storeId: number;
   storeName: string;
   isLocal: number;
+  returnsOnlyIfFaulty: number;
   quantity: number;
   unitPriceCents: number;
   discountCents: number;
@@ -22,14 +23,17 @@ interface OrderLineRow extends VariantSummaryRow {
 export function insertOrderLine(database: Database, orderId: string, position: number, line: LineItem): void {
   database.insertRow(
     `INSERT INTO order_lines (order_id, position, variant_id, product_id, store_id, quantity, unit_price_cents,
-       discount_cents, weight_grams, is_local, store_name, title_en, title_ar, label_ar, options, sku, image_url)
+       discount_cents, weight_grams, is_local, returns_only_if_faulty,
+       store_name, title_en, title_ar, label_ar, options, sku, image_url)
      VALUES (@orderId, @position, @variantId, @productId, @storeId, @quantity, @unitPriceCents,
-       @discountCents, @weightGrams, @isLocal, @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
+       @discountCents, @weightGrams, @isLocal, @returnsOnlyIfFaulty,
+       @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
     {
       ...line,
       orderId,
       position,
       isLocal: Number(line.isLocal),
+      returnsOnlyIfFaulty: Number(line.returnsOnlyIfFaulty),
       titleEn: line.title.en,
       titleAr: line.title.ar,
       options: JSON.stringify(line.options),
@@ -43,7 +47,8 @@ export function listOrderLines(database: Database, orderId: string): OrderLine[]
        title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
        image_url AS imageUrl, is_local AS isLocal, quantity, unit_price_cents AS unitPriceCents,
        discount_cents AS discountCents, weight_grams AS weightGrams, purchased_at AS purchasedAt,
-       unit_cost_cents AS unitCostCents, supplier_reference AS supplierReference, disposition
+       unit_cost_cents AS unitCostCents, supplier_reference AS supplierReference, disposition,
+       returns_only_if_faulty AS returnsOnlyIfFaulty
      FROM order_lines WHERE order_id = @orderId AND quantity > 0 ORDER BY position`,
     { orderId },
   );
@@ -53,6 +58,7 @@ export function listOrderLines(database: Database, orderId: string): OrderLine[]
     storeId: String(row.storeId),
     storeName: row.storeName,
     isLocal: row.isLocal === 1,
+    returnsOnlyIfFaulty: row.returnsOnlyIfFaulty === 1,
     quantity: row.quantity,
     unitPriceCents: row.unitPriceCents,
     discountCents: row.discountCents,

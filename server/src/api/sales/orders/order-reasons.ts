@@ -52,8 +52,8 @@ export const REASON_CODES = {
   revert: ['marked_by_mistake'],
 } as const satisfies Record<string, ReasonCode[]>;
 
-export interface Reason {
-  reasonCode: ReasonCode | null;
+export interface Reason<Code = ReasonCode> {
+  reasonCode: Code | null;
   /** An operator's free text. The shopper reads it untranslated. */
   note: string | null;
 }
@@ -61,10 +61,10 @@ export interface Reason {
 export const NO_REASON: Reason = { reasonCode: null, note: null };
 
 /** A request's reason that is not one of codes is free text. */
-export function parseReason(
+export function parseReason<Code extends string>(
   { reason, note }: { reason?: string; note?: string },
-  codes: readonly ReasonCode[],
-): Reason {
+  codes: readonly Code[],
+): Reason<Code> {
   const reasonCode = codes.find((code) => code === reason) ?? null;
   const texts = reasonCode === null ? [reason, note] : [note];
   return { reasonCode, note: texts.filter(Boolean).join(' ') || null };

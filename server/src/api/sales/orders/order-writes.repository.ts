@@ -18,6 +18,8 @@ export interface NewOrder
       | 'arrivalWindow'
       | 'isUnverified'
       | 'expiresAt'
+      | 'returnWindowDays'
+      | 'exchangedReturnId'
       | 'createdAt'
     > {
   /** Identifies the checkout request. Only the order that the request returns has it. */
@@ -31,11 +33,11 @@ export function insertOrder(
   return database.insertRow(
     `INSERT INTO orders (user_id, idempotency_key, request_fingerprint, status, subtotal_cents, discount_cents,
        delivery_cents, total_cents, delivery_base_cents, delivery_per_kg_cents, lbp_per_usd, earliest_arrival_at,
-       latest_arrival_at, is_unverified, expires_at, created_at,
+       latest_arrival_at, is_unverified, expires_at, return_window_days, exchanged_return_id, created_at,
        recipient_name, governorate, city, street, building, floor, landmark, phone)
      VALUES (@userId, @idempotencyKey, @requestFingerprint, @status, @subtotalCents, @discountCents,
        @deliveryCents, @totalCents, @baseCents, @perKgCents, @lbpPerUsd, @earliestAt,
-       @latestAt, @isUnverified, @expiresAt, @createdAt,
+       @latestAt, @isUnverified, @expiresAt, @returnWindowDays, @exchangedReturnId, @createdAt,
        @recipientName, @governorate, @city, @street, @building, @floor, @landmark, @phone)`,
     {
       ...address,
@@ -99,6 +101,20 @@ export function updateOrderAddress(database: Database, orderId: string, address:
      WHERE id = @orderId`,
     { ...address, orderId },
   );
+}
+
+export function updateOrderCourier(database: Database, orderId: string, courierId: string | null): void {
+  database.runStatement('UPDATE orders SET courier_id = @courierId WHERE id = @orderId', {
+    orderId,
+    courierId,
+  });
+}
+
+export function updateDeliveredAt(database: Database, orderId: string, deliveredAt: string | null): void {
+  database.runStatement('UPDATE orders SET delivered_at = @deliveredAt WHERE id = @orderId', {
+    orderId,
+    deliveredAt,
+  });
 }
 
 export function clearOrderExpiry(database: Database, orderId: string): void {

@@ -3,7 +3,8 @@ import { calculateCashAmount, type CashAmount } from '#money.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import type { LineItem } from '../cart/cart.js';
 import type { ArrivalWindow } from '../delivery/delivery.schema.js';
-import type { CreditNote, Invoice } from '../invoices/invoice.js';
+import type { BusinessDetails, CreditNote, Invoice } from '../invoices/invoice.js';
+import type { OrderReturn } from '../returns/return.js';
 import type { DeliveryPricing, OrderTotals } from '../totals/order-totals.js';
 import type { OrderEvent } from './order-events.js';
 import { OPEN_STATUSES, VOID_STATUSES } from './order-transitions.js';
@@ -44,7 +45,21 @@ export interface Order extends OrderTotals {
   isUnverified: boolean;
   /** When the order is cancelled if it is still placed. */
   expiresAt: string | null;
+  /** The courier who last took it out. */
+  courierId: string | null;
+  deliveredAt: string | null;
+  /** It is delivered, and its cash is not settled. */
+  isCashHeld: boolean;
+  returnWindowDays: number;
+  returns: OrderReturn[];
+  /** The return whose approval placed it. null unless it is an exchange. */
+  exchangedReturnId: string | null;
   createdAt: string;
+}
+
+/** An order that comes from another keeps that order's VAT rate. */
+export function inheritVat(business: BusinessDetails, { invoice }: Order): BusinessDetails {
+  return { ...business, vatRatePercent: invoice.vatRatePercent, vatNumber: invoice.vatNumber };
 }
 
 export function calculateCashDue({

@@ -2,6 +2,7 @@ import { pickVariantSummary } from '#api/catalog/products/variant-summary.js';
 import { type Clock, getTimestamp } from '#clock.js';
 import { convertCentsToUsd } from '#money.js';
 import { mapCreditNote, mapInvoice } from '../invoices/invoices.mapper.js';
+import { calculateRefundCents, formatReturnNumber } from '../returns/return.js';
 import { mapTotals } from '../totals/totals.mapper.js';
 import {
   countDeliveryAttempts,
@@ -11,6 +12,7 @@ import {
 } from './order-events.js';
 import { formatOrderNumber } from './order-numbers.js';
 import { REASON_TEXTS } from './order-reasons.js';
+import { countReturnableUnits, findReturnDeadline } from './order-returns.js';
 import {
   calculateCashDue,
   isOrderLate,
@@ -21,7 +23,7 @@ import {
 } from './order.js';
 import type { OrderLineResponse, OrderResponse, OrderStatusChange, TimelineEntry } from './orders.schema.js';
 
-export function mapOrderLine(line: OrderLine): OrderLineResponse {
+export function mapOrderLine(order: Order, line: OrderLine): OrderLineResponse {
   return {
     id: line.id,
     ...pickVariantSummary(line),
@@ -32,6 +34,8 @@ export function mapOrderLine(line: OrderLine): OrderLineResponse {
     unitPriceUsd: convertCentsToUsd(line.unitPriceCents),
     discountUsd: convertCentsToUsd(line.discountCents),
     weightGrams: line.weightGrams,
+    returnableQty: countReturnableUnits(order, line),
+    returnsOnlyIfFaulty: line.returnsOnlyIfFaulty,
   };
 }
 
@@ -65,6 +69,9 @@ function mapTimeline(events: OrderEvent[]): TimelineEntry[] {
 }
 
 export function mapOrder(order: Order, clock: Clock): OrderResponse {
+  const now = getTimestamp(clock);
+  const lines = order.lines.map((line) => mapOrderLine(order, line));
+  const returnableUntil = findReturnDeadline(order);
   return {
     id: order.id,
     userId: order.userId,
@@ -73,19 +80,29 @@ export function mapOrder(order: Order, clock: Clock): OrderResponse {
     statusHistory: order.events.filter(isStatusEvent).map(mapStatusChange),
     timeline: mapTimeline(order.events),
     addressSnapshot: order.address,
-    lines: order.lines.map(mapOrderLine),
+    lines,
     ...mapTotals(order),
     paymentMethod: 'cod',
     lbpPerUsd: order.lbpPerUsd,
     cashDue: calculateCashDue(order),
     arrivalWindow: order.arrivalWindow,
     isLocal: isOrderLocal(order),
-    isLate: isOrderLate(order, getTimestamp(clock)),
+    isLate: isOrderLate(order, now),
     deliveryAttemptCount: countDeliveryAttempts(order.events),
     invoice: mapInvoice(order.id, order.invoice, isOrderVoid(order)),
     creditNotes: order.creditNotes.map((creditNote) => mapCreditNote(order.id, creditNote)),
     linkedOrderIds: order.linkedOrders.map(({ id }) => id),
     linkedOrders: order.linkedOrders,
+    returnWindowDays: order.returnWindowDays,
+    returnableUntil,
+    canReturn: now < (returnableUntil ?? now) && lines.some(({ returnableQty }) => returnableQty > 0),
+    returns: order.returns.map((orderReturn) => ({
+      id: orderReturn.id,
+      number: formatReturnNumber(orderReturn.id),
+      status: orderReturn.status,
+      refundUsd: convertCentsToUsd(calculateRefundCents(orderReturn)),
+    })),
+    exchangedReturnId: order.exchangedReturnId,
     createdAt: order.createdAt,
   };
 }

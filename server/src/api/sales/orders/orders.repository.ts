@@ -3,6 +3,8 @@ import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { formatNullableId, joinConditions } from '#database/sql.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { getOrderInvoice, listCreditNotes } from '../invoices/invoices.repository.js';
+import { findCollection } from '../payments/collections.repository.js';
+import { listOrderReturns } from '../returns/returns.repository.js';
 import type { OrderTotals } from '../totals/order-totals.js';
 import { listOrderEvents } from './order-events.repository.js';
 import { listOrderLines } from './order-lines.repository.js';
@@ -23,6 +25,10 @@ export interface OrderRow extends AddressFields, OrderTotals {
   linkId: number | null;
   isUnverified: number;
   expiresAt: string | null;
+  courierId: number | null;
+  deliveredAt: string | null;
+  returnWindowDays: number;
+  exchangedReturnId: number | null;
   createdAt: string;
 }
 
@@ -31,7 +37,8 @@ export const SELECT_ORDER_SQL = `
     delivery_cents AS deliveryCents, total_cents AS totalCents, lbp_per_usd AS lbpPerUsd,
     delivery_base_cents AS baseCents, delivery_per_kg_cents AS perKgCents,
     earliest_arrival_at AS earliestAt, latest_arrival_at AS latestAt, link_id AS linkId,
-    is_unverified AS isUnverified, expires_at AS expiresAt, created_at AS createdAt,
+    is_unverified AS isUnverified, expires_at AS expiresAt, courier_id AS courierId, delivered_at AS deliveredAt,
+    return_window_days AS returnWindowDays, exchanged_return_id AS exchangedReturnId, created_at AS createdAt,
     recipient_name AS recipientName, governorate, city, street, building, floor, landmark, phone
   FROM orders`;
 
@@ -52,6 +59,7 @@ export function loadOrder(database: Database, row: OrderRow): Order {
   const id = String(row.id);
   const { recipientName, governorate, city, street, building, floor, landmark, phone } = row;
   const { baseCents, perKgCents, earliestAt, latestAt } = row;
+  const isDelivered = row.status === 'delivered';
   return {
     id,
     userId: formatNullableId(row.userId),
@@ -72,6 +80,12 @@ export function loadOrder(database: Database, row: OrderRow): Order {
     linkedOrders: listLinkedOrders(database, row),
     isUnverified: row.isUnverified === 1,
     expiresAt: row.expiresAt,
+    courierId: formatNullableId(row.courierId),
+    deliveredAt: row.deliveredAt,
+    isCashHeld: isDelivered && findCollection(database, id)?.settlementId === null,
+    returnWindowDays: row.returnWindowDays,
+    returns: isDelivered ? listOrderReturns(database, id) : [],
+    exchangedReturnId: formatNullableId(row.exchangedReturnId),
     createdAt: row.createdAt,
   };
 }

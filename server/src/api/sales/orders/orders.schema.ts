@@ -11,6 +11,7 @@ import {
 import { addressFieldsSchema } from '../addresses/addresses.schema.js';
 import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
 import { creditNoteSchema, invoiceSchema } from '../invoices/invoices.schema.js';
+import { returnStatusSchema } from '../returns/return-terms.js';
 import { cashAmountSchema, totalsSchema } from '../totals/totals.schema.js';
 
 export const orderStatusSchema = z
@@ -37,6 +38,7 @@ export const orderActionSchema = z
     'revise_arrival',
     'record_attempt',
     'revert_status',
+    'change_courier',
     'dispose_lines',
   ])
   .meta({ id: 'OrderAction' });
@@ -56,6 +58,8 @@ export const orderLineSchema = z
     unitPriceUsd: z.number(),
     discountUsd: z.number().describe("For all of the line's units together."),
     weightGrams: z.int(),
+    returnableQty: z.int().describe('The units that are in no return.'),
+    returnsOnlyIfFaulty: z.boolean().describe('It is returnable only when damaged or wrong.'),
   })
   .meta({ id: 'OrderLine' });
 export type OrderLineResponse = z.infer<typeof orderLineSchema>;
@@ -67,7 +71,7 @@ export type OrderStatusChange = z.infer<typeof statusChangeSchema>;
 
 const orderReferenceSchema = z.object({ id: idSchema, number: z.string() });
 
-const linkedOrderSchema = orderReferenceSchema
+export const linkedOrderSchema = orderReferenceSchema
   .extend({ status: orderStatusSchema })
   .meta({ id: 'LinkedOrder' });
 export type LinkedOrder = z.infer<typeof linkedOrderSchema>;
@@ -132,6 +136,17 @@ export const orderSchema = z
     creditNotes: z.array(creditNoteSchema),
     linkedOrderIds: z.array(idSchema),
     linkedOrders: z.array(linkedOrderSchema),
+    returnWindowDays: z.int(),
+    returnableUntil: timestampSchema.nullable().describe('null until it is delivered.'),
+    canReturn: z.boolean().describe('The window is open, and some unit is in no return.'),
+    returns: z.array(
+      z
+        .object({ id: idSchema, number: z.string(), status: returnStatusSchema, refundUsd: z.number() })
+        .meta({ id: 'ReturnSummary' }),
+    ),
+    exchangedReturnId: idSchema
+      .nullable()
+      .describe('The return that this order is the exchange of. Such an order is discounted to 0.'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Order' });
@@ -162,5 +177,6 @@ export const statusUpdateSchema = orderChangeSchema.extend({
   status: orderStatusSchema,
   expectedStatus: orderStatusSchema,
   reason: reasonSchema.optional(),
+  courierId: idSchema.optional().describe('For out_for_delivery: the courier who takes it.'),
 });
 export type StatusUpdate = z.infer<typeof statusUpdateSchema>;

@@ -9,6 +9,7 @@ import { advancePurchasedOrder } from '../order-status/order-transition.service.
 import { findLineOrderId, updateLinePurchase } from '../orders/order-lines.repository.js';
 import type { LinePurchase, OrderLine } from '../orders/order.js';
 import { getOrder, getOrderForAction, getOrderLine } from '../orders/orders.service.js';
+import { refreshSalesEntries } from '../sales-entries/sales-entries.service.js';
 import type { Purchase, PurchaseDetails, PurchasedLine } from './purchasing.schema.js';
 
 export function getLineOrderId(database: Database, lineId: string): string {
@@ -85,6 +86,7 @@ export function editLinePurchase(database: Database, lineId: string, edit: Edit<
       unitCostCents: convertUsdToCents(unitCostUsd),
       supplierReference,
     });
+    refreshSalesEntries(database, getLineOrderId(database, lineId));
   });
 }
 

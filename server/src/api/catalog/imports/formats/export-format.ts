@@ -9,7 +9,7 @@ import {
   type ExportField,
   listEditedFields,
 } from '../export-columns.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import { createFileError } from '../import-limits.js';
 import { type SheetRow, SkippedRowError } from '../sheets/sheet-row.js';
 import type { Column } from '../sheets/spellings.js';

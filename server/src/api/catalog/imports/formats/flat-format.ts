@@ -1,5 +1,5 @@
 import { MAX_ATTRIBUTE_VALUE_LENGTH, MAX_TITLE_LENGTH } from '#api/catalog/products/product-limits.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import { type SheetRow, SkippedRowError } from '../sheets/sheet-row.js';
 import type { Column } from '../sheets/spellings.js';
 import { convertDescription } from './descriptions.js';

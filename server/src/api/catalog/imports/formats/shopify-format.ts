@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '#api/catalog/products/product-limits.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import { readAmount, readStockCount } from '../sheets/cell-numbers.js';
 import { readSku, type SheetRow, SkippedRowError } from '../sheets/sheet-row.js';
 import { fillColumnPlaceholder, loadColumns } from '../sheets/spellings.js';

@@ -1,5 +1,5 @@
 import type { ImportReport } from '../catalog-import.schema.js';
-import { groupItems } from '../group-items.js';
+import { groupItems } from '#group-items.js';
 import { SkippedRowError, UnreadableCellError } from '../sheets/sheet-row.js';
 
 export const UNPUBLISHED_CAUSE = 'Unpublished or draft';

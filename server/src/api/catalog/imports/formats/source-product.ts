@@ -1,5 +1,5 @@
 import type { ImportReport } from '../catalog-import.schema.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import type { ImportedProduct, ImportedVariant } from '../imported-product.js';
 import type { SheetRow } from '../sheets/sheet-row.js';
 import type { Column } from '../sheets/spellings.js';

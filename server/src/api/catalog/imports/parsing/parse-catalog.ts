@@ -7,7 +7,7 @@ import type { Database } from '#database/database.js';
 import type { ImportReport } from '../catalog-import.schema.js';
 import { SkippedRows } from '../formats/skipped-rows.js';
 import type { SourceProduct } from '../formats/source-product.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import { assertWithinLimit, MAX_IMPLIED_VARIANT_COUNT } from '../import-limits.js';
 import type { ImportedProduct } from '../imported-product.js';
 import type { SheetRow } from '../sheets/sheet-row.js';

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import type { RowGrouping } from '../formats/source-product.js';
-import type { Group } from '../group-items.js';
+import type { Group } from '#group-items.js';
 import { assertWithinLimit, MAX_PRODUCT_ROW_COUNT } from '../import-limits.js';
 import type { SheetHeader } from '../sheets/sheet-header.js';
 import { SheetRow } from '../sheets/sheet-row.js';

@@ -1,6 +1,6 @@
 import { countUnpurchasedUnits } from '#api/catalog/inventory/stock.repository.js';
 import type { Database } from '#database/database.js';
-import { groupItems } from '../group-items.js';
+import { groupItems } from '#group-items.js';
 import type { StockPlan } from './plan.js';
 import type { VariantMatch } from './variant-matching.js';
 
