@@ -34,12 +34,16 @@ interface SetProduct {
   store: { name: string; country: string };
 }
 
-interface SubstringQuestion {
+/** An entry that is an array matches only if all its strings do. */
+export interface SubstringLabels {
+  expectedSubstrings?: (string | string[])[];
+  forbiddenSubstrings?: (string | string[])[];
+}
+
+interface SubstringQuestion extends SubstringLabels {
   productId: string;
   question: string;
   answerable: boolean;
-  expectedSubstrings?: string[];
-  forbiddenSubstrings?: string[];
 }
 
 interface CandidateQuestion {
@@ -61,13 +65,20 @@ function normalizeAnswer(text: string): string {
 }
 
 /** Latin words and numbers match whole; Arabic matches as a substring. */
-function containsAny(answer: string, substrings: string[] = []): boolean {
-  return substrings.map(normalizeAnswer).some((substring) => {
-    const pattern = substring.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-    return new RegExp(hasArabicLetter(substring) ? pattern : `(?<![a-z\\d])${pattern}(?![a-z\\d])`).test(
-      normalizeAnswer(answer),
-    );
-  });
+function containsSubstring(answer: string, substring: string): boolean {
+  const pattern = normalizeAnswer(substring).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(hasArabicLetter(substring) ? pattern : `(?<![a-z\\d])${pattern}(?![a-z\\d])`).test(
+    normalizeAnswer(answer),
+  );
+}
+
+export function matchesLabels(
+  answer: string,
+  { expectedSubstrings = [], forbiddenSubstrings = [] }: SubstringLabels,
+): boolean {
+  const matchesEntry = (entry: string | string[]): boolean =>
+    [entry].flat().every((substring) => containsSubstring(answer, substring));
+  return expectedSubstrings.some(matchesEntry) && !forbiddenSubstrings.some(matchesEntry);
 }
 
 function loadProduct(context: StorageContext, product: SetProduct): string {
@@ -106,10 +117,7 @@ export function loadSubstringCases(
     productId: productIdsBySetId.get(question.productId) ?? question.productId,
     text: question.question,
     isAnswerable: question.answerable,
-    isCorrectAnswer: ({ answer }) =>
-      answer.length <= MAX_ANSWER_LENGTH &&
-      containsAny(answer, question.expectedSubstrings) &&
-      !containsAny(answer, question.forbiddenSubstrings),
+    isCorrectAnswer: ({ answer }) => answer.length <= MAX_ANSWER_LENGTH && matchesLabels(answer, question),
   }));
 }
 

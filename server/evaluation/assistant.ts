@@ -5,8 +5,10 @@ import type { AssistantAnswer } from '#api/discovery/assistant/assistant.schema.
 import { startSession } from '#api/accounts/auth/sessions.service.js';
 import { insertUser } from '#api/accounts/users/users.repository.js';
 import { getTimestamp } from '#clock.js';
+import { hasArabicLetter } from '#text/words.js';
 import { loadCandidateCases, loadSubstringCases, type QuestionCase } from './assistant-sets.js';
 import { type EvaluationReport, type EvaluationServer, formatSuccessRate } from './evaluation-server.js';
+import { loadImportedCases } from './imported-set.js';
 
 const CASE_LOADERS_BY_FILE_NAME = {
   'questions.json': loadSubstringCases,
@@ -38,7 +40,36 @@ function askQuestion(
   });
 }
 
-export async function evaluateAssistant(
+/** "I don't know" is right for an unanswerable question, and neither right nor wrong for an answerable one. */
+async function evaluateImportedSet(server: EvaluationServer, directory: string): Promise<EvaluationReport> {
+  const rightResults: boolean[] = [];
+  const wrongResults: boolean[] = [];
+  const arabicResults: boolean[] = [];
+  const failures: string[] = [];
+  for (const questionCase of await loadImportedCases(server.context, directory)) {
+    const reply = await askQuestion(server, questionCase);
+    const isAnswered = reply.sources.length > 0;
+    const isWrong = isAnswered && !questionCase.isCorrectAnswer(reply);
+    wrongResults.push(isWrong);
+    if (questionCase.isAnswerable) {
+      rightResults.push(isAnswered && !isWrong);
+    }
+    if (isAnswered && hasArabicLetter(questionCase.text)) {
+      arabicResults.push(hasArabicLetter(reply.answer));
+    }
+    if (isWrong || (questionCase.isAnswerable && !isAnswered)) {
+      failures.push(`${questionCase.text} [${isWrong ? 'wrong' : 'unanswered'}] → ${reply.answer}`);
+    }
+  }
+  const metrics = {
+    'right when answerable': formatSuccessRate(rightResults),
+    wrong: formatSuccessRate(wrongResults),
+    'Arabic answered in Arabic': formatSuccessRate(arabicResults),
+  };
+  return { metrics, failures };
+}
+
+async function evaluateSelfContainedSets(
   server: EvaluationServer,
   directory: string,
 ): Promise<EvaluationReport> {
@@ -73,4 +104,12 @@ export async function evaluateAssistant(
     report.metrics[`${fileName}, "I don't know" when not`] = formatSuccessRate(unanswerableResults);
   }
   return report;
+}
+
+/** A questions.json without a products.json is about the products of supplier files. */
+export function evaluateAssistant(server: EvaluationServer, directory: string): Promise<EvaluationReport> {
+  const hasFile = (fileName: string): boolean => existsSync(path.join(directory, fileName));
+  return hasFile('questions.json') && !hasFile('products.json')
+    ? evaluateImportedSet(server, directory)
+    : evaluateSelfContainedSets(server, directory);
 }

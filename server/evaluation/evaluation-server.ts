@@ -33,6 +33,8 @@ export async function startEvaluationServer(): Promise<EvaluationServer> {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'wislet-evaluation-'));
   const storage = await openStorage({ dataDirectory, clock: systemClock });
   const context = createDevContext(storage, createLogger('warn', process.stderr));
+  // The image URLs in a set's supplier files belong to third parties.
+  context.config.imageDownloadConcurrency = 0;
   const server = await startServer(context, createApp(context), { host: '127.0.0.1', port: 0 });
   const latenciesMs: number[] = [];
 
