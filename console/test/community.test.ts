@@ -53,6 +53,20 @@ describe('an operator', () => {
     ]);
   });
 
+  it("opens a ticket's product", async () => {
+    const shopper = await registerShopper();
+    const product = await createProduct();
+    const { data: ticket } = await shopper.post('/tickets', {
+      message: 'Is it warm?',
+      productId: product.id,
+    });
+    const page = await openConsole(`/tickets/${ticket.id}`);
+
+    await page.getByRole('link', { name: 'View product' }).click();
+
+    expect(page.url()).toContain(`/products/${product.id}`);
+  });
+
   it('restores a hidden post', async () => {
     const post = await createHiddenPost();
     const page = await openConsole('/reported-posts');

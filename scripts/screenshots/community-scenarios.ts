@@ -13,6 +13,15 @@ const requestSecondCode = chainSteps(openWelcome, async (app) => {
   await app.pressButtons('signIn.sendCode');
 });
 
+const askSupportAboutProduct = chainSteps(
+  openScreen('newShopper', '/products/:shoesId', 'assistant.button'),
+  async (app) => {
+    await app.submitField('assistant.placeholder', { en: 'Are they original?', ar: 'هل هو أصلي؟' });
+    await app.pressButtons('assistant.askSupport');
+    await app.waitForText('support.privacy');
+  },
+);
+
 /** Returns the ticket's id. */
 async function draftReply(app: AppDriver, fixtures: Fixtures): Promise<string> {
   const session = await fixtures.registerShopper();
@@ -29,6 +38,11 @@ async function draftReply(app: AppDriver, fixtures: Fixtures): Promise<string> {
 }
 
 export const communityScenarios: Record<string, Scenario> = {
+  'ask-ai-new-ticket': askSupportAboutProduct,
+  'ask-ai-ticket': chainSteps(askSupportAboutProduct, async (app) => {
+    await app.pressButtons('common.send');
+    await app.waitForText('support.waiting');
+  }),
   'welcome-code-wait': requestSecondCode,
   'welcome-code-earlier': chainSteps(requestSecondCode, (app) => app.pressButtons('signIn.haveCode')),
   'welcome-session-ended': async (app, { shopper }) => {

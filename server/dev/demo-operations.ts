@@ -158,7 +158,7 @@ export function createDemoOperations(context: DemoContext): void {
     const advancedOrder = advanceDemoOrder(context, order, demoOrder);
     demoOrder.runFollowUp?.(createPastContext(context, 2), advancedOrder);
     if (demoOrder.ticketMessage !== undefined) {
-      const ticket = { orderId: order.id, message: demoOrder.ticketMessage, photos: [] };
+      const ticket = { orderId: order.id, productId: null, message: demoOrder.ticketMessage, photos: [] };
       createTicket(createPastContext(context, 5), context.shopperIds[demoOrder.shopper], ticket);
     }
   }

@@ -40,7 +40,13 @@ export type RootStackParamList = {
   BlockedShoppers: undefined;
   SellWithUs: { photoUri?: string } | undefined;
   Tickets: undefined;
-  NewTicket: { orderId?: string; photoUri?: string; draft?: { message: string; photoUris: string[] } };
+  NewTicket: {
+    orderId?: string;
+    productId?: string;
+    question?: string;
+    photoUri?: string;
+    draft?: { message: string; photoUris: string[] };
+  };
   Ticket: { ticketId: string; photoUri?: string };
   DeleteAccount: undefined;
 };

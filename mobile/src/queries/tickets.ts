@@ -46,11 +46,15 @@ export function useEarlierRepliesQuery(
   });
 }
 
-export function useCreateTicketMutation(): Mutation<TicketDraft, SupportTicket> & UploadState {
+export function useCreateTicketMutation(
+  productId: string | undefined,
+): Mutation<TicketDraft, SupportTicket> & UploadState {
   const { uploadPhotos, ...uploadState } = usePhotoUpload('support');
   const mutation = useWriteMutation({
     sendRequest: async ({ orderId, message, photoUris }: TicketDraft) =>
-      createTicket({ body: { orderId: orderId || null, message, photos: await uploadPhotos(photoUris) } }),
+      createTicket({
+        body: { orderId: orderId || null, productId, message, photos: await uploadPhotos(photoUris) },
+      }),
     staleQueryKeys: [queryKeys.tickets],
     isErrorShownInline: true,
   });

@@ -64,6 +64,32 @@ describe('Ask AI', () => {
     expect(screen.getByText('29 questions left today')).toBeOnTheScreen();
   });
 
+  it('sends a question that it cannot answer to Support, with the product', async () => {
+    const product = await createShirt();
+    const { shopper } = await openProduct(product);
+    await pressButtons('Ask AI');
+    await submitField(QUESTION_FIELD, 'Is it waterproof?');
+
+    await pressButtons('Ask Support');
+    await screen.findByLabelText('Your message');
+    await pressButtons('Send');
+
+    expect(await screen.findByText('Product question')).toBeOnTheScreen();
+    expect((await shopper.get('/tickets')).items).toMatchObject([
+      { message: 'Is it waterproof?', product: { id: product.id } },
+    ]);
+  });
+
+  it('does not offer Support after an answer', async () => {
+    await openProduct(await createShirt());
+    await pressButtons('Ask AI');
+
+    await submitField(QUESTION_FIELD, 'What is it made of?');
+
+    await screen.findByText('From Material');
+    expect(screen.queryByText('Ask Support')).toBeNull();
+  });
+
   it('keeps the question when the assistant is unavailable', async () => {
     const product = await createProduct();
     interceptRequests(`POST /products/${product.id}/ask`, rejectWithNetworkError);

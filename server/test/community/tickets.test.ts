@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
+import { createTestProduct } from '../support/catalog.js';
 import { uploadTestImage } from '../support/images.js';
-import { listAllIds } from '../support/listings.js';
+import { deactivateProduct, listAllIds } from '../support/listings.js';
 import { placeTestOrder } from '../support/orders.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer } from '../support/test-server.js';
@@ -31,6 +32,39 @@ it("refuses another shopper's order or photo", async () => {
 
   await otherShopper.post('/tickets').send({ message: 'Help', orderId: order.id }).expect(404);
   await otherShopper.post('/tickets').send({ message: 'Help', photos }).expect(400);
+});
+
+it('shows an operator the product of a ticket', async () => {
+  const server = await createTestServer();
+  const { id, title } = createTestProduct(server);
+  const { body: ticket } = await createShopper(server)
+    .post('/tickets')
+    .send({ message: 'Is it warm?', productId: id });
+
+  const { body } = await createOperator(server).get(`/operator/tickets/${ticket.id}`);
+
+  expect(body.product).toMatchObject({ id, title });
+});
+
+it('refuses a withdrawn product that the shopper never asked about', async () => {
+  const server = await createTestServer();
+  const product = createTestProduct(server);
+  deactivateProduct(server, product.id);
+
+  await createShopper(server).post('/tickets').send({ message: 'Help', productId: product.id }).expect(404);
+});
+
+it('accepts a product that was withdrawn after the shopper asked about it', async () => {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  const product = createTestProduct(server);
+  const shopper = createShopper(server);
+  await shopper.post(`/products/${product.id}/ask`).send({ text: 'Is it warm?' });
+  deactivateProduct(server, product.id);
+
+  const { body } = await shopper.post('/tickets').send({ message: 'Is it warm?', productId: product.id });
+
+  expect(body.product).toMatchObject({ id: product.id, active: false });
 });
 
 it('refuses a fourth photo', async () => {

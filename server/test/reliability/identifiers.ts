@@ -116,6 +116,7 @@ export const UNOWNED_IDENTIFIERS = [
   'followStore path.id',
   'unfollowStore path.id',
   'createPost body.productId',
+  'createTicket body.productId',
   // These are meant for another shopper's post or profile. test/community covers blocks and hidden posts.
   'listPosts query.authorId',
   'getPost path.id',

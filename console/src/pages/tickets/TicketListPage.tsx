@@ -7,7 +7,7 @@ import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { StatusChip } from '../../components/StatusChip';
-import { formatShopperName, truncateText } from '../../domain/formats';
+import { formatShopperName, getPreferredText, truncateText } from '../../domain/formats';
 import { TICKET_STATUSES } from '../../domain/statuses';
 
 const DEFAULT_FILTER = { status: 'open' };
@@ -23,7 +23,11 @@ const COLUMNS: Column<OperatorTicket>[] = [
       />
     ),
   },
-  { label: 'Order', render: ({ orderNumber }) => orderNumber ?? '–' },
+  {
+    label: 'About',
+    render: ({ orderNumber, product }) =>
+      orderNumber ?? (product ? <bdi>{truncateText(getPreferredText(product.title))}</bdi> : '–'),
+  },
   { label: 'Opened', render: ({ createdAt }) => formatDateTime(createdAt) },
   { label: 'Status', render: ({ status }) => <StatusChip {...TICKET_STATUSES[status]} /> },
 ];

@@ -1,15 +1,17 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
+import { formatUsd } from 'wislet-client/money';
 import { formatDate, formatDateTime } from 'wislet-client/time';
 import type { OperatorTicket } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
+import { ItemLabel } from '../../components/ItemLabel';
 import { NextRecordButton } from '../../components/NextRecordButton';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
-import { formatShopperName } from '../../domain/formats';
+import { formatShopperName, getPreferredText } from '../../domain/formats';
 import { ORDER_STATUSES, TICKET_STATUSES } from '../../domain/statuses';
 import { OrderItems } from '../orders/OrderItems';
 import { ShopperContact } from '../shoppers/ShopperContact';
@@ -17,7 +19,7 @@ import { TicketConversation } from './TicketConversation';
 import { TicketStatusButton } from './TicketStatusButton';
 
 function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
-  const { shopper, order, status } = ticket;
+  const { shopper, order, product, status } = ticket;
 
   return (
     <Page
@@ -38,6 +40,15 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
           <Section title="Shopper" action={<Link to={`/shoppers/${shopper.id}`}>View account</Link>}>
             <ShopperContact {...shopper} />
           </Section>
+          {product && (
+            <Section title="Product" action={<Link to={`/products/${product.id}`}>View product</Link>}>
+              <ItemLabel
+                title={getPreferredText(product.title)}
+                imageUrl={product.imageUrl}
+                details={[product.store.name, product.active ? formatUsd(product.priceUsd) : 'Not for sale']}
+              />
+            </Section>
+          )}
           {order && (
             <Section
               title={`Order ${order.number}`}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from 'wislet-client/types';
@@ -26,6 +27,7 @@ export function ProductActions({
   onSelectionMissing,
 }: ProductActionsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { runSignedIn } = useSignInPrompt();
   const assistantSheet = useSheet();
@@ -36,6 +38,10 @@ export function ProductActions({
       message: t('wishlist.saved'),
       action: { label: t('wishlist.chooseCollection'), onPress: collectionSheet.openSheet },
     });
+  }
+
+  function askSupport(question: string): void {
+    assistantSheet.closeSheet(() => navigation.navigate('NewTicket', { productId: product.id, question }));
   }
 
   return (
@@ -66,7 +72,7 @@ export function ProductActions({
         title={t('assistant.title')}
         headerEnd={<RemainingQuestions productId={product.id} />}
       >
-        <AssistantChat product={product} />
+        <AssistantChat product={product} onAskSupport={askSupport} />
       </Sheet>
       <Sheet controller={collectionSheet} title={t('wishlist.chooseCollection')}>
         <CollectionPicker productId={product.id} onMoved={() => collectionSheet.closeSheet()} />

@@ -8,24 +8,16 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
-import { useProductNames } from '../../components/product/ProductTitle';
-import { Thumbnail } from '../../components/product/Thumbnail';
-import { Card } from '../../components/ui/layout';
-import { ListRow } from '../../components/ui/ListRow';
-import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { AttachedProduct } from '../../components/product/AttachedProduct';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { CardListSkeleton } from '../../components/ui/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreatePostMutation, type PostDraft } from '../../queries/posts';
-import { useProductQuery } from '../../queries/products';
 
 export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'>): ReactElement {
   const { t } = useTranslation();
-  const getProductNames = useProductNames();
   const { productId, photoUri } = route.params;
-  const productQuery = useProductQuery(productId);
   const form = useForm<PostDraft>({
     defaultValues: { caption: '', photoUris: photoUri ? [photoUri] : [] },
   });
@@ -45,17 +37,7 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
       footer={<SubmitFooter label={t('social.publish')} mutation={mutation} onSubmit={submitForm} />}
     >
       <ScrollContent>
-        <QueryBoundary query={productQuery} skeleton={<CardListSkeleton cardCount={1} />}>
-          {(product) => (
-            <Card>
-              <ListRow
-                start={<Thumbnail url={product.images[0] ?? null} />}
-                title={getProductNames(product).fullName}
-                subtitle={product.store.name}
-              />
-            </Card>
-          )}
-        </QueryBoundary>
+        <AttachedProduct productId={productId} />
         <FormTextField
           control={control}
           name="caption"

@@ -8,6 +8,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
+import { AttachedProduct } from '../../components/product/AttachedProduct';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -18,13 +19,13 @@ import { LinkedOrderField, OrderField } from './OrderField';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactElement {
   const { t } = useTranslation();
-  const { orderId = '', photoUri, draft: unsentReply } = route.params;
+  const { orderId = '', productId, question = '', photoUri, draft: unsentReply } = route.params;
   const form = useForm<TicketDraft>({
-    defaultValues: { orderId, message: '', photoUris: photoUri ? [photoUri] : [], ...unsentReply },
+    defaultValues: { orderId, message: question, photoUris: photoUri ? [photoUri] : [], ...unsentReply },
   });
   const { control, handleSubmit, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty || unsentReply !== undefined);
-  const mutation = useFieldErrors(form, useCreateTicketMutation());
+  const mutation = useFieldErrors(form, useCreateTicketMutation(productId));
   const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showTicket }));
 
   function showTicket(ticket: SupportTicket): void {
@@ -38,11 +39,9 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
       footer={<SubmitFooter label={t('common.send')} mutation={mutation} onSubmit={submitForm} />}
     >
       <ScrollContent>
-        {orderId === '' ? (
-          <OrderField control={control} />
-        ) : (
-          <LinkedOrderField control={control} orderId={orderId} />
-        )}
+        {productId !== undefined && <AttachedProduct productId={productId} />}
+        {orderId !== '' && <LinkedOrderField control={control} orderId={orderId} />}
+        {orderId === '' && productId === undefined && <OrderField control={control} />}
         <FormTextField
           control={control}
           name="message"
@@ -57,7 +56,7 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
           label={t('support.photos')}
           maxCount={TicketInputSchema.properties.photos.maxItems}
           rejectedUri={mutation.rejectedPhotoUri}
-          destination={{ name: 'NewTicket', params: { orderId } }}
+          destination={{ name: 'NewTicket', params: { orderId, productId, question } }}
         />
         <Notice tone="primary" icon="lock-outline" message={t('support.privacy')} />
       </ScrollContent>

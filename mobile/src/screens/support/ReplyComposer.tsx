@@ -54,7 +54,13 @@ export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps)
   function startNewTicket(): void {
     const draft = hasDraft ? { message: text, photoUris } : undefined;
     allowLeaving();
-    navigation.dispatch(StackActions.replace('NewTicket', { orderId: ticket.orderId ?? undefined, draft }));
+    navigation.dispatch(
+      StackActions.replace('NewTicket', {
+        orderId: ticket.orderId ?? undefined,
+        productId: ticket.product?.id,
+        draft,
+      }),
+    );
   }
 
   const attachButton = (

@@ -13,6 +13,7 @@ import { useNotificationPermissionPrompt } from '../../queries/notificationPermi
 import { useEarlierRepliesQuery, useTicketQuery } from '../../queries/tickets';
 import { ReplyComposer } from './ReplyComposer';
 import { TicketMessage } from './TicketMessage';
+import { TicketProduct } from './TicketProduct';
 import { TicketStatusBadge } from './TicketStatusBadge';
 import { useTicketSubject } from './useTicketSubject';
 
@@ -40,6 +41,7 @@ function TicketConversation({ ticket, onRefresh }: TicketConversationProps): Rea
 
   return (
     <Conversation isPinnedToEnd={!isReadingEarlierReplies} onRefresh={onRefresh}>
+      {ticket.product && <TicketProduct product={ticket.product} />}
       <TicketMessage from="shopper" text={ticket.message} photos={ticket.photos} at={ticket.createdAt} />
       {hasEarlierReplies && (
         <Button

@@ -10,6 +10,6 @@ export function useTicketSubject(ticket: SupportTicket | undefined): string {
     return t('support.title');
   }
   return ticket.orderNumber === null
-    ? t('support.generalQuestion')
+    ? t(ticket.product ? 'support.productQuestion' : 'support.generalQuestion')
     : t('orders.number', { number: isolateText(ticket.orderNumber) });
 }

@@ -8,6 +8,7 @@ import { ChatBubble } from '../../../components/chat/ChatBubble';
 import { Conversation } from '../../../components/chat/Conversation';
 import { MessageComposer } from '../../../components/chat/MessageComposer';
 import { useMessageDraft } from '../../../components/chat/useMessageDraft';
+import { Button } from '../../../components/ui/Button';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
@@ -18,7 +19,12 @@ import { spacing } from '../../../theme/tokens';
 import { AnswerSources } from './AnswerSources';
 import { TypingIndicator } from './TypingIndicator';
 
-export function AssistantChat({ product }: { product: Product }): ReactElement {
+interface AssistantChatProps {
+  product: Product;
+  onAskSupport: (question: string) => void;
+}
+
+export function AssistantChat({ product, onAskSupport }: AssistantChatProps): ReactElement {
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
   const chat = useProductChatQuery(product.id).data;
@@ -45,6 +51,15 @@ export function AssistantChat({ product }: { product: Product }): ReactElement {
         {messages.map((message, index) => (
           <ChatBubble key={index} isOwn={message.role === 'user'} text={message.text}>
             <AnswerSources sources={message.sources} attributes={product.attributes} />
+            {message.role === 'assistant' && message.sources.length === 0 && (
+              <Button
+                variant="secondary"
+                icon="lifebuoy"
+                label={t('assistant.askSupport')}
+                isCompact
+                onPress={() => onAskSupport(messages[index - 1]?.text ?? '')}
+              />
+            )}
           </ChatBubble>
         ))}
         {askMutation.isPending && (

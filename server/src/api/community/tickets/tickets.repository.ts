@@ -1,3 +1,4 @@
+import { listProductSummariesByIds } from '#api/catalog/products/product-summaries.repository.js';
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
@@ -14,17 +15,24 @@ interface TicketRow extends Pick<SupportTicket, 'message' | 'status' | 'createdA
   id: number;
   userId: number;
   orderId: number | null;
+  productId: number | null;
 }
 
 const SELECT_TICKET_SQL = `
-  SELECT id, user_id AS userId, order_id AS orderId, message, status, created_at AS createdAt, updated_at AS updatedAt
+  SELECT id, user_id AS userId, order_id AS orderId, product_id AS productId, message, status,
+    created_at AS createdAt, updated_at AS updatedAt
   FROM support_tickets`;
 
-function loadTicket(database: Database, row: TicketRow, embeddedReplyCount: number): SupportTicket {
+function loadTicket(
+  database: Database,
+  { productId, ...row }: TicketRow,
+  embeddedReplyCount: number,
+): SupportTicket {
   const photos = database.listRows<{ url: string }>(
     'SELECT media_url AS url FROM ticket_photos WHERE ticket_id = @id ORDER BY position',
     row,
   );
+  const [product = null] = productId === null ? [] : listProductSummariesByIds(database, [productId]);
   const id = String(row.id);
   const latestReplies = listTicketReplies(database, id, { limit: embeddedReplyCount });
   return {
@@ -33,6 +41,7 @@ function loadTicket(database: Database, row: TicketRow, embeddedReplyCount: numb
     userId: String(row.userId),
     orderId: formatNullableId(row.orderId),
     orderNumber: row.orderId === null ? null : formatOrderNumber(row.orderId),
+    product,
     photos: photos.map((photo) => photo.url),
     replies: latestReplies.items.toReversed(),
     replyCount: countTicketReplies(database, id),
@@ -75,8 +84,8 @@ export function insertTicket(
 ): string {
   database.assertInTransaction();
   const ticketId = database.insertRow(
-    `INSERT INTO support_tickets (user_id, order_id, status, message, created_at, updated_at)
-     VALUES (@userId, @orderId, 'open', @message, @createdAt, @createdAt)`,
+    `INSERT INTO support_tickets (user_id, order_id, product_id, status, message, created_at, updated_at)
+     VALUES (@userId, @orderId, @productId, 'open', @message, @createdAt, @createdAt)`,
     ticket,
   );
   for (const [position, url] of photos.entries()) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { productSummarySchema } from '#api/catalog/products/products.schema.js';
 import { mediaUrlSchema } from '#api/platform/media/media.schema.js';
 import { orderSchema } from '#api/sales/orders/orders.schema.js';
 import { roleSchema, userSchema } from '#api/accounts/users/users.schema.js';
@@ -28,6 +29,7 @@ export const ticketSchema = z
     userId: idSchema,
     orderId: idSchema.nullable(),
     orderNumber: z.string().nullable(),
+    product: z.union([productSummarySchema, z.null()]),
     message: z.string(),
     photos: photosSchema,
     status: ticketStatusSchema,
@@ -55,6 +57,10 @@ export type OperatorTicket = z.infer<typeof operatorTicketSchema>;
 export const ticketInputSchema = z
   .object({
     orderId: idSchema.nullable().default(null),
+    productId: idSchema
+      .nullable()
+      .default(null)
+      .describe('A product that is for sale, or that the shopper has asked the assistant about.'),
     message: messageSchema,
     photos: photosInputSchema,
   })

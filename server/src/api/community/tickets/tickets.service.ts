@@ -1,8 +1,10 @@
+import { isProductListed } from '#api/catalog/products/products.repository.js';
+import { listChatMessages } from '#api/discovery/assistant/chats.repository.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import { getUserOrder } from '#api/sales/orders/orders.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
-import { ApiError, requireFound } from '#http/api-error.js';
+import { ApiError, assertFound, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { insertTicketReply } from './ticket-replies.repository.js';
 import { findTicket, insertTicket, updateTicketStatus } from './tickets.repository.js';
@@ -17,6 +19,12 @@ function attachPhotos(database: Database, ownerId: string, photos: string[]): vo
   }
 }
 
+/** A product can be withdrawn while its ticket is being typed, but one that the shopper never saw must stay hidden. */
+function assertProductIsKnown(database: Database, userId: string, productId: string): void {
+  const hasChat = listChatMessages(database, { userId, productId }, 1).length > 0;
+  assertFound(hasChat || isProductListed(database, productId), `product ${productId}`);
+}
+
 export function getUserTicket(database: Database, userId: string, ticketId: string): SupportTicket {
   const ticket = findTicket(database, ticketId);
   return requireFound(ticket?.userId === userId ? ticket : undefined, `ticket ${ticketId}`);
@@ -29,6 +37,9 @@ export function createTicket(
 ): SupportTicket {
   return database.runTransaction(() => {
     const orderId = input.orderId === null ? null : getUserOrder(database, userId, input.orderId).id;
+    if (input.productId !== null) {
+      assertProductIsKnown(database, userId, input.productId);
+    }
     attachPhotos(database, userId, input.photos);
     const ticketId = insertTicket(database, { ...input, orderId, userId, createdAt: getTimestamp(clock) });
     return getUserTicket(database, userId, ticketId);

@@ -1,0 +1,1 @@
+ALTER TABLE support_tickets ADD COLUMN product_id INTEGER REFERENCES products;
