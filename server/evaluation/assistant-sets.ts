@@ -3,7 +3,6 @@ import type { Measurements } from '#api/catalog/products/variants.repository.js'
 import { convertUsdToCents } from '#money.js';
 import { convertToLatinDigits } from '#numbers.js';
 import type { StorageContext } from '#storage.js';
-import { hasArabicLetter } from '#text/words.js';
 import { createSetProduct, localizeText, readJsonFile, type SetText } from './catalog.js';
 
 const MAX_ANSWER_LENGTH = 200;
@@ -64,12 +63,15 @@ function normalizeAnswer(text: string): string {
     .replace(/\d+\.\d+/g, (decimal) => String(Number(decimal)));
 }
 
-/** Latin words and numbers match whole; Arabic matches as a substring. */
+/** Latin words and numbers match whole: 40 is in `40mm`, but not in `140` or `40.5`. Arabic matches as a substring. */
 function containsSubstring(answer: string, substring: string): boolean {
-  const pattern = normalizeAnswer(substring).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  return new RegExp(hasArabicLetter(substring) ? pattern : `(?<![a-z\\d])${pattern}(?![a-z\\d])`).test(
-    normalizeAnswer(answer),
-  );
+  const pattern = normalizeAnswer(substring)
+    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+    .replace(/^[a-z]/, '(?<![a-z\\d])$&')
+    .replace(/[a-z]$/, '$&(?![a-z\\d])')
+    .replace(/^\d/, '(?<!\\d\\.?)$&')
+    .replace(/\d$/, '$&(?!\\.?\\d)');
+  return new RegExp(pattern).test(normalizeAnswer(answer));
 }
 
 export function matchesLabels(
