@@ -1,4 +1,4 @@
-import { createTestProduct, createTestStore } from '../../support/catalog.js';
+import { createTestProduct, createTestStore, type TestProductFields } from '../../support/catalog.js';
 import { createTestServer } from '../../support/test-server.js';
 import { createShopper } from '../../support/users.js';
 
@@ -38,15 +38,18 @@ const SHIRT = {
   ],
 };
 
-/** Starts a server with one shirt, and a shopper who asks about it. */
-export async function createShirtChat(
-  overrides?: Parameters<typeof createTestServer>[0],
+type ServerOverrides = Parameters<typeof createTestServer>[0];
+
+/** Starts a server with one product, and a shopper who asks about it. */
+export async function createProductChat(
+  productFields: TestProductFields,
+  overrides?: ServerOverrides,
   locale: 'ar' | 'en' = 'en',
 ) {
   const server = await createTestServer(overrides);
   server.runWorkerTasksInline();
   const product = createTestProduct(server, {
-    ...SHIRT,
+    ...productFields,
     storeId: createTestStore(server, { name: 'Khayt' }),
   });
   const shopper = createShopper(server, { locale });
@@ -58,4 +61,8 @@ export async function createShirtChat(
       client.post(`/products/${product.id}/ask`).send({ text }),
     getChat: async (client = shopper) => (await client.get(`/products/${product.id}/chat`).expect(200)).body,
   };
+}
+
+export function createShirtChat(overrides?: ServerOverrides, locale?: 'ar' | 'en') {
+  return createProductChat(SHIRT, overrides, locale);
 }

@@ -19,7 +19,7 @@ it.each([
   ['شو القياسات بالابيض', 'options', 'يوجد من الأبيض (White) مقاس M وL. نفد حالياً: مقاس L.'],
   ['chest of size L?', 'sizeChart', 'Size L: chest 102 cm.'],
   ['my chest is 99, which size', 'sizeChart', 'Size L is the closest match: chest 102 cm.'],
-  ['how heavy is it', 'weight', 'It weighs 210 g.'],
+  ['how heavy is it', 'weight', 'It has a shipping weight of 210 g.'],
   ['who sells it', 'store', 'It is sold by Khayt, based in Türkiye.'],
   ['when will it arrive', 'store', 'Orders from this store usually arrive in 10 to 14 days.'],
   ['what is the matrial', 'attributes.0', '100% linen.'],
@@ -59,7 +59,7 @@ it.each([
   ['how much is the white one', 'and in blue?', 'Blue costs $36.50.'],
   ['is large in stock in white', 'and in blue?', 'Yes. Blue in size L is in stock: 3 left, at $36.50.'],
   ['how much is the white one', 'do you have blue', 'Yes. Blue is in stock: 3 left, at $36.50.'],
-  ['قديش وزن الابيض', 'وبالازرق؟', 'الأزرق (Blue) وزنه 210 غرام.'],
+  ['قديش وزن الابيض', 'وبالازرق؟', 'الأزرق (Blue) وزنه للشحن 210 غرام.'],
 ])('after "%s", answers "%s"', async (firstText, secondText, expectedAnswer) => {
   const { askQuestion } = await createShirtChat();
   await askQuestion(firstText);

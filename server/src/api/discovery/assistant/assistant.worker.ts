@@ -3,7 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { getProduct } from '#api/catalog/products/products.service.js';
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
-import { createProductAnswerer } from './built-in/product-answerer.js';
+import { answerProductQuestion } from './built-in/product-answerer.js';
+import { extractProductFacts } from './built-in/product-facts.js';
 import type { AssistantReply, ProductQuestion } from './product-assistant.js';
 import { listSuggestedQuestions } from './suggested-questions.js';
 
@@ -11,7 +12,7 @@ import { listSuggestedQuestions } from './suggested-questions.js';
 const suggestionsByProductHash = new LRUCache<string, LocalizedText[]>({ max: 10_000 });
 
 export function answerQuestion(_database: Database, question: ProductQuestion): AssistantReply {
-  return createProductAnswerer(question.product)(question);
+  return answerProductQuestion(question, extractProductFacts(question.product));
 }
 
 export function suggestQuestions(database: Database, productId: string): LocalizedText[] {

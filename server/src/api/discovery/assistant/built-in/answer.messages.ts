@@ -5,6 +5,7 @@ const ENGLISH_MESSAGES = {
   yes: 'Yes.',
   no: 'No.',
   separator: ', ',
+  alternativeSeparator: ' or ',
   optionSeparator: ' in ',
   measurementNames: { chestCm: 'chest', waistCm: 'waist', hipsCm: 'hips', footCm: 'foot length' },
   formatSizes: (sizes: string, count: number) => `${count === 1 ? 'size' : 'sizes'} ${sizes}`,
@@ -13,14 +14,23 @@ const ENGLISH_MESSAGES = {
   formatKilograms: (value: number) => `${value} kg`,
   formatRange: (min: string, max: string) => `${min} to ${max}, depending on your choice`,
   describePrice: (selection: string, price: string) => `${selection || 'It'} costs ${price}.`,
-  describeDiscount: (price: string, formerPrice: string) =>
-    `It is on sale for ${price}, down from ${formerPrice}.`,
-  describeWeight: (selection: string, weight: string) => `${selection || 'It'} weighs ${weight}.`,
+  describeTotal: (selection: string, count: number, total: string) =>
+    `The total for ${count}${selection && ` in ${selection}`}, before delivery, is ${total}.`,
+  describeShortage: (stock: number) => `Only ${stock} left.`,
+  describeCheapest: (selection: string, price: string) => `The cheapest is ${selection}, at ${price}.`,
+  describeMostExpensive: (selection: string, price: string) =>
+    `The most expensive is ${selection}, at ${price}.`,
+  describeDiscount: (selection: string, price: string, formerPrice: string) =>
+    `${selection || 'It'} is on sale for ${price}, down from ${formerPrice}.`,
+  describeNoDiscount: (selection: string) => `${selection || 'It'} is not on sale.`,
+  describeShippingWeight: (selection: string, weight: string) =>
+    `${selection || 'It'} has a shipping weight of ${weight}.`,
   describeStock: (selection: string, values: string, stock: number, price: string) =>
     `${selection || 'It'} is in stock${values && ` in ${values}`}: ${stock} left${price && `, at ${price}`}.`,
   describeSoldOut: (selection: string) => `${selection || 'It'} is out of stock.`,
   describeMissingOption: () => 'That option is not available.',
-  describeOptions: (selection: string, values: string) => `${selection || 'It'} comes in ${values}.`,
+  describeOptions: (selection: string, values: string, isOnlyChoice: boolean) =>
+    `${selection || 'It'} comes ${isOnlyChoice ? 'only ' : ''}in ${values}.`,
   describeSoldOutValues: (values: string) => `Sold out for now: ${values}.`,
   describeSize: (size: string, measurements: string) => `Size ${size}: ${measurements}.`,
   describeClosestSize: (size: string, measurements: string) =>
@@ -37,6 +47,7 @@ export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
     yes: 'نعم،',
     no: 'للأسف،',
     separator: '، ',
+    alternativeSeparator: ' أو ',
     optionSeparator: ' ',
     measurementNames: { chestCm: 'الصدر', waistCm: 'الخصر', hipsCm: 'الورك', footCm: 'طول القدم' },
     formatSizes: (sizes) => `مقاس ${sizes}`,
@@ -45,13 +56,22 @@ export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
     formatKilograms: (value) => `${value} كغ`,
     formatRange: (min, max) => `بين ${min} و${max} حسب اختيارك`,
     describePrice: (selection, price) => (selection ? `${selection} سعره ${price}.` : `السعر ${price}.`),
-    describeDiscount: (price, formerPrice) => `عليه حسم: ${price} بدلاً من ${formerPrice}.`,
-    describeWeight: (selection, weight) => (selection ? `${selection} وزنه ${weight}.` : `الوزن ${weight}.`),
+    describeTotal: (selection, count, total) =>
+      `المجموع لعدد ${count}${selection && ` من ${selection}`}، قبل التوصيل: ${total}.`,
+    describeShortage: (stock) => `بقي منه ${stock} فقط.`,
+    describeCheapest: (selection, price) => `الأرخص هو ${selection}، بسعر ${price}.`,
+    describeMostExpensive: (selection, price) => `الأغلى هو ${selection}، بسعر ${price}.`,
+    describeDiscount: (selection, price, formerPrice) =>
+      `${selection && `${selection} `}عليه حسم: ${price} بدلاً من ${formerPrice}.`,
+    describeNoDiscount: (selection) => `لا يوجد حسم على ${selection || 'هذا المنتج'} حالياً.`,
+    describeShippingWeight: (selection, weight) =>
+      selection ? `${selection} وزنه للشحن ${weight}.` : `وزن الشحن ${weight}.`,
     describeStock: (selection, values, stock, price) =>
       `${selection || 'المنتج'} متوفر${values && ` في ${values}`}${price && ` بسعر ${price}`}، وبقي منه ${stock}.`,
     describeSoldOut: (selection) => `${selection || 'المنتج'} غير متوفر حالياً.`,
     describeMissingOption: () => 'هذا الخيار غير متوفر.',
-    describeOptions: (selection, values) => `يوجد ${selection ? `من ${selection}` : 'منه'} ${values}.`,
+    describeOptions: (selection, values, isOnlyChoice) =>
+      `يوجد ${selection ? `من ${selection}` : 'منه'} ${values}${isOnlyChoice ? ' فقط' : ''}.`,
     describeSoldOutValues: (values) => `نفد حالياً: ${values}.`,
     describeSize: (size, measurements) => `مقاس ${size}: ${measurements}.`,
     describeClosestSize: (size, measurements) => `الأقرب لك مقاس ${size}: ${measurements}.`,
@@ -61,3 +81,6 @@ export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
       `تصل طلبات هذا المتجر عادةً خلال ${minDays} إلى ${maxDays} ${maxDays > 10 ? 'يوماً' : 'أيام'}.`,
   },
 };
+
+/** Precedes, in an Arabic answer, a fact that has no Arabic wording. */
+export const ENGLISH_QUOTE_INTRODUCTION = 'ذكر المتجر بالإنجليزية:';

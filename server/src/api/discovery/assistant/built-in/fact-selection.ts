@@ -1,8 +1,9 @@
 import type { Locale } from '#text/localized-text.js';
 import { hasDigit } from '#text/words.js';
-import type { AnalyzedText, Fact } from './product-facts.js';
+import { statesValue } from './answer-types.js';
+import type { Fact } from './product-facts.js';
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
-import { getMatchStrength, MATCH_STRENGTH } from './term-matching.js';
+import { getFactStrength, getMatchStrength, MATCH_STRENGTH } from './term-matching.js';
 import type { WeightedTerm } from './term-weights.js';
 
 const MIN_MATCH_SCORE = 0.65;
@@ -13,8 +14,11 @@ const PARTIAL_COMPOUND_FACTOR = 2;
 const FURTHER_MISSING_TERM_FACTOR = 0.6;
 // An attribute is short and seldom paraphrases a question, so it needs a higher ratio.
 const ATTRIBUTE_RATIO_FACTOR = 1.3;
-const ATTRIBUTE_NAME_BONUS = 0.4;
-const UNASKED_ATTRIBUTE_PENALTY = 0.05;
+// A longer sentence is prose, in which a word that is only evidence usually occurs by chance.
+const MAX_SPECIFICATION_WORD_COUNT = 16;
+const LABEL_BONUS = 0.4;
+const UNASKED_LABEL_PENALTY = 0.05;
+const STATED_VALUE_BONUS = 0.8;
 const NUMBER_BONUS = 0.3;
 const LOCALE_BONUS = 0.04;
 const OTHER_DURATION_IDS = ['warranty', 'charging time'];
@@ -24,16 +28,17 @@ interface TextScore {
   /** matchScore, with each indirect match multiplied by INDIRECT_MATCH_FACTOR. */
   directMatchScore: number;
   missingTermPenalty: number;
+  /** True if the text names one of the question's required terms, and not only evidence for it. */
+  hasDirectMatch: boolean;
 }
 
-function scoreText(text: AnalyzedText, weightedTerms: WeightedTerm[]): TextScore {
-  const isInText = (term: QuestionTerm | undefined): boolean =>
-    term !== undefined && getMatchStrength(term, text) > 0;
+function scoreTerms(weightedTerms: WeightedTerm[], getStrength: (term: QuestionTerm) => number): TextScore {
+  const isInText = (term: QuestionTerm | undefined): boolean => term !== undefined && getStrength(term) > 0;
   let matchScore = 0;
   let directMatchScore = 0;
   const missingWeights: number[] = [];
   for (const { term, alternative, neighbours, matched, missing } of weightedTerms) {
-    const strength = getMatchStrength(term, text);
+    const strength = getStrength(term);
     matchScore += matched * strength;
     directMatchScore +=
       matched * strength * (strength < MATCH_STRENGTH.narrowerConcept ? INDIRECT_MATCH_FACTOR : 1);
@@ -44,37 +49,61 @@ function scoreText(text: AnalyzedText, weightedTerms: WeightedTerm[]): TextScore
   const missingTermPenalty = missingWeights
     .sort((first, second) => second - first)
     .reduce((sum, weight, index) => sum + weight * FURTHER_MISSING_TERM_FACTOR ** index, 0);
-  return { matchScore, directMatchScore, missingTermPenalty };
+  const hasDirectMatch = weightedTerms.some(
+    ({ term, missing }) => missing > 0 && getStrength(term) >= MATCH_STRENGTH.narrowerConcept,
+  );
+  return { matchScore, directMatchScore, missingTermPenalty, hasDirectMatch };
 }
 
-/** True if attributeName is a duration that no term matches: "Warranty: 1 year" for "how long does it last?". */
-function hasUnrelatedDuration({ attributeName }: Fact, weightedTerms: WeightedTerm[]): boolean {
+/** True if label is a duration that no term matches: "Warranty: 1 year" for "how long does it last?". */
+function hasUnrelatedDuration({ label }: Fact, weightedTerms: WeightedTerm[]): boolean {
   return (
-    attributeName !== undefined &&
+    label !== undefined &&
     weightedTerms.some(({ term }) => hasConcept(term, 'duration')) &&
-    [...attributeName.concepts].some(({ id }) => OTHER_DURATION_IDS.includes(id)) &&
+    [...label.concepts].some(({ id }) => OTHER_DURATION_IDS.includes(id)) &&
     weightedTerms.every(
       ({ term, missing }) =>
-        missing === 0 || hasConcept(term, 'duration') || getMatchStrength(term, attributeName) === 0,
+        missing === 0 || hasConcept(term, 'duration') || getMatchStrength(term, label) === 0,
     )
   );
 }
 
-function isAnswer(fact: Fact, { matchScore, directMatchScore, missingTermPenalty }: TextScore): boolean {
+function isAnswer(
+  fact: Fact,
+  { matchScore, directMatchScore, missingTermPenalty, hasDirectMatch }: TextScore,
+): boolean {
   const minRatio =
-    MIN_MATCH_TO_PENALTY_RATIO * (fact.attributeName === undefined ? 1 : ATTRIBUTE_RATIO_FACTOR);
-  return matchScore >= MIN_MATCH_SCORE && directMatchScore >= missingTermPenalty * minRatio;
+    MIN_MATCH_TO_PENALTY_RATIO * (fact.source.startsWith('attributes') ? ATTRIBUTE_RATIO_FACTOR : 1);
+  const isProse =
+    fact.label === undefined &&
+    (fact.text.en || fact.text.ar).split(' ').length > MAX_SPECIFICATION_WORD_COUNT;
+  return (
+    (!isProse || hasDirectMatch) &&
+    matchScore >= MIN_MATCH_SCORE &&
+    directMatchScore >= missingTermPenalty * minRatio
+  );
 }
 
-/** Prefers the attribute that the question names: for "weight", Weight over Package weight. */
-function calculateNameBonus({ attributeName }: Fact, weightedTerms: WeightedTerm[]): number {
-  if (attributeName === undefined || attributeName.words.length === 0) {
+/** Prefers the label that the question names: for "weight", Weight over Package weight. */
+function calculateLabelBonus({ label }: Fact, weightedTerms: WeightedTerm[]): number {
+  if (label === undefined || label.words.length === 0) {
     return 0;
   }
-  const { matchScore } = scoreText(attributeName, weightedTerms);
+  const { matchScore } = scoreTerms(weightedTerms, (term) => getMatchStrength(term, label));
   return matchScore === 0
-    ? -UNASKED_ATTRIBUTE_PENALTY
-    : (ATTRIBUTE_NAME_BONUS * matchScore) / Math.sqrt(attributeName.words.length);
+    ? -UNASKED_LABEL_PENALTY
+    : (LABEL_BONUS * matchScore) / Math.sqrt(label.words.length);
+}
+
+/** "100% cotton" states what "which fabric?" and "is it cotton?" ask for, but another fact may tell "is it denim?". */
+function statesAskedValue(fact: Fact, weightedTerms: WeightedTerm[]): boolean {
+  return weightedTerms.some(
+    ({ term, isContext }) =>
+      !isContext &&
+      term.kind !== 'relation' &&
+      term.concepts.some((concept) => statesValue(fact, concept)) &&
+      (term.kind !== 'subject' || getMatchStrength(term, fact) >= MATCH_STRENGTH.narrowerConcept),
+  );
 }
 
 /** Returns the highest-scoring fact that passes isAnswer, or undefined if none does. */
@@ -83,9 +112,10 @@ export function selectFact(facts: Fact[], weightedTerms: WeightedTerm[], locale:
     ({ term }) => term.kind === 'quantity' || hasConcept(term, 'how much', 'how many', 'amount'),
   );
   const answers = facts.flatMap((fact) => {
-    const textScore = scoreText(fact, weightedTerms);
+    const textScore = scoreTerms(weightedTerms, (term) => getFactStrength(term, fact));
     const bonus =
-      calculateNameBonus(fact, weightedTerms) +
+      calculateLabelBonus(fact, weightedTerms) +
+      (statesAskedValue(fact, weightedTerms) ? STATED_VALUE_BONUS : 0) +
       (isNumericQuestion && fact.words.some(hasDigit) ? NUMBER_BONUS : 0) +
       (fact.text[locale] === '' ? 0 : LOCALE_BONUS);
     return isAnswer(fact, textScore) && !hasUnrelatedDuration(fact, weightedTerms)

@@ -1,7 +1,9 @@
 import type { Product, Variant } from '#api/catalog/products/products.schema.js';
-import { listDescendants } from '#text/concepts.js';
-import { type AnalyzedText, analyzeText } from './product-facts.js';
+import { isLetterSize, normalizeSizeLabel } from '#api/catalog/products/size-labels.js';
+import { type Concept, listDescendants } from '#text/concepts.js';
 import { type AnalyzedQuestion, hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
+import { type AnalyzedText, analyzeText } from './text-analysis.js';
+import { isUnitTerm } from './unit-count.js';
 
 /** The values of one option that a question names. values is empty if the product does not come in the one named. */
 export interface OptionMention {
@@ -46,8 +48,9 @@ export function matchesOptionName(term: QuestionTerm, optionName: string): boole
   return term.kind !== 'stopword' && occursIn(term, analyzeText(optionName));
 }
 
+/** A quantity's name or unit chooses no value: `oz` does not name 8 oz, nor `RAM` 8 GB RAM. */
 function matchesOptionValue(term: QuestionTerm, value: AnalyzedText): boolean {
-  return !['stopword', 'generic', 'field'].includes(term.kind) && occursIn(term, value);
+  return !['stopword', 'generic', 'field', 'quantity'].includes(term.kind) && occursIn(term, value);
 }
 
 /** `kg` names the value 7 kg only after its number. */
@@ -75,23 +78,49 @@ function parseNumber(value: string): number {
 function matchesMinOrMaxValue(term: QuestionTerm, value: string, values: string[]): boolean {
   const numbers = values.map(parseNumber);
   return (
-    (hasConcept(term, 'small') && parseNumber(value) === Math.min(...numbers)) ||
-    (hasConcept(term, 'large') && parseNumber(value) === Math.max(...numbers))
+    values.length > 1 &&
+    ((hasConcept(term, 'small') && parseNumber(value) === Math.min(...numbers)) ||
+      (hasConcept(term, 'large') && parseNumber(value) === Math.max(...numbers)))
   );
 }
 
-function isPlausibleValue(term: QuestionTerm, name: string, values: string[]): boolean {
-  if (term.kind !== 'number') {
-    return term.kind === 'subject' && term.concepts.some((concept) => concept.kind === name);
+function isPlausibleValue(
+  term: QuestionTerm,
+  previousTerm: QuestionTerm | undefined,
+  name: string,
+  values: string[],
+): boolean {
+  if (previousTerm?.kind === 'number' && isUnitTerm(term)) {
+    return isPlausibleValue(previousTerm, undefined, name, values);
   }
-  // A number far from every offered one is a quantity, not a size.
+  if (term.kind !== 'number') {
+    // An imported option can have any name, such as "title" with the values Black and Navy.
+    const valueKinds = [...analyzeText(values[0] ?? '').concepts].map(({ kind }) => kind);
+    const isLikeValues = ({ kind }: Concept): boolean =>
+      (kind === 'colour' || kind === 'size') && (kind === name || valueKinds.includes(kind));
+    return term.kind === 'subject' && term.concepts.some(isLikeValues);
+  }
+  // A number far from every offered one is a value only after the option's name.
   const ratios = values.map((value) => Number(term.words[0]) / parseNumber(value));
-  return ratios.some((ratio) => ratio >= 0.5 && ratio <= 4);
+  return (
+    (previousTerm !== undefined && matchesOptionName(previousTerm, name)) ||
+    ratios.some((ratio) => ratio >= 0.5 && ratio <= 4)
+  );
+}
+
+/** As written, X-Large would match `large`, and 700x35C would not match `35`. */
+function analyzeOptionValue(value: string): AnalyzedText {
+  if (isLetterSize(value)) {
+    return analyzeText(normalizeSizeLabel(value));
+  }
+  const codes = analyzeText(value).words.filter((word) => Number.isNaN(Number(word)));
+  const numbers = codes.flatMap((code) => code.match(/[\d.]+/g) ?? []);
+  return analyzeText([value, ...numbers].join(' '));
 }
 
 function findMention(terms: QuestionTerm[], name: string, values: string[]): OptionMention | undefined {
   const matches = values.map((value) => {
-    const analyzedValue = analyzeText(value);
+    const analyzedValue = analyzeOptionValue(value);
     const exactTerms = terms.filter(
       (term, index) =>
         matchesOptionValue(term, analyzedValue) || matchesUnit(term, terms[index - 1], analyzedValue),
@@ -138,10 +167,11 @@ export function findOptionMentions(
   );
   const missingMentions = names
     .filter((name) => !mentions.some((mention) => mention.name === name))
-    .map((name) => ({
-      name,
-      values: [],
-      terms: otherTerms.filter((term) => isPlausibleValue(term, name, listOptionValues(variants, name))),
-    }));
+    .map((name) => {
+      const values = listOptionValues(variants, name);
+      const isValue = (term: QuestionTerm): boolean =>
+        isPlausibleValue(term, terms[terms.indexOf(term) - 1], name, values);
+      return { name, values: [], terms: otherTerms.filter(isValue) };
+    });
   return [...mentions, ...missingMentions.filter((mention) => mention.terms.length > 0)];
 }

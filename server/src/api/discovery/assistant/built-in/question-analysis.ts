@@ -6,7 +6,8 @@ import { stemWord } from '#text/morphology.js';
 import type { Reading } from '#text/reading.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import { detectLocale } from '../question-language.js';
-import { type AnalyzedText, splitWordsAndUnits } from './product-facts.js';
+import { isNumber } from './measures.js';
+import { type AnalyzedText, splitWordsAndUnits } from './text-analysis.js';
 import { readWords } from './word-readings.js';
 
 // The question is usually at the end of a long message, so the last words are kept.
@@ -19,6 +20,8 @@ const MIN_REMOTE_COST = 0.55;
 const PHRASAL_OBJECT_PATTERN =
   /(?<!\b(?:is|are|does|do)) (?:it|them|me|this)(?= (?:off|out|up|down|apart|together|back)\b)/gi;
 const ARABIZI_ARTICLE_PATTERN = /^[aei]?l$/;
+// Tested on the previous word and the word itself, joined by a space.
+const DEFINITE_PATTERN = /^(?:the|this|these|that|those|h?[aei]?l|ه?ال) | (?:[وب]?ال|هال|لل)../;
 // An ambiguous word takes the first of its kinds in this list.
 const KIND_PRECEDENCE = [
   'stopword',
@@ -38,6 +41,8 @@ export interface QuestionTerm {
   stems: string[];
   /** True if the term has only high-cost readings, or is in a subordinate clause such as "because it is a gift". */
   isIncidental: boolean;
+  /** True after "the" or "this", in any of the languages. */
+  isDefinite: boolean;
 }
 
 export interface AnalyzedQuestion {
@@ -58,7 +63,7 @@ export function occursIn(
 }
 
 function getKind(words: string[], names: NameMatch[], stems: string[]): QuestionTerm['kind'] {
-  if (words.every((word) => /^[\d./]+$/.test(word))) {
+  if (words.every(isNumber)) {
     return 'number';
   }
   const maxCost = (names[0]?.cost ?? 0) + KIND_COST_MARGIN;
@@ -97,7 +102,12 @@ function matchNamesAt(
 ): { names: NameMatch[]; wordCount: number } {
   const hasArticle = ARABIZI_ARTICLE_PATTERN.test(words[index + 1] ?? '');
   const readings = hasArticle ? readingsByIndex.toSpliced(index + 1, 1) : readingsByIndex;
-  const names = getAssistantLexicon().matchBestNames(readings, index, COST_MARGIN);
+  const lexicon = getAssistantLexicon();
+  const longestNames = lexicon.matchBestNames(readings, index, COST_MARGIN);
+  // مقاس كبير is "plus size" in a search, but in a question its words are "size" and "large".
+  const names = longestNames.some(({ concept, language }) => concept.id === 'plus size' && language === 'ar')
+    ? lexicon.matchBestNames(readings.slice(0, index + 1), index, COST_MARGIN)
+    : longestNames;
   const nameLength = names[0]?.words.length ?? 1;
   return { names, wordCount: hasArticle && nameLength > 1 ? nameLength + 1 : nameLength };
 }
@@ -130,6 +140,7 @@ export function analyzeQuestion(text: string, productWords: Dictionary): Analyze
       kind,
       concepts: [...new Set(concepts)],
       isIncidental: (names[0]?.cost ?? 0) >= MIN_REMOTE_COST || isInSubordinateClause(terms),
+      isDefinite: DEFINITE_PATTERN.test(`${questionWords[index - 1] ?? ''} ${words[0] ?? ''}`),
     });
     index += words.length;
   }

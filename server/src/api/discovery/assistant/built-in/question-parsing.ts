@@ -3,8 +3,10 @@ import type { Locale } from '#text/localized-text.js';
 import type { ProductQuestion } from '../product-assistant.js';
 import { findOptionMentions, type OptionMention, removeArabiziArticles } from './option-mentions.js';
 import type { ProductFacts } from './product-facts.js';
+import { listProductTerms } from './product-references.js';
 import { analyzeQuestion, hasConcept, type QuestionTerm } from './question-analysis.js';
-import { isProductReference } from './term-matching.js';
+import { inferTopics } from './topic-inference.js';
+import { findUnitCount, type UnitCount } from './unit-count.js';
 
 // Arabic and Arabizi attach "and" to the next word: وبالأزرق, wel azra2.
 const ATTACHED_CONJUNCTION_PATTERN = /^(?:و|wb?[ei]?l$)/;
@@ -16,6 +18,7 @@ export interface ParsedQuestion {
   mentions: OptionMention[];
   /** The terms that only name the product. */
   productTerms: QuestionTerm[];
+  unitCount: UnitCount | undefined;
 }
 
 /** A follow-up names only option values, alone or after "and": "and in blue?". */
@@ -48,16 +51,24 @@ function applyFollowUp(previous: ParsedQuestion, followUp: ParsedQuestion): Pars
   };
 }
 
+function parseText(text: string, facts: ProductFacts, interfaceLocale: Locale): ParsedQuestion {
+  const { product, dictionary } = facts;
+  const analysis = analyzeQuestion(text, dictionary);
+  const literalTerms = removeArabiziArticles(analysis, text);
+  const productTerms = listProductTerms(literalTerms, facts);
+  const terms = inferTopics(literalTerms, productTerms);
+  const unitCount = findUnitCount(terms, productTerms);
+  const uncountedTerms = terms.filter((term) => term !== unitCount?.term);
+  const mentions = findOptionMentions(product, uncountedTerms, productTerms);
+  return { product, terms, mentions, productTerms, unitCount, locale: analysis.locale ?? interfaceLocale };
+}
+
 export function parseQuestion(
   { text, history, interfaceLocale }: Omit<ProductQuestion, 'product'>,
-  { product, title, dictionary }: ProductFacts,
+  facts: ProductFacts,
 ): ParsedQuestion {
   function parseLatest([latestText = '', ...earlierTexts]: string[]): ParsedQuestion {
-    const analysis = analyzeQuestion(latestText, dictionary);
-    const terms = removeArabiziArticles(analysis, latestText);
-    const productTerms = terms.filter((term) => isProductReference(term, title));
-    const mentions = findOptionMentions(product, terms, productTerms);
-    const question = { product, terms, mentions, productTerms, locale: analysis.locale ?? interfaceLocale };
+    const question = parseText(latestText, facts, interfaceLocale);
     return earlierTexts.length > 0 && isFollowUp(question)
       ? applyFollowUp(parseLatest(earlierTexts), question)
       : question;

@@ -1,19 +1,26 @@
-import { type Concept, listAncestors, listDescendants } from '#text/concepts.js';
+import { type Concept, listAncestors } from '#text/concepts.js';
 import { stemWord } from '#text/morphology.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
-import type { AnalyzedText } from './product-facts.js';
-import { hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
+import { hasValue, isCountry, statesValue } from './answer-types.js';
+import type { Fact } from './product-facts.js';
+import type { QuestionTerm } from './question-analysis.js';
+import type { AnalyzedText } from './text-analysis.js';
 
 /** The multiplier of a term's weight, by the kind of match in the text. */
 export const MATCH_STRENGTH = {
   sameWord: 1.1,
   sameConcept: 1,
   narrowerConcept: 0.9,
+  // "410 grams" answers "what is the weight?".
+  statedValue: 0.9,
   evidence: 0.75,
   broaderConcept: 0.7,
   // "The wooden wick" answers "is the wick cotton?".
   otherMaterial: 0.55,
+  // "Silver chain, 14 inches" answers "how long is the chain?", but is too weak for "how long is it?".
+  unlabelledMeasure: 0.35,
 };
+const EXTENT_IDS = ['length', 'height', 'dimensions'];
 const EVIDENCE_BONUS = 0.04;
 const MAX_EVIDENCE_COUNT = 3;
 
@@ -58,20 +65,16 @@ export function getMatchStrength(term: QuestionTerm, text: AnalyzedText): number
   return Math.max(wordStrength, ...term.concepts.map((concept) => getConceptStrength(concept, text)));
 }
 
-/** True for a term that only names the product, such as `shirt` in "does the shirt have pockets". */
-export function isProductReference(term: QuestionTerm, title: AnalyzedText): boolean {
-  const productConcepts = term.concepts.filter((concept) => concept.kind === 'product');
-  if (term.kind !== 'subject') {
-    return occursIn({ stems: [], concepts: productConcepts }, title);
-  }
-  // `heel` may be a kind of shoe, but in a question about boots it is a part.
-  const isPart = term.concepts.some((concept) => concept.kind === 'subject');
-  const relatedConcepts = productConcepts.flatMap((concept) => [
-    ...listDescendants(concept),
-    ...concept.broaderConcepts,
-  ]);
-  return (
-    occursIn(term, title) ||
-    (!isPart && (hasConcept(term, 'machine') || occursIn({ stems: [], concepts: relatedConcepts }, title)))
+/** Extends getMatchStrength to a fact that states what term asks for without naming it. */
+export function getFactStrength(term: QuestionTerm, fact: Fact): number {
+  // "Made in China" does not answer "does it work in India?".
+  const isStated = term.concepts.some((concept) => !isCountry(concept) && statesValue(fact, concept));
+  const isMeasured = term.concepts.some(
+    (concept) => EXTENT_IDS.includes(concept.id) && hasValue(fact, concept),
+  );
+  return Math.max(
+    getMatchStrength(term, fact),
+    isStated ? MATCH_STRENGTH.statedValue : 0,
+    isMeasured ? MATCH_STRENGTH.unlabelledMeasure : 0,
   );
 }

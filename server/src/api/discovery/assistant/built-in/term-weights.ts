@@ -27,6 +27,8 @@ const LENGTH_EXPONENT = 0.35;
 
 export interface WeightedTerm extends TermWeight {
   term: QuestionTerm;
+  /** True if a fact need not have the term: it names the product or an option, or the topic implies it. */
+  isContext: boolean;
   /** The other side of "or": a fact that has either one answers the question. */
   alternative: QuestionTerm | undefined;
   /** The adjacent terms that it forms a compound with, as in "sleeve length". */
@@ -37,7 +39,10 @@ export interface WeightedTerm extends TermWeight {
 function isImpliedByTopic(term: QuestionTerm, topicTerms: QuestionTerm[]): boolean {
   return topicTerms.some(
     (topic) =>
-      topic !== term && topic.concepts.some((concept) => hasConcept(term, ...concept.impliedConceptIds)),
+      topic !== term &&
+      // "What is included in the box?" implies the box, but "is a box included?" asks about it.
+      (topic.kind !== 'relation' || term.isDefinite) &&
+      topic.concepts.some((concept) => hasConcept(term, ...concept.impliedConceptIds)),
   );
 }
 
@@ -72,6 +77,7 @@ export function calculateTermWeights(terms: QuestionTerm[], contextTerms: Questi
     const orOffset = [-1, 1].find((offset) => hasConcept(keyTerms[index + offset], 'or'));
     return {
       term,
+      isContext,
       matched: matched * factor,
       missing: missing * factor * lengthFactor * (isModelName ? UNLISTED_MODEL_FACTOR : 1),
       alternative: orOffset === undefined ? undefined : keyTerms[index + 2 * orOffset],

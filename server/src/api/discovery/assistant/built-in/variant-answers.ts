@@ -1,85 +1,24 @@
-import type { Variant } from '#api/catalog/products/products.schema.js';
-import { isolateLeftToRight } from '#bidi.js';
-import { formatUsd } from '#money.js';
+import { normalizeSizeLabel, ONE_SIZE } from '#api/catalog/products/size-labels.js';
 import type { Locale } from '#text/localized-text.js';
 import { ANSWER_MESSAGES } from './answer.messages.js';
-import { formatOptions, formatSelection, joinSentences } from './option-formatting.js';
+import {
+  formatOptions,
+  formatPrice,
+  formatRange,
+  formatSelection,
+  joinSentences,
+} from './option-formatting.js';
 import { filterVariants, listOptionNames, listOptionValues, matchesOptionName } from './option-mentions.js';
 import { hasConcept } from './question-analysis.js';
 import type { ParsedQuestion } from './question-parsing.js';
+import { describeMissingOption, describeOptions, listSelections, type Selection } from './selections.js';
+import { getMatchStrength } from './term-matching.js';
+import { analyzeText } from './text-analysis.js';
 
 const GRAMS_PER_KILOGRAM = 1000;
-const MAX_SELECTION_COUNT = 10;
 
-interface Selection {
-  label: string;
-  variants: Variant[];
-}
-
-/** "Is M or L in stock in black?" has two selections. A question without option values has one, of all variants. */
-function listSelections({ product, mentions, locale }: ParsedQuestion): Selection[] {
-  const selectionsByLabel = new Map<string, Selection>();
-  for (const variant of filterVariants(product.variants, mentions)) {
-    const label = formatOptions(
-      [variant],
-      mentions.map(({ name }) => name),
-      locale,
-    );
-    const selection = selectionsByLabel.get(label) ?? { label, variants: [] };
-    selection.variants.push(variant);
-    selectionsByLabel.set(label, selection);
-  }
-  return [...selectionsByLabel.values()].slice(0, MAX_SELECTION_COUNT);
-}
-
-function formatRange(values: number[], locale: Locale, formatValue: (value: number) => string): string {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
-  return min === max
-    ? formatValue(min)
-    : ANSWER_MESSAGES[locale].formatRange(formatValue(min), formatValue(max));
-}
-
-function formatPrice(priceUsd: number, locale: Locale): string {
-  return locale === 'ar' ? isolateLeftToRight(formatUsd(priceUsd)) : formatUsd(priceUsd);
-}
-
-function describeMissingOption({ product, mentions, locale }: ParsedQuestion): string {
-  const messages = ANSWER_MESSAGES[locale];
-  const closestVariants = filterVariants(
-    product.variants,
-    mentions.filter(({ values }) => values.length > 0).slice(0, 1),
-  );
-  const options = formatOptions(
-    closestVariants,
-    mentions.map(({ name }) => name),
-    locale,
-  );
-  return `${messages.describeMissingOption()} ${messages.describeOptions('', options)}`;
-}
-
-export function answerPrice(question: ParsedQuestion): string {
-  const { locale } = question;
-  const sentences = listSelections(question).map(({ label, variants }) => {
-    const pricesUsd = variants.map((variant) => variant.priceUsd);
-    const price = formatRange(pricesUsd, locale, (priceUsd) => formatPrice(priceUsd, locale));
-    return ANSWER_MESSAGES[locale].describePrice(label, price);
-  });
-  return sentences.length === 0 ? describeMissingOption(question) : joinSentences(sentences);
-}
-
-export function answerDiscount({ product, mentions, locale }: ParsedQuestion): string | undefined {
-  const [variant] = filterVariants(product.variants, mentions).sort(
-    (first, second) => first.priceUsd - second.priceUsd,
-  );
-  return variant?.compareAtPriceUsd
-    ? ANSWER_MESSAGES[locale].describeDiscount(
-        formatPrice(variant.priceUsd, locale),
-        formatPrice(variant.compareAtPriceUsd, locale),
-      )
-    : undefined;
-}
-
-export function answerWeight(question: ParsedQuestion): string | undefined {
+/** A variant's weight is the one that delivery is charged for, which can include packaging. */
+export function answerShippingWeight(question: ParsedQuestion): string | undefined {
   const messages = ANSWER_MESSAGES[question.locale];
   const formatWeight = (grams: number): string =>
     grams < GRAMS_PER_KILOGRAM
@@ -89,7 +28,7 @@ export function answerWeight(question: ParsedQuestion): string | undefined {
     const weightsGrams = variants.flatMap((variant) => variant.weightGrams ?? []);
     return weightsGrams.length === 0
       ? []
-      : messages.describeWeight(label, formatRange(weightsGrams, question.locale, formatWeight));
+      : messages.describeShippingWeight(label, formatRange(weightsGrams, question.locale, formatWeight));
   });
   return sentences.length === 0 ? undefined : joinSentences(sentences);
 }
@@ -138,8 +77,28 @@ export function answerStock(question: ParsedQuestion): string {
   );
 }
 
+/** Answers "black in 42?" and "is there a black one?", but not "is it silver?", which may ask for the material. */
+export function answerImplicitStock(question: ParsedQuestion): string | undefined {
+  const isRequest = question.terms.some((term) => hasConcept(term, 'there', 'come', 'buy', 'and'));
+  const isInquiry = question.terms.some((term) => hasConcept(term, 'is it', 'what'));
+  return question.mentions.length > 0 && (isRequest || !isInquiry) ? answerStock(question) : undefined;
+}
+
+/** Lists the options whose values measure what the question asks for: 50 ml and 100 ml for the capacity. */
+export function answerMeasuredOptions(question: ParsedQuestion): string | undefined {
+  const { variants } = question.product;
+  const quantityTerms = question.terms.filter(({ kind }) => kind === 'quantity');
+  const names = listOptionNames(variants).filter((name) =>
+    listOptionValues(variants, name).every((value) =>
+      quantityTerms.some((term) => getMatchStrength(term, analyzeText(value)) > 0),
+    ),
+  );
+  return names.length === 0 ? undefined : describeOptions(question, [], names);
+}
+
 /** Lists the values of the options that the question names without choosing a value: "which colours?". */
-export function answerOptions({ product, terms, mentions, locale }: ParsedQuestion): string | undefined {
+export function answerOptions(question: ParsedQuestion): string | undefined {
+  const { product, terms, mentions, locale } = question;
   const hasOtherTerm = terms.some((term) => hasConcept(term, 'other'));
   const names = listOptionNames(product.variants).filter((name) =>
     mentions.some((mention) => mention.name === name)
@@ -148,7 +107,12 @@ export function answerOptions({ product, terms, mentions, locale }: ParsedQuesti
   );
   const selection = mentions.filter(({ name }) => !names.includes(name));
   const variants = filterVariants(product.variants, selection);
-  if (names.length === 0 || variants.length === 0) {
+  // "One size" does not tell how large the product is.
+  const isUninformative =
+    terms.some((term) => hasConcept(term, 'how much', 'amount')) &&
+    names.includes('size') &&
+    listOptionValues(variants, 'size').every((value) => normalizeSizeLabel(value) === ONE_SIZE);
+  if (names.length === 0 || variants.length === 0 || isUninformative) {
     return undefined;
   }
   const stockedVariants = variants.filter((variant) => variant.stock > 0);
@@ -163,7 +127,7 @@ export function answerOptions({ product, terms, mentions, locale }: ParsedQuesti
     .filter(({ values }) => values.length > 0);
   const messages = ANSWER_MESSAGES[locale];
   return joinSentences([
-    messages.describeOptions(formatSelection(selection, locale), formatOptions(variants, names, locale)),
+    describeOptions(question, selection, names),
     ...(soldOutOptions.length === 0
       ? []
       : [messages.describeSoldOutValues(formatSelection(soldOutOptions, locale))]),
