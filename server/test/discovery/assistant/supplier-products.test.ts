@@ -70,6 +70,9 @@ describe.each<[string, [ProductName, string, string][]]>([
     'a price',
     [
       ['perfume', 'كم سعره؟', 'السعر $36.00.'],
+      ['dress', 'كم سعر الفستان الأسود', 'الأسود (Black) سعره $50.00.'],
+      ['dress', 'ade 7a2 festen aswad', 'Black costs $50.00.'],
+      ['dress', 'ade 7a2 l 2yes l zghir', 'Size Small costs $40.00.'],
       ['cologne', 'How much is the 50 ml?', 'It costs $36.00.'],
       ['mount', 'how much for the iphone 5', 'Iphone: 5/5S costs $15.00.'],
       ['dress', 'which colour is the cheapest', 'The cheapest is White in size Small, at $40.00.'],

@@ -29,7 +29,9 @@ export function filterVariants(variants: Variant[], mentions: OptionMention[]): 
 /** In Arabizi, `l` before a noun is the article, not the size. */
 function isArabiziArticle({ terms, locale }: AnalyzedQuestion, index: number, text: string): boolean {
   const isBeforeNoun = (terms[index + 1]?.kind ?? 'stopword') !== 'stopword';
-  const isAfterSizeWord = hasConcept(terms[index - 1], 'size', 'large');
+  // An adjective repeats its noun's article: `l 2yes l zghir`.
+  const isAfterSizeWord =
+    hasConcept(terms[index - 1], 'size', 'large') && (!terms[index - 1]?.isDefinite || /\sL\b/.test(text));
   const isCapitalSize = /\sL\b/.test(text) && !/\bl\b/.test(text);
   return (
     locale === undefined &&
@@ -75,12 +77,11 @@ function parseNumber(value: string): number {
 }
 
 /** `the big one` names 500 ml if the other size is 250 ml. */
-function matchesMinOrMaxValue(term: QuestionTerm, value: string, values: string[]): boolean {
-  const numbers = values.map(parseNumber);
+function matchesMinOrMaxValue(term: QuestionTerm, value: string, [min, max]: [number, number]): boolean {
   return (
-    values.length > 1 &&
-    ((hasConcept(term, 'small') && parseNumber(value) === Math.min(...numbers)) ||
-      (hasConcept(term, 'large') && parseNumber(value) === Math.max(...numbers)))
+    min < max &&
+    ((hasConcept(term, 'small') && parseNumber(value) === min) ||
+      (hasConcept(term, 'large') && parseNumber(value) === max))
   );
 }
 
@@ -119,6 +120,8 @@ function analyzeOptionValue(value: string): AnalyzedText {
 }
 
 function findMention(terms: QuestionTerm[], name: string, values: string[]): OptionMention | undefined {
+  const numbers = values.map(parseNumber);
+  const range: [number, number] = [Math.min(...numbers), Math.max(...numbers)];
   const matches = values.map((value) => {
     const analyzedValue = analyzeOptionValue(value);
     const exactTerms = terms.filter(
@@ -131,7 +134,7 @@ function findMention(terms: QuestionTerm[], name: string, values: string[]): Opt
       : {
           value,
           terms: terms.filter(
-            (term) => matchesBroaderColour(term, analyzedValue) || matchesMinOrMaxValue(term, value, values),
+            (term) => matchesBroaderColour(term, analyzedValue) || matchesMinOrMaxValue(term, value, range),
           ),
           score: 0,
         };

@@ -63,8 +63,7 @@ export function answerPrice(question: ParsedQuestion): string {
 
 /** A bare "how much?" asks for the price, but قديش حجمو asks for the size. */
 export function answerImplicitPrice(question: ParsedQuestion): string | undefined {
-  const { terms, mentions } = question;
-  return mentions.length === 0 && terms.some((term) => hasConcept(term, 'size'))
+  return question.terms.some((term) => hasConcept(term, 'size', 'suitable'))
     ? undefined
     : answerPrice(question);
 }

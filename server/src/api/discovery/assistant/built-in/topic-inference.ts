@@ -37,6 +37,7 @@ function isSizeJudgement(terms: QuestionTerm[], { isDefinite, words }: QuestionT
 const TOPIC_RULES: TopicRule[] = [
   { conceptIds: ['made', 'from'], topicId: 'origin', appliesTo: createConceptTest('where') },
   { conceptIds: ['made'], topicId: 'brand', appliesTo: createConceptTest('who') },
+  { conceptIds: ['price'], topicId: 'cheapest', appliesTo: createConceptTest('least') },
   { conceptIds: ['genuine'], topicId: 'authenticity', appliesTo: lacksSubject },
   { conceptIds: ['size up'], topicId: 'size', appliesTo: createConceptTest('there', 'stock') },
   { conceptIds: ['size up'], topicId: 'true to size', appliesTo: () => true },

@@ -1,3 +1,4 @@
+import { hasArabicLetter } from '#text/words.js';
 import { getAssistantLexicon } from '../assistant-lexicon.js';
 import { isNumber, listUnitKinds } from './measures.js';
 import { hasConcept, type QuestionTerm } from './question-analysis.js';
@@ -5,8 +6,8 @@ import { hasConcept, type QuestionTerm } from './question-analysis.js';
 const MAX_COUNT = 1000;
 // A larger number is a count only before a noun: "how much for 42?" is about a size.
 const MAX_BARE_COUNT = 20;
-// The Arabic dual: قميصين, shantayn.
-const DUAL_ENDING_PATTERN = /(?:ين|e[iy]n|ayn)$/;
+// The Arabic dual: قميصين, shanten.
+const DUAL_ENDING_PATTERN = /(?:ين|e[iy]?n|ayn)$/;
 
 /** How many units of the product a question is about: 2 in "how much for two pairs?". */
 export interface UnitCount {
@@ -22,6 +23,14 @@ function parseValue({ words, concepts }: QuestionTerm): number {
   return Number([...words, ...concepts.flatMap(({ names }) => names.en)].find(isNumber));
 }
 
+function isDual({ words: [word = ''], concepts, isDefinite }: QuestionTerm): boolean {
+  // `festen` is فستان, one dress.
+  const mayBeSingular =
+    getAssistantLexicon().dictionary.hasWord(word) ||
+    (!hasArabicLetter(word) && concepts.some(({ names }) => names.ar.some((name) => name.endsWith('ن'))));
+  return DUAL_ENDING_PATTERN.test(word) && concepts.length > 0 && !isDefinite && !mayBeSingular;
+}
+
 export function findUnitCount(terms: QuestionTerm[], productTerms: QuestionTerm[]): UnitCount | undefined {
   const isPriceQuestion = terms.some((term) => hasConcept(term, 'price', 'how much', 'total', 'amount'));
   const isCountedNoun = (term: QuestionTerm | undefined): boolean =>
@@ -29,11 +38,9 @@ export function findUnitCount(terms: QuestionTerm[], productTerms: QuestionTerm[
 
   function getCount(term: QuestionTerm, index: number): number | undefined {
     const [previousTerm, nextTerm] = [terms[index - 1], terms[index + 1]];
-    const [word = ''] = term.words;
     const value = parseValue(term);
     if (Number.isNaN(value)) {
-      const isDual = DUAL_ENDING_PATTERN.test(word) && !getAssistantLexicon().dictionary.hasWord(word);
-      return isDual && !term.isDefinite && isCountedNoun(term) && term.concepts.length > 0 ? 2 : undefined;
+      return isCountedNoun(term) && isDual(term) ? 2 : undefined;
     }
     if (
       !Number.isInteger(value) ||

@@ -79,9 +79,17 @@ export function answerStock(question: ParsedQuestion): string {
 
 /** Answers "black in 42?" and "is there a black one?", but not "is it silver?", which may ask for the material. */
 export function answerImplicitStock(question: ParsedQuestion): string | undefined {
-  const isRequest = question.terms.some((term) => hasConcept(term, 'there', 'come', 'buy', 'and'));
-  const isInquiry = question.terms.some((term) => hasConcept(term, 'is it', 'what'));
-  return question.mentions.length > 0 && (isRequest || !isInquiry) ? answerStock(question) : undefined;
+  const { terms, mentions } = question;
+  const otherTerms = terms.filter((term) => !mentions.some((mention) => mention.terms.includes(term)));
+  const isRequest = otherTerms.some((term) => hasConcept(term, 'there', 'come', 'buy', 'and'));
+  const isInquiry = otherTerms.some((term) => hasConcept(term, 'is it', 'what'));
+  // "What is medium in cm?" and "is the small good for me?" name a size, but ask about something else.
+  const hasOtherTopic = otherTerms.some(
+    (term) => term.kind === 'generic' && hasConcept(term, 'cm', 'inch', 'circumference', 'suitable', 'feel'),
+  );
+  return mentions.length > 0 && (isRequest || !isInquiry) && !hasOtherTopic
+    ? answerStock(question)
+    : undefined;
 }
 
 /** Lists the options whose values measure what the question asks for: 50 ml and 100 ml for the capacity. */
