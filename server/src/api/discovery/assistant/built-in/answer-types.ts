@@ -52,7 +52,7 @@ export function isCountry(concept: Concept): boolean {
   return isNarrowerThan(concept, 'origin');
 }
 
-export function isMaterial(concept: Concept): boolean {
+function isMaterial(concept: Concept): boolean {
   return concept.id !== 'fabric' && isNarrowerThan(concept, 'material');
 }
 

@@ -104,10 +104,13 @@ function matchNamesAt(
   const readings = hasArticle ? readingsByIndex.toSpliced(index + 1, 1) : readingsByIndex;
   const lexicon = getAssistantLexicon();
   const longestNames = lexicon.matchBestNames(readings, index, COST_MARGIN);
-  // مقاس كبير is "plus size" in a search, but in a question its words are "size" and "large".
-  const names = longestNames.some(({ concept, language }) => concept.id === 'plus size' && language === 'ar')
-    ? lexicon.matchBestNames(readings.slice(0, index + 1), index, COST_MARGIN)
-    : longestNames;
+  // A size and its value are two terms, although مقاس كبير also names "plus size" and `2yes zghir` resembles "size down".
+  const [firstNames = [], secondNames = []] = readings
+    .slice(index, index + 2)
+    .map((wordReadings) => lexicon.matchBestNames([wordReadings], 0, COST_MARGIN));
+  const isSizeWithValue =
+    firstNames.some(({ concept }) => concept.id === 'size') && secondNames[0]?.concept.kind === 'size';
+  const names = isSizeWithValue ? firstNames : longestNames;
   const nameLength = names[0]?.words.length ?? 1;
   return { names, wordCount: hasArticle && nameLength > 1 ? nameLength + 1 : nameLength };
 }
