@@ -1,5 +1,6 @@
 import { configureApiClient } from '../src/api/configureApiClient';
 import { SessionStore } from '../src/api/SessionStore';
+import { convertToPixels, type CropRegion } from '../src/domain/cropRegion';
 import type { LocalNotifier } from '../src/services/LocalNotifier';
 import type { PhotoPicker, PhotoResult } from '../src/services/PhotoPicker';
 import { InboxPushGateway } from '../src/services/PushGateway';
@@ -52,10 +53,19 @@ function pickFile(): Promise<PhotoResult> {
   });
 }
 
+async function cropPhoto(uri: string, region: CropRegion): Promise<string> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const { originX, originY, width, height } = convertToPixels(region, bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(bitmap, -originX, -originY);
+  return URL.createObjectURL(await canvas.convertToBlob());
+}
+
 /** The camera always reports a denied permission, to show that state. */
 const photoPicker: PhotoPicker = {
   pickPhoto: (source) => (source === 'camera' ? Promise.resolve({ status: 'denied' }) : pickFile()),
   recoverPendingPhoto: () => Promise.resolve({ status: 'cancelled' }),
+  cropPhoto,
   createFormPart: async (uri) => (await fetch(uri)).blob(),
 };
 

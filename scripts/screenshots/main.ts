@@ -11,6 +11,7 @@ import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
 import { galleryScenarios } from './gallery-scenarios.js';
+import { photoSearchScenarios } from './photo-search-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
 
@@ -28,6 +29,7 @@ const namePattern = new RegExp(positionals[0] ?? '');
 const scenarios = Object.entries({
   ...screenScenarios,
   ...galleryScenarios,
+  ...photoSearchScenarios,
   ...communityScenarios,
   ...buyingScenarios,
   ...catalogScenarios,

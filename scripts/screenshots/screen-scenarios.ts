@@ -43,10 +43,6 @@ export const screenScenarios: Record<string, Scenario> = {
     openScreen('guest', '/search', 'search.byPhoto', 'photos.takePhoto'),
     (app) => app.waitForText('photos.openSettings'),
   ),
-  'search-photo': chainSteps(openScreen('guest', '/search', 'search.byPhoto'), async (app, fixtures) => {
-    await app.pickPhoto(fixtures.photo);
-    await app.waitForLoading();
-  }),
   product: openScreen('shopper', '/products/:shoesId', 'colours.black', '42'),
   'product-photos': openScreen('guest', '/products/:shoesId', 'product.viewPhoto'),
   'product-details': chainSteps(openScreen('shopper', '/products/:shoesId'), scrollToEnd),

@@ -11,11 +11,15 @@ export function usePhotoRecovery(): void {
 
   useEffect(() => {
     async function recoverPhoto(): Promise<void> {
-      const result = await photoPicker.recoverPendingPhoto();
       const destinationJson = await readDeviceSetting('photoDestination');
-      if (result.status === 'picked' && destinationJson !== null) {
-        const { name, params } = JSON.parse(destinationJson) as PhotoDestination;
-        navigation.dispatch(CommonActions.navigate(name, { ...params, photoUri: result.uri }));
+      if (destinationJson === null) {
+        return;
+      }
+      const { name, params, options } = JSON.parse(destinationJson) as PhotoDestination;
+      const result = await photoPicker.recoverPendingPhoto(options);
+      if (result.status === 'picked') {
+        const { uri: photoUri, fullSizeUri } = result;
+        navigation.dispatch(CommonActions.navigate(name, { ...params, photoUri, fullSizeUri }));
       }
     }
     void recoverPhoto();

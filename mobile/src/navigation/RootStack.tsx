@@ -14,6 +14,7 @@ import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProductDetailScreen } from '../screens/product/ProductDetailScreen';
 import { ProductPhotosScreen } from '../screens/product/ProductPhotosScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { PhotoCropScreen } from '../screens/search/PhotoCropScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
 import { BlockedShoppersScreen } from '../screens/social/BlockedShoppersScreen';
@@ -50,6 +51,8 @@ export function RootStack(): ReactElement {
         getId={({ params }) => params.productId}
       />
       <Stack.Screen name="ProductPhotos" component={ProductPhotosScreen} options={{ animation: 'fade' }} />
+      {/* The swipe back on iOS would capture a drag of the crop frame's nearest edge. */}
+      <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="PhotoSearch" component={PhotoSearchScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Stores" component={StoresScreen} />

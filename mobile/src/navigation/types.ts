@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { Address, ProductSummary } from 'wislet-client/types';
+import type { CropRegion } from '../domain/cropRegion';
+import type { PhotoOptions } from '../services/PhotoPicker';
 
 export type TabParamList = {
   Home: undefined;
@@ -18,6 +20,7 @@ export type RootStackParamList = {
   /** preview is the card's data, shown while the product loads. Body profile sets opensSizeSheet on its way back. */
   ProductDetail: { productId: string; preview?: ProductSummary; opensSizeSheet?: boolean };
   ProductPhotos: { imageUrls: string[]; initialIndex: number };
+  PhotoCrop: { photoUri: string; fullSizeUri?: string; region?: CropRegion };
   PhotoSearch: { photoUri: string };
   Store: { storeId: string };
   Stores: undefined;
@@ -60,6 +63,7 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 /** A screen that accepts a photoUri parameter. */
 export interface PhotoDestination {
-  name: 'PhotoSearch' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket';
+  name: 'PhotoCrop' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket';
+  options?: PhotoOptions;
   params?: object;
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   ImageManipulator,
   SaveFormat,
@@ -6,6 +6,7 @@ import {
   type ImageRef,
 } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { convertToPixels, type CropRegion } from '../domain/cropRegion';
 import { ensureUserFileDirectory } from './userFiles';
 
 const MAX_SIDE_PIXELS = 1024;
@@ -15,16 +16,24 @@ const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif'];
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'] };
 
 export type PhotoSource = 'camera' | 'gallery';
-export type PhotoResult = { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
+export type PhotoResult =
+  { status: 'picked'; uri: string; fullSizeUri?: string } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface PhotoOptions {
+  /** Also returns fullSizeUri, for cropPhoto. Only the latest such file is kept, and it must never be uploaded. */
+  keepsFullSize?: boolean;
+}
 
 /** React Native's FormData uploads a file from an object with its URI. */
 export type FormFilePart = Blob | { uri: string; name: string; type: string };
 
 export interface PhotoPicker {
   /** A picked photo is a JPEG or WebP of at most 1024 px and 1 MB. */
-  pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  pickPhoto(source: PhotoSource, options?: PhotoOptions): Promise<PhotoResult>;
   /** Returns the photo that was picked while Android had destroyed the app. */
-  recoverPendingPhoto(): Promise<PhotoResult>;
+  recoverPendingPhoto(options?: PhotoOptions): Promise<PhotoResult>;
+  /** Crops first and then resizes, to the limits of a picked photo. Returns the new file's URI. */
+  cropPhoto(fullSizeUri: string, region: CropRegion): Promise<string>;
   createFormPart(uri: string): Promise<FormFilePart>;
 }
 
@@ -37,15 +46,20 @@ async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> 
   }
 }
 
-async function loadResizedImage(uri: string): Promise<ImageRef> {
+async function loadResizedImage(uri: string, region?: CropRegion): Promise<ImageRef> {
   // The rendered image is upright, whereas the picker's width and height can ignore the orientation tag.
   const original = await renderImage(ImageManipulator.manipulate(uri));
-  if (Math.max(original.width, original.height) <= MAX_SIDE_PIXELS) {
-    return original;
-  }
-  const size = original.width >= original.height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS };
   try {
-    return await renderImage(ImageManipulator.manipulate(original).resize(size));
+    const context = ImageManipulator.manipulate(original);
+    const rectangle = region && convertToPixels(region, original);
+    if (rectangle !== undefined) {
+      context.crop(rectangle);
+    }
+    const { width, height } = rectangle ?? original;
+    if (Math.max(width, height) > MAX_SIDE_PIXELS) {
+      context.resize(width >= height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
+    }
+    return await renderImage(context);
   } finally {
     // A 50 MP bitmap takes 200 MB, which must not wait for JavaScript's garbage collector.
     original.release();
@@ -64,10 +78,10 @@ async function saveCompressedImage(image: ImageRef, format: SaveFormat): Promise
   throw new Error(`photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest ${format} quality`);
 }
 
-async function shrinkPhoto({ uri, mimeType = '' }: ImagePicker.ImagePickerAsset): Promise<string> {
+async function shrinkPhoto(uri: string, mimeType = '', region?: CropRegion): Promise<string> {
   // JPEG has no alpha channel, and Android encodes a logo's transparent pixels as black.
   const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
-  const image = await loadResizedImage(uri);
+  const image = await loadResizedImage(uri, region);
   try {
     return await saveCompressedImage(image, format);
   } finally {
@@ -75,33 +89,53 @@ async function shrinkPhoto({ uri, mimeType = '' }: ImagePicker.ImagePickerAsset)
   }
 }
 
-async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
+/** Copies the file at uri, and deletes the previous copy. */
+async function storeFullSizePhoto(uri: string): Promise<string> {
+  const directory = new Directory(ensureUserFileDirectory(), 'full-size-photo');
+  if (directory.exists) {
+    directory.delete();
+  }
+  directory.create();
+  const original = new File(uri);
+  const copy = new File(directory, original.name);
+  await original.copy(copy);
+  return copy.uri;
+}
+
+async function preparePhoto(
+  result: ImagePicker.ImagePickerResult,
+  options: PhotoOptions = {},
+): Promise<PhotoResult> {
   const asset = result.assets?.[0];
   if (asset === undefined) {
     return { status: 'cancelled' };
   }
-  const uri = await shrinkPhoto(asset);
+  const uri = await shrinkPhoto(asset.uri, asset.mimeType);
+  const fullSizeUri = options.keepsFullSize ? await storeFullSizePhoto(asset.uri) : undefined;
   // The picker's full-size copy can hold a GPS position. Only a file in the app's cache directory is deleted.
   if (asset.uri.startsWith(Paths.cache.uri)) {
     new File(asset.uri).delete();
   }
-  return { status: 'picked', uri };
+  return { status: 'picked', uri, fullSizeUri };
 }
 
 export const expoPhotoPicker: PhotoPicker = {
-  async pickPhoto(source) {
+  async pickPhoto(source, options) {
     // The system's gallery picker runs outside the app and needs no permission.
     if (source === 'gallery') {
-      return preparePhoto(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+      return preparePhoto(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS), options);
     }
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     return permission.granted
-      ? preparePhoto(await ImagePicker.launchCameraAsync(PICKER_OPTIONS))
+      ? preparePhoto(await ImagePicker.launchCameraAsync(PICKER_OPTIONS), options)
       : { status: 'denied' };
   },
-  async recoverPendingPhoto() {
+  async recoverPendingPhoto(options) {
     const result = await ImagePicker.getPendingResultAsync();
-    return result !== null && 'assets' in result ? preparePhoto(result) : { status: 'cancelled' };
+    return result !== null && 'assets' in result ? preparePhoto(result, options) : { status: 'cancelled' };
+  },
+  cropPhoto(fullSizeUri, region) {
+    return shrinkPhoto(fullSizeUri, new File(fullSizeUri).type, region);
   },
   createFormPart(uri) {
     const format = uri.endsWith('.webp') ? SaveFormat.WEBP : SaveFormat.JPEG;

@@ -105,7 +105,7 @@ describe('photo search', () => {
   it('keeps the photo after a failed upload and retries it', async () => {
     const restoreConnection = interceptRequests('POST /search/image', rejectWithNetworkError);
     await renderApp({ path: 'search' });
-    await pressButtons('Search by photo', 'Choose from gallery');
+    await pressButtons('Search by photo', 'Choose from gallery', 'Find it');
     await screen.findByText("That didn't load");
     const failedRequestCount = countRequests('POST /search/image');
 
@@ -125,7 +125,7 @@ describe('photo search', () => {
 
     await restartApp(device);
 
-    expect(await screen.findByLabelText('Your photo')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Photo to search with')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { expoPhotoPicker } from '../../src/services/PhotoPicker';
@@ -30,10 +30,17 @@ function stubPhoto({ width = 800, height = 600, bytesByQuality = { 0.8: 200_000 
     saveAsync: jest.fn(async ({ compress }) => ({ uri: String(compress) })),
     release: jest.fn(),
   };
-  const context = { resize: jest.fn(() => context), renderAsync: async () => image, release: jest.fn() };
+  const context = {
+    crop: jest.fn(() => context),
+    resize: jest.fn(() => context),
+    renderAsync: async () => image,
+    release: jest.fn(),
+  };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  jest.mocked(File).mockImplementation((uri) => ({
-    uri,
+  jest.mocked(File).mockImplementation((uri, name) => ({
+    uri: name === undefined ? uri : `file:///copies/${name}`,
+    name: 'original.heic',
+    copy: jest.fn(),
     size: bytesByQuality[uri],
     move: jest.fn(),
     delete: () => deleteFile(uri),
@@ -52,6 +59,32 @@ it.each([
   await expoPhotoPicker.pickPhoto('gallery');
 
   expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+it.each([
+  [0.25, { originX: 0, originY: 0, width: 1000, height: 750 }, []],
+  [0.5, { originX: 0, originY: 0, width: 1000, height: 1500 }, [[{ height: 1024 }]]],
+])(
+  'crops the full-size bitmap at maxY %d to %j, and resizes it with %j',
+  async (maxY, expectedRectangle, expectedCalls) => {
+    const { context } = stubPhoto({ width: 4000, height: 3000 });
+
+    await expoPhotoPicker.cropPhoto('file:///original.heic', { minX: 0, minY: 0, maxX: 0.25, maxY });
+
+    expect(context.crop).toHaveBeenCalledWith(expectedRectangle);
+    expect(context.resize.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+it('replaces the previous full-size copy when asked to keep one', async () => {
+  stubPhoto();
+  const directory = { exists: true, create: jest.fn(), delete: jest.fn() };
+  jest.mocked(Directory).mockReturnValue(directory);
+
+  const result = await expoPhotoPicker.pickPhoto('gallery', { keepsFullSize: true });
+
+  expect(result).toMatchObject({ fullSizeUri: 'file:///copies/original.heic' });
+  expect(directory.delete).toHaveBeenCalledTimes(1);
 });
 
 it('lowers the JPEG quality until the photo is at most 1 MB', async () => {

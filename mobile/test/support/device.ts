@@ -5,6 +5,8 @@ import type { StoredTokens } from '../../src/services/TokenStorage';
 import { TEST_PHOTO } from './api';
 
 export const TEST_PHOTO_URI = 'file:///photo.jpg';
+export const FULL_SIZE_PHOTO_URI = 'file:///full-size.heic';
+export const CROPPED_PHOTO_URI = 'file:///cropped.jpg';
 
 /** The fakes of one phone. They outlive a restart of the app. */
 export function createFakeDevice(initialTokens: StoredTokens | null) {
@@ -25,7 +27,12 @@ export function createFakeDevice(initialTokens: StoredTokens | null) {
       onTap: jest.fn(() => jest.fn()),
     },
     photoPicker: {
-      pickPhoto: jest.fn(async () => ({ status: 'picked', uri: TEST_PHOTO_URI })),
+      pickPhoto: jest.fn(async (_source, options) => ({
+        status: 'picked',
+        uri: TEST_PHOTO_URI,
+        fullSizeUri: options?.keepsFullSize ? FULL_SIZE_PHOTO_URI : undefined,
+      })),
+      cropPhoto: jest.fn(async () => CROPPED_PHOTO_URI),
       recoverPendingPhoto: jest.fn(async () => ({ status: 'cancelled' })),
       createFormPart: jest.fn(async () =>
         Object.assign(new Blob([TEST_PHOTO], { type: 'image/png' }), { name: 'photo.png' }),

@@ -17,7 +17,7 @@ export interface PhotoSelection {
 /** destination is the screen that receives the photo if Android destroys the app meanwhile. */
 export function usePhotoSelection(
   destination: PhotoDestination,
-  onPicked: (uri: string) => void,
+  onPicked: (uri: string, fullSizeUri?: string) => void,
 ): PhotoSelection {
   const { t } = useTranslation();
   const { photoPicker, crashReporter } = useServices();
@@ -28,10 +28,10 @@ export function usePhotoSelection(
   async function pickPhoto(source: PhotoSource): Promise<void> {
     try {
       await writeDeviceSetting('photoDestination', JSON.stringify(destination));
-      const result = await photoPicker.pickPhoto(source);
+      const result = await photoPicker.pickPhoto(source, destination.options);
       setIsPermissionDenied(result.status === 'denied');
       if (result.status === 'picked') {
-        onPicked(result.uri);
+        onPicked(result.uri, result.fullSizeUri);
       }
     } catch (error) {
       crashReporter.reportError(error);

@@ -20,8 +20,9 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
   const { t } = useTranslation();
   const { photoUri } = route.params;
   const query = usePhotoSearchQuery(photoUri);
-  const photoSelection = usePhotoSelection({ name: 'PhotoSearch' }, (uri) =>
-    navigation.setParams({ photoUri: uri }),
+  const photoSelection = usePhotoSelection(
+    { name: 'PhotoCrop', options: { keepsFullSize: true } },
+    (uri, fullSizeUri) => navigation.popTo('PhotoCrop', { photoUri: uri, fullSizeUri }),
   );
 
   const header = (
@@ -38,12 +39,20 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
             <AppText variant="caption" color="textMuted">
               {t('search.photoTip')}
             </AppText>
-            <Button
-              variant="secondary"
-              isCompact
-              label={t('search.changePhoto')}
-              onPress={photoSelection.sourceSheet.openSheet}
-            />
+            <Row gap="sm" isWrapping>
+              <Button
+                variant="secondary"
+                isCompact
+                label={t('crop.open')}
+                onPress={() => navigation.goBack()}
+              />
+              <Button
+                variant="secondary"
+                isCompact
+                label={t('search.changePhoto')}
+                onPress={photoSelection.sourceSheet.openSheet}
+              />
+            </Row>
           </Column>
         </Row>
       </Card>

@@ -22,8 +22,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<ProductFilters | null>(null);
-  const photoSelection = usePhotoSelection({ name: 'PhotoSearch' }, (photoUri) =>
-    navigation.navigate('PhotoSearch', { photoUri }),
+  const photoSelection = usePhotoSelection(
+    { name: 'PhotoCrop', options: { keepsFullSize: true } },
+    (photoUri, fullSizeUri) => navigation.navigate('PhotoCrop', { photoUri, fullSizeUri }),
   );
   const openPhotoSheet = photoSelection.sourceSheet.openSheet;
   const intent = route.params?.intent;

@@ -1,0 +1,102 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import type { Locale } from 'wislet-client/types';
+import { i18n } from '../../src/i18n/i18n';
+import { pressButtons, pressButtonTwice } from '../support/actions';
+import { CROPPED_PHOTO_URI, FULL_SIZE_PHOTO_URI, TEST_PHOTO_URI } from '../support/device';
+import { countRequests } from '../support/network';
+import { renderApp } from '../support/renderApp';
+
+/** Displays the photo at 200 × 400 points. The test renderer runs no layout and loads no image itself. */
+async function openPreview(locale: Locale = 'en') {
+  const { device } = await renderApp({ path: 'search', locale });
+  await waitFor(() => expect(i18n.language).toBe(locale));
+  await pressButtons(i18n.t('search.byPhoto'), i18n.t('photos.chooseFromGallery'));
+  const photo = await screen.findByLabelText(i18n.t('crop.photo'));
+  fireEvent(photo, 'layout', { nativeEvent: { layout: { width: 264, height: 600 } } });
+  fireEvent(photo, 'load', { nativeEvent: { source: { width: 512, height: 1024 } } });
+  await screen.findAllByRole('adjustable');
+  return device.photoPicker;
+}
+
+function dragHandle(name: string, translationX: number, translationY: number) {
+  return act(async () => fireGestureHandler(getByGestureTestId(name), [{ translationX, translationY }]));
+}
+
+it('uploads nothing while the preview is open', async () => {
+  await openPreview();
+
+  expect(countRequests('POST /search/image')).toBe(0);
+});
+
+it('uploads the resized photo when the frame is unchanged', async () => {
+  const photoPicker = await openPreview();
+
+  await pressButtons('Find it');
+
+  await waitFor(() => expect(photoPicker.createFormPart.mock.calls).toEqual([[TEST_PHOTO_URI]]));
+});
+
+it.each<Locale>(['en', 'ar'])('crops the dragged region from the full-size photo in %s', async (locale) => {
+  const photoPicker = await openPreview(locale);
+
+  await dragHandle('minX minY', 50, 200);
+  await pressButtons(i18n.t('crop.search'));
+
+  await waitFor(() => expect(photoPicker.createFormPart).toHaveBeenCalledWith(CROPPED_PHOTO_URI));
+  expect(photoPicker.cropPhoto).toHaveBeenCalledWith(FULL_SIZE_PHOTO_URI, {
+    minX: 0.25,
+    minY: 0.5,
+    maxX: 1,
+    maxY: 1,
+  });
+});
+
+it('lets a screen reader move an edge', async () => {
+  await openPreview();
+  const edge = screen.getByRole('adjustable', { name: 'Right edge of the frame' });
+
+  fireEvent(edge, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  await waitFor(() => expect(edge).toHaveAccessibilityValue({ now: 90 }));
+});
+
+it('crops once for a double tap', async () => {
+  const photoPicker = await openPreview();
+  await dragHandle('maxY', 0, -100);
+
+  await pressButtonTwice('Find it');
+
+  await screen.findByLabelText('Your photo');
+  expect(photoPicker.cropPhoto).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the frame when cropping fails', async () => {
+  const photoPicker = await openPreview();
+  photoPicker.cropPhoto.mockRejectedValue(new Error('out of memory'));
+  await dragHandle('maxY', 0, -100);
+
+  await pressButtons('Find it');
+
+  expect(await screen.findByText(/couldn't crop this photo/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bottom edge of the frame')).toHaveAccessibilityValue({ now: 75 });
+});
+
+it('returns from the results to the same frame', async () => {
+  await openPreview();
+  await dragHandle('maxY', 0, -100);
+
+  await pressButtons('Find it', 'Crop');
+
+  expect(await screen.findByLabelText('Bottom edge of the frame')).toHaveAccessibilityValue({ now: 75 });
+});
+
+it('resets the frame for another photo', async () => {
+  const photoPicker = await openPreview();
+  await dragHandle('maxY', 0, -100);
+  photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', uri: 'file:///other.jpg' });
+
+  await pressButtons('Find it', 'Change photo', 'Choose from gallery', 'Find it');
+
+  await waitFor(() => expect(photoPicker.createFormPart).toHaveBeenLastCalledWith('file:///other.jpg'));
+});
