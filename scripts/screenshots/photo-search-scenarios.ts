@@ -1,3 +1,4 @@
+import type { ImageSearchPage } from 'wislet-client/types';
 import { chainSteps, openScreen, type Scenario } from './scenario.js';
 
 const openPhotoSheet = openScreen('guest', '/search', 'search.byPhoto');
@@ -25,6 +26,14 @@ const dragCorner: Scenario = async (app) => {
   await app.page.mouse.up();
 };
 
+const reportNotRecognized: Scenario = async (app) => {
+  const response = await app.page.request.get(`${app.apiUrl}/products`);
+  const { items } = (await response.json()) as ImageSearchPage;
+  await app.page.route(`${app.apiUrl}/search/image`, (route) =>
+    route.fulfill({ json: { items, nextCursor: null, isRecognized: false } }),
+  );
+};
+
 const submitPhoto: Scenario = async (app) => {
   await app.pressButtons('crop.search');
   await app.waitForText('search.changePhoto');
@@ -35,5 +44,6 @@ export const photoSearchScenarios: Record<string, Scenario> = {
   'search-photo-preview': chainSteps(openPhotoSheet, pickPhoto),
   'search-photo-crop': chainSteps(openPhotoSheet, pickPhoto, dragCorner),
   'search-photo-results': chainSteps(openPhotoSheet, pickPhoto, dragCorner, submitPhoto),
+  'search-photo-not-recognized': chainSteps(reportNotRecognized, openPhotoSheet, pickPhoto, submitPhoto),
   'search-photo-no-matches': chainSteps(openPhotoSheet, pickPageOfText, submitPhoto),
 };

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { restrictedSharp as sharp } from '#api/platform/media/restricted-sharp.js';
+import { renderSvg } from './render-svg.js';
 
 const require = createRequire(import.meta.url);
 export const PHOTO_DIRECTORY = path.join(
@@ -20,14 +20,7 @@ async function renderDrawing(name: string): Promise<Buffer> {
     throw new Error(`drawing ${name} is not in the icon set`);
   }
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900" viewBox="-10 -10 52 52">${icon.body}</svg>`;
-  // restricted-sharp.ts blocks the SVG loader for the whole process.
-  sharp.unblock({ operation: ['VipsForeignLoadSvg'] });
-  try {
-    const background = DRAWING_BACKGROUNDS[name.length % DRAWING_BACKGROUNDS.length];
-    return await sharp(Buffer.from(svg)).flatten({ background }).jpeg({ quality: 95 }).toBuffer();
-  } finally {
-    sharp.block({ operation: ['VipsForeignLoadSvg'] });
-  }
+  return renderSvg(svg, DRAWING_BACKGROUNDS[name.length % DRAWING_BACKGROUNDS.length]);
 }
 
 /** reference is `photo:FILE` or `drawing:ICON`. */

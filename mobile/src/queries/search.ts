@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { listSearchSuggestions, searchProductsByImage } from 'wislet-client/api';
-import type { ProductSummary } from 'wislet-client/types';
+import type { ImageSearchPage, ProductSummary } from 'wislet-client/types';
 import { useServices, useSession } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
@@ -20,7 +20,7 @@ export function useSuggestionsQuery(text: string): UseQueryResult<string[]> {
   });
 }
 
-export function usePhotoSearchQuery(photoUri: string): PagedQuery<ProductSummary> {
+export function usePhotoSearchQuery(photoUri: string): PagedQuery<ProductSummary, ImageSearchPage> {
   const { photoPicker } = useServices();
 
   return usePagedQuery({

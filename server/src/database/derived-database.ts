@@ -19,7 +19,7 @@ const SCHEMA_SQL = `
     hash BLOB NOT NULL
   ) STRICT`;
 
-/** Image features take 29 KB an image. In a file of their own, they stay out of VACUUM, backups and replication. */
+/** Image features take up to 13 KB an image. In a file of their own, they stay out of VACUUM, backups and replication. */
 export function attachDerivedDatabase(connection: Sqlite.Database): void {
   const filePath = connection.memory ? ':memory:' : path.join(path.dirname(connection.name), FILE_NAME);
   connection.prepare('ATTACH ? AS derived').run(filePath);

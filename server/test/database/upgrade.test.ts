@@ -44,7 +44,8 @@ await runMigrations(upgradedDatabase);
 const TABLE_NAMES = listNames(
   releasedDatabase,
   `SELECT name FROM pragma_table_list WHERE schema = 'main' AND type IN ('table', 'virtual')
-     AND name NOT IN ('sqlite_schema', 'sqlite_sequence', 'schema_versions') ORDER BY name`,
+     AND name NOT IN ('sqlite_schema', 'sqlite_sequence', 'schema_versions', 'image_features', 'image_hashes')
+   ORDER BY name`,
 );
 
 describe('an upgrade from version 9', () => {
@@ -65,6 +66,10 @@ describe('an upgrade from version 9', () => {
     expect(upgradedDatabase.listRows('SELECT payload FROM jobs WHERE priority = 0')).toEqual([
       { payload: '{"imageId":"1"}' },
     ]);
+  });
+
+  it.each(['image_features', 'image_hashes'])('empties %s, whose format is outdated', (tableName) => {
+    expect(upgradedDatabase.listRows(`SELECT * FROM derived.${tableName}`)).toEqual([]);
   });
 
   it('gives every user one default collection', () => {

@@ -4,7 +4,7 @@ import { createLimitedServer } from './limited-server.js';
 
 it('answers a burst of photo searches with 429, and serves another address', async () => {
   const server = await createLimitedServer();
-  let finishSearch: (productIds: string[]) => void;
+  let finishSearch: (matches: unknown) => void;
   vi.spyOn(server.context.workerPools, 'runCall').mockReturnValue(
     new Promise((resolve) => (finishSearch = resolve)),
   );
@@ -18,7 +18,7 @@ it('answers a burst of photo searches with 429, and serves another address', asy
   const otherSearch = searchFrom('192.0.2.2');
 
   const refusal = await Promise.race(burst);
-  finishSearch([]);
+  finishSearch({ productIds: [], isRecognized: false });
   await Promise.all(burst);
 
   expect(refusal).toMatchObject({ status: 429, headers: { 'retry-after': '5' } });

@@ -9,6 +9,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Card, Column, Row } from '../../components/ui/layout';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -20,6 +21,7 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
   const { t } = useTranslation();
   const { photoUri } = route.params;
   const query = usePhotoSearchQuery(photoUri);
+  const hasResults = query.data !== undefined && query.data.length > 0;
   const photoSelection = usePhotoSelection(
     { name: 'PhotoCrop', options: { keepsFullSize: true } },
     (uri, fullSizeUri) => navigation.popTo('PhotoCrop', { photoUri: uri, fullSizeUri }),
@@ -33,6 +35,7 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
             accessible
             accessibilityLabel={t('search.yourPhoto')}
             source={{ uri: photoUri }}
+            contentFit="contain"
             style={styles.preview}
           />
           <Column gap="sm" align="flex-start" isFlexible>
@@ -57,7 +60,8 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
         </Row>
       </Card>
       <PhotoSourcePrompt title={t('search.byPhoto')} selection={photoSelection} />
-      <SectionHeader title={t('product.similar')} />
+      {hasResults && !query.firstPage?.isRecognized && <Notice message={t('search.photoNotRecognized')} />}
+      {query.data?.length !== 0 && <SectionHeader title={t('product.similar')} />}
     </Column>
   );
 

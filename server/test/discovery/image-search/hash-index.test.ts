@@ -14,7 +14,7 @@ async function createIndexFixture() {
     const url = mediaStore.createUrl('public');
     const features = {
       descriptor: new Int8Array(1),
-      patches: new Int8Array(1),
+      patches: new Uint8Array(1),
       hash: createHash(setBitCount),
     };
     insertMedia(database, { url, ownerId: null, purpose: 'product', createdAt: '2027-01-01' });

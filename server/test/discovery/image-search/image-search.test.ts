@@ -66,15 +66,6 @@ it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
   expect(firstId).toBe(handbagId);
 });
 
-it.each([
-  { width: 1, height: 1, background: 'white' },
-  { width: 2000, height: 1, background: 'black' },
-])('answers for the featureless image %o', async (fields) => {
-  const { server } = await createCatalog();
-
-  expect(await searchProductIds(server, await createTestImage(fields).toBuffer())).toHaveLength(3);
-});
-
 it("lists a recognised product's category before other categories", async () => {
   const server = await createTestServer();
   server.runWorkerTasksInline();

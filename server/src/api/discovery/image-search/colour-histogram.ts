@@ -3,8 +3,8 @@ import { createCenterWeights } from './vectors.js';
 
 export const HISTOGRAM_INPUT_SIDE_PIXELS = 56;
 
-const BRIGHTNESS_BIN_COUNT = 5;
-const CHROMA_BIN_COUNT = 9;
+const BRIGHTNESS_BIN_COUNT = 8;
+const CHROMA_BIN_COUNT = 13;
 const CHROMA_GAIN = 3;
 // Added to the intensity, so that noise in a dark pixel does not read as a strong colour.
 const INTENSITY_OFFSET = 0.3;

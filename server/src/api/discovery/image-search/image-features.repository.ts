@@ -8,7 +8,8 @@ export interface ImageSignature {
 }
 
 export interface ImageFeatures extends ImageSignature {
-  patches: Int8Array;
+  /** The output of encodePatchSet. */
+  patches: Uint8Array;
 }
 
 export function isImageIndexed(database: Database, url: string): boolean {
@@ -30,12 +31,12 @@ export function insertImageFeatures(database: Database, url: string, features: I
   });
 }
 
-export function findImagePatches(database: Database, url: string): Int8Array | undefined {
+export function findImagePatches(database: Database, url: string): Uint8Array | undefined {
   const row = database.findRow<{ patches: Buffer }>(
     'SELECT patches FROM image_features WHERE media_url = @url',
     { url },
   );
-  return row && new Int8Array(row.patches);
+  return row?.patches;
 }
 
 /** Returns undefined if the product has no image, or its first image is not indexed yet. */

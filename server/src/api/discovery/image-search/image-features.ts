@@ -1,23 +1,33 @@
 import type { Region } from 'sharp';
 import { calculateColourHistogram, HISTOGRAM_INPUT_SIDE_PIXELS } from './colour-histogram.js';
-import type { ImageFeatures } from './image-features.repository.js';
-import {
-  calculateActivations,
-  INPUT_SIDE_PIXELS,
-  PATCH_COUNT,
-  PATCH_DIMENSION_COUNT,
-  PATCH_GRID_SIDE,
-} from './mobilenet.js';
-import { extractSquare, isWhitePixel, type RgbImage } from './rgb-image.js';
+import type { ImageFeatures, ImageSignature } from './image-features.repository.js';
+import { calculateActivations } from './mobilenet.js';
+import { createPatchSet, encodePatchSet, type PatchSet } from './patches.js';
+import { extractSquare, type RgbImage } from './rgb-image.js';
 import { calculateSimHash } from './simhash.js';
 import { findSubjectRegion } from './subject-region.js';
-import { MAX_INT8, normalizeVector, quantizeVector } from './vectors.js';
+import { averageVectors, normalizeVector, quantizeVector } from './vectors.js';
 
-const CENTER_SIDE_FRACTION = 0.6;
+// Patches match only at a similar scale. A query's small view has the catalogue's scale if the query is a
+// close-up, and its enlarged centre has it if the query shows the whole product.
+const CATALOG_VIEW_SIDE_PIXELS = 320;
+const SMALL_VIEW_SIDE_PIXELS = 128;
+const CENTER_VIEW_SIDE_PIXELS = 192;
+const CENTER_SIDE_FRACTION = 0.7;
 // The weight of colour similarity, where the embedding's is 1.
 const COLOUR_WEIGHT = 0.6;
-const PATCH_SIDE_PIXELS = INPUT_SIDE_PIXELS / PATCH_GRID_SIDE;
-const MIN_BACKGROUND_WHITE_FRACTION = 0.9;
+
+export interface ViewFeatures {
+  sidePixels: number;
+  embedding: Float32Array;
+  patches: PatchSet;
+}
+
+export interface QueryFeatures extends ImageSignature {
+  /** A unit vector that combines the embeddings of views. */
+  embedding: Float32Array;
+  views: ViewFeatures[];
+}
 
 function getCenterRegion(region: Region): Region {
   const side = Math.round(Math.max(region.width, region.height) * CENTER_SIDE_FRACTION);
@@ -31,57 +41,45 @@ function getCenterRegion(region: Region): Region {
   };
 }
 
-function isBackgroundPatch(view: RgbImage, patchIndex: number): boolean {
-  const left = (patchIndex % PATCH_GRID_SIDE) * PATCH_SIDE_PIXELS;
-  const top = Math.floor(patchIndex / PATCH_GRID_SIDE) * PATCH_SIDE_PIXELS;
-  let whiteCount = 0;
-  for (let y = top; y < top + PATCH_SIDE_PIXELS; y++) {
-    for (let x = left; x < left + PATCH_SIDE_PIXELS; x++) {
-      whiteCount += Number(isWhitePixel(view, y * view.width + x));
-    }
-  }
-  return whiteCount >= PATCH_SIDE_PIXELS ** 2 * MIN_BACKGROUND_WHITE_FRACTION;
+async function describeView(image: RgbImage, region: Region, sidePixels: number): Promise<ViewFeatures> {
+  const view = await extractSquare(image, region, sidePixels, 'contain');
+  const { embedding, patchMap } = calculateActivations(view);
+  return { sidePixels, embedding: normalizeVector(embedding), patches: createPatchSet(view, patchMap) };
 }
 
-/** Gives each patch the length MAX_INT8. A background patch is zero, so it matches nothing. */
-function encodePatches(view: RgbImage, patches: Float32Array): Int8Array {
-  const encodedPatches = new Int8Array(patches.length);
-  for (let patchIndex = 0; patchIndex < PATCH_COUNT; patchIndex++) {
-    if (!isBackgroundPatch(view, patchIndex)) {
-      const offset = patchIndex * PATCH_DIMENSION_COUNT;
-      const patch = patches.subarray(offset, offset + PATCH_DIMENSION_COUNT);
-      encodedPatches.set(normalizeVector(patch, MAX_INT8).map(Math.round), offset);
-    }
-  }
-  return encodedPatches;
-}
-
-/** Centres the sum on its own mean, not the catalogue's, so that no import invalidates a stored descriptor. */
-function combineEmbeddings(first: Float32Array, second: Float32Array): Float32Array {
-  const embedding = first.map((value, index) => value + (second[index] ?? 0));
+/** Centres the result on its own mean, not the catalogue's, so that no import invalidates a stored descriptor. */
+function combineEmbeddings(views: ViewFeatures[]): Float32Array {
+  const embedding = averageVectors(views.map((view) => view.embedding));
   const mean = embedding.reduce((sum, value) => sum + value, 0) / embedding.length;
-  return embedding.map((value) => value - mean);
+  return normalizeVector(embedding.map((value) => value - mean));
 }
 
-/** Describes two views: the subject, and its centre. */
+async function createSignature(
+  image: RgbImage,
+  region: Region,
+  embedding: Float32Array,
+): Promise<ImageSignature> {
+  const thumbnail = await extractSquare(image, region, HISTOGRAM_INPUT_SIDE_PIXELS, 'fill');
+  const histogram = normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT));
+  const descriptor = quantizeVector(Float32Array.of(...embedding, ...histogram));
+  return { descriptor, hash: calculateSimHash(descriptor) };
+}
+
+/** A change to the result needs a migration that deletes the stored features. */
 export async function extractImageFeatures(image: RgbImage): Promise<ImageFeatures> {
   const region = findSubjectRegion(image);
-  const subjectView = await extractSquare(image, region, INPUT_SIDE_PIXELS, 'contain');
-  const centerView = await extractSquare(image, getCenterRegion(region), INPUT_SIDE_PIXELS, 'contain');
-  const subject = calculateActivations(subjectView);
-  const center = calculateActivations(centerView);
-  const thumbnail = await extractSquare(image, region, HISTOGRAM_INPUT_SIDE_PIXELS, 'fill');
-  const descriptor = quantizeVector(
-    Float32Array.of(
-      ...normalizeVector(
-        combineEmbeddings(normalizeVector(subject.embedding), normalizeVector(center.embedding)),
-      ),
-      ...normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT)),
-    ),
-  );
-  return {
-    descriptor,
-    hash: calculateSimHash(descriptor),
-    patches: encodePatches(subjectView, subject.patches),
-  };
+  const view = await describeView(image, region, CATALOG_VIEW_SIDE_PIXELS);
+  const signature = await createSignature(image, region, combineEmbeddings([view]));
+  return { ...signature, patches: encodePatchSet(view.patches) };
+}
+
+/** A change to the embedding needs `npm run generate:classifier`. */
+export async function extractQueryFeatures(image: RgbImage): Promise<QueryFeatures> {
+  const region = findSubjectRegion(image);
+  const views = [
+    await describeView(image, region, SMALL_VIEW_SIDE_PIXELS),
+    await describeView(image, getCenterRegion(region), CENTER_VIEW_SIDE_PIXELS),
+  ];
+  const embedding = combineEmbeddings(views);
+  return { ...(await createSignature(image, region, embedding)), embedding, views };
 }

@@ -3,6 +3,7 @@ import { createSinglePage } from '#database/pages.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { imageSearchPageSchema } from './image-search.schema.js';
 import { listSimilarProducts, searchProductsByImage } from './image-search.service.js';
 
 const MAX_PHOTO_BYTES = 1024 * 1024;
@@ -20,9 +21,8 @@ export const imageSearchRoutes = [
       maxBytes: MAX_PHOTO_BYTES,
       queue: { concurrency: 64, clientConcurrency: 16, maxClientWaitingCount: 8 },
     },
-    response: createPageSchema(productSummarySchema),
-    handler: async ({ context, file }) =>
-      createSinglePage(await searchProductsByImage(context, file.content)),
+    response: imageSearchPageSchema,
+    handler: ({ context, file }) => searchProductsByImage(context, file.content),
   }),
   defineRoute({
     method: 'get',

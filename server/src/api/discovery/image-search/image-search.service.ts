@@ -1,8 +1,10 @@
 import { listProductSummariesByIds } from '#api/catalog/products/product-summaries.repository.js';
 import { isProductListed } from '#api/catalog/products/products.repository.js';
 import type { ProductSummary } from '#api/catalog/products/products.schema.js';
+import { createSinglePage } from '#database/pages.js';
 import { assertFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import type { ImageSearchPage } from './image-search.schema.js';
 import { runImageSearchTask, runSimilarProductsTask } from './image-search.tasks.js';
 import { decodeRgbImage } from './rgb-image.js';
 
@@ -10,9 +12,9 @@ import { decodeRgbImage } from './rgb-image.js';
 export async function searchProductsByImage(
   { database, workerPools }: StorageContext,
   content: Buffer,
-): Promise<ProductSummary[]> {
-  const productIds = await runImageSearchTask(workerPools, await decodeRgbImage(content));
-  return listProductSummariesByIds(database, productIds);
+): Promise<ImageSearchPage> {
+  const { productIds, isRecognized } = await runImageSearchTask(workerPools, await decodeRgbImage(content));
+  return { ...createSinglePage(listProductSummariesByIds(database, productIds)), isRecognized };
 }
 
 export async function listSimilarProducts(

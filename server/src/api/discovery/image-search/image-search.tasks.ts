@@ -12,5 +12,5 @@ const similarProductsWorker: WorkerModule<typeof similarProductsExports> = {
 };
 
 export const runFeatureExtractionTask = defineWorkerTask(imageSearchWorker, 'describeCatalogImage');
-export const runImageSearchTask = defineWorkerTask(imageSearchWorker, 'findProductIdsByImage');
+export const runImageSearchTask = defineWorkerTask(imageSearchWorker, 'findImageMatches');
 export const runSimilarProductsTask = defineWorkerTask(similarProductsWorker, 'findSimilarProductIds');

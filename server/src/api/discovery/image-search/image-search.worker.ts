@@ -1,25 +1,37 @@
 import type { Database } from '#database/database.js';
-import { extractImageFeatures } from './image-features.js';
+import { extractImageFeatures, extractQueryFeatures, type ViewFeatures } from './image-features.js';
 import { findImagePatches, type ImageFeatures } from './image-features.repository.js';
 import { listNearestImages, type ScoredImage } from './nearest-images.js';
 import { listImageProductIds, listRelatedProductIds } from './nearest-images.repository.js';
+import { isNonProductImage } from './non-product-classifier.js';
 import { findMutualMatches } from './patch-matching.js';
+import { decodePatchSet } from './patches.js';
 import type { RgbImage } from './rgb-image.js';
 import { scoreSpatialConsistency } from './spatial-verification.js';
 
 const SHORTLIST_IMAGE_COUNT = 500;
 const VERIFIED_IMAGE_COUNT = 25;
 const RESULT_COUNT = 30;
-const SPATIAL_SCORE_WEIGHT = 0.04;
-// Cosine similarity is at most 1, so this score needs dozens of spatially consistent patch matches.
-const MIN_RECOGNITION_SCORE = 2;
+const SPATIAL_SCORE_WEIGHT = 20;
+// Correct matches start at this score. Most photos of an unstocked product reach it too.
+const MIN_MATCH_SCORE = 0.5;
+// Nine in ten photos of an unstocked product stay below this score.
+const MIN_RECOGNITION_SCORE = 1;
 
-function addSpatialScore(database: Database, image: ScoredImage, queryPatches: Int8Array): ScoredImage {
-  const patches = findImagePatches(database, image.url);
-  if (patches === undefined) {
-    return image;
-  }
-  const spatialScore = scoreSpatialConsistency(findMutualMatches(queryPatches, patches));
+interface ImageMatches {
+  productIds: number[];
+  isRecognized: boolean;
+}
+
+const NO_MATCHES: ImageMatches = { productIds: [], isRecognized: false };
+
+function addSpatialScore(database: Database, image: ScoredImage, views: ViewFeatures[]): ScoredImage {
+  const patches = decodePatchSet(findImagePatches(database, image.url) ?? new Uint8Array());
+  // Dividing by sidePixels keeps the view with more patches from dominating.
+  const spatialScore = views.reduce(
+    (sum, view) => sum + scoreSpatialConsistency(findMutualMatches(view.patches, patches)) / view.sidePixels,
+    0,
+  );
   return { ...image, score: image.score + SPATIAL_SCORE_WEIGHT * spatialScore };
 }
 
@@ -27,19 +39,30 @@ export function describeCatalogImage(_database: Database, image: RgbImage): Prom
   return extractImageFeatures(image);
 }
 
-export async function findProductIdsByImage(database: Database, image: RgbImage): Promise<number[]> {
-  const features = await extractImageFeatures(image);
+export async function findImageMatches(database: Database, image: RgbImage): Promise<ImageMatches> {
+  const features = await extractQueryFeatures(image);
+  if (isNonProductImage(features.embedding)) {
+    return NO_MATCHES;
+  }
   const shortlist = listNearestImages(database, features, SHORTLIST_IMAGE_COUNT);
   const verifiedImages = shortlist
     .slice(0, VERIFIED_IMAGE_COUNT)
-    .map((candidate) => addSpatialScore(database, candidate, features.patches))
+    .map((candidate) => addSpatialScore(database, candidate, features.views))
     .sort((first, second) => second.score - first.score);
+  const bestScore = verifiedImages[0]?.score ?? 0;
+  if (bestScore < MIN_MATCH_SCORE) {
+    return NO_MATCHES;
+  }
+
   const images = [...verifiedImages, ...shortlist.slice(VERIFIED_IMAGE_COUNT)];
-  const productIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
+  const nearestIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
   const recognizedImages = verifiedImages.filter((candidate) => candidate.score >= MIN_RECOGNITION_SCORE);
   const recognizedIds = listImageProductIds(database, recognizedImages, RESULT_COUNT);
+  const isRecognized = recognizedIds.length > 0;
   // Products in the recognised product's category rank above other visually similar products.
-  const relatedIds =
-    recognizedIds.length === 0 ? [] : listRelatedProductIds(database, String(recognizedIds[0]), productIds);
-  return [...new Set([...recognizedIds, ...relatedIds, ...productIds])].slice(0, RESULT_COUNT);
+  const relatedIds = isRecognized
+    ? listRelatedProductIds(database, String(recognizedIds[0]), nearestIds)
+    : [];
+  const productIds = [...new Set([...recognizedIds, ...relatedIds, ...nearestIds])];
+  return { productIds: productIds.slice(0, RESULT_COUNT), isRecognized };
 }

@@ -1,28 +1,32 @@
 import * as tf from '@tensorflow/tfjs-core';
-import { consumeTensor, PATCH_COUNT, PATCH_DIMENSION_COUNT, PATCH_GRID_SIDE } from './mobilenet.js';
-import type { PatchMatch, Point } from './spatial-verification.js';
-import { MAX_INT8 } from './vectors.js';
+import { consumeTensor, PATCH_DIMENSION_COUNT } from './mobilenet.js';
+import type { PatchSet } from './patches.js';
+import type { PatchMatch } from './spatial-verification.js';
 
-function createPatchTensor(patches: Int8Array): tf.Tensor2D {
-  return tf.tensor2d(new Float32Array(patches), [PATCH_COUNT, PATCH_DIMENSION_COUNT]);
+function createPatchTensor({ positions, vectors }: PatchSet): tf.Tensor2D {
+  return tf.tensor2d(vectors, [positions.length, PATCH_DIMENSION_COUNT]);
 }
 
 /** Returns a row per catalogue patch and a column per query patch. */
-function calculateDotProducts(queryPatches: Int8Array, catalogPatches: Int8Array): Float32Array {
-  const dotProducts = tf.tidy(() => {
+function calculateSimilarities(query: PatchSet, catalog: PatchSet): Float32Array {
+  const similarities = tf.tidy(() =>
     // The WebAssembly backend uses its SIMD kernel only when matMul's own transpose flags are off.
-    const queryTensor = tf.transpose(createPatchTensor(queryPatches));
-    return tf.matMul(createPatchTensor(catalogPatches), queryTensor);
-  });
-  return consumeTensor(dotProducts);
+    tf.matMul(createPatchTensor(catalog), tf.transpose(createPatchTensor(query))),
+  );
+  return consumeTensor(similarities);
 }
 
-/** Returns the index of the largest of PATCH_COUNT values, which begin at offset and lie stride apart. */
-function findBestPatch(dotProducts: Float32Array, offset: number, stride: number): number {
+/** Returns the index of the largest of patchCount values, which begin at offset and lie stride apart. */
+function findBestPatch(
+  similarities: Float32Array,
+  offset: number,
+  stride: number,
+  patchCount: number,
+): number {
   let bestIndex = 0;
   let bestValue = 0;
-  for (let index = 0; index < PATCH_COUNT; index++) {
-    const value = dotProducts[offset + index * stride] ?? 0;
+  for (let index = 0; index < patchCount; index++) {
+    const value = similarities[offset + index * stride] ?? 0;
     if (value > bestValue) {
       bestIndex = index;
       bestValue = value;
@@ -31,24 +35,25 @@ function findBestPatch(dotProducts: Float32Array, offset: number, stride: number
   return bestIndex;
 }
 
-function getPatchPosition(patchIndex: number): Point {
-  return { x: patchIndex % PATCH_GRID_SIDE, y: Math.floor(patchIndex / PATCH_GRID_SIDE) };
-}
-
 /** Returns the pairs of patches that are each other's nearest neighbour. */
-export function findMutualMatches(queryPatches: Int8Array, catalogPatches: Int8Array): PatchMatch[] {
-  const dotProducts = calculateDotProducts(queryPatches, catalogPatches);
+export function findMutualMatches(query: PatchSet, catalog: PatchSet): PatchMatch[] {
+  const columnCount = query.positions.length;
+  const rowCount = catalog.positions.length;
+  if (columnCount === 0 || rowCount === 0) {
+    return [];
+  }
+  const similarities = calculateSimilarities(query, catalog);
   const matches: PatchMatch[] = [];
-  for (let catalogIndex = 0; catalogIndex < PATCH_COUNT; catalogIndex++) {
-    const rowOffset = catalogIndex * PATCH_COUNT;
-    const queryIndex = findBestPatch(dotProducts, rowOffset, 1);
-    const similarity = (dotProducts[rowOffset + queryIndex] ?? 0) / MAX_INT8 ** 2;
-    if (similarity > 0 && findBestPatch(dotProducts, queryIndex, PATCH_COUNT) === catalogIndex) {
-      matches.push({
-        query: getPatchPosition(queryIndex),
-        catalog: getPatchPosition(catalogIndex),
-        weight: similarity ** 2,
-      });
+  for (const [row, catalogPosition] of catalog.positions.entries()) {
+    const column = findBestPatch(similarities, row * columnCount, 1, columnCount);
+    const similarity = similarities[row * columnCount + column] ?? 0;
+    const queryPosition = query.positions[column];
+    if (
+      queryPosition &&
+      similarity > 0 &&
+      findBestPatch(similarities, column, columnCount, rowCount) === row
+    ) {
+      matches.push({ query: queryPosition, catalog: catalogPosition, weight: similarity ** 2 });
     }
   }
   return matches;

@@ -1,6 +1,7 @@
 const ANCHOR_COUNT = 8;
-const MIN_SCALE = 0.4;
-const MAX_SCALE = 3;
+// In query patches per catalogue patch. A catalogue image matches its own two query views at 0.4 and 0.86.
+const MIN_SCALE = 0.2;
+const MAX_SCALE = 1.6;
 const MAX_ROTATION_RADIANS = 0.7;
 const MAX_ERROR_PATCHES = 2;
 

@@ -4,7 +4,9 @@ import type { RgbImage } from './rgb-image.js';
 const EDGE_THRESHOLD = 14;
 // Lines are read without their ends, so that a frame or a chat bubble's border is not content.
 const IGNORED_MARGIN_FRACTION = 0.04;
-const MIN_SIDE_FRACTION = 0.1;
+const MIN_WIDTH_FRACTION = 0.1;
+// A line of text or an icon is lower than this fraction of the image's shorter side.
+const MIN_HEIGHT_FRACTION = 0.15;
 const CUT_COUNT = 3;
 const MIN_SCREEN_ASPECT_RATIO = 1.7;
 
@@ -50,12 +52,12 @@ function containsMidpoint({ start, length }: Span, totalLength: number): boolean
  * screenshot's interface and a product photo's plain background, and leaves a photo of a scene whole.
  */
 export function findSubjectRegion({ pixels, width, height }: RgbImage): Region {
-  const minLength = Math.min(width, height) * MIN_SIDE_FRACTION;
+  const shorterSide = Math.min(width, height);
   let rows: Span = { start: 0, length: height, stride: width * 3 };
   let columns: Span = { start: 0, length: width, stride: 3 };
   for (let cutIndex = 0; cutIndex < CUT_COUNT; cutIndex++) {
-    rows = findContentSpan(pixels, rows, columns, minLength);
-    columns = findContentSpan(pixels, columns, rows, minLength);
+    rows = findContentSpan(pixels, rows, columns, shorterSide * MIN_HEIGHT_FRACTION);
+    columns = findContentSpan(pixels, columns, rows, shorterSide * MIN_WIDTH_FRACTION);
   }
   // In an image that is not a screenshot, a uniform centre is part of the subject, such as plain fabric.
   if (

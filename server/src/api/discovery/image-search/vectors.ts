@@ -1,9 +1,23 @@
-export const MAX_INT8 = 127;
+const MAX_INT8 = 127;
 
 /** Returns vector scaled to the given Euclidean length. A zero vector stays zero. */
 export function normalizeVector(vector: Float32Array, length = 1): Float32Array {
   const norm = Math.sqrt(vector.reduce((sum, value) => sum + value * value, 0));
   return norm === 0 ? vector : vector.map((value) => (value * length) / norm);
+}
+
+export function calculateDotProduct(first: Float32Array, second: Float32Array): number {
+  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
+}
+
+export function averageVectors(vectors: Float32Array[]): Float32Array {
+  const mean = new Float32Array(vectors[0]?.length ?? 0);
+  for (const vector of vectors) {
+    for (let index = 0; index < mean.length; index++) {
+      mean[index] = (mean[index] ?? 0) + (vector[index] ?? 0) / vectors.length;
+    }
+  }
+  return mean;
 }
 
 /** Scales vector to the int8 range, which preserves its direction. */

@@ -3,8 +3,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { Locale } from 'wislet-client/types';
 import { i18n } from '../../src/i18n/i18n';
 import { pressButtons, pressButtonTwice } from '../support/actions';
+import { createProduct } from '../support/api';
 import { CROPPED_PHOTO_URI, FULL_SIZE_PHOTO_URI, TEST_PHOTO_URI } from '../support/device';
-import { countRequests } from '../support/network';
+import { countRequests, interceptRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 /** Displays the photo at 200 × 400 points. The test renderer runs no layout and loads no image itself. */
@@ -99,4 +100,34 @@ it('resets the frame for another photo', async () => {
   await pressButtons('Find it', 'Change photo', 'Choose from gallery', 'Find it');
 
   await waitFor(() => expect(photoPicker.createFormPart).toHaveBeenLastCalledWith('file:///other.jpg'));
+});
+
+describe('the results', () => {
+  async function showResults(items: unknown[], isRecognized: boolean) {
+    interceptRequests('POST /search/image', async (sendRequest) => ({
+      ...(await sendRequest()),
+      data: { items, nextCursor: null, isRecognized },
+    }));
+    await openPreview();
+    await pressButtons('Find it');
+  }
+
+  it('say "No matches" without a heading when there are none', async () => {
+    await showResults([], false);
+
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
+    expect(screen.queryByText(i18n.t('product.similar'))).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isRecognized %s carry %i warnings', async (isRecognized, expectedCount) => {
+    const product = await createProduct();
+
+    await showResults([product], isRecognized);
+
+    await screen.findByRole('button', { name: product.title.en });
+    expect(screen.queryAllByText(/may not have this exact item/)).toHaveLength(expectedCount);
+  });
 });
