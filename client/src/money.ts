@@ -41,7 +41,7 @@ export function calculateDiscountPercent(priceUsd: number, compareAtPriceUsd: nu
 const amountFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
 export function formatUsd(usd: number): string {
-  return `$${amountFormat.format(usd)}`;
+  return `${usd < 0 ? '−' : ''}$${amountFormat.format(Math.abs(usd))}`;
 }
 
 export function formatCashAmount({ usd, lbp }: CashAmount): string {

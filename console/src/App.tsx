@@ -9,6 +9,8 @@ import { AuditLogPage } from './pages/audit/AuditLogPage';
 import { BroadcastListPage } from './pages/broadcasts/BroadcastListPage';
 import { NewBroadcastPage } from './pages/broadcasts/NewBroadcastPage';
 import { CategoryListPage } from './pages/categories/CategoryListPage';
+import { CourierListPage } from './pages/couriers/CourierListPage';
+import { CourierPage } from './pages/couriers/CourierPage';
 import { DashboardPage } from './pages/dashboard/DashboardPage';
 import { ImportListPage } from './pages/imports/ImportListPage';
 import { ImportPage } from './pages/imports/ImportPage';
@@ -21,6 +23,9 @@ import { ReportedPostsPage } from './pages/posts/ReportedPostsPage';
 import { NewProductPage } from './pages/products/NewProductPage';
 import { ProductListPage } from './pages/products/ProductListPage';
 import { ProductPage } from './pages/products/ProductPage';
+import { SalesReportPage } from './pages/reports/SalesReportPage';
+import { ReturnListPage } from './pages/returns/ReturnListPage';
+import { ReturnPage } from './pages/returns/ReturnPage';
 import { ApplicationListPage } from './pages/sellers/ApplicationListPage';
 import { ApplicationPage } from './pages/sellers/ApplicationPage';
 import { DeliveryRatesPage } from './pages/settings/DeliveryRatesPage';
@@ -54,6 +59,9 @@ export function App(): ReactElement {
     >
       <Resource name="orders" list={OrderListPage} edit={OrderPage} />
       <Resource name="purchase-list" list={PurchaseListPage} />
+      <Resource name="returns" list={ReturnListPage} edit={ReturnPage} />
+      <Resource name="couriers" list={CourierListPage} edit={CourierPage} />
+      <Resource name="sales-report" list={SalesReportPage} />
       <Resource name="products" list={ProductListPage} edit={ProductPage} create={NewProductPage} />
       <Resource name="catalog-imports" list={ImportListPage} edit={ImportPage} create={NewImportPage} />
       <Resource name="stores" list={StoreListPage} edit={StorePage} />

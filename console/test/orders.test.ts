@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { getListPath } from '../src/domain/paths';
-import { advanceOrder, createProduct, guest, placeOrder, registerShopper } from './support/api';
-import { clickButton, openConsole, waitForText } from './support/browser';
+import { advanceOrder, createProduct, guest, operator, placeOrder, registerShopper } from './support/api';
+import { clickButton, openConsole, selectOption, waitForText } from './support/browser';
 
 async function createOrderFixture() {
   const shopper = await registerShopper();
@@ -54,19 +54,16 @@ describe('an operator', () => {
 
   it('takes an order from placed to delivered', async () => {
     const { shopper, order } = await createOrderFixture();
+    await operator.post('/operator/couriers', { name: 'Mountain route' });
     const page = await openConsole('/orders');
 
     await page.getByRole('link', { name: order.number }).click();
-    for (const status of [
-      'confirmed',
-      'purchased',
-      'in transit',
-      'arrived in Lebanon',
-      'out for delivery',
-      'delivered',
-    ]) {
+    for (const status of ['confirmed', 'purchased', 'in transit', 'arrived in Lebanon', 'out for delivery']) {
       await clickButton(page, `Mark as ${status}`);
     }
+    await selectOption(page, 'Courier', 'Mountain route');
+    await clickButton(page, 'Send out');
+    await clickButton(page, 'Mark as delivered');
 
     await waitForText(page, /^Delivered$/);
     expect((await shopper.get(`/orders/${order.id}`)).data.status).toBe('delivered');

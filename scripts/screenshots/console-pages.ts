@@ -11,6 +11,11 @@ const PATHS_BY_NAME = {
   'console-orders': 'orders',
   'console-order': 'orders/6',
   'console-purchase-list': 'purchase-list',
+  'console-returns': 'returns',
+  'console-return': 'returns/1',
+  'console-couriers': 'couriers',
+  'console-courier': 'couriers/2',
+  'console-sales-report': 'sales-report',
   'console-products': 'products',
   'console-product': 'products/90',
   'console-new-product': 'products/create',
@@ -66,6 +71,7 @@ export async function captureConsolePages(
   for (const [name, { path, enterState }] of scenarios) {
     const page = await openPage(path);
     await enterState?.(page, () => openPage(path));
+    await page.waitForLoadState('networkidle');
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path: `${outputDirectory}/${name}.png` });
     await Promise.all(context.pages().map((openedPage) => openedPage.close()));

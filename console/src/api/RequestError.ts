@@ -15,6 +15,9 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   name_taken: 'That name is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
   order_changed: 'Someone else has just changed this order. Check it, then try again.',
+  return_changed: 'This return has just changed. Check it, then try again.',
+  exchange_unavailable: 'The replacement is no longer available. Approve a refund instead.',
+  cash_changed: "This courier's cash has just changed. Check the orders and the amounts, then try again.",
   price_changed: "The store's prices were changed after this preview. Upload the file again.",
   ticket_closed: 'This ticket is already closed.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
@@ -29,6 +32,8 @@ const UNKNOWN_OUTCOME_MESSAGE =
 const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
   'order_status_changed',
   'order_changed',
+  'return_changed',
+  'cash_changed',
   'invalid_state',
   'not_found',
 ];

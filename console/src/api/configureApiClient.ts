@@ -40,6 +40,15 @@ function addTimeout(request: InternalAxiosRequestConfig<unknown>): InternalAxios
   return request.data instanceof FormData ? request : { ...request, timeout: REQUEST_TIMEOUT_MS };
 }
 
+/** The error of a file request has its body in a Blob. */
+async function rejectWithRequestError(error: unknown): Promise<never> {
+  const response = isAxiosError<unknown>(error) ? error.response : undefined;
+  if (response?.data instanceof Blob && response.data.type.startsWith('application/problem+json')) {
+    response.data = JSON.parse(await response.data.text());
+  }
+  throw convertToRequestError(error);
+}
+
 /** A 401 is retried once, after a refresh that concurrent requests share. Every failure is a RequestError. */
 export function configureApiClient(): void {
   client.setConfig({ auth: () => findSession()?.accessToken });
@@ -47,7 +56,5 @@ export function configureApiClient(): void {
   client.instance.interceptors.response.use(undefined, retryAfterRefresh);
   // crypto.randomUUID is undefined on a page that is served over plain HTTP.
   addIdempotencyKeys(client.instance, () => crypto.getRandomValues(new Uint32Array(4)).join('-'));
-  client.instance.interceptors.response.use(undefined, (error) =>
-    Promise.reject(convertToRequestError(error)),
-  );
+  client.instance.interceptors.response.use(undefined, rejectWithRequestError);
 }

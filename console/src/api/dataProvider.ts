@@ -10,6 +10,9 @@ interface ResourceApi {
 
 const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
   orders: { listItems: api.listOperatorOrders, getItem: api.getOperatorOrder },
+  returns: { listItems: api.listOperatorReturns, getItem: api.getOperatorReturn },
+  couriers: { listItems: () => api.listCouriers(), getItem: api.getCourier },
+  settlements: { listItems: api.listSettlements },
   products: { listItems: api.listOperatorProducts, getItem: api.getOperatorProduct },
   'catalog-imports': { listItems: api.listCatalogImports, getItem: api.getCatalogImport },
   stores: { listItems: api.listOperatorStores, getItem: api.getOperatorStore },

@@ -7,8 +7,21 @@ import {
   type RaRecord,
   type UseGetOneOptions,
 } from 'react-admin';
-import { getDashboard, getSettings, listCategories, listDeliveryRates } from 'wislet-client/api';
-import type { Category, Dashboard, DeliveryRate, OperatorStore, Settings } from 'wislet-client/types';
+import {
+  getDashboard,
+  getSettings,
+  listCategories,
+  listCouriers,
+  listDeliveryRates,
+} from 'wislet-client/api';
+import type {
+  Category,
+  CourierAccount,
+  Dashboard,
+  DeliveryRate,
+  OperatorStore,
+  Settings,
+} from 'wislet-client/types';
 import { getRefetchInterval } from './createQueryClient';
 
 const DASHBOARD_REFETCH_INTERVAL_MS = 60_000;
@@ -46,6 +59,10 @@ export function useCategoriesQuery(): UseQueryResult<Category[]> {
         .flatMap((root) => [root, ...items.filter(({ parentId }) => parentId === root.id)]);
     },
   });
+}
+
+export function useCouriersQuery(): UseQueryResult<CourierAccount[]> {
+  return useQuery({ queryKey: ['all-couriers'], queryFn: async () => (await listCouriers()).data.items });
 }
 
 export function useDeliveryRatesQuery(): UseQueryResult<DeliveryRate[]> {

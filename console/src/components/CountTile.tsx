@@ -3,21 +3,35 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { LinkBase } from 'react-admin';
 import { formatNumber } from 'wislet-client/numbers';
 
-interface CountTileProps {
+interface FigureTileProps {
   label: string;
-  count: number;
+  figure: string;
+  detail?: string;
   to?: string;
   isHighlighted?: boolean;
+  isMuted?: boolean;
 }
 
-export function CountTile({ label, count, to, isHighlighted }: CountTileProps): ReactElement {
-  const plainStyles = { color: count === 0 ? 'text.secondary' : 'text.primary' };
+export function FigureTile({
+  label,
+  figure,
+  detail,
+  to,
+  isHighlighted,
+  isMuted,
+}: FigureTileProps): ReactElement {
+  const plainStyles = { color: isMuted ? 'text.secondary' : 'text.primary' };
   const content = (
     <Box sx={{ padding: 2, height: '100%' }}>
       <Typography variant="h3" component="div">
-        {formatNumber(count)}
+        {figure}
       </Typography>
       <Typography variant="body2">{label}</Typography>
+      {detail && (
+        <Typography variant="caption" color={isHighlighted ? 'inherit' : 'textSecondary'}>
+          {detail}
+        </Typography>
+      )}
     </Box>
   );
 
@@ -36,9 +50,16 @@ export function CountTile({ label, count, to, isHighlighted }: CountTileProps): 
   );
 }
 
+export function CountTile({
+  count,
+  ...props
+}: Omit<FigureTileProps, 'figure'> & { count: number }): ReactElement {
+  return <FigureTile {...props} figure={formatNumber(count)} isMuted={count === 0} />;
+}
+
 export function CountTileGrid({ children }: PropsWithChildren): ReactElement {
   return (
-    <Box sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'repeat(auto-fit, minmax(130px, 1fr))' }}>
+    <Box sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'repeat(auto-fit, minmax(120px, 1fr))' }}>
       {children}
     </Box>
   );

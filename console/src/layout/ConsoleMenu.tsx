@@ -1,4 +1,6 @@
 import {
+  AssignmentReturnOutlined,
+  BarChartOutlined,
   CampaignOutlined,
   CategoryOutlined,
   ChecklistOutlined,
@@ -7,6 +9,7 @@ import {
   HandshakeOutlined,
   HistoryOutlined,
   LocalShippingOutlined,
+  PaymentsOutlined,
   PersonRemoveOutlined,
   ReceiptLongOutlined,
   SellOutlined,
@@ -66,6 +69,14 @@ export function ConsoleMenu(): ReactElement {
         waitingCount={placedOrders?.orderCount}
       />
       <MenuEntry to="/purchase-list" label="Purchase list" icon={<ChecklistOutlined />} />
+      <MenuEntry
+        to="/returns"
+        label="Returns"
+        icon={<AssignmentReturnOutlined />}
+        waitingCount={dashboard?.requestedReturnCount}
+      />
+      <MenuEntry to="/couriers" label="Couriers and cash" icon={<PaymentsOutlined />} />
+      <MenuEntry to="/sales-report" label="Sales report" icon={<BarChartOutlined />} />
       <Divider />
       <MenuEntry to="/products" label="Products" icon={<SellOutlined />} />
       <MenuEntry to="/catalog-imports" label="Imports" icon={<UploadFileOutlined />} />

@@ -26,6 +26,18 @@ export async function selectOption(page: Page, label: string, name: string) {
   await page.getByRole('option', { name, exact: true }).click();
 }
 
+/** Opens the dialog of the button called name, and presses its button of the same name. */
+export async function submitDialog(
+  page: Page,
+  name: string,
+  fillDialog?: (dialog: Locator) => Promise<unknown>,
+) {
+  const dialog = page.getByRole('dialog');
+  await clickButton(page, name);
+  await fillDialog?.(dialog);
+  await clickButton(dialog, name);
+}
+
 /** Opens path in a new browser profile, which ends with the test, and submits the sign-in form that it leads to. */
 export async function openConsole(
   path: string,

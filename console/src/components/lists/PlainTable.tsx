@@ -4,7 +4,6 @@ import type { Column } from './RecordTable';
 
 const TABLE_STYLES = {
   minWidth: 400,
-  tableLayout: 'fixed',
   '& tr > :first-of-type': { paddingLeft: 0 },
   '& tr > :last-of-type': { paddingRight: 0 },
   '& tr:last-of-type td': { border: 0 },
@@ -18,11 +17,19 @@ export function PlainTable<Item>({
 }: {
   items: Item[];
   columns: Column<Item>[];
+  /** With auto, every column fits its content. Otherwise the other columns are equally wide. */
   firstColumnWidth?: string;
 }): ReactElement {
   return (
     <TableContainer>
-      <Table size="small" sx={{ ...TABLE_STYLES, '& th:first-of-type': { width: firstColumnWidth } }}>
+      <Table
+        size="small"
+        sx={{
+          ...TABLE_STYLES,
+          tableLayout: firstColumnWidth === 'auto' ? 'auto' : 'fixed',
+          '& th:first-of-type': { width: firstColumnWidth },
+        }}
+      >
         <TableHead>
           <TableRow>
             {columns.map(({ label, align }) => (

@@ -78,8 +78,12 @@ export function ResourceList({
           <FilterLiveForm debounce={300}>
             <Stack
               direction={{ xs: 'column', md: 'row' }}
-              spacing={1.5}
-              sx={{ padding: 2, '& > *': { maxWidth: { md: 360 } } }}
+              sx={{
+                padding: 2,
+                gap: 1.5,
+                flexWrap: 'wrap',
+                '& > *': { flex: { md: '1 1 220px' }, maxWidth: { md: 360 } },
+              }}
             >
               {filterInputs}
             </Stack>

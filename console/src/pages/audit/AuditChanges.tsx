@@ -31,6 +31,8 @@ const LABELS_BY_FIELD: Partial<Record<string, string>> = {
   sizeSupported: 'Find my size',
   sku: 'SKU',
   unverifiedOrderExpiryDays: 'Days until an unverified order is cancelled',
+  vatNumber: 'VAT number',
+  vatRatePercent: 'VAT rate (%)',
   weightGrams: 'Weight (g)',
 };
 

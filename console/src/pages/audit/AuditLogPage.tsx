@@ -13,6 +13,8 @@ import { describeAuditDetails } from './auditDetails';
 /** The resources that have a page per record. The console and the API use the same names. */
 const NOUNS_BY_RESOURCE: Partial<Record<string, string>> = {
   orders: 'order',
+  returns: 'return',
+  couriers: 'courier',
   products: 'product',
   'catalog-imports': 'import',
   shoppers: 'shopper',
@@ -24,6 +26,9 @@ const NOUNS_BY_RESOURCE: Partial<Record<string, string>> = {
 const RESOURCE_CHOICES = [
   { id: 'orders', name: 'Orders' },
   { id: 'purchases', name: 'Purchases' },
+  { id: 'returns', name: 'Returns' },
+  { id: 'couriers', name: 'Couriers' },
+  { id: 'settlements', name: 'Settlements' },
   { id: 'products', name: 'Products' },
   { id: 'catalog-imports', name: 'Imports' },
   { id: 'stores', name: 'Stores' },

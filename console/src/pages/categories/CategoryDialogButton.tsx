@@ -7,7 +7,12 @@ import { useCategoriesQuery } from '../../api/queries';
 import { EditDialogButton } from '../../components/EditDialogButton';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
 
-const NEW_CATEGORY: CategoryInput = { name: { ar: '', en: '' }, parentId: null, sizeSupported: false };
+const NEW_CATEGORY: CategoryInput = {
+  name: { ar: '', en: '' },
+  parentId: null,
+  sizeSupported: false,
+  returnsOnlyIfFaulty: false,
+};
 
 function ParentInput(): ReactElement {
   const { data: categories = [] } = useCategoriesQuery();
@@ -48,6 +53,11 @@ export function CategoryDialogButton({ category }: { category?: Category }): Rea
       />
       {!category && <ParentInput />}
       <BooleanInput source="sizeSupported" label="Offer Find my size" helperText={false} />
+      <BooleanInput
+        source="returnsOnlyIfFaulty"
+        label="Returnable only when damaged or wrong"
+        helperText="Also applies to its subcategories, from their next order on."
+      />
     </EditDialogButton>
   );
 }

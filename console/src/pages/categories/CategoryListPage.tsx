@@ -35,6 +35,7 @@ function CategoryRow({ category }: { category: Category }): ReactElement {
         {category.name.ar}
       </Typography>
       <Box sx={{ flex: 1 }} />
+      {category.returnsOnlyIfFaulty && <StatusChip label="Limited returns" tone="warning" />}
       {category.sizeSupported && <StatusChip label="Find my size" tone="primary" />}
       <CategoryDialogButton category={category} />
     </Stack>

@@ -9,8 +9,8 @@ import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { getListPath } from '../../domain/paths';
 import { ORDER_STATUSES } from '../../domain/statuses';
+import { MoneyTiles } from './MoneyTiles';
 
-// The chart library is a fifth of the console's code, and only this page needs it.
 const SalesCharts = lazy(() => import('./SalesCharts'));
 
 const TASK_LABELS: Partial<Record<OrderStatus, string>> = {
@@ -40,6 +40,7 @@ export function DashboardPage(): ReactElement {
       <QueryBoundary query={dashboardQuery}>
         {(dashboard) => (
           <>
+            <MoneyTiles dashboard={dashboard} />
             <Typography variant="h2">Open orders</Typography>
             <CountTileGrid>
               {dashboard.openOrders.map(({ status, orderCount }) => (
@@ -68,6 +69,21 @@ export function DashboardPage(): ReactElement {
                 label="Failed deliveries to restock"
                 count={dashboard.restockOrderCount}
                 to={getListPath('orders', { attention: 'restock' })}
+              />
+              <CountTile
+                label="Returns to review"
+                count={dashboard.requestedReturnCount}
+                to={getListPath('returns', { status: 'requested' })}
+              />
+              <CountTile
+                label="Returns to collect"
+                count={dashboard.approvedReturnCount}
+                to={getListPath('returns', { status: 'approved' })}
+              />
+              <CountTile
+                label="Returns to complete"
+                count={dashboard.receivedReturnCount}
+                to={getListPath('returns', { status: 'received' })}
               />
             </CountTileGrid>
             <Typography variant="h2">Also waiting</Typography>

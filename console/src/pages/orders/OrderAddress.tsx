@@ -54,29 +54,38 @@ function CorrectAddressButton({ order }: { order: OperatorOrder }): ReactElement
   );
 }
 
+export function AddressFacts({
+  addressSnapshot: address,
+  userId,
+}: Pick<OperatorOrder, 'addressSnapshot' | 'userId'>): ReactElement {
+  return (
+    <FactList
+      facts={{
+        Recipient: address.recipientName || 'Deleted account',
+        Phone: address.phone && (
+          <strong>
+            <PhoneLink phone={address.phone} />
+          </strong>
+        ),
+        Governorate: GOVERNORATE_NAMES[address.governorate],
+        City: address.city,
+        Street: address.street,
+        Building: address.building,
+        Floor: address.floor,
+        Landmark: address.landmark,
+        Shopper: userId && <Link to={`/shoppers/${userId}`}>Account and other orders</Link>,
+      }}
+    />
+  );
+}
+
 export function OrderAddress({ order }: { order: OperatorOrder }): ReactElement {
   const address = order.addressSnapshot;
   const isCorrectable = order.actions.includes('correct_address');
 
   return (
     <Section title="Deliver to" action={isCorrectable && <CorrectAddressButton order={order} />}>
-      <FactList
-        facts={{
-          Recipient: address.recipientName || 'Deleted account',
-          Phone: address.phone && (
-            <strong>
-              <PhoneLink phone={address.phone} />
-            </strong>
-          ),
-          Governorate: GOVERNORATE_NAMES[address.governorate],
-          City: address.city,
-          Street: address.street,
-          Building: address.building,
-          Floor: address.floor,
-          Landmark: address.landmark,
-          Shopper: order.userId && <Link to={`/shoppers/${order.userId}`}>Account and other orders</Link>,
-        }}
-      />
+      <AddressFacts {...order} />
       {order.phoneHistory && <PhoneHistoryRow phone={address.phone} history={order.phoneHistory} />}
     </Section>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { getCreditNotePdf, getInvoicePdf } from 'wislet-client/api';
 import { formatUsd } from 'wislet-client/money';
 import { formatDate } from 'wislet-client/time';
-import type { Order } from 'wislet-client/types';
+import type { CreditNote, Order } from 'wislet-client/types';
 import { saveAttachment } from '../../api/saveAttachment';
 import type { Action } from '../../api/useActionRunner';
 import { ActionButton } from '../../components/ActionButton';
@@ -38,6 +38,25 @@ function DocumentRow({ title, issuedAt, amount, onDownload }: DocumentRowProps):
   );
 }
 
+export function CreditNoteRow({
+  creditNote,
+  isVoid,
+}: {
+  creditNote: CreditNote;
+  isVoid?: boolean;
+}): ReactElement {
+  const path = { id: creditNote.orderId, creditNoteId: creditNote.id };
+
+  return (
+    <DocumentRow
+      title={`Credit note ${creditNote.number}`}
+      issuedAt={creditNote.issuedAt}
+      amount={isVoid ? 'Void' : formatUsd(-creditNote.amountUsd)}
+      onDownload={() => getCreditNotePdf({ path }).then(saveAttachment)}
+    />
+  );
+}
+
 export function OrderDocuments({ order: { id, invoice, creditNotes } }: { order: Order }): ReactElement {
   return (
     <Section title="Documents">
@@ -48,15 +67,7 @@ export function OrderDocuments({ order: { id, invoice, creditNotes } }: { order:
         onDownload={() => getInvoicePdf({ path: { id } }).then(saveAttachment)}
       />
       {creditNotes.map((creditNote) => (
-        <DocumentRow
-          key={creditNote.id}
-          title={`Credit note ${creditNote.number}`}
-          issuedAt={creditNote.issuedAt}
-          amount={invoice.isVoid ? 'Void' : `−${formatUsd(creditNote.amountUsd)}`}
-          onDownload={() =>
-            getCreditNotePdf({ path: { id, creditNoteId: creditNote.id } }).then(saveAttachment)
-          }
-        />
+        <CreditNoteRow key={creditNote.id} creditNote={creditNote} isVoid={invoice.isVoid} />
       ))}
     </Section>
   );

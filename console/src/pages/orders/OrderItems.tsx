@@ -50,7 +50,8 @@ export function OrderItems<Line extends OrderLine>(props: OrderItemsProps<Line>)
         align="right"
         facts={{
           Subtotal: formatUsd(order.subtotalUsd),
-          Discount: order.discountUsd > 0 ? `−${formatUsd(order.discountUsd)}` : null,
+          [order.exchangedReturnId === null ? 'Discount' : 'Exchange, already paid']:
+            order.discountUsd > 0 ? formatUsd(-order.discountUsd) : null,
           Delivery: formatUsd(order.deliveryUsd),
           Total: <strong>{formatUsd(order.totalUsd)}</strong>,
         }}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import type { OrderLine, PurchaseLine } from 'wislet-client/types';
+import type { OrderLine } from 'wislet-client/types';
 import { ItemLabel } from '../../components/ItemLabel';
 import { getPreferredText } from '../../domain/formats';
 
-export function OrderLineLabel({ line }: { line: OrderLine | PurchaseLine }): ReactElement {
+type LabelledLine = Pick<OrderLine, 'imageUrl' | 'title' | 'productId' | 'options' | 'sku'>;
+
+export function OrderLineLabel({ line }: { line: LabelledLine }): ReactElement {
   return (
     <ItemLabel
       imageUrl={line.imageUrl}

@@ -2,7 +2,7 @@ import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DateInput, SelectInput, useListFilterContext } from 'react-admin';
 import type { OperatorOrder, OrderAttention } from 'wislet-client/types';
-import { useDashboardQuery } from '../../api/queries';
+import { useCouriersQuery, useDashboardQuery } from '../../api/queries';
 import { FilterTabs } from '../../components/lists/FilterTabs';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
@@ -25,6 +25,7 @@ const ATTENTION_CHOICES: { id: OrderAttention; name: string }[] = [
 
 function OrderFilters(): ReactElement {
   const filterValues = useListFilterContext().filterValues as object;
+  const { data: couriers = [] } = useCouriersQuery();
 
   return (
     <>
@@ -40,6 +41,14 @@ function OrderFilters(): ReactElement {
         source="attention"
         label="Needs action"
         choices={ATTENTION_CHOICES}
+        emptyText="All"
+        helperText={false}
+      />
+      <SelectInput
+        source="courierId"
+        label="Courier"
+        choices={couriers}
+        translateChoice={false}
         emptyText="All"
         helperText={false}
       />

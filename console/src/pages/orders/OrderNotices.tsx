@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Link } from 'react-admin';
 import { formatDate } from 'wislet-client/time';
 import type { OperatorOrder } from 'wislet-client/types';
 import { Notice } from '../../components/Notice';
@@ -43,6 +44,11 @@ export function OrderNotices({ order }: { order: OperatorOrder }): ReactElement 
         <Notice>
           This shopper deleted their account. The address is erased when the order ends, or 23 days after the
           request.
+        </Notice>
+      )}
+      {order.exchangedReturnId !== null && (
+        <Notice tone="info" action={<Link to={`/returns/${order.exchangedReturnId}`}>View return</Link>}>
+          This is the replacement for a return. If it is cancelled or fails, the shopper is owed a refund.
         </Notice>
       )}
       {linkedOrders.length > 0 && (

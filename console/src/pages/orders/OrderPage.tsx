@@ -15,8 +15,27 @@ import { OrderAddress } from './OrderAddress';
 import { OrderDocuments } from './OrderDocuments';
 import { OrderItemsSection } from './OrderItemsSection';
 import { OrderNotices } from './OrderNotices';
+import { OrderReturnsSection } from './OrderReturnsSection';
 import { OrderTimeline } from './OrderTimeline';
 import { StatusButtons, type StatusChange } from './StatusButtons';
+
+function describeProgress({
+  status,
+  nextStatuses,
+  arrivalWindow,
+  courier,
+  isCashHeld,
+}: OperatorOrder): string | null {
+  if (status === 'delivered') {
+    return isCashHeld ? `Cash to settle with: ${courier?.name ?? 'No named courier'}` : 'Its cash is settled';
+  }
+  if (status === 'out_for_delivery' && courier !== undefined) {
+    return `With: ${courier.name}`;
+  }
+  return nextStatuses.length > 0 && arrivalWindow
+    ? `Promised for ${formatArrivalWindow(arrivalWindow)}`
+    : null;
+}
 
 function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
   async function changeStatus(change: StatusChange): Promise<undefined> {
@@ -31,11 +50,7 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
       hasBackLink
       title={`Order ${order.number}`}
       status={getOrderStatus(order.status, order.isLocal)}
-      subtitle={
-        order.nextStatuses.length > 0 &&
-        order.arrivalWindow &&
-        `Promised for ${formatArrivalWindow(order.arrivalWindow)}`
-      }
+      subtitle={describeProgress(order)}
       actions={
         <>
           {order.previousStatus === 'placed' && <NextRecordButton label="Next to confirm" status="placed" />}
@@ -53,6 +68,7 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
       <Columns weights={[3, 2]}>
         <Stack spacing={2}>
           <OrderItemsSection order={order} />
+          {order.returns.length > 0 && <OrderReturnsSection returns={order.returns} />}
           <OrderDocuments order={order} />
           {order.userId !== null && <NotesSection subject="order" id={order.id} />}
         </Stack>

@@ -5,6 +5,7 @@ import { DialogButton } from '../../components/DialogButton';
 import { getOrderStatus } from '../../domain/statuses';
 import { NO_REASON, ReasonInputs, type ReasonValues } from './changes/ReasonInputs';
 import { StockEffectNotice } from './changes/StockEffectNotice';
+import { DispatchButton } from './DispatchButton';
 
 const ENDING_DIALOGS: Partial<
   Record<OrderStatus, { label: string; message: string; children: ReactElement }>
@@ -29,6 +30,7 @@ const ENDING_DIALOGS: Partial<
 
 export interface StatusChange extends Partial<ReasonValues> {
   status: OrderStatus;
+  courierId?: string;
 }
 
 interface StatusButtonsProps {
@@ -48,6 +50,15 @@ export function StatusButtons({
   onChange,
 }: StatusButtonsProps): ReactElement[] {
   return nextStatuses.toReversed().map((status) => {
+    if (status === 'out_for_delivery') {
+      return (
+        <DispatchButton
+          key={status}
+          subject={subject}
+          onDispatch={(courierId) => onChange({ status, courierId })}
+        />
+      );
+    }
     const dialog = ENDING_DIALOGS[status];
     const { label } = getOrderStatus(status, isLocal);
     return dialog === undefined ? (

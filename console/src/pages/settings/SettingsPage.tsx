@@ -47,6 +47,28 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
         </Columns>
       </Section>
       <OrderLimitsSection />
+      <Section title="Returns and VAT" hint="An order keeps those of the day it was placed">
+        <Columns weights={[1, 1, 1]}>
+          <DecimalInput
+            source="returnWindowDays"
+            label="Return window"
+            unit="days"
+            max={FIELD_SCHEMAS.returnWindowDays.maximum}
+            isRequired
+            helperText="From delivery. 0 turns returns off."
+          />
+          <DecimalInput
+            source="vatRatePercent"
+            label="VAT rate"
+            unit="%"
+            min={FIELD_SCHEMAS.vatRatePercent.minimum}
+            max={FIELD_SCHEMAS.vatRatePercent.maximum}
+            decimalCount={2}
+            helperText="Prices include it. Leave it empty for no VAT."
+          />
+          <ContentInput source="vatNumber" label="VAT number" maxLength={FIELD_SCHEMAS.vatNumber.maxLength} />
+        </Columns>
+      </Section>
       <Section title="Business details" hint="Printed on every invoice">
         <Columns weights={[1, 1, 1]}>
           <ContentInput

@@ -25,7 +25,9 @@ export function PhoneHistoryRow({ phone, history }: { phone: string; history: Ph
     <Stack direction="row" spacing={1} sx={{ alignItems: 'center' }}>
       {isBlocked && <StatusChip label="Blocked" tone="error" />}
       <Typography variant="body2" color="textSecondary" sx={{ flex: 1 }}>
-        Orders to this phone: {deliveredCount} delivered, {refusedCount} refused, {cancelledCount} cancelled
+        Orders to this phone:
+        <br />
+        {deliveredCount} delivered, {refusedCount} refused, {cancelledCount} cancelled
       </Typography>
       <DialogButton
         label={`${verb} phone`}

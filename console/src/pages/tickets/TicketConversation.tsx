@@ -5,9 +5,9 @@ import { listOperatorTicketReplies } from 'wislet-client/api';
 import { collapseLineBreaks } from 'wislet-client/text';
 import { formatDateTime } from 'wislet-client/time';
 import type { OperatorTicket, TicketReply } from 'wislet-client/types';
+import { PrivatePhoto } from '../../components/PrivatePhoto';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
-import { PrivatePhoto } from './PrivatePhoto';
 import { ReplyForm } from './ReplyForm';
 
 const STYLES_BY_SENDER = {

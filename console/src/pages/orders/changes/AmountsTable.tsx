@@ -11,7 +11,7 @@ interface AmountRow {
 
 const DISCOUNT_ROW: AmountRow = {
   label: 'Discount',
-  renderAmount: ({ discountUsd }) => `−${formatUsd(discountUsd)}`,
+  renderAmount: ({ discountUsd }) => formatUsd(-discountUsd),
 };
 
 const ROWS: AmountRow[] = [
@@ -39,7 +39,7 @@ export function AmountsTable({
     <PlainTable
       items={ROWS.filter((row) => hasDiscount || row !== DISCOUNT_ROW)}
       columns={[{ label: '', render: (row) => row.label }, ...amountColumns]}
-      firstColumnWidth="24%"
+      firstColumnWidth="auto"
     />
   );
 }

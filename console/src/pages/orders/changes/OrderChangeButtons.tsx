@@ -4,6 +4,7 @@ import type { OperatorOrder } from 'wislet-client/types';
 import { ArrivalButton } from './ArrivalButton';
 import { AttemptButton } from './AttemptButton';
 import { CancelItemsButton } from './CancelItemsButton';
+import { CourierButton } from './CourierButton';
 import { DispositionButton } from './DispositionButton';
 import { RevertButton } from './RevertButton';
 import { SplitButton } from './SplitButton';
@@ -18,6 +19,7 @@ export function OrderChangeButtons({ order }: { order: OperatorOrder }): ReactEl
       {actions.includes('cancel_lines') && <CancelItemsButton order={order} />}
       {actions.includes('split') && <SplitButton order={order} />}
       {actions.includes('revise_arrival') && <ArrivalButton order={order} />}
+      {actions.includes('change_courier') && <CourierButton order={order} />}
       {actions.includes('revert_status') && <RevertButton order={order} />}
     </Stack>
   );

@@ -67,7 +67,6 @@ export const exchangeOptionsSchema = z
       ),
   })
   .meta({ id: 'ExchangeOptions' });
-export type ExchangeOptions = z.infer<typeof exchangeOptionsSchema>;
 
 const returnLineSchema = z
   .object({
