@@ -5,12 +5,12 @@ import { client } from 'wislet-client/apiClient';
 import type { Order, OrderStatus, Product, Session } from 'wislet-client/types';
 import { TEST_OPERATOR, TEST_SHOPPER } from '../../server/dev/test-logins.js';
 
-const STATUSES_UNTIL_TRANSIT: OrderStatus[] = ['confirmed', 'purchased_from_supplier', 'in_transit'];
 const JOB_POLL_INTERVAL_MS = 500;
 
 export interface Fixtures {
   /** Has an address, a cart, a body profile, two orders and a ticket. */
   shopper: Session;
+  operatorToken: string;
   shirtId: string;
   shoesId: string;
   placedOrderId: string;
@@ -22,7 +22,7 @@ export interface Fixtures {
   prepareCheckout: () => Promise<Session>;
 }
 
-async function findProduct(title: string): Promise<Product> {
+export async function findProduct(title: string): Promise<Product> {
   const [summary] = (await api.listProducts({ query: { q: title } })).data.items;
   return (await api.getProduct({ path: { id: summary?.id ?? '' } })).data;
 }
@@ -36,7 +36,7 @@ async function registerShopper(): Promise<Session> {
   return (await api.registerShopper({ body })).data;
 }
 
-async function createAddress({ accessToken: auth, user }: Session): Promise<string> {
+export async function createAddress({ accessToken: auth, user }: Session): Promise<string> {
   const location = {
     governorate: 'beirut',
     city: 'Mar Mikhael',
@@ -51,7 +51,7 @@ async function createAddress({ accessToken: auth, user }: Session): Promise<stri
   ).data.id;
 }
 
-async function fillCart({ accessToken: auth }: Session, products: Product[]): Promise<void> {
+export async function fillCart({ accessToken: auth }: Session, products: Product[]): Promise<void> {
   for (const { variants } of products) {
     await api.addCartLine({
       auth,
@@ -60,7 +60,7 @@ async function fillCart({ accessToken: auth }: Session, products: Product[]): Pr
   }
 }
 
-async function placeOrder(session: Session, addressId: string, products: Product[]): Promise<Order> {
+export async function placeOrder(session: Session, addressId: string, products: Product[]): Promise<Order> {
   const auth = session.accessToken;
   await fillCart(session, products);
   const cart = (await api.getCart({ auth })).data;
@@ -69,6 +69,16 @@ async function placeOrder(session: Session, addressId: string, products: Product
     (rate?.baseUsd ?? 0) + Math.round(((rate?.perKgUsd ?? 0) * cart.totalWeightGrams) / 10) / 100;
   const body = { addressId, expectedTotalUsd: cart.subtotalUsd + deliveryUsd };
   return (await api.placeOrder({ auth, body, headers: { 'idempotency-key': randomUUID() } })).data;
+}
+
+/** Takes the usual next status until the order is in targetStatus. */
+export async function advanceOrder(auth: string, id: string, targetStatus: OrderStatus): Promise<void> {
+  const { status, nextStatuses } = (await api.getOperatorOrder({ auth, path: { id } })).data;
+  if (status !== targetStatus) {
+    const body = { expectedStatus: status, status: nextStatuses[0] ?? targetStatus };
+    await api.changeOrderStatus({ auth, path: { id }, body });
+    await advanceOrder(auth, id, targetStatus);
+  }
 }
 
 async function waitForJobs(): Promise<void> {
@@ -91,12 +101,8 @@ export async function createFixtures(apiUrl: string): Promise<Fixtures> {
   const addressId = await createAddress(shopper);
 
   const placedOrder = await placeOrder(shopper, addressId, [shirt]);
-  let shippedOrder = await placeOrder(shopper, addressId, [shoes, cactus]);
-  for (const status of STATUSES_UNTIL_TRANSIT) {
-    const body = { status, expectedStatus: shippedOrder.status };
-    shippedOrder = (await api.changeOrderStatus({ auth: operatorToken, path: { id: shippedOrder.id }, body }))
-      .data;
-  }
+  const shippedOrder = await placeOrder(shopper, addressId, [shoes, cactus]);
+  await advanceOrder(operatorToken, shippedOrder.id, 'in_transit');
 
   const auth = shopper.accessToken;
   await fillCart(shopper, [shoes, cactus]);
@@ -118,6 +124,7 @@ export async function createFixtures(apiUrl: string): Promise<Fixtures> {
 
   return {
     shopper,
+    operatorToken,
     shirtId: shirt.id,
     shoesId: shoes.id,
     placedOrderId: placedOrder.id,

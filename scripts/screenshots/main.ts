@@ -11,6 +11,7 @@ import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
 import { createFixtures } from './fixtures.js';
 import { galleryScenarios } from './gallery-scenarios.js';
+import { orderScenarios } from './order-scenarios.js';
 import { photoSearchScenarios } from './photo-search-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
@@ -32,6 +33,7 @@ const scenarios = Object.entries({
   ...photoSearchScenarios,
   ...communityScenarios,
   ...buyingScenarios,
+  ...orderScenarios,
   ...catalogScenarios,
   ...stateScenarios,
 }).filter(([name]) => namePattern.test(name));

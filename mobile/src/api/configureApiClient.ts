@@ -36,7 +36,13 @@ export function configureApiClient(apiUrl: string, sessionStore: SessionStore): 
 
   httpClient.interceptors.response.use(undefined, async (error: unknown) => {
     const tokens = sessionStore.getTokens();
-    if (!isAxiosError(error) || error.response?.status !== 401 || tokens === null) {
+    // A wrong verification code is a 401 too, and repeating it would use up a second attempt.
+    if (
+      !isAxiosError(error) ||
+      error.response?.status !== 401 ||
+      hasErrorCode(error, 'invalid_code') ||
+      tokens === null
+    ) {
       throw error;
     }
     const request = error.response.config;

@@ -10,21 +10,45 @@ const OPEN_STATUSES: OrderStatus[] = [
   'out_for_delivery',
 ];
 
-export interface TimelineStep {
-  status: OrderStatus;
-  /** null for a step that is still to come. */
-  at: string | null;
+/** A status as the shopper reads it. */
+export type OrderStage = OrderStatus | 'local_in_transit' | 'local_ready';
+
+// An order of only Lebanese stores does not travel to Lebanon, and usually skips these two statuses.
+const LOCAL_STAGES: Partial<Record<OrderStatus, OrderStage>> = {
+  in_transit: 'local_in_transit',
+  arrived_lebanon: 'local_ready',
+};
+
+export function getOrderStage(status: OrderStatus, isLocal: boolean): OrderStage {
+  return isLocal ? (LOCAL_STAGES[status] ?? status) : status;
 }
 
 export function isOrderOpen(order: Order): boolean {
   return OPEN_STATUSES.includes(order.status);
 }
 
-export function listTimelineSteps(order: Order): TimelineStep[] {
-  const upcomingStatuses: OrderStatus[] = isOrderOpen(order)
-    ? [...OPEN_STATUSES.slice(OPEN_STATUSES.indexOf(order.status) + 1), 'delivered']
-    : [];
-  return [...order.statusHistory, ...upcomingStatuses.map((status) => ({ status, at: null }))];
+export function listUpcomingStatuses(order: Order): OrderStatus[] {
+  if (!isOrderOpen(order)) {
+    return [];
+  }
+  const skipsTransit = order.isLocal && !(order.status in LOCAL_STAGES);
+  const statuses = OPEN_STATUSES.slice(OPEN_STATUSES.indexOf(order.status) + 1);
+  return [...statuses.filter((status) => !(skipsTransit && status in LOCAL_STAGES)), 'delivered'];
+}
+
+/** Returns an order that is out for delivery, or else the newest open order, or an order linked to it that arrives sooner. */
+export function findNextOrder(newestOrders: Order[]): Order | undefined {
+  const openOrders = newestOrders.filter(isOrderOpen);
+  const [newestOrder] = openOrders;
+  const arrivesSooner = ({ id, arrivalWindow }: Order): boolean =>
+    newestOrder?.linkedOrderIds.includes(id) === true &&
+    arrivalWindow !== null &&
+    arrivalWindow.latestAt < (newestOrder.arrivalWindow?.latestAt ?? '');
+  return (
+    openOrders.find(({ status }) => status === 'out_for_delivery') ??
+    openOrders.find(arrivesSooner) ??
+    newestOrder
+  );
 }
 
 /** Returns when an order placed now would arrive from store. */

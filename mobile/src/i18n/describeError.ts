@@ -1,3 +1,4 @@
+import { formatUsd } from 'wislet-client/money';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from 'wislet-client/time';
 import type { ErrorCode } from 'wislet-client/types';
 import { findProblem, isOutcomeUnknown } from '../api/problem';
@@ -21,6 +22,9 @@ export function describeError(error: unknown): string {
   }
   if (problem?.code === 'invalid_code' && problem.remainingAttemptCount === 0) {
     return i18n.t('signIn.codeSpent');
+  }
+  if (problem?.limitUsd !== undefined) {
+    return i18n.t('orders.openLimit', { limit: formatUsd(problem.limitUsd) });
   }
   const limitCode = LIMIT_CODES.find((code) => code === problem?.code);
   if (limitCode !== undefined && problem?.retryAfterSeconds !== undefined) {

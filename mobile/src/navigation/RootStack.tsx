@@ -14,6 +14,8 @@ import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProductDetailScreen } from '../screens/product/ProductDetailScreen';
 import { ProductPhotosScreen } from '../screens/product/ProductPhotosScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { NewReturnScreen } from '../screens/returns/NewReturnScreen';
+import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { PhotoCropScreen } from '../screens/search/PhotoCropScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
@@ -62,8 +64,14 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="OrderConfirmation" component={OrderConfirmationScreen} />
         <Stack.Screen name="Orders" component={OrdersScreen} />
-        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+        <Stack.Screen
+          name="OrderDetail"
+          component={OrderDetailScreen}
+          getId={({ params }) => params.orderId}
+        />
         <Stack.Screen name="Invoice" component={InvoiceScreen} />
+        <Stack.Screen name="NewReturn" component={NewReturnScreen} />
+        <Stack.Screen name="Return" component={ReturnScreen} getId={({ params }) => params.returnId} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="AddressForm" component={AddressFormScreen} />

@@ -22,6 +22,7 @@ export function createLinking(localNotifier: LocalNotifier): LinkingOptions<Root
         Cart: 'cart',
         Orders: 'orders',
         OrderDetail: 'orders/:orderId',
+        Return: 'returns/:returnId',
         Notifications: 'notifications',
         Post: 'posts/:postId',
         Shopper: 'shoppers/:shopperId',

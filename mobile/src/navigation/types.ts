@@ -32,6 +32,8 @@ export type RootStackParamList = {
   Orders: undefined;
   OrderDetail: { orderId: string };
   Invoice: { orderId: string };
+  NewReturn: { orderId: string; photoUri?: string };
+  Return: { returnId: string };
   Notifications: undefined;
   Addresses: undefined;
   AddressForm: { address?: Address; isForCheckout?: boolean };
@@ -63,7 +65,7 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 /** A screen that accepts a photoUri parameter. */
 export interface PhotoDestination {
-  name: 'PhotoCrop' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket';
+  name: 'PhotoCrop' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket' | 'NewReturn';
   options?: PhotoOptions;
   params?: object;
 }

@@ -4,8 +4,8 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { cancelOrder, getInvoicePdf, getOrder, listOrders } from 'wislet-client/api';
-import type { Order } from 'wislet-client/types';
+import { cancelOrder, getCreditNotePdf, getInvoicePdf, getOrder, listOrders } from 'wislet-client/api';
+import type { CreditNote, Order } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import type { PdfDocument } from '../services/Sharer';
 import { staleTimesMs } from './core/createQueryClient';
@@ -23,6 +23,8 @@ import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
 
+const OPEN_ORDER_COUNT = 3;
+
 export function useOrderListQuery(staleTime = staleTimesMs.live): PagedQuery<Order> {
   return usePagedQuery({
     queryKey: queryKeys.orderList,
@@ -33,11 +35,11 @@ export function useOrderListQuery(staleTime = staleTimesMs.live): PagedQuery<Ord
   });
 }
 
-/** The newest open order, as a list of at most one. */
+/** The newest few open orders. */
 export function useOpenOrderQuery(): PagedQuery<Order> {
   return usePagedQuery({
     queryKey: queryKeys.openOrder,
-    fetchPage: () => listOrders({ query: { state: 'open', limit: 1 } }),
+    fetchPage: () => listOrders({ query: { state: 'open', limit: OPEN_ORDER_COUNT } }),
     enabled: useIsSignedIn(),
     ...keepOffline(),
   });
@@ -90,22 +92,35 @@ export function useCancelOrderMutation(orderId: string): Mutation {
   });
 }
 
-/** Downloads the invoice and passes it to openDocument. */
-export function useInvoicePdfMutation(
-  order: Order,
-  openDocument: (document: PdfDocument) => Promise<void>,
+type OpenDocument = (document: PdfDocument) => Promise<void>;
+
+/** Downloads a PDF and passes it to openDocument. */
+function usePdfMutation(
+  number: string,
+  requestPdf: (options: { responseType: 'arraybuffer' }) => Promise<{ data: unknown }>,
+  openDocument: OpenDocument,
 ): Mutation {
   return useExclusiveMutation({
     mutationFn: async () => {
       // React Native's Blob cannot be read as bytes. The generated type does not follow responseType.
-      const response: { data: unknown } = await getInvoicePdf({
-        path: { id: order.id },
-        responseType: 'arraybuffer',
-      });
-      await openDocument({
-        fileName: `${order.invoice.number}.pdf`,
-        content: new Uint8Array(response.data as ArrayBuffer),
-      });
+      const { data } = await requestPdf({ responseType: 'arraybuffer' });
+      await openDocument({ fileName: `${number}.pdf`, content: new Uint8Array(data as ArrayBuffer) });
     },
   });
+}
+
+export function useInvoicePdfMutation({ id, invoice }: Order, openDocument: OpenDocument): Mutation {
+  return usePdfMutation(
+    invoice.number,
+    (options) => getInvoicePdf({ ...options, path: { id } }),
+    openDocument,
+  );
+}
+
+export function useCreditNotePdfMutation(
+  { id, orderId, number }: CreditNote,
+  openDocument: OpenDocument,
+): Mutation {
+  const path = { id: orderId, creditNoteId: id };
+  return usePdfMutation(number, (options) => getCreditNotePdf({ ...options, path }), openDocument);
 }

@@ -35,7 +35,9 @@ function useSessionMutation<Fields>(
   });
 }
 
-function useCodeRequestMutation(requestCode: (recipient: string) => Promise<unknown>): Mutation<string> {
+export function useCodeRequestMutation(
+  requestCode: (recipient: string) => Promise<unknown>,
+): Mutation<string> {
   return useExclusiveMutation({
     mutationFn: requestCode,
     meta: { isErrorShownInline: true },

@@ -9,6 +9,7 @@ import {
   createProduct,
   operator,
   registerShopper,
+  verifyPhone,
 } from '../support/api';
 import { createFakeDevice } from '../support/device';
 import { pressAndLoseResponse } from '../support/lostResponse';
@@ -161,6 +162,7 @@ describe('a new ticket', () => {
   async function createOldestOf22Orders() {
     const [{ shopper, order }, product] = await Promise.all([createOrder('confirmed'), createProduct()]);
     const [address] = (await shopper.get('/addresses')).items;
+    await verifyPhone(shopper);
     for (let index = 0; index < 21; index++) {
       await addToCart(shopper, product);
       const headers = { 'Idempotency-Key': randomUUID() };

@@ -35,6 +35,15 @@ describe('with the offline cache of release 1.0.0', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("opens an order's invoice", async () => {
+    await renderWithStoredCache('orders/1');
+
+    await pressButtons('Invoice');
+
+    await screen.findByText('Billed to');
+    expect(screen.getByLabelText(/^Total: \$\d/)).toBeOnTheScreen();
+  });
+
   it('opens a wishlist collection', async () => {
     await renderWithStoredCache('wishlist');
 

@@ -54,6 +54,17 @@ export async function readLatestCode(recipient: string) {
   return messages.findLast((message) => message.to === recipient).text.match(/\d{6}/)[0];
 }
 
+export function createUniquePhone() {
+  return `+96176${randomInt(100_000, 1_000_000)}`;
+}
+
+export async function verifyPhone(shopper: TestShopper) {
+  const phone = createUniquePhone();
+  await shopper.post('/me/phone/request', { phone });
+  await shopper.post('/me/phone/verify', { phone, code: await readLatestCode(phone) });
+  return phone;
+}
+
 /** By default the product has one $10 variant of unknown weight. */
 export async function createProduct({ variants = [{}], ...fields } = {}): Promise<Product> {
   const store = await operator.post('/operator/stores', {
@@ -73,6 +84,17 @@ export async function createProduct({ variants = [{}], ...fields } = {}): Promis
   return guest.get(`/products/${id}`);
 }
 
+export async function createLocalProduct() {
+  const store = await operator.post('/operator/stores', {
+    name: `Store ${createUniqueWord()}`,
+    country: 'LB',
+    isLocal: true,
+    minLeadTimeDays: 1,
+    maxLeadTimeDays: 2,
+  });
+  return createProduct({ storeId: store.id });
+}
+
 export function addAddress(shopper: TestShopper, governorate = 'beirut') {
   return shopper.post('/addresses', {
     recipientName: 'Test Recipient',
@@ -88,16 +110,25 @@ export function addToCart(shopper: TestShopper, product: Product, quantity = 1) 
   return shopper.post('/cart/lines', { variantId: product.variants[0].id, quantity });
 }
 
-/** Creates a shopper with one order of $14, moved through statuses by an operator. */
-export async function createOrder(...statuses: OrderStatus[]) {
+/** Creates a shopper who orders one unit of each $10 product. */
+export async function orderProducts(products: Product[]) {
   const shopper = await registerShopper();
   const address = await addAddress(shopper);
-  await addToCart(shopper, await createProduct());
-  let order: Order = await shopper.post(
+  for (const product of products) {
+    await addToCart(shopper, product);
+  }
+  const order: Order = await shopper.post(
     '/orders',
-    { addressId: address.id, expectedTotalUsd: 14 },
+    { addressId: address.id, expectedTotalUsd: 3 + 11 * products.length },
     { headers: { 'Idempotency-Key': randomUUID() } },
   );
+  return { shopper, order };
+}
+
+/** Creates a shopper with one order of $14, moved through statuses by an operator. */
+export async function createOrder(...statuses: OrderStatus[]) {
+  const { shopper, order: placedOrder } = await orderProducts([await createProduct()]);
+  let order = placedOrder;
   for (const status of statuses) {
     order = await changeOrderStatus(order, status);
   }
@@ -106,4 +137,13 @@ export async function createOrder(...statuses: OrderStatus[]) {
 
 export function changeOrderStatus(order: Order, status: OrderStatus): Promise<Order> {
   return operator.post(`/operator/orders/${order.id}/status`, { status, expectedStatus: order.status });
+}
+
+/** Takes the usual next status until the order is in targetStatus. */
+export async function advanceOrder({ id }: Order, targetStatus: OrderStatus) {
+  let order = await operator.get(`/operator/orders/${id}`);
+  while (order.status !== targetStatus) {
+    await changeOrderStatus(order, order.nextStatuses[0]);
+    order = await operator.get(`/operator/orders/${id}`);
+  }
 }

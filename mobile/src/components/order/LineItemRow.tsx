@@ -8,7 +8,8 @@ import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/layout';
 
 interface LineItemRowProps {
-  line: Pick<OrderLine, 'title' | 'labelAr' | 'options' | 'imageUrl' | 'unitPriceUsd'>;
+  line: Pick<OrderLine, 'title' | 'labelAr' | 'options' | 'unitPriceUsd'> &
+    Partial<Pick<OrderLine, 'imageUrl'>>;
   quantity: number;
 }
 
@@ -18,7 +19,7 @@ export function LineItemRow({ line, quantity }: LineItemRowProps): ReactElement 
 
   return (
     <Row>
-      <Thumbnail url={line.imageUrl} />
+      {line.imageUrl !== undefined && <Thumbnail url={line.imageUrl} />}
       <Column gap="none" isFlexible>
         <ProductTitle product={line} variant="bodyStrong" numberOfLines={3} />
         <AppText variant="caption" color="textMuted">

@@ -1,27 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Order } from 'wislet-client/types';
-import { useDateFormatters } from '../../i18n/useDateFormatters';
-import { useFormatters } from '../../i18n/useFormatters';
 import { HeroCard } from '../ui/HeroCard';
-import { ORDER_STATUS_ICONS } from './orderStatusIcons';
+import { useOrderProgress } from './useOrderProgress';
 
-/** Shows an open order's arrivalWindow and cashDue. */
+/** Shows when an open order arrives, and what to hand over. */
 export function OrderHero({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation();
-  const { formatCash } = useFormatters();
-  const { formatArrivalWindow } = useDateFormatters();
-  const { status, arrivalWindow, cashDue } = order;
-  const title =
-    arrivalWindow === null || status === 'out_for_delivery'
-      ? t(`orderHeadline.${status}`)
-      : formatArrivalWindow(arrivalWindow);
+  const { icon, headline, arrival, delay, payment } = useOrderProgress()(order);
 
   return (
-    <HeroCard
-      icon={ORDER_STATUS_ICONS[status]}
-      title={title}
-      subtitle={t('orders.haveCashReady', { cash: formatCash(cashDue) })}
-    />
+    <HeroCard icon={icon} title={arrival ?? headline} subtitle={delay ? `${delay}\n${payment}` : payment} />
   );
 }

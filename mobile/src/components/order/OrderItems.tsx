@@ -15,7 +15,7 @@ export function OrderItems({ order }: { order: Order }): ReactElement {
     <Card>
       {order.lines.map((line) => (
         <Touchable
-          key={line.variantId}
+          key={line.id}
           label={getProductNames(line).fullName}
           onPress={() => navigation.navigate('ProductDetail', { productId: line.productId })}
         >
@@ -25,6 +25,8 @@ export function OrderItems({ order }: { order: Order }): ReactElement {
       <Divider />
       <OrderTotals
         subtotalUsd={order.subtotalUsd}
+        discountUsd={order.discountUsd}
+        isExchange={order.exchangedReturnId !== null}
         delivery={{ status: 'available', deliveryUsd: order.deliveryUsd }}
         totalUsd={order.totalUsd}
       />

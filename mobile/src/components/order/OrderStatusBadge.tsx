@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderStatus } from 'wislet-client/types';
+import type { Order, OrderStatus } from 'wislet-client/types';
+import { getOrderStage } from '../../domain/orders';
 import type { Tone } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 
@@ -11,8 +12,8 @@ const TONES: Partial<Record<OrderStatus, Tone>> = {
   delivery_failed: 'accent',
 };
 
-export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactElement {
+export function OrderStatusBadge({ order: { status, isLocal } }: { order: Order }): ReactElement {
   const { t } = useTranslation();
 
-  return <Badge label={t(`orderStatus.${status}`)} tone={TONES[status]} />;
+  return <Badge label={t(`orderStatus.${getOrderStage(status, isLocal)}`)} tone={TONES[status]} />;
 }

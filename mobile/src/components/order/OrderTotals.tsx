@@ -9,6 +9,9 @@ import { Column, Divider, Row } from '../ui/layout';
 
 interface OrderTotalsProps {
   subtotalUsd: number;
+  discountUsd?: number;
+  /** The discount is what an earlier order paid. */
+  isExchange?: boolean;
   delivery: DeliveryQuote;
   totalUsd: number;
   weightGrams?: number;
@@ -37,6 +40,8 @@ function TotalsRow({
 
 export function OrderTotals({
   subtotalUsd,
+  discountUsd = 0,
+  isExchange,
   delivery,
   totalUsd,
   weightGrams,
@@ -48,6 +53,12 @@ export function OrderTotals({
   return (
     <Column gap="sm">
       <TotalsRow label={t('totals.subtotal')} value={formatPrice(subtotalUsd)} />
+      {discountUsd > 0 && (
+        <TotalsRow
+          label={t(isExchange ? 'totals.alreadyPaid' : 'totals.discount')}
+          value={formatPrice(-discountUsd)}
+        />
+      )}
       <TotalsRow
         label={
           weightGrams

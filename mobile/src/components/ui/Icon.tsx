@@ -6,7 +6,14 @@ import { colors, type ColorName } from '../../theme/tokens';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-const DIRECTIONAL_ICON_NAMES: IconName[] = ['arrow-left', 'chevron-right', 'logout', 'truck-outline'];
+const DIRECTIONAL_ICON_NAMES: IconName[] = [
+  'arrow-left',
+  'chevron-right',
+  'keyboard-return',
+  'logout',
+  'truck-outline',
+  'undo',
+];
 
 interface IconProps {
   name: IconName;

@@ -2,6 +2,7 @@ import account from './ar/account.json';
 import common from './ar/common.json';
 import community from './ar/community.json';
 import errors from './ar/errors.json';
+import orders from './ar/orders.json';
 import shopping from './ar/shopping.json';
 
-export const ar = { ...account, ...common, ...community, ...errors, ...shopping };
+export const ar = { ...account, ...common, ...community, ...errors, ...orders, ...shopping };

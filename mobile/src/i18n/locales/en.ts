@@ -2,6 +2,7 @@ import account from './en/account.json';
 import common from './en/common.json';
 import community from './en/community.json';
 import errors from './en/errors.json';
+import orders from './en/orders.json';
 import shopping from './en/shopping.json';
 
-export const en = { ...account, ...common, ...community, ...errors, ...shopping };
+export const en = { ...account, ...common, ...community, ...errors, ...orders, ...shopping };

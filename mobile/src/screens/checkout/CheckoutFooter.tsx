@@ -1,24 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order, PlaceOrderData } from 'wislet-client/types';
+import { hasErrorCode } from '../../api/problem';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
-import { useFormatters } from '../../i18n/useFormatters';
-import type { Mutation } from '../../queries/core/useOptimisticMutation';
-import type { CheckoutQuote } from './useCheckoutQuote';
+import { TextLink } from '../../components/ui/TextLink';
+import { PlaceOrderButton, type PlaceOrderButtonProps } from './PlaceOrderButton';
 
-interface CheckoutFooterProps {
-  quote: CheckoutQuote;
-  orderMutation: Mutation<PlaceOrderData['body'], Order>;
-}
-
-export function CheckoutFooter({ quote, orderMutation }: CheckoutFooterProps): ReactElement {
+function OrderErrorNotice({ error }: { error: Error | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPrice } = useFormatters();
-  const { address, delivery, totalUsd, exchangeRateQuery } = quote;
-  const lbpPerUsd = exchangeRateQuery.data?.lbpPerUsd;
+  const needsOperator =
+    hasErrorCode(error, 'open_order_limit_reached') || hasErrorCode(error, 'phone_blocked');
+
+  return (
+    <ErrorNotice error={error}>
+      {needsOperator && (
+        <TextLink label={t('orders.contactSupport')} onPress={() => navigation.navigate('NewTicket', {})} />
+      )}
+    </ErrorNotice>
+  );
+}
+
+export function CheckoutFooter(props: PlaceOrderButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { address, delivery, exchangeRateQuery } = props.quote;
 
   if (address === undefined) {
     return (
@@ -31,7 +38,7 @@ export function CheckoutFooter({ quote, orderMutation }: CheckoutFooterProps): R
   if (delivery.status === 'request_failed') {
     return <Button label={t('checkout.retryDelivery')} requiresConnection onPress={delivery.refetch} />;
   }
-  if (lbpPerUsd === undefined && exchangeRateQuery.error !== null) {
+  if (exchangeRateQuery.data === undefined && exchangeRateQuery.error !== null) {
     return (
       <Button
         label={t('checkout.retryCashAmount')}
@@ -45,26 +52,9 @@ export function CheckoutFooter({ quote, orderMutation }: CheckoutFooterProps): R
       {delivery.status === 'unavailable_area' ? (
         <Notice tone="accent" icon="alert-circle-outline" message={t('errors.delivery_unavailable')} />
       ) : (
-        <ErrorNotice error={orderMutation.error} />
+        <OrderErrorNotice error={props.orderMutation.error} />
       )}
-      <Button
-        label={
-          delivery.status === 'available'
-            ? t('checkout.placeOrderFor', { total: formatPrice(totalUsd) })
-            : t('checkout.placeOrder')
-        }
-        disabled={delivery.status !== 'available' || lbpPerUsd === undefined}
-        isLoading={orderMutation.isPending}
-        requiresConnection
-        onPress={() =>
-          orderMutation.mutate({
-            addressId: address.id,
-            expectedAddress: address,
-            expectedTotalUsd: totalUsd,
-            expectedLbpPerUsd: lbpPerUsd,
-          })
-        }
-      />
+      <PlaceOrderButton {...props} address={address} />
     </>
   );
 }

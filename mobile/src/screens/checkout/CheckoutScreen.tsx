@@ -7,6 +7,7 @@ import { QueryFallback } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useSheet } from '../../components/ui/useSheet';
 import { listFlaggedLines } from '../../domain/cart';
 import { createOrderConfirmationAction } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,6 +18,7 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { AddressChooser } from './AddressChooser';
 import { CheckoutFooter } from './CheckoutFooter';
 import { CheckoutSummary } from './CheckoutSummary';
+import { DeliveryPlanChooser } from './DeliveryPlanChooser';
 import { FlaggedLines } from './FlaggedLines';
 import { useCheckoutQuote } from './useCheckoutQuote';
 
@@ -26,6 +28,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
   const addressesQuery = useAddressesQuery();
   const orderMutation = usePlaceOrderMutation(showConfirmation);
   const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
+  const verificationSheet = useSheet();
   const cart = cartQuery.data;
   const quote = useCheckoutQuote(cart);
   // A refetch can empty the cart before the order's response arrives.
@@ -64,8 +67,9 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
   return renderScreen(
     <ScrollContent>
       <AddressChooser addresses={addressesQuery.data} address={quote.address} />
+      <DeliveryPlanChooser quote={quote} />
       <CheckoutSummary cart={cart} quote={quote} />
     </ScrollContent>,
-    <CheckoutFooter quote={quote} orderMutation={orderMutation} />,
+    <CheckoutFooter quote={quote} orderMutation={orderMutation} verificationSheet={verificationSheet} />,
   );
 }

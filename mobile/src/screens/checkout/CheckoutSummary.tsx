@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateCashAmount } from 'wislet-client/money';
-import type { Cart } from 'wislet-client/types';
+import type { Cart, ExchangeRate } from 'wislet-client/types';
 import { LineItemRow } from '../../components/order/LineItemRow';
 import { OrderTotals } from '../../components/order/OrderTotals';
+import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
@@ -18,9 +19,17 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
   const { t } = useTranslation();
   const { formatCash } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
-  const { delivery, totalUsd } = quote;
+  const { shipments, delivery, totalUsd } = quote;
   const exchangeRate = quote.exchangeRateQuery.data;
-  const cash = exchangeRate && formatCash(calculateCashAmount(totalUsd, exchangeRate.lbpPerUsd));
+
+  function describeCash({ lbpPerUsd }: ExchangeRate): string {
+    const [cash, laterCash] = shipments.map((shipment) =>
+      formatCash(calculateCashAmount(shipment.totalUsd, lbpPerUsd)),
+    );
+    return laterCash === undefined
+      ? t('checkout.atTheDoor', { cash })
+      : t('deliveryPlans.atTheDoor', { cash, laterCash });
+  }
 
   return (
     <>
@@ -31,14 +40,14 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
           end={<Icon name="check-circle" color="primary" />}
         />
       </Card>
-      <Card>
-        {cart.arrivalWindow && (
-          <AppText variant="bodyStrong">{formatArrivalWindow(cart.arrivalWindow)}</AppText>
-        )}
-        {cart.lines.map((line) => (
-          <LineItemRow key={line.id} line={line} quantity={line.quantity} />
-        ))}
-      </Card>
+      {shipments.map(({ lines, arrivalWindow }, index) => (
+        <Card key={index}>
+          {arrivalWindow && <AppText variant="bodyStrong">{formatArrivalWindow(arrivalWindow)}</AppText>}
+          {lines.map((line) => (
+            <LineItemRow key={line.id} line={line} quantity={line.quantity} />
+          ))}
+        </Card>
+      ))}
       <Card>
         <OrderTotals
           subtotalUsd={cart.subtotalUsd}
@@ -47,9 +56,12 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
           weightGrams={cart.totalWeightGrams}
           deliveryHint={delivery.status === 'no_address' ? t('totals.addressRequired') : undefined}
         />
-        {delivery.status === 'available' && cash !== undefined && (
-          <Notice tone="primary" icon="cash-multiple" message={t('checkout.atTheDoor', { cash })} />
+        {delivery.status === 'available' && exchangeRate !== undefined && (
+          <Notice tone="primary" icon="cash-multiple" message={describeCash(exchangeRate)} />
         )}
+      </Card>
+      <Card>
+        <ReturnPolicyRow windowDays={cart.returnWindowDays} items={cart.lines} />
       </Card>
     </>
   );

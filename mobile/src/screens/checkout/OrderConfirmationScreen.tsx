@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddressCard } from '../../components/order/AddressCard';
+import { LinkedOrders } from '../../components/order/LinkedOrders';
 import { OrderHero } from '../../components/order/OrderHero';
 import { OrderItems } from '../../components/order/OrderItems';
 import { AppText } from '../../components/ui/AppText';
@@ -63,6 +64,7 @@ export function OrderConfirmationScreen({
               />
             )}
             <OrderHero order={order} />
+            <LinkedOrders title={t('deliveryPlans.secondOrder')} orders={order.linkedOrders} />
             <AddressCard title={t('checkout.deliverTo')} address={order.addressSnapshot} />
             <OrderItems order={order} />
           </ScrollContent>

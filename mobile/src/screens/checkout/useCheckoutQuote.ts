@@ -1,26 +1,83 @@
+import { useState } from 'react';
 import { addUsd } from 'wislet-client/money';
-import type { Address, Cart, ExchangeRate } from 'wislet-client/types';
+import type { Address, Cart, CartLine, ExchangeRate, Shipment } from 'wislet-client/types';
+import { calculateCartTotals } from '../../domain/cart';
 import { useDeliveryAddress } from '../../queries/addresses';
 import type { QueryState } from '../../queries/core/usePagedQuery';
 import { useDeliveryQuote, useExchangeRateQuery, type DeliveryQuote } from '../../queries/delivery';
 
-/** The summary shows these values and the order request sends them, so the two cannot differ. */
-export interface CheckoutQuote {
-  address: Address | undefined;
+/** The lines and amounts of one order. */
+export interface ShipmentQuote extends Shipment {
+  lines: CartLine[];
   delivery: DeliveryQuote & { refetch: () => void };
   totalUsd: number;
+}
+
+/** One way to deliver the cart. The amounts are the sums over its shipments. */
+export interface DeliveryPlan {
+  shipments: ShipmentQuote[];
+  deliveryUsd: number;
+  totalUsd: number;
+}
+
+/** The summary shows these values and the order request sends them, so the two cannot differ. */
+export interface CheckoutQuote extends DeliveryPlan {
+  address: Address | undefined;
+  delivery: ShipmentQuote['delivery'];
+  /** undefined unless the cart mixes Lebanese and foreign stores. */
+  plans: { together: DeliveryPlan; localFirst: DeliveryPlan } | undefined;
+  isLocalFirst: boolean;
+  setIsLocalFirst: (isLocalFirst: boolean) => void;
   exchangeRateQuery: QueryState<ExchangeRate>;
 }
 
-export function useCheckoutQuote(cart: Cart | undefined): CheckoutQuote {
-  const address = useDeliveryAddress();
-  const delivery = useDeliveryQuote(address?.governorate, cart?.totalWeightGrams ?? 0);
-  const exchangeRateQuery = useExchangeRateQuery();
+function useShipmentQuote(
+  address: Address | undefined,
+  lines: CartLine[],
+  shipment?: Shipment,
+): ShipmentQuote {
+  const totals = calculateCartTotals(lines);
+  const delivery = useDeliveryQuote(address?.governorate, totals.totalWeightGrams);
+  const totalUsd = addUsd(totals.subtotalUsd, delivery.deliveryUsd);
+  return { ...totals, lines, delivery, totalUsd, arrivalWindow: shipment?.arrivalWindow ?? null };
+}
 
+function createPlan(shipments: ShipmentQuote[]): DeliveryPlan {
   return {
+    shipments,
+    deliveryUsd: shipments.reduce((sum, { delivery }) => addUsd(sum, delivery.deliveryUsd), 0),
+    totalUsd: shipments.reduce((sum, { totalUsd }) => addUsd(sum, totalUsd), 0),
+  };
+}
+
+export function useCheckoutQuote(cart: Cart | undefined): CheckoutQuote {
+  const { lines = [], separateShipments } = cart ?? {};
+  const [prefersLocalFirst, setIsLocalFirst] = useState(false);
+  const address = useDeliveryAddress();
+  const exchangeRateQuery = useExchangeRateQuery();
+  const whole = useShipmentQuote(address, lines, cart);
+  const local = useShipmentQuote(
     address,
-    delivery,
-    totalUsd: addUsd(cart?.subtotalUsd ?? 0, delivery.deliveryUsd),
+    lines.filter(({ isLocal }) => isLocal),
+    separateShipments?.local,
+  );
+  const foreign = useShipmentQuote(
+    address,
+    lines.filter(({ isLocal }) => !isLocal),
+    separateShipments?.foreign,
+  );
+
+  const plans = { together: createPlan([whole]), localFirst: createPlan([local, foreign]) };
+  const isMixed = local.lines.length > 0 && foreign.lines.length > 0;
+  const isLocalFirst = isMixed && prefersLocalFirst;
+  const plan = isLocalFirst ? plans.localFirst : plans.together;
+  return {
+    ...plan,
+    address,
+    delivery: { ...whole.delivery, deliveryUsd: plan.deliveryUsd },
+    plans: isMixed ? plans : undefined,
+    isLocalFirst,
+    setIsLocalFirst,
     exchangeRateQuery,
   };
 }

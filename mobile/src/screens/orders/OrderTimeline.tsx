@@ -1,94 +1,79 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Order } from 'wislet-client/types';
+import type { Order, TimelineEntry } from 'wislet-client/types';
 import { ORDER_STATUS_ICONS } from '../../components/order/orderStatusIcons';
-import { AppText } from '../../components/ui/AppText';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { Card, Row } from '../../components/ui/layout';
-import { Notice } from '../../components/ui/Notice';
-import { listTimelineSteps, type TimelineStep } from '../../domain/orders';
+import type { IconName } from '../../components/ui/Icon';
+import { Timeline, type TimelineStep } from '../../components/ui/Timeline';
+import { getOrderStage, listUpcomingStatuses } from '../../domain/orders';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { useFormatters } from '../../i18n/useFormatters';
 
-const MARKER_SIZE = 26;
-
-function StepMarker({ step, isCurrent }: { step: TimelineStep; isCurrent: boolean }): ReactElement {
-  if (step.at === null) {
-    return <View style={styles.upcomingMarker} />;
-  }
-  const isFailure = step.status === 'cancelled' || step.status === 'delivery_failed';
-  return (
-    <IconCircle
-      icon={isCurrent ? ORDER_STATUS_ICONS[step.status] : 'check'}
-      tone={isFailure ? 'solidAccent' : 'solidPrimary'}
-      size={MARKER_SIZE}
-    />
-  );
-}
+const CHANGE_ICONS: Record<Exclude<TimelineEntry['kind'], 'status_changed'>, IconName> = {
+  status_reverted: 'undo',
+  delivery_attempted: 'door-closed',
+  lines_cancelled: 'minus',
+  lines_moved_out: 'call-split',
+  lines_moved_in: 'call-split',
+  arrival_revised: 'calendar-clock-outline',
+};
 
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useDateFormatters();
-  const steps = listTimelineSteps(order);
-  const reason = order.statusHistory.at(-1)?.reason;
+  const { localizeText, isolateText, joinFacts, listOptionValues, formatPrice } = useFormatters();
+  const { formatArrivalWindow } = useDateFormatters();
+  const { timeline, isLocal } = order;
 
-  return (
-    <Card gap="none">
-      {steps.map((step, index) => {
-        const isCurrent = step.status === order.status;
-        const nextStep = steps[index + 1];
-        return (
-          <Row key={step.status} align="stretch" accessible aria-selected={isCurrent}>
-            <View style={styles.rail}>
-              <StepMarker step={step} isCurrent={isCurrent} />
-              {nextStep && (
-                <View style={[styles.connector, nextStep.at !== null && styles.passedConnector]} />
-              )}
-            </View>
-            <Row
-              gap="none"
-              align="baseline"
-              isFlexible
-              isWrapping
-              style={[styles.labels, nextStep && styles.spacedLabels]}
-            >
-              <AppText
-                variant={isCurrent ? 'bodyStrong' : 'body'}
-                color={step.at === null ? 'textMuted' : 'text'}
-              >
-                {t(`orderStatus.${step.status}`)}
-              </AppText>
-              {step.at !== null && (
-                <AppText variant="caption" color="textMuted">
-                  {formatDayAndTime(step.at)}
-                </AppText>
-              )}
-            </Row>
-          </Row>
-        );
-      })}
-      {typeof reason === 'string' && (
-        <View style={styles.reason}>
-          <Notice message={reason} />
-        </View>
-      )}
-    </Card>
-  );
+  function listDetails({
+    lines = [],
+    reason,
+    note,
+    previousTotalUsd,
+    totalUsd = 0,
+    arrivalWindow,
+  }: TimelineEntry): TimelineStep['details'] {
+    return [
+      ...lines.map(({ title, options, quantity }) =>
+        joinFacts([localizeText(title), ...listOptionValues(options), t('cart.shortQuantity', { quantity })]),
+      ),
+      reason && localizeText(reason),
+      note && joinFacts([note]),
+      previousTotalUsd === undefined
+        ? null
+        : t('orderChanges.newTotal', {
+            total: formatPrice(totalUsd),
+            previousTotal: formatPrice(previousTotalUsd),
+          }),
+      arrivalWindow && formatArrivalWindow(arrivalWindow),
+    ];
+  }
+
+  function createStep(entry: TimelineEntry): TimelineStep {
+    const { kind, status, at, isReverted } = entry;
+    const stage = getOrderStage(status, isLocal);
+    const isCurrent = entry === timeline.at(-1);
+    const number = isolateText(entry.linkedOrder?.number ?? '');
+    const statusName = t(`orderStatus.${stage}`);
+    const title =
+      kind === 'status_changed' ? statusName : t(`orderChanges.${kind}`, { number, status: statusName });
+
+    if (isReverted) {
+      return { title, at, icon: 'close', tone: 'neutral', isUndone: true };
+    }
+    const step = { title, at, isCurrent, details: listDetails(entry) };
+    if (kind !== 'status_changed') {
+      return { ...step, icon: CHANGE_ICONS[kind], tone: 'warning' };
+    }
+    const isFailure = status === 'cancelled' || status === 'delivery_failed';
+    return {
+      ...step,
+      icon: isCurrent ? ORDER_STATUS_ICONS[stage] : 'check',
+      tone: isFailure ? 'solidAccent' : 'solidPrimary',
+    };
+  }
+
+  const upcomingSteps = listUpcomingStatuses(order).map((status) => ({
+    title: t(`orderStatus.${getOrderStage(status, isLocal)}`),
+    at: null,
+  }));
+  return <Timeline steps={[...timeline.map(createStep), ...upcomingSteps]} />;
 }
-
-const styles = StyleSheet.create({
-  rail: { alignItems: 'center' },
-  upcomingMarker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.pill,
-  },
-  connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  passedConnector: { backgroundColor: colors.primary },
-  labels: { justifyContent: 'space-between', columnGap: spacing.sm, paddingTop: 2 },
-  spacedLabels: { paddingBottom: spacing.lg },
-  reason: { paddingTop: spacing.md },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from 'wislet-client/types';
+import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
 import { StoreRow } from '../../components/store/StoreRow';
 import { Button } from '../../components/ui/Button';
 import { Card, Column, Divider } from '../../components/ui/layout';
@@ -66,6 +67,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
               store={product.store}
               weightGrams={(variant ?? product.variants[0])?.weightGrams}
             />
+            <ReturnPolicyRow windowDays={product.returnWindowDays} items={[product]} />
             <Divider />
             <StoreRow store={product.store} />
           </Card>

@@ -8,8 +8,8 @@ import { Row } from '../../components/ui/layout';
 import { TextLink } from '../../components/ui/TextLink';
 import { usePasswordSignInMutation, useRequestResetCodeMutation } from '../../queries/signIn';
 import { spacing } from '../../theme/tokens';
-import { CodeRequestNotice } from './CodeRequestNotice';
-import { EmailField, PasswordField } from './credentialFields';
+import { CodeRequestNotice } from '../../components/codes/CodeRequestNotice';
+import { EmailField, PasswordField } from '../../components/forms/credentialFields';
 import type { SignInFormProps } from './WelcomeStep';
 
 export function EmailSignInForm({ recipient, onStepChange }: SignInFormProps): ReactElement {

@@ -5,10 +5,10 @@ import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { usePhoneSignInMutation, useRequestPhoneCodeMutation } from '../../queries/signIn';
-import { CodeField } from './credentialFields';
-import { ResendCodeButton } from './ResendCodeButton';
+import { CodeField } from '../../components/forms/credentialFields';
+import { ResendCodeButton } from '../../components/codes/ResendCodeButton';
 import { StepHeading } from './StepHeading';
-import type { EarlierCode } from './WelcomeStep';
+import type { EarlierCode } from '../../components/codes/CodeRequestNotice';
 
 interface PhoneCodeStepProps {
   phone: string;

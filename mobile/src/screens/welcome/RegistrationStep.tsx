@@ -5,7 +5,7 @@ import { DisplayNameField } from '../../components/forms/DisplayNameField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { useRegisterMutation } from '../../queries/signIn';
-import { EmailField, PasswordField } from './credentialFields';
+import { EmailField, PasswordField } from '../../components/forms/credentialFields';
 import { StepHeading } from './StepHeading';
 
 export function RegistrationStep({ email }: { email: string }): ReactElement {

@@ -1,6 +1,4 @@
-export interface EarlierCode {
-  resendDelaySeconds: number;
-}
+import type { EarlierCode } from '../../components/codes/CodeRequestNotice';
 
 export interface WelcomeStep {
   name: 'phone' | 'email' | 'phoneCode' | 'registration' | 'passwordReset';

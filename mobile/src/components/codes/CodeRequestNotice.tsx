@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getResendDelaySeconds } from '../../api/problem';
-import { AppText } from '../../components/ui/AppText';
-import { Column } from '../../components/ui/layout';
-import { ErrorNotice } from '../../components/ui/Notice';
-import { TextLink } from '../../components/ui/TextLink';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/layout';
+import { ErrorNotice } from '../ui/Notice';
+import { TextLink } from '../ui/TextLink';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { useCountdown } from './useCountdown';
-import type { EarlierCode } from './WelcomeStep';
+
+/** A code that the shopper already holds, because no new one was just sent. */
+export interface EarlierCode {
+  resendDelaySeconds: number;
+}
 
 interface CodeRequestNoticeProps {
   error: Error;

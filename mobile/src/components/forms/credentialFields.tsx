@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RegistrationSchema } from 'wislet-client/schemas';
-import { FormTextField, type FormFieldProps } from '../../components/forms/FormTextField';
-import { IconButton } from '../../components/ui/IconButton';
+import { FormTextField, type FormFieldProps } from './FormTextField';
+import { IconButton } from '../ui/IconButton';
 
 const MIN_PASSWORD_LENGTH = RegistrationSchema.properties.password.minLength;
 const EMAIL_PATTERN = new RegExp(RegistrationSchema.properties.email.pattern);

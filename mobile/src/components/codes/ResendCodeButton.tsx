@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResendDelaySeconds } from '../../api/problem';
-import { Button } from '../../components/ui/Button';
+import { Button } from '../ui/Button';
 import type { Mutation } from '../../queries/core/useOptimisticMutation';
-import { CodeRequestNotice } from './CodeRequestNotice';
+import { CodeRequestNotice, type EarlierCode } from './CodeRequestNotice';
 import { useCountdown } from './useCountdown';
-import type { EarlierCode } from './WelcomeStep';
 
 const RESEND_DELAY_SECONDS = 60;
 
