@@ -13,6 +13,7 @@ import {
 } from './request-arbitraries.js';
 import { type RequestInput, sendRequest } from './send-request.js';
 import { REQUEST_COUNT, SEED } from './settings.js';
+import { buildValidInputs } from './valid-inputs.js';
 
 const SESSION_ENDING_OPERATION_IDS = ['endSession', 'suspendShopper'];
 
@@ -40,10 +41,11 @@ async function buildFieldExamples(shop: PopulatedShop): Promise<FieldExamples> {
   ];
 }
 
-function generateInputs(operation: Operation, examples: FieldExamples): RequestInput[] {
-  const inputs = [buildValidInputArbitrary, buildInvalidInputArbitrary].flatMap((buildArbitrary) =>
-    fc.sample(buildArbitrary(operation, examples), { seed: SEED, numRuns: REQUEST_COUNT }),
-  );
+/** A write that needs several matching values is rarely generated, so knownInput is varied too. */
+function generateInputs(operation: Operation, examples: FieldExamples, knownInput?: RequestInput) {
+  const inputs = [buildValidInputArbitrary(operation, examples), ...(knownInput ? [fc.constant(knownInput)] : [])]
+    .flatMap((arbitrary) => [arbitrary, buildInvalidInputArbitrary(arbitrary)])
+    .flatMap((arbitrary) => fc.sample(arbitrary, { seed: SEED, numRuns: REQUEST_COUNT }));
   const inputsByJson = new Map(inputs.map((input) => [JSON.stringify(input), input]));
   return [...inputsByJson.values()];
 }
@@ -70,10 +72,11 @@ async function checkResponse(shop: PopulatedShop, operation: Operation, input: R
 
 const shop = await createPopulatedShop(afterAll);
 const examples = await buildFieldExamples(shop);
+const knownInputs = await buildValidInputs(shop);
 const acceptedInputs = new Map<Operation, RequestInput>();
 
 async function checkOperation(operation: Operation) {
-  for (const input of generateInputs(operation, examples)) {
+  for (const input of generateInputs(operation, examples, knownInputs[operation.operationId])) {
     if (await shop.runAndRollBack(() => checkResponse(shop, operation, input))) {
       acceptedInputs.set(operation, input);
     }

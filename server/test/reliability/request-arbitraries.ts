@@ -89,12 +89,12 @@ function listFields(container: Record<string, unknown>): [Record<string, unknown
 }
 
 /** Replaces one field of a valid input, so that the other fields pass validation. */
-export function buildInvalidInputArbitrary(operation: Operation, examples: FieldExamples) {
+export function buildInvalidInputArbitrary(validInputArbitrary: fc.Arbitrary<RequestInput>) {
   return fc
-    .tuple(buildValidInputArbitrary(operation, examples), fc.nat(), invalidValueArbitrary)
+    .tuple(validInputArbitrary, fc.nat(), invalidValueArbitrary)
     .map(([validInput, fieldIndex, invalidValue]) => {
       const input = structuredClone(validInput);
-      const fields = INPUT_LOCATIONS.flatMap((location) => listFields(input[location]!));
+      const fields = INPUT_LOCATIONS.flatMap((location) => listFields(input[location] ?? {}));
       if (fields.length > 0) {
         const [container, key] = fields[fieldIndex % fields.length];
         container[key] = invalidValue;

@@ -1,6 +1,6 @@
 import { isProductListed } from '#api/catalog/products/products.repository.js';
 import { listChatMessages } from '#api/discovery/assistant/chats.repository.js';
-import { attachMedia } from '#api/platform/media/media.service.js';
+import { attachSupportPhotos } from '#api/platform/media/media.service.js';
 import { getUserOrder } from '#api/sales/orders/orders.service.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
@@ -12,12 +12,6 @@ import type { ReplyInput, SupportTicket, TicketInput, TicketReply } from './tick
 
 /** A shopper cannot add to a ticket that has this many replies. An operator still can. */
 const MAX_REPLY_COUNT = 200;
-
-function attachPhotos(database: Database, ownerId: string, photos: string[]): void {
-  for (const [position, url] of photos.entries()) {
-    attachMedia(database, { url, ownerId, purpose: 'support' }, `photos.${position}`);
-  }
-}
 
 /** A product can be withdrawn while its ticket is being typed, but one that the shopper never saw must stay hidden. */
 function assertProductIsKnown(database: Database, userId: string, productId: string): void {
@@ -40,7 +34,7 @@ export function createTicket(
     if (input.productId !== null) {
       assertProductIsKnown(database, userId, input.productId);
     }
-    attachPhotos(database, userId, input.photos);
+    attachSupportPhotos(database, userId, input.photos);
     const ticketId = insertTicket(database, { ...input, orderId, userId, createdAt: getTimestamp(clock) });
     return getUserTicket(database, userId, ticketId);
   });
@@ -80,7 +74,7 @@ export function replyToTicket(
   const { database } = context;
   return database.runTransaction(() => {
     const ticket = getUserTicket(database, userId, ticketId);
-    attachPhotos(database, userId, input.photos);
+    attachSupportPhotos(database, userId, input.photos);
     appendReply(context, ticket, { from: 'shopper', ...input });
     return getUserTicket(database, userId, ticketId);
   });
