@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SECOND_MS } from '#clock.js';
 import { attachDerivedDatabase } from './derived-database.js';
+import { defineTextFunctions } from './text-functions.js';
 
 // The operating system caches the file too, and each commit empties the cache of a read-only connection.
 const PAGE_CACHE_KIB = { writable: 8192, readonly: 1024 };
@@ -31,6 +32,7 @@ export class Database {
     this.connection.pragma(`cache_size = -${PAGE_CACHE_KIB[options?.readonly ? 'readonly' : 'writable']}`);
     // The journal of a statement that updates many indexes would otherwise spill to a file.
     this.connection.pragma(`temp_store = ${options?.readonly ? 'FILE' : 'MEMORY'}`);
+    defineTextFunctions(this.connection);
     attachDerivedDatabase(this.connection);
     this.transaction = this.connection.transaction((operation) => operation());
   }

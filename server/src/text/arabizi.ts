@@ -6,6 +6,8 @@ import { splitQuantity } from './words.js';
 // Above 0, so that an exact dictionary match always has the lowest cost.
 const MIN_COST = 0.01;
 const MAX_COST = 0.9;
+/** Above this cost, a transliteration assumes an affix or an unusual spelling. */
+export const MAX_USUAL_SPELLING_COST = 0.2;
 const ARABIZI_PATTERN = /^(?=.*[a-z])(?!.*\d{3})[a-z2356789]{2,20}$/;
 
 interface SoundRule {
@@ -50,7 +52,11 @@ function isRuleApplicable(rule: SoundRule, word: string, index: number, arabicPr
 }
 
 /** Lists the Arabic words that a word in Latin letters sounds like. A quantity such as `5g` or `3xl` has none. */
-export function findTransliterations(word: string, arabicWords: ArabicWordSet): Reading[] {
+export function findTransliterations(
+  word: string,
+  arabicWords: ArabicWordSet,
+  maxCost = MAX_COST,
+): Reading[] {
   if (!ARABIZI_PATTERN.test(word) || splitQuantity(word).length > 1) {
     return [];
   }
@@ -65,7 +71,7 @@ export function findTransliterations(word: string, arabicWords: ArabicWordSet): 
   const lowestCostsByState = new Map<string, number>();
 
   function extendPrefix(index: number, arabicPrefix: string, cost: number): void {
-    if (cost > MAX_COST || (arabicPrefix !== '' && !arabicWords.hasArabicPrefix(arabicPrefix))) {
+    if (cost > maxCost || (arabicPrefix !== '' && !arabicWords.hasArabicPrefix(arabicPrefix))) {
       return;
     }
     // Without this check, a run of vowels has exponentially many paths to each prefix.

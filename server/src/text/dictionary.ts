@@ -5,15 +5,18 @@ import { hasArabicLetter } from './words.js';
 
 const LATIN_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const ARABIC_LETTERS = 'ابتثجحخدذرزسشصضطظعغفقكلمنهويء';
-// Nearly every shorter word is one edit away from another word.
-const CORRECTABLE_WORD_PATTERN = /^\p{L}{4,24}$/u;
+const CORRECTABLE_WORD_PATTERN = /^\p{L}{1,24}$/u;
 
-const TYPO_COST = {
-  omission: 0.45,
-  transposition: 0.45,
-  insertion: 0.55,
-  substitution: 0.65,
-  firstLetter: 0.15,
+export interface TypoRules {
+  minWordLength: number;
+  /** firstLetter is added to the cost of an error that changes the first letter. */
+  costs: Record<'omission' | 'transposition' | 'insertion' | 'substitution' | 'firstLetter', number>;
+}
+
+const DEFAULT_TYPO_RULES: TypoRules = {
+  // Nearly every shorter word is one edit away from another word.
+  minWordLength: 4,
+  costs: { omission: 0.45, transposition: 0.45, insertion: 0.55, substitution: 0.65, firstLetter: 0.15 },
 };
 
 /** A set of normalised words that finds the ones that a typed word may stand for. */
@@ -63,24 +66,24 @@ export class Dictionary {
   }
 
   /** Lists the words that are one typing error away. */
-  findCorrections(word: string): Reading[] {
-    if (!CORRECTABLE_WORD_PATTERN.test(word)) {
+  findCorrections(word: string, { minWordLength, costs } = DEFAULT_TYPO_RULES): Reading[] {
+    if (word.length < minWordLength || !CORRECTABLE_WORD_PATTERN.test(word)) {
       return [];
     }
     const readings: Reading[] = [];
     const addCandidate = (candidate: string, typoCost: number): void => {
       if (candidate !== word && this.words.has(candidate)) {
-        const cost = typoCost + (candidate.startsWith(word.charAt(0)) ? 0 : TYPO_COST.firstLetter);
+        const cost = typoCost + (candidate.startsWith(word.charAt(0)) ? 0 : costs.firstLetter);
         readings.push({ word: candidate, cost, method: 'correction' });
       }
     };
     for (let index = 0; index <= word.length; index++) {
       const [start, rest] = [word.slice(0, index), word.slice(index)];
-      addCandidate(start + rest.slice(1), TYPO_COST.insertion);
-      addCandidate(start + rest.charAt(1) + rest.charAt(0) + rest.slice(2), TYPO_COST.transposition);
+      addCandidate(start + rest.slice(1), costs.insertion);
+      addCandidate(start + rest.charAt(1) + rest.charAt(0) + rest.slice(2), costs.transposition);
       for (const letter of hasArabicLetter(word) ? ARABIC_LETTERS : LATIN_LETTERS) {
-        addCandidate(start + letter + rest, TYPO_COST.omission);
-        addCandidate(start + letter + rest.slice(1), TYPO_COST.substitution);
+        addCandidate(start + letter + rest, costs.omission);
+        addCandidate(start + letter + rest.slice(1), costs.substitution);
       }
     }
     return rankReadings(readings);

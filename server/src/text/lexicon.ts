@@ -4,7 +4,7 @@ import { Multimap } from './multimap.js';
 import type { Reading } from './reading.js';
 import { splitWords } from './words.js';
 
-interface ConceptName {
+export interface ConceptName {
   concept: Concept;
   language: Language;
   text: string;
@@ -13,7 +13,6 @@ interface ConceptName {
 
 export interface NameMatch extends ConceptName {
   cost: number;
-  isCorrected: boolean;
 }
 
 const MAX_EXTRA_COST = 0.45;
@@ -62,7 +61,6 @@ export class Lexicon {
           matches.push({
             ...name,
             cost: Math.max(...readings.map((reading) => reading.cost)),
-            isCorrected: readings.some((reading) => reading.method === 'correction'),
           });
         }
       }

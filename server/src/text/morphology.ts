@@ -37,6 +37,11 @@ export function stemWord(word: string): string {
   return hasDigit(word) ? word : stem(word);
 }
 
+/** Returns the regular English plural of word. */
+export function formPlural(word: string): string {
+  return /(?:[sxz]|[cs]h|[^aeiou]y)$/.test(word) ? `${word.replace(/y$/, 'i')}es` : `${word}s`;
+}
+
 function removePluralEnding(word: string): string {
   return removeArticle(word)
     .replace(/(?:ies|es|(?<!s)s|[ey])$/, '')

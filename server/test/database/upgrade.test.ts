@@ -41,10 +41,12 @@ const releasedDatabase = await createReleasedDatabase();
 const upgradedDatabase = await createReleasedDatabase();
 await runMigrations(upgradedDatabase);
 
+// product_titles is an index that a migration builds again.
 const TABLE_NAMES = listNames(
   releasedDatabase,
   `SELECT name FROM pragma_table_list WHERE schema = 'main' AND type IN ('table', 'virtual')
-     AND name NOT IN ('sqlite_schema', 'sqlite_sequence', 'schema_versions', 'image_features', 'image_hashes')
+     AND name NOT IN ('sqlite_schema', 'sqlite_sequence', 'schema_versions')
+     AND name NOT IN ('image_features', 'image_hashes', 'product_titles')
    ORDER BY name`,
 );
 
@@ -134,9 +136,11 @@ it.each([
 );
 
 describe('a server that starts on a version 9 database', () => {
-  async function startUpgradedServer() {
+  async function startUpgradedServer(setupSql = '') {
     const dataDirectory = mkdtempSync(path.join(tmpdir(), 'wislet-test-'));
-    (await createReleasedDatabase(path.join(dataDirectory, DATABASE_FILE_NAME))).connection.close();
+    (await createReleasedDatabase(path.join(dataDirectory, DATABASE_FILE_NAME))).connection
+      .exec(setupSql)
+      .close();
     const server = await createTestServer({ dataDirectory });
     server.runWorkerTasksInline();
     return { server, shopper: signInAs(server, '1') };
@@ -216,6 +220,27 @@ describe('a server that starts on a version 9 database', () => {
       .send({ addressId: '1', expectedTotalUsd: 15 });
 
     expect(body.invoice.number).toBe('INV-000003');
+  });
+
+  it('finds a stored product in the console by a variant spelling', async () => {
+    const { server } = await startUpgradedServer("UPDATE products SET title_ar = 'أحذية'");
+    const operator = createOperator(server);
+
+    const { body } = await operator.get('/operator/products').query({ q: 'احذيه' });
+
+    expect(body.items).toMatchObject([{ id: '1' }]);
+  });
+
+  it.each([
+    ['kirmizi', 'Kırmızı'],
+    ['1.5l', 'Jug 1,5 L'],
+  ])('finds by %s the stored title %s', async (q, title) => {
+    const { server } = await startUpgradedServer(`UPDATE products SET title_en = '${title}'`);
+    await server.runDueJobs();
+
+    const { body } = await server.guest.get('/products').query({ q });
+
+    expect(body.items).toMatchObject([{ id: '1' }]);
   });
 
   it('finds a stored product by text', async () => {

@@ -16,6 +16,8 @@ export function StoreNameInput(): ReactElement {
     <Autocomplete
       freeSolo
       options={stores.map(({ name }) => name)}
+      // The server has matched them, and folds more spellings than the default filter does.
+      filterOptions={(options) => options}
       inputValue={field.value}
       onInputChange={(_event, storeName) => field.onChange(storeName)}
       renderInput={(inputProps) => (

@@ -29,7 +29,7 @@ function OrderFilters(): ReactElement {
 
   return (
     <>
-      <SearchFilter label="Order number or phone" />
+      <SearchFilter label="Number, name or phone" />
       <SelectInput
         source="governorate"
         label="Governorate"

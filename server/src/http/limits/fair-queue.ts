@@ -6,6 +6,13 @@ export interface QueueLimits {
   maxClientWaitingCount: number;
 }
 
+/** For the console's search fields, which send a request at each pause in typing. */
+export const OPERATOR_SEARCH_QUEUE: QueueLimits = {
+  concurrency: 2,
+  clientConcurrency: 1,
+  maxClientWaitingCount: 16,
+};
+
 // The whole queue holds as many operations as this many clients can add.
 const FULL_CLIENT_COUNT = 8;
 

@@ -1,12 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { publishProductChange } from '#api/catalog/products/product-publishing.service.js';
-import type { TestServer } from '../../support/test-server.js';
-import { createServerWithTitles, createTitledProduct, searchTitles } from './search-helpers.js';
-
-function editProduct({ context: { database } }: TestServer, productId: string, assignmentSql: string) {
-  database.runStatement(`UPDATE products SET ${assignmentSql} WHERE id = @productId`, { productId });
-  database.runTransaction(() => publishProductChange(database, productId));
-}
+import { createServerWithTitles, createTitledProduct, editProduct, searchTitles } from './search-helpers.js';
 
 // One change reloads the in-memory index of a small catalogue, and patches that of a larger one.
 describe.each([2, 50])('after a search among %i products', (productCount) => {

@@ -26,6 +26,10 @@ it.each([
   ['batteries', 'Battery'],
   ['firestick', 'Fire Stick'],
   ['128gb', 'Tablet 128 GB'],
+  ['soap', 'Savon'],
+  ['kirmizi', 'Kırmızı havlu'],
+  ['KIRMIZI', 'Kırmızı havlu'],
+  ['weiss', 'Weiß'],
   ['ma3moul', 'معمول'],
 ])('matches %s to the title %s', async (q, title) => {
   const server = await createServerWithTitles([title, 'Table lamp']);
@@ -73,6 +77,29 @@ it.each(['5G', '3XL', '128GB'])('does not read %s as Arabizi', async (q) => {
   const { body } = await server.guest.get('/products').query({ q });
 
   expect(body).toMatchObject({ items: [{ title: { en: `Item ${q}` } }], interpretation: null });
+});
+
+it.each([
+  ['sneakers', 'Canvas sneakers', 'Wicker baskets'],
+  ['سبدرين', 'Canvas sneakers', 'Wicker basket'],
+  ['flip flops', 'Beach flip flops', 'Salad tongs'],
+  ['dress', 'Red dress', 'Waffle robe'],
+  ['phone', 'Android phone', 'Portable fan'],
+  ['oven', 'Pizza oven', 'Four coasters'],
+  ['tea', 'Green tea', 'Map of the world'],
+  ['door', 'Door stop', 'Hub with a port'],
+  ['maternity', 'Maternity jeans', 'حبل غسيل'],
+  ['storage baskets', 'Storage basket', 'Canvas sneakers'],
+])('for %s lists %s, but not the homograph in %s', async (q, expectedTitle, otherTitle) => {
+  const server = await createServerWithTitles([expectedTitle, otherTitle]);
+
+  expect(await searchTitles(server, q)).toEqual([expectedTitle]);
+});
+
+it('reads a homograph as French in a French query', async () => {
+  const server = await createServerWithTitles(['White sneakers', 'White baskets']);
+
+  expect((await searchTitles(server, 'baskets blanches'))[0]).toBe('White sneakers');
 });
 
 it('treats AND as a word', async () => {

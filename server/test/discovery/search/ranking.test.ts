@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestStore } from '../../support/catalog.js';
 import { createServerWithTitles, createTitledProduct, searchTitles } from './search-helpers.js';
 
@@ -34,11 +34,33 @@ it('omits a product that matches only the colour', async () => {
   expect(await searchTitles(server, 'red dress')).toEqual([]);
 });
 
-it.each(['price_asc', 'price_desc', 'newest'])('omits weak matches when sorting by %s', async (sort) => {
-  const server = await createServerWithTitles(['Red dress', 'Blue dress']);
-  createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
+describe.each(['relevance', 'price_asc', 'price_desc', 'newest'])('sorted by %s', (sort) => {
+  it('lists weak matches beside a few good ones', async () => {
+    const server = await createServerWithTitles(['Red dress', 'Blue dress']);
+    createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
 
-  expect(await searchTitles(server, 'red dress', { sort })).toEqual(['Red dress']);
+    expect((await searchTitles(server, 'red dress', { sort })).sort()).toEqual([
+      'Belt',
+      'Blue dress',
+      'Red dress',
+    ]);
+  });
+
+  it('omits weak matches beside 20 good ones', async () => {
+    const expectedTitles = Array(20).fill('Red dress');
+    const server = await createServerWithTitles([...expectedTitles, 'Blue dress']);
+    createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
+
+    expect(await searchTitles(server, 'red dress', { sort, limit: 7 })).toEqual(expectedTitles);
+  });
+
+  it("lists one store's partial matches although another store has full ones", async () => {
+    const server = await createServerWithTitles(Array(20).fill('Cotton shirt'));
+    const storeId = createTestStore(server);
+    createTitledProduct(server, 'Linen shirt', { storeId });
+
+    expect(await searchTitles(server, 'cotton shirt', { sort, storeId })).toEqual(['Linen shirt']);
+  });
 });
 
 it.each([

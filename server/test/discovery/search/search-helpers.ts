@@ -1,3 +1,4 @@
+import { publishProductChange } from '#api/catalog/products/product-publishing.service.js';
 import { hasArabicLetter } from '#text/words.js';
 import { createTestProduct, type TestProductFields } from '../../support/catalog.js';
 import { listAllItems } from '../../support/pages.js';
@@ -8,6 +9,11 @@ export function createTitledProduct(server: TestServer, title: string, fields: T
     title: hasArabicLetter(title) ? { ar: title, en: '' } : { ar: '', en: title },
     ...fields,
   });
+}
+
+export function editProduct({ context: { database } }: TestServer, productId: string, assignmentSql: string) {
+  database.runStatement(`UPDATE products SET ${assignmentSql} WHERE id = @productId`, { productId });
+  database.runTransaction(() => publishProductChange(database, productId));
 }
 
 export async function createServerWithTitles(titles: string[], { usesWorkerThread = false } = {}) {

@@ -1,8 +1,13 @@
 import { expect, it } from 'vitest';
 import { createServerWithTitles } from './search-helpers.js';
 
-async function listSuggestions(q: string) {
-  const server = await createServerWithTitles(['Red dress', 'Summer dress', 'Cordless drill']);
+async function listSuggestions(q: string, otherTitles: string[] = []) {
+  const server = await createServerWithTitles([
+    'Red dress',
+    'Summer dress',
+    'Cordless drill',
+    ...otherTitles,
+  ]);
   const { body } = await server.guest.get('/search/suggestions').query({ q }).expect(200);
   return body.items.map((item: { text: string }) => item.text);
 }
@@ -21,6 +26,21 @@ it('completes an Arabic word for products with English text', async () => {
 
 it('suggests titles for an Arabizi word', async () => {
   expect(await listSuggestions('fostan')).toEqual(['Red dress', 'Summer dress']);
+});
+
+it('completes the start of an Arabizi word', async () => {
+  expect(await listSuggestions('fost', ['Denim jacket'])).toEqual(['dress', 'Red dress', 'Summer dress']);
+});
+
+it('does not take the start of an English word for Arabizi', async () => {
+  expect(await listSuggestions('shir', ['Linen shirt', 'USB cable', 'Network cable'])).toEqual([
+    'shirt',
+    'Linen shirt',
+  ]);
+});
+
+it('suggests titles for a misspelt word', async () => {
+  expect(await listSuggestions('tabel', ['Oak table', 'Hand drum', 'Kids tablet'])).toEqual(['Oak table']);
 });
 
 it('suggests nothing for empty text', async () => {

@@ -34,7 +34,7 @@ export function listOperatorShoppers(database: Database, query: ShopperListQuery
   const conditions = joinConditions([
     'id < @beforeId AND deletion_requested_at IS NULL',
     text !== '' &&
-      '(instr(lower(display_name), lower(@text)) OR instr(email, lower(@text)) OR instr(phone, @phone))',
+      '(contains_words(display_name, @text) OR instr(email, lower(@text)) OR instr(phone, @phone))',
     state === 'active' && 'suspended_at IS NULL',
     state === 'suspended' && 'suspended_at IS NOT NULL',
   ]);

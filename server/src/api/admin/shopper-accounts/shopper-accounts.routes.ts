@@ -1,7 +1,7 @@
+import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
-import { listOperatorShoppers } from './shopper-accounts.repository.js';
 import {
   operatorShopperSchema,
   orderLimitEditSchema,
@@ -14,6 +14,7 @@ import {
   reinstateShopper,
   suspendShopper,
 } from './shopper-accounts.service.js';
+import { searchShoppers } from './shopper-search.service.js';
 
 export const shopperAccountRoutes = [
   defineRoute({
@@ -22,9 +23,11 @@ export const shopperAccountRoutes = [
     operationId: 'listOperatorShoppers',
     summary: 'List or search shoppers, newest first',
     access: 'operator',
+    queue: OPERATOR_SEARCH_QUEUE,
     query: shopperListQuerySchema,
+    needsQueue: ({ q }) => q !== '',
     response: createPageSchema(operatorShopperSchema),
-    handler: ({ context, query }) => listOperatorShoppers(context.database, query),
+    handler: ({ context, query }) => searchShoppers(context, query),
   }),
   defineRoute({
     method: 'get',

@@ -2,7 +2,9 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
 import { convertCentsToUsd } from '#money.js';
+import { separateWords } from '#text/words.js';
 import { isRootCategory } from '../categories/categories.repository.js';
+import { MATCHES_SKU_SQL } from '../search-index/search-indexing.repository.js';
 import type {
   OperatorProductListQuery,
   OperatorProductSummary,
@@ -39,11 +41,14 @@ const MATCHES_TEXT_SQL = `products.id IN (
     SELECT rowid FROM product_titles WHERE product_titles MATCH @titleQuery AND rowid < CAST(@beforeId AS INTEGER)
     ORDER BY rowid DESC LIMIT @subqueryLimit
   )
-  UNION ALL SELECT product_id FROM variants WHERE sku = @q COLLATE NOCASE)`;
+  UNION ALL SELECT product_id FROM variants WHERE ${MATCHES_SKU_SQL})`;
 
 /** Quotes each word, so that FTS5 reads no operators in it, and also looks for it after the Arabic article. */
 function buildTitleQuery(text: string): string {
-  const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = text
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .map(separateWords)
+    .filter(Boolean);
   return words.map((word) => `("${word}"* OR "ال${word}"*)`).join(' AND ') || '""';
 }
 
@@ -81,7 +86,7 @@ export function listOperatorProducts(
      WHERE ${conditions} ORDER BY products.id DESC LIMIT @limit + 1`,
     {
       ...getPageBounds(query),
-      q,
+      sku: q,
       titleQuery: buildTitleQuery(q),
       storeId,
       categoryId,

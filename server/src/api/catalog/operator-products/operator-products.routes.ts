@@ -1,4 +1,5 @@
 import { createSinglePage } from '#database/pages.js';
+import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
@@ -10,7 +11,6 @@ import {
   listSupplierDifferences,
   restoreSupplierValues,
 } from '../supplier-values/supplier-values.service.js';
-import { listOperatorProducts } from './operator-products.repository.js';
 import {
   operatorProductListQuerySchema,
   operatorProductSchema,
@@ -24,6 +24,7 @@ import {
 } from './operator-products.service.js';
 import { getProductSubject, readProductParts } from './product-audit.js';
 import { productInputSchema, productUpdateSchema, variantChangesSchema } from './product-input.schema.js';
+import { searchOperatorProducts } from './product-search.service.js';
 
 export const operatorProductRoutes = [
   defineRoute({
@@ -32,9 +33,11 @@ export const operatorProductRoutes = [
     operationId: 'listOperatorProducts',
     summary: 'List every product, newest first',
     access: 'operator',
+    queue: OPERATOR_SEARCH_QUEUE,
     query: operatorProductListQuerySchema,
+    needsQueue: ({ q }) => q !== '',
     response: createPageSchema(operatorProductSummarySchema),
-    handler: ({ context, query }) => listOperatorProducts(context.database, query),
+    handler: ({ context, query }) => searchOperatorProducts(context, query),
   }),
   defineRoute({
     method: 'post',

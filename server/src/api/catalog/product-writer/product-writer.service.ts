@@ -103,7 +103,7 @@ export function updateProduct(
     assertValidFields(database, fields);
     updateProductFields(database, productId, fields);
     if (!isDeepStrictEqual(fields.title, stored.fields.title)) {
-      replaceIndexedTitle(database, productId, fields.title, stored.fields.title);
+      replaceIndexedTitle(database, productId, fields.title);
     }
   }
   writeProductParts(context, scope, productId, change);

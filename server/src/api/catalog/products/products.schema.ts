@@ -94,7 +94,9 @@ const flagSchema = z.stringbool().meta({ type: 'boolean' }).optional();
 export const searchTextSchema = z.string().trim().max(200);
 
 export const productListQuerySchema = pageQuerySchema.extend({
-  q: searchTextSchema.optional().describe('Search text in Arabic, English, French or Arabizi.'),
+  q: searchTextSchema
+    .optional()
+    .describe('Words in Arabic, English, French or Arabizi, the name of a store, or a SKU.'),
   categoryId: categoryIdSchema.optional().describe('Includes its subcategories.'),
   storeId: idSchema.optional(),
   minPriceUsd: priceFilterSchema,
@@ -127,6 +129,7 @@ export const productListSchema = z
       .object({ ar: z.string(), en: z.string() })
       .nullable()
       .describe('What q was understood as, when it was corrected, transliterated or translated.'),
+    stores: z.array(storeSchema).describe('The stores whose name matches q.'),
   })
   .meta({ id: 'ProductList' });
 export type ProductList = z.infer<typeof productListSchema>;

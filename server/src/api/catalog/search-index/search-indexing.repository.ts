@@ -1,5 +1,10 @@
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
+import { separateWords } from '#text/words.js';
+
+/** Compares a variant's SKU with @sku. Its left side repeats variants_compact_sku_index, or SQLite would not use it. */
+export const MATCHES_SKU_SQL = `lower(replace(replace(sku, '-', ''), ' ', ''))
+  = nullif(lower(replace(replace(@sku, '-', ''), ' ', '')), '')`;
 
 interface SearchableText {
   titleEn: string;
@@ -58,22 +63,10 @@ export function replaceSearchDocument(database: Database, productId: string, tit
   );
 }
 
-/** product_titles serves the console's search. It stores no text, so removing a title needs that title. */
-export function replaceIndexedTitle(
-  database: Database,
-  productId: string,
-  title: LocalizedText,
-  oldTitle?: LocalizedText,
-): void {
-  if (oldTitle !== undefined) {
-    database.deferStatement(
-      `INSERT INTO product_titles (product_titles, rowid, title_en, title_ar)
-       VALUES ('delete', CAST(@productId AS INTEGER), @en, @ar)`,
-      { productId, ...oldTitle },
-    );
-  }
+/** product_titles serves the console's search, which also lists unlisted products. */
+export function replaceIndexedTitle(database: Database, productId: string, title: LocalizedText): void {
   database.deferStatement(
-    'INSERT INTO product_titles (rowid, title_en, title_ar) VALUES (CAST(@productId AS INTEGER), @en, @ar)',
-    { productId, ...title },
+    'INSERT OR REPLACE INTO product_titles (rowid, words) VALUES (CAST(@productId AS INTEGER), @words)',
+    { productId, words: separateWords(`${title.en} ${title.ar}`) },
   );
 }

@@ -47,7 +47,7 @@ export function listStoresWithProducts(database: Database, query: PageQuery): Pa
 export function listAllStores(database: Database, query: StoreListQuery): Page<Store> {
   const rows = database.listRows<StoreRow>(
     `SELECT ${STORE_COLUMNS_SQL} FROM stores
-     WHERE id < @beforeId AND instr(lower(name), lower(@q)) > 0 ORDER BY id DESC LIMIT @limit + 1`,
+     WHERE id < @beforeId AND contains_words(name, @q) ORDER BY id DESC LIMIT @limit + 1`,
     { ...getPageBounds(query), q: query.q },
   );
   return createPage(rows, query.limit, mapStoreRow);

@@ -5,12 +5,14 @@ import { Multimap } from '#text/multimap.js';
 import { hasDigit, splitWords } from '#text/words.js';
 import { OccurrenceCache } from './occurrence-cache.js';
 import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
+import { ScratchArrays } from './scratch-arrays.js';
 import {
   getLatestRevision,
   listIndexedWords,
   listSearchDocuments,
   type SearchDocument,
 } from './search-index.repository.js';
+import { StoreNames } from './store-names.js';
 
 // Reading a rarer word from SQLite takes well under a millisecond.
 const MIN_PRELOADED_FIELD_COUNT = 700;
@@ -18,8 +20,6 @@ const MIN_PRELOADED_FIELD_COUNT = 700;
 const MAX_DICTIONARY_WORD_COUNT = 250_000;
 const MAX_DICTIONARY_WORD_LENGTH = 24;
 const REVISION_BATCH_SIZE = 50;
-// Without it, every query during an import would allocate its arrays again.
-const SCRATCH_ARRAY_SPARE_LENGTH = 4096;
 // Above this share of changed products, reading the whole index is faster than splitting the products' text.
 const MAX_INCREMENTAL_SHARE = 0.1;
 
@@ -34,13 +34,15 @@ export class CatalogIndex {
   /** It may hold words that no product has any longer; those have no occurrences. */
   readonly dictionary = new Dictionary();
   readonly titleWordsByFirstLetter = new Multimap<string, string>();
+  readonly storeNames: StoreNames;
+  readonly scratchArrays = new ScratchArrays(() => this.documents.length);
   revision = 0;
   private readonly titleCountsByWord = new Map<string, number>();
-  private readonly scratchArraysByName = new Map<string, Int32Array>();
   private readonly occurrenceCache: OccurrenceCache;
 
   constructor(readonly database: Database) {
     this.occurrenceCache = new OccurrenceCache(database);
+    this.storeNames = new StoreNames(database);
   }
 
   /** Reads the changes that any connection has committed since the last call. */
@@ -66,10 +68,16 @@ export class CatalogIndex {
       batches.forEach(({ productIds, revision }) => this.updateWords(productIds, revision));
     }
     this.revision = latestRevision;
+    this.storeNames.applyChanges();
   }
 
   getOccurrences(word: string): Occurrences {
     return this.occurrenceCache.getOccurrences(word);
+  }
+
+  /** True if a listed product has word. */
+  hasWord(word: string): boolean {
+    return (this.dictionary.hasWord(word) || !this.acceptsWord(word)) && this.getOccurrences(word).length > 0;
   }
 
   /** False for a word that dictionary omits even if the catalogue has it. */
@@ -82,17 +90,6 @@ export class CatalogIndex {
   /** An estimate, for ordering words by frequency: an edited product counts again. */
   getTitleCount(word: string): number {
     return this.titleCountsByWord.get(word) ?? 0;
-  }
-
-  /** Returns zeros, one per product id. The next call with the same name reuses the array. */
-  resetScratchArray(name: string): Int32Array {
-    const { length } = this.documents;
-    let array = this.scratchArraysByName.get(name);
-    if (array === undefined || array.length < length) {
-      array = new Int32Array(length + SCRATCH_ARRAY_SPARE_LENGTH);
-      this.scratchArraysByName.set(name, array);
-    }
-    return array.subarray(0, length).fill(0);
   }
 
   private setDocument(document: SearchDocument): void {

@@ -1,5 +1,13 @@
 import type { CatalogIndex } from './catalog-index.js';
-import { FIELD, getField, getPosition, getProductId, isInTitle, type Occurrences } from './occurrences.js';
+import {
+  encodeOccurrence,
+  FIELD,
+  getField,
+  getPosition,
+  getProductId,
+  isInTitle,
+  type Occurrences,
+} from './occurrences.js';
 import { findPhrase, findScatteredPhrase } from './phrase-matching.js';
 import type { Clause } from './query-clauses.js';
 
@@ -18,7 +26,7 @@ export const GRADE = { related: 1, weak: 2, strong: 3 };
 /** How each product matches one clause. Its arrays, indexed by product id, are valid until the next instance is created. */
 export class ClauseMatches {
   readonly productIds: Int32Array;
-  readonly grades: Int32Array;
+  readonly grades: Uint8Array;
   /** Bit n is set if the clause matches the title's word n. */
   readonly titleMasks: Int32Array;
   private readonly titleScores: Int32Array;
@@ -30,11 +38,11 @@ export class ClauseMatches {
     private readonly index: CatalogIndex,
     private readonly clause: Clause,
   ) {
-    this.productIds = index.resetScratchArray('matchIds');
-    this.grades = index.resetScratchArray('grades');
-    this.titleMasks = index.resetScratchArray('titleMasks');
-    this.titleScores = index.resetScratchArray('titleScores');
-    this.bodyScores = index.resetScratchArray('bodyScores');
+    this.productIds = index.scratchArrays.getIntegers('matchIds');
+    this.grades = index.scratchArrays.resetBytes('grades');
+    this.titleMasks = index.scratchArrays.resetIntegers('titleMasks');
+    this.titleScores = index.scratchArrays.resetIntegers('titleScores');
+    this.bodyScores = index.scratchArrays.resetIntegers('bodyScores');
 
     for (const { words, weight } of clause.phrases) {
       this.addOccurrences(findPhrase(index, words), words.length, weight);
@@ -42,6 +50,8 @@ export class ClauseMatches {
         this.addOccurrences(findScatteredPhrase(index, words), 1, weight * SCATTERED_PHRASE_WEIGHT);
       }
     }
+    const encodeDetail = (productId: number): number => encodeOccurrence(productId, FIELD.details, 0);
+    this.addOccurrences(Uint32Array.from(clause.productIds ?? [], encodeDetail), 1, 1);
     for (const { words } of clause.otherSensePhrases ?? []) {
       this.lowerTitleScores(findPhrase(index, words));
     }

@@ -15,24 +15,26 @@ const ADJACENCY_SCORE = 2000;
 export class ProductScores {
   /** The products that match a noun clause. A match of only a modifier, such as `red`, is not a result. */
   readonly productIds: Int32Array;
-  private readonly isResult: Int32Array;
+  private readonly selectedIds: Int32Array;
+  private readonly isResult: Uint8Array;
   private readonly scores: Int32Array;
-  private readonly matchedWordCounts: Int32Array;
-  private readonly hasWeakNoun: Int32Array;
+  private readonly matchedWordCounts: Uint8Array;
+  private readonly hasWeakNoun: Uint8Array;
   private readonly wordCount: number;
   private resultCount = 0;
 
   constructor(index: CatalogIndex, clauses: Clause[]) {
-    this.productIds = index.resetScratchArray('resultIds');
-    this.isResult = index.resetScratchArray('isResult');
-    this.scores = index.resetScratchArray('scores');
-    this.matchedWordCounts = index.resetScratchArray('matchedWordCounts');
-    this.hasWeakNoun = index.resetScratchArray('hasWeakNoun');
+    this.productIds = index.scratchArrays.getIntegers('resultIds');
+    this.selectedIds = index.scratchArrays.getIntegers('selectedIds');
+    this.isResult = index.scratchArrays.resetBytes('isResult');
+    this.scores = index.scratchArrays.resetIntegers('scores');
+    this.matchedWordCounts = index.scratchArrays.resetBytes('matchedWordCounts');
+    this.hasWeakNoun = index.scratchArrays.resetBytes('hasWeakNoun');
     const requiredClauses = clauses.filter(isRequiredClause);
     this.wordCount = requiredClauses.length;
 
     const hasSubject = clauses.some(({ role }) => role === 'subject');
-    const previousTitleMasks = index.resetScratchArray('previousTitleMasks');
+    const previousTitleMasks = index.scratchArrays.resetIntegers('previousTitleMasks');
     for (const clause of clauses) {
       const matches = new ClauseMatches(index, clause);
       this.addScores(matches, WEIGHT_BY_ROLE[clause.role], previousTitleMasks);
@@ -57,8 +59,16 @@ export class ProductScores {
     return 2 * (this.matchedWordCounts[productId] ?? 0) - (this.hasWeakNoun[productId] ?? 0);
   }
 
-  findBestTier(): number {
-    return this.productIds.reduce((tier, productId) => Math.max(tier, this.getTier(productId)), 0);
+  /** Lists the products of minTier and above. The next call reuses the array. */
+  listProductIds(minTier: number): Int32Array {
+    let count = 0;
+    for (let position = 0; position < this.productIds.length; position++) {
+      const productId = this.productIds[position] ?? 0;
+      if (this.getTier(productId) >= minTier) {
+        this.selectedIds[count++] = productId;
+      }
+    }
+    return this.selectedIds.subarray(0, count);
   }
 
   private addScores(matches: ClauseMatches, roleWeight: number, previousTitleMasks: Int32Array): void {

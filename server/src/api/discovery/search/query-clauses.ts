@@ -3,15 +3,15 @@ import type { CatalogIndex } from './catalog-index.js';
 import {
   inflectPhrase,
   listConceptPhrases,
-  listJoinedPhrases,
   listOtherSensePhrases,
-  listSplitPhrases,
   type Phrase,
   removeRedundantPhrases,
   scalePhrases,
 } from './query-phrases.js';
 import { isEnglishTerm, type QueryTerm, type QueryWord } from './query-terms.js';
+import { isHomograph } from './search-lexicon.js';
 
+// The weight of the less likely sense of a word that is both French and English.
 const FRENCH_HOMOGRAPH_WEIGHT = 0.55;
 const COST_PENALTY = 2;
 const PART_OF_NAME_WEIGHT = 0.85;
@@ -21,6 +21,8 @@ const MAX_STOP_WORD_COUNT = 3;
 /** One word of the query, which a product matches by containing any of phrases. */
 export interface Clause {
   phrases: Phrase[];
+  /** These products match whatever their text. */
+  productIds?: number[];
   /** A title with one of these has the word, but names another kind of product. */
   otherSensePhrases?: Phrase[];
   /**
@@ -30,27 +32,42 @@ export interface Clause {
   role: 'subject' | 'qualifier' | 'modifier' | 'excluded' | 'absent';
 }
 
-function listLiteralPhrases(index: CatalogIndex, word: QueryWord, queryWords: QueryWord[]): Phrase[] {
-  const position = queryWords.indexOf(word);
+function listLiteralPhrases(index: CatalogIndex, word: QueryWord): Phrase[] {
   return [
     ...inflectPhrase(index, [word.text], 1),
     ...(word.names.length === 0 && word.catalogReading
       ? inflectPhrase(index, [word.catalogReading.word])
       : []),
-    ...listSplitPhrases(index, word.text),
-    ...listJoinedPhrases(index, queryWords[position - 1]?.text, word.text),
-    ...listJoinedPhrases(index, word.text, queryWords[position + 1]?.text),
+    ...word.respellings,
   ];
 }
 
-function listSynonymPhrases(index: CatalogIndex, names: NameMatch[], isEnglishQuery: boolean): Phrase[] {
-  const lowestCost = names[0]?.cost ?? 0;
-  return names.flatMap(({ concept, language, cost }) =>
-    scalePhrases(
-      listConceptPhrases(index, concept),
-      isEnglishQuery && language === 'fr' ? FRENCH_HOMOGRAPH_WEIGHT : 1 - COST_PENALTY * (cost - lowestCost),
-    ),
+function isFrenchHomograph(name: NameMatch): boolean {
+  return name.language === 'fr' && isHomograph(name);
+}
+
+/** `baskets` means sneakers in "baskets blanches", may do so alone, and does not in "storage baskets". */
+function getFrenchHomographWeight(terms: QueryTerm[]): number {
+  if (!terms.every(isEnglishTerm)) {
+    return 1;
+  }
+  const hasEnglishName = terms.some(
+    ({ names }) => names.length > 0 && names.every(({ language }) => language === 'en'),
   );
+  return hasEnglishName ? 0 : FRENCH_HOMOGRAPH_WEIGHT;
+}
+
+function listSynonymPhrases(index: CatalogIndex, names: NameMatch[], frenchWeight: number): Phrase[] {
+  const lowestCost = names[0]?.cost ?? 0;
+  return names.flatMap((name) => {
+    const weight = isFrenchHomograph(name) ? frenchWeight : 1;
+    return weight === 0
+      ? []
+      : scalePhrases(
+          listConceptPhrases(index, name.concept),
+          weight - COST_PENALTY * (name.cost - lowestCost),
+        );
+  });
 }
 
 function listAbsencePhrases(index: CatalogIndex, { text, catalogReading }: QueryWord): Phrase[] {
@@ -71,22 +88,22 @@ function buildTermClauses(
   role: Clause['role'],
 ): Clause[] {
   const { words, names } = term;
-  const queryWords = terms.flatMap((other) => other.words);
-  const isEnglishQuery = terms.every(isEnglishTerm);
-  const termPhrases = listSynonymPhrases(index, names, isEnglishQuery);
+  const frenchWeight = getFrenchHomographWeight(terms);
+  const isFrenchSense = frenchWeight === 1 && names.some(isFrenchHomograph);
+  const termPhrases = listSynonymPhrases(index, names, frenchWeight);
   const productName = names.find(({ concept }) => concept.kind === 'product');
   const otherSensePhrases =
     productName && words.length === 1 ? listOtherSensePhrases(index, productName.concept) : [];
   const contentWords = words.filter((word) => word.names[0]?.concept.kind !== 'stopword');
 
   return (contentWords.length > 0 ? contentWords : words).flatMap((word): Clause[] => {
-    const wordPhrases = words.length > 1 ? listSynonymPhrases(index, word.names, isEnglishQuery) : [];
+    const wordPhrases = words.length > 1 ? listSynonymPhrases(index, word.names, frenchWeight) : [];
     const phrases = removeRedundantPhrases([
-      ...listLiteralPhrases(index, word, queryWords),
+      ...scalePhrases(listLiteralPhrases(index, word), isFrenchSense ? FRENCH_HOMOGRAPH_WEIGHT : 1),
       ...termPhrases,
       ...scalePhrases(wordPhrases, PART_OF_NAME_WEIGHT),
     ]);
-    const clause = { phrases, otherSensePhrases, role };
+    const clause = { phrases, productIds: word.productIds, otherSensePhrases, role };
     return role === 'excluded'
       ? [{ phrases: listAbsencePhrases(index, word), role: 'absent' }, clause]
       : [clause];

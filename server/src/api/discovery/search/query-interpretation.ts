@@ -8,10 +8,11 @@ const FEMININE_NOUN_PATTERN = /^\S+(?:ة|ات)(?: |$)/;
 const FEMININE_ADJECTIVE_PATTERN = /^\S+(?:ة|اء)$/;
 
 function isReinterpreted(term: QueryTerm): boolean {
-  const [name] = term.names;
-  return name === undefined
-    ? term.words.some(({ catalogReading }) => catalogReading && catalogReading.method !== 'inflection')
-    : name.isCorrected || !isEnglishTerm(term);
+  const isTranslated =
+    term.names.length > 0
+      ? !isEnglishTerm(term)
+      : term.words.some(({ catalogReading }) => catalogReading?.method === 'transliteration');
+  return isTranslated || term.words.some(({ isCorrected }) => isCorrected);
 }
 
 /** Of an ambiguous word's concepts, prefers one that the catalogue has. */

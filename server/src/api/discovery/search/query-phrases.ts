@@ -1,17 +1,17 @@
 import { type Concept, listDescendants } from '#text/concepts.js';
 import { INFLECTION_COST } from '#text/morphology.js';
-import { hasDigit, splitQuantity } from '#text/words.js';
+import { hasDigit } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
-import { getSearchLexicon } from './query-terms.js';
+import { getSearchLexicon, listUnambiguousNames } from './search-lexicon.js';
 
 const WEIGHT = {
   firstName: 0.95,
   otherName: 0.88,
   narrowerConcept: 0.85,
   broaderConcept: 0.35,
-  respelling: 0.9,
 };
-const MIN_COMPOUND_PART_LENGTH = 3;
+// Of the titles that have the rarest word of a longer name, about this share have the name.
+const LONG_NAME_SHARE = 0.2;
 
 /** Consecutive words of the catalogue. weight is 1 for what the shopper typed, and less for a looser equivalent. */
 export interface Phrase {
@@ -42,25 +42,10 @@ export function inflectPhrase(
   return phrases;
 }
 
-/** `firestick` also matches "fire stick", and `128gb` "128 GB". `5g` does not match "5 g". */
-export function listSplitPhrases(index: CatalogIndex, word: string): Phrase[] {
-  const splits = [splitQuantity(word)].filter(([, unit = '']) => unit.length > 1);
-  for (let length = MIN_COMPOUND_PART_LENGTH; length <= word.length - MIN_COMPOUND_PART_LENGTH; length++) {
-    if (!hasDigit(word) && index.dictionary.hasWord(word.slice(0, length))) {
-      splits.push([word.slice(0, length), word.slice(length)]);
-    }
-  }
-  return scalePhrases(
-    splits.flatMap((words) => inflectPhrase(index, words)),
-    WEIGHT.respelling,
-  );
-}
-
-/** `air pods` also matches "AirPods". */
-export function listJoinedPhrases(index: CatalogIndex, firstWord?: string, secondWord?: string): Phrase[] {
-  return firstWord === undefined || secondWord === undefined
-    ? []
-    : scalePhrases(inflectPhrase(index, [firstWord + secondWord]), WEIGHT.respelling);
+/** The stemmer is English, and would take `porte` for a form of "port". */
+function isFrenchForm(phrase: Phrase, nameWords: string[]): boolean {
+  const formatSingular = (words: string[]): string => words.join(' ').replace(/s\b/g, '');
+  return formatSingular(phrase.words) === formatSingular(nameWords);
 }
 
 const namePhraseCache = new WeakMap<Concept, { index: CatalogIndex; revision: number; phrases: Phrase[] }>();
@@ -70,16 +55,26 @@ export function listNamePhrases(index: CatalogIndex, concept: Concept): Phrase[]
   if (cached?.index === index && cached.revision === index.revision) {
     return cached.phrases;
   }
-  const phrases = getSearchLexicon()
-    .namesByConcept.get(concept)
-    .flatMap(({ words, text, language }) =>
-      scalePhrases(
-        inflectPhrase(index, words),
-        text === concept.names[language][0] ? WEIGHT.firstName : WEIGHT.otherName,
-      ),
-    );
+  const phrases = listUnambiguousNames(concept).flatMap(({ words, text, language }) =>
+    scalePhrases(
+      inflectPhrase(index, words).filter((phrase) => language !== 'fr' || isFrenchForm(phrase, words)),
+      text === concept.names[language][0] ? WEIGHT.firstName : WEIGHT.otherName,
+    ),
+  );
   namePhraseCache.set(concept, { index, revision: index.revision, phrases });
   return phrases;
+}
+
+/** Estimates how many titles have the commonest name of concept, or of a narrower concept. */
+export function estimateTitleCount(index: CatalogIndex, concept: Concept): number {
+  const titleCounts = [concept, ...concept.narrowerConcepts]
+    .flatMap((other) => listNamePhrases(index, other))
+    .map(
+      ({ words }) =>
+        Math.min(...words.map((word) => index.getTitleCount(word))) *
+        (words.length > 1 ? LONG_NAME_SHARE : 1),
+    );
+  return Math.max(0, ...titleCounts);
 }
 
 /** `shoes` matches sneakers well; `sneakers` matches other shoes weakly. */

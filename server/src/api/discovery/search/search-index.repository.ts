@@ -1,7 +1,14 @@
-import type { TitleStatistics } from '#api/catalog/search-index/search-indexing.repository.js';
+import {
+  MATCHES_SKU_SQL,
+  type TitleStatistics,
+} from '#api/catalog/search-index/search-indexing.repository.js';
 import type { Database } from '#database/database.js';
+import { convertToLatinDigits } from '#numbers.js';
 import type { LocalizedText } from '#text/localized-text.js';
+import { hasDigit } from '#text/words.js';
 import { FIELD, FIELD_SHIFT, MAX_POSITION, type Occurrences, PRODUCT_ID_SHIFT } from './occurrences.js';
+
+const MAX_SKU_MATCH_COUNT = 100;
 
 export interface SearchDocument extends TitleStatistics {
   productId: number;
@@ -77,4 +84,47 @@ export function getProductTitle(database: Database, productId: number): Localize
 
 export function listLocalStoreIds(database: Database): number[] {
   return database.listRows<{ id: number }>('SELECT id FROM stores WHERE is_local = 1').map(({ id }) => id);
+}
+
+/** Returns a value that changes whenever this connection or another one writes. */
+export function getDataVersion(database: Database): string {
+  return JSON.stringify([database.getRow('PRAGMA data_version'), database.getRow('SELECT total_changes()')]);
+}
+
+/** Returns a JSON object of names by store id. */
+export function getStoreNamesJson(database: Database): string {
+  return database.getRow<{ names: string }>('SELECT json_group_object(id, name) AS names FROM stores').names;
+}
+
+export function hasListedProducts(database: Database, storeId: number): boolean {
+  return (
+    database.findRow('SELECT 1 FROM products WHERE is_listed = 1 AND store_id = @storeId', { storeId }) !==
+    undefined
+  );
+}
+
+export function listProductIdsByStore(database: Database, storeId: number): number[] {
+  const { productIds } = database.getRow<{ productIds: string }>(
+    'SELECT json_group_array(id) AS productIds FROM products WHERE is_listed = 1 AND store_id = @storeId',
+    { storeId },
+  );
+  return JSON.parse(productIds) as number[];
+}
+
+/** Matches a whole SKU, with or without its hyphens and spaces, and `WSB-204` to the variant `WSB-204-XL`. */
+export function listProductIdsBySku(database: Database, text: string): number[] {
+  const sku = convertToLatinDigits(text).trim();
+  const rows = database.listRows<{ id: number }>(
+    // With OR in place of UNION ALL, SQLite scans every variant.
+    `SELECT DISTINCT id FROM (
+       SELECT product_id FROM variants WHERE ${MATCHES_SKU_SQL} AND active = 1
+       UNION ALL
+       SELECT product_id FROM variants WHERE sku COLLATE NOCASE BETWEEN @stem || '-' AND @stem || '.' AND active = 1
+       LIMIT ${MAX_SKU_MATCH_COUNT}
+     ) CROSS JOIN products ON id = product_id
+     WHERE is_listed = 1`,
+    // A word or a number alone, such as `shirt` or `15`, starts many SKUs by chance.
+    { sku, stem: hasDigit(sku) && /\D/.test(sku) ? sku : null },
+  );
+  return rows.map(({ id }) => id);
 }

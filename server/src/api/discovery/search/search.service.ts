@@ -6,6 +6,7 @@ import {
   listProductSummariesByIds,
 } from '#api/catalog/products/product-summaries.repository.js';
 import type { ProductList, ProductListQuery, SizeListQuery } from '#api/catalog/products/products.schema.js';
+import { findStoreById } from '#api/catalog/stores/stores.repository.js';
 import { createPage } from '#database/pages.js';
 import type { StorageContext } from '#storage.js';
 import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
@@ -25,9 +26,9 @@ export async function listProducts(
   query: ProductListQuery,
 ): Promise<ProductList> {
   if (query.q === undefined || query.q === '') {
-    return { ...listProductSummaries(database, query), interpretation: null };
+    return { ...listProductSummaries(database, query), interpretation: null, stores: [] };
   }
-  const { results, interpretation } = await runSearchTask(workerPools, {
+  const { results, interpretation, storeIds } = await runSearchTask(workerPools, {
     ...query,
     ...getPriceBounds(query),
     q: query.q,
@@ -38,14 +39,14 @@ export async function listProducts(
     ({ id }) => id,
     ({ id, rank }) => [id, rank],
   );
-  return { items: listProductSummariesByIds(database, productIds), nextCursor, interpretation };
+  const stores = storeIds.flatMap((storeId) => findStoreById(database, String(storeId)) ?? []);
+  return { items: listProductSummariesByIds(database, productIds), nextCursor, interpretation, stores };
 }
 
 export async function listSizeOptions(
   { database, workerPools }: StorageContext,
   { q, ...scope }: SizeListQuery,
 ): Promise<{ size: string }[]> {
-  // Unlike relevance, this sort leaves out weak matches.
   const query = { ...scope, sort: 'newest', limit: SIZE_SAMPLE_PRODUCT_COUNT } as const;
   const sizes = q
     ? await runSizesTask(workerPools, { ...query, ...getPriceBounds(query), q })

@@ -5,9 +5,12 @@ import { CatalogIndex } from './catalog-index.js';
 import { ProductScores } from './product-scoring.js';
 import { buildClauses } from './query-clauses.js';
 import { describeInterpretation } from './query-interpretation.js';
-import { parseQueryTerms } from './query-terms.js';
+import { parseQueryTerms, type QueryTerm } from './query-terms.js';
 import { type SearchQuery, type SearchResult, selectResults } from './result-paging.js';
 import { buildSuggestions } from './suggestions.js';
+
+// With fewer good matches than this, the next best ones are listed too.
+const MIN_RESULT_COUNT = 20;
 
 const indexesByDatabase = new WeakMap<Database, CatalogIndex>();
 
@@ -21,16 +24,29 @@ function getCurrentIndex(database: Database): CatalogIndex {
   return index;
 }
 
+/** Lists the stores that the query names in full, then those whose name has all of its words. */
+function listStoreIds({ storeNames }: CatalogIndex, terms: QueryTerm[]): number[] {
+  const listWords = (someTerms: QueryTerm[]): string[] =>
+    someTerms.flatMap(({ words }) => words.map(({ text }) => text));
+  const stores = [
+    ...storeNames.listNamedStores(listWords(terms)),
+    ...storeNames.listStoresWithWords(listWords(terms.filter(({ role }) => role !== 'stopword'))),
+  ];
+  return [...new Set(stores.map(({ id }) => id))];
+}
+
 export function searchProducts(
   database: Database,
   query: SearchQuery,
-): { results: SearchResult[]; interpretation: LocalizedText | null } {
+): { results: SearchResult[]; interpretation: LocalizedText | null; storeIds: number[] } {
   const index = getCurrentIndex(database);
   const terms = parseQueryTerms(index, query.q);
   const scores = new ProductScores(index, buildClauses(index, terms));
+  const isSkuOrStoreName = terms.every(({ words }) => words.every(({ productIds }) => productIds.length > 0));
   return {
-    results: selectResults(index, scores, query),
-    interpretation: describeInterpretation(index, terms),
+    results: selectResults(index, scores, query, isSkuOrStoreName ? 1 : MIN_RESULT_COUNT),
+    interpretation: isSkuOrStoreName ? null : describeInterpretation(index, terms),
+    storeIds: listStoreIds(index, terms),
   };
 }
 
@@ -38,8 +54,10 @@ export function suggestQueries(database: Database, text: string): string[] {
   return buildSuggestions(getCurrentIndex(database), text);
 }
 
+/** Lists the sizes of the best matches only. */
 export function listResultSizes(database: Database, query: SearchQuery): string[] {
   const index = getCurrentIndex(database);
-  const { results } = searchProducts(database, query);
+  const scores = new ProductScores(index, buildClauses(index, parseQueryTerms(index, query.q)));
+  const results = selectResults(index, scores, query, 1);
   return listFacetSizes(results.map(({ id }) => index.documents[id]?.facets ?? ''));
 }

@@ -1,11 +1,14 @@
+import { findTransliterations } from '#text/arabizi.js';
 import { stemWord } from '#text/morphology.js';
 import { hasArabicLetter, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { sampleProductIds } from './phrase-matching.js';
 import { buildClauses, isRequiredClause } from './query-clauses.js';
-import { listNamePhrases, type Phrase } from './query-phrases.js';
-import { getSearchLexicon, parseQueryTerms } from './query-terms.js';
+import { estimateTitleCount, listNamePhrases, type Phrase } from './query-phrases.js';
+import { parseQueryTerms } from './query-terms.js';
 import { getProductTitle } from './search-index.repository.js';
+import { getSearchLexicon } from './search-lexicon.js';
+import { listCloseCorrections } from './spelling-correction.js';
 
 const SUGGESTION_COUNT = 8;
 const COMPLETION_COUNT = 5;
@@ -14,7 +17,10 @@ const MAX_PHRASE_COUNT = 5;
 const MAX_TITLE_WORD_COUNT = 7;
 const MIN_WORD_LENGTH = 3;
 // A shorter prefix in Latin letters is more likely the start of an English word.
-const MIN_FRENCH_PREFIX_LENGTH = 4;
+const MIN_FOREIGN_PREFIX_LENGTH = 4;
+const MAX_ARABIZI_PREFIX_COST = 0.12;
+// Arabizi completions follow this many others.
+const ARABIZI_POSITION = 2;
 
 interface Completion {
   text: string;
@@ -29,7 +35,50 @@ function listPhraseGroups(index: CatalogIndex, text: string): Phrase[][] {
     .map(({ phrases }) => phrases.slice(0, MAX_PHRASE_COUNT));
 }
 
-/** Lists the Arabic and French concept names and the title words that start with prefix, the most frequent first. */
+/** Keeps those that the catalogue has, the most frequent first. */
+function sortCompletions(completions: Completion[]): Completion[] {
+  return completions
+    .filter(({ phrases }) => phrases.length > 0)
+    .sort((first, second) => second.titleCount - first.titleCount);
+}
+
+/** False for the start or a typo of a word of the vocabulary, such as `shir` or `tabel`. */
+function mayBeArabizi(index: CatalogIndex, prefix: string, completions: Completion[]): boolean {
+  const { dictionary } = getSearchLexicon();
+  return (
+    prefix.length >= MIN_FOREIGN_PREFIX_LENGTH &&
+    !hasArabicLetter(prefix) &&
+    !completions.some(({ text }) => dictionary.hasWord(text)) &&
+    !listCloseCorrections(dictionary, prefix).some(({ word }) => index.getTitleCount(word) > 0)
+  );
+}
+
+/** Lists, in English, the concepts whose Arabic name starts with the sound of prefix: "dress" for `fost`. */
+function listArabiziCompletions(index: CatalogIndex, prefix: string): Completion[] {
+  const { dictionary, namesByFirstLetter } = getSearchLexicon();
+  const hasArabicPrefix = (text: string): boolean => dictionary.hasArabicPrefix(text);
+  const concepts = findTransliterations(
+    prefix,
+    { hasWord: hasArabicPrefix, hasArabicPrefix },
+    MAX_ARABIZI_PREFIX_COST,
+  )
+    .flatMap(({ word: start }) =>
+      namesByFirstLetter
+        .get(start.charAt(0))
+        .filter(({ words }) => words.length === 1 && words[0] !== start && words[0]?.startsWith(start)),
+    )
+    .map(({ concept }) => concept)
+    .filter(({ kind }) => kind !== 'stopword' && kind !== 'negation');
+  return sortCompletions(
+    [...new Set(concepts)].map((concept) => ({
+      text: concept.id,
+      phrases: listNamePhrases(index, concept),
+      titleCount: estimateTitleCount(index, concept),
+    })),
+  );
+}
+
+/** Lists the Arabic, Arabizi and French concept names and the title words that start with prefix, the most frequent first. */
 function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
   const names = getSearchLexicon()
     .namesByFirstLetter.get(prefix.charAt(0))
@@ -37,7 +86,7 @@ function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
   const stopwords = new Set(
     names.filter(({ concept }) => concept.kind === 'stopword').map(({ words }) => words[0]),
   );
-  const languages = prefix.length < MIN_FRENCH_PREFIX_LENGTH ? ['ar'] : ['ar', 'fr'];
+  const languages = prefix.length < MIN_FOREIGN_PREFIX_LENGTH ? ['ar'] : ['ar', 'fr'];
   const nameCompletions = names
     .filter(({ words, language }) => languages.includes(language) && !stopwords.has(words[0]))
     // A concept's other names would lead to the same results.
@@ -55,17 +104,19 @@ function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
       phrases: [{ words: [word], weight: 1 }],
       titleCount: index.getTitleCount(word),
     }));
-  return [...nameCompletions, ...wordCompletions]
-    .filter(({ phrases }) => phrases.length > 0)
-    .sort((first, second) => second.titleCount - first.titleCount)
-    .slice(0, MAX_CANDIDATE_COUNT);
+  const completions = sortCompletions([...nameCompletions, ...wordCompletions]);
+  const arabiziCompletions = mayBeArabizi(index, prefix, completions)
+    ? listArabiziCompletions(index, prefix)
+    : [];
+  return completions.toSpliced(ARABIZI_POSITION, 0, ...arabiziCompletions).slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** Completes the last word of text, then adds matching titles. Every suggestion has at least one result. */
+/** Completes the last word of text, then adds matching store names and titles. Every suggestion has at least one result. */
 export function buildSuggestions(index: CatalogIndex, text: string): string[] {
   const precedingText = text.slice(0, text.lastIndexOf(' ') + 1);
-  const precedingGroups = listPhraseGroups(index, precedingText);
   const prefix = splitWords(text.slice(precedingText.length)).join('');
+  const completions = listCompletions(index, prefix);
+  const precedingGroups = completions.length > 0 ? listPhraseGroups(index, precedingText) : [];
   const suggestionsByStems = new Map<string, string>();
   function addSuggestion(suggestion: string): void {
     const stems = splitWords(suggestion).map(stemWord).join(' ');
@@ -73,12 +124,16 @@ export function buildSuggestions(index: CatalogIndex, text: string): string[] {
   }
 
   let titleGroups: Phrase[][] | undefined;
-  for (const completion of listCompletions(index, prefix)) {
+  for (const completion of completions) {
     const groups = [...precedingGroups, completion.phrases];
     if (suggestionsByStems.size < COMPLETION_COUNT && sampleProductIds(index, groups, 1).length > 0) {
       addSuggestion(precedingText + completion.text);
       titleGroups ??= groups;
     }
+  }
+
+  if (text.length >= MIN_WORD_LENGTH && prefix !== '') {
+    index.storeNames.listStoresWithPrefix(splitWords(text)).forEach(({ name }) => addSuggestion(name));
   }
 
   const productIds = sampleProductIds(

@@ -11,8 +11,8 @@ interface AuditEntryRow extends Omit<AuditEntry, 'id' | 'details' | 'changes'> {
 }
 
 const MATCHES_TEXT_SQL = `(
-  instr(lower(concat_ws(' ', subject, summary, users.email)), lower(@q)) > 0
-  OR EXISTS (SELECT 1 FROM json_each(changes) WHERE instr(lower(value ->> 'part'), lower(@q)) > 0))`;
+  contains_words(concat_ws(' ', subject, summary, users.email), @q)
+  OR EXISTS (SELECT 1 FROM json_each(changes) WHERE contains_words(value ->> 'part', @q)))`;
 
 export function insertAuditEntry(
   database: Database,

@@ -1,6 +1,7 @@
+import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
-import { listAuditEntries } from './audit.repository.js';
+import { searchAuditEntries } from './audit-search.service.js';
 import { auditEntrySchema, auditListQuerySchema } from './audit.schema.js';
 
 export const auditRoutes = [
@@ -10,8 +11,10 @@ export const auditRoutes = [
     operationId: 'listAuditEntries',
     summary: "List operators' writes, newest first",
     access: 'operator',
+    queue: OPERATOR_SEARCH_QUEUE,
     query: auditListQuerySchema,
+    needsQueue: ({ q }) => q !== '',
     response: createPageSchema(auditEntrySchema),
-    handler: ({ context, query }) => listAuditEntries(context.database, query),
+    handler: ({ context, query }) => searchAuditEntries(context, query),
   }),
 ];

@@ -20,12 +20,24 @@ const IS_READY_OR_OUT_SQL = `status IN ('purchased_from_supplier', 'arrived_leba
   status <> 'purchased_from_supplier'
   OR NOT EXISTS (SELECT 1 FROM order_lines WHERE order_id = orders.id AND quantity > 0 AND is_local = 0))`;
 
+// MATERIALIZED keeps SQLite from testing a name once for each of its orders.
+const MATCHES_NAME_SQL = `(
+  recipient_name IN (
+    WITH names AS MATERIALIZED (SELECT DISTINCT recipient_name AS name FROM orders)
+    SELECT name FROM names WHERE contains_words(name, @q))
+  OR user_id IN (SELECT id FROM users WHERE contains_words(display_name, @q)))`;
+
+export function isNameSearch({ q }: OrderFilter): boolean {
+  return /\p{L}/u.test(q) && parseOrderNumber(q) === undefined;
+}
+
 function buildFilter(filter: OrderFilter, beforeId: number): { conditions: string; parameters: object } {
   const { q, status, governorate, userId, fromDate, toDate } = filter;
   const orderId = parseOrderNumber(q);
+  const numberCondition = orderId === undefined ? 'orders.phone = @phone' : 'orders.id = @orderId';
   return {
     conditions: joinConditions([
-      q !== '' && (orderId === undefined ? 'orders.phone = @phone' : 'orders.id = @orderId'),
+      q !== '' && (isNameSearch(filter) ? MATCHES_NAME_SQL : numberCondition),
       status !== undefined && 'status = @status',
       governorate !== undefined && 'governorate = @governorate',
       userId !== undefined && 'user_id = @userId',
@@ -35,6 +47,7 @@ function buildFilter(filter: OrderFilter, beforeId: number): { conditions: strin
     ]),
     parameters: {
       beforeId,
+      q,
       orderId,
       status,
       governorate,

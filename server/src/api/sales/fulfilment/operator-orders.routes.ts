@@ -1,5 +1,5 @@
-import { getBeirutDate } from '#clock.js';
 import { mapPage } from '#database/pages.js';
+import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
@@ -8,7 +8,7 @@ import { mapOrder } from '../orders/orders.mapper.js';
 import { orderSchema, statusUpdateSchema } from '../orders/orders.schema.js';
 import { getOrder } from '../orders/orders.service.js';
 import { mapOperatorOrder } from './operator-orders.mapper.js';
-import { listOperatorOrders } from './operator-orders.repository.js';
+import { isNameSearch } from './operator-orders.repository.js';
 import {
   addressCorrectionSchema,
   type BulkStatusResult,
@@ -24,6 +24,7 @@ import {
   exportCourierSheet,
   listChangedOrderNumbers,
 } from './operator-orders.service.js';
+import { searchOrders } from './order-search.service.js';
 
 export const operatorOrderRoutes = [
   defineRoute({
@@ -32,12 +33,12 @@ export const operatorOrderRoutes = [
     operationId: 'listOperatorOrders',
     summary: "List every shopper's orders, newest first",
     access: 'operator',
+    queue: OPERATOR_SEARCH_QUEUE,
     query: operatorOrderListQuerySchema,
+    needsQueue: isNameSearch,
     response: createPageSchema(operatorOrderSchema),
-    handler: ({ context, query }) =>
-      mapPage(listOperatorOrders(context.database, query, getBeirutDate(context.clock)), (order) =>
-        mapOperatorOrder(context, order),
-      ),
+    handler: async ({ context, query }) =>
+      mapPage(await searchOrders(context, query), (order) => mapOperatorOrder(context, order)),
   }),
   defineRoute({
     method: 'get',

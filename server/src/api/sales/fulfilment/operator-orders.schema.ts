@@ -55,7 +55,9 @@ export const operatorOrderSchema = z
 export type OperatorOrderResponse = z.infer<typeof operatorOrderSchema>;
 
 const orderFilterSchema = z.object({
-  q: createTextSchema(0, 60).default('').describe("An order number, or the recipient's phone."),
+  q: createTextSchema(0, 60)
+    .default('')
+    .describe("An order number, the recipient's phone, or part of the recipient's or the shopper's name."),
   status: orderStatusSchema.optional(),
   governorate: governorateSchema.optional(),
   userId: idSchema.optional(),

@@ -1,0 +1,1 @@
+export { listOperatorShoppers } from './shopper-accounts.repository.js';

@@ -1,0 +1,1 @@
+export { listOperatorProducts } from './operator-products.repository.js';
