@@ -33,6 +33,10 @@ export const screenScenarios: Record<string, Scenario> = {
     app.fillField('search.fieldLabel', { en: 'ca', ar: 'كا' }),
   ),
   'search-results': searchShoes,
+  'search-store': chainSteps(openScreen('guest', '/search'), (app) =>
+    app.submitField('search.fieldLabel', 'Khayt Atelier'),
+  ),
+  'search-filtered': chainSteps(searchShoes, (app) => app.pressButtons('filters.isOnSale')),
   'search-price': chainSteps(searchShoes, (app) => app.pressButtons('search.price')),
   'search-category': chainSteps(searchShoes, (app) => app.pressButtons('search.category')),
   'search-no-matches': chainSteps(openScreen('guest', '/search'), (app) =>

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as money from 'wislet-client/money';
 import * as wishlistQueries from '../../src/queries/wishlist';
 import {
@@ -49,6 +49,17 @@ describe('text search', () => {
     await pressButtons('Apply');
 
     await waitFor(() => expect(listShownPrices()).toEqual(['$10.00']));
+  });
+
+  it('opens the store that a search names', async () => {
+    const store = await operator.post('/operator/stores', { name: `${createUniqueWord()} Atelier` });
+    await createProduct({ storeId: store.id });
+    await renderApp({ path: 'search' });
+    await submitField(SEARCH_FIELD, store.name);
+
+    fireEvent.press(await screen.findByLabelText(store.name));
+
+    expect(await screen.findByRole('button', { name: 'Follow' })).toBeOnTheScreen();
   });
 
   it('offers the last search again', async () => {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButtons, submitField } from '../support/actions';
+import { pressButtons, pressControl, submitField } from '../support/actions';
 import { createProduct, createUniqueWord, operator } from '../support/api';
 import { renderApp } from '../support/renderApp';
 
@@ -18,7 +18,7 @@ async function searchGarments(fields: object = {}) {
       .map((text) => text.props.children.split(' ').at(-1))
       .sort();
   }
-  return { listGarments };
+  return { word, listGarments };
 }
 
 it.each([
@@ -53,6 +53,39 @@ it.each(['Kids', 'Clear filters'])('restores emptied results with "%s"', async (
   await waitFor(() => expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen());
 
   await pressButtons(buttonName);
+
+  await waitFor(() => expect(listGarments()).toEqual(['jacket', 'shirt']));
+});
+
+it('counts the active filters under the chips, and clears them', async () => {
+  const { listGarments } = await searchGarments({ variants: [{ compareAtPriceUsd: 20 }] });
+  await pressButtons('On sale');
+  await screen.findByText('1 filter applied');
+
+  await pressButtons('Clear filters');
+
+  await waitFor(() => expect(listGarments()).toEqual(['jacket', 'shirt']));
+});
+
+it('starts the next search without the filters of the last one', async () => {
+  const { word } = await searchGarments();
+  await pressButtons('On sale');
+  await screen.findByText('Nothing fits these filters');
+
+  await submitField('Search products', `shirt ${word}`);
+
+  expect(await screen.findByText(`${word} shirt`)).toBeOnTheScreen();
+});
+
+it('offers to clear a store that empties a search', async () => {
+  const store = await operator.post('/operator/stores', { name: createUniqueWord() });
+  await createProduct({ storeId: store.id });
+  const { listGarments } = await searchGarments();
+  await pressButtons('Store');
+  await pressControl(store.name, 'radio');
+  await screen.findByText('Nothing fits these filters');
+
+  await pressButtons('Clear filters');
 
   await waitFor(() => expect(listGarments()).toEqual(['jacket', 'shirt']));
 });

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FacetFilters } from '../../components/filters/FacetFilters';
 import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
+import { FilterSummary } from '../../components/filters/FilterSummary';
 import { ProductGrid } from '../../components/product/ProductGrid';
+import { StoreRow } from '../../components/store/StoreRow';
 import { AppText } from '../../components/ui/AppText';
 import { ChipRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Column } from '../../components/ui/layout';
+import { Card, Column } from '../../components/ui/layout';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useProductListQuery, type ProductFilters } from '../../queries/products';
 import { CategoryFilter, SortFilter, StoreFilter } from './choiceFilters';
@@ -41,12 +43,18 @@ export function SearchResults({
         <CategoryFilter {...filterProps} />
         <StoreFilter {...filterProps} />
       </ChipRow>
+      {query.data?.length !== 0 && <FilterSummary {...filterProps} />}
       {interpretation && localizeText(interpretation) !== filters.q && (
         <AppText color="textMuted">
           {t('search.showingResultsFor')}
           <AppText variant="bodyStrong">{localizeText(interpretation)}</AppText>
         </AppText>
       )}
+      {query.firstPage?.stores.map((store) => (
+        <Card key={store.id}>
+          <StoreRow store={store} />
+        </Card>
+      ))}
     </Column>
   );
 

@@ -49,7 +49,8 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
     }
     Keyboard.dismiss();
     addRecentSearch(query);
-    setFilters({ ...filters, q: query });
+    // The size or store that was chosen for shoes would leave no results for lamps.
+    setFilters(query === filters?.q ? filters : { q: query, sort: filters?.sort });
   }
 
   function renderContent(): ReactElement {
