@@ -12,16 +12,19 @@ const BOUNDS_BY_OPERATION_ID = {
   addCartLine: '100 lines',
   askProductQuestion: '30 questions a day',
   cancelOrder: 'once per order',
+  cancelReturn: 'once per return',
   createWishlistCollection: 'a maximum count',
   endSession: 'stores nothing',
   followStore: 'a maximum count',
   markAllNotificationsRead: 'updates only',
   markNotificationRead: 'updates only',
+  previewReturn: 'stores nothing',
   recordProductView: 'only the latest are kept',
   refreshSession: 'only the latest are kept',
   registerDeviceToken: 'only the latest are kept',
   requestPasswordReset: 'the code limits',
   requestPhoneCode: 'the code limits',
+  requestReturn: '20 per order',
   resetPassword: 'needs a code',
   saveBodyProfile: 'one per shopper',
   saveWishlistItem: 'a maximum count',
@@ -33,6 +36,7 @@ const BOUNDS_BY_OPERATION_ID = {
   updateCartLine: 'updates only',
   updateCurrentUser: 'updates only',
   renameWishlistCollection: 'updates only',
+  verifyAccountPhone: 'needs a code',
 };
 
 function createTicket(user: TestUser, message = 'Help') {

@@ -44,7 +44,12 @@ it('loses and duplicates no acknowledged order when SIGKILL interrupts checkouts
   const { database } = server.context;
   await createOperator(server)
     .patch('/operator/settings')
-    .send({ maxPlacedOrderCount: 1_000_000 })
+    .send({
+      maxPlacedOrderCount: 1_000_000,
+      maxOpenOrderValueUsd: 10_000_000,
+      maxUnverifiedOrderValueUsd: 10_000_000,
+      maxUnverifiedOrderCount: 100_000,
+    })
     .expect(200);
   const variant = createTestVariant(server, { stock: 1_000_000 });
   const checkouts: Checkout[] = [];

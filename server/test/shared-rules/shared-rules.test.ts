@@ -1,6 +1,6 @@
 // client/ has its own copy of these rules, and runs the same cases.
 import { expect, it } from 'vitest';
-import { calculateOrderTotals } from '#api/sales/totals/order-totals.js';
+import { calculateDeliveryCents } from '#api/sales/totals/order-totals.js';
 import {
   calculateCashAmount,
   convertCentsToUsd,
@@ -25,9 +25,12 @@ it.each(cases.deliveryCharges)(
   ({ baseUsd, perKgUsd, weightGrams, expectedUsd }) => {
     const rate = { baseCents: convertUsdToCents(baseUsd), perKgCents: convertUsdToCents(perKgUsd) };
 
-    const totals = calculateOrderTotals([{ quantity: 1, unitPriceCents: 1000, weightGrams }], rate);
+    const deliveryCents = calculateDeliveryCents(
+      [{ quantity: 1, unitPriceCents: 1000, discountCents: 0, weightGrams }],
+      rate,
+    );
 
-    expect(convertCentsToUsd(totals.deliveryCents)).toBe(expectedUsd);
+    expect(convertCentsToUsd(deliveryCents)).toBe(expectedUsd);
   },
 );
 
