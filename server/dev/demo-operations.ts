@@ -12,14 +12,17 @@ import { changeOrderStatus } from '#api/sales/order-status/order-status.service.
 import { listNextStatuses } from '#api/sales/orders/order-actions.js';
 import type { Order } from '#api/sales/orders/order.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
+import { editLinePurchase } from '#api/sales/purchasing/purchasing.service.js';
 import { calculateDeliveryCents } from '#api/sales/totals/order-totals.js';
 import { submitApplication } from '#api/sellers/applications/applications.service.js';
 import { requireFound } from '#http/api-error.js';
+import { convertCentsToUsd } from '#money.js';
 import { requestDemoReturn, settleDemoOrder } from './demo-returns.js';
 import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
 
 // From placed to delivered.
 const MAX_STATUS_COUNT = 7;
+const COST_RATIO = 0.6;
 
 interface DemoOrder {
   shopper: DemoShopperKey;
@@ -151,11 +154,20 @@ function advanceDemoOrder(context: DemoContext, placedOrder: Order, demoOrder: D
   return order;
 }
 
+function enterDemoCosts({ database }: DemoContext, order: Order): void {
+  for (const { id, unitPriceCents } of order.lines.filter(({ purchase }) => purchase !== null)) {
+    editLinePurchase(database, id, {
+      unitCostUsd: convertCentsToUsd(Math.round(COST_RATIO * unitPriceCents)),
+    });
+  }
+}
+
 /** Fills the operator's queues: orders, a support ticket and a seller application. */
 export function createDemoOperations(context: DemoContext): void {
   for (const demoOrder of ORDERS) {
     const order = placeDemoOrder(createPastContext(context, demoOrder.ageHours), demoOrder);
     const advancedOrder = advanceDemoOrder(context, order, demoOrder);
+    enterDemoCosts(context, advancedOrder);
     demoOrder.runFollowUp?.(createPastContext(context, 2), advancedOrder);
     if (demoOrder.ticketMessage !== undefined) {
       const ticket = { orderId: order.id, productId: null, message: demoOrder.ticketMessage, photos: [] };

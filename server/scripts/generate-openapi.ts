@@ -27,6 +27,7 @@ const problemSchema = z
       .optional()
       .describe('The record that the first request with a reused Idempotency-Key stored.'),
     limitUsd: z.number().optional().describe("The most that the shopper's open orders can total."),
+    remainingUsd: z.number().optional().describe('limitUsd less the orders that are already open.'),
     retryAfterSeconds: z.int().optional(),
     remainingAttemptCount: z.int().optional(),
   })

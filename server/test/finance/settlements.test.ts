@@ -118,6 +118,25 @@ describe('a courier', () => {
 });
 
 describe('a settlement', () => {
+  it('is refused with a fee above the dollars held', async () => {
+    const { deliverOrder, settleOrders } = await createCourierFixture();
+    await deliverOrder();
+
+    const { body } = await settleOrders(['1'], { feeUsd: 23.01 });
+
+    expect(body.errors).toMatchObject([{ path: 'feeUsd' }]);
+  });
+
+  it("does not hide another courier's cash behind a surplus", async () => {
+    const { operator, deliverOrder, settleOrders } = await createCourierFixture();
+    await deliverOrder();
+    await deliverOrder({});
+
+    await settleOrders(['1'], { receivedUsd: 100 }).expect(200);
+
+    expect((await operator.get('/operator/dashboard')).body.courierCash).toEqual({ usd: 23, lbp: 35_000 });
+  });
+
   it("leaves a shortfall on the courier's balance", async () => {
     const { deliverOrder, settleOrders, readCourier } = await createCourierFixture();
     await deliverOrder();

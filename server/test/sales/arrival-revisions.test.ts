@@ -15,7 +15,7 @@ it('sets the window and tells the shopper why', async () => {
     latestAt: '2027-02-03T10:00:00.000Z',
   });
   expect((await readNotifications(shopper))[0].body.ar).toBe(
-    'تغيّر موعد الطلب W-10001. يصل بين 1 شباط و3 شباط. تأخّرت الشحنة في الجمارك.',
+    'تغيّر موعد الطلب W-10001. تأخّرت الشحنة في الجمارك. يصل الطلب بين 1 شباط و3 شباط.',
   );
 });
 

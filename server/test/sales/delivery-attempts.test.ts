@@ -41,8 +41,8 @@ describe('a delivery attempt', () => {
     await recordAttempt({ outcome: 'postponed', nextAttemptDate: '2027-01-11' });
 
     expect((await readNotifications(shopper))[0].body).toEqual({
-      en: 'Order W-10001 was not delivered this time. It now arrives on 11 January. You asked for another day.',
-      ar: 'لم يُسلَّم الطلب W-10001 هذه المرة. يصل في 11 كانون الثاني. طلبت التوصيل في يوم آخر.',
+      en: 'Order W-10001 was not delivered this time. You asked for another day. The order now arrives on 11 January.',
+      ar: 'لم يُسلَّم الطلب W-10001 هذه المرة. طلبت التوصيل في يوم آخر. يصل الطلب في 11 كانون الثاني.',
     });
   });
 

@@ -49,6 +49,25 @@ it('places a linked order with nothing to pay', async () => {
   expect(getVariantStock(server, large.id)).toBe(99);
 });
 
+it('tells the courier which item to take back', async () => {
+  const { server, operator, approveExchange } = await createExchangeFixture();
+  server.runWorkerTasksInline();
+
+  await advanceOrder(operator, (await approveExchange()).id, 'out_for_delivery');
+
+  expect((await operator.get('/operator/courier-sheet')).text).toContain('1 × Linen shirt, M');
+});
+
+it('tells the shopper to hand over the returned item', async () => {
+  const { operator, shopper, approveExchange } = await createExchangeFixture();
+
+  await advanceOrder(operator, (await approveExchange()).id, 'out_for_delivery');
+
+  expect((await shopper.get('/notifications')).body.items[0].body.en).toContain(
+    'Give the courier what you are returning.',
+  );
+});
+
 it('completes with no refund and no credit note', async () => {
   const { operator, requestExchange } = await createExchangeFixture();
   await requestExchange();

@@ -75,8 +75,8 @@ it('tells the shopper what was cancelled, why, and what to hand over', async () 
   await cancelUnits(operator, order, { reason: 'supplier_unavailable', note: 'Sorry!' });
 
   expect((await readNotifications(shopper))[0].body).toEqual({
-    en: 'Cancelled from order W-10001: Linen shirt. Its total is now $46.00: hand over $46. The supplier no longer has it. Sorry!',
-    ar: 'ألغينا من الطلب W-10001: قميص كتان. صار إجماليه $46.00، فجهّز $46. نفدت الكمية لدى المورّد. Sorry!',
+    en: 'Cancelled from order W-10001: Linen shirt. The supplier no longer has it. The total is now $46.00: hand over $46. Sorry!',
+    ar: 'ألغينا من الطلب W-10001: قميص كتان. نفدت الكمية لدى المورّد. صار المجموع $46.00، فجهّز $46. Sorry!',
   });
 });
 

@@ -62,7 +62,7 @@ describe('a refund', () => {
     });
 
     expect(payments).toMatchObject([{ method: 'whish', reference: 'WH-9', amount: { usd: 10, lbp: 0 } }]);
-    expect(await readPdfText(shopper, creditNotes[0].pdfUrl)).toMatch(/CN-000001.*\$10\.00.*Returned/s);
+    expect(await readPdfText(shopper, creditNotes[0].pdfUrl)).toMatch(/CN-000001.*\$10\.00.*Refunded/s);
   });
 
   it('needs a method', async () => {

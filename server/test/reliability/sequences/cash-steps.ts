@@ -134,12 +134,13 @@ export async function settleOrder(step: OrderStep) {
   const { order, amount } = step;
   await deliverMostOrders(step);
   const isAllowed = getStatus(order) === 'delivered' && order.settlementId === undefined;
+  const { cashDue } = (await step.operator.get(`/operator/orders/${order.id}`)).body;
   const settlement = {
     courierId: '1',
     orderIds: [order.id],
     receivedUsd: amount % 100,
     receivedLbp: 5000 * (amount % 7),
-    feeUsd: amount % 3,
+    feeUsd: Math.min(amount % 3, cashDue.usd),
   };
 
   const { id } = await sendTwice(step, step.operator, '/operator/settlements', settlement, isAllowed);

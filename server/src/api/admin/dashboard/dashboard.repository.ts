@@ -25,16 +25,18 @@ export function getReturnQueues(database: Database): ReturnQueues {
   );
 }
 
-/** The cash of the orders that are not settled, plus the shortfalls of the settlements. */
+/** The cash of the orders that are not settled, plus shortfalls. One courier's surplus does not offset another's cash. */
 export function sumCourierCash(database: Database): Money {
   return database.getRow(
-    `SELECT total(cents) AS cents, total(lbp) AS lbp FROM (
-       SELECT cents, lbp FROM collections CROSS JOIN payments ON payments.id = payment_id
+    `WITH amounts AS (
+       SELECT collections.courier_id, cents, lbp FROM collections CROSS JOIN payments ON payments.id = payment_id
        WHERE collections.settlement_id IS NULL
        UNION ALL
-       SELECT expected_cents - fee_cents - received_cents, expected_lbp - received_lbp FROM settlements
+       SELECT courier_id, expected_cents - fee_cents - received_cents, expected_lbp - received_lbp FROM settlements
        WHERE reversed_at IS NULL
-     )`,
+     )
+     SELECT total(cents) AS cents, total(lbp) AS lbp
+     FROM (SELECT max(0, sum(cents)) AS cents, max(0, sum(lbp)) AS lbp FROM amounts GROUP BY courier_id)`,
   );
 }
 

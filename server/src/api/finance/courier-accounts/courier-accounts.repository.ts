@@ -5,7 +5,7 @@ import type { Money } from '#api/sales/payments/payment.js';
 import { mapMoney } from '#api/sales/payments/payments.mapper.js';
 import type { Database } from '#database/database.js';
 import { createPage, type Page, type PageQuery } from '#database/pages.js';
-import { countSettlements } from '../settlements/settlements.repository.js';
+import { countSettlements, sumShortfall } from '../settlements/settlements.repository.js';
 import type { CourierAccount, HeldOrder } from './courier-accounts.schema.js';
 
 const HELD_COLLECTIONS_SQL = `
@@ -18,11 +18,6 @@ export function loadCourierAccount(database: Database, courier: Courier): Courie
     `SELECT count(*) AS orderCount, total(cents) AS cents, total(lbp) AS lbp FROM (${HELD_COLLECTIONS_SQL})`,
     parameters,
   );
-  const shortfall = database.getRow<Money>(
-    `SELECT total(expected_cents - fee_cents - received_cents) AS cents, total(expected_lbp - received_lbp) AS lbp
-     FROM settlements WHERE courier_id = @courierId AND reversed_at IS NULL`,
-    parameters,
-  );
   return {
     ...courier,
     isUnnamed: courier.id === UNNAMED_COURIER_ID,
@@ -32,7 +27,7 @@ export function loadCourierAccount(database: Database, courier: Courier): Courie
     ),
     heldOrderCount: held.orderCount,
     heldCash: mapMoney(held),
-    shortfall: mapMoney(shortfall),
+    shortfall: mapMoney(sumShortfall(database, courier.id)),
     settlementCount: countSettlements(database, courier.id),
   };
 }

@@ -13,6 +13,7 @@ export interface InvoiceRow {
   issuedAt: string;
   deliveredAt: string | null;
   totalCents: number;
+  vatRatePercent: number | null;
   creditedCents: number;
   salesCents: number;
   discountsCents: number;
@@ -26,6 +27,7 @@ export interface CreditNoteRow extends Pick<CreditNote, 'cause' | 'issuedAt' | '
   id: number;
   invoiceId: number;
   orderId: number;
+  vatRatePercent: number | null;
   refundsCents: number;
   vatCents: number;
 }
@@ -71,7 +73,7 @@ export function listInvoiceRows(database: Database, period: Period): InvoiceRow[
   return database.listRows(
     `SELECT invoices.id, orders.id AS orderId, status, issued_at AS issuedAt, delivered_at AS deliveredAt,
        invoices.total_cents AS totalCents, invoices.total_cents - orders.total_cents AS creditedCents,
-       total(sales_cents) AS salesCents, total(discounts_cents) AS discountsCents,
+       vat_rate_percent AS vatRatePercent, total(sales_cents) AS salesCents, total(discounts_cents) AS discountsCents,
        total(sales_cents) FILTER (WHERE store_id = 0) AS deliveryCents, total(vat_cents) AS vatCents,
        total(cost_cents) AS costCents, total(uncosted_line_count) AS uncostedLineCount
      FROM orders CROSS JOIN invoices ON invoices.order_id = orders.id
@@ -86,7 +88,7 @@ export function listCreditNoteRows(database: Database, period: Period): CreditNo
   return database.listRows(
     `SELECT credit_notes.id, invoices.id AS invoiceId, credit_notes.order_id AS orderId, cause,
        credit_notes.issued_at AS issuedAt, credit_notes.total_cents AS totalCents,
-       total(refunds_cents) AS refundsCents, total(vat_cents) AS vatCents
+       vat_rate_percent AS vatRatePercent, total(refunds_cents) AS refundsCents, total(vat_cents) AS vatCents
      FROM credit_notes CROSS JOIN invoices ON invoices.order_id = credit_notes.order_id
        LEFT JOIN sales_entries ON sales_entries.order_id = credit_notes.order_id AND credit_note_id = credit_notes.id
      WHERE ${CREDIT_NOTE_CONDITION_SQL} GROUP BY credit_notes.id`,

@@ -1,8 +1,11 @@
+import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import { DELIVERY_STORE_ID } from '#api/sales/sales-entries/sales-entries.repository.js';
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import { formatBeirutDate } from '#clock.js';
 import type { Database } from '#database/database.js';
-import type { Period } from './sales-reports.schema.js';
+import type { Period, SalesReport } from './sales-reports.schema.js';
+
+const LISTED_ORDER_COUNT = 10;
 
 export const NO_FIGURES = {
   orderCount: 0,
@@ -42,6 +45,15 @@ export function listFigureRows(database: Database, period: Period): FigureRow[] 
     courierFeesCents: cents,
   }));
   return [...entryRows, ...feeRows];
+}
+
+export function listUncostedOrders(database: Database, period: Period): SalesReport['uncostedOrders'] {
+  const rows = database.listRows<{ id: number }>(
+    `SELECT DISTINCT +order_id AS id FROM sales_entries
+     WHERE date BETWEEN @from AND @to AND uncosted_line_count > 0 LIMIT ${LISTED_ORDER_COUNT}`,
+    period,
+  );
+  return rows.map(({ id }) => ({ id: String(id), number: formatOrderNumber(id) }));
 }
 
 export function getStoreName(database: Database, storeId: string): string {

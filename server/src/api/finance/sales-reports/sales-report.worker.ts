@@ -2,7 +2,13 @@ import { DELIVERY_STORE_ID } from '#api/sales/sales-entries/sales-entries.reposi
 import type { Database } from '#database/database.js';
 import { groupItems } from '#group-items.js';
 import { convertCentsToUsd } from '#money.js';
-import { type FigureRow, getStoreName, listFigureRows, type NO_FIGURES } from './sales-figures.repository.js';
+import {
+  type FigureRow,
+  getStoreName,
+  listFigureRows,
+  listUncostedOrders,
+  type NO_FIGURES,
+} from './sales-figures.repository.js';
 import type { Period, SalesFiguresResponse, SalesReport } from './sales-reports.schema.js';
 
 function isDeliveryRow({ storeId }: FigureRow): boolean {
@@ -53,6 +59,7 @@ export function buildSalesReport(database: Database, period: Period): SalesRepor
   return {
     ...period,
     ...sumRows(rows),
+    uncostedOrders: listUncostedOrders(database, period),
     days: days.sort((first, second) => first.date.localeCompare(second.date)),
     stores: [
       ...stores.sort((first, second) => second.salesUsd - first.salesUsd),

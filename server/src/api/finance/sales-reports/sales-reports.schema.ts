@@ -25,6 +25,9 @@ export const salesReportSchema = z
     from: z.iso.date(),
     to: z.iso.date(),
     ...salesFiguresSchema.shape,
+    uncostedOrders: z
+      .array(z.object({ id: idSchema, number: z.string() }))
+      .describe('The first 10 that have a line with no cost.'),
     days: z
       .array(salesFiguresSchema.extend({ date: z.iso.date() }).meta({ id: 'DaySales' }))
       .describe('The days on which anything was counted, oldest first.'),

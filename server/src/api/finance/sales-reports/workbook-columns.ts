@@ -2,6 +2,7 @@ import { formatCreditNoteNumber, formatInvoiceNumber } from '#api/sales/invoices
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { formatReturnNumber } from '#api/sales/returns/return.js';
+import { calculateIncludedVatCents } from '#api/sales/totals/vat.js';
 import { formatSettlementNumber } from '../settlements/settlements.mapper.js';
 import type { AdjustmentRow, CreditNoteRow, InvoiceRow, PaymentRow } from './report-documents.repository.js';
 import type { SalesFiguresResponse } from './sales-reports.schema.js';
@@ -41,6 +42,12 @@ export const FIGURE_COLUMNS: SheetColumn<SalesFiguresResponse>[] = [
   { header: 'Delivery charged (USD)', getCell: (row) => createUsdCell(row.deliveryUsd) },
 ];
 
+// As the PDF states it. The VAT column is what the report counts.
+const DOCUMENT_VAT_COLUMN: SheetColumn<InvoiceRow | CreditNoteRow> = {
+  header: 'VAT on the document (USD)',
+  getCell: (row) => createCentsCell(calculateIncludedVatCents(row.totalCents, row.vatRatePercent ?? 0)),
+};
+
 export const INVOICE_COLUMNS: SheetColumn<InvoiceRow>[] = [
   { header: 'Invoice', getCell: (row) => formatInvoiceNumber(row.id) },
   { header: 'Order', getCell: (row) => formatOrderNumber(row.orderId) },
@@ -48,6 +55,7 @@ export const INVOICE_COLUMNS: SheetColumn<InvoiceRow>[] = [
   { header: 'State', getCell: (row) => INVOICE_STATES[row.status] ?? 'Open' },
   { header: 'Delivered', getCell: (row) => createBeirutDateCell(row.deliveredAt) },
   { header: 'Invoiced (USD)', getCell: (row) => createCentsCell(row.totalCents) },
+  DOCUMENT_VAT_COLUMN,
   { header: 'Credited before delivery (USD)', getCell: (row) => createCentsCell(row.creditedCents) },
   { header: 'Sales (USD)', getCell: (row) => createCentsCell(row.salesCents) },
   { header: 'VAT (USD)', getCell: (row) => createCentsCell(row.vatCents) },
@@ -64,6 +72,7 @@ export const CREDIT_NOTE_COLUMNS: SheetColumn<CreditNoteRow>[] = [
   { header: 'Issued', getCell: (row) => createBeirutDateCell(row.issuedAt) },
   { header: 'Cause', getCell: (row) => CAUSE_NAMES[row.cause] },
   { header: 'Credited (USD)', getCell: (row) => createCentsCell(row.totalCents) },
+  DOCUMENT_VAT_COLUMN,
   { header: 'Refunds (USD)', getCell: (row) => createCentsCell(row.refundsCents) },
   { header: 'VAT (USD)', getCell: (row) => createCentsCell(row.vatCents) },
 ];

@@ -1,3 +1,4 @@
+import type { Money } from '#api/sales/payments/payment.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
@@ -75,4 +76,13 @@ export function markSettlementReversed(database: Database, settlementId: string,
     settlementId,
     reversedAt,
   });
+}
+
+/** Negative if the courier has handed over more than was due. */
+export function sumShortfall(database: Database, courierId: string): Money {
+  return database.getRow(
+    `SELECT total(expected_cents - fee_cents - received_cents) AS cents, total(expected_lbp - received_lbp) AS lbp
+     FROM settlements WHERE courier_id = @courierId AND reversed_at IS NULL`,
+    { courierId },
+  );
 }

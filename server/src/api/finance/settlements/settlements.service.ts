@@ -12,7 +12,7 @@ import {
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
-import { convertUsdToCents } from '#money.js';
+import { convertUsdToCents, formatCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import {
   countSettlements,
@@ -20,6 +20,7 @@ import {
   insertSettlement,
   markSettlementReversed,
   type Settlement,
+  sumShortfall,
 } from './settlements.repository.js';
 import type { SettlementInput } from './settlements.schema.js';
 
@@ -49,6 +50,21 @@ function assertSettlementIsValid(database: Database, input: SettlementInput): vo
   }
 }
 
+/** The courier keeps the fee out of the dollars that they hold: these orders', and any earlier shortfall. */
+function assertFeeIsCovered(
+  database: Database,
+  { courierId, feeUsd }: SettlementInput,
+  expectedCents: number,
+): void {
+  const heldCents = expectedCents + Math.max(0, sumShortfall(database, courierId).cents);
+  if (convertUsdToCents(feeUsd) > heldCents) {
+    throw createValidationError(
+      'feeUsd',
+      `must not exceed the ${formatCents(heldCents)} that it is kept out of`,
+    );
+  }
+}
+
 function recordSettlementPayments(database: Database, settlement: Settlement): void {
   const { id: settlementId, courierId, receivedCents, receivedLbp, feeCents, createdAt } = settlement;
   const common = { method: 'cash', reference: '', createdAt } as const;
@@ -72,10 +88,12 @@ export function createSettlement({ database, clock }: StorageContext, input: Set
     assertSettlementIsValid(database, input);
     const orderIds = [...new Set(input.orderIds)];
     const collections = orderIds.map((orderId) => getHeldCollection(database, input.courierId, orderId));
+    const expectedCents = collections.reduce((sum, { cents }) => sum + cents, 0);
+    assertFeeIsCovered(database, input, expectedCents);
     const settlementId = insertSettlement(database, {
       ...input,
       orderIds,
-      expectedCents: collections.reduce((sum, { cents }) => sum + cents, 0),
+      expectedCents,
       expectedLbp: collections.reduce((sum, { lbp }) => sum + lbp, 0),
       receivedCents: convertUsdToCents(input.receivedUsd),
       feeCents: convertUsdToCents(input.feeUsd),

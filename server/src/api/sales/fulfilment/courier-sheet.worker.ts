@@ -7,6 +7,10 @@ import { calculateWeightGrams } from '../totals/order-totals.js';
 import { listCourierOrders } from './operator-orders.repository.js';
 import type { CourierSheetQuery } from './operator-orders.schema.js';
 
+function describePickupLine({ title, options, quantity }: Order['pickupLines'][number]): string {
+  return `${quantity} × ${[title.en || title.ar, ...Object.values(options)].join(', ')}`;
+}
+
 const COLUMNS: Record<string, (order: Order) => string | number> = {
   Order: (order) => order.number,
   Recipient: (order) => order.address.recipientName,
@@ -22,6 +26,7 @@ const COLUMNS: Record<string, (order: Order) => string | number> = {
   'Total (USD)': (order) => convertCentsToUsd(order.totalCents),
   'Collect USD': (order) => calculateCashDue(order).usd,
   'Collect LBP': (order) => calculateCashDue(order).lbp,
+  'Take back': (order) => order.pickupLines.map(describePickupLine).join('; '),
 };
 
 export function buildCourierSheet(database: Database, query: CourierSheetQuery): string {

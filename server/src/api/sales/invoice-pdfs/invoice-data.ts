@@ -14,7 +14,7 @@ const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d 
 const CREDIT_NOTE_CAUSES: Record<CreditNote['cause'], LocalizedText> = {
   cancellation: { en: 'Cancelled, and deducted from the invoice', ar: 'أُلغيت وحُسمت من الفاتورة' },
   split: { en: 'Moved to an order with its own invoice', ar: 'نُقلت إلى طلب آخر له فاتورته' },
-  return: { en: 'Returned, and refunded', ar: 'أُرجعت وأُعيد ثمنها' },
+  return: { en: 'Refunded on a return request', ar: 'أُعيد ثمنها بناءً على طلب إرجاع' },
 };
 
 /** The JSON value that assets/invoice.typ reads. */

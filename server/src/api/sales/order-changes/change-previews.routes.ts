@@ -55,8 +55,8 @@ export const changePreviewRoutes = [
     response: cancellationPreviewSchema,
     handler: ({ context, params, body }) => {
       const order = getOrderForAction(context.database, params.id, 'cancel_lines');
-      const { totals, cancelsOrder } = planLineCancellation(order, body.lines);
-      return { amounts: mapAmounts(order, totals), cancelsOrder };
+      const { totals, cancelsOrder, earlierWindow } = planLineCancellation(context, order, body.lines);
+      return { amounts: mapAmounts(order, totals), cancelsOrder, earlierWindow };
     },
   }),
   defineRoute({
@@ -71,8 +71,8 @@ export const changePreviewRoutes = [
     response: splitPreviewSchema,
     handler: ({ context, params, body }) => {
       const order = getOrderForAction(context.database, params.id, 'split');
-      const { totals, movedTotals } = planOrderSplit(order, body.lineIds);
-      return { kept: mapAmounts(order, totals), moved: mapAmounts(order, movedTotals) };
+      const { totals, movedTotals, earlierWindow } = planOrderSplit(context, order, body.lineIds);
+      return { kept: mapAmounts(order, totals), moved: mapAmounts(order, movedTotals), earlierWindow };
     },
   }),
 ];

@@ -15,7 +15,12 @@ import {
   type PricedLine,
 } from '../totals/order-totals.js';
 import type { LineCancellation, LineUnits } from './order-changes.schema.js';
-import { describeReduction, type OrderReduction, reduceOrderTotals } from './order-reduction.service.js';
+import {
+  applyReduction,
+  describeReduction,
+  findEarlierWindow,
+  type OrderReduction,
+} from './order-reduction.service.js';
 
 interface CancellationPlan extends OrderReduction {
   cancelsOrder: boolean;
@@ -38,18 +43,23 @@ function assertUnitsExist(order: Order, { lineId, quantity }: LineUnits): void {
   }
 }
 
-export function planLineCancellation(order: Order, cancelledUnits: LineUnits[]): CancellationPlan {
+export function planLineCancellation(
+  context: StorageContext,
+  order: Order,
+  cancelledUnits: LineUnits[],
+): CancellationPlan {
   cancelledUnits.forEach((units) => assertUnitsExist(order, units));
   const dividedLines = order.lines.map((line) =>
     divideLine(line, cancelledUnits.find(({ lineId }) => lineId === line.id)?.quantity ?? 0),
   );
-  const keptLines = dividedLines.map(({ kept }) => kept);
-  const cancelsOrder = keptLines.every(({ quantity }) => quantity === 0);
+  const keptLines = dividedLines.map(({ kept }) => kept).filter(({ quantity }) => quantity > 0);
+  const cancelsOrder = keptLines.length === 0;
   if (cancelsOrder) {
     assertTransitionAllowed(order, 'operator', 'cancelled');
   }
   return {
     cancelsOrder,
+    earlierWindow: findEarlierWindow(context, order, keptLines),
     removedLines: dividedLines.map(({ taken }) => taken).filter(({ quantity }) => quantity > 0),
     totals: calculateOrderTotals(keptLines, cancelsOrder ? 0 : recalculateDeliveryCents(order, keptLines)),
   };
@@ -65,7 +75,7 @@ function cancelSomeUnits(
   for (const units of reduction.removedLines) {
     subtractLineUnits(database, units);
   }
-  reduceOrderTotals(context, order, reduction, 'cancellation');
+  applyReduction(context, order, reduction, 'cancellation');
   updateCancelledStock(context, order.id, reduction.removedLines, reason.reasonCode);
   recordOrderEvent(context, getOrder(database, order.id), {
     kind: 'lines_cancelled',
@@ -78,7 +88,7 @@ export function cancelOrderLines(context: StorageContext, orderId: string, reque
   const { database } = context;
   return database.runTransaction(() => {
     const order = getOrderForAction(database, orderId, 'cancel_lines', request.expectedRevision);
-    const plan = planLineCancellation(order, request.lines);
+    const plan = planLineCancellation(context, order, request.lines);
     const reason = parseReason(request, REASON_CODES.lineCancellation);
     if (plan.cancelsOrder) {
       transitionOrder(context, order, 'cancelled', reason);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createUniqueListSchema, dateSchema, idSchema, localizedTextSchema } from '#http/schemas.js';
 import { MAX_LINE_COUNT, MAX_LINE_QUANTITY } from '../cart/cart.schema.js';
+import { arrivalWindowSchema } from '../delivery/delivery.schema.js';
 import { REASON_CODES } from '../orders/order-reasons.js';
 import {
   lineDispositionSchema,
@@ -72,9 +73,12 @@ export const orderAmountsSchema = totalsSchema
   .meta({ id: 'OrderAmounts' });
 export type OrderAmounts = z.infer<typeof orderAmountsSchema>;
 
+const earlierWindowSchema = arrivalWindowSchema.optional().describe("The order's new window, if it changes.");
+
 export const cancellationPreviewSchema = z
   .object({
     amounts: orderAmountsSchema,
+    earlierWindow: earlierWindowSchema,
     cancelsOrder: z
       .boolean()
       .describe('No unit remains, so the order itself is cancelled and the amounts are 0.'),
@@ -82,7 +86,7 @@ export const cancellationPreviewSchema = z
   .meta({ id: 'CancellationPreview' });
 
 export const splitPreviewSchema = z
-  .object({ kept: orderAmountsSchema, moved: orderAmountsSchema })
+  .object({ kept: orderAmountsSchema, moved: orderAmountsSchema, earlierWindow: earlierWindowSchema })
   .meta({ id: 'SplitPreview' });
 
 const reasonListSchema = z.array(

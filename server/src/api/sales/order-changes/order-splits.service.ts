@@ -22,14 +22,19 @@ import {
 import { prorateCents } from '../totals/prorate.js';
 import { parseArrivalDates } from './arrival-revisions.service.js';
 import type { OrderSplit } from './order-changes.schema.js';
-import { describeReduction, type OrderReduction, reduceOrderTotals } from './order-reduction.service.js';
+import {
+  applyReduction,
+  describeReduction,
+  findEarlierWindow,
+  type OrderReduction,
+} from './order-reduction.service.js';
 
 interface SplitPlan extends OrderReduction {
   movedTotals: OrderTotals;
 }
 
 /** Delivery is divided by weight, so the two totals add up to the old one. */
-export function planOrderSplit(order: Order, lineIds: string[]): SplitPlan {
+export function planOrderSplit(context: StorageContext, order: Order, lineIds: string[]): SplitPlan {
   const removedLines = lineIds.map((lineId) => getOrderLine(order, lineId));
   const keptLines = order.lines.filter((line) => !removedLines.includes(line));
   if (keptLines.length === 0) {
@@ -40,7 +45,8 @@ export function planOrderSplit(order: Order, lineIds: string[]): SplitPlan {
     [keptLines, removedLines].map(calculateWeightGrams),
   );
   const totals = calculateOrderTotals(keptLines, keptDeliveryCents);
-  return { removedLines, totals, movedTotals: subtractTotals(order, totals) };
+  const earlierWindow = findEarlierWindow(context, order, keptLines);
+  return { removedLines, totals, earlierWindow, movedTotals: subtractTotals(order, totals) };
 }
 
 /** The new order has the old one's status, and a copy of the history that led to it. */
@@ -75,12 +81,12 @@ export function splitOrder(context: StorageContext, orderId: string, request: Or
   const { database, clock } = context;
   return database.runTransaction(() => {
     const order = getOrderForAction(database, orderId, 'split', request.expectedRevision);
-    const plan = planOrderSplit(order, request.lineIds);
+    const plan = planOrderSplit(context, order, request.lineIds);
     const reason = parseReason(request, REASON_CODES.split);
     const arrivalWindow = request.arrival ? parseArrivalDates(clock, request.arrival) : order.arrivalWindow;
 
     const newOrderId = moveLinesToNewOrder(context, order, plan, arrivalWindow);
-    reduceOrderTotals(context, order, plan, 'split');
+    applyReduction(context, order, plan, 'split');
     recordOrderEvent(context, getOrder(database, orderId), {
       kind: 'lines_moved_out',
       ...reason,

@@ -28,13 +28,14 @@ function assertWithinPlacedLimit({ maxPlacedOrderCount }: Settings, placedCount:
   }
 }
 
-function assertWithinOpenLimit(openValueCents: number, limitCents: number): void {
+function assertWithinOpenLimit(settings: Settings, usage: ShopperOrderUsage, openValueCents: number): void {
+  const limitCents = usage.maxOpenValueCents ?? convertUsdToCents(settings.maxOpenOrderValueUsd);
   if (openValueCents > limitCents) {
     const limitUsd = convertCentsToUsd(limitCents);
     throw new ApiError(
       'open_order_limit_reached',
       `open orders would total ${convertCentsToUsd(openValueCents)} USD, above the limit of ${limitUsd}`,
-      { limitUsd },
+      { limitUsd, remainingUsd: convertCentsToUsd(Math.max(0, limitCents - usage.openValueCents)) },
     );
   }
 }
@@ -66,10 +67,7 @@ export function assertOrdersAllowed(
   assertNotBlocked(context, usage.phone);
   assertNotBlocked(context, newOrders.deliveryPhone);
   assertWithinPlacedLimit(settings, usage.placedCount + newOrders.orderCount);
-  assertWithinOpenLimit(
-    openValueCents,
-    usage.maxOpenValueCents ?? convertUsdToCents(settings.maxOpenOrderValueUsd),
-  );
+  assertWithinOpenLimit(settings, usage, openValueCents);
   if (usage.phone === null) {
     assertVerificationNotRequired(context.database, settings, openValueCents);
   }

@@ -3,6 +3,7 @@ import { isolateLeftToRight, isolateText } from '#bidi.js';
 import { formatCashAmount, formatCents } from '#money.js';
 import type { Locale, LocalizedText } from '#text/localized-text.js';
 import type { ArrivalWindow } from '../delivery/delivery.schema.js';
+import { isLastDeliveryAttempt } from '../orders/order-actions.js';
 import type { EventLine, OrderEvent, OrderEventDetails } from '../orders/order-events.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
 import { REASON_TEXTS } from '../orders/order-reasons.js';
@@ -18,15 +19,27 @@ const DATE_FORMATS = {
   ar: new Intl.DateTimeFormat('ar-LB-u-nu-latn', DATE_OPTIONS),
 };
 
-function describeArrival(window: ArrivalWindow | null, locale: Locale): string {
-  if (window === null) {
-    return { en: "We'll contact you with a new date.", ar: 'سنتواصل معك لتحديد موعد جديد.' }[locale];
-  }
-  const first = DATE_FORMATS[locale].format(new Date(window.earliestAt));
-  const last = DATE_FORMATS[locale].format(new Date(window.latestAt));
+/** The reason goes between body and consequences. */
+interface EventMessage extends NotificationContent {
+  consequences?: (LocalizedText | undefined)[];
+}
+
+const LAST_ATTEMPT_TEXT = { en: 'The next attempt is the last.', ar: 'المحاولة التالية هي الأخيرة.' };
+
+function describeArrivalIn({ earliestAt, latestAt }: ArrivalWindow, locale: Locale): string {
+  const first = DATE_FORMATS[locale].format(new Date(earliestAt));
+  const last = DATE_FORMATS[locale].format(new Date(latestAt));
   return first === last
-    ? { en: `It now arrives on ${first}.`, ar: `يصل في ${first}.` }[locale]
-    : { en: `It now arrives between ${first} and ${last}.`, ar: `يصل بين ${first} و${last}.` }[locale];
+    ? { en: `The order now arrives on ${first}.`, ar: `يصل الطلب في ${first}.` }[locale]
+    : { en: `The order now arrives between ${first} and ${last}.`, ar: `يصل الطلب بين ${first} و${last}.` }[
+        locale
+      ];
+}
+
+function describeArrival(window: ArrivalWindow | null): LocalizedText {
+  return window === null
+    ? { en: "We'll contact you with a new date.", ar: 'سنتواصل معك لتحديد موعد جديد.' }
+    : { en: describeArrivalIn(window, 'en'), ar: describeArrivalIn(window, 'ar') };
 }
 
 function describeLines(lines: EventLine[], locale: Locale): string {
@@ -43,8 +56,8 @@ function describeAmountDue(order: Order): LocalizedText {
   const total = formatCents(order.totalCents);
   const cash = formatCashAmount(calculateCashDue(order));
   return {
-    en: `Its total is now ${total}: hand over ${cash}.`,
-    ar: `صار إجماليه ${isolateLeftToRight(total)}، فجهّز ${isolateLeftToRight(cash)}.`,
+    en: `The total is now ${total}: hand over ${cash}.`,
+    ar: `صار المجموع ${isolateLeftToRight(total)}، فجهّز ${isolateLeftToRight(cash)}.`,
   };
 }
 
@@ -59,81 +72,94 @@ function createRevertMessage(order: Order): NotificationContent {
   };
 }
 
-function createAttemptMessage({ number, arrivalWindow }: Order): NotificationContent {
+function createAttemptMessage(order: Order): EventMessage {
   return {
     title: { en: "We'll try again", ar: 'سنحاول التوصيل مجدداً' },
     body: {
-      en: `Order ${number} was not delivered this time. ${describeArrival(arrivalWindow, 'en')}`,
-      ar: `لم يُسلَّم الطلب ${isolateLeftToRight(number)} هذه المرة. ${describeArrival(arrivalWindow, 'ar')}`,
+      en: `Order ${order.number} was not delivered this time.`,
+      ar: `لم يُسلَّم الطلب ${isolateLeftToRight(order.number)} هذه المرة.`,
     },
+    consequences: [
+      describeArrival(order.arrivalWindow),
+      isLastDeliveryAttempt(order) ? LAST_ATTEMPT_TEXT : undefined,
+    ],
   };
 }
 
-function createCancellationMessage(order: Order, { lines = [] }: OrderEventDetails): NotificationContent {
-  const amountDue = describeAmountDue(order);
+function listReductionConsequences(order: Order, { arrivalWindow }: OrderEventDetails): LocalizedText[] {
+  return [describeAmountDue(order), ...(arrivalWindow ? [describeArrival(arrivalWindow)] : [])];
+}
+
+function createCancellationMessage(order: Order, details: OrderEventDetails): EventMessage {
+  const { lines = [] } = details;
   return {
     title: { en: 'Part of your order was cancelled', ar: 'أُلغي جزء من طلبك' },
     body: {
-      en: `Cancelled from order ${order.number}: ${describeLines(lines, 'en')}. ${amountDue.en}`,
-      ar: `ألغينا من الطلب ${isolateLeftToRight(order.number)}: ${describeLines(lines, 'ar')}. ${amountDue.ar}`,
+      en: `Cancelled from order ${order.number}: ${describeLines(lines, 'en')}.`,
+      ar: `ألغينا من الطلب ${isolateLeftToRight(order.number)}: ${describeLines(lines, 'ar')}.`,
     },
+    consequences: listReductionConsequences(order, details),
   };
 }
 
-function createMovedOutMessage(order: Order, { lines = [] }: OrderEventDetails): NotificationContent {
-  const amountDue = describeAmountDue(order);
+function createMovedOutMessage(order: Order, details: OrderEventDetails): EventMessage {
+  const { lines = [] } = details;
   return {
     title: { en: 'Your order comes in two deliveries', ar: 'يصلك طلبك على دفعتين' },
     body: {
-      en: `Order ${order.number} comes without: ${describeLines(lines, 'en')}. ${amountDue.en}`,
-      ar: `يصل الطلب ${isolateLeftToRight(order.number)} من دون: ${describeLines(lines, 'ar')}. ${amountDue.ar}`,
+      en: `Order ${order.number} comes without: ${describeLines(lines, 'en')}.`,
+      ar: `يصل الطلب ${isolateLeftToRight(order.number)} من دون: ${describeLines(lines, 'ar')}.`,
     },
+    consequences: listReductionConsequences(order, details),
   };
 }
 
-function createMovedInMessage(order: Order, { linkedOrderId }: OrderEventDetails): NotificationContent {
-  const { number, arrivalWindow } = order;
+function createMovedInMessage(order: Order, { linkedOrderId }: OrderEventDetails): EventMessage {
   const sourceNumber = formatOrderNumber(Number(linkedOrderId));
-  const amountDue = describeAmountDue(order);
   return {
     title: { en: 'The rest follows, at no extra charge', ar: 'يصلك الباقي لاحقاً من دون كلفة إضافية' },
     body: {
-      en: `The rest of order ${sourceNumber} is now order ${number}. ${amountDue.en} ${describeArrival(arrivalWindow, 'en')}`,
-      ar: `صار باقي الطلب ${isolateLeftToRight(sourceNumber)} في الطلب ${isolateLeftToRight(number)}. ${amountDue.ar} ${describeArrival(arrivalWindow, 'ar')}`,
+      en: `The rest of order ${sourceNumber} is now order ${order.number}.`,
+      ar: `صار باقي الطلب ${isolateLeftToRight(sourceNumber)} في الطلب ${isolateLeftToRight(order.number)}.`,
     },
+    consequences: [describeAmountDue(order), describeArrival(order.arrivalWindow)],
   };
 }
 
-function createArrivalMessage({ number, arrivalWindow }: Order): NotificationContent {
+function createArrivalMessage({ number, arrivalWindow }: Order): EventMessage {
   return {
     title: { en: 'A new arrival date', ar: 'موعد وصول جديد' },
     body: {
-      en: `The date of order ${number} has changed. ${describeArrival(arrivalWindow, 'en')}`,
-      ar: `تغيّر موعد الطلب ${isolateLeftToRight(number)}. ${describeArrival(arrivalWindow, 'ar')}`,
+      en: `The date of order ${number} has changed.`,
+      ar: `تغيّر موعد الطلب ${isolateLeftToRight(number)}.`,
     },
+    consequences: [describeArrival(arrivalWindow)],
   };
 }
 
-const MESSAGE_FACTORIES: Record<
-  OrderEventKind,
-  (order: Order, details: OrderEventDetails) => NotificationContent
-> = {
-  status_changed: createOrderStatusMessage,
-  status_reverted: createRevertMessage,
-  delivery_attempted: createAttemptMessage,
-  lines_cancelled: createCancellationMessage,
-  lines_moved_out: createMovedOutMessage,
-  lines_moved_in: createMovedInMessage,
-  arrival_revised: createArrivalMessage,
-};
+const MESSAGE_FACTORIES: Record<OrderEventKind, (order: Order, details: OrderEventDetails) => EventMessage> =
+  {
+    status_changed: createOrderStatusMessage,
+    status_reverted: createRevertMessage,
+    delivery_attempted: createAttemptMessage,
+    lines_cancelled: createCancellationMessage,
+    lines_moved_out: createMovedOutMessage,
+    lines_moved_in: createMovedInMessage,
+    arrival_revised: createArrivalMessage,
+  };
 
 /** order is as event left it. */
 export function createOrderEventMessage(order: Order, event: OrderEvent): NotificationContent {
   const { kind, details, reasonCode, note } = event;
-  const { title, body } = MESSAGE_FACTORIES[kind](order, details);
-  const appendReason = (locale: Locale): string =>
-    [body[locale], reasonCode && REASON_TEXTS[reasonCode][locale], note && isolateText(note)]
+  const { title, body, consequences = [] } = MESSAGE_FACTORIES[kind](order, details);
+  const joinSentences = (locale: Locale): string =>
+    [
+      body[locale],
+      reasonCode && REASON_TEXTS[reasonCode][locale],
+      ...consequences.map((text) => text?.[locale]),
+      note && isolateText(note),
+    ]
       .filter(Boolean)
       .join(' ');
-  return { title, body: { en: appendReason('en'), ar: appendReason('ar') } };
+  return { title, body: { en: joinSentences('en'), ar: joinSentences('ar') } };
 }

@@ -6,8 +6,15 @@ import { calculateCashDue, isOrderLocal, type Order } from '../orders/order.js';
 import type { OrderStatus } from '../orders/orders.schema.js';
 
 const NOTHING_TO_PAY = { en: 'There is nothing to pay.', ar: 'ليس عليك أي مبلغ.' };
+const PICKUP = {
+  en: 'Give the courier what you are returning. There is nothing to pay.',
+  ar: 'سلّم عامل التوصيل ما تريد إرجاعه. ليس عليك أي مبلغ.',
+};
 
 function describePayment(order: Order): LocalizedText {
+  if (order.pickupLines.length > 0) {
+    return PICKUP;
+  }
   const cash = formatCashAmount(calculateCashDue(order));
   return order.totalCents === 0
     ? NOTHING_TO_PAY
@@ -70,8 +77,8 @@ function createStatusMessages(
     delivery_failed: {
       title: { en: "We couldn't deliver your order", ar: 'تعذّر تسليم طلبك' },
       body: {
-        en: `Order ${number} was not delivered. Contact support if you still want it.`,
-        ar: `لم نتمكّن من تسليم الطلب ${arNumber}. تواصل مع الدعم إذا كنت ما زلت تريده.`,
+        en: `Order ${number} was not delivered, so there is nothing to pay. Contact support if you still want it.`,
+        ar: `لم نتمكّن من تسليم الطلب ${arNumber}، وليس عليك أي مبلغ. تواصل مع الدعم إذا كنت ما زلت تريده.`,
       },
     },
   };
@@ -79,6 +86,9 @@ function createStatusMessages(
 
 export function createOrderStatusMessage(order: Order): NotificationContent {
   const message = createStatusMessages(order.number, describePayment(order))[order.status];
+  if (order.status === 'placed' && order.exchangedReturnId !== null) {
+    return { ...message, title: { en: 'Your replacement is ordered', ar: 'طلبنا لك البديل' } };
+  }
   return order.status === 'arrived_lebanon' && isOrderLocal(order)
     ? { ...message, title: { en: 'Ready for delivery', ar: 'طلبك جاهز للتوصيل' } }
     : message;
@@ -88,7 +98,7 @@ export function createOrderStatusMessage(order: Order): NotificationContent {
 export function createDeliverySms(locale: Locale, order: Order): string {
   const { number } = order;
   const cash = formatCashAmount(calculateCashDue(order));
-  const arabicPayment = order.totalCents === 0 ? NOTHING_TO_PAY.ar : `جهّز المبلغ:\n${cash}`;
+  const arabicPayment = order.totalCents === 0 ? describePayment(order).ar : `جهّز المبلغ:\n${cash}`;
   return {
     ar: `وصلت: طلبك مع عامل التوصيل. ${arabicPayment}\n${number}`,
     en: `Wislet: order ${number} is out for delivery. ${describePayment(order).en}`,

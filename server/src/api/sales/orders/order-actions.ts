@@ -7,6 +7,11 @@ import { type OrderAction, orderActionSchema, type OrderStatus } from './orders.
 /** The last attempt ends in delivered or delivery_failed. */
 const MAX_DELIVERY_ATTEMPT_COUNT = 3;
 
+/** Whether the attempt that is under way, or else the next one, is the last. */
+export function isLastDeliveryAttempt(order: Order): boolean {
+  return countDeliveryAttempts(order.events) + 1 >= MAX_DELIVERY_ATTEMPT_COUNT;
+}
+
 /** An exchange is cancelled only as a whole, which turns it into a refund. */
 function canChangeLines(order: Order): boolean {
   return isOrderOpen(order) && order.status !== 'out_for_delivery' && order.exchangedReturnId === null;
@@ -25,9 +30,7 @@ const ACTION_CONDITIONS: Record<OrderAction, (order: Order) => boolean> = {
   cancel_lines: canChangeLines,
   split: (order) => canChangeLines(order) && order.lines.length > 1,
   revise_arrival: isOrderOpen,
-  record_attempt: (order) =>
-    order.status === 'out_for_delivery' &&
-    countDeliveryAttempts(order.events) + 1 < MAX_DELIVERY_ATTEMPT_COUNT,
+  record_attempt: (order) => order.status === 'out_for_delivery' && !isLastDeliveryAttempt(order),
   revert_status: canRevertStatus,
   change_courier: (order) => order.status === 'out_for_delivery' || order.isCashHeld,
   dispose_lines: (order) => order.lines.some((line) => line.disposition === 'pending'),

@@ -6,7 +6,7 @@ import type { ArrivalWindow } from '../delivery/delivery.schema.js';
 import type { BusinessDetails, CreditNote, Invoice } from '../invoices/invoice.js';
 import type { OrderReturn } from '../returns/return.js';
 import type { DeliveryPricing, OrderTotals } from '../totals/order-totals.js';
-import type { OrderEvent } from './order-events.js';
+import type { EventLine, OrderEvent } from './order-events.js';
 import { OPEN_STATUSES, VOID_STATUSES } from './order-transitions.js';
 import type { LineDisposition, LinkedOrder, OrderStatus } from './orders.schema.js';
 
@@ -54,6 +54,8 @@ export interface Order extends OrderTotals {
   returns: OrderReturn[];
   /** The return whose approval placed it. null unless it is an exchange. */
   exchangedReturnId: string | null;
+  /** The units of that return that the shopper still has, for the courier to take back. */
+  pickupLines: EventLine[];
   createdAt: string;
 }
 

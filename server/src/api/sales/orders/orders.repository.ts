@@ -4,7 +4,7 @@ import { formatNullableId, joinConditions } from '#database/sql.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { getOrderInvoice, listCreditNotes } from '../invoices/invoices.repository.js';
 import { findCollection } from '../payments/collections.repository.js';
-import { listOrderReturns } from '../returns/returns.repository.js';
+import { findReturn, listOrderReturns } from '../returns/returns.repository.js';
 import type { OrderTotals } from '../totals/order-totals.js';
 import { listOrderEvents } from './order-events.repository.js';
 import { listOrderLines } from './order-lines.repository.js';
@@ -55,6 +55,19 @@ function listLinkedOrders(database: Database, { id, linkId }: OrderRow): LinkedO
   return rows.map((row) => ({ id: String(row.id), number: formatOrderNumber(row.id), status: row.status }));
 }
 
+function listPickupLines(database: Database, { exchangedReturnId }: OrderRow): Order['pickupLines'] {
+  const orderReturn =
+    exchangedReturnId === null ? undefined : findReturn(database, String(exchangedReturnId));
+  if (orderReturn?.status !== 'approved') {
+    return [];
+  }
+  return listOrderLines(database, orderReturn.orderId).flatMap((line) =>
+    orderReturn.lines
+      .filter(({ lineId }) => lineId === line.id)
+      .map(({ quantity }) => ({ ...line, quantity })),
+  );
+}
+
 export function loadOrder(database: Database, row: OrderRow): Order {
   const id = String(row.id);
   const { recipientName, governorate, city, street, building, floor, landmark, phone } = row;
@@ -86,6 +99,7 @@ export function loadOrder(database: Database, row: OrderRow): Order {
     returnWindowDays: row.returnWindowDays,
     returns: isDelivered ? listOrderReturns(database, id) : [],
     exchangedReturnId: formatNullableId(row.exchangedReturnId),
+    pickupLines: listPickupLines(database, row),
     createdAt: row.createdAt,
   };
 }

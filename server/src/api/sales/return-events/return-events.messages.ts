@@ -19,6 +19,8 @@ const METHOD_PHRASES: Record<PaymentMethod, LocalizedText> = {
   omt: { en: 'through OMT', ar: 'عبر OMT' },
 };
 
+const FAILED_EXCHANGE_TITLE = { en: 'Your exchange is now a refund', ar: 'نعيد لك المبلغ بدل التبديل' };
+
 function createStatusMessages(number: string): Record<ReturnStatus, NotificationContent> {
   const arNumber = isolateLeftToRight(number);
   return {
@@ -93,5 +95,8 @@ export function createReturnMessage(
   ];
   const joinSentences = (locale: Locale): string =>
     [...sentences.map((sentence) => sentence?.[locale]), note && isolateText(note)].filter(Boolean).join(' ');
-  return { title, body: { en: joinSentences('en'), ar: joinSentences('ar') } };
+  return {
+    title: reasonCode === 'exchange_not_delivered' ? FAILED_EXCHANGE_TITLE : title,
+    body: { en: joinSentences('en'), ar: joinSentences('ar') },
+  };
 }

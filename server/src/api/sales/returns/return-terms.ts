@@ -30,6 +30,7 @@ export const RETURN_STEP_REASON_TEXTS = {
     en: 'We need photos of the fault. Please ask again with them.',
     ar: 'نحتاج إلى صور للعيب. أعد الطلب وأرفقها.',
   },
+  outside_policy: { en: "It doesn't meet our return policy.", ar: 'لا تنطبق عليه شروط الإرجاع.' },
   exchange_unavailable: {
     en: 'The replacement is not available, so you get a refund.',
     ar: 'البديل غير متوفر، لذلك نعيد لك المبلغ.',
@@ -41,7 +42,12 @@ export const RETURN_STEP_REASON_TEXTS = {
 } satisfies Record<string, LocalizedText>;
 export type ReturnStepReasonCode = keyof typeof RETURN_STEP_REASON_TEXTS;
 
-export const REJECTION_REASON_CODES = ['item_used', 'no_fault_found', 'photos_needed'] as const;
+export const REJECTION_REASON_CODES = [
+  'item_used',
+  'no_fault_found',
+  'photos_needed',
+  'outside_policy',
+] as const;
 
 export function isFaultReason(reason: ReturnReason): boolean {
   return reason === 'damaged' || reason === 'wrong_item';
