@@ -9,6 +9,7 @@ import {
   registerShopper,
 } from './support/api';
 import { clickButton, openConsole, selectOption, waitForText } from './support/browser';
+import { loseNextResponse } from './support/network';
 
 /** Opens an order of a $30 dress and two $10 shirts, with $3 of delivery. */
 async function openOrder(status: string) {
@@ -160,4 +161,22 @@ it("raises one shopper's limit", async () => {
   await clickButton(page, 'Save');
 
   await waitForText(page, '$5,000.00, for this shopper');
+});
+
+it('does not offer the same cancellation again after its response was lost', async () => {
+  const { page, dialog } = await openOrder('confirmed');
+  const quantityInput = dialog.getByRole('group', { name: 'Linen shirt' }).getByRole('textbox');
+  await loseNextResponse(page, '**/line-cancellations');
+  await clickButton(page, 'Cancel items');
+  await quantityInput.fill('1');
+  await selectOption(page, 'Reason', 'At your request.');
+  await clickButton(dialog, 'Cancel items');
+  await waitForText(dialog, 'The server did not answer');
+  await selectOption(page, 'Reason', 'The supplier no longer has it.');
+
+  await clickButton(dialog, 'Cancel items');
+
+  await waitForText(page, 'your first attempt went through');
+  await clickButton(page, 'Cancel items');
+  expect(await quantityInput.inputValue()).toBe('');
 });

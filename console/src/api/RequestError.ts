@@ -29,6 +29,9 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
 const UNKNOWN_OUTCOME_MESSAGE =
   'The server did not answer, so this may already have gone through. Try again: it will not be done twice.';
 
+const SUPERSEDED_MESSAGE =
+  'This has changed, probably because your first attempt went through. Check the page before you do it again.';
+
 const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
   'order_status_changed',
   'order_changed',
@@ -66,6 +69,16 @@ export class RequestError extends Error {
   get isOutcomeUnknown(): boolean {
     return this.message === UNKNOWN_OUTCOME_MESSAGE;
   }
+
+  /** An earlier attempt of the same action has, or may have, been committed. */
+  get isSuperseded(): boolean {
+    return this.message === SUPERSEDED_MESSAGE;
+  }
+}
+
+/** After an attempt with an unknown outcome, stale data is most likely that attempt's own change. */
+export function explainRetryError(error: RequestError): RequestError {
+  return error.isStaleData ? new RequestError(SUPERSEDED_MESSAGE, error.code) : error;
 }
 
 /** An operator's write that got no response, or only a proxy's error page, may have been committed. */

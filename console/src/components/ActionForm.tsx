@@ -2,7 +2,7 @@ import { Button, type ButtonProps } from '@mui/material';
 import { use, useState, type MouseEvent, type PropsWithChildren, type ReactElement } from 'react';
 import { Form, RecordContextProvider, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
-import type { RequestError } from '../api/RequestError';
+import { explainRetryError, type RequestError } from '../api/RequestError';
 import { useActionRunner, type Action } from '../api/useActionRunner';
 import { rebaseUndoneChanges } from '../domain/changes';
 import { ConflictsContext, useFormConflicts } from './forms/conflicts';
@@ -36,7 +36,9 @@ export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Va
       (base, sentValues) => rebaseUndoneChanges(base, sentValues, values),
       formConflicts.getBaseValues(),
     );
-    const error = await runAction(() => onSubmit(values as Values, baseValues as Values));
+    const requestError = await runAction(() => onSubmit(values as Values, baseValues as Values));
+    const error =
+      requestError && unconfirmedSubmits.length > 0 ? explainRetryError(requestError) : requestError;
     if (error?.isOutcomeUnknown) {
       setUnconfirmedSubmits([...unconfirmedSubmits, values]);
     }

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 import type { Tone } from '../domain/statuses';
 
+// With more points than this, the axis drops the labels that would overlap.
+const MAX_FULLY_LABELLED_COUNT = 5;
+
 const dayFormat = new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', day: 'numeric', month: 'short' });
 
 export function formatChartDay({ date }: { date: string }): string {
@@ -31,11 +34,17 @@ export function ColumnChart<Point>({
     tickLine: false,
     tick: { fontSize: 12, fill: palette.text.secondary },
   };
+  const wrappedLabelProps = { interval: 0, height: 44, tick: { ...axisProps.tick, width: 80 } };
 
   return (
     <BarChart responsive width="100%" height={240} data={points} title={title} barGap={1} maxBarSize={48}>
       <CartesianGrid vertical={false} stroke={palette.divider} />
-      <XAxis {...axisProps} dataKey={getLabel} minTickGap={24} />
+      <XAxis
+        {...axisProps}
+        {...(points.length <= MAX_FULLY_LABELLED_COUNT && wrappedLabelProps)}
+        dataKey={getLabel}
+        minTickGap={24}
+      />
       <YAxis
         {...axisProps}
         width="auto"

@@ -20,6 +20,12 @@ interface DialogButtonProps<Values>
   submitLabel?: string;
 }
 
+function pickTextFields<Values extends object>(values: Values): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => typeof value === 'string'),
+  ) as Partial<Values>;
+}
+
 /**
  * A button that opens a form, or with no inputs a confirmation, in a dialog. The dialog keeps the props that it
  * opened with, so it never acts on records that load behind it. If its records have changed, it closes to show
@@ -54,7 +60,9 @@ export function DialogButton<Values extends FieldValues>(props: DialogButtonProp
           }}
           onSettled={(error, values) => {
             if (error?.isStaleData) {
-              closeDialog(pickChangedFields(openedProps.initialValues, values));
+              const changedValues = pickChangedFields(openedProps.initialValues, values);
+              // Restored quantities would invite repeating an action that is already done.
+              closeDialog(error.isSuperseded ? pickTextFields(changedValues) : changedValues);
               notify(error.message, { type: 'error' });
             }
           }}

@@ -19,3 +19,8 @@ export function describeShortfall({ usd, lbp }: CashAmount): string {
     amount === 0 ? [] : [`${formatAmount(Math.abs(amount))} ${amount > 0 ? 'short' : 'over'}`];
   return [...describeAmount(usd, formatUsd), ...describeAmount(lbp, formatLbp)].join(', ');
 }
+
+/** As describeShortfall, with the pounds converted to dollars. */
+export function describeNetShortfall({ usd, lbp }: CashAmount, lbpPerUsd: number): string {
+  return describeShortfall({ usd: addUsd(usd, lbp / lbpPerUsd), lbp: 0 });
+}

@@ -53,13 +53,22 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
       <ActionForm {...formProps}>
         <UnsavedEditsGuard onChange={setHasEdits} />
         <DialogTitle>{title}</DialogTitle>
-        <DialogContent>
+        <DialogContent sx={{ paddingBottom: 1 }}>
           <Stack spacing={2.5} sx={{ paddingTop: message ? 0 : 1 }}>
             {message && <Typography color="textSecondary">{message}</Typography>}
             {children}
           </Stack>
         </DialogContent>
-        <DialogActions sx={{ padding: 3, paddingTop: 0 }}>
+        <DialogActions
+          sx={{
+            position: 'sticky',
+            bottom: 0,
+            zIndex: 1,
+            padding: 3,
+            paddingTop: 1.5,
+            backgroundColor: 'background.paper',
+          }}
+        >
           <Button onClick={onClose}>Back</Button>
           <SubmitButton label={submitLabel} color={color} />
         </DialogActions>

@@ -14,11 +14,14 @@ export function PlainTable<Item>({
   items,
   columns,
   firstColumnWidth = '45%',
+  hasTotalRow,
 }: {
   items: Item[];
   columns: Column<Item>[];
   /** With auto, every column fits its content. Otherwise the other columns are equally wide. */
   firstColumnWidth?: string;
+  /** Sets the last row in bold. */
+  hasTotalRow?: boolean;
 }): ReactElement {
   return (
     <TableContainer>
@@ -28,6 +31,7 @@ export function PlainTable<Item>({
           ...TABLE_STYLES,
           tableLayout: firstColumnWidth === 'auto' ? 'auto' : 'fixed',
           '& th:first-of-type': { width: firstColumnWidth },
+          '& tbody tr:last-of-type td': { fontWeight: hasTotalRow ? 'bold' : undefined },
         }}
       >
         <TableHead>

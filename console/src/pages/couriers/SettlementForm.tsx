@@ -4,6 +4,7 @@ import { createSettlement } from 'wislet-client/api';
 import { formatCashAmount } from 'wislet-client/money';
 import { SettlementInputSchema } from 'wislet-client/schemas';
 import type { CashAmount, CourierAccount, HeldOrder } from 'wislet-client/types';
+import { useSettingsQuery } from '../../api/queries';
 import { RequestError } from '../../api/RequestError';
 import { ActionForm, SubmitButton } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
@@ -12,7 +13,7 @@ import { ContentInput } from '../../components/inputs/ContentInput';
 import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { describeShortfall, sumCash } from '../../domain/cash';
+import { describeNetShortfall, describeShortfall, sumCash } from '../../domain/cash';
 import { formatCount } from '../../domain/formats';
 import { HeldOrdersTable } from './HeldOrdersTable';
 
@@ -34,6 +35,7 @@ function DifferenceNotice({
   earlierShortfall: CashAmount;
 }): ReactElement {
   const { receivedUsd, receivedLbp, feeUsd } = useWatch<CountValues>();
+  const lbpPerUsd = useSettingsQuery().data?.lbpPerUsd ?? null;
   const amounts = [receivedUsd, receivedLbp ?? 0, feeUsd ?? 0];
   if (!amounts.every((amount) => typeof amount === 'number')) {
     return <Notice tone="info">Count the cash to see the difference.</Notice>;
@@ -46,6 +48,9 @@ function DifferenceNotice({
   return (
     <Notice tone={difference === '' || balance === '' ? 'primary' : 'error'}>
       <strong>{difference === '' ? 'No difference.' : `${difference}.`}</strong>
+      {lbpPerUsd !== null &&
+        shortfall.usd * shortfall.lbp < 0 &&
+        ` At today's rate: ${describeNetShortfall(shortfall, lbpPerUsd) || 'even'}.`}
       {balance !== difference && ` With earlier settlements: ${balance || 'even'}.`}
     </Notice>
   );

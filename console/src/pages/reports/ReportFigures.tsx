@@ -10,6 +10,7 @@ import type { Column } from '../../components/lists/RecordTable';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
+import { OrderLinks } from '../orders/OrderLinks';
 
 const ReportCharts = lazy(() => import('./ReportCharts'));
 
@@ -40,11 +41,20 @@ const FIGURE_COLUMNS: Column<FigureRow>[] = [
   },
 ];
 
-function FigureTable({ subject, rows }: { subject: string; rows: FigureRow[] }): ReactElement {
+function FigureTable({
+  subject,
+  rows,
+  report,
+}: {
+  subject: string;
+  rows: FigureRow[];
+  report: SalesReport;
+}): ReactElement {
   return (
     <Section title={`By ${subject.toLowerCase()}`}>
       <PlainTable
-        items={rows}
+        items={[...rows, { ...report, name: 'Total' }]}
+        hasTotalRow
         columns={[{ label: subject, render: ({ name }) => <bdi>{name}</bdi> }, ...FIGURE_COLUMNS]}
         firstColumnWidth="auto"
       />
@@ -81,7 +91,7 @@ export function ReportFigures({ report }: { report: SalesReport }): ReactElement
         />
       </CountTileGrid>
       {report.uncostedLineCount > 0 && (
-        <Notice>
+        <Notice action={<OrderLinks orders={report.uncostedOrders} />}>
           The margin is too high, because it counts {formatCount(report.uncostedLineCount, 'line')} with no
           cost. Enter a cost on the order&apos;s page.
         </Notice>
@@ -91,9 +101,14 @@ export function ReportFigures({ report }: { report: SalesReport }): ReactElement
       </Suspense>
       <FigureTable
         subject="Store"
+        report={report}
         rows={report.stores.map((store) => ({ ...store, name: store.storeName }))}
       />
-      <FigureTable subject="Day" rows={report.days.map((day) => ({ ...day, name: formatDate(day.date) }))} />
+      <FigureTable
+        subject="Day"
+        report={report}
+        rows={report.days.map((day) => ({ ...day, name: formatDate(day.date) }))}
+      />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { type NumberFieldValue, validateNumber } from '../../../domain/numberRules';
 import { AmountsTable } from './AmountsTable';
+import { KeptArrivalNotice } from './KeptArrivalNotice';
 import { getFieldName, LineInputRow } from './LineInputRow';
 import { NO_REASON, ReasonInputs, type ReasonValues } from './ReasonInputs';
 import { StockEffectNotice } from './StockEffectNotice';
@@ -48,13 +49,16 @@ function NewAmounts({ order, lines }: { order: OperatorOrder; lines: CancelledUn
 
   return (
     <QueryBoundary query={previewQuery}>
-      {({ amounts, cancelsOrder }) =>
+      {({ amounts, cancelsOrder, earlierWindow }) =>
         cancelsOrder ? (
           <Notice tone="error">
             That is every item, so the order is cancelled and its invoice becomes void.
           </Notice>
         ) : (
-          <AmountsTable amountsByLabel={{ Now: order, After: amounts }} />
+          <>
+            <AmountsTable amountsByLabel={{ Now: order, After: amounts }} />
+            {earlierWindow && <KeptArrivalNotice order={order} earlierWindow={earlierWindow} />}
+          </>
         )
       }
     </QueryBoundary>

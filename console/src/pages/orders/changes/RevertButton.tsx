@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { revertOrderStatus } from 'wislet-client/api';
 import type { OperatorOrder } from 'wislet-client/types';
+import { convertToRequestError, RequestError } from '../../../api/RequestError';
 import { DialogButton } from '../../../components/DialogButton';
 import { getOrderStatus } from '../../../domain/statuses';
 import { ReasonInputs, type ReasonValues } from './ReasonInputs';
+
+const FINAL_DELIVERY_MESSAGE =
+  'This delivery can no longer be undone: its cash is settled, or it has a return.';
 
 export function RevertButton({ order }: { order: OperatorOrder }): ReactElement {
   const { status, previousStatus = status, isLocal } = order;
@@ -12,6 +16,9 @@ export function RevertButton({ order }: { order: OperatorOrder }): ReactElement 
     await revertOrderStatus({
       path: { id: order.id },
       body: { ...values, expectedStatus: status, expectedRevision: order.revision },
+    }).catch((error: unknown) => {
+      const { code } = convertToRequestError(error);
+      throw code === 'invalid_state' ? new RequestError(FINAL_DELIVERY_MESSAGE, code) : error;
     });
     return 'Undone. The shopper has been told.';
   }

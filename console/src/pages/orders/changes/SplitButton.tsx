@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { AmountsTable } from './AmountsTable';
 import { ArrivalInputs, type ArrivalValues, getArrivalValues } from './ArrivalInputs';
+import { KeptArrivalNotice } from './KeptArrivalNotice';
 import { getFieldName, LineInputRow } from './LineInputRow';
 import { NO_REASON, ReasonInputs, type ReasonValues } from './ReasonInputs';
 
@@ -35,8 +36,11 @@ function NewAmounts({ order, lineIds }: { order: OperatorOrder; lineIds: string[
 
   return (
     <QueryBoundary query={previewQuery}>
-      {({ kept, moved }) => (
-        <AmountsTable amountsByLabel={{ Now: order, 'This order': kept, 'New order': moved }} />
+      {({ kept, moved, earlierWindow }) => (
+        <>
+          <AmountsTable amountsByLabel={{ Now: order, 'This order': kept, 'New order': moved }} />
+          <KeptArrivalNotice order={order} earlierWindow={earlierWindow} />
+        </>
       )}
     </QueryBoundary>
   );
