@@ -24,7 +24,10 @@ export function describeError(error: unknown): string {
     return i18n.t('signIn.codeSpent');
   }
   if (problem?.limitUsd !== undefined) {
-    return i18n.t('orders.openLimit', { limit: formatUsd(problem.limitUsd) });
+    return i18n.t('orders.openLimit', {
+      limit: formatUsd(problem.limitUsd),
+      remaining: formatUsd(problem.remainingUsd ?? 0),
+    });
   }
   const limitCode = LIMIT_CODES.find((code) => code === problem?.code);
   if (limitCode !== undefined && problem?.retryAfterSeconds !== undefined) {

@@ -30,6 +30,20 @@ async function cancelDress() {
 }
 
 describe('a changed order', () => {
+  it('says that a failed delivery costs nothing', async () => {
+    const { shopper, order, path } = await createTwoLineOrder();
+    await advanceOrder(order, 'in_transit');
+    await operator.post(`/operator/${path}/status`, {
+      expectedStatus: 'in_transit',
+      status: 'delivery_failed',
+      reason: 'lost_or_damaged',
+    });
+
+    await renderApp({ shopper, path });
+
+    expect(await screen.findByText('It was lost or damaged on the way. Nothing to pay')).toBeOnTheScreen();
+  });
+
   it('says what was cancelled, why, and what to hand over', async () => {
     const { shopper, path } = await cancelDress();
 

@@ -48,6 +48,20 @@ it.each([
   expect(await listReturns()).toEqual([]);
 });
 
+it('stops promising a refund once the request is refused', async () => {
+  const { shopper, order } = await startReturn('Wrong size');
+  await screen.findByText('You get $10.00 back.');
+  await shopper.post(`/orders/${order.id}/returns`, {
+    lines: [{ lineId: order.lines[0].id, quantity: 1 }],
+    reason: 'damaged',
+  });
+
+  await pressButtons('Send request');
+
+  await screen.findByRole('button', { name: "See this order's returns" });
+  expect(screen.queryByText('You get $10.00 back.')).not.toBeOnTheScreen();
+});
+
 it('requests one return, with its note, although the response is lost', async () => {
   const { order, listReturns } = await startReturn('Wrong size');
   await fillFields({ 'Tell us more (optional)': 'Too tight' });
@@ -55,7 +69,7 @@ it('requests one return, with its note, although the response is lost', async ()
 
   await pressButtons('Send request');
 
-  expect(await screen.findByText('Refund of $10.00')).toBeOnTheScreen();
+  expect(await screen.findByText('You asked for $10.00 back')).toBeOnTheScreen();
   expect(screen.getByText('Too tight')).toBeOnTheScreen();
   expect(await listReturns()).toHaveLength(1);
 });

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   passedConnector: { backgroundColor: colors.primary },
-  heading: { justifyContent: 'space-between', columnGap: spacing.sm, paddingTop: 2 },
+  heading: { justifyContent: 'space-between', columnGap: spacing.lg, paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },
 });

@@ -4,7 +4,7 @@ import type { Order, TimelineEntry } from 'wislet-client/types';
 import { ORDER_STATUS_ICONS } from '../../components/order/orderStatusIcons';
 import type { IconName } from '../../components/ui/Icon';
 import { Timeline, type TimelineStep } from '../../components/ui/Timeline';
-import { getOrderStage, listUpcomingStatuses } from '../../domain/orders';
+import { getOrderStage, isOrderOpen, listUpcomingStatuses } from '../../domain/orders';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -22,6 +22,8 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const { localizeText, isolateText, joinFacts, listOptionValues, formatPrice } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
   const { timeline, isLocal } = order;
+  // A date that no longer holds is left out, since it would read as a promise.
+  const currentWindow = isOrderOpen(order) && !order.isLate ? order.arrivalWindow : null;
 
   function listDetails({
     lines = [],
@@ -43,7 +45,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
             total: formatPrice(totalUsd),
             previousTotal: formatPrice(previousTotalUsd),
           }),
-      arrivalWindow && formatArrivalWindow(arrivalWindow),
+      arrivalWindow && arrivalWindow.latestAt === currentWindow?.latestAt
+        ? formatArrivalWindow(arrivalWindow)
+        : null,
     ];
   }
 

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ReturnReasonSchema, ReturnRequestSchema } from 'wislet-client/schemas';
 import type { OrderReturn, ReturnReason } from 'wislet-client/types';
+import { isClientError } from '../../api/problem';
 import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
@@ -46,6 +47,12 @@ export function NewReturnScreen({ navigation, route }: ScreenProps<'NewReturn'>)
     navigation.replace('Return', { returnId: id });
   }
 
+  function clearRefusal(): void {
+    if (isClientError(mutation.error)) {
+      mutation.reset();
+    }
+  }
+
   function submitForm(selection: ReturnSelection): Promise<void> {
     return handleSubmit((fields) =>
       mutation.mutate({ ...selection, ...fields }, { onSuccess: showReturn }),
@@ -76,7 +83,10 @@ export function NewReturnScreen({ navigation, route }: ScreenProps<'NewReturn'>)
               key={option}
               label={t(`returnReason.${option}`)}
               isSelected={option === reason}
-              onPress={() => setReason(option)}
+              onPress={() => {
+                clearRefusal();
+                setReason(option);
+              }}
             />
           ))}
         </Row>
@@ -88,7 +98,10 @@ export function NewReturnScreen({ navigation, route }: ScreenProps<'NewReturn'>)
             variants={optionsQuery.data.find(({ lineId }) => lineId === line.id)?.variants ?? []}
             reason={reason}
             choice={choices[line.id] ?? { quantity: 0 }}
-            onChange={(choice) => setChoices({ ...choices, [line.id]: choice })}
+            onChange={(choice) => {
+              clearRefusal();
+              setChoices({ ...choices, [line.id]: choice });
+            }}
           />
         ))}
         <FormTextField

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RefundPreview } from 'wislet-client/types';
-import { isClientError } from '../../api/problem';
+import { findProblem, isClientError } from '../../api/problem';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { TextLink } from '../../components/ui/TextLink';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRefundPreviewQuery, type ReturnSelection } from '../../queries/returns';
 
@@ -20,7 +22,16 @@ interface ReturnFooterProps extends Pick<ComponentProps<typeof SubmitFooter>, 'm
 export function ReturnFooter({ orderId, selection, mutation, onSubmit }: ReturnFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { data: preview, error, isFetching, refetch } = useRefundPreviewQuery(orderId, selection);
+  const navigation = useNavigation();
+  const {
+    data: preview,
+    error: previewError,
+    isFetching,
+    refetch,
+  } = useRefundPreviewQuery(orderId, selection);
+  // A conflict means that the preview no longer holds.
+  const conflict = findProblem(mutation.error)?.status === 409 ? mutation.error : null;
+  const error = conflict ?? previewError;
 
   function describeRefund({ refundUsd, deliveryRefundUsd }: RefundPreview): string {
     if (refundUsd === 0) {
@@ -31,7 +42,7 @@ export function ReturnFooter({ orderId, selection, mutation, onSubmit }: ReturnF
     });
   }
 
-  if (selection !== undefined && preview !== undefined) {
+  if (selection !== undefined && preview !== undefined && conflict === null) {
     return (
       <>
         <Notice tone="primary" icon="cash-refund" message={describeRefund(preview)} />
@@ -42,7 +53,11 @@ export function ReturnFooter({ orderId, selection, mutation, onSubmit }: ReturnF
   const canRetry = error !== null && !isClientError(error);
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error}>
+        {findProblem(error)?.code === 'return_quantity_exceeded' && (
+          <TextLink label={t('returns.viewOrder')} onPress={() => navigation.goBack()} />
+        )}
+      </ErrorNotice>
       {selection === undefined && (
         <AppText variant="caption" color="textMuted" isCentered>
           {t('returns.chooseFirst')}

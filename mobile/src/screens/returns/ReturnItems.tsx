@@ -8,6 +8,7 @@ import { AppText } from '../../components/ui/AppText';
 import { FactRow } from '../../components/ui/FactRow';
 import { Card, Column, Divider, Row } from '../../components/ui/layout';
 import { Paragraph } from '../../components/ui/Paragraph';
+import { isReturnDropped } from '../../domain/returns';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme/tokens';
 
@@ -34,8 +35,8 @@ export function ReturnItems({ orderReturn }: { orderReturn: OrderReturn }): Reac
       <Divider />
       <FactRow label={t('orders.order')} value={isolateText(orderReturn.orderNumber)} />
       <FactRow label={t('returns.reason')} value={t(`returnReason.${orderReturn.reason}`)} />
-      {deliveryRefundUsd > 0 && (
-        <FactRow label={t('totals.delivery')} value={formatPrice(deliveryRefundUsd)} />
+      {deliveryRefundUsd > 0 && !isReturnDropped(orderReturn.status) && (
+        <FactRow label={t('returns.deliveryRefund')} value={formatPrice(deliveryRefundUsd)} />
       )}
       {payments.map(({ id, method, amount, reference }) => (
         <FactRow

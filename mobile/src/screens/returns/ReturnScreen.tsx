@@ -17,6 +17,13 @@ import { CancelReturnButton } from './CancelReturnButton';
 import { ReturnItems } from './ReturnItems';
 import { ReturnTimeline } from './ReturnTimeline';
 
+const REFUND_TITLE_KEYS = {
+  requested: 'returns.requestedTitle',
+  approved: 'returns.refundTitle',
+  received: 'returns.refundTitle',
+  completed: 'returns.refundedTitle',
+} as const;
+
 function ReturnHero({
   orderReturn: { status, refundUsd },
 }: {
@@ -27,7 +34,7 @@ function ReturnHero({
   if (isReturnDropped(status)) {
     return null;
   }
-  const refundTitle = t(status === 'completed' ? 'returns.refundedTitle' : 'returns.refundTitle', {
+  const refundTitle = t(REFUND_TITLE_KEYS[status], {
     amount: formatPrice(refundUsd),
   });
 

@@ -12,8 +12,11 @@ export function ReturnTimeline({
 }): ReactElement {
   const { t } = useTranslation();
   const { localizeText, joinFacts } = useFormatters();
-  const pastSteps = timeline.map((step): TimelineStep => ({
-    title: t(`returnStatus.${step.status}`),
+  const pastSteps = timeline.map((step, index): TimelineStep => ({
+    title:
+      step.status === timeline[index - 1]?.status
+        ? t('returns.changedToRefund')
+        : t(`returnStatus.${step.status}`),
     at: step.at,
     details: [step.reason && localizeText(step.reason), step.note && joinFacts([step.note])],
     isCurrent: step === timeline.at(-1),
