@@ -13,10 +13,10 @@ it.each([
     'stock',
     'White in size M is in stock: 8 left, at $34.00. White in size L is out of stock.',
   ],
-  ['عندكن لارج ابيض', 'stock', 'للأسف، الأبيض (White) مقاس L غير متوفر حالياً.'],
+  ['عندكن لارج ابيض', 'stock', 'للأسف، الأبيض مقاس L غير متوفر حالياً.'],
   ['does it come in red', 'stock', 'That option is not available. It comes in White and Blue.'],
   ['which colours are there', 'options', 'It comes in White and Blue.'],
-  ['شو القياسات بالابيض', 'options', 'يوجد من الأبيض (White) مقاس M وL. نفد حالياً: مقاس L.'],
+  ['شو القياسات بالابيض', 'options', 'يوجد من الأبيض مقاس M وL. نفد حالياً: مقاس L.'],
   ['chest of size L?', 'sizeChart', 'Size L: chest 102 cm.'],
   ['my chest is 99, which size', 'sizeChart', 'Size L is the closest match: chest 102 cm.'],
   ['how heavy is it', 'weight', 'It has a shipping weight of 210 g.'],
@@ -59,7 +59,7 @@ it.each([
   ['how much is the white one', 'and in blue?', 'Blue costs $36.50.'],
   ['is large in stock in white', 'and in blue?', 'Yes. Blue in size L is in stock: 3 left, at $36.50.'],
   ['how much is the white one', 'do you have blue', 'Yes. Blue is in stock: 3 left, at $36.50.'],
-  ['قديش وزن الابيض', 'وبالازرق؟', 'الأزرق (Blue) وزنه للشحن 210 غرام.'],
+  ['قديش وزن الابيض', 'وبالازرق؟', 'الأزرق وزنه للشحن 210 غرام.'],
 ])('after "%s", answers "%s"', async (firstText, secondText, expectedAnswer) => {
   const { askQuestion } = await createShirtChat();
   await askQuestion(firstText);

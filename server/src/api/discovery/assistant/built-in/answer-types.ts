@@ -18,6 +18,7 @@ import {
   ORIGIN_LABEL_PATTERN,
   ORIGIN_PATTERN,
   PACK_SIZE_PATTERN,
+  RAM_PATTERN,
   SIZING_PATTERN,
   WARRANTY_PATTERN,
   WATERPROOF_PATTERN,
@@ -37,6 +38,21 @@ interface AnswerType {
 }
 
 const LENGTH_IDS = ['length', 'width', 'height', 'depth', 'diameter', 'thickness'];
+const NUMERIC_IDS = [
+  'memory',
+  'storage',
+  'load',
+  'watt',
+  'voltage',
+  'speed',
+  'range',
+  'pressure',
+  'karat',
+  'percent',
+  'age',
+  'year',
+];
+const SCREEN_IDS = ['monitor', 'laptop', 'tablet', 'television'];
 const MAX_SPECIFICATION_WORD_COUNT = 12;
 const MAX_BARE_MEASURE_WORD_COUNT = 4;
 
@@ -116,6 +132,17 @@ function createLengthType(conceptId: string): AnswerType {
   };
 }
 
+function createNumericType(conceptId: string): AnswerType {
+  return { conceptIds: [conceptId], isOpenOnly: true, isMentioned: hasNumber };
+}
+
+/** The inches in "13-inch laptop" are the screen's diagonal, unless they are labelled as another length. */
+function isScreenSizeStated(fact: Fact): boolean {
+  const isDiagonal = (measure: Measure): boolean =>
+    hasLabel(measure, ...SCREEN_IDS) && !hasLabel(measure, 'dimensions', ...LENGTH_IDS);
+  return mentionsConcept(fact, 'inch') && listMeasures(fact, 'length').some(isDiagonal);
+}
+
 function isWeightStated(fact: Fact): boolean {
   const isOwnWeight = (measure: Measure): boolean =>
     hasLabel(measure, 'weight') ||
@@ -154,23 +181,15 @@ const ANSWER_TYPES: AnswerType[] = [
     isOpenOnly: true,
     isMentioned: (fact) => hasNumber(fact) && fact.words.some((word) => listUnitKinds(word).includes('time')),
   },
+  ...NUMERIC_IDS.map(createNumericType),
+  { ...createNumericType('ram'), isStated: createPatternTest(RAM_PATTERN) },
+  { conceptIds: ['screen size'], isStated: isScreenSizeStated },
   {
-    conceptIds: [
-      'memory',
-      'ram',
-      'load',
-      'watt',
-      'voltage',
-      'speed',
-      'range',
-      'pressure',
-      'karat',
-      'percent',
-      'age',
-      'year',
-    ],
+    conceptIds: ['brightness'],
     isOpenOnly: true,
-    isMentioned: hasNumber,
+    isStated: (fact) =>
+      listMeasures(fact, 'light').length > 0 && fact.words.length <= MAX_SPECIFICATION_WORD_COUNT,
+    isMentioned: (fact) => listMeasures(fact, 'light').length > 0,
   },
   {
     conceptIds: ['material', 'fabric'],

@@ -1,5 +1,14 @@
 import type { Locale } from '#text/localized-text.js';
 
+function formatDays(dayCount: number, locale: Locale): string {
+  return dayCount.toLocaleString(locale, {
+    style: 'unit',
+    unit: 'day',
+    unitDisplay: 'long',
+    numberingSystem: 'latn',
+  });
+}
+
 // A selection names option values, such as "Black in size 42". It is empty for the product as a whole.
 const ENGLISH_MESSAGES = {
   yes: 'Yes.',
@@ -39,6 +48,9 @@ const ENGLISH_MESSAGES = {
     `It is sold by ${name}${country && `, based in ${country}`}.`,
   describeLeadTime: (minDays: number, maxDays: number) =>
     `Orders from this store usually arrive in ${minDays} to ${maxDays} days.`,
+  describeReturns: (windowDays: number, isOnlyIfFaulty: boolean) =>
+    `You can return it within ${formatDays(windowDays, 'en')} of delivery${isOnlyIfFaulty ? ', but only if it arrives damaged or wrong' : ''}.`,
+  describeNoReturns: () => 'It cannot be returned.',
 };
 
 export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
@@ -79,8 +91,11 @@ export const ANSWER_MESSAGES: Record<Locale, typeof ENGLISH_MESSAGES> = {
     // Arabic counts 3 to 10 with a plural noun, and larger numbers with a singular one.
     describeLeadTime: (minDays, maxDays) =>
       `تصل طلبات هذا المتجر عادةً خلال ${minDays} إلى ${maxDays} ${maxDays > 10 ? 'يوماً' : 'أيام'}.`,
+    describeReturns: (windowDays, isOnlyIfFaulty) =>
+      `يمكن إرجاعه${isOnlyIfFaulty ? ' فقط إذا وصل متضرراً أو خاطئاً' : ''}، والمهلة ${formatDays(windowDays, 'ar')} من الاستلام.`,
+    describeNoReturns: () => 'لا يمكن إرجاعه.',
   },
 };
 
 /** Precedes, in an Arabic answer, a fact that has no Arabic wording. */
-export const ENGLISH_QUOTE_INTRODUCTION = 'ذكر المتجر بالإنجليزية:';
+export const ENGLISH_QUOTE_INTRODUCTION = 'ذكر المتجر بالإنكليزية:';

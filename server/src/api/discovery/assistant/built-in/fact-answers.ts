@@ -12,7 +12,7 @@ import { hasConcept, occursIn, type QuestionTerm } from './question-analysis.js'
 import type { ParsedQuestion } from './question-parsing.js';
 import { calculateTermWeights } from './term-weights.js';
 
-function formatFact({ text }: Fact, locale: Locale): string {
+export function formatFact({ text }: Fact, locale: Locale): string {
   const quote = text[locale] || text.en || text.ar;
   const sentence = /[.!?؟]["”]?$/.test(quote) ? quote : `${quote}.`;
   if (locale === 'en' || hasArabicLetter(sentence)) {

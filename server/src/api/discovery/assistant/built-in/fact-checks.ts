@@ -40,6 +40,20 @@ function isMissingPart(term: QuestionTerm, fact: Fact): boolean {
   return isPart && getMatchStrength(term, fact) === 0;
 }
 
+/** "A pearl button" does not answer "is the pearl real?", but "cultured pearls" and "Material: glass" may. */
+function lacksGenuineness(keyTerms: QuestionTerm[], fact: Fact): boolean {
+  const genuineTerm = keyTerms.find((term) => hasConcept(term, 'genuine'));
+  // In "can it bake real cookies?", `real` is not the topic.
+  const isTopic =
+    keyTerms.filter((term) => !hasConcept(term, 'genuine', 'or') && term.kind !== 'generic').length === 1;
+  return (
+    genuineTerm !== undefined &&
+    isTopic &&
+    getMatchStrength(genuineTerm, fact) === 0 &&
+    !mentionsConcept(fact.label, 'material')
+  );
+}
+
 /** False if the fact is the wrong kind of statement for the question, whatever words they share. */
 export function canAnswer(fact: Fact, { terms }: ParsedQuestion, weightedTerms: WeightedTerm[]): boolean {
   const isAboutModel = terms.some((term) => hasConcept(term, 'model in the photo'));
@@ -56,6 +70,7 @@ export function canAnswer(fact: Fact, { terms }: ParsedQuestion, weightedTerms: 
     mentionsConcept(fact, 'model in the photo') === isAboutModel &&
     (!hasImpliedQuantity || hasNumber(fact)) &&
     !(isOpenQuestion(terms) && keyTerms.some((term) => isMissingPart(term, fact))) &&
+    !lacksGenuineness(keyTerms, fact) &&
     askedTerms.every((term) => term.isIncidental || hasAskedType(fact, term, isOpen))
   );
 }

@@ -9,6 +9,7 @@ import { answerSizeChart } from './size-chart-answers.js';
 import {
   answerImplicitStock,
   answerMeasuredOptions,
+  answerOptionChoices,
   answerOptions,
   answerShippingWeight,
   answerStock,
@@ -32,6 +33,27 @@ function answerStore({ product: { store }, terms, locale }: ParsedQuestion): str
   }
   const countryName = store.country && new Intl.DisplayNames(locale, { type: 'region' }).of(store.country);
   return ANSWER_MESSAGES[locale].describeStore(store.name, countryName ?? '');
+}
+
+function answerShippingOrigin(question: ParsedQuestion): string | undefined {
+  return question.product.store.country === '' ? undefined : answerStore(question);
+}
+
+/** The fields tell whether and until when a product is returnable, but not how, where or at what charge. */
+function answerReturns({ product, terms, locale }: ParsedQuestion): string | undefined {
+  const isWindowQuestion = terms.some((term) => hasConcept(term, 'duration', 'time', 'days'));
+  const hasOtherTopic = terms.some(
+    (term) =>
+      hasConcept(term, 'free', 'where', 'use') ||
+      (!isWindowQuestion && hasConcept(term, 'what', 'how much', 'amount')),
+  );
+  if (hasOtherTopic) {
+    return undefined;
+  }
+  const messages = ANSWER_MESSAGES[locale];
+  return product.returnWindowDays === 0
+    ? messages.describeNoReturns()
+    : messages.describeReturns(product.returnWindowDays, product.returnsOnlyIfFaulty);
 }
 
 function answerLeadTime({ product: { store }, terms, locale }: ParsedQuestion): string | undefined {
@@ -65,7 +87,9 @@ export const FIELD_RULES: FieldRule[] = [
   { source: 'price', topicIds: ['price'], maxUnknownCount: 1, getAnswer: answerPrice },
   { source: 'store', topicIds: ['store'], getAnswer: answerStore },
   { source: 'store', topicIds: ['delivery'], getAnswer: answerLeadTime },
-  { source: 'options', getAnswer: answerOptions },
+  { source: 'store', topicIds: ['ship from'], getAnswer: answerShippingOrigin },
+  { source: 'returnWindowDays', topicIds: ['return'], getAnswer: answerReturns },
+  { source: 'options', getAnswer: answerOptionChoices },
   { source: 'sizeChart', topicIds: ['dimensions'], maxUnknownCount: 1, getAnswer: answerSizeChart },
   { source: 'stock', topicIds: ['stock', 'sold out'], getAnswer: answerStock },
   { source: 'price', topicIds: ['how much', 'dollar', 'total'], getAnswer: answerImplicitPrice },
@@ -75,7 +99,8 @@ export const FIELD_RULES: FieldRule[] = [
 /** For what the product's text tells better, if it tells it at all. */
 export const FALLBACK_FIELD_RULES: FieldRule[] = [
   { source: 'weight', topicIds: ['weight', 'gram'], getAnswer: answerShippingWeight },
-  { source: 'options', topicIds: ['capacity', 'memory', 'ram'], getAnswer: answerMeasuredOptions },
+  { source: 'options', topicIds: ['capacity', 'memory', 'storage', 'ram'], getAnswer: answerMeasuredOptions },
+  { source: 'options', getAnswer: answerOptions },
 ];
 
 function isOptionTerm({ product, mentions }: ParsedQuestion, term: QuestionTerm): boolean {

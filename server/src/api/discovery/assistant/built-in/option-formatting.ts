@@ -18,15 +18,18 @@ const LIST_FORMATS: Record<Locale, Intl.ListFormat> = {
   ar: new Intl.ListFormat('ar'),
 };
 
-/** An Arabic answer keeps the store's own name of a colour, because the product's selector shows that one. */
 function formatColour(value: string, locale: Locale): string {
   const { words, concepts } = analyzeText(value);
   const arabicName = [...concepts].find(
     ({ kind, names }) => kind === 'colour' && names.en.includes(words.join(' ')),
   )?.names.ar[0];
-  return locale === 'ar' && arabicName !== undefined
-    ? `${arabicName.replace(WORD_START_PATTERN, '$1ال')} (${value})`
-    : value;
+  return locale === 'ar' && arabicName !== undefined ? arabicName.replace(WORD_START_PATTERN, '$1ال') : value;
+}
+
+/** Keeps the store's own names if two of them have the same translation. */
+function formatColours(values: string[], locale: Locale): string[] {
+  const labels = values.map((value) => formatColour(value, locale));
+  return new Set(labels).size === values.length ? labels : values;
 }
 
 function sortLetterSizes(values: string[]): string[] {
@@ -39,9 +42,8 @@ function sortLetterSizes(values: string[]): string[] {
 
 function formatValues(name: string, values: string[], locale: Locale): string {
   const { separator, formatSizes } = ANSWER_MESSAGES[locale];
-  const labels = sortLetterSizes(values)
-    .slice(0, MAX_LISTED_VALUE_COUNT)
-    .map((value) => (name === 'colour' ? formatColour(value, locale) : value));
+  const listedValues = sortLetterSizes(values).slice(0, MAX_LISTED_VALUE_COUNT);
+  const labels = name === 'colour' ? formatColours(listedValues, locale) : listedValues;
   const text =
     values.length > labels.length ? `${labels.join(separator)}…` : LIST_FORMATS[locale].format(labels);
   if (name !== 'size' && values.every((value) => AMBIGUOUS_VALUE_PATTERN.test(value))) {

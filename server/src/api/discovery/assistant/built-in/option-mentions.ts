@@ -1,7 +1,13 @@
 import type { Product, Variant } from '#api/catalog/products/products.schema.js';
 import { isLetterSize, normalizeSizeLabel } from '#api/catalog/products/size-labels.js';
 import { type Concept, listDescendants } from '#text/concepts.js';
-import { type AnalyzedQuestion, hasConcept, occursIn, type QuestionTerm } from './question-analysis.js';
+import {
+  type AnalyzedQuestion,
+  hasConcept,
+  isPartTerm,
+  occursIn,
+  type QuestionTerm,
+} from './question-analysis.js';
 import { type AnalyzedText, analyzeText } from './text-analysis.js';
 import { isUnitTerm } from './unit-count.js';
 
@@ -164,7 +170,12 @@ export function findOptionMentions(
   productTerms: QuestionTerm[],
 ): OptionMention[] {
   const names = listOptionNames(variants);
-  const mentions = names.flatMap((name) => findMention(terms, name, listOptionValues(variants, name)) ?? []);
+  const mentions = names.flatMap((name) => {
+    const values = listOptionValues(variants, name);
+    // If Pearl is the only value, "the pearl" is a part of the product and not a choice.
+    const choiceTerms = terms.filter((term) => values.length > 1 || !isPartTerm(term));
+    return findMention(choiceTerms, name, values) ?? [];
+  });
   const otherTerms = terms.filter(
     (term) => !productTerms.includes(term) && !mentions.some((mention) => mention.terms.includes(term)),
   );

@@ -55,6 +55,11 @@ export function hasConcept(term: QuestionTerm | undefined, ...conceptIds: string
   return term?.concepts.some((concept) => conceptIds.includes(concept.id)) ?? false;
 }
 
+/** True for a part of a product, such as `heel` or `pearl`. */
+export function isPartTerm(term: QuestionTerm): boolean {
+  return term.concepts.some((concept) => concept.kind === 'subject');
+}
+
 export function occursIn(
   { stems, concepts }: Pick<QuestionTerm, 'stems' | 'concepts'>,
   text: AnalyzedText,

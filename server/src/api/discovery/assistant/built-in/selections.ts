@@ -13,18 +13,19 @@ export interface Selection {
 
 /** "Is M or L in stock in black?" has two selections. A question without option values has one, of all variants. */
 export function listSelections({ product, mentions, locale }: ParsedQuestion): Selection[] {
-  const selectionsByLabel = new Map<string, Selection>();
+  const selectionsByKey = new Map<string, Selection>();
   for (const variant of filterVariants(product.variants, mentions)) {
     const label = formatOptions(
       [variant],
       mentions.map(({ name }) => name),
       locale,
     );
-    const selection = selectionsByLabel.get(label) ?? { label, variants: [] };
+    const key = JSON.stringify(mentions.map(({ name }) => variant.options[name]));
+    const selection = selectionsByKey.get(key) ?? { label, variants: [] };
     selection.variants.push(variant);
-    selectionsByLabel.set(label, selection);
+    selectionsByKey.set(key, selection);
   }
-  return [...selectionsByLabel.values()].slice(0, MAX_SELECTION_COUNT);
+  return [...selectionsByKey.values()].slice(0, MAX_SELECTION_COUNT);
 }
 
 /** Lists the values that the variants with the chosen options have for the options in names. */

@@ -49,9 +49,11 @@ function getConceptStrength(concept: Concept, text: AnalyzedText): number {
     return MATCH_STRENGTH.evidence + evidenceBonus;
   }
   const ancestors = listAncestors(concept);
+  // "Colour: brown" answers "is it black?". Gold and silver are also metals, and list their own evidence.
+  const isOnlyColour = concept.kind === 'colour' && concept.evidence.length === 0;
   if (
     ancestors.some((broader) => text.concepts.has(broader)) ||
-    (concept.kind === 'colour' && hasEvidence(text, 'colour'))
+    (isOnlyColour && hasEvidence(text, 'colour'))
   ) {
     return MATCH_STRENGTH.broaderConcept;
   }

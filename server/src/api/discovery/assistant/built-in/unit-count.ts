@@ -33,6 +33,7 @@ function isDual({ words: [word = ''], concepts, isDefinite }: QuestionTerm): boo
 
 export function findUnitCount(terms: QuestionTerm[], productTerms: QuestionTerm[]): UnitCount | undefined {
   const isPriceQuestion = terms.some((term) => hasConcept(term, 'price', 'how much', 'total', 'amount'));
+  const isSupplyQuestion = ['stock', 'enough'].every((id) => terms.some((term) => hasConcept(term, id)));
   const isCountedNoun = (term: QuestionTerm | undefined): boolean =>
     hasConcept(term, 'piece', 'box', 'bottle', 'jar', 'set') || productTerms.some((other) => other === term);
 
@@ -55,7 +56,7 @@ export function findUnitCount(terms: QuestionTerm[], productTerms: QuestionTerm[
     const isName = previousTerm?.kind === 'subject' || /^an?$/.test(previousTerm?.words.at(-1) ?? '');
     const isBareCount = (isPriceQuestion || hasConcept(previousTerm, 'buy')) && value <= MAX_BARE_COUNT;
     const isBeforeNoun = isCountedNoun(nextTerm) || nextTerm?.words[0] === 'of';
-    return (!isName && (isBareCount || isBeforeNoun)) ||
+    return (!isName && (isBareCount || isBeforeNoun || isSupplyQuestion)) ||
       hasConcept(nextTerm, 'piece') ||
       term.kind !== 'number'
       ? value

@@ -21,6 +21,8 @@ export const ORIGIN_PATTERN = new RegExp(
 export const ORIGIN_LABEL_PATTERN =
   /^(?:Made|MADE|Crafted|Manufactured) (?:in|In|IN) (?:[Tt]he )?[A-Z]| Made in |(?:صُ?نع|مصنوعة?) (?:يدوياً )?في|صناعة|منشأ/;
 
+export const RAM_PATTERN = /\d ?GB of (?:system |unified )?memory\b/i;
+
 export const WATERPROOF_PATTERN = /water[ -]?(?:proof|resist|repell)|\bIPX?\d|مقاومة? للماء|ضد الماء/i;
 
 export const CARE_INSTRUCTION_PATTERN =

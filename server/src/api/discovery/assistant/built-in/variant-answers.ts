@@ -64,14 +64,18 @@ function isAvailabilityQuestion({ terms, mentions, productTerms }: ParsedQuestio
 }
 
 export function answerStock(question: ParsedQuestion): string {
-  const { yes, no } = ANSWER_MESSAGES[question.locale];
+  const { yes, no, describeShortage } = ANSWER_MESSAGES[question.locale];
   const selections = listSelections(question);
   const [firstSelection] = selections;
   if (firstSelection === undefined) {
     return describeMissingOption(question);
   }
+  const stock = firstSelection.variants.reduce((sum, variant) => sum + variant.stock, 0);
+  if (selections.length === 1 && stock > 0 && stock < (question.unitCount?.value ?? 1)) {
+    return describeShortage(stock);
+  }
   const sentences = selections.map((selection) => describeStock(selection, question.locale));
-  const verdict = firstSelection.variants.some((variant) => variant.stock > 0) ? yes : no;
+  const verdict = stock > 0 ? yes : no;
   return joinSentences(
     selections.length === 1 && isAvailabilityQuestion(question) ? [verdict, ...sentences] : sentences,
   );
@@ -124,6 +128,11 @@ export function answerOptions(question: ParsedQuestion): string | undefined {
     return undefined;
   }
   const stockedVariants = variants.filter((variant) => variant.stock > 0);
+  const messages = ANSWER_MESSAGES[locale];
+  const optionsSentence = describeOptions(question, selection, names);
+  if (stockedVariants.length === 0) {
+    return joinSentences([optionsSentence, messages.describeSoldOut(formatSelection(selection, locale))]);
+  }
   const soldOutOptions = names
     .map((name) => {
       const stockedValues = new Set(listOptionValues(stockedVariants, name));
@@ -133,11 +142,21 @@ export function answerOptions(question: ParsedQuestion): string | undefined {
       };
     })
     .filter(({ values }) => values.length > 0);
-  const messages = ANSWER_MESSAGES[locale];
   return joinSentences([
-    describeOptions(question, selection, names),
+    optionsSentence,
     ...(soldOutOptions.length === 0
       ? []
       : [messages.describeSoldOutValues(formatSelection(soldOutOptions, locale))]),
   ]);
+}
+
+/** Declines a property whose option has one value: "Material: Pearl" tells less than the description's composition. */
+export function answerOptionChoices(question: ParsedQuestion): string | undefined {
+  const { product, terms } = question;
+  const isFixedProperty = listOptionNames(product.variants).some(
+    (name) =>
+      listOptionValues(product.variants, name).length === 1 &&
+      terms.some((term) => term.kind === 'property' && matchesOptionName(term, name)),
+  );
+  return isFixedProperty ? undefined : answerOptions(question);
 }
