@@ -1,6 +1,9 @@
 import type Sqlite from 'better-sqlite3';
 import { foldText, separateWords } from '#text/words.js';
 
+// A compound name is written with or without this space: عبد الله, أبو علي, نور الدين.
+const COMPOUND_NAME_SPACE_PATTERN = /(?<=عبد|ابو) | (?=ال)/g;
+
 /** Returns a function that tests whether text contains every word of query, however either is spelt. */
 function createWordMatcher(): (text: string | null, query: string) => number {
   // A statement passes the same query for every row.
@@ -11,7 +14,7 @@ function createWordMatcher(): (text: string | null, query: string) => number {
       lastQuery = query;
       queryWords = foldText(query).split(/\s+/);
     }
-    const foldedText = foldText(text ?? '');
+    const foldedText = foldText(text ?? '').replace(COMPOUND_NAME_SPACE_PATTERN, '');
     return Number(queryWords.every((word) => foldedText.includes(word)));
   };
 }

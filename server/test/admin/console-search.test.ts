@@ -72,6 +72,27 @@ it.each(['f91w', 'f-91', 'ساعه', 'cs100'])('finds a product by %s', async (q
   expect(await searchItems('products', q)).toMatchObject([{ id }]);
 });
 
+it.each([
+  ['tshirt', { en: 'Cotton T-shirt', ar: '' }],
+  ['الكتان', { en: '', ar: 'قميص كتان' }],
+])('finds by %s the product titled %o', async (q, title) => {
+  const { server, searchItems } = await createSearchFixture();
+  const { id } = createTestProduct(server, { title });
+
+  expect(await searchItems('products', q)).toMatchObject([{ id }]);
+});
+
+it.each([
+  ['عبدالله', 'عبد الله'],
+  ['عبد الله', 'عبدالله'],
+  ['ابوعلي', 'أبو علي'],
+])('finds by %s the compound name %s', async (q, displayName) => {
+  const { server, searchItems } = await createSearchFixture();
+  const { id } = createShopper(server, { displayName });
+
+  expect(await searchItems('shoppers', q)).toMatchObject([{ id }]);
+});
+
 it("pages the orders that match the shopper's own name", async () => {
   const { server, searchItems } = await createSearchFixture();
   const shopper = createShopper(server, { displayName: NAME });

@@ -2,7 +2,6 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
 import { convertCentsToUsd } from '#money.js';
-import { separateWords } from '#text/words.js';
 import { isRootCategory } from '../categories/categories.repository.js';
 import { MATCHES_SKU_SQL } from '../search-index/search-indexing.repository.js';
 import type {
@@ -10,6 +9,7 @@ import type {
   OperatorProductSummary,
   ProductIssue,
 } from './operator-products.schema.js';
+import { buildTitleQuery } from './title-query.js';
 
 const NO_LIMIT = -1;
 
@@ -42,15 +42,6 @@ const MATCHES_TEXT_SQL = `products.id IN (
     ORDER BY rowid DESC LIMIT @subqueryLimit
   )
   UNION ALL SELECT product_id FROM variants WHERE ${MATCHES_SKU_SQL})`;
-
-/** Quotes each word, so that FTS5 reads no operators in it, and also looks for it after the Arabic article. */
-function buildTitleQuery(text: string): string {
-  const words = text
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .map(separateWords)
-    .filter(Boolean);
-  return words.map((word) => `("${word}"* OR "ال${word}"*)`).join(' AND ') || '""';
-}
 
 function mapSummaryRow({ titleAr, titleEn, priceCents, ...row }: SummaryRow): OperatorProductSummary {
   return {
