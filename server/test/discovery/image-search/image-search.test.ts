@@ -78,6 +78,19 @@ it("lists a recognised product's category before other categories", async () => 
   expect(await searchProductIds(server, handbag)).toEqual([handbagId, otherBagId, furnitureId]);
 });
 
+it("lists a recognised product's category before a much weaker match", async () => {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  const dressId = await createPicturedProduct(server, dress, 'dresses');
+  const sameCategoryId = await createPicturedProduct(server, briefcase, 'dresses');
+  const wideDress = await sharp(dress).resize(480, 300, { fit: 'fill' }).modulate({ hue: 90 }).toBuffer();
+  const weakMatchId = await createPicturedProduct(server, wideDress, 'furniture');
+
+  await server.runDueJobs();
+
+  expect(await searchProductIds(server, dress)).toEqual([dressId, sameCategoryId, weakMatchId]);
+});
+
 it('indexes and searches in worker threads', async () => {
   const server = await createTestServer();
   const handbagId = await createPicturedProduct(server, handbag);

@@ -17,6 +17,8 @@ const SPATIAL_SCORE_WEIGHT = 20;
 const MIN_MATCH_SCORE = 0.5;
 // Nine in ten photos of an unstocked product stay below this score.
 const MIN_RECOGNITION_SCORE = 1;
+// An unrelated image can reach MIN_RECOGNITION_SCORE by chance, but rarely this share of a true match's score.
+const MIN_SHARE_OF_BEST_SCORE = 0.8;
 
 interface ImageMatches {
   productIds: number[];
@@ -56,7 +58,8 @@ export async function findImageMatches(database: Database, image: RgbImage): Pro
 
   const images = [...verifiedImages, ...shortlist.slice(VERIFIED_IMAGE_COUNT)];
   const nearestIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
-  const recognizedImages = verifiedImages.filter((candidate) => candidate.score >= MIN_RECOGNITION_SCORE);
+  const minScore = Math.max(MIN_RECOGNITION_SCORE, MIN_SHARE_OF_BEST_SCORE * bestScore);
+  const recognizedImages = verifiedImages.filter((candidate) => candidate.score >= minScore);
   const recognizedIds = listImageProductIds(database, recognizedImages, RESULT_COUNT);
   const isRecognized = recognizedIds.length > 0;
   // Products in the recognised product's category rank above other visually similar products.
