@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createServerWithTitles } from './search-helpers.js';
+import { createServerWithTitles, createTitledProduct } from './search-helpers.js';
 
 async function listSuggestions(q: string, otherTitles: string[] = []) {
   const server = await createServerWithTitles([
@@ -18,6 +18,19 @@ it('lists the most frequent completion first, and then its titles', async () => 
 
 it('omits a completion that has no results with the preceding words', async () => {
   expect(await listSuggestions('red dr')).toEqual(['red dress']);
+});
+
+it('completes a word whose preceding word is outside the title', async () => {
+  const server = await createServerWithTitles(['Summer dress', 'Evening dress']);
+  createTitledProduct(server, 'Lace dress', { description: { en: 'Comes in red.', ar: '' } });
+
+  const { body } = await server.guest.get('/search/suggestions').query({ q: 'red dr' });
+
+  expect(body.items[0]).toMatchObject({ text: 'red dress' });
+});
+
+it("lists a word of the vocabulary before a more frequent model's name", async () => {
+  expect((await listSuggestions('tab', ['Taban coat', 'Taban scarf', 'Oak table']))[0]).toBe('table');
 });
 
 it('completes an Arabic word for products with English text', async () => {

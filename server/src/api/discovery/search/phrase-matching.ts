@@ -11,6 +11,8 @@ import type { Phrase } from './query-phrases.js';
 
 const MAX_SCATTER_DISTANCE = 3;
 const MAX_SAMPLED_PRODUCT_COUNT = 200;
+// The rarest word may be outside the title: a dress is often red only in its options.
+const SAMPLED_GROUP_COUNT = 2;
 
 function findRarest(occurrenceLists: Occurrences[]): Occurrences {
   return occurrenceLists.reduce((rarest, list) => (list.length < rarest.length ? list : rarest));
@@ -65,30 +67,41 @@ function hasWords(occurrenceLists: Occurrences[], productId: number): boolean {
   return occurrenceLists.every((list) => hasOccurrenceBetween(list, min, max));
 }
 
-/** Lists some products that have the words of a phrase of every group. The scan is bounded, so the result can be incomplete. */
+/** Yields the products of the first MAX_SAMPLED_PRODUCT_COUNT titles that have the rarest word of a phrase of group. */
+function* iterateTitleMatches(group: Occurrences[][]): Generator<number> {
+  let sampledCount = 0;
+  for (const occurrenceLists of group) {
+    for (const occurrence of findRarest(occurrenceLists)) {
+      if (sampledCount === MAX_SAMPLED_PRODUCT_COUNT) {
+        return;
+      }
+      if (isInTitle(occurrence)) {
+        sampledCount++;
+        yield getProductId(occurrence);
+      }
+    }
+  }
+}
+
+/**
+ * Lists some products that have the words of a phrase of every group, and one of them in the title.
+ * The scan is bounded, so the result can be incomplete.
+ */
 export function sampleProductIds(index: CatalogIndex, phraseGroups: Phrase[][], limit: number): number[] {
   const countOccurrences = (group: Occurrences[][]): number =>
     group.reduce((sum, lists) => sum + findRarest(lists).length, 0);
-  const [rarestGroup = [], ...otherGroups] = phraseGroups
+  const groups = phraseGroups
     .map((phrases) => phrases.map(({ words }) => words.map((word) => index.getOccurrences(word))))
     .sort((first, second) => countOccurrences(first) - countOccurrences(second));
   const productIds = new Set<number>();
-  let sampledCount = 0;
 
-  for (const occurrenceLists of rarestGroup) {
-    for (const occurrence of findRarest(occurrenceLists)) {
-      if (productIds.size === limit || sampledCount === MAX_SAMPLED_PRODUCT_COUNT) {
+  for (const sampledGroup of groups.slice(0, SAMPLED_GROUP_COUNT)) {
+    for (const productId of iterateTitleMatches(sampledGroup)) {
+      if (productIds.size === limit) {
         return [...productIds];
       }
-      if (isInTitle(occurrence)) {
-        const productId = getProductId(occurrence);
-        sampledCount++;
-        if (
-          otherGroups.every((group) => group.some((lists) => hasWords(lists, productId))) &&
-          hasWords(occurrenceLists, productId)
-        ) {
-          productIds.add(productId);
-        }
+      if (groups.every((group) => group.some((lists) => hasWords(lists, productId)))) {
+        productIds.add(productId);
       }
     }
   }

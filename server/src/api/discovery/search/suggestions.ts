@@ -1,5 +1,5 @@
 import { findTransliterations } from '#text/arabizi.js';
-import { stemWord } from '#text/morphology.js';
+import { formPlural, stemWord } from '#text/morphology.js';
 import { hasArabicLetter, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import { sampleProductIds } from './phrase-matching.js';
@@ -21,12 +21,15 @@ const MIN_FOREIGN_PREFIX_LENGTH = 4;
 const MAX_ARABIZI_PREFIX_COST = 0.12;
 // Arabizi completions follow this many others.
 const ARABIZI_POSITION = 2;
+// A word of the vocabulary is this many times likelier than a model's name that as many titles have.
+const VOCABULARY_WEIGHT = 10;
 
 interface Completion {
   text: string;
   /** A product that has one of these is a result for text. */
   phrases: Phrase[];
-  titleCount: number;
+  /** The number of titles that have text, weighted. */
+  likelihood: number;
 }
 
 function listPhraseGroups(index: CatalogIndex, text: string): Phrase[][] {
@@ -35,11 +38,16 @@ function listPhraseGroups(index: CatalogIndex, text: string): Phrase[][] {
     .map(({ phrases }) => phrases.slice(0, MAX_PHRASE_COUNT));
 }
 
-/** Keeps those that the catalogue has, the most frequent first. */
+function getWordWeight(word: string): number {
+  const { dictionary } = getSearchLexicon();
+  return dictionary.hasWord(word) || dictionary.hasWord(formPlural(word)) ? VOCABULARY_WEIGHT : 1;
+}
+
+/** Keeps those that the catalogue has, the likeliest first. */
 function sortCompletions(completions: Completion[]): Completion[] {
   return completions
     .filter(({ phrases }) => phrases.length > 0)
-    .sort((first, second) => second.titleCount - first.titleCount);
+    .sort((first, second) => second.likelihood - first.likelihood);
 }
 
 /** False for the start or a typo of a word of the vocabulary, such as `shir` or `tabel`. */
@@ -73,12 +81,12 @@ function listArabiziCompletions(index: CatalogIndex, prefix: string): Completion
     [...new Set(concepts)].map((concept) => ({
       text: concept.id,
       phrases: listNamePhrases(index, concept),
-      titleCount: estimateTitleCount(index, concept),
+      likelihood: estimateTitleCount(index, concept),
     })),
   );
 }
 
-/** Lists the Arabic, Arabizi and French concept names and the title words that start with prefix, the most frequent first. */
+/** Lists the Arabic, Arabizi and French concept names and the title words that start with prefix, the likeliest first. */
 function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
   const names = getSearchLexicon()
     .namesByFirstLetter.get(prefix.charAt(0))
@@ -94,7 +102,11 @@ function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
     .map(({ concept, text, language }) => {
       const phrases = listNamePhrases(index, concept);
       const titleCounts = phrases.map(({ words }) => index.getTitleCount(words.join(' ')));
-      return { text, phrases, titleCount: language === 'ar' ? Math.max(0, ...titleCounts) : 0 };
+      return {
+        text,
+        phrases,
+        likelihood: language === 'ar' ? VOCABULARY_WEIGHT * Math.max(0, ...titleCounts) : 0,
+      };
     });
   const wordCompletions = index.titleWordsByFirstLetter
     .get(prefix.charAt(0))
@@ -102,7 +114,7 @@ function listCompletions(index: CatalogIndex, prefix: string): Completion[] {
     .map((word) => ({
       text: word,
       phrases: [{ words: [word], weight: 1 }],
-      titleCount: index.getTitleCount(word),
+      likelihood: getWordWeight(word) * index.getTitleCount(word),
     }));
   const completions = sortCompletions([...nameCompletions, ...wordCompletions]);
   const arabiziCompletions = mayBeArabizi(index, prefix, completions)
