@@ -10,6 +10,8 @@ it.each([
   ['spf 50', 'Lotion SPF50', 'Spa towel'],
   ['tplink', 'TP-Link router', 'Uplink cable'],
   ['٤٠٠ مل', 'Conditioner 400ml', 'Conditioner 250ml'],
+  ['٥٠ مل', 'عطر ٥٠ مل', 'عطر ٣٠ مل'],
+  ['50 ml', 'Cream 50ml', 'Shelf 50 cm'],
   ['400ml', 'بلسم ٤٠٠ مل', 'بلسم ٢٥٠ مل'],
   ['٦٤ جيجا', 'Card 64GB', 'Card 32GB'],
   ['500g', 'Thyme 500 grams', 'Thyme 500 ml'],

@@ -89,6 +89,7 @@ it.each([
   ['tea', 'Green tea', 'Map of the world'],
   ['door', 'Door stop', 'Hub with a port'],
   ['maternity', 'Maternity jeans', 'حبل غسيل'],
+  ['game console', 'Retro game console', 'كونسول خشبي'],
   ['storage baskets', 'Storage basket', 'Canvas sneakers'],
 ])('for %s lists %s, but not the homograph in %s', async (q, expectedTitle, otherTitle) => {
   const server = await createServerWithTitles([expectedTitle, otherTitle]);
@@ -100,6 +101,27 @@ it('reads a homograph as French in a French query', async () => {
   const server = await createServerWithTitles(['White sneakers', 'White baskets']);
 
   expect((await searchTitles(server, 'baskets blanches'))[0]).toBe('White sneakers');
+});
+
+it('lists both senses of a homograph that stands alone', async () => {
+  const server = await createServerWithTitles(['White sneakers', 'White baskets']);
+
+  expect(await searchTitles(server, 'baskets')).toEqual(['White baskets', 'White sneakers']);
+});
+
+it.each([
+  ['clothes', 'Cleaning cloth'],
+  ['pampers', 'Grips that pamper your hands'],
+])('does not read %s as the plural of a word in %s', async (q, title) => {
+  const server = await createServerWithTitles([title]);
+
+  expect(await searchTitles(server, q)).toEqual([]);
+});
+
+it('does not read an unstocked brand of the vocabulary as Arabizi', async () => {
+  const server = await createServerWithTitles(ENGLISH_TITLES);
+
+  expect(await searchTitles(server, 'zara')).toEqual([]);
 });
 
 it('treats AND as a word', async () => {

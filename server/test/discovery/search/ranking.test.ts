@@ -34,22 +34,51 @@ it('omits a product that matches only the colour', async () => {
   expect(await searchTitles(server, 'red dress')).toEqual([]);
 });
 
-describe.each(['relevance', 'price_asc', 'price_desc', 'newest'])('sorted by %s', (sort) => {
-  it('lists weak matches beside a few good ones', async () => {
-    const server = await createServerWithTitles(['Red dress', 'Blue dress']);
-    createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
+it('falls back to descriptions if no title names the requested kind', async () => {
+  const server = await createServerWithTitles([]);
+  createTitledProduct(server, 'Cedar Nights', { description: { en: 'A woody perfume.', ar: '' } });
 
-    expect((await searchTitles(server, 'red dress', { sort })).sort()).toEqual([
-      'Belt',
-      'Blue dress',
-      'Red dress',
-    ]);
+  expect(await searchTitles(server, 'perfume')).toEqual(['Cedar Nights']);
+});
+
+it("matches a broader concept only as a title's head noun", async () => {
+  const server = await createServerWithTitles(['Retro console', 'Wooden console table']);
+
+  expect(await searchTitles(server, 'ps5')).toEqual(['Retro console']);
+});
+
+describe.each(['relevance', 'price_asc', 'price_desc', 'newest'])('sorted by %s', (sort) => {
+  it('lists partial matches beside a few full ones', async () => {
+    const server = await createServerWithTitles(['Red dress', 'Blue dress']);
+
+    expect((await searchTitles(server, 'red dress', { sort })).sort()).toEqual(['Blue dress', 'Red dress']);
   });
 
-  it('omits weak matches beside 20 good ones', async () => {
+  it('omits another kind of product whose description has the query', async () => {
+    const server = await createServerWithTitles(['Blue dress']);
+    createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
+
+    expect(await searchTitles(server, 'fostan a7mar', { sort })).toEqual(['Blue dress']);
+  });
+
+  it('omits the rest of the broader category', async () => {
+    const server = await createServerWithTitles(['Leather sofa']);
+    createTitledProduct(server, 'Bar stool', { categoryId: 'furniture' });
+
+    expect(await searchTitles(server, 'sofa', { sort })).toEqual(['Leather sofa']);
+  });
+
+  it('lists nothing if a filter excludes every product of the requested kind', async () => {
+    const server = await createServerWithTitles(['Pleated skirt']);
+    const storeId = createTestStore(server);
+    createTitledProduct(server, 'Belt', { storeId, description: { en: 'Goes with a skirt.', ar: '' } });
+
+    expect(await searchTitles(server, 'skirt', { sort, storeId })).toEqual([]);
+  });
+
+  it('omits partial matches beside 20 full ones', async () => {
     const expectedTitles = Array(20).fill('Red dress');
     const server = await createServerWithTitles([...expectedTitles, 'Blue dress']);
-    createTitledProduct(server, 'Belt', { description: { en: 'Goes with a red dress.', ar: '' } });
 
     expect(await searchTitles(server, 'red dress', { sort, limit: 7 })).toEqual(expectedTitles);
   });
@@ -57,9 +86,10 @@ describe.each(['relevance', 'price_asc', 'price_desc', 'newest'])('sorted by %s'
   it("lists one store's partial matches although another store has full ones", async () => {
     const server = await createServerWithTitles(Array(20).fill('Cotton shirt'));
     const storeId = createTestStore(server);
-    createTitledProduct(server, 'Linen shirt', { storeId });
+    const expectedTitles = ['Denim shirt', 'Linen shirt', 'Oxford shirt', 'Silk shirt', 'Wool shirt'];
+    expectedTitles.forEach((title) => createTitledProduct(server, title, { storeId }));
 
-    expect(await searchTitles(server, 'cotton shirt', { sort, storeId })).toEqual(['Linen shirt']);
+    expect((await searchTitles(server, 'cotton shirt', { sort, storeId })).sort()).toEqual(expectedTitles);
   });
 });
 

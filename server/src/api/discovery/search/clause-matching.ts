@@ -45,7 +45,14 @@ export class ClauseMatches {
     this.bodyScores = index.scratchArrays.resetIntegers('bodyScores');
 
     for (const { words, weight } of clause.phrases) {
-      this.addOccurrences(findPhrase(index, words), words.length, weight);
+      const occurrences = findPhrase(index, words);
+      if (weight < MIN_EQUIVALENT_WEIGHT && clause.isProductKind) {
+        // A game console is related to `ps5`, but a console table is not.
+        const headNouns = occurrences.filter((occurrence) => this.isHeadNoun(occurrence, words.length));
+        this.addOccurrences(headNouns, words.length, weight);
+        continue;
+      }
+      this.addOccurrences(occurrences, words.length, weight);
       if (words.length > 1 && clause.role === 'subject') {
         this.addOccurrences(findScatteredPhrase(index, words), 1, weight * SCATTERED_PHRASE_WEIGHT);
       }
@@ -114,16 +121,22 @@ export class ClauseMatches {
     }
   }
 
+  /** True if the phrase of wordCount words that ends at occurrence includes the head noun of a title. */
+  private isHeadNoun(occurrence: number, wordCount: number): boolean {
+    const isEnglish = getField(occurrence) === FIELD.titleEn;
+    // An Arabic noun phrase starts with its head.
+    const headPosition = isEnglish ? (this.index.headPositions[getProductId(occurrence)] ?? 0) : 0;
+    const lastPosition = getPosition(occurrence);
+    return isInTitle(occurrence) && lastPosition - wordCount < headPosition && headPosition <= lastPosition;
+  }
+
   private addTitleMatch(occurrence: number, wordCount: number, weight: number): void {
     const { index, titleScores, titleMasks } = this;
     const productId = getProductId(occurrence);
     const isEnglish = getField(occurrence) === FIELD.titleEn;
     const lastPosition = getPosition(occurrence);
     const firstPosition = lastPosition - wordCount + 1;
-    // An Arabic noun phrase starts with its head.
-    const headPosition = isEnglish ? (index.headPositions[productId] ?? 0) : 0;
-    const isHeadNoun =
-      this.clause.role === 'subject' && firstPosition <= headPosition && headPosition <= lastPosition;
+    const isHeadNoun = this.clause.role === 'subject' && this.isHeadNoun(occurrence, wordCount);
     const titleWordCount = (isEnglish ? index.titleEnWordCounts : index.titleArWordCounts)[productId] ?? 0;
     const lengthFactor = 1 / (1 + TITLE_LENGTH_PENALTY * Math.sqrt(titleWordCount));
     const score = weight * lengthFactor * (SCORE.title + (isHeadNoun ? SCORE.headNoun : 0));

@@ -20,6 +20,7 @@ export class ProductScores {
   private readonly scores: Int32Array;
   private readonly matchedWordCounts: Uint8Array;
   private readonly hasWeakNoun: Uint8Array;
+  private readonly isRequestedKind: Uint8Array;
   private readonly wordCount: number;
   private resultCount = 0;
 
@@ -30,6 +31,7 @@ export class ProductScores {
     this.scores = index.scratchArrays.resetIntegers('scores');
     this.matchedWordCounts = index.scratchArrays.resetBytes('matchedWordCounts');
     this.hasWeakNoun = index.scratchArrays.resetBytes('hasWeakNoun');
+    this.isRequestedKind = index.scratchArrays.resetBytes('isRequestedKind');
     const requiredClauses = clauses.filter(isRequiredClause);
     this.wordCount = requiredClauses.length;
 
@@ -39,9 +41,12 @@ export class ProductScores {
       const matches = new ClauseMatches(index, clause);
       this.addScores(matches, WEIGHT_BY_ROLE[clause.role], previousTitleMasks);
       if (requiredClauses.includes(clause)) {
-        this.countMatches(matches, clause.role !== 'modifier' || !hasSubject);
+        this.countMatches(matches, clause, clause.role !== 'modifier' || !hasSubject);
         previousTitleMasks.set(matches.titleMasks);
       }
+    }
+    if (this.isRequestedKind.includes(1)) {
+      this.removeOtherKinds(clauses);
     }
     this.productIds = this.productIds.subarray(0, this.resultCount);
   }
@@ -83,12 +88,31 @@ export class ProductScores {
     }
   }
 
-  private countMatches(matches: ClauseMatches, isNoun: boolean): void {
+  /**
+   * "Fits a laptop" does not make a bag a result for `laptop`. A noun outside the vocabulary may identify a product
+   * whose title omits its kind, so such a query also keeps the products that match every word.
+   */
+  private removeOtherKinds(clauses: Clause[]): void {
+    const hasUnknownNoun = clauses.some(({ role, isProductKind }) => role === 'subject' && !isProductKind);
+    let count = 0;
+    for (let position = 0; position < this.resultCount; position++) {
+      const productId = this.productIds[position] ?? 0;
+      if (this.isRequestedKind[productId] === 1 || (hasUnknownNoun && this.matchesEveryWord(productId))) {
+        this.productIds[count++] = productId;
+      }
+    }
+    this.resultCount = count;
+  }
+
+  private countMatches(matches: ClauseMatches, { isProductKind }: Clause, isNoun: boolean): void {
     for (let position = 0; position < matches.productIds.length; position++) {
       const productId = matches.productIds[position] ?? 0;
       const grade = matches.grades[productId];
       if (grade !== GRADE.related) {
         this.matchedWordCounts[productId] = (this.matchedWordCounts[productId] ?? 0) + 1;
+      }
+      if (isProductKind && grade === GRADE.strong) {
+        this.isRequestedKind[productId] = 1;
       }
       if (isNoun && grade === GRADE.weak) {
         this.hasWeakNoun[productId] = 1;

@@ -13,6 +13,8 @@ import { isHomograph } from './search-lexicon.js';
 
 // The weight of the less likely sense of a word that is both French and English.
 const FRENCH_HOMOGRAPH_WEIGHT = 0.55;
+// The weight of the French sense when no other word shows the language. It is high enough for a strong match.
+const AMBIGUOUS_HOMOGRAPH_WEIGHT = 0.72;
 const COST_PENALTY = 2;
 const PART_OF_NAME_WEIGHT = 0.85;
 // A stop word occurs in nearly every product, so each one costs a scan of the whole index.
@@ -21,6 +23,8 @@ const MAX_STOP_WORD_COUNT = 3;
 /** One word of the query, which a product matches by containing any of phrases. */
 export interface Clause {
   phrases: Phrase[];
+  /** True if the vocabulary has the word as a kind of product, such as `sofa`. */
+  isProductKind?: boolean;
   /** These products match whatever their text. */
   productIds?: number[];
   /** A title with one of these has the word, but names another kind of product. */
@@ -54,7 +58,7 @@ function getFrenchHomographWeight(terms: QueryTerm[]): number {
   const hasEnglishName = terms.some(
     ({ names }) => names.length > 0 && names.every(({ language }) => language === 'en'),
   );
-  return hasEnglishName ? 0 : FRENCH_HOMOGRAPH_WEIGHT;
+  return hasEnglishName ? 0 : AMBIGUOUS_HOMOGRAPH_WEIGHT;
 }
 
 function listSynonymPhrases(index: CatalogIndex, names: NameMatch[], frenchWeight: number): Phrase[] {
@@ -94,6 +98,7 @@ function buildTermClauses(
   const productName = names.find(({ concept }) => concept.kind === 'product');
   const otherSensePhrases =
     productName && words.length === 1 ? listOtherSensePhrases(index, productName.concept) : [];
+  const isProductKind = productName !== undefined && role === 'subject';
   const contentWords = words.filter((word) => word.names[0]?.concept.kind !== 'stopword');
 
   return (contentWords.length > 0 ? contentWords : words).flatMap((word): Clause[] => {
@@ -103,7 +108,7 @@ function buildTermClauses(
       ...termPhrases,
       ...scalePhrases(wordPhrases, PART_OF_NAME_WEIGHT),
     ]);
-    const clause = { phrases, productIds: word.productIds, otherSensePhrases, role };
+    const clause = { phrases, productIds: word.productIds, otherSensePhrases, isProductKind, role };
     return role === 'excluded'
       ? [{ phrases: listAbsencePhrases(index, word), role: 'absent' }, clause]
       : [clause];

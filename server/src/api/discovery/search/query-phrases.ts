@@ -2,7 +2,7 @@ import { type Concept, listDescendants } from '#text/concepts.js';
 import { INFLECTION_COST } from '#text/morphology.js';
 import { hasDigit } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
-import { getSearchLexicon, listUnambiguousNames } from './search-lexicon.js';
+import { getSearchLexicon, getUninflectedWords, listUnambiguousNames } from './search-lexicon.js';
 
 const WEIGHT = {
   firstName: 0.95,
@@ -31,9 +31,10 @@ export function inflectPhrase(
 ): Phrase[] {
   let phrases: Phrase[] = [{ words: [], weight: 1 }];
   for (const word of words) {
+    const maxWordCost = getUninflectedWords().has(word) ? 0 : maxCost;
     const inflections = hasDigit(word)
       ? []
-      : index.dictionary.findInflections(word).filter((form) => form.cost <= maxCost);
+      : index.dictionary.findInflections(word).filter((form) => form.cost <= maxWordCost);
     const forms = index.acceptsWord(word) ? inflections : [{ word, cost: 0 }, ...inflections];
     phrases = phrases.flatMap((phrase) =>
       forms.map((form) => ({ words: [...phrase.words, form.word], weight: phrase.weight * (1 - form.cost) })),

@@ -3,7 +3,7 @@ import { rankReadings, type Reading } from '#text/reading.js';
 import { hasArabicLetter, hasDigit, splitWords } from '#text/words.js';
 import type { CatalogIndex } from './catalog-index.js';
 import type { Phrase } from './query-phrases.js';
-import { hasPhrase, listJoinedPhrases, listSplitPhrases } from './respellings.js';
+import { hasPhrase, joinQuantity, listJoinedPhrases, listSplitPhrases } from './respellings.js';
 import { listProductIdsBySku, listProductIdsByStore } from './search-index.repository.js';
 import { getSearchLexicon } from './search-lexicon.js';
 import { findCorrection, isArabiziForStockedConcept, isUsualArabizi } from './spelling-correction.js';
@@ -122,7 +122,7 @@ function listWordStores(index: CatalogIndex, word: string, namedStores: StoreNam
 }
 
 export function parseQueryWords(index: CatalogIndex, queryText: string): ParsedWord[] {
-  const typedWords = splitWords(queryText).slice(0, MAX_WORD_COUNT);
+  const typedWords = joinQuantity(splitWords(queryText).slice(0, MAX_WORD_COUNT));
   const skuProductIds = typedWords.length > 0 ? listProductIdsBySku(index.database, queryText) : [];
   const words = skuProductIds.length > 0 ? typedWords : correctWords(index, typedWords);
   const namedStores = index.storeNames.listNamedStores(words);

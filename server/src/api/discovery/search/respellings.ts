@@ -21,6 +21,14 @@ const getUnitSpellings = createLazyGetter(() => {
   return new Map(units.flatMap((spellings) => spellings.map((spelling) => [spelling, spellings])));
 });
 
+/** Joins words that are only an amount and its unit, so that `50 ml` matches neither "50 cm" nor "30 ml". */
+export function joinQuantity(words: string[]): string[] {
+  const text = words.join('');
+  const [, , unit = ''] = QUANTITY_PATTERN.exec(text) ?? [];
+  const isQuantity = unit === words[1] && getUnitSpellings().has(unit) && !NETWORK_PATTERN.test(text);
+  return isQuantity ? [text] : words;
+}
+
 export function hasPhrase(index: CatalogIndex, words: string[]): boolean {
   return words.every((word) => index.hasWord(word)) && findPhrase(index, words).length > 0;
 }

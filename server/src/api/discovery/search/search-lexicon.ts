@@ -5,9 +5,12 @@ import { splitWords } from '#text/words.js';
 
 export const getSearchLexicon = createLazyGetter(() => new Lexicon(['shopping', 'search']));
 
-const getListedHomographs = createLazyGetter(
-  () => new Set(readVocabularyFile('homographs.txt').flatMap(({ columns }) => splitWords(columns.join(' ')))),
-);
+function readWordSet(fileName: string): Set<string> {
+  return new Set(readVocabularyFile(fileName).flatMap(({ columns }) => splitWords(columns.join(' '))));
+}
+
+const getListedHomographs = createLazyGetter(() => readWordSet('homographs.txt'));
+export const getUninflectedWords = createLazyGetter(() => readWordSet('uninflected.txt'));
 
 /** Lists the names that consist of word alone, or of its singular or plural. */
 function listSingleWordNames(word: string): ConceptName[] {
