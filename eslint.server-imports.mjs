@@ -1,6 +1,7 @@
 /** The server's features by domain, both from the bottom up. A feature imports only those listed before it. */
 const FEATURES_BY_DOMAIN = {
-  accounts: ['settings', 'users', 'auth', 'body-profiles'],
+  trust: ['screening', 'cases', 'policies'],
+  accounts: ['settings', 'users', 'second-factors', 'auth', 'body-profiles'],
   platform: ['media', 'notifications', 'audit', 'idempotency'],
   catalog: [
     'search-index',
@@ -18,7 +19,7 @@ const FEATURES_BY_DOMAIN = {
     'imports',
     'translation-drafts',
   ],
-  discovery: ['search', 'image-search', 'feed', 'assistant', 'wishlist', 'store-follows', 'share'],
+  discovery: ['search', 'image-search', 'feed', 'assistant', 'wishlist', 'store-follows'],
   sales: [
     'totals',
     'delivery',
@@ -41,7 +42,7 @@ const FEATURES_BY_DOMAIN = {
     'fulfilment',
     'return-handling',
   ],
-  community: ['profiles', 'posts', 'comments', 'moderation', 'tickets'],
+  community: ['profiles', 'moderation-notices', 'posts', 'comments', 'moderation', 'tickets'],
   finance: ['settlements', 'courier-accounts', 'sales-reports'],
   sellers: ['applications'],
   admin: [
@@ -54,6 +55,7 @@ const FEATURES_BY_DOMAIN = {
     'dashboard',
     'health',
   ],
+  site: ['layout', 'pages', 'app-links'],
 };
 
 const features = Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, names]) =>

@@ -7,7 +7,7 @@ import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
 import { createDemoOperations } from './demo-operations.js';
 import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';
-import { createDemoPosts, createTestShopperInterests } from './demo-social.js';
+import { createDemoModerationCases, createDemoPosts, createTestShopperInterests } from './demo-social.js';
 import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
 
 // Baalbek-Hermel stays unavailable, to show that state.
@@ -40,7 +40,11 @@ export async function loadDemoData(context: AppContext): Promise<void> {
       updateDeliveryRate(database, { ...rate, available: true });
     }
     updateUserPhone(database, testShopperId, TEST_SHOPPER.phone);
-    updateSettings(database, { lbpPerUsd: 89_500, businessAddress: 'Beirut, Lebanon' });
+    updateSettings(database, {
+      lbpPerUsd: 89_500,
+      businessAddress: 'Beirut, Lebanon',
+      businessEmail: 'hello@wislet.test',
+    });
     const demoContext: DemoContext = {
       ...context,
       productIdsByHandle: createDemoCatalog(context, products),
@@ -50,6 +54,7 @@ export async function loadDemoData(context: AppContext): Promise<void> {
     };
     createDemoOperations(demoContext);
     createDemoPosts(demoContext);
+    createDemoModerationCases(demoContext);
     createTestShopperInterests(demoContext);
   });
 }

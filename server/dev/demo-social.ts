@@ -1,4 +1,5 @@
 import { createComment } from '#api/community/comments/comments.service.js';
+import { reportContent } from '#api/community/moderation/reports.service.js';
 import { createPost, likePost } from '#api/community/posts/posts.service.js';
 import { followShopper } from '#api/community/profiles/profiles.service.js';
 import { followStore } from '#api/discovery/store-follows/store-follows.service.js';
@@ -120,6 +121,24 @@ export function createDemoPosts(context: DemoContext): void {
       createComment(reactionContext, shopperIds[commenter], post.id, text);
     }
   }
+}
+
+/** Puts a held comment and a reported one in the moderation queue. */
+export function createDemoModerationCases(context: DemoContext): void {
+  const { home, runner, closet } = context.shopperIds;
+  createComment(createPastContext(context, 5), home, '1', 'Selling mine, worn twice. WhatsApp 03 000 005');
+  const { id } = createComment(
+    createPastContext(context, 3),
+    runner,
+    '1',
+    'Overpriced. Follow me for better finds.',
+  );
+  reportContent(
+    createPastContext(context, 2),
+    closet,
+    { kind: 'comment', contentId: id },
+    'Spam or advertising',
+  );
 }
 
 export function createTestShopperInterests(context: DemoContext): void {

@@ -6,6 +6,7 @@ import type { AppContext } from '#context.js';
 import { HttpImageDownloader } from '#integrations/image-downloader.js';
 import type { StorageContext } from '#storage.js';
 import { FakeEmailSender, FakeSmsSender } from './fakes.js';
+import { TEST_OPERATOR } from './test-logins.js';
 
 export const DEV_DATA_DIRECTORY = fileURLToPath(new URL('data', import.meta.url));
 
@@ -24,6 +25,7 @@ export function createDevContext(storage: StorageContext, logger: Logger): DevCo
       imageDownloadConcurrency: Number(process.env.IMAGE_DOWNLOAD_CONCURRENCY ?? 4),
       assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
       translationTimeoutMs: TRANSLATION_TIMEOUT_MS,
+      secondFactorExemptEmails: [TEST_OPERATOR.email],
     },
     logger,
     smsSender: new FakeSmsSender(logger),

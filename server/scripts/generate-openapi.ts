@@ -42,7 +42,7 @@ const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = {
   operator: [{ bearerToken: ['operator'] }],
 };
 
-function describeBody({ upload, body }: Route): NonNullable<RouteConfig['request']>['body'] {
+function describeBody({ upload, body, hasFormBody }: Route): NonNullable<RouteConfig['request']>['body'] {
   if (upload !== undefined) {
     const schema = z.object({
       ...body?.shape,
@@ -56,7 +56,7 @@ function describeBody({ upload, body }: Route): NonNullable<RouteConfig['request
   return (
     body && {
       required: !body.safeParse({}).success,
-      content: { 'application/json': { schema: body } },
+      content: { [hasFormBody ? 'application/x-www-form-urlencoded' : 'application/json']: { schema: body } },
     }
   );
 }

@@ -3,6 +3,8 @@ import { authenticateAccessToken } from './api/accounts/auth/sessions.service.js
 import { runAuditedMultiStepWrite, runAuditedWrite } from './api/platform/audit/audit.service.js';
 import { runIdempotentWrite } from './api/platform/idempotency/idempotency.service.js';
 import { apiRoutes } from './api/routes.js';
+import { createFontRouter } from './api/site/layout/fonts.js';
+import { createMissingPageHandler } from './api/site/pages/missing-page.js';
 import type { AppContext } from './context.js';
 import { createConsoleRouter } from './http/console-router.js';
 import { createErrorHandler, rejectUnknownRoute } from './http/error-handler.js';
@@ -24,7 +26,9 @@ export function createApp(context: AppContext): Express {
     runAuditedMultiStepWrite,
     runIdempotentWrite,
   });
+  app.use(createFontRouter());
   app.use(rejectUnknownRoute);
+  app.use(createMissingPageHandler(context.database));
   app.use(createErrorHandler(context.logger));
   return app;
 }

@@ -13,6 +13,8 @@ export interface AppConfig {
   imageDownloadConcurrency: number;
   assistantTimeoutMs: number;
   translationTimeoutMs: number;
+  /** The operators whom the console does not ask to set up a second factor. */
+  secondFactorExemptEmails: string[];
 }
 
 /** Every dependency of a route or job. An entry point builds it, with real or fake integrations. */

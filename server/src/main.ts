@@ -41,6 +41,7 @@ await runEntryPoint(async () => {
       imageDownloadConcurrency: environment.IMAGE_DOWNLOAD_CONCURRENCY,
       assistantTimeoutMs: ASSISTANT_TIMEOUT_MS,
       translationTimeoutMs: TRANSLATION_TIMEOUT_MS,
+      secondFactorExemptEmails: [],
     },
     logger: createLogger('info'),
     smsSender: new KannelSmsSender(environment.SMS_GATEWAY_URL),

@@ -1,5 +1,6 @@
 import type { Route } from '#http/route.js';
 import { authRoutes } from './accounts/auth/auth.routes.js';
+import { secondFactorRoutes } from './accounts/auth/second-factor.routes.js';
 import { bodyProfileRoutes } from './accounts/body-profiles/body-profiles.routes.js';
 import { settingsRoutes } from './accounts/settings/settings.routes.js';
 import { userRoutes } from './accounts/users/users.routes.js';
@@ -24,6 +25,7 @@ import { storeRoutes } from './catalog/stores/stores.routes.js';
 import { translationDraftRoutes } from './catalog/translation-drafts/translation-drafts.routes.js';
 import { commentRoutes } from './community/comments/comments.routes.js';
 import { moderationRoutes } from './community/moderation/moderation.routes.js';
+import { reportRoutes } from './community/moderation/reports.routes.js';
 import { postRoutes } from './community/posts/posts.routes.js';
 import { profileRoutes } from './community/profiles/profiles.routes.js';
 import { operatorTicketRoutes } from './community/tickets/operator-tickets.routes.js';
@@ -32,7 +34,6 @@ import { assistantRoutes } from './discovery/assistant/assistant.routes.js';
 import { feedRoutes } from './discovery/feed/feed.routes.js';
 import { imageSearchRoutes } from './discovery/image-search/image-search.routes.js';
 import { searchRoutes } from './discovery/search/search.routes.js';
-import { shareRoutes } from './discovery/share/share.routes.js';
 import { storeFollowRoutes } from './discovery/store-follows/store-follows.routes.js';
 import { wishlistRoutes } from './discovery/wishlist/wishlist.routes.js';
 import { courierAccountRoutes } from './finance/courier-accounts/courier-accounts.routes.js';
@@ -57,6 +58,10 @@ import { purchasingRoutes } from './sales/purchasing/purchasing.routes.js';
 import { operatorReturnRoutes } from './sales/return-handling/operator-returns.routes.js';
 import { returnRoutes } from './sales/return-handling/returns.routes.js';
 import { sellerApplicationRoutes } from './sellers/applications/applications.routes.js';
+import { appLinkRoutes } from './site/app-links/app-links.routes.js';
+import { sitePageRoutes } from './site/pages/pages.routes.js';
+import { policyRoutes } from './trust/policies/policies.routes.js';
+import { listedWordRoutes } from './trust/screening/listed-words.routes.js';
 
 // Express tries routes in order, so the most requested come first.
 export const apiRoutes: Route[] = [
@@ -77,10 +82,9 @@ export const apiRoutes: Route[] = [
   ...commentRoutes,
   ...profileRoutes,
   ...bodyProfileRoutes,
-  ...shareRoutes,
   ...ticketRoutes,
   ...sellerApplicationRoutes,
-  ...moderationRoutes,
+  ...reportRoutes,
   ...accountDeletionRoutes,
   ...operatorTicketRoutes,
   ...shopperAccountRoutes,
@@ -94,6 +98,8 @@ export const apiRoutes: Route[] = [
   ...accountContactRoutes,
   ...settingsRoutes,
   ...createHealthRoutes(jobDefinitions),
+  ...sitePageRoutes,
+  ...appLinkRoutes,
   ...operatorOrderRoutes,
   ...orderChangeRoutes,
   ...changePreviewRoutes,
@@ -115,6 +121,10 @@ export const apiRoutes: Route[] = [
   ...operatorStoreRoutes,
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,
+  ...moderationRoutes,
+  ...listedWordRoutes,
+  ...policyRoutes,
+  ...secondFactorRoutes,
   ...auditRoutes,
   ...failedJobRoutes,
 ];

@@ -18,11 +18,11 @@ async function readPassword(): Promise<string> {
 /** Returns whether email belonged to a removed operator. Sessions that it started as a shopper are ended. */
 async function restoreRemovedOperator(
   { database }: StorageContext,
-  { email, password }: Registration,
+  { email, password, displayName }: Registration,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   return database.runTransaction(() => {
-    const userId = restoreOperator(database, email, passwordHash);
+    const userId = restoreOperator(database, { email, displayName, passwordHash });
     if (userId !== undefined) {
       deleteUserSessions(database, userId);
     }

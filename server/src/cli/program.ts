@@ -6,6 +6,7 @@ import { closeStorage, openStorage, type StorageContext } from '#storage.js';
 import { createBackup } from './create-backup.js';
 import { importCatalog, type ImportFlags } from './import-catalog.js';
 import { removeOperator } from './remove-operator.js';
+import { resetSecondFactor } from './reset-second-factor.js';
 import { restoreBackup } from './restore-backup.js';
 import {
   changeStorePause,
@@ -51,6 +52,12 @@ export function createProgram(getDataDirectory: () => string): Command {
     .description("end an operator's access to the console")
     .argument('<email>')
     .action((email: string) => runWithStorage((context) => removeOperator(context, email)));
+
+  program
+    .command('reset-second-factor')
+    .description('let an operator who lost their authenticator set up another; it signs them out')
+    .argument('<email>')
+    .action((email: string) => runWithStorage((context) => resetSecondFactor(context, email)));
 
   program
     .command('import-catalog')

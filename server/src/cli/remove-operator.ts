@@ -1,4 +1,5 @@
 import { deleteUserSessions } from '#api/accounts/auth/sessions.repository.js';
+import { deleteSecondFactor } from '#api/accounts/second-factors/second-factors.repository.js';
 import { demoteOperator } from '#api/accounts/users/users.repository.js';
 import type { StorageContext } from '#storage.js';
 
@@ -9,6 +10,7 @@ export function removeOperator({ database }: StorageContext, email: string): voi
     if (userId === undefined) {
       throw new Error(`no operator has the email ${email}`);
     }
+    deleteSecondFactor(database, userId);
     deleteUserSessions(database, userId);
   });
   console.log(`Removed operator ${email}.`);

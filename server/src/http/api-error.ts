@@ -5,10 +5,14 @@ export const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   invalid_image: 400,
   invalid_import_file: 400,
+  name_reserved: 400,
 
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_code: 401,
+  wrong_current_password: 401,
+  second_factor_required: 401,
+  invalid_second_factor: 401,
 
   forbidden: 403,
   account_suspended: 403,
@@ -54,6 +58,7 @@ export const STATUS_BY_ERROR_CODE = {
   ticket_closed: 409,
   ticket_changed: 409,
   report_already_reviewed: 409,
+  case_changed: 409,
 
   payload_too_large: 413,
 
@@ -67,6 +72,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   internal_error: 500,
   sms_unavailable: 503,
+  email_unavailable: 503,
   assistant_unavailable: 503,
   server_busy: 503,
   storage_full: 507,

@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import type { AppContext } from '#context.js';
+import type { Locale } from '#text/localized-text.js';
 import { authorizeRequest, getClientAddress, getClientKey } from './access.js';
 import type { QueueLimits } from './limits/fair-queue.js';
 import type { RouteLimiter } from './limits/route-limiter.js';
@@ -25,20 +26,24 @@ function isWrite({ method, isReadOnly }: Route): boolean {
   return method !== 'get' && !isReadOnly;
 }
 
+export function getAcceptedLocale(request: Request): Locale {
+  return request.acceptsLanguages('en', 'ar') === 'ar' ? 'ar' : 'en';
+}
+
+export function sendFile(response: Response, contentType: string, file: FileResponse): void {
+  const { content, status = 200, fileName, headers = {} } = file;
+  if (fileName !== undefined) {
+    response.attachment(fileName);
+  }
+  response.status(status).type(contentType).set(headers).send(content);
+}
+
 function sendResult(route: Route, response: Response, result: unknown): void {
   response.setHeader('Cache-Control', 'private, no-store');
   if (route.response === undefined) {
     response.status(204).end();
   } else if (typeof route.response === 'string') {
-    const { content, status = 200, fileName, headers } = result as FileResponse;
-    if (fileName !== undefined) {
-      response.attachment(fileName);
-    }
-    response
-      .status(status)
-      .type(route.response)
-      .set(headers ?? {})
-      .send(content);
+    sendFile(response, route.response, result as FileResponse);
   } else {
     response.json(result);
   }
@@ -121,6 +126,7 @@ async function serveRequest(exchange: Exchange): Promise<void> {
       file,
       getOrigin: () => `${request.protocol}://${request.host}`,
       getClientAddress: () => getClientAddress(request),
+      getAcceptedLocale: () => getAcceptedLocale(request),
     };
     await runQueued(exchange, route.needsQueue?.(query) === false ? undefined : route.queue, async () => {
       sendResult(route, response, await runHandler(exchange, input, idempotencyKey));

@@ -9,6 +9,7 @@ type BodyParser = (request: Request, response: Response) => Promise<void>;
 const parseShopperJson: BodyParser = promisify(express.json({ limit: '32kb' }));
 // A product with 2,048 variants is the largest JSON body.
 const parseOperatorJson: BodyParser = promisify(express.json({ limit: '2mb' }));
+const parseForm: BodyParser = promisify(express.urlencoded({ limit: '32kb' }));
 
 // Room for a multipart body's text fields, part headers and boundaries.
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
@@ -57,7 +58,7 @@ export async function readBody(
   }
   if (route.body !== undefined) {
     const parseJson = route.access === 'operator' ? parseOperatorJson : parseShopperJson;
-    await parseJson(request, response);
+    await (route.hasFormBody ? parseForm : parseJson)(request, response);
   }
   return undefined;
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { AppContext } from '#context.js';
 import type { AuthenticatedUser } from '#roles.js';
+import type { Locale } from '#text/localized-text.js';
 import type { QueueLimits } from './limits/fair-queue.js';
 
 /**
@@ -69,6 +70,8 @@ interface HandlerInput<RouteAccess extends Access, Params, Query, Headers, Body,
   /** Returns the scheme and host that the client used. */
   getOrigin: () => string;
   getClientAddress: () => string;
+  /** Returns the locale that Accept-Language prefers, or `en`. */
+  getAcceptedLocale: () => Locale;
 }
 
 interface Idempotency<Input, Result> {
@@ -114,6 +117,8 @@ export interface Route<
   /** Keys are lower case. */
   headers?: Headers;
   body?: Body;
+  /** The body is URL-encoded, as an HTML form sends it. */
+  hasFormBody?: boolean;
   /** Makes the request multipart: one part named `file`, and body's fields as text parts. */
   upload?: Upload;
   /** A schema for JSON, a content type for a FileResponse, or absent for 204 No Content. */

@@ -53,6 +53,13 @@ export function createUsdSchema(minUsd: number, maxUsd: number): z.ZodNumber {
   );
 }
 
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.email, 'must be an email address');
+
 export const phoneSchema = z
   .string()
   .max(40)

@@ -2,17 +2,10 @@ import helmet from 'helmet';
 
 /** Every response carries these over mobile data, so headers that current browsers ignore or assume are off. */
 export const setSecurityHeaders = helmet({
-  // The share page is the API's only document. It has images and an inline style sheet, but no script.
+  // The site's pages replace this policy with their own.
   contentSecurityPolicy: {
     useDefaults: false,
-    directives: {
-      defaultSrc: "'none'",
-      baseUri: "'none'",
-      formAction: "'none'",
-      frameAncestors: "'none'",
-      imgSrc: "'self'",
-      styleSrc: "'unsafe-inline'",
-    },
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
   },
   originAgentCluster: false,
   xDnsPrefetchControl: false,

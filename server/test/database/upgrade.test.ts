@@ -17,6 +17,8 @@ import { createReleasedDatabase } from './released-database.js';
 
 /** The indexes and triggers of version 9 that a later migration drops on purpose. */
 const DROPPED_OBJECT_NAMES = [
+  'comments_delete_trigger',
+  'comments_insert_trigger',
   'jobs_type_run_at_index',
   'order_lines_popularity_trigger',
   'orders_placed_user_id_index',
@@ -25,12 +27,16 @@ const DROPPED_OBJECT_NAMES = [
   'product_titles_insert',
   'product_titles_update',
   'product_views_popularity_trigger',
+  'reports_pending_post_id_index',
   'wishlist_items_popularity_trigger',
 ];
 
 /** Selects the rows of a version 9 table that a later migration replaces. */
 const REPLACEMENT_SQL_BY_TABLE_NAME: Record<string, string> = {
   order_status_changes: '(SELECT *, note AS reason FROM order_events)',
+  posts: '(SELECT *, (SELECT count(*) FROM comments WHERE post_id = posts.id) AS comment_count FROM posts)',
+  reports: `(SELECT reports.*, post_id, is_open AS is_pending
+    FROM reports JOIN moderation_cases ON moderation_cases.id = case_id)`,
 };
 
 function listNames(database: Database, sql: string) {

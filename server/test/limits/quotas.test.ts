@@ -31,10 +31,12 @@ const BOUNDS_BY_OPERATION_ID = {
   searchProductsByImage: 'stores nothing',
   signInWithPassword: 'only the latest are kept',
   signInWithPhone: 'needs a code',
+  submitAccountDeletionForm: 'the code limits',
   submitSellerApplication: 'one at a time',
   updateAddress: 'updates only',
   updateCartLine: 'updates only',
   updateCurrentUser: 'updates only',
+  verifyAccountEmail: 'needs a code',
   renameWishlistCollection: 'updates only',
   verifyAccountPhone: 'needs a code',
 };

@@ -44,10 +44,13 @@ it('returns 401 for a revoked token on every route that reads the token', async 
   await expectStatus(server, operations, accessToken, 401);
 });
 
-it('lets a guest write only to sign in or to search by photo', () => {
+it('lets a guest write only to sign in, search by photo or delete an account', () => {
   const guestWritePaths = OPERATIONS.filter(
     (operation) => operation.method !== 'get' && !SIGNED_IN_OPERATIONS.includes(operation),
   ).map(({ path }) => path);
 
-  expect(guestWritePaths.filter((path) => !path.startsWith('/auth/'))).toEqual(['/search/image']);
+  expect(guestWritePaths.filter((path) => !path.startsWith('/auth/'))).toEqual([
+    '/search/image',
+    '/delete-account',
+  ]);
 });

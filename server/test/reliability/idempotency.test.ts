@@ -10,6 +10,7 @@ const REPEATABLE_OPERATION_IDS = [
   'applySizeChart',
   'draftTranslation',
   'endSession',
+  'generateSecondFactorSecret',
   'markAllNotificationsRead',
   'markNotificationRead',
   'moveProductsToCategory',
@@ -28,6 +29,7 @@ const REPEATABLE_OPERATION_IDS = [
   'setProductsActive',
   'setProductsSale',
   'signInWithPassword',
+  'submitAccountDeletionForm',
   'suspendShopper',
 ];
 

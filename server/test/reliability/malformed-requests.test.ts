@@ -17,7 +17,7 @@ async function expectStatus(operations: Operation[], input: RequestInput, expect
   const server = await createTestServer();
   const { accessToken } = createOperator(server);
   const parameters = {
-    path: { governorate: 'beirut' },
+    path: { governorate: 'beirut', name: 'terms' },
     header: { 'idempotency-key': 'key', ...input.header },
   };
   for (const operation of operations) {

@@ -29,6 +29,7 @@ export type InputLocation = (typeof INPUT_LOCATIONS)[number];
 
 export interface Operation extends Pick<Route, 'operationId' | 'method' | 'path' | 'access'> {
   isMultipart: boolean;
+  hasFormBody: boolean;
   /** An object schema for each location, with no properties if the operation reads nothing there. */
   inputSchemas: Record<InputLocation, JsonSchema>;
 }
@@ -63,6 +64,7 @@ function describeOperation(path: string, method: string, operation: OpenApiOpera
     path,
     access: operation.tags[0],
     isMultipart: 'multipart/form-data' in content,
+    hasFormBody: 'application/x-www-form-urlencoded' in content,
     inputSchemas: {
       path: buildParameterSchema(operation, 'path'),
       query: buildParameterSchema(operation, 'query'),

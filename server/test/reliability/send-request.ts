@@ -18,6 +18,13 @@ function encodeFormData(body: Record<string, unknown>): FormData {
   return formData;
 }
 
+function encodeBody({ isMultipart, hasFormBody }: Operation, body: Record<string, unknown>) {
+  if (hasFormBody) {
+    return new URLSearchParams(encodeFormData(body));
+  }
+  return isMultipart ? encodeFormData(body) : JSON.stringify(body);
+}
+
 function buildUrl(serverUrl: string, operation: Operation, { path = {}, query = {} }: RequestInput): URL {
   const url = new URL(
     operation.path.replace(/{(\w+)}/g, (_match, name) =>
@@ -34,7 +41,9 @@ function buildUrl(serverUrl: string, operation: Operation, { path = {}, query = 
 }
 
 function buildHeaders(operation: Operation, { header = {} }: RequestInput, accessToken?: string): Headers {
-  const headers = new Headers(operation.isMultipart ? {} : { 'content-type': 'application/json' });
+  const headers = new Headers(
+    operation.isMultipart || operation.hasFormBody ? {} : { 'content-type': 'application/json' },
+  );
   if (accessToken !== undefined) {
     headers.set('authorization', `Bearer ${accessToken}`);
   }
@@ -52,7 +61,7 @@ export async function sendRequest(
   accessToken?: string,
 ) {
   const { body = {}, rawBody } = input;
-  const encodedBody = rawBody ?? (operation.isMultipart ? encodeFormData(body) : JSON.stringify(body));
+  const encodedBody = rawBody ?? encodeBody(operation, body);
   const response = await fetch(buildUrl(serverUrl, operation, input), {
     method: operation.method.toUpperCase(),
     headers: buildHeaders(operation, input, accessToken),

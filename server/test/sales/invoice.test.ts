@@ -152,7 +152,7 @@ describe('an invoice', () => {
   it.each(['iPhone 15 (128GB)', '+9613123456'])(
     'keeps %s left-to-right inside Arabic text',
     async (latinText) => {
-      const { database, order } = await createStoredOrder({ recipientName: `محل ${latinText} للهواتف` });
+      const { order } = await createStoredOrder({ recipientName: `محل ${latinText} للهواتف` });
 
       expect(buildInvoiceData(order)).toMatchObject({
         recipient: { name: `\u2067محل \u2066${latinText}\u2069 للهواتف\u2069` },

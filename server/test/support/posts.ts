@@ -27,3 +27,8 @@ export async function reportTestPost(server: TestServer, postId: string, reporte
 export async function createTestComment(author: TestUser, postId: string, text = 'Which size?') {
   return (await author.post(`/posts/${postId}/comments`).send({ text }).expect(200)).body;
 }
+
+/** Decides the first moderation case. */
+export function decideCase(operator: TestUser, decision: string, expectedText?: string) {
+  return operator.post('/operator/moderation-cases/1/decision').send({ decision, expectedText });
+}

@@ -34,6 +34,10 @@ export function readLatestSmsCode(server: TestServer) {
   return /\d{6}/.exec(server.context.smsSender.sentMessages.at(-1)!.text)![0];
 }
 
+export function readLatestEmailCode(server: TestServer) {
+  return /\d{6}/.exec(server.context.emailSender.sentMessages.at(-1)!.text)![0];
+}
+
 export async function verifyPhone(server: TestServer, user: TestUser, phone: string) {
   await user.post('/me/phone/request').send({ phone }).expect(204);
   return user.post('/me/phone/verify').send({ phone, code: readLatestSmsCode(server) });

@@ -10,7 +10,12 @@ const productAssistant = new FakeProductAssistant(
 it('stores the question and its answer', async () => {
   const { askQuestion, getChat } = await createShirtChat({ productAssistant });
 
-  await askQuestion('Price?').expect(200, { answer: '$34', sources: ['price'], remainingQuestionCount: 29 });
+  await askQuestion('Price?').expect(200, {
+    id: '2',
+    answer: '$34',
+    sources: ['price'],
+    remainingQuestionCount: 29,
+  });
 
   expect((await getChat()).messages).toMatchObject([
     { role: 'user', text: 'Price?', sources: [] },

@@ -1,5 +1,5 @@
 import type { Database } from '#database/database.js';
-import type { Role } from '#roles.js';
+import type { AuthenticatedUser, Role } from '#roles.js';
 
 export interface TokenPairRow {
   id: number;
@@ -70,6 +70,13 @@ export function deleteSession(database: Database, sessionId: string): void {
 
 export function deleteUserSessions(database: Database, userId: string): void {
   database.runStatement('DELETE FROM token_pairs WHERE user_id = @userId', { userId });
+}
+
+export function deleteOtherSessions(database: Database, { id, sessionId }: AuthenticatedUser): void {
+  database.runStatement('DELETE FROM token_pairs WHERE user_id = @id AND session_id <> @sessionId', {
+    id,
+    sessionId,
+  });
 }
 
 export function deleteExpiredTokenPairs(database: Database, now: string): void {

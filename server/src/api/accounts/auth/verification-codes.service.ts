@@ -18,17 +18,29 @@ const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
+/** A code works only for its purpose. sign_in covers adding a phone and resetting a password. */
+export type CodePurpose = 'sign_in' | 'email_change' | 'deletion';
+
+interface CodeScope {
+  purpose: CodePurpose;
+  recipient: string;
+}
+
+function hashCode(context: AppContext, { purpose, recipient }: CodeScope, code: string): string {
+  return hashWithSecretKey(context, `${purpose}:${recipient}:${code}`);
+}
+
 /** Creates a code for recipient, a phone or an email. It replaces the code that clientAddress requested before. */
 export function issueVerificationCode(
   context: AppContext,
-  { channel, recipient, hasAccount }: { channel: CodeChannel; recipient: string; hasAccount: boolean },
+  { channel, hasAccount, ...scope }: CodeScope & { channel: CodeChannel; hasAccount: boolean },
   clientAddress: string,
 ): { id: string; code: string } {
   const { database, clock } = context;
-  const recipientHash = hashWithSecretKey(context, recipient);
+  const recipientHash = hashWithSecretKey(context, scope.recipient);
   const addressHash = hashWithSecretKey(context, clientAddress);
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
-  const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
+  const codeHash = hashCode(context, scope, code);
   return database.runTransaction(() => {
     assertBelowCodeLimits(context, { recipientHash, addressHash, hasAccount });
     const createdAt = getTimestamp(clock);
@@ -64,12 +76,12 @@ function listOpenCodes(
 /** Returns the id of recipient's code, or throws. Call it outside a transaction, so that a failed attempt stays counted. */
 export function verifyCode(
   context: AppContext,
-  { recipient, code }: { recipient: string; code: string },
+  { code, ...scope }: CodeScope & { code: string },
   clientAddress: string,
 ): number {
   const addressHash = hashWithSecretKey(context, clientAddress);
-  const codeHash = hashWithSecretKey(context, `${recipient}:${code}`);
-  const openCodes = listOpenCodes(context, hashWithSecretKey(context, recipient), addressHash);
+  const codeHash = hashCode(context, scope, code);
+  const openCodes = listOpenCodes(context, hashWithSecretKey(context, scope.recipient), addressHash);
   const matchingCode = openCodes.find((openCode) => openCode.codeHash === codeHash);
   if (matchingCode === undefined) {
     openCodes.forEach(({ id }) => incrementCodeAttemptCount(context.database, id, addressHash));

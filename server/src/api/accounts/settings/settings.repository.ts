@@ -11,7 +11,9 @@ export function getSettings(database: Database): Settings {
        max_unverified_order_value_cents / 100.0 AS maxUnverifiedOrderValueUsd,
        max_unverified_order_count AS maxUnverifiedOrderCount,
        unverified_order_expiry_days AS unverifiedOrderExpiryDays, return_window_days AS returnWindowDays,
-       vat_rate_percent AS vatRatePercent, vat_number AS vatNumber
+       vat_rate_percent AS vatRatePercent, vat_number AS vatNumber, business_email AS businessEmail,
+       min_app_version AS minAppVersion, app_store_url AS appStoreUrl, play_store_url AS playStoreUrl,
+       app_identifier AS appIdentifier, apple_team_id AS appleTeamId, android_fingerprints AS androidFingerprints
      FROM settings`,
   );
 }
@@ -31,7 +33,9 @@ export function updateSettings(database: Database, update: Partial<Settings>): S
        max_unverified_order_value_cents = @maxUnverifiedOrderValueCents,
        max_unverified_order_count = @maxUnverifiedOrderCount,
        unverified_order_expiry_days = @unverifiedOrderExpiryDays, return_window_days = @returnWindowDays,
-       vat_rate_percent = @vatRatePercent, vat_number = @vatNumber`,
+       vat_rate_percent = @vatRatePercent, vat_number = @vatNumber, business_email = @businessEmail,
+       min_app_version = @minAppVersion, app_store_url = @appStoreUrl, play_store_url = @playStoreUrl,
+       app_identifier = @appIdentifier, apple_team_id = @appleTeamId, android_fingerprints = @androidFingerprints`,
       {
         ...settings,
         maxOpenOrderValueCents: convertUsdToCents(settings.maxOpenOrderValueUsd),

@@ -1,9 +1,25 @@
 import { defineRoute } from '#http/route.js';
 import { getSettings } from './settings.repository.js';
-import { exchangeRateSchema, settingsEditSchema, settingsSchema } from './settings.schema.js';
-import { editSettings } from './settings.service.js';
+import {
+  appBuildSchema,
+  appUpdateSchema,
+  exchangeRateSchema,
+  settingsEditSchema,
+  settingsSchema,
+} from './settings.schema.js';
+import { editSettings, getAppUpdate } from './settings.service.js';
 
 export const settingsRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/app-update',
+    operationId: 'getAppUpdate',
+    summary: 'Get whether a build of the app must be updated',
+    access: 'public',
+    query: appBuildSchema,
+    response: appUpdateSchema,
+    handler: ({ context, query }) => getAppUpdate(context.database, query),
+  }),
   defineRoute({
     method: 'get',
     path: '/exchange-rate',

@@ -4,6 +4,34 @@ import { createBaseSchema } from '#merging/edit-conflicts.js';
 
 export const orderValueLimitSchema = createUsdSchema(0, 10_000_000);
 
+/** Text that is empty or matches pattern. */
+function createOptionalTextSchema(maxLength: number, pattern: RegExp, message: string): z.ZodString {
+  return createTextSchema(0, maxLength).refine((text) => text === '' || pattern.test(text), message);
+}
+
+const APP_VERSION_PATTERN = /^\d+\.\d+\.\d+$/;
+
+const storeUrlSchema = createOptionalTextSchema(300, /^https:\/\/\S+\.\S+$/, 'must start with https://');
+
+const appSettingsShape = {
+  minAppVersion: createOptionalTextSchema(
+    20,
+    APP_VERSION_PATTERN,
+    'must be three numbers, such as 1.2.0',
+  ).describe('An older app asks to be updated. Empty for none.'),
+  appStoreUrl: storeUrlSchema,
+  playStoreUrl: storeUrlSchema,
+  appIdentifier: createTextSchema(1, 150)
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be like app.wislet.shop')
+    .describe('The iOS bundle identifier and the Android package name.'),
+  appleTeamId: createOptionalTextSchema(10, /^[A-Z\d]{10}$/, 'must be 10 capital letters or digits'),
+  androidFingerprints: createOptionalTextSchema(
+    1000,
+    /^([\dA-F]{2}(:[\dA-F]{2}){31}([\s,]+|$))+$/i,
+    'must be SHA-256 fingerprints, such as 14:6D:E9:…, one on each line',
+  ),
+};
+
 export const settingsSchema = z
   .object({
     lbpPerUsd: z.int().min(1).max(10_000_000).nullable(),
@@ -39,7 +67,9 @@ export const settingsSchema = z
     businessName: createTextSchema(1, 120),
     businessAddress: createTextSchema(0, 300),
     businessPhone: createTextSchema(0, 40),
+    businessEmail: createOptionalTextSchema(254, z.regexes.email, 'must be an email address'),
     businessRegistrationNumber: createTextSchema(0, 60),
+    ...appSettingsShape,
   })
   .meta({ id: 'Settings' });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -51,3 +81,14 @@ export const settingsEditSchema = settingsSchema
 export const exchangeRateSchema = z
   .object({ lbpPerUsd: settingsSchema.shape.lbpPerUsd })
   .meta({ id: 'ExchangeRate' });
+
+export const appBuildSchema = z.object({
+  platform: z.enum(['ios', 'android']),
+  version: z.string().max(20).regex(APP_VERSION_PATTERN),
+});
+export type AppBuild = z.infer<typeof appBuildSchema>;
+
+export const appUpdateSchema = z
+  .object({ isRequired: z.boolean(), storeUrl: z.string().describe('Empty if the settings have none.') })
+  .meta({ id: 'AppUpdate' });
+export type AppUpdate = z.infer<typeof appUpdateSchema>;

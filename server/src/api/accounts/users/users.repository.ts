@@ -5,8 +5,10 @@ import type { Role } from '#roles.js';
 import type { Locale } from '#text/localized-text.js';
 import type { User, UserUpdate } from './users.schema.js';
 
-interface UserRow extends Omit<User, 'id' | 'notificationSettings'> {
+interface UserRow extends Omit<User, 'id' | 'isNameHidden' | 'hasPassword' | 'notificationSettings'> {
   id: number;
+  isNameHidden: number;
+  hasPassword: number;
   notifyOrders: number;
   notifyOffers: number;
   notifySocial: number;
@@ -42,6 +44,8 @@ export function insertUser(database: Database, user: NewUser): string {
 export function getUser(database: Database, userId: string): User {
   const { id, notifyOrders, notifyOffers, notifySocial, ...fields } = database.getRow<UserRow>(
     `SELECT id, auth_id AS authId, role, display_name AS displayName, locale, email, phone,
+       is_name_hidden AS isNameHidden, password_hash IS NOT NULL AS hasPassword,
+       (SELECT max(version) FROM terms_acceptances WHERE user_id = users.id) AS acceptedTermsVersion,
        notify_orders AS notifyOrders, notify_offers AS notifyOffers, notify_social AS notifySocial,
        created_at AS createdAt, deletion_requested_at AS deletionRequestedAt
      FROM users WHERE id = @userId`,
@@ -50,6 +54,8 @@ export function getUser(database: Database, userId: string): User {
   return {
     id: String(id),
     ...fields,
+    isNameHidden: fields.isNameHidden === 1,
+    hasPassword: fields.hasPassword === 1,
     notificationSettings: {
       orders: notifyOrders === 1,
       offers: notifyOffers === 1,
@@ -60,6 +66,10 @@ export function getUser(database: Database, userId: string): User {
 
 export function hasUser(database: Database, userId: string): boolean {
   return database.findRow('SELECT 1 FROM users WHERE id = @userId', { userId }) !== undefined;
+}
+
+export function getCredentials(database: Database, userId: string): Credentials {
+  return database.getRow<Credentials>(`${SELECT_CREDENTIALS_SQL} WHERE id = @userId`, { userId });
 }
 
 export function findCredentialsByEmail(database: Database, email: string): Credentials | undefined {
@@ -94,6 +104,17 @@ export function updateUserPhone(database: Database, userId: string, phone: strin
   database.runStatement('UPDATE users SET phone = @phone WHERE id = @userId', { userId, phone });
 }
 
+export function updateUserEmail(database: Database, userId: string, email: string | null): void {
+  database.runStatement('UPDATE users SET email = @email WHERE id = @userId', { userId, email });
+}
+
+export function setNameHidden(database: Database, userId: string, isHidden: boolean): void {
+  database.runStatement('UPDATE users SET is_name_hidden = @isHidden WHERE id = @userId', {
+    userId,
+    isHidden: Number(isHidden),
+  });
+}
+
 export function updatePasswordHash(database: Database, userId: string, passwordHash: string): void {
   database.runStatement('UPDATE users SET password_hash = @passwordHash WHERE id = @userId', {
     userId,
@@ -104,17 +125,21 @@ export function updatePasswordHash(database: Database, userId: string, passwordH
 /** Returns the user's id, or undefined if no operator has that email. */
 export function demoteOperator(database: Database, email: string): string | undefined {
   return database.findRow<{ id: string }>(
-    `UPDATE users SET role = 'shopper', was_operator = 1 WHERE email = @email AND role = 'operator'
-     RETURNING CAST(id AS TEXT) AS id`,
+    `UPDATE users SET role = 'shopper', was_operator = 1, display_name = ''
+     WHERE email = @email AND role = 'operator' RETURNING CAST(id AS TEXT) AS id`,
     { email },
   )?.id;
 }
 
 /** Returns the user's id, or undefined unless email belongs to a demoted operator whose account is not deleted. */
-export function restoreOperator(database: Database, email: string, passwordHash: string): string | undefined {
+export function restoreOperator(
+  database: Database,
+  operator: Pick<NewUser, 'email' | 'displayName' | 'passwordHash'>,
+): string | undefined {
   return database.findRow<{ id: string }>(
-    `UPDATE users SET role = 'operator', was_operator = 0, password_hash = @passwordHash, suspended_at = NULL
+    `UPDATE users SET role = 'operator', was_operator = 0, password_hash = @passwordHash, suspended_at = NULL,
+       display_name = @displayName, is_name_hidden = 0
      WHERE email = @email AND was_operator = 1 AND deletion_requested_at IS NULL RETURNING CAST(id AS TEXT) AS id`,
-    { email, passwordHash },
+    operator,
   )?.id;
 }

@@ -1,5 +1,4 @@
 import { getUser } from '#api/accounts/users/users.repository.js';
-import { deleteActorNotifications } from '#api/platform/notifications/notifications.repository.js';
 import { getTimestamp, MINUTE_MS } from '#clock.js';
 import { ApiError } from '#http/api-error.js';
 import { enqueueJob } from '#jobs/job.js';
@@ -21,7 +20,6 @@ export function requestAccountDeletion(context: StorageContext, userId: string):
   database.runTransaction(() => {
     if (markDeletionRequested(database, userId, getTimestamp(clock))) {
       deactivateAccount(context, userId);
-      deleteActorNotifications(database, userId);
       enqueueJob(context, eraseAccountJob, { userId }, { delayMs: ERASURE_DELAY_MS });
     }
   });

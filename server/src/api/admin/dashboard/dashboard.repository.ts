@@ -1,5 +1,4 @@
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
-import { WITH_HIDDEN_USERS_SQL } from '#api/community/profiles/blocks.repository.js';
 import { OPEN_ORDERS_SQL } from '#api/sales/fulfilment/order-attention.repository.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import type { Money } from '#api/sales/payments/payment.js';
@@ -42,15 +41,10 @@ export function sumCourierCash(database: Database): Money {
 
 export function getQueueCounts(database: Database): QueueCounts {
   return database.getRow(
-    `${WITH_HIDDEN_USERS_SQL}
-     SELECT
+    `SELECT
        (SELECT count(*) FROM support_tickets WHERE status = 'open') AS openTicketCount,
        (SELECT count(*) FROM seller_applications WHERE status IN ('submitted', 'under_review')) AS activeApplicationCount,
-       (SELECT count(*) FROM posts WHERE author_id NOT IN hidden_users AND id IN (
-         SELECT post_id FROM reports WHERE is_pending = 1 UNION SELECT id FROM posts WHERE hidden = 1
-       )) AS reportedPostCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL) AS pendingDeletionCount`,
-    { viewerId: null },
   );
 }
 

@@ -5,7 +5,6 @@ import { cashAmountSchema } from '#api/sales/totals/totals.schema.js';
 const queueCountsSchema = z.object({
   openTicketCount: z.int(),
   activeApplicationCount: z.int(),
-  reportedPostCount: z.int(),
   pendingDeletionCount: z.int(),
 });
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
@@ -36,6 +35,8 @@ export const dashboardSchema = z
     rebookOrderCount: z.int().describe('Back from a delivery attempt, with no next date or one that is due.'),
     restockOrderCount: z.int().describe('Failed deliveries with lines to restock or write off.'),
     ...queueCountsSchema.shape,
+    moderationCaseCount: z.int(),
+    reportedPostCount: z.int().describe('The moderation cases that are about a post.'),
     missingTranslationCount: z.int(),
     missingImageCount: z.int(),
     failedImageCount: z.int(),

@@ -2,6 +2,7 @@ import { countProductIssues } from '#api/catalog/operator-products/operator-prod
 import { countOrdersNeedingAttention } from '#api/sales/fulfilment/order-attention.repository.js';
 import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
 import { mapMoney } from '#api/sales/payments/payments.mapper.js';
+import { countQueuedCases } from '#api/trust/cases/cases.repository.js';
 import { addDays } from '#beirut-days.js';
 import { getBeirutDate } from '#clock.js';
 import { countFailedJobs } from '#jobs/failed-jobs.repository.js';
@@ -28,6 +29,8 @@ export function getDashboard({ database, clock }: StorageContext): Dashboard {
     rebookOrderCount: countOrdersNeedingAttention(database, 'rebook', today),
     restockOrderCount: countOrdersNeedingAttention(database, 'restock', today),
     ...getQueueCounts(database),
+    moderationCaseCount: countQueuedCases(database),
+    reportedPostCount: countQueuedCases(database, 'post'),
     ...countProductIssues(database),
     failedJobCount: countFailedJobs(database),
     dailySales: Array.from({ length: SALES_DAY_COUNT }, (_, index) =>

@@ -1,14 +1,16 @@
 import { deleteUserSessions } from '#api/accounts/auth/sessions.repository.js';
-import { discardShopperReports } from '#api/community/moderation/moderation.service.js';
+import { discardShopperReports } from '#api/community/moderation/reports.service.js';
 import { deleteUserDeviceTokens } from '#api/platform/notifications/device-tokens.repository.js';
+import { deleteActorNotifications } from '#api/platform/notifications/notifications.repository.js';
 import { cancelPlacedOrders } from '#api/sales/order-status/order-status.service.js';
 import type { StorageContext } from '#storage.js';
 
-/** Deletes the user's sessions, device tokens and pending reports, and cancels the orders in status placed. */
+/** Deletes the user's sessions, device tokens, pending reports and mentions in notifications, and cancels the orders in status placed. */
 export function deactivateAccount(context: StorageContext, userId: string): void {
   context.database.assertInTransaction();
   deleteUserSessions(context.database, userId);
   deleteUserDeviceTokens(context.database, userId);
+  deleteActorNotifications(context.database, userId);
   discardShopperReports(context, userId);
   cancelPlacedOrders(context, userId);
 }

@@ -17,7 +17,9 @@ const SELECT_SHOPPER_SQL = `
       AS failedDeliveryCount,
     (SELECT total(total_cents) FILTER (WHERE ${ORDER_IS_OPEN_SQL}) / 100 FROM orders WHERE user_id = users.id)
       AS openOrderValueUsd,
-    max_open_order_value_cents / 100.0 AS maxOpenOrderValueUsd
+    max_open_order_value_cents / 100.0 AS maxOpenOrderValueUsd,
+    (SELECT max(version) FROM terms_acceptances WHERE user_id = users.id) AS acceptedTermsVersion,
+    (SELECT max(accepted_at) FROM terms_acceptances WHERE user_id = users.id) AS termsAcceptedAt
   FROM users WHERE role = 'shopper'`;
 
 function mapShopperRow(row: ShopperRow): OperatorShopper {

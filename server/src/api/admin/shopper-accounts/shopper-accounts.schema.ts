@@ -26,6 +26,8 @@ export const operatorShopperSchema = z
     failedDeliveryCount: z.int(),
     openOrderValueUsd: z.number(),
     ...orderLimitSchema.shape,
+    acceptedTermsVersion: z.int().nullable(),
+    termsAcceptedAt: timestampSchema.nullable(),
     suspendedAt: timestampSchema.nullable(),
     deletionRequestedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,

@@ -8,6 +8,7 @@ export const commentSchema = z
     postId: idSchema,
     authorId: idSchema,
     text: z.string(),
+    hidden: z.boolean().describe('Only its author sees the comment, pending review.'),
     createdAt: timestampSchema,
     author: shopperSummarySchema,
   })

@@ -1,98 +1,76 @@
-import { sendNotification } from '#api/platform/notifications/notifications.service.js';
-import { getTimestamp } from '#clock.js';
+import { closeCase, findOpenCase, findOpenCaseById } from '#api/trust/cases/cases.repository.js';
+import type { ContentKey, OpenCase } from '#api/trust/cases/moderation-case.js';
 import type { Database } from '#database/database.js';
-import { ApiError, requireFound } from '#http/api-error.js';
+import { ApiError, assertFound, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import { getPost, removePost } from '../posts/posts.service.js';
-import { MODERATION_MESSAGES, type ModerationOutcome } from './moderation.messages.js';
-import {
-  deletePendingReports,
-  dismissReports,
-  findModeratedPost,
-  hasDismissedReport,
-  insertReport,
-  listPendingReports,
-  type ModeratedPost,
-  setPostHidden,
-} from './post-reports.repository.js';
+import { notifyAuthor } from '../moderation-notices/moderation-notices.service.js';
+import { HANDLERS_BY_KIND } from './content-handlers.js';
+import { findModeratedContent, type ModeratedContent } from './moderated-content.repository.js';
+import type { CaseDecision } from './moderation.schema.js';
 
-const HIDING_REPORT_COUNT = 3;
-
-function hasEnoughReportsToHide(database: Database, postId: string): boolean {
-  return listPendingReports(database, postId).length >= HIDING_REPORT_COUNT;
+export function getModeratedContent(database: Database, key: ContentKey): ModeratedContent {
+  return requireFound(findModeratedContent(database, key), `${key.kind} ${key.contentId}`);
 }
 
-function getModeratedPost(database: Database, postId: string): ModeratedPost {
-  return requireFound(findModeratedPost(database, postId), `post ${postId}`);
-}
-
-function notifyAuthor(context: StorageContext, post: ModeratedPost, outcome: ModerationOutcome): void {
-  sendNotification(context, {
-    userId: post.authorId,
-    kind: 'update',
-    target: outcome === 'removed' ? `shoppers/${post.authorId}` : `posts/${post.id}`,
-    ...MODERATION_MESSAGES[outcome],
-  });
-}
-
-export function reportPost(
-  context: StorageContext,
-  reporterId: string,
-  postId: string,
-  reason: string,
-): void {
-  const { database, clock } = context;
-  database.runTransaction(() => {
-    const post = getPost(database, reporterId, postId);
-    if (post.authorId === reporterId) {
-      throw new ApiError('invalid_state', 'a shopper cannot report their own post');
-    }
-    if (hasDismissedReport(database, postId, reporterId)) {
-      throw new ApiError(
-        'report_already_reviewed',
-        `an operator has dismissed this shopper's report of post ${postId}`,
-      );
-    }
-    insertReport(database, { postId, reporterId, reason, createdAt: getTimestamp(clock) });
-    if (hasEnoughReportsToHide(database, postId)) {
-      setPostHidden(database, postId, true);
-      notifyAuthor(context, post, 'hidden');
-    }
-  });
-}
-
-/** The author is notified only if the post was hidden, so a dismissed report stays confidential. */
-export function restorePost(context: StorageContext, postId: string): void {
-  const { database } = context;
-  database.runTransaction(() => {
-    const post = getModeratedPost(database, postId);
-    dismissReports(database, postId);
-    if (post.hidden) {
-      setPostHidden(database, postId, false);
-      notifyAuthor(context, post, 'restored');
-    }
-  });
-}
-
-export function removeReviewedPost(context: StorageContext, postId: string): void {
-  context.database.runTransaction(() => {
-    const post = getModeratedPost(context.database, postId);
-    removePost(context, postId);
-    notifyAuthor(context, post, 'removed');
-  });
-}
-
-/** A post that falls below HIDING_REPORT_COUNT is shown again. */
-export function discardShopperReports(context: StorageContext, reporterId: string): void {
-  const { database } = context;
-  database.assertInTransaction();
-  for (const postId of deletePendingReports(database, reporterId)) {
-    const post = findModeratedPost(database, postId);
-    if (!hasEnoughReportsToHide(database, postId)) {
-      setPostHidden(database, postId, false);
-      if (post?.hidden) {
-        notifyAuthor(context, post, 'restored');
-      }
-    }
+/** The author is told only of a change, so a report that hid nothing stays confidential. */
+export function changeContentHidden(context: StorageContext, openCase: OpenCase, isHidden: boolean): void {
+  const content = getModeratedContent(context.database, openCase);
+  if (content.isHidden !== isHidden) {
+    HANDLERS_BY_KIND[openCase.kind].setHidden?.(context, openCase.contentId, isHidden);
+    const visibleOutcome = openCase.hold === null ? 'restored' : 'published';
+    notifyAuthor(context, openCase, isHidden ? 'hidden' : visibleOutcome, content.target);
   }
+}
+
+/** Shows the content and dismisses its reports. */
+export function approveContent(context: StorageContext, key: ContentKey): void {
+  const { database } = context;
+  database.runTransaction(() => {
+    assertFound(findModeratedContent(database, key) !== undefined, `${key.kind} ${key.contentId}`);
+    const openCase = findOpenCase(database, key);
+    if (openCase !== undefined) {
+      closeCase(database, openCase.id);
+      changeContentHidden(context, openCase, false);
+    }
+  });
+}
+
+export function removeContent(context: StorageContext, key: ContentKey): void {
+  const { database } = context;
+  database.runTransaction(() => {
+    const { authorId, target } = getModeratedContent(database, key);
+    const openCase = findOpenCase(database, key);
+    if (openCase !== undefined) {
+      closeCase(database, openCase.id);
+    }
+    HANDLERS_BY_KIND[key.kind].removeContent(context, key.contentId);
+    notifyAuthor(
+      context,
+      { ...key, authorId },
+      'removed',
+      key.kind === 'post' ? `shoppers/${authorId}` : target,
+    );
+  });
+}
+
+export function decideCase(
+  context: StorageContext,
+  caseId: string,
+  { decision, expectedText }: CaseDecision,
+): void {
+  const { database } = context;
+  database.runTransaction(() => {
+    const openCase = findOpenCaseById(database, caseId);
+    if (openCase === undefined) {
+      throw new ApiError('case_changed', `moderation case ${caseId} is not open`);
+    }
+    if (expectedText !== undefined && expectedText !== getModeratedContent(database, openCase).text) {
+      throw new ApiError('case_changed', `the text of moderation case ${caseId} differs from expectedText`);
+    }
+    if (decision === 'approve') {
+      approveContent(context, openCase);
+    } else {
+      removeContent(context, openCase);
+    }
+  });
 }

@@ -6,10 +6,7 @@ import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import type { Post, PostInput, PostListQuery } from './posts.schema.js';
 
-export interface PostRow extends Pick<
-  Post,
-  'photoUrl' | 'caption' | 'likeCount' | 'commentCount' | 'createdAt'
-> {
+interface PostRow extends Pick<Post, 'photoUrl' | 'caption' | 'likeCount' | 'commentCount' | 'createdAt'> {
   id: number;
   authorId: number;
   authorName: string;
@@ -19,21 +16,19 @@ export interface PostRow extends Pick<
   isFollowed: number;
 }
 
-// INDEXED BY makes the comment count cost one lookup per hidden user, however many comments a post has.
-export const SELECT_POST_SQL = `${WITH_HIDDEN_USERS_SQL}
-  SELECT posts.id, author_id AS authorId, display_name AS authorName, product_id AS productId,
+/** For a row of posts or of comments, in a query that defines hidden_users. */
+export const CONTENT_IS_VISIBLE_SQL =
+  '(hidden = 0 OR author_id = @viewerId) AND author_id NOT IN hidden_users';
+
+const SELECT_POST_SQL = `${WITH_HIDDEN_USERS_SQL}
+  SELECT posts.id, author_id AS authorId, public_name AS authorName, product_id AS productId,
     photo_url AS photoUrl, caption, like_count AS likeCount, hidden, posts.created_at AS createdAt,
-    comment_count - (
-      SELECT count(*) FROM comments INDEXED BY comments_author_id_post_id_index
-      WHERE post_id = posts.id AND comments.author_id IN hidden_users
-    ) AS commentCount,
+    (SELECT count(*) FROM comments WHERE post_id = posts.id AND ${CONTENT_IS_VISIBLE_SQL}) AS commentCount,
     EXISTS (SELECT 1 FROM post_likes WHERE post_id = posts.id AND user_id = @viewerId) AS isLiked,
     EXISTS (SELECT 1 FROM shopper_follows WHERE follower_id = @viewerId AND followed_id = author_id) AS isFollowed
   FROM posts CROSS JOIN users ON users.id = author_id`;
 
-const POST_IS_VISIBLE_SQL = '(hidden = 0 OR author_id = @viewerId) AND author_id NOT IN hidden_users';
-
-export function mapPostRow({ authorName, isFollowed, ...row }: PostRow & Pick<Post, 'product'>): Post {
+function mapPostRow({ authorName, isFollowed, ...row }: PostRow & Pick<Post, 'product'>): Post {
   const authorId = String(row.authorId);
   return {
     ...row,
@@ -48,7 +43,7 @@ export function mapPostRow({ authorName, isFollowed, ...row }: PostRow & Pick<Po
 
 export function listVisiblePosts(database: Database, viewerId: ViewerId, query: PostListQuery): Page<Post> {
   const conditions = joinConditions([
-    `id < @beforeId AND ${POST_IS_VISIBLE_SQL}`,
+    `id < @beforeId AND ${CONTENT_IS_VISIBLE_SQL}`,
     query.authorId !== undefined && 'author_id = @authorId',
     // SQLite reads each author's posts newest first, and moves to the next author once one is too old for the page.
     query.feed === 'following' &&
@@ -65,7 +60,7 @@ export function listVisiblePosts(database: Database, viewerId: ViewerId, query: 
 
 export function findVisiblePost(database: Database, viewerId: ViewerId, postId: string): Post | undefined {
   const rows = database.listRows<PostRow>(
-    `${SELECT_POST_SQL} WHERE posts.id = @postId AND ${POST_IS_VISIBLE_SQL}`,
+    `${SELECT_POST_SQL} WHERE posts.id = @postId AND ${CONTENT_IS_VISIBLE_SQL}`,
     { viewerId, postId },
   );
   return joinProductSummaries(database, rows).map(mapPostRow)[0];
@@ -80,6 +75,13 @@ export function insertPost(
      VALUES (@authorId, @productId, @photoUrl, @caption, @createdAt)`,
     post,
   );
+}
+
+export function setPostHidden(database: Database, postId: string, isHidden: boolean): void {
+  database.runStatement('UPDATE posts SET hidden = @hidden WHERE id = @postId', {
+    postId,
+    hidden: Number(isHidden),
+  });
 }
 
 /** Returns undefined if there is no such post. */

@@ -15,9 +15,7 @@ export const postSchema = z
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),
-    hidden: z
-      .boolean()
-      .describe('Reports have hidden the post from everyone but its author, pending review.'),
+    hidden: z.boolean().describe('Only its author sees the post, pending review.'),
     createdAt: timestampSchema,
     author: z.object({ ...shopperSummarySchema.shape, isFollowed: z.boolean() }).meta({ id: 'PostAuthor' }),
     product: productSummarySchema,

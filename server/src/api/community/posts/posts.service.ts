@@ -7,6 +7,7 @@ import type { Database } from '#database/database.js';
 import type { Page } from '#database/pages.js';
 import { ApiError, assertFound, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { holdIfFlagged } from '../moderation-notices/moderation-notices.service.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import { notifySocialEvent } from '../profiles/social-notifications.service.js';
 import {
@@ -15,10 +16,11 @@ import {
   insertLike,
   insertPost,
   listVisiblePosts,
+  setPostHidden,
 } from './posts.repository.js';
 import type { Post, PostInput, PostListQuery } from './posts.schema.js';
 
-/** Throws a 404 if reports, a block or its author's deletion hide the post from the viewer. */
+/** Throws a 404 if a review, a block or its author's suspension or deletion hides the post from the viewer. */
 export function getPost(database: Database, viewerId: ViewerId, postId: string): Post {
   return requireFound(findVisiblePost(database, viewerId, postId), `post ${postId}`);
 }
@@ -30,13 +32,19 @@ export function listPosts(database: Database, viewerId: ViewerId, query: PostLis
   return listVisiblePosts(database, viewerId, query);
 }
 
-export function createPost({ database, clock }: StorageContext, authorId: string, input: PostInput): Post {
+export function createPost(context: StorageContext, authorId: string, input: PostInput): Post {
+  const { database, clock } = context;
   return database.runTransaction(() => {
     assertFound(isProductListed(database, input.productId), `product ${input.productId}`);
     if (input.photoUrl !== null) {
       attachMedia(database, { url: input.photoUrl, ownerId: authorId, purpose: 'post' }, 'photoUrl');
     }
     const postId = insertPost(database, { ...input, authorId, createdAt: getTimestamp(clock) });
+    if (
+      holdIfFlagged(context, { kind: 'post', contentId: postId, authorId }, { text: input.caption, postId })
+    ) {
+      setPostHidden(database, postId, true);
+    }
     return getPost(database, authorId, postId);
   });
 }

@@ -2,12 +2,13 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
 import type { ShopperSummary } from './profiles.schema.js';
 
-/** Defines hidden_users: those whom @viewerId must not see, because of a block either way or a deletion. */
+/** Defines hidden_users: those whom @viewerId must not see, because of a block either way, a suspension or a deletion. */
 export const WITH_HIDDEN_USERS_SQL = `
   WITH hidden_users AS (
     SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId
     UNION ALL SELECT id FROM users WHERE deletion_requested_at IS NOT NULL
+    UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL
   )`;
 
 export function insertBlock(database: Database, blockerId: string, blockedId: string): void {
@@ -30,7 +31,7 @@ export function listBlockedShoppers(
   query: PageQuery,
 ): Page<ShopperSummary> {
   const rows = database.listRows<{ id: number; displayName: string }>(
-    `SELECT id, display_name AS displayName FROM blocks JOIN users ON id = blocked_id
+    `SELECT id, public_name AS displayName FROM blocks JOIN users ON id = blocked_id
      WHERE blocker_id = @blockerId AND blocked_id < @beforeId AND deletion_requested_at IS NULL
      ORDER BY blocked_id DESC LIMIT @limit + 1`,
     { blockerId, ...getPageBounds(query) },

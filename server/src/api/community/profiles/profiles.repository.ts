@@ -11,7 +11,7 @@ interface ProfileRow extends Omit<ShopperProfile, 'id' | 'isFollowed'> {
 }
 
 const PROFILE_COLUMNS_SQL = `
-  users.id, display_name AS displayName,
+  users.id, iif(users.id = @viewerId, display_name, public_name) AS displayName,
   (SELECT count(*) FROM shopper_follows WHERE followed_id = users.id) AS followerCount,
   (SELECT count(*) FROM shopper_follows WHERE follower_id = users.id) AS followingCount,
   (SELECT count(*) FROM posts WHERE author_id = users.id AND (hidden = 0 OR author_id = @viewerId)) AS postCount,
@@ -32,8 +32,8 @@ export function findShopperProfile(
      SELECT ${PROFILE_COLUMNS_SQL} FROM users
      WHERE id = @shopperId AND id NOT IN hidden_users AND (
        @viewerId IS NOT NULL
-       OR EXISTS (SELECT 1 FROM posts WHERE author_id = users.id)
-       OR EXISTS (SELECT 1 FROM comments WHERE author_id = users.id)
+       OR EXISTS (SELECT 1 FROM posts WHERE author_id = users.id AND hidden = 0)
+       OR EXISTS (SELECT 1 FROM comments WHERE author_id = users.id AND hidden = 0)
      )`,
     { viewerId, shopperId },
   );
@@ -46,7 +46,7 @@ export function listSuggestedShoppers(database: Database, viewerId: ViewerId): S
        recent_posts AS (SELECT author_id, like_count FROM posts WHERE hidden = 0 ORDER BY id DESC LIMIT ${RECENT_POST_COUNT}),
        suggestions AS (
          SELECT id, count(*) + sum(like_count) AS score FROM recent_posts CROSS JOIN users ON id = author_id
-         WHERE id IS NOT @viewerId AND suspended_at IS NULL AND id NOT IN hidden_users
+         WHERE id IS NOT @viewerId AND id NOT IN hidden_users
            AND id NOT IN (SELECT followed_id FROM shopper_follows WHERE follower_id = @viewerId)
          GROUP BY id ORDER BY score DESC, id LIMIT ${MAX_SUGGESTION_COUNT}
        )

@@ -1,5 +1,7 @@
 import { getUser } from '#api/accounts/users/users.repository.js';
+import { deleteDeduplicatedNotification } from '#api/platform/notifications/notifications.repository.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
+import type { Database } from '#database/database.js';
 import type { StorageContext } from '#storage.js';
 import type { LocalizedText } from '#text/localized-text.js';
 
@@ -52,14 +54,18 @@ export function notifySocialEvent(
   if (actorId === recipientId) {
     return;
   }
-  const { displayName } = getUser(context.database, actorId);
+  const { displayName, isNameHidden } = getUser(context.database, actorId);
   sendNotification(context, {
     userId: recipientId,
     actorId,
     kind: 'social',
     target,
     title: TITLES[action],
-    body: createBodies(formatActorName(displayName))[action],
+    body: createBodies(formatActorName(isNameHidden ? '' : displayName))[action],
     deduplicationKey: `${action}:${commentId ?? target}`,
   });
+}
+
+export function deleteCommentNotification(database: Database, authorId: string, commentId: string): void {
+  deleteDeduplicatedNotification(database, authorId, `comment:${commentId}`);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
+import { createTextSchema, idSchema, localizedTextSchema, timestampSchema } from '#http/schemas.js';
 
 export const questionSchema = z.object({ text: createTextSchema(1, 500) }).meta({ id: 'QuestionInput' });
 
@@ -7,13 +7,14 @@ const sourcesSchema = z
   .array(z.string())
   .describe(
     'The product fields that the answer uses: price, stock, options, sizeChart, weight, store, title, ' +
-      'description or attributes.<index>. Empty for "I don\'t know" and for a question.',
+      'returnWindowDays, description or attributes.<index>. Empty for "I don\'t know" and for a question.',
   );
 
 const remainingQuestionCountSchema = z.int().describe('For the current calendar day in Asia/Beirut.');
 
 export const assistantAnswerSchema = z
   .object({
+    id: idSchema,
     answer: z.string(),
     sources: sourcesSchema,
     remainingQuestionCount: remainingQuestionCountSchema,
@@ -23,6 +24,7 @@ export type AssistantAnswer = z.infer<typeof assistantAnswerSchema>;
 
 const aiChatMessageSchema = z
   .object({
+    id: idSchema,
     role: z.enum(['user', 'assistant']),
     text: z.string(),
     sources: sourcesSchema,

@@ -74,16 +74,16 @@ export async function askProductQuestion(
   });
 
   await database.waitUntilWritable();
-  database.runTransaction(() => {
+  const id = database.runTransaction(() => {
     insertChatMessage(database, chatKey, { role: 'user', text, sources: [], at: askedAt });
-    insertChatMessage(database, chatKey, {
+    return insertChatMessage(database, chatKey, {
       role: 'assistant',
       text: answer,
       sources,
       at: getTimestamp(clock),
     });
   });
-  return { answer, sources, remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId) };
+  return { id, answer, sources, remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId) };
 }
 
 /** Returns the chat's latest answer to the question text. */
@@ -94,6 +94,7 @@ export function getStoredAnswer(context: AppContext, chatKey: ChatKey, text: str
     'the answer to this question',
   );
   return {
+    id: answer.id,
     answer: answer.text,
     sources: answer.sources,
     remainingQuestionCount: getRemainingQuestionCount(context, chatKey.userId),

@@ -117,3 +117,10 @@ export function deleteNotificationsBetween(database: Database, userId: string, o
 export function deleteActorNotifications(database: Database, actorId: string): void {
   database.runStatement('DELETE FROM notifications WHERE actor_id = @actorId', { actorId });
 }
+
+export function deleteDeduplicatedNotification(database: Database, actorId: string, key: string): void {
+  database.runStatement('DELETE FROM notifications WHERE actor_id = @actorId AND deduplication_key = @key', {
+    actorId,
+    key,
+  });
+}

@@ -1,5 +1,6 @@
 import { getSettings } from '#api/accounts/settings/settings.repository.js';
 import { recordPopularitySignal } from '#api/discovery/feed/popularity.service.js';
+import { recordTermsAcceptance } from '#api/trust/policies/policies.repository.js';
 import { DAY_MS, getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { ApiError } from '#http/api-error.js';
@@ -114,6 +115,7 @@ function orderCart(context: AppContext, checkout: Checkout): string {
     recordPopularitySignal(context, 'order', line.productId);
   }
   clearCart(database, userId);
+  recordTermsAcceptance(database, userId, terms.createdAt);
   return orderId;
 }
 

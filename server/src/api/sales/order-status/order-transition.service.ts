@@ -65,7 +65,7 @@ export function transitionOrder(
   context: StorageContext,
   order: Order,
   status: OrderStatus,
-  reason: Reason = NO_REASON,
+  reason = NO_REASON,
 ): void {
   const details =
     status === 'purchased_from_supplier'

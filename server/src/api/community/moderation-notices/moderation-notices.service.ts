@@ -1,0 +1,34 @@
+import { getUser } from '#api/accounts/users/users.repository.js';
+import { sendNotification } from '#api/platform/notifications/notifications.service.js';
+import { screenContent } from '#api/trust/cases/cases.service.js';
+import type { CaseSubject } from '#api/trust/cases/moderation-case.js';
+import type { StorageContext } from '#storage.js';
+import { createModerationNotice, type ModerationOutcome } from './moderation-notices.messages.js';
+
+export function notifyAuthor(
+  context: StorageContext,
+  { kind, authorId }: CaseSubject,
+  outcome: ModerationOutcome,
+  target: string,
+): void {
+  sendNotification(context, {
+    userId: authorId,
+    kind: 'update',
+    target,
+    ...createModerationNotice(kind, outcome),
+  });
+}
+
+/** Screens a shopper's new post or comment. Returns whether it is held for review, of which its author is told. */
+export function holdIfFlagged(
+  context: StorageContext,
+  subject: CaseSubject,
+  { text, postId }: { text: string; postId: string },
+): boolean {
+  const isHeld =
+    getUser(context.database, subject.authorId).role === 'shopper' && screenContent(context, subject, text);
+  if (isHeld) {
+    notifyAuthor(context, subject, 'held', `posts/${postId}`);
+  }
+  return isHeld;
+}
