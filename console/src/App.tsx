@@ -4,7 +4,8 @@ import { authProvider } from './api/authProvider';
 import { createQueryClient } from './api/createQueryClient';
 import { dataProvider } from './api/dataProvider';
 import { ConsoleLayout } from './layout/ConsoleLayout';
-import { SignInPage } from './layout/SignInPage';
+import { ConsoleNotification } from './layout/ConsoleNotification';
+import { SignInPage } from './layout/signIn/SignInPage';
 import { AuditLogPage } from './pages/audit/AuditLogPage';
 import { BroadcastListPage } from './pages/broadcasts/BroadcastListPage';
 import { NewBroadcastPage } from './pages/broadcasts/NewBroadcastPage';
@@ -16,10 +17,11 @@ import { ImportListPage } from './pages/imports/ImportListPage';
 import { ImportPage } from './pages/imports/ImportPage';
 import { NewImportPage } from './pages/imports/NewImportPage';
 import { FailedJobListPage } from './pages/jobs/FailedJobListPage';
+import { ModerationPage } from './pages/moderation/ModerationPage';
 import { OrderListPage } from './pages/orders/OrderListPage';
 import { OrderPage } from './pages/orders/OrderPage';
 import { PurchaseListPage } from './pages/orders/PurchaseListPage';
-import { ReportedPostsPage } from './pages/posts/ReportedPostsPage';
+import { PoliciesPage } from './pages/policies/PoliciesPage';
 import { NewProductPage } from './pages/products/NewProductPage';
 import { ProductListPage } from './pages/products/ProductListPage';
 import { ProductPage } from './pages/products/ProductPage';
@@ -53,6 +55,7 @@ export function App(): ReactElement {
       darkTheme={null}
       layout={ConsoleLayout}
       loginPage={SignInPage}
+      notification={ConsoleNotification}
       dashboard={DashboardPage}
       requireAuth
       disableTelemetry
@@ -69,10 +72,11 @@ export function App(): ReactElement {
       <Resource name="shoppers" list={ShopperListPage} edit={ShopperPage} />
       <Resource name="tickets" list={TicketListPage} edit={TicketPage} />
       <Resource name="seller-applications" list={ApplicationListPage} edit={ApplicationPage} />
-      <Resource name="reported-posts" list={ReportedPostsPage} />
+      <Resource name="moderation" list={ModerationPage} />
       <Resource name="broadcasts" list={BroadcastListPage} create={NewBroadcastPage} />
       <Resource name="pending-deletions" list={DeletionListPage} />
       <Resource name="delivery-rates" list={DeliveryRatesPage} />
+      <Resource name="policies" list={PoliciesPage} />
       <Resource name="settings" list={SettingsPage} />
       <Resource name="failed-jobs" list={FailedJobListPage} />
       <Resource name="audit-entries" list={AuditLogPage} />

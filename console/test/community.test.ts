@@ -5,19 +5,6 @@ import { createProduct, guest, registerShopper } from './support/api';
 import { clickButton, openConsole, waitForText } from './support/browser';
 import { loseNextResponse } from './support/network';
 
-async function createHiddenPost() {
-  const author = await registerShopper();
-  const { data: post } = await author.post('/posts', {
-    productId: (await createProduct()).id,
-    caption: 'Fits well',
-  });
-  for (let reportCount = 0; reportCount < 3; reportCount++) {
-    const reporter = await registerShopper();
-    await reporter.post(`/posts/${post.id}/reports`, { reason: 'Spam' });
-  }
-  return post;
-}
-
 describe('an operator', () => {
   it('approves a seller application', async () => {
     const applicant = await registerShopper();
@@ -65,16 +52,6 @@ describe('an operator', () => {
     await page.getByRole('link', { name: 'View product' }).click();
 
     expect(page.url()).toContain(`/products/${product.id}`);
-  });
-
-  it('restores a hidden post', async () => {
-    const post = await createHiddenPost();
-    const page = await openConsole('/reported-posts');
-
-    await clickButton(page, 'Restore post');
-
-    await waitForText(page, 'No post is waiting for review.');
-    expect((await guest.get('/posts')).data.items).toMatchObject([{ id: post.id }]);
   });
 
   it('sends an offer', async () => {

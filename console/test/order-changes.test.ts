@@ -170,8 +170,9 @@ it('does not offer the same cancellation again after its response was lost', asy
   await clickButton(page, 'Cancel items');
   await quantityInput.fill('1');
   await selectOption(page, 'Reason', 'At your request.');
+  await waitForText(dialog, '$43.00');
   await clickButton(dialog, 'Cancel items');
-  await waitForText(dialog, 'The server did not answer');
+  await waitForText(page, 'The server did not answer');
   await selectOption(page, 'Reason', 'The supplier no longer has it.');
 
   await clickButton(dialog, 'Cancel items');

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { advanceOrder, createSizedProduct, getProduct, placeOrder, registerShopper } from './support/api';
-import { clickButton, openConsole, selectOption, submitDialog, waitForText } from './support/browser';
+import { openConsole, selectOption, submitDialog, waitForText } from './support/browser';
 
 /** Opens the requested return of a $10 shirt in size M. */
 async function openReturn({ isExchange = false } = {}) {

@@ -7,6 +7,10 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_image: 'That file is not a JPEG, PNG, WebP, GIF or AVIF image.',
   unauthenticated: 'Your session has ended. Sign in again.',
   invalid_credentials: 'The email or password is wrong.',
+  invalid_code: 'The code from the email is wrong, or no longer works.',
+  invalid_second_factor: "The authenticator's code is wrong or already used. Enter the next one.",
+  code_requested_too_soon: 'A code was sent less than a minute ago. Wait, then try again.',
+  code_limit_reached: 'Too many codes were requested. Try again tomorrow.',
   not_found: 'This no longer exists.',
   invalid_state: 'That is not possible right now: something has changed or is still running.',
   idempotency_key_reused:
@@ -18,6 +22,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   return_changed: 'This return has just changed. Check it, then try again.',
   exchange_unavailable: 'The replacement is no longer available. Approve a refund instead.',
   cash_changed: "This courier's cash has just changed. Check the orders and the amounts, then try again.",
+  case_changed: 'Someone else has just reviewed this, or its author has changed it. Nothing was done.',
   price_changed: "The store's prices were changed after this preview. Upload the file again.",
   ticket_closed: 'This ticket is already closed.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
@@ -37,6 +42,7 @@ const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
   'order_changed',
   'return_changed',
   'cash_changed',
+  'case_changed',
   'invalid_state',
   'not_found',
 ];

@@ -1,12 +1,11 @@
 import type { AuthProvider } from 'react-admin';
-import { endSession, signInWithPassword } from 'wislet-client/api';
-import type { SignInWithPasswordData } from 'wislet-client/types';
+import { endSession } from 'wislet-client/api';
+import type { Session } from 'wislet-client/types';
 import { convertToRequestError, RequestError } from './RequestError';
 import { clearSession, findSession, saveSession } from './session';
 
 export const authProvider: AuthProvider = {
-  async login(credentials: SignInWithPasswordData['body']) {
-    const { data: session } = await signInWithPassword({ body: credentials });
+  async login(session: Session) {
     if (session.user.role !== 'operator') {
       await endSession({ body: { refreshToken: session.refreshToken } });
       throw new RequestError('The console is for operators only.');

@@ -22,7 +22,7 @@ const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
     listItems: api.listOperatorSellerApplications,
     getItem: api.getOperatorSellerApplication,
   },
-  'reported-posts': { listItems: api.listReportedPosts },
+  moderation: { listItems: api.listModerationCases },
   broadcasts: { listItems: api.listBroadcasts },
   'pending-deletions': { listItems: api.listPendingDeletions },
   'failed-jobs': { listItems: api.listFailedJobs },

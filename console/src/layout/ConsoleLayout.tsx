@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AppBar, Layout } from 'react-admin';
+import { getSecondFactorStatus } from 'wislet-client/api';
 import { Brand } from './Brand';
 import { ConsoleMenu } from './ConsoleMenu';
+import { SecondFactorSetup } from './signIn/SecondFactorSetup';
 
 const LAYOUT_STYLES = {
   minWidth: 0,
@@ -21,6 +24,14 @@ function ConsoleAppBar(): ReactElement {
 }
 
 export function ConsoleLayout({ children }: PropsWithChildren): ReactElement {
+  const { data: secondFactor } = useQuery({
+    queryKey: ['second-factor'],
+    queryFn: async () => (await getSecondFactorStatus()).data,
+  });
+
+  if (secondFactor?.isSetupRequired) {
+    return <SecondFactorSetup />;
+  }
   return (
     <Layout appBar={ConsoleAppBar} menu={ConsoleMenu} appBarAlwaysOn sx={LAYOUT_STYLES}>
       {children}

@@ -11,6 +11,7 @@ import {
   LocalShippingOutlined,
   PaymentsOutlined,
   PersonRemoveOutlined,
+  PolicyOutlined,
   ReceiptLongOutlined,
   SellOutlined,
   SettingsOutlined,
@@ -97,15 +98,16 @@ export function ConsoleMenu(): ReactElement {
         waitingCount={dashboard?.activeApplicationCount}
       />
       <MenuEntry
-        to="/reported-posts"
-        label="Reported posts"
+        to="/moderation"
+        label="Moderation"
         icon={<FlagOutlined />}
-        waitingCount={dashboard?.reportedPostCount}
+        waitingCount={dashboard?.moderationCaseCount}
       />
       <MenuEntry to="/broadcasts" label="Offers and updates" icon={<CampaignOutlined />} />
       <MenuEntry to="/pending-deletions" label="Account deletions" icon={<PersonRemoveOutlined />} />
       <Divider />
       <MenuEntry to="/delivery-rates" label="Delivery rates" icon={<LocalShippingOutlined />} />
+      <MenuEntry to="/policies" label="Public pages" icon={<PolicyOutlined />} />
       <MenuEntry to="/settings" label="Settings" icon={<SettingsOutlined />} />
       <MenuEntry
         to="/failed-jobs"

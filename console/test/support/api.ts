@@ -27,6 +27,11 @@ export async function registerShopper() {
   return Object.assign(createClient(session.accessToken), { id: session.user.id, credentials });
 }
 
+export async function readLatestCode(recipient: string) {
+  const { data: messages } = await guest.get('/dev/sent-messages');
+  return messages.findLast((message) => message.to === recipient).text.match(/\d{6}/)[0];
+}
+
 /** By default the product has its own store and one $10 variant, size M, with stock 10. */
 export async function createProduct(fields: object = {}) {
   const { data: store } = await operator.post('/operator/stores', { name: `Store ${randomUUID()}` });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import { launchChromium } from '../../../scripts/launch-chromium';
 import { TEST_OPERATOR } from '../../../server/dev/test-logins';
@@ -38,14 +38,20 @@ export async function submitDialog(
   await clickButton(dialog, name);
 }
 
-/** Opens path in a new browser profile, which ends with the test, and submits the sign-in form that it leads to. */
+/** Opens a new browser profile, which ends with the test. */
+export async function createPage(options?: BrowserContextOptions) {
+  const page = await browser.newPage(options);
+  onTestFinished(() => page.close());
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  return page;
+}
+
+/** Opens path, and submits the sign-in form that it leads to. */
 export async function openConsole(
   path: string,
   { email, password }: { email: string; password: string } = TEST_OPERATOR,
 ) {
-  const page = await browser.newPage();
-  onTestFinished(() => page.close());
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const page = await createPage();
   await page.goto(`${inject('serverUrl')}/console/#${path}`);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);

@@ -8,6 +8,7 @@ export interface ContentInputProps {
   maxLength: number;
   isRequired?: boolean;
   multiline?: boolean;
+  maxRows?: number;
   autoFocus?: boolean;
   helperText?: string;
   direction?: 'rtl' | 'auto';
@@ -26,13 +27,14 @@ export function ContentInput({
   helperText,
   validate,
   direction = 'auto',
+  maxRows = 12,
   ...props
 }: ContentInputProps): ReactElement {
   return (
     <ConflictField source={props.source} renderValue={String}>
       <TextInput
         {...props}
-        {...(props.multiline && { minRows: 3, maxRows: 12 })}
+        {...(props.multiline && { minRows: 3, maxRows })}
         parse={(text: string) => text}
         validate={[
           isRequired ? [required(), validateNotBlank] : [],

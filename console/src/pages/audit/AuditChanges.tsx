@@ -11,6 +11,9 @@ const COLLAPSED_CHANGE_COUNT = 4;
 
 /** The fields whose name does not read as its label. */
 const LABELS_BY_FIELD: Partial<Record<string, string>> = {
+  androidFingerprints: 'Android signing certificates',
+  appleTeamId: 'Apple team ID',
+  appStoreUrl: 'App Store link',
   available: 'Delivery',
   baseUsd: 'Base charge',
   businessName: 'Legal name',
@@ -27,7 +30,9 @@ const LABELS_BY_FIELD: Partial<Record<string, string>> = {
   maxPlacedOrderCount: 'Unconfirmed orders per shopper',
   maxUnverifiedOrderCount: 'Unverified orders waiting',
   maxUnverifiedOrderValueUsd: 'Verify the phone above',
+  minAppVersion: 'Minimum app version',
   minLeadTimeDays: 'Shortest lead time',
+  playStoreUrl: 'Google Play link',
   sizeSupported: 'Find my size',
   sku: 'SKU',
   unverifiedOrderExpiryDays: 'Days until an unverified order is cancelled',

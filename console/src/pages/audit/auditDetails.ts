@@ -37,6 +37,7 @@ interface AuditDetails {
   sale: { percentOff: number; firstDate: string; lastDate: string } | null;
   find: string;
   replacement: string;
+  decision: string;
   lbpPerUsd: number | null;
   maxPlacedOrderCount: number;
   dailySmsCodeLimit: number;
@@ -64,6 +65,7 @@ const FORMATTERS: { [Name in keyof AuditDetails]: (value: AuditDetails[Name]) =>
   status: (status) => ORDER_STATUSES[status].label,
   reason: (code) => capitalizeText(code.replaceAll('_', ' ')),
   outcome: capitalizeText,
+  decision: capitalizeText,
   nextAttemptDate: (date) => `Next on ${formatDate(date)}`,
   arrival: ({ earliestDate, latestDate }) => `${formatDate(earliestDate)} to ${formatDate(latestDate)}`,
   supplierReference: (reference) => reference,

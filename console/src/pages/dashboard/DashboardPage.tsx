@@ -37,6 +37,11 @@ export function DashboardPage(): ReactElement {
           Without an exchange rate, shoppers are asked for cents instead of Lebanese pounds.
         </Notice>
       )}
+      {settings?.businessPhone === '' && settings.businessEmail === '' && (
+        <Notice action={<LinkButton label="Add contact details" to="/settings" />}>
+          The public Contact page has no phone or email.
+        </Notice>
+      )}
       <QueryBoundary query={dashboardQuery}>
         {(dashboard) => (
           <>
@@ -98,11 +103,7 @@ export function DashboardPage(): ReactElement {
                 count={dashboard.activeApplicationCount}
                 to={getListPath('seller-applications', {})}
               />
-              <CountTile
-                label="Reported posts to review"
-                count={dashboard.reportedPostCount}
-                to="/reported-posts"
-              />
+              <CountTile label="Content to moderate" count={dashboard.moderationCaseCount} to="/moderation" />
               <CountTile
                 label="Accounts being deleted"
                 count={dashboard.pendingDeletionCount}

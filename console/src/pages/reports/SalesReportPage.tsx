@@ -20,7 +20,7 @@ const COMPLETE_DATE_PATTERN = /^2\d{3}-/;
 
 async function downloadWorkbook(period: Period): Promise<undefined> {
   try {
-    return saveAttachment(await exportSalesReport({ query: period }));
+    saveAttachment(await exportSalesReport({ query: period }));
   } catch (error) {
     const cause = convertToRequestError(error).fieldErrors.to;
     throw cause === undefined ? error : new RequestError(`${cause}.`);

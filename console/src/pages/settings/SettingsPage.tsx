@@ -11,6 +11,7 @@ import { DecimalInput } from '../../components/inputs/DecimalInput';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Section } from '../../components/Section';
+import { AppSection } from './AppSection';
 import { OrderLimitsSection } from './OrderLimitsSection';
 
 const FIELD_SCHEMAS = SettingsSchema.properties;
@@ -69,8 +70,8 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           <ContentInput source="vatNumber" label="VAT number" maxLength={FIELD_SCHEMAS.vatNumber.maxLength} />
         </Columns>
       </Section>
-      <Section title="Business details" hint="Printed on every invoice">
-        <Columns weights={[1, 1, 1]}>
+      <Section title="Business details" hint="Shown on the public pages. Invoices have all but the email.">
+        <Columns>
           <ContentInput
             source="businessName"
             label="Legal name"
@@ -81,6 +82,11 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
             source="businessPhone"
             label="Phone"
             maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
+          />
+          <ContentInput
+            source="businessEmail"
+            label="Email"
+            maxLength={FIELD_SCHEMAS.businessEmail.maxLength}
           />
           <ContentInput
             source="businessRegistrationNumber"
@@ -95,6 +101,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           multiline
         />
       </Section>
+      <AppSection />
     </RecordForm>
   );
 }

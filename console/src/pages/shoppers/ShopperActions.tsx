@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useRedirect } from 'react-admin';
-import { deleteShopperAccount, reinstateShopper, suspendShopper } from 'wislet-client/api';
+import { deleteShopperAccount, reinstateShopper } from 'wislet-client/api';
 import type { OperatorShopper } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
+import { SuspendButton } from './SuspendButton';
 
 export function ShopperActions({ shopper }: { shopper: OperatorShopper }): ReactElement {
   const redirect = useRedirect();
@@ -27,14 +28,7 @@ export function ShopperActions({ shopper }: { shopper: OperatorShopper }): React
         onSubmit={deleteAccount}
       />
       {shopper.suspendedAt === null ? (
-        <DialogButton
-          label="Suspend"
-          color="error"
-          title="Suspend this shopper?"
-          message="They are signed out and cannot sign in. Their unconfirmed orders are cancelled and their reports are discarded."
-          initialValues={{}}
-          onSubmit={() => suspendShopper({ path }).then(() => 'Shopper suspended.')}
-        />
+        <SuspendButton shopper={shopper} />
       ) : (
         <ActionButton
           label="Reinstate"

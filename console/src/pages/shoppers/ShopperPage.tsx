@@ -1,4 +1,4 @@
-import { Stack } from '@mui/material';
+import { Link, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { formatDate } from 'wislet-client/time';
 import type { OperatorShopper } from 'wislet-client/types';
@@ -19,6 +19,27 @@ import { LoadedPhoneHistoryRow } from './PhoneHistoryRow';
 import { ShopperActions } from './ShopperActions';
 import { ShopperContact } from './ShopperContact';
 
+function AccountHistory({
+  createdAt,
+  acceptedTermsVersion: version,
+  termsAcceptedAt,
+}: OperatorShopper): ReactElement {
+  return (
+    <>
+      Joined {formatDate(createdAt)}
+      {version !== null && termsAcceptedAt !== null && (
+        <>
+          {' · Accepted '}
+          <Link href={`/terms?version=${version}`} target="_blank">
+            version {version} of the terms
+          </Link>
+          {` on ${formatDate(termsAcceptedAt)}`}
+        </>
+      )}
+    </>
+  );
+}
+
 export function ShopperPage(): ReactElement {
   const shopperQuery = useRecordQuery<OperatorShopper>();
 
@@ -27,7 +48,7 @@ export function ShopperPage(): ReactElement {
       {(shopper) => (
         <Page
           title={formatShopperName(shopper)}
-          subtitle={`Joined ${formatDate(shopper.createdAt)}`}
+          subtitle={<AccountHistory {...shopper} />}
           status={getShopperStatus(shopper)}
           actions={shopper.deletionRequestedAt === null && <ShopperActions shopper={shopper} />}
           hasBackLink
