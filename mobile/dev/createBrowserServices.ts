@@ -1,3 +1,4 @@
+import appConfig from '../app.json';
 import { configureApiClient } from '../src/api/configureApiClient';
 import { SessionStore } from '../src/api/SessionStore';
 import { convertToPixels, type CropRegion } from '../src/domain/cropRegion';
@@ -90,6 +91,7 @@ export function createBrowserServices(apiUrl: string): Services {
   Object.assign(window, { pushGateway });
   return {
     apiUrl,
+    appVersion: appConfig.expo.version,
     sessionStore,
     pushGateway,
     localNotifier,
@@ -97,6 +99,7 @@ export function createBrowserServices(apiUrl: string): Services {
     sharer,
     deviceSystem: {
       openSettings: () => logAction('Open settings'),
+      openUrl: (url) => Promise.resolve(window.open(url)),
       applyLayoutDirection: doNothing,
       deleteUserFiles: () => undefined,
     },

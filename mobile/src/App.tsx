@@ -12,11 +12,12 @@ import { prepareApp } from './lifecycle/prepareApp';
 import { AppNavigation } from './navigation/AppNavigation';
 import { createLinking } from './navigation/linking';
 import { CrashScreen } from './screens/crash/CrashScreen';
+import { UpdateGate } from './screens/update/UpdateGate';
 import type { Services } from './services/Services';
 
 function AppContent(): ReactElement {
-  const { crashReporter, localNotifier } = useServices();
-  const [linking] = useState(() => createLinking(localNotifier));
+  const { apiUrl, crashReporter, localNotifier } = useServices();
+  const [linking] = useState(() => createLinking(apiUrl, localNotifier));
   const { signOutCount } = useSession();
   // Expo Go ignores I18nManager.forceRTL, so the root view carries the direction too.
   const direction = useDirection();
@@ -26,16 +27,18 @@ function AppContent(): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            onError={(error) => crashReporter.reportError(error)}
-          >
-            <FeedbackProvider>
-              <QueryProvider key={signOutCount}>
-                <AppNavigation linking={linking} />
-              </QueryProvider>
-            </FeedbackProvider>
-          </ErrorBoundary>
+          <UpdateGate>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={(error) => crashReporter.reportError(error)}
+            >
+              <FeedbackProvider>
+                <QueryProvider key={signOutCount}>
+                  <AppNavigation linking={linking} />
+                </QueryProvider>
+              </FeedbackProvider>
+            </ErrorBoundary>
+          </UpdateGate>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -15,6 +15,7 @@ import { orderScenarios } from './order-scenarios.js';
 import { photoSearchScenarios } from './photo-search-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
+import { trustScenarios } from './trust-scenarios.js';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const PREVIEW_DIRECTORY = 'mobile/dev/dist';
@@ -35,6 +36,7 @@ const scenarios = Object.entries({
   ...buyingScenarios,
   ...orderScenarios,
   ...catalogScenarios,
+  ...trustScenarios,
   ...stateScenarios,
 }).filter(([name]) => namePattern.test(name));
 

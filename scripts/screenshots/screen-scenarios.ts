@@ -82,7 +82,7 @@ export const screenScenarios: Record<string, Scenario> = {
   'social-choose-product': openScreen('shopper', '/social', 'social.newPost'),
   'social-new-post': openScreen('shopper', '/products/:shoesId', 'product.postAbout'),
   'social-post': openScreen('shopper', '/posts/1'),
-  'social-report': openScreen('shopper', '/posts/1', 'social.postOptions', 'social.report'),
+  'social-report': openScreen('shopper', '/posts/1', 'social.options.post', 'social.report.post'),
   'social-shopper': openScreen('shopper', '/shoppers/3'),
   'social-blocked': openScreen('shopper', '/profile', 'social.blockedTitle'),
   profile: openScreen('shopper', '/profile'),

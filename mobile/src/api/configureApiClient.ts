@@ -36,11 +36,12 @@ export function configureApiClient(apiUrl: string, sessionStore: SessionStore): 
 
   httpClient.interceptors.response.use(undefined, async (error: unknown) => {
     const tokens = sessionStore.getTokens();
-    // A wrong verification code is a 401 too, and repeating it would use up a second attempt.
+    // A wrong code or password is a 401 too, and repeating it would use up a second attempt.
     if (
       !isAxiosError(error) ||
       error.response?.status !== 401 ||
       hasErrorCode(error, 'invalid_code') ||
+      hasErrorCode(error, 'wrong_current_password') ||
       tokens === null
     ) {
       throw error;

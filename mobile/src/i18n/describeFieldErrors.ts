@@ -7,6 +7,8 @@ import { i18n } from './i18n';
 const FIELD_NAMES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_code: 'code',
   email_taken: 'email',
+  wrong_current_password: 'currentPassword',
+  name_reserved: 'displayName',
   name_taken: 'name',
   invalid_image: 'photoUris',
   payload_too_large: 'photoUris',
@@ -29,6 +31,7 @@ function describeInvalidField(path: string): FieldError {
     email: i18n.t('validation.email'),
     phone: i18n.t('validation.phone'),
     code: i18n.t('validation.code'),
+    displayName: i18n.t('validation.name'),
     socialLink: i18n.t('validation.link'),
   };
   return { name: path, message: messagesByPath[path] ?? i18n.t('validation.invalid') };

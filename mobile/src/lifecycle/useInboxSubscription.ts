@@ -8,7 +8,7 @@ import { ensureInstallationId } from '../storage/deviceSettings';
 
 const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   order: [queryKeys.orders],
-  update: [queryKeys.tickets, queryKeys.sellerApplication, queryKeys.social],
+  update: [queryKeys.tickets, queryKeys.sellerApplication, queryKeys.social, queryKeys.currentUser],
   offer: [],
   social: [],
 };

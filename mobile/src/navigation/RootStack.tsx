@@ -19,6 +19,7 @@ import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { PhotoCropScreen } from '../screens/search/PhotoCropScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
+import { SignInDetailsScreen } from '../screens/signInDetails/SignInDetailsScreen';
 import { BlockedShoppersScreen } from '../screens/social/BlockedShoppersScreen';
 import { ChooseProductScreen } from '../screens/social/ChooseProductScreen';
 import { CreatePostScreen } from '../screens/social/CreatePostScreen';
@@ -85,6 +86,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Tickets" component={TicketsScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
         <Stack.Screen name="Ticket" component={TicketScreen} getId={({ params }) => params.ticketId} />
+        <Stack.Screen name="SignInDetails" component={SignInDetailsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -6,11 +6,14 @@ import type { RootStackParamList } from './types';
 const SCHEME_PREFIX = 'wislet://';
 
 /** Links and notification taps share one table of paths. */
-export function createLinking(localNotifier: LocalNotifier): LinkingOptions<RootStackParamList> {
+export function createLinking(
+  apiUrl: string,
+  localNotifier: LocalNotifier,
+): LinkingOptions<RootStackParamList> {
   let isLaunchHandled = false;
 
   return {
-    prefixes: [SCHEME_PREFIX],
+    prefixes: [SCHEME_PREFIX, `${apiUrl}/share/`],
     config: {
       initialRouteName: 'Tabs',
       screens: {

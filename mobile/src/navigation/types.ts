@@ -53,6 +53,7 @@ export type RootStackParamList = {
     draft?: { message: string; photoUris: string[] };
   };
   Ticket: { ticketId: string; photoUri?: string };
+  SignInDetails: undefined;
   DeleteAccount: undefined;
 };
 

@@ -18,7 +18,7 @@ export function useAskQuestionMutation(productId: string): Mutation<string, stri
 
   return useExclusiveMutation({
     mutationFn: async (text: string) => {
-      const { answer, sources, remainingQuestionCount } = (
+      const { id, answer, sources, remainingQuestionCount } = (
         await askProductQuestion({ path: { id: productId }, body: { text } })
       ).data;
       const at = new Date().toISOString();
@@ -26,8 +26,8 @@ export function useAskQuestionMutation(productId: string): Mutation<string, stri
         suggestedQuestions: chat?.suggestedQuestions ?? [],
         messages: [
           ...(chat?.messages ?? []),
-          { role: 'user', text, sources: [], at },
-          { role: 'assistant', text: answer, sources, at },
+          { id: `question-${id}`, role: 'user', text, sources: [], at },
+          { id, role: 'assistant', text: answer, sources, at },
         ],
         remainingQuestionCount,
       }));

@@ -1,15 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import {
-  createPost,
-  deletePost,
-  getPost,
-  likePost,
-  listPosts,
-  reportPost,
-  unlikePost,
-} from 'wislet-client/api';
+import { createPost, deletePost, getPost, likePost, listPosts, unlikePost } from 'wislet-client/api';
 import { SECOND_MS } from 'wislet-client/time';
 import type { ListPostsData, Post } from 'wislet-client/types';
 import { hasErrorCode } from '../api/problem';
@@ -116,12 +108,5 @@ export function useDeletePostMutation(postId: string): Mutation {
   return useWriteMutation({
     sendRequest: () => deletePost({ path: { id: postId } }),
     staleQueryKeys: [queryKeys.social],
-  });
-}
-
-export function useReportPostMutation(postId: string): Mutation<string> {
-  return useWriteMutation({
-    sendRequest: (reason) => reportPost({ path: { id: postId }, body: { reason } }),
-    staleQueryKeys: [],
   });
 }

@@ -2,6 +2,7 @@ import type { ListPostsData, ListProductsData, ListSizesData } from 'wislet-clie
 
 /** A key starts with its parent's key, so invalidating the parent covers it. */
 export const queryKeys = {
+  appUpdate: ['appUpdate'],
   currentUser: ['currentUser'],
   categories: ['categories'],
   feed: ['feed'],

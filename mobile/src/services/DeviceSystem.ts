@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { I18nManager } from 'react-native';
 import type { Direction } from '../i18n/useLocale';
 import { readDeviceSetting, writeDeviceSetting } from '../storage/deviceSettings';
@@ -8,6 +8,8 @@ import { deleteUserFiles } from './userFiles';
 export interface DeviceSystem {
   /** Opens the app's page in the phone's settings. */
   openSettings(): Promise<void>;
+  /** Opens a web page or a store listing outside the app. */
+  openUrl(url: string): Promise<unknown>;
   /** Reloads the app at most once for each change of direction. */
   applyLayoutDirection(direction: Direction): Promise<void>;
   deleteUserFiles(): void;
@@ -15,6 +17,7 @@ export interface DeviceSystem {
 
 export const expoDeviceSystem: DeviceSystem = {
   openSettings,
+  openUrl: openURL,
   deleteUserFiles,
   async applyLayoutDirection(direction) {
     const isRtl = direction === 'rtl';

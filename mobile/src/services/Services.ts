@@ -10,6 +10,8 @@ import type { Sharer } from './Sharer';
 export interface Services {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
+  /** The build's version, such as `1.2.0`. */
+  appVersion: string;
   sessionStore: SessionStore;
   pushGateway: PushGateway;
   localNotifier: LocalNotifier;

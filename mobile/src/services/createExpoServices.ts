@@ -1,3 +1,4 @@
+import { nativeApplicationVersion } from 'expo-application';
 import { configureApiClient } from '../api/configureApiClient';
 import { SessionStore } from '../api/SessionStore';
 import { defineBackgroundPolling } from './backgroundPolling';
@@ -19,6 +20,8 @@ export function createExpoServices(settings: { apiUrl: string; sentryDsn?: strin
   const localNotifier = createExpoLocalNotifier();
   return {
     apiUrl,
+    // It is null only on the web.
+    appVersion: nativeApplicationVersion ?? '',
     sessionStore,
     pushGateway: new InboxPushGateway(sessionStore, defineBackgroundPolling(sessionStore, localNotifier)),
     localNotifier,

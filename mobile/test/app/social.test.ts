@@ -147,7 +147,7 @@ describe('an open post', () => {
 
     await pressButtons('Post options', 'Report post', 'Spam or advertising');
 
-    expect(await screen.findByText(/already reviewed this post/)).toBeOnTheScreen();
+    expect(await screen.findByText(/already reviewed this/)).toBeOnTheScreen();
   });
 
   it('is deleted without a question about the comment draft', async () => {
@@ -256,7 +256,7 @@ describe('a social notification', () => {
   it('leaves the inbox when its shopper is blocked', async () => {
     await openInboxAfterLike(await registerShopper());
 
-    await pressButtons('New follower', 'Block this shopper', 'Block');
+    await pressButtons('New follower', 'Profile options', 'Block this shopper', 'Block');
 
     expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
   });

@@ -46,6 +46,15 @@ describe('a release build', () => {
     expect(() => createReleaseConfig({ EXPO_PUBLIC_API_URL: apiUrl })).toThrow('EXPO_PUBLIC_API_URL must be');
   });
 
+  it("claims the server's share links on both platforms", () => {
+    expect(createReleaseConfig({ EXPO_PUBLIC_API_URL: 'https://shop.example.com/' })).toMatchObject({
+      ios: { associatedDomains: ['applinks:shop.example.com'] },
+      android: {
+        intentFilters: [{ autoVerify: true, data: [{ host: 'shop.example.com', pathPrefix: '/share/' }] }],
+      },
+    });
+  });
+
   it.each([
     [undefined, []],
     ['wislet', ['@sentry/react-native/expo']],

@@ -12,6 +12,7 @@ export const CROPPED_PHOTO_URI = 'file:///cropped.jpg';
 export function createFakeDevice(initialTokens: StoredTokens | null) {
   let storedTokens = initialTokens;
   return {
+    appVersion: '1.0.0',
     tokenStorage: {
       readTokens: jest.fn(async () => storedTokens),
       writeTokens: jest.fn(async (tokens) => void (storedTokens = tokens)),
@@ -39,7 +40,12 @@ export function createFakeDevice(initialTokens: StoredTokens | null) {
       ),
     },
     sharer: { shareText: jest.fn(), sharePdf: jest.fn(), printPdf: jest.fn() },
-    deviceSystem: { openSettings: jest.fn(), applyLayoutDirection: jest.fn(), deleteUserFiles: jest.fn() },
+    deviceSystem: {
+      openSettings: jest.fn(),
+      openUrl: jest.fn(),
+      applyLayoutDirection: jest.fn(),
+      deleteUserFiles: jest.fn(),
+    },
     crashReporter: { reportError: jest.fn() },
   };
 }

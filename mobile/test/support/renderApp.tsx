@@ -14,8 +14,9 @@ import { createFakeDevice, type FakeDevice } from './device';
 
 interface AppOptions {
   shopper?: TestShopper;
-  /** The path of the wislet:// link that starts the app. */
+  /** The path of the link that starts the app. */
   path?: string;
+  linkPrefix?: string;
   locale?: Locale;
   isFirstLaunch?: boolean;
   device?: FakeDevice;
@@ -27,6 +28,7 @@ afterEach(() => Promise.all(pushGateways.splice(0).map((gateway) => gateway.unre
 export async function renderApp({
   shopper,
   path,
+  linkPrefix = 'wislet://',
   locale,
   isFirstLaunch,
   device = createFakeDevice(shopper?.tokens ?? null),
@@ -37,7 +39,7 @@ export async function renderApp({
   if (locale !== undefined) {
     await writeDeviceSetting('locale', locale);
   }
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path === undefined ? null : `wislet://${path}`);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path === undefined ? null : linkPrefix + path);
 
   const sessionStore = new SessionStore(device.tokenStorage);
   configureApiClient(API_URL, sessionStore);

@@ -22,5 +22,11 @@ export default async function startServer() {
   process.env.TEST_OPERATOR_TOKEN = (await sendJson('POST', '/auth/password', TEST_OPERATOR)).accessToken;
   await sendJson('PUT', '/operator/delivery-rates/beirut', { baseUsd: 3, perKgUsd: 2, available: true });
   await sendJson('PUT', '/operator/delivery-rates/north', { baseUsd: 3, perKgUsd: 1.05, available: true });
-  await sendJson('PATCH', '/operator/settings', { lbpPerUsd: 89_500, maxUnverifiedOrderCount: 100_000 });
+  await sendJson('PATCH', '/operator/settings', {
+    lbpPerUsd: 89_500,
+    maxUnverifiedOrderCount: 100_000,
+    minAppVersion: '1.0.0',
+    appStoreUrl: 'https://example.com/ios',
+    playStoreUrl: 'https://example.com/android',
+  });
 }

@@ -75,11 +75,20 @@ function addOrderChanges(query: StoredQuery): StoredQuery {
   });
 }
 
+/** The user gains the fields of Sign-in details and moderation. Only registering by email gave an account a password. */
+function addSignInDetails(query: StoredQuery): StoredQuery {
+  return mapObjects(query, (value) =>
+    'authId' in value && 'email' in value
+      ? { hasPassword: value.email !== null, isNameHidden: false, acceptedTermsVersion: null, ...value }
+      : value,
+  );
+}
+
 /**
  * The migration at index n upgrades format version n + 1. Append one when a query that is kept offline
  * changes its key or gains a required field, and never edit a released one.
  */
-const CACHE_MIGRATIONS: CacheMigration[] = [addArabicLabels, addOrderChanges];
+const CACHE_MIGRATIONS: CacheMigration[] = [addArabicLabels, addOrderChanges, addSignInDetails];
 
 export const CACHE_FORMAT_VERSION = CACHE_MIGRATIONS.length + 1;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Order } from 'wislet-client/types';
 import { EmptyCart } from '../../components/order/EmptyCart';
 import { OrderOutcomeCheck } from '../../components/order/OrderOutcomeCheck';
+import { PolicyLinks } from '../../components/PolicyLinks';
 import { QueryFallback } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -69,6 +70,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
       <AddressChooser addresses={addressesQuery.data} address={quote.address} />
       <DeliveryPlanChooser quote={quote} />
       <CheckoutSummary cart={cart} quote={quote} />
+      <PolicyLinks message={t('policies.checkoutMessage')} />
     </ScrollContent>,
     <CheckoutFooter quote={quote} orderMutation={orderMutation} verificationSheet={verificationSheet} />,
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Address, Order, PlaceOrderData } from 'wislet-client/types';
 import { hasErrorCode } from '../../api/problem';
+import { PhoneVerification } from '../../components/codes/PhoneVerification';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import type { SheetController } from '../../components/ui/useSheet';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Mutation } from '../../queries/core/useOptimisticMutation';
-import { PhoneVerification } from './PhoneVerification';
 import type { CheckoutQuote } from './useCheckoutQuote';
 
 export interface PlaceOrderButtonProps {
@@ -56,7 +56,9 @@ export function PlaceOrderButton(props: PlaceOrderButtonProps & { address: Addre
       />
       <Sheet controller={verificationSheet} title={t('phoneVerification.title')}>
         <PhoneVerification
-          addressPhone={address.phone}
+          message={t('phoneVerification.message')}
+          submitLabel={t('phoneVerification.verifyAndOrder')}
+          suggestedPhone={address.phone}
           onVerified={() => verificationSheet.closeSheet(placeOrder)}
         />
       </Sheet>

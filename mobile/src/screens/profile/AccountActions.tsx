@@ -24,6 +24,11 @@ export function AccountActions(): ReactElement {
   return (
     <Card>
       <LinkRow
+        title={t('signInDetails.title')}
+        start={<IconCircle icon="shield-key-outline" />}
+        onPress={() => navigation.navigate('SignInDetails')}
+      />
+      <LinkRow
         title={t('profile.signOut')}
         start={<IconCircle icon="logout" tone="neutral" />}
         onPress={confirmSignOut}

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Card } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Sheet } from '../../components/ui/Sheet';
 import { CardListSkeleton } from '../../components/ui/Skeleton';
@@ -48,6 +49,7 @@ export function AccountCard(): ReactElement {
               <IconButton icon="pencil-outline" label={t('profile.editName')} onPress={nameSheet.openSheet} />
             }
           />
+          {user.isNameHidden && <Notice icon="eye-off-outline" message={t('profile.nameUnderReview')} />}
           <Sheet controller={nameSheet} title={t('profile.editName')}>
             <DisplayNameForm displayName={user.displayName} onSaved={() => nameSheet.closeSheet()} />
           </Sheet>

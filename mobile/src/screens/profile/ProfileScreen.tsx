@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartButton } from '../../components/CartButton';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { PolicyLinks } from '../../components/PolicyLinks';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Card } from '../../components/ui/layout';
 import { LinkRow } from '../../components/ui/ListRow';
@@ -86,6 +87,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         {user && <NotificationToggles settings={user.notificationSettings} />}
         <LinkCard links={SERVICE_LINKS} />
         {isSignedIn && <AccountActions />}
+        <PolicyLinks />
       </ScrollContent>
     </Screen>
   );

@@ -10,12 +10,18 @@ import { CommentRow } from './CommentRow';
 
 interface CommentListProps {
   query: PagedQuery<Comment>;
+  isOwnPost: boolean;
   /** The shopper's latest comment. It shows last while the page that holds it is not loaded. */
   sentComment: Comment | undefined;
   onSentCommentDeleted: () => void;
 }
 
-export function CommentList({ query, sentComment, onSentCommentDeleted }: CommentListProps): ReactElement {
+export function CommentList({
+  query,
+  isOwnPost,
+  sentComment,
+  onSentCommentDeleted,
+}: CommentListProps): ReactElement {
   const { t } = useTranslation();
   const { data: comments, hasNextPage } = query;
 
@@ -32,7 +38,7 @@ export function CommentList({ query, sentComment, onSentCommentDeleted }: Commen
   return (
     <>
       {comments.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} />
+        <CommentRow key={comment.id} comment={comment} isUnderOwnPost={isOwnPost} />
       ))}
       {hasNextPage && (
         <Button

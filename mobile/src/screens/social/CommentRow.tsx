@@ -14,13 +14,19 @@ import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useDeleteCommentMutation } from '../../queries/comments';
 import { spacing } from '../../theme/tokens';
+import { ContentMenu } from './ContentMenu';
 
 interface CommentRowProps {
   comment: Comment;
+  isUnderOwnPost?: boolean;
   onDeleted?: () => void;
 }
 
-export const CommentRow = memo(function CommentRow({ comment, onDeleted }: CommentRowProps): ReactElement {
+export const CommentRow = memo(function CommentRow({
+  comment,
+  isUnderOwnPost,
+  onDeleted,
+}: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
@@ -33,7 +39,7 @@ export const CommentRow = memo(function CommentRow({ comment, onDeleted }: Comme
 
   function confirmDeletion(): void {
     showDialog({
-      title: t('social.deleteCommentTitle'),
+      title: t(isOwn ? 'social.deleteCommentTitle' : 'social.deleteOthersCommentTitle'),
       message: text,
       actions: [
         {
@@ -59,14 +65,26 @@ export const CommentRow = memo(function CommentRow({ comment, onDeleted }: Comme
           {joinFacts([name, formatAge(comment.createdAt)])}
         </AppText>
         <AppText selectable>{text}</AppText>
+        {comment.hidden && (
+          <AppText variant="captionStrong" color="warning">
+            {t('social.underReview')}
+          </AppText>
+        )}
       </Column>
-      {isOwn && (
+      {isOwn ? (
         <IconButton
           icon="trash-can-outline"
           shape="small"
           label={t('social.deleteComment')}
           requiresConnection
           onPress={confirmDeletion}
+        />
+      ) : (
+        <ContentMenu
+          kind="comment"
+          contentId={comment.id}
+          author={comment.author}
+          onDelete={isUnderOwnPost ? confirmDeletion : undefined}
         />
       )}
     </Row>

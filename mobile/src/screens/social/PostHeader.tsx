@@ -13,8 +13,8 @@ import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useFollowShopperMutation } from '../../queries/shoppers';
 import { spacing } from '../../theme/tokens';
+import { ContentMenu } from './ContentMenu';
 import { DeletePostButton } from './DeletePostButton';
-import { PostMenu } from './PostMenu';
 
 export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => 
       {isOwn ? (
         <DeletePostButton postId={post.id} onDeleted={onRemoved} />
       ) : (
-        <PostMenu post={post} onBlocked={onRemoved} />
+        <ContentMenu kind="post" contentId={post.id} author={post.author} onBlocked={onRemoved} />
       )}
     </Row>
   );

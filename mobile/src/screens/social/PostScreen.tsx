@@ -11,6 +11,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useSession } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../navigation/types';
 import { useCommentsQuery, useCreateCommentMutation } from '../../queries/comments';
 import { usePostQuery } from '../../queries/posts';
@@ -20,6 +21,7 @@ import { PostCard } from './PostCard';
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation();
   const { postId } = route.params;
+  const { userId } = useSession();
   const postQuery = usePostQuery(postId);
   const commentsQuery = useCommentsQuery(postId, postQuery.data?.commentCount);
   const commentMutation = useCreateCommentMutation(postId);
@@ -76,6 +78,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactEle
             <PostCard post={post} onRemoved={leaveRemovedPost} />
             <CommentList
               query={{ ...commentsQuery, loadNextPage }}
+              isOwnPost={post.authorId === userId}
               sentComment={commentMutation.data}
               onSentCommentDeleted={commentMutation.reset}
             />

@@ -6,7 +6,6 @@ import { FollowButton } from '../../components/FollowButton';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { Card, Column, Row } from '../../components/ui/layout';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
@@ -16,8 +15,8 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { usePostListQuery } from '../../queries/posts';
 import { useFollowShopperMutation, useShopperQuery } from '../../queries/shoppers';
+import { ContentMenu } from './ContentMenu';
 import { PostList } from './PostList';
-import { useBlockPrompt } from './useBlockPrompt';
 
 const COUNT_NAMES = ['postCount', 'followerCount', 'followingCount'] as const;
 
@@ -26,7 +25,6 @@ function ShopperCard({ shopper }: { shopper: ShopperProfile }): ReactElement {
   const navigation = useNavigation();
   const name = useFormatters().formatShopperName(shopper);
   const { mutate: setFollowed } = useFollowShopperMutation(shopper.id);
-  const promptBlock = useBlockPrompt(shopper, () => navigation.goBack());
   const isSelf = useSession().userId === shopper.id;
 
   return (
@@ -37,11 +35,11 @@ function ShopperCard({ shopper }: { shopper: ShopperProfile }): ReactElement {
           {name}
         </AppText>
         {!isSelf && (
-          <IconButton
-            icon="account-cancel-outline"
-            label={t('social.blockShopper')}
-            requiresConnection
-            onPress={promptBlock}
+          <ContentMenu
+            kind="profile"
+            contentId={shopper.id}
+            author={shopper}
+            onBlocked={() => navigation.goBack()}
           />
         )}
       </Row>

@@ -4,6 +4,7 @@ import { CartButton } from '../../components/CartButton';
 import { FacetFilters } from '../../components/filters/FacetFilters';
 import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { GridSkeleton, ProductGrid } from '../../components/product/ProductGrid';
+import { ShareButton } from '../../components/ShareButton';
 import { ChipRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/layout';
@@ -31,6 +32,7 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
     <Screen
       header={
         <ScreenHeader title={t('stores.store')}>
+          {storeQuery.data && <ShareButton title={storeQuery.data.name} path={`stores/${storeId}`} />}
           <CartButton />
         </ScreenHeader>
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '../../components/forms/DisplayNameField';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
+import { PolicyLinks } from '../../components/PolicyLinks';
 import { useRegisterMutation } from '../../queries/signIn';
 import { EmailField, PasswordField } from '../../components/forms/credentialFields';
 import { StepHeading } from './StepHeading';
@@ -32,6 +33,7 @@ export function RegistrationStep({ email }: { email: string }): ReactElement {
         onSubmit={submitForm}
       />
       <SubmitFooter label={t('signIn.createAccount')} mutation={mutation} onSubmit={submitForm} />
+      <PolicyLinks message={t('policies.signInMessage')} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandMark } from '../../components/BrandMark';
+import { PolicyLinks } from '../../components/PolicyLinks';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -37,6 +38,7 @@ export function SignInStep({
       />
       {method === 'phone' ? <PhoneSignInForm {...formProps} /> : <EmailSignInForm {...formProps} />}
       <Button variant="text" label={t('signIn.browse')} onPress={() => navigation.goBack()} />
+      <PolicyLinks message={t('policies.signInMessage')} />
     </>
   );
 }

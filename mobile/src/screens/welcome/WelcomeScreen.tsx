@@ -4,6 +4,7 @@ import { DisplayNameForm } from '../../components/forms/DisplayNameForm';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { IconButton } from '../../components/ui/IconButton';
 import { Spacer } from '../../components/ui/layout';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { HeaderBar } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -24,7 +25,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { runPendingAction, cancelPendingAction } = useSignInPrompt();
   const isSignedIn = useIsSignedIn();
   const [step, setStep] = useState<WelcomeStep>({ name: 'phone', recipient: '' });
-  const displayName = useCurrentUserQuery().data?.displayName;
+  const user = useCurrentUserQuery().data;
+  const displayName = user?.displayName;
   const isComplete = Boolean(displayName);
   const canStepBack = displayName === undefined && step.name !== 'phone' && step.name !== 'email';
 
@@ -72,6 +74,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             message={t('signIn.nameMessage')}
           />
           <DisplayNameForm displayName="" />
+          {user?.email === null && <Notice tone="neutral" message={t('signIn.newPhoneAccount')} />}
         </>
       );
     }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QuestionInputSchema } from 'wislet-client/schemas';
@@ -8,7 +8,6 @@ import { ChatBubble } from '../../../components/chat/ChatBubble';
 import { Conversation } from '../../../components/chat/Conversation';
 import { MessageComposer } from '../../../components/chat/MessageComposer';
 import { useMessageDraft } from '../../../components/chat/useMessageDraft';
-import { Button } from '../../../components/ui/Button';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
@@ -16,7 +15,7 @@ import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAskQuestionMutation, useProductChatQuery } from '../../../queries/assistant';
 import { spacing } from '../../../theme/tokens';
-import { AnswerSources } from './AnswerSources';
+import { Answer } from './Answer';
 import { TypingIndicator } from './TypingIndicator';
 
 interface AssistantChatProps {
@@ -30,6 +29,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
   const chat = useProductChatQuery(product.id).data;
   const askMutation = useAskQuestionMutation(product.id);
   const { text, setText, restoreText } = useMessageDraft();
+  const [reportedAnswerId, setReportedAnswerId] = useState<string>();
   useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
   const isLimitReached =
@@ -40,28 +40,31 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
 
   function askQuestion(question: string): void {
     setText('');
+    setReportedAnswerId(undefined);
     askMutation.mutate(question, { onError: () => restoreText(question) });
   }
 
   return (
     <>
       <Notice message={t('assistant.disclaimer')} />
-      <Conversation style={styles.conversation}>
+      <Conversation isPinnedToEnd={reportedAnswerId === undefined} style={styles.conversation}>
         <ChatBubble isOwn={false} text={t('assistant.greeting')} />
-        {messages.map((message, index) => (
-          <ChatBubble key={index} isOwn={message.role === 'user'} text={message.text}>
-            <AnswerSources sources={message.sources} attributes={product.attributes} />
-            {message.role === 'assistant' && message.sources.length === 0 && (
-              <Button
-                variant="secondary"
-                icon="lifebuoy"
-                label={t('assistant.askSupport')}
-                isCompact
-                onPress={() => onAskSupport(messages[index - 1]?.text ?? '')}
-              />
-            )}
-          </ChatBubble>
-        ))}
+        {messages.map((message, index) =>
+          message.role === 'user' ? (
+            <ChatBubble key={message.id} isOwn text={message.text} />
+          ) : (
+            <Answer
+              key={message.id}
+              answer={message}
+              product={product}
+              isReporting={message.id === reportedAnswerId}
+              onToggleReport={() =>
+                setReportedAnswerId(message.id === reportedAnswerId ? undefined : message.id)
+              }
+              onAskSupport={() => onAskSupport(messages[index - 1]?.text ?? '')}
+            />
+          ),
+        )}
         {askMutation.isPending && (
           <>
             <ChatBubble isOwn text={askMutation.variables} />

@@ -1,51 +1,69 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Post } from 'wislet-client/types';
+import type { ShopperSummary } from 'wislet-client/types';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Card, Divider } from '../../components/ui/layout';
+import { Card } from '../../components/ui/layout';
 import { LinkRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useReportPostMutation } from '../../queries/posts';
+import { useReportContent } from '../../components/useReportContent';
 import { useBlockPrompt } from './useBlockPrompt';
 
-const REPORT_REASONS = ['spam', 'offensive', 'misleading', 'other'] as const;
+const REPORT_REASONS = ['spam', 'offensive', 'misleading', 'impersonation', 'other'] as const;
 
-/** Report and block, for another shopper's post. */
-export function PostMenu({ post, onBlocked }: { post: Post; onBlocked?: () => void }): ReactElement {
+interface ContentMenuProps {
+  kind: 'post' | 'comment' | 'profile';
+  contentId: string;
+  author: ShopperSummary;
+  onBlocked?: () => void;
+  /** Offers to delete a comment under the shopper's own post. */
+  onDelete?: () => void;
+}
+
+/** Report and block, for another shopper's content. */
+export function ContentMenu({
+  kind,
+  contentId,
+  author,
+  onBlocked,
+  onDelete,
+}: ContentMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
-  const reportMutation = useReportPostMutation(post.id);
-  const promptBlock = useBlockPrompt(post.author, onBlocked);
+  const reportContent = useReportContent(kind, contentId);
+  const promptBlock = useBlockPrompt(author, onBlocked);
   const menuSheet = useSheet();
   const reportSheet = useSheet();
+  const title = t(`social.options.${kind}`);
 
-  function reportPost(reason: (typeof REPORT_REASONS)[number]): void {
+  function sendReport(reason: (typeof REPORT_REASONS)[number]): void {
     reportSheet.closeSheet();
-    // Operators read the reason in the console, which is in English.
-    reportMutation.mutate(t(`social.reportReasons.${reason}`, { lng: 'en' }), {
-      onSuccess: () => showToast({ message: t('social.reported') }),
-    });
+    reportContent(reason);
   }
 
   return (
     <>
       <IconButton
         icon="dots-horizontal"
-        label={t('social.postOptions')}
+        shape={kind === 'comment' ? 'small' : undefined}
+        label={title}
         requiresConnection
         onPress={menuSheet.openSheet}
       />
-      <Sheet controller={menuSheet} title={t('social.postOptions')}>
+      <Sheet controller={menuSheet} title={title}>
         <Card>
           <LinkRow
-            title={t('social.report')}
+            title={t(`social.report.${kind}`)}
             start={<IconCircle icon="flag-outline" tone="warning" />}
             onPress={() => menuSheet.closeSheet(reportSheet.openSheet)}
           />
-          <Divider />
+          {onDelete && (
+            <LinkRow
+              title={t('social.deleteComment')}
+              start={<IconCircle icon="trash-can-outline" tone="accent" />}
+              onPress={() => menuSheet.closeSheet(onDelete)}
+            />
+          )}
           <LinkRow
             title={t('social.blockShopper')}
             start={<IconCircle icon="account-cancel-outline" tone="accent" />}
@@ -60,7 +78,7 @@ export function PostMenu({ post, onBlocked }: { post: Post; onBlocked?: () => vo
               key={reason}
               title={t(`social.reportReasons.${reason}`)}
               requiresConnection
-              onPress={() => reportPost(reason)}
+              onPress={() => sendReport(reason)}
             />
           ))}
         </Card>

@@ -2,24 +2,25 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/problem';
-import type { EarlierCode } from '../../components/codes/CodeRequestNotice';
-import { ResendCodeButton } from '../../components/codes/ResendCodeButton';
-import { CodeField } from '../../components/forms/credentialFields';
-import { SubmitFooter } from '../../components/forms/SubmitFooter';
-import { useFieldErrors } from '../../components/forms/useFieldErrors';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
+import type { EarlierCode } from './CodeRequestNotice';
+import { ResendCodeButton } from './ResendCodeButton';
+import { CodeField } from '../forms/credentialFields';
+import { SubmitFooter } from '../forms/SubmitFooter';
+import { useFieldErrors } from '../forms/useFieldErrors';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
   useRequestAccountPhoneCodeMutation,
   useSwitchAccountMutation,
   useVerifyAccountPhoneMutation,
-} from '../../queries/accountPhone';
+} from '../../queries/signInDetails';
 
 interface PhoneVerificationCodeProps {
   phone: string;
   earlierCode: EarlierCode | undefined;
+  submitLabel: string;
   onVerified: () => void;
   onChangePhone: () => void;
 }
@@ -27,6 +28,7 @@ interface PhoneVerificationCodeProps {
 export function PhoneVerificationCode({
   phone,
   earlierCode,
+  submitLabel,
   onVerified,
   onChangePhone,
 }: PhoneVerificationCodeProps): ReactElement {
@@ -62,7 +64,7 @@ export function PhoneVerificationCode({
       </AppText>
       <CodeField control={control} name="code" />
       <SubmitFooter
-        label={t('phoneVerification.verifyAndOrder')}
+        label={submitLabel}
         mutation={verifyMutation}
         onSubmit={handleSubmit(({ code }) =>
           verifyMutation.mutate({ phone, code }, { onSuccess: onVerified }),

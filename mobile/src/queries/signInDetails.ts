@@ -1,4 +1,11 @@
-import { requestAccountPhoneCode, signInWithPhone, verifyAccountPhone } from 'wislet-client/api';
+import {
+  changePassword,
+  requestAccountEmailCode,
+  requestAccountPhoneCode,
+  signInWithPhone,
+  verifyAccountEmail,
+  verifyAccountPhone,
+} from 'wislet-client/api';
 import { useServices } from '../context/ServicesContext';
 import { useSignOut } from './account';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
@@ -19,6 +26,26 @@ export function useRequestAccountPhoneCodeMutation(): Mutation<string> {
 export function useVerifyAccountPhoneMutation(): Mutation<PhoneCode> {
   return useWriteMutation({
     sendRequest: (body) => verifyAccountPhone({ body }),
+    staleQueryKeys: [queryKeys.currentUser],
+    isErrorShownInline: true,
+  });
+}
+
+export function useRequestAccountEmailCodeMutation(): Mutation<string> {
+  return useCodeRequestMutation((email) => requestAccountEmailCode({ body: { email } }));
+}
+
+export function useVerifyAccountEmailMutation(): Mutation<{ email: string; code: string }> {
+  return useWriteMutation({
+    sendRequest: (body) => verifyAccountEmail({ body }),
+    staleQueryKeys: [queryKeys.currentUser],
+    isErrorShownInline: true,
+  });
+}
+
+export function useChangePasswordMutation(): Mutation<{ currentPassword: string; password: string }> {
+  return useWriteMutation({
+    sendRequest: (body) => changePassword({ body }),
     staleQueryKeys: [queryKeys.currentUser],
     isErrorShownInline: true,
   });

@@ -1,24 +1,30 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatNationalPhone, isLebaneseMobile } from 'wislet-client/phoneNumbers';
-import type { EarlierCode } from '../../components/codes/CodeRequestNotice';
-import { PhoneCodeRequestForm } from '../../components/codes/PhoneCodeRequestForm';
-import { AppText } from '../../components/ui/AppText';
-import { useRequestAccountPhoneCodeMutation } from '../../queries/accountPhone';
+import type { EarlierCode } from './CodeRequestNotice';
+import { PhoneCodeRequestForm } from './PhoneCodeRequestForm';
+import { AppText } from '../ui/AppText';
+import { useRequestAccountPhoneCodeMutation } from '../../queries/signInDetails';
 import { PhoneVerificationCode } from './PhoneVerificationCode';
 
 interface PhoneVerificationProps {
-  addressPhone: string;
+  /** Fills the field, if it is a mobile number. */
+  suggestedPhone?: string;
+  message: string;
+  submitLabel: string;
   onVerified: () => void;
 }
 
 /** Adds a phone to the account: the number first, then its code. */
-export function PhoneVerification({ addressPhone, onVerified }: PhoneVerificationProps): ReactElement {
-  const { t } = useTranslation();
+export function PhoneVerification({
+  suggestedPhone = '',
+  message,
+  submitLabel,
+  onVerified,
+}: PhoneVerificationProps): ReactElement {
   const requestMutation = useRequestAccountPhoneCodeMutation();
   const [step, setStep] = useState<{ name: 'phone' | 'code'; phone: string; earlierCode?: EarlierCode }>({
     name: 'phone',
-    phone: isLebaneseMobile(addressPhone) ? formatNationalPhone(addressPhone) : '',
+    phone: isLebaneseMobile(suggestedPhone) ? formatNationalPhone(suggestedPhone) : '',
   });
 
   if (step.name === 'code') {
@@ -26,6 +32,7 @@ export function PhoneVerification({ addressPhone, onVerified }: PhoneVerificatio
       <PhoneVerificationCode
         phone={step.phone}
         earlierCode={step.earlierCode}
+        submitLabel={submitLabel}
         onVerified={onVerified}
         onChangePhone={() => setStep({ name: 'phone', phone: step.phone })}
       />
@@ -33,7 +40,7 @@ export function PhoneVerification({ addressPhone, onVerified }: PhoneVerificatio
   }
   return (
     <>
-      <AppText color="textMuted">{t('phoneVerification.message')}</AppText>
+      <AppText color="textMuted">{message}</AppText>
       <PhoneCodeRequestForm
         initialPhone={step.phone}
         requestMutation={requestMutation}
