@@ -5,6 +5,7 @@ import { ChatBubble } from '../../../components/chat/ChatBubble';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Column, Row } from '../../../components/ui/layout';
 import { useReportContent } from '../../../components/useReportContent';
 import { AnswerSources } from './AnswerSources';
