@@ -44,7 +44,7 @@ const FEATURES_BY_DOMAIN = {
   ],
   community: ['profiles', 'moderation-notices', 'posts', 'comments', 'moderation', 'tickets'],
   finance: ['settlements', 'courier-accounts', 'sales-reports'],
-  sellers: ['applications'],
+  sellers: ['submissions', 'seller-products', 'seller-lines', 'earnings', 'seller-accounts', 'applications'],
   admin: [
     'shopper-accounts',
     'account-deletion',

@@ -6,9 +6,10 @@ import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/deliv
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
 import { createDemoOperations } from './demo-operations.js';
+import { createDemoSeller, createDemoSellerActivity } from './demo-seller.js';
 import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';
 import { createDemoModerationCases, createDemoPosts, createTestShopperInterests } from './demo-social.js';
-import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
+import { TEST_OPERATOR, TEST_SELLER, TEST_SHOPPER } from './test-logins.js';
 
 // Baalbek-Hermel stays unavailable, to show that state.
 const DELIVERY_RATES: Omit<DeliveryRate, 'available'>[] = [
@@ -35,6 +36,7 @@ export async function loadDemoData(context: AppContext): Promise<void> {
   const products = await prepareDemoProducts(context);
   await createTestOperator(context);
   const testShopperId = await createEmailUser(context, 'shopper', { ...TEST_SHOPPER, locale: 'en' });
+  const testSellerId = await createEmailUser(context, 'shopper', { ...TEST_SELLER, locale: 'en' });
   database.runTransaction(() => {
     for (const rate of DELIVERY_RATES) {
       updateDeliveryRate(database, { ...rate, available: true });
@@ -52,7 +54,9 @@ export async function loadDemoData(context: AppContext): Promise<void> {
       testShopperId,
       courierId: createCourier(database, { name: 'Coastal route', phone: '+9613000009', active: true }).id,
     };
+    const seller = createDemoSeller(demoContext, testSellerId);
     createDemoOperations(demoContext);
+    createDemoSellerActivity(demoContext, seller);
     createDemoPosts(demoContext);
     createDemoModerationCases(demoContext);
     createTestShopperInterests(demoContext);

@@ -29,6 +29,8 @@ interface DemoOrder {
   productHandles: string[];
   status: OrderStatus;
   ageHours: number;
+  /** The time that all its statuses take. Defaults to ageHours. */
+  durationHours?: number;
   /** Runs once the order has reached status. */
   runFollowUp?: (context: DemoContext, order: Order) => void;
   ticketMessage?: string;
@@ -61,6 +63,13 @@ function recordRefusal(context: DemoContext, { id, status }: Order): void {
 
 // Oldest first.
 const ORDERS: DemoOrder[] = [
+  {
+    shopper: 'home',
+    productHandles: ['flared-summer-dress', 'linen-shirt'],
+    status: 'delivered',
+    ageHours: 700,
+    durationHours: 70,
+  },
   {
     shopper: 'runner',
     productHandles: ['knit-running-shoes'],
@@ -97,6 +106,13 @@ const ORDERS: DemoOrder[] = [
     ageHours: 150,
     ticketMessage: "I'm at work until 5 pm on weekdays. Can the courier come after that?",
   },
+  {
+    shopper: 'film',
+    productHandles: ['flared-summer-dress'],
+    status: 'delivered',
+    ageHours: 120,
+    durationHours: 70,
+  },
   { shopper: 'home', productHandles: ['moulded-armchair'], status: 'out_for_delivery', ageHours: 70 },
   {
     shopper: 'closet',
@@ -106,6 +122,12 @@ const ORDERS: DemoOrder[] = [
     runFollowUp: cancelLastLine,
   },
   { shopper: 'balcony', productHandles: ['cactus-in-a-clay-pot'], status: 'confirmed', ageHours: 30 },
+  {
+    shopper: 'home',
+    productHandles: ['flared-summer-dress', 'linen-shirt'],
+    status: 'confirmed',
+    ageHours: 9,
+  },
   { shopper: 'runner', productHandles: ['colour-block-sneakers'], status: 'placed', ageHours: 3 },
 ];
 
@@ -139,13 +161,14 @@ function placeDemoOrder(context: DemoContext, { shopper, productHandles }: DemoO
   });
 }
 
-/** Spreads the status changes evenly over the order's age. The first of the next statuses leads toward delivered. */
+/** Spreads the status changes evenly over the order's duration. The first of the next statuses leads toward delivered. */
 function advanceDemoOrder(context: DemoContext, placedOrder: Order, demoOrder: DemoOrder): Order {
+  const { ageHours, durationHours = ageHours } = demoOrder;
   let order = placedOrder;
   while (order.status !== demoOrder.status) {
     const status = requireFound(listNextStatuses(order, 'operator')[0], `a status after ${order.status}`);
-    const ageHours = demoOrder.ageHours * (1 - order.events.length / MAX_STATUS_COUNT);
-    order = changeOrderStatus(createPastContext(context, ageHours), 'operator', order.id, {
+    const elapsedHours = (durationHours * order.events.length) / MAX_STATUS_COUNT;
+    order = changeOrderStatus(createPastContext(context, ageHours - elapsedHours), 'operator', order.id, {
       status,
       expectedStatus: order.status,
       courierId: context.courierId,

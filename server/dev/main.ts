@@ -8,7 +8,7 @@ import { openStorage } from '#storage.js';
 import { loadDemoData } from './demo-data.js';
 import { createDevApp } from './dev-app.js';
 import { createDevContext, DEV_DATA_DIRECTORY } from './dev-context.js';
-import { TEST_OPERATOR, TEST_SHOPPER } from './test-logins.js';
+import { TEST_OPERATOR, TEST_SELLER, TEST_SHOPPER } from './test-logins.js';
 
 await runEntryPoint(async () => {
   const storage = await openStorage({ dataDirectory: DEV_DATA_DIRECTORY, clock: systemClock });
@@ -25,6 +25,7 @@ await runEntryPoint(async () => {
   API       http://localhost:${server.port}
   Console   http://localhost:${server.port}/console/
   Shopper   ${TEST_SHOPPER.email} / ${TEST_SHOPPER.password}
+  Seller    ${TEST_SELLER.email} / ${TEST_SELLER.password}
   Operator  ${TEST_OPERATOR.email} / ${TEST_OPERATOR.password}
   SMS and email codes are printed here.
 `);

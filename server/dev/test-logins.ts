@@ -9,3 +9,8 @@ export const TEST_OPERATOR = {
   password: 'wislet-operator',
   displayName: 'Wislet',
 };
+export const TEST_SELLER = {
+  email: 'seller@wislet.test',
+  password: 'wislet-seller',
+  displayName: 'Demo Seller',
+};

@@ -39,6 +39,7 @@ const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = {
   public: [],
   optional: [{}, { bearerToken: [] }],
   shopper: [{ bearerToken: [] }],
+  seller: [{ bearerToken: ['seller'] }],
   operator: [{ bearerToken: ['operator'] }],
 };
 

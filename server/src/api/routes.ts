@@ -58,6 +58,12 @@ import { purchasingRoutes } from './sales/purchasing/purchasing.routes.js';
 import { operatorReturnRoutes } from './sales/return-handling/operator-returns.routes.js';
 import { returnRoutes } from './sales/return-handling/returns.routes.js';
 import { sellerApplicationRoutes } from './sellers/applications/applications.routes.js';
+import { earningsRoutes } from './sellers/earnings/earnings.routes.js';
+import { payoutRoutes } from './sellers/earnings/payouts.routes.js';
+import { sellerAccountRoutes } from './sellers/seller-accounts/seller-accounts.routes.js';
+import { sellerLineRoutes } from './sellers/seller-lines/seller-lines.routes.js';
+import { sellerProductRoutes } from './sellers/seller-products/seller-products.routes.js';
+import { submissionRoutes } from './sellers/submissions/submissions.routes.js';
 import { appLinkRoutes } from './site/app-links/app-links.routes.js';
 import { sitePageRoutes } from './site/pages/pages.routes.js';
 import { policyRoutes } from './trust/policies/policies.routes.js';
@@ -100,6 +106,10 @@ export const apiRoutes: Route[] = [
   ...createHealthRoutes(jobDefinitions),
   ...sitePageRoutes,
   ...appLinkRoutes,
+  ...sellerAccountRoutes,
+  ...sellerProductRoutes,
+  ...sellerLineRoutes,
+  ...earningsRoutes,
   ...operatorOrderRoutes,
   ...orderChangeRoutes,
   ...changePreviewRoutes,
@@ -121,6 +131,8 @@ export const apiRoutes: Route[] = [
   ...operatorStoreRoutes,
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,
+  ...submissionRoutes,
+  ...payoutRoutes,
   ...moderationRoutes,
   ...listedWordRoutes,
   ...policyRoutes,

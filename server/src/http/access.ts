@@ -72,5 +72,8 @@ export function authorizeRequest(
   if (access === 'operator' && user.role !== 'operator') {
     throw new ApiError('forbidden', 'this route requires the operator role');
   }
+  if (access === 'seller' && user.storeId === null) {
+    throw new ApiError('forbidden', 'this route requires membership of a store');
+  }
   return user;
 }

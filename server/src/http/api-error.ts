@@ -6,6 +6,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_image: 400,
   invalid_import_file: 400,
   name_reserved: 400,
+  text_not_allowed: 400,
 
   unauthenticated: 401,
   invalid_credentials: 401,
@@ -59,6 +60,9 @@ export const STATUS_BY_ERROR_CODE = {
   ticket_changed: 409,
   report_already_reviewed: 409,
   case_changed: 409,
+  submission_changed: 409,
+  balance_changed: 409,
+  already_member: 409,
 
   payload_too_large: 413,
 

@@ -56,7 +56,8 @@ function runAuditedHandler(
   services: RouteServices,
 ): unknown {
   const { user } = input;
-  if (route.access !== 'operator' || !isWrite(route) || user === undefined) {
+  const isAudited = route.access === 'operator' || route.access === 'seller';
+  if (!isAudited || !isWrite(route) || user === undefined) {
     return route.handler(input);
   }
   const runWrite = route.isMultiStepWrite ? services.runAuditedMultiStepWrite : services.runAuditedWrite;

@@ -2,13 +2,16 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { ApiError, createValidationError } from './api-error.js';
-import type { Route, UploadedFile } from './route.js';
+import type { Access, Route, UploadedFile } from './route.js';
 
 type BodyParser = (request: Request, response: Response) => Promise<void>;
 
 const parseShopperJson: BodyParser = promisify(express.json({ limit: '32kb' }));
-// A product with 2,048 variants is the largest JSON body.
-const parseOperatorJson: BodyParser = promisify(express.json({ limit: '2mb' }));
+// The largest JSON body is a product, which an operator can give 2,048 variants.
+const PRODUCT_JSON_PARSERS: Partial<Record<Access, BodyParser>> = {
+  seller: promisify(express.json({ limit: '512kb' })),
+  operator: promisify(express.json({ limit: '2mb' })),
+};
 const parseForm: BodyParser = promisify(express.urlencoded({ limit: '32kb' }));
 
 // Room for a multipart body's text fields, part headers and boundaries.
@@ -57,7 +60,7 @@ export async function readBody(
     return readUpload(request, response, route.upload.maxBytes);
   }
   if (route.body !== undefined) {
-    const parseJson = route.access === 'operator' ? parseOperatorJson : parseShopperJson;
+    const parseJson = PRODUCT_JSON_PARSERS[route.access] ?? parseShopperJson;
     await (route.hasFormBody ? parseForm : parseJson)(request, response);
   }
   return undefined;

@@ -1,19 +1,20 @@
 import type { z } from 'zod';
 import type { AppContext } from '#context.js';
-import type { AuthenticatedUser } from '#roles.js';
+import type { AuthenticatedUser, Seller } from '#roles.js';
 import type { Locale } from '#text/localized-text.js';
 import type { QueueLimits } from './limits/fair-queue.js';
 
 /**
  * public: needs no token. optional: uses the token if one is sent.
- * shopper: any signed-in user. operator: a user with the operator role.
+ * shopper: any signed-in user. seller: a member of a store. operator: a user with the operator role.
  */
-export type Access = 'public' | 'optional' | 'shopper' | 'operator';
+export type Access = 'public' | 'optional' | 'shopper' | 'seller' | 'operator';
 
 interface UserByAccess {
   public: undefined;
   optional: AuthenticatedUser | undefined;
   shopper: AuthenticatedUser;
+  seller: Seller;
   operator: AuthenticatedUser;
 }
 
@@ -123,9 +124,9 @@ export interface Route<
   upload?: Upload;
   /** A schema for JSON, a content type for a FileResponse, or absent for 204 No Content. */
   response?: Response;
-  /** The body fields that the audit log keeps for an operator write. Never a shopper's personal data. */
+  /** The body fields that the audit log keeps for an operator's or a seller's write. Never a shopper's personal data. */
   auditFields?: string[];
-  /** What an operator write changed; one that changed nothing has no entry. The subject defaults to the path's record. */
+  /** What such a write changed; one that changed nothing has no entry. The subject defaults to the path's record. */
   audit?: Audit<HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>, HandlerResult<Response>>;
   /**
    * Required if the handler of an audited or idempotent write returns a promise, or must keep a write when it

@@ -17,6 +17,7 @@ const BOUNDS_BY_OPERATION_ID = {
   endSession: 'stores nothing',
   followStore: 'a maximum count',
   markAllNotificationsRead: 'updates only',
+  markLineUnavailable: 'once per unit',
   markNotificationRead: 'updates only',
   previewReturn: 'stores nothing',
   recordProductView: 'only the latest are kept',

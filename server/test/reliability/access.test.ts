@@ -1,13 +1,18 @@
 import { expect, it } from 'vitest';
+import { createSeller } from '../support/sellers.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
-import { createShopper } from '../support/users.js';
+import { createOperator, createShopper } from '../support/users.js';
 import { OPERATIONS, type Operation } from './openapi.js';
 import { sendRequest } from './send-request.js';
 
 const OPERATOR_OPERATIONS = OPERATIONS.filter(
   ({ access, path }) => access === 'operator' || path.startsWith('/operator/'),
 );
+const SELLER_OPERATIONS = OPERATIONS.filter(
+  ({ access, path }) => access === 'seller' || path.startsWith('/seller/'),
+);
 const SIGNED_IN_OPERATIONS = [
+  ...SELLER_OPERATIONS,
   ...OPERATOR_OPERATIONS,
   ...OPERATIONS.filter(({ access }) => access === 'shopper'),
 ];
@@ -31,7 +36,22 @@ it('returns 403 to a shopper on every operator route', async () => {
   await expectStatus(server, OPERATOR_OPERATIONS, createShopper(server).accessToken, 403);
 });
 
-it('returns 401 without a token on every shopper and operator route', async () => {
+it('returns 403 to a seller on every operator route', async () => {
+  const server = await createTestServer();
+
+  await expectStatus(server, OPERATOR_OPERATIONS, createSeller(server).accessToken, 403);
+});
+
+it.each([createShopper, createOperator])(
+  'returns 403 without a store on every seller route (%#)',
+  async (createUser) => {
+    const server = await createTestServer();
+
+    await expectStatus(server, SELLER_OPERATIONS, createUser(server).accessToken, 403);
+  },
+);
+
+it('returns 401 without a token on every shopper, seller and operator route', async () => {
   await expectStatus(await createTestServer(), SIGNED_IN_OPERATIONS, undefined, 401);
 });
 

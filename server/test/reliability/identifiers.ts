@@ -13,6 +13,7 @@ interface OwnedIdentifier {
 const INVALID_FIELD = { status: 400 };
 const EMPTY_PAGE = { status: 200, text: '{"items":[],"nextCursor":null}' };
 const RETURN_OF_OWNED_ORDER: OwnedIdentifier = { buildInput: ({ returnInput }) => returnInput };
+const NEW_PRODUCT = { categoryId: 'tops', title: { en: 'Scarf' }, variants: [{ priceUsd: 5 }] };
 
 export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
   'getPrivateImage path.key': {
@@ -90,6 +91,30 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
     buildInput: ({ logoUrl }) => ({ body: { ...SELLER_APPLICATION, logoUrl } }),
     expectedResponse: INVALID_FIELD,
   },
+  'updateSellerStore body.logoUrl': {
+    buildInput: ({ logoUrl }) => ({ body: { logoUrl } }),
+    expectedResponse: INVALID_FIELD,
+  },
+  'createSellerProduct body.images': {
+    buildInput: ({ sellerImageUrl }) => ({ body: { ...NEW_PRODUCT, images: [sellerImageUrl] } }),
+    expectedResponse: INVALID_FIELD,
+  },
+  'getSellerProduct path.id': {},
+  'updateSellerProduct path.id': {},
+  'updateSellerProduct body.images': {
+    buildInput: ({ sellerImageUrl }) => ({ body: { images: [sellerImageUrl] } }),
+  },
+  'updateSellerProduct body.variants.id': {
+    buildInput: () => ({ body: { variants: [{ id: '1', priceUsd: 1 }] } }),
+  },
+  'updateSellerProduct body.sizeChart.variantId': {
+    buildInput: () => ({ body: { sizeChart: [{ variantId: '1', chestCm: 90 }] } }),
+  },
+  'withdrawProductChanges path.id': {},
+  'setLineReadiness path.id': {
+    buildInput: ({ sellerLineId }) => ({ path: { id: sellerLineId }, body: { isReady: true } }),
+  },
+  'markLineUnavailable path.id': { buildInput: ({ sellerLineId }) => ({ path: { id: sellerLineId } }) },
 };
 
 export const UNOWNED_IDENTIFIERS = [
@@ -119,6 +144,14 @@ export const UNOWNED_IDENTIFIERS = [
   'unfollowStore path.id',
   'createPost body.productId',
   'createTicket body.productId',
+  'listSellerProducts query.categoryId',
+  'createSellerProduct body.categoryId',
+  'updateSellerProduct body.categoryId',
+  // A base is only compared with the sender's own record.
+  'updateSellerProduct body.base.categoryId',
+  'updateSellerProduct body.base.images',
+  'updateSellerProduct body.base.sizeChart.variantId',
+  'updateSellerProduct body.base.variants.id',
   // These are meant for another shopper's post or profile. test/community covers blocks and hidden posts.
   'listPosts query.authorId',
   'getPost path.id',

@@ -38,6 +38,12 @@ const VIOLATION_SQL_BY_INVARIANT = {
       <> (SELECT total(total_cents) FROM orders WHERE status = 'delivered')`,
   'dollars collected are settled, held or short': buildCashViolationSql('cents', 'fee_cents'),
   'pounds collected are settled, held or short': buildCashViolationSql('lbp', '0'),
+  "a seller's earnings and the commission add up to the price": `
+    SELECT line_id FROM earning_entries AS entries JOIN order_lines ON order_lines.id = line_id
+    WHERE earnings_cents + commission_cents <> entries.quantity * unit_price_cents`,
+  "a seller's earnings are the store's cost in the books": `
+    SELECT store_id FROM earning_entries GROUP BY store_id
+    HAVING sum(earnings_cents) <> (SELECT total(cost_cents) FROM sales_entries WHERE store_id = earning_entries.store_id)`,
   'invoice numbers have no gaps': 'SELECT id FROM invoices WHERE id > (SELECT count(*) FROM invoices)',
   'credit note numbers have no gaps':
     'SELECT id FROM credit_notes WHERE id > (SELECT count(*) FROM credit_notes)',

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
+import { insertStoreMember } from '#api/catalog/stores/store-members.repository.js';
+import { createTestStore } from '../support/catalog.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
 import { OPERATIONS, type Operation } from './openapi.js';
@@ -15,7 +17,8 @@ const MULTIPART_TYPE = 'multipart/form-data; boundary=b';
 
 async function expectStatus(operations: Operation[], input: RequestInput, expectedStatus: number) {
   const server = await createTestServer();
-  const { accessToken } = createOperator(server);
+  const { id, accessToken } = createOperator(server);
+  insertStoreMember(server.context.database, createTestStore(server), id);
   const parameters = {
     path: { governorate: 'beirut', name: 'terms' },
     header: { 'idempotency-key': 'key', ...input.header },

@@ -21,6 +21,7 @@ import {
   reviseArrival,
   splitOrder,
 } from './sequences/order-steps.js';
+import { expectEarningsMatchModel, recordPayout, reversePayout } from './sequences/seller-steps.js';
 import {
   createShop,
   getStatus,
@@ -53,6 +54,8 @@ const GUARDED_STEPS = [
   cancelReturn,
   settleOrder,
   reverseSettlement,
+  recordPayout,
+  reversePayout,
 ];
 const OTHER_STEPS = [
   addToCart,
@@ -141,6 +144,7 @@ it('keeps stock, money and document numbers balanced through any sequence of ope
         expectBalancedLedger(server.context.database);
         expectModelState(shop);
         expectReportMatchesModel(shop);
+        expectEarningsMatchModel(shop);
       }
     },
   );

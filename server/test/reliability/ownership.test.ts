@@ -45,16 +45,16 @@ it('classifies every identifier outside the operator routes in identifiers.ts', 
 it('accepts an owned identifier only from its owner', async () => {
   const shop = await createPopulatedShop();
   const { url, context } = shop.server;
-  const countChangedRows = () => context.database.countRows('SELECT total_changes() AS rowCount');
+  const { connection } = context.database;
 
   for (const [identifier, { buildInput, expectedResponse }] of Object.entries(OWNED_IDENTIFIERS)) {
     const operation = getOperation(identifier.split(' ')[0]);
     const input = buildInput?.(shop) ?? {};
-    const changedRowCount = countChangedRows();
+    const contentBefore = connection.serialize();
 
     const response = await sendRequest(url, operation, input, shop.otherShopper.accessToken);
     expect.soft(response, identifier).toMatchObject(expectedResponse ?? { status: 404 });
-    expect.soft(countChangedRows(), identifier).toBe(changedRowCount);
+    expect.soft(connection.serialize().equals(contentBefore), identifier).toBe(true);
 
     const { status } = await shop.runAndRollBack(() =>
       sendRequest(url, operation, input, shop.owner.accessToken),

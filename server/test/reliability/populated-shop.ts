@@ -1,4 +1,6 @@
 import { onTestFinished } from 'vitest';
+import { getProduct } from '#api/catalog/products/products.service.js';
+import { insertStoreMember } from '#api/catalog/stores/store-members.repository.js';
 import type { OrderResponse, OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { getTimestamp } from '#clock.js';
 import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
@@ -10,6 +12,7 @@ import {
   cancelUnits,
   changeStatus,
   placeMultiLineOrder,
+  placeTestOrder,
   prepareCheckout,
 } from '../support/orders.js';
 import { createTestComment, createTestPost, reportTestPost } from '../support/posts.js';
@@ -89,6 +92,33 @@ async function createReturns(operator: TestUser, shopper: TestUser, { id, lines:
   return { returnInput: { path: { id }, body: returnRequest }, refundPaymentId: payments[0].id };
 }
 
+/** Makes owner the seller of store 1, with a line to prepare, a submitted change, a payout and more that is payable. */
+async function createSellerRecords(server: TestServer, operator: TestUser, owner: TestUser) {
+  const { database } = server.context;
+  insertStoreMember(database, '1', owner.id);
+  const [variant] = getProduct(database, '1').variants;
+  async function placeOrderInStatus(status: OrderStatus) {
+    const { order } = await placeTestOrder(server, { variant });
+    await advanceOrder(operator, order.id, status);
+    return order;
+  }
+  await placeOrderInStatus('delivered');
+  database.runStatement('UPDATE earning_entries SET payable_at = created_at');
+  const { body: payout } = await operator
+    .post('/operator/stores/1/payouts')
+    .send({ amountUsd: 1, method: 'cash' })
+    .expect(200);
+  await owner
+    .patch('/seller/products/1')
+    .send({ title: { en: 'Linen top' } })
+    .expect(200);
+  return {
+    payoutId: payout.id,
+    sellerLineId: (await placeOrderInStatus('confirmed')).lines[0].id,
+    sellerImageUrl: await uploadTestImage(owner, 'product'),
+  };
+}
+
 async function addCartLine(shopper: TestUser) {
   const { body: cart } = await shopper.post('/cart/lines').send({ variantId: '1', quantity: 1 }).expect(200);
   return cart.lines[0].id;
@@ -117,6 +147,8 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
   await createShopperRecords(server, otherShopper);
   const orders = await createChangeableOrders(server, operator, owner);
   const returns = await createReturns(operator, owner, orders.deliveredOrder);
+  const sellerRecords = await createSellerRecords(server, operator, owner);
+  insertStoreMember(server.context.database, '2', otherShopper.id);
   const cartLineId = await addCartLine(owner);
   await addCartLine(otherShopper);
   await fillOperatorQueues(server, operator);
@@ -142,6 +174,7 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
     ...ownerRecords,
     ...orders,
     ...returns,
+    ...sellerRecords,
     cartLineId,
     productImageUrl,
     runAndRollBack,

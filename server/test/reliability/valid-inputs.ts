@@ -1,3 +1,4 @@
+import { getUser } from '#api/accounts/users/users.repository.js';
 import { buildShopifyCsv } from '../catalog/imports/import-helpers.js';
 import { createTestImage } from '../support/images.js';
 import { TEST_ADDRESS } from '../support/orders.js';
@@ -36,6 +37,14 @@ export async function buildValidInputs(shop: PopulatedShop): Promise<Record<stri
     createTicket: { body: { message: 'Help' } },
     replyToTicket: { body: { text: 'Any news?' } },
     submitSellerApplication: { body: SELLER_APPLICATION },
+    createSellerProduct: { body: { categoryId: 'tops', title: text, variants: [{ priceUsd: 5 }] } },
+    updateSellerProduct: { body: { variants: [{ options: { size: 'XXL' }, priceUsd: 5 }] } },
+    markLineUnavailable: { path: { id: shop.sellerLineId } },
+    approveProduct: {},
+    rejectProduct: { body: { note: 'Blurry' } },
+    addStoreMember: { body: { email: getUser(shop.server.context.database, shop.owner.id).email } },
+    recordPayout: { body: { amountUsd: 1, method: 'omt' } },
+    reversePayout: { path: { id: shop.payoutId } },
     answerTicket: { body: { text: 'Tomorrow' } },
     closeTicket: {},
     reopenTicket: {},

@@ -93,6 +93,7 @@ async function advanceReturnOnce(step: OrderStep, orderReturn: ModelReturn) {
 
   if (isAllowed) {
     orderReturn.status = status;
+    orderReturn.wasCompleted ||= status === 'completed';
     restockUnits(orderReturn.line.variant, status === 'received' && restock ? 1 : 0);
   }
   if (isAllowed && placesOrder) {

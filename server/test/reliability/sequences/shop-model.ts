@@ -4,11 +4,13 @@ import { updateSettings } from '#api/accounts/settings/settings.repository.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { createTestProduct, createTestStore } from '../../support/catalog.js';
 import { setDeliveryRate, TEST_ADDRESS } from '../../support/orders.js';
+import { createSeller } from '../../support/sellers.js';
 import { createTestServer } from '../../support/test-server.js';
 import { createOperator, createShopper, type TestUser } from '../../support/users.js';
 
 const BASE_CENTS = 300;
 const PER_KG_CENTS = 105;
+export const COMMISSION_PERCENT = 12.5;
 
 export interface ModelVariant {
   id: string;
@@ -50,6 +52,8 @@ export interface ModelReturn {
   line: ModelLine;
   isExchange: boolean;
   status: string;
+  /** Stays set if a failed exchange reopens the return. */
+  wasCompleted?: boolean;
 }
 
 /** variants and orders are the model: the stock, prices, statuses and totals that the server must have. */
@@ -59,6 +63,7 @@ export async function createShop() {
   updateSettings(server.context.database, {
     lbpPerUsd: 89_500,
     vatRatePercent: 11,
+    commissionPercent: COMMISSION_PERCENT,
     maxPlacedOrderCount: 1000,
     maxOpenOrderValueUsd: 10_000_000,
     maxUnverifiedOrderValueUsd: 10_000_000,
@@ -80,10 +85,12 @@ export async function createShop() {
   return {
     server,
     operator: createOperator(server),
+    seller: createSeller(server, '1'),
     variants,
     shoppers,
     orders: [] as ModelOrder[],
     returns: [] as ModelReturn[],
+    payouts: [] as { id: string; cents: number; isReversed: boolean }[],
     settlementIds: [] as string[],
   };
 }

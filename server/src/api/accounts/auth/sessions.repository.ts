@@ -1,11 +1,13 @@
 import type { Database } from '#database/database.js';
 import type { AuthenticatedUser, Role } from '#roles.js';
+import { MEMBER_STORE_ID_SQL } from '../users/users.repository.js';
 
 export interface TokenPairRow {
   id: number;
   userId: string;
   role: Role;
   sessionId: string;
+  storeId: string | null;
   isRotationPending: number;
 }
 
@@ -21,7 +23,7 @@ interface NewTokenPair {
 
 const SELECT_TOKEN_PAIR_SQL = `
   SELECT token_pairs.id, CAST(user_id AS TEXT) AS userId, role, session_id AS sessionId,
-    is_rotation_pending AS isRotationPending
+    is_rotation_pending AS isRotationPending, ${MEMBER_STORE_ID_SQL} AS storeId
   FROM token_pairs JOIN users ON users.id = user_id`;
 
 export function insertTokenPair(database: Database, pair: NewTokenPair): void {

@@ -67,7 +67,7 @@ export function authenticateAccessToken(
   if (pair?.isRotationPending === 1 && database.isWritable()) {
     completeRotation(database, pair);
   }
-  return pair && { id: pair.userId, role: pair.role, sessionId: pair.sessionId };
+  return pair && { id: pair.userId, role: pair.role, sessionId: pair.sessionId, storeId: pair.storeId };
 }
 
 /** The old pair stays valid until the new one is first used, so a client can repeat a refresh whose response was lost. */

@@ -13,7 +13,8 @@ export function getSettings(database: Database): Settings {
        unverified_order_expiry_days AS unverifiedOrderExpiryDays, return_window_days AS returnWindowDays,
        vat_rate_percent AS vatRatePercent, vat_number AS vatNumber, business_email AS businessEmail,
        min_app_version AS minAppVersion, app_store_url AS appStoreUrl, play_store_url AS playStoreUrl,
-       app_identifier AS appIdentifier, apple_team_id AS appleTeamId, android_fingerprints AS androidFingerprints
+       app_identifier AS appIdentifier, apple_team_id AS appleTeamId, android_fingerprints AS androidFingerprints,
+       commission_percent AS commissionPercent
      FROM settings`,
   );
 }
@@ -35,7 +36,8 @@ export function updateSettings(database: Database, update: Partial<Settings>): S
        unverified_order_expiry_days = @unverifiedOrderExpiryDays, return_window_days = @returnWindowDays,
        vat_rate_percent = @vatRatePercent, vat_number = @vatNumber, business_email = @businessEmail,
        min_app_version = @minAppVersion, app_store_url = @appStoreUrl, play_store_url = @playStoreUrl,
-       app_identifier = @appIdentifier, apple_team_id = @appleTeamId, android_fingerprints = @androidFingerprints`,
+       app_identifier = @appIdentifier, apple_team_id = @appleTeamId, android_fingerprints = @androidFingerprints,
+       commission_percent = @commissionPercent`,
       {
         ...settings,
         maxOpenOrderValueCents: convertUsdToCents(settings.maxOpenOrderValueUsd),

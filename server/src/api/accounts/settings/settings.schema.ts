@@ -3,6 +3,7 @@ import { createTextSchema, createUsdSchema } from '#http/schemas.js';
 import { createBaseSchema } from '#merging/edit-conflicts.js';
 
 export const orderValueLimitSchema = createUsdSchema(0, 10_000_000);
+export const commissionPercentSchema = z.number().min(0).max(100).multipleOf(0.01);
 
 /** Text that is empty or matches pattern. */
 function createOptionalTextSchema(maxLength: number, pattern: RegExp, message: string): z.ZodString {
@@ -63,6 +64,7 @@ export const settingsSchema = z
       .nullable()
       .describe('Included in prices. null if the shop charges no VAT.'),
     vatNumber: createTextSchema(0, 60),
+    commissionPercent: commissionPercentSchema.describe("The shop's share of a seller's price."),
     dailySmsCodeLimit: z.int().min(0).max(1_000_000),
     businessName: createTextSchema(1, 120),
     businessAddress: createTextSchema(0, 300),

@@ -30,6 +30,9 @@ export interface NewUser {
   createdAt: string;
 }
 
+export const MEMBER_STORE_ID_SQL =
+  '(SELECT CAST(store_id AS TEXT) FROM store_members WHERE store_members.user_id = users.id)';
+
 const SELECT_CREDENTIALS_SQL = `
   SELECT CAST(id AS TEXT) AS userId, password_hash AS passwordHash, suspended_at AS suspendedAt FROM users`;
 
@@ -47,7 +50,7 @@ export function getUser(database: Database, userId: string): User {
        is_name_hidden AS isNameHidden, password_hash IS NOT NULL AS hasPassword,
        (SELECT max(version) FROM terms_acceptances WHERE user_id = users.id) AS acceptedTermsVersion,
        notify_orders AS notifyOrders, notify_offers AS notifyOffers, notify_social AS notifySocial,
-       created_at AS createdAt, deletion_requested_at AS deletionRequestedAt
+       created_at AS createdAt, deletion_requested_at AS deletionRequestedAt, ${MEMBER_STORE_ID_SQL} AS storeId
      FROM users WHERE id = @userId`,
     { userId },
   );

@@ -21,6 +21,7 @@ export const userSchema = z
     id: idSchema,
     authId: z.string(),
     role: roleSchema,
+    storeId: idSchema.nullable().describe('The store that the user runs as a seller.'),
     displayName: z.string().describe('Empty until a shopper who signed up by phone chooses one.'),
     isNameHidden: z.boolean().describe('Other shoppers see no name until an operator has reviewed it.'),
     locale: localeSchema,

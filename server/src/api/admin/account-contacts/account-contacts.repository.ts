@@ -9,6 +9,7 @@ export function isAccountInUse(database: Database, userId: string): boolean {
        OR EXISTS (SELECT 1 FROM posts WHERE author_id = @userId)
        OR EXISTS (SELECT 1 FROM support_tickets WHERE user_id = @userId)
        OR EXISTS (SELECT 1 FROM seller_applications WHERE user_id = @userId)
+       OR EXISTS (SELECT 1 FROM store_members WHERE user_id = @userId)
      )`,
     { userId },
   );

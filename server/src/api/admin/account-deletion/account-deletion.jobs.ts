@@ -1,5 +1,6 @@
 import { discardMedia } from '#api/platform/media/media.jobs.js';
 import { listOwnedMediaUrls } from '#api/platform/media/media.repository.js';
+import { erasePickupDetails } from '#api/sellers/seller-accounts/seller-accounts.repository.js';
 import { HOUR_MS } from '#clock.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
@@ -26,6 +27,7 @@ function eraseAccount(
   const mediaUrls = listOwnedMediaUrls(database, userId);
 
   eraseReturnContent(database, userId);
+  erasePickupDetails(database, userId);
   anonymizeOrders(database, userId, retainedOrderIds);
   if (retainedOrderIds.length === 0) {
     deleteUserRow(database, userId);

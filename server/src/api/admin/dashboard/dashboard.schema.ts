@@ -35,6 +35,8 @@ export const dashboardSchema = z
     rebookOrderCount: z.int().describe('Back from a delivery attempt, with no next date or one that is due.'),
     restockOrderCount: z.int().describe('Failed deliveries with lines to restock or write off.'),
     ...queueCountsSchema.shape,
+    productSubmissionCount: z.int(),
+    readyPickupCount: z.int().describe("Sellers' lines that are ready for pickup."),
     moderationCaseCount: z.int(),
     reportedPostCount: z.int().describe('The moderation cases that are about a post.'),
     missingTranslationCount: z.int(),

@@ -2,6 +2,8 @@ import { countProductIssues } from '#api/catalog/operator-products/operator-prod
 import { countOrdersNeedingAttention } from '#api/sales/fulfilment/order-attention.repository.js';
 import { OPEN_STATUSES } from '#api/sales/orders/order-transitions.js';
 import { mapMoney } from '#api/sales/payments/payments.mapper.js';
+import { countReadyLines } from '#api/sellers/seller-lines/seller-lines.repository.js';
+import { countPendingSubmissions } from '#api/sellers/submissions/submissions.repository.js';
 import { countQueuedCases } from '#api/trust/cases/cases.repository.js';
 import { addDays } from '#beirut-days.js';
 import { getBeirutDate } from '#clock.js';
@@ -29,6 +31,8 @@ export function getDashboard({ database, clock }: StorageContext): Dashboard {
     rebookOrderCount: countOrdersNeedingAttention(database, 'rebook', today),
     restockOrderCount: countOrdersNeedingAttention(database, 'restock', today),
     ...getQueueCounts(database),
+    productSubmissionCount: countPendingSubmissions(database),
+    readyPickupCount: countReadyLines(database),
     moderationCaseCount: countQueuedCases(database),
     reportedPostCount: countQueuedCases(database, 'post'),
     ...countProductIssues(database),

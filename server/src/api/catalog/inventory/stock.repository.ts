@@ -3,7 +3,7 @@ import type { Database } from '#database/database.js';
 export interface StockMovement {
   variantId: string;
   quantityChange: number;
-  reason: 'import' | 'operator' | 'sale' | 'cancellation' | 'supplier_unavailable' | 'restock';
+  reason: 'import' | 'operator' | 'seller' | 'sale' | 'cancellation' | 'supplier_unavailable' | 'restock';
   orderId: string | null;
   createdAt: string;
 }

@@ -75,15 +75,23 @@ export function getOperatorScope({ storeId }: { storeId: string }): WriteScope {
   return { storeId, source: 'operator' };
 }
 
-export function createOperatorProduct(context: StorageContext, input: ProductInput): OperatorProduct {
+export function createOperatorProduct(
+  context: StorageContext,
+  input: ProductInput,
+  source: WriteScope['source'] = 'operator',
+): OperatorProduct {
   const { database } = context;
   return database.runTransaction(() => {
-    const productId = createProduct(context, getOperatorScope(input), {
-      ...input,
-      // A random handle matches no imported product.
-      handle: randomUUID(),
-      variants: input.variants.map(mapVariantChangeInput),
-    });
+    const productId = createProduct(
+      context,
+      { storeId: input.storeId, source },
+      {
+        ...input,
+        // A random handle matches no imported product.
+        handle: randomUUID(),
+        variants: input.variants.map(mapVariantChangeInput),
+      },
+    );
     return getOperatorProduct(database, productId);
   });
 }
@@ -92,11 +100,12 @@ export function updateOperatorProduct(
   context: StorageContext,
   productId: string,
   update: ProductUpdate,
+  source: WriteScope['source'] = 'operator',
 ): OperatorProduct {
   const { database } = context;
   return database.runTransaction(() => {
     const stored = getStoredProduct(database, productId);
-    const scope = getOperatorScope(stored);
+    const scope = { storeId: stored.storeId, source };
     const { title, description, images, sizeChart, variants, base, ...otherFields } = update.base
       ? mergeProductUpdate(getOperatorProduct(database, productId), update)
       : update;

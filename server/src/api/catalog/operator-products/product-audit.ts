@@ -2,6 +2,7 @@ import type { Database } from '#database/database.js';
 import type { AuditedPart } from '#http/route.js';
 import type { LocalizedText } from '#text/localized-text.js';
 import { findStoredProduct } from '../product-writer/stored-products.repository.js';
+import type { OperatorProduct } from './operator-products.schema.js';
 import { getOperatorProduct } from './operator-products.service.js';
 
 export function getProductSubject({ title }: { title: LocalizedText }): string {
@@ -14,8 +15,7 @@ export function getCountSubject(count: number, noun: string): string | undefined
 }
 
 /** Returns the product's own fields, then each variant's. */
-export function readProductParts(database: Database, productId: string): AuditedPart[] {
-  const product = getOperatorProduct(database, productId);
+export function listProductParts(product: OperatorProduct): AuditedPart[] {
   const { title, description, categoryId, active, attributes, images, pendingImages } = product;
   const measurementsByVariantId = new Map(
     product.sizeChart?.map(({ variantId, ...measurements }) => [variantId, measurements]),
@@ -27,6 +27,10 @@ export function readProductParts(database: Database, productId: string): Audited
       values: { ...fields, ...measurementsByVariantId.get(id) },
     })),
   ];
+}
+
+export function readProductParts(database: Database, productId: string): AuditedPart[] {
+  return listProductParts(getOperatorProduct(database, productId));
 }
 
 export function readProductCategories(database: Database, productIds: string[]): AuditedPart[] {

@@ -15,6 +15,7 @@ import {
   type ProductClassification,
   updateProductClassification,
   updateProductFields,
+  updateProductTakenDown,
 } from './stored-products.repository.js';
 import type { VariantChange } from './variant-fields.js';
 import { writeVariants } from './variant-writer.service.js';
@@ -22,7 +23,7 @@ import { writeVariants } from './variant-writer.service.js';
 /** Who writes, and the one store whose products the write can reach. */
 export interface WriteScope {
   storeId: string;
-  source: 'operator' | 'import';
+  source: 'operator' | 'seller' | 'import';
 }
 
 interface ProductParts {
@@ -44,7 +45,7 @@ export interface ProductChange extends ProductParts {
   fields?: Partial<ProductFields>;
 }
 
-function assertValidFields(database: Database, { title, categoryId }: ProductFields): void {
+export function assertValidFields(database: Database, { title, categoryId }: ProductFields): void {
   if (title.ar === '' && title.en === '') {
     throw createValidationError('title', 'must be given in Arabic or English');
   }
@@ -102,6 +103,9 @@ export function updateProduct(
     const fields = { ...stored.fields, ...change.fields };
     assertValidFields(database, fields);
     updateProductFields(database, productId, fields);
+    if (fields.active !== stored.fields.active) {
+      updateProductTakenDown(database, productId, !fields.active && scope.source !== 'seller');
+    }
     if (!isDeepStrictEqual(fields.title, stored.fields.title)) {
       replaceIndexedTitle(database, productId, fields.title);
     }

@@ -88,6 +88,21 @@ export function updateProductFields(database: Database, productId: string, field
   );
 }
 
+/** Whether the product is inactive by another decision than its seller's. */
+export function isProductTakenDown(database: Database, productId: string): boolean {
+  return (
+    database.findRow('SELECT 1 FROM products WHERE id = @productId AND is_taken_down', { productId }) !==
+    undefined
+  );
+}
+
+export function updateProductTakenDown(database: Database, productId: string, isTakenDown: boolean): void {
+  database.runStatement('UPDATE products SET is_taken_down = @isTakenDown WHERE id = @productId', {
+    productId,
+    isTakenDown: Number(isTakenDown),
+  });
+}
+
 interface NewProduct extends ProductFields {
   storeId: string;
   handle: string;

@@ -89,6 +89,7 @@ export function refreshProductListing(database: Database, productId: string): vo
     `UPDATE products SET root_category_id = @rootCategoryId, price_cents = coalesce(@priceCents, price_cents),
        compare_at_price_cents = @compareAtPriceCents, image_url = @imageUrl, audience = @audience, facets = @facets,
        is_listed = active AND @priceCents IS NOT NULL AND NOT @isPaused
+         AND NOT EXISTS (SELECT 1 FROM product_submissions WHERE product_id = @productId AND is_new)
      WHERE id = @productId`,
     { productId, priceCents, compareAtPriceCents, rootCategoryId, isPaused, imageUrl, audience, facets },
   );

@@ -10,7 +10,7 @@ export interface StoreRow extends Omit<Store, 'id' | 'isLocal'> {
 export const STORE_COLUMNS_SQL = `
   stores.id, stores.name, stores.logo_url AS logoUrl, stores.country, stores.is_local AS isLocal,
   stores.follower_count AS followerCount, stores.min_lead_time_days AS minLeadTimeDays,
-  stores.max_lead_time_days AS maxLeadTimeDays`;
+  stores.max_lead_time_days AS maxLeadTimeDays, stores.description`;
 
 // SQLite 3.53 turns EXISTS into a join, which under ORDER BY with LIMIT reads every product of a store.
 export const STORE_HAS_PRODUCTS_SQL =
@@ -22,9 +22,9 @@ export function mapStoreRow(row: StoreRow): Store {
 
 export function insertStore(database: Database, store: StoreFields): string {
   return database.insertRow(
-    `INSERT INTO stores (name, logo_url, country, is_local, min_lead_time_days, max_lead_time_days)
-     VALUES (@name, @logoUrl, @country, @isLocal, @minLeadTimeDays, @maxLeadTimeDays)`,
-    { ...store, isLocal: Number(store.isLocal) },
+    `INSERT INTO stores (name, logo_url, country, is_local, min_lead_time_days, max_lead_time_days, description)
+     VALUES (@name, @logoUrl, @country, @isLocal, @minLeadTimeDays, @maxLeadTimeDays, @description)`,
+    { description: '', ...store, isLocal: Number(store.isLocal) },
   );
 }
 
@@ -63,7 +63,7 @@ export function findStoreIdByName(database: Database, name: string): string | un
 export function updateStoreFields(database: Database, storeId: string, store: StoreFields): void {
   database.runStatement(
     `UPDATE stores SET name = @name, logo_url = @logoUrl, country = @country, is_local = @isLocal,
-       min_lead_time_days = @minLeadTimeDays, max_lead_time_days = @maxLeadTimeDays
+       min_lead_time_days = @minLeadTimeDays, max_lead_time_days = @maxLeadTimeDays, description = @description
      WHERE id = @storeId`,
     { ...store, storeId, isLocal: Number(store.isLocal) },
   );

@@ -9,6 +9,7 @@ export const storeSchema = z
   .object({
     id: idSchema,
     name: z.string(),
+    description: z.string().describe('In the language that its author chose.'),
     logoUrl: z.string().nullable(),
     country: z.string().describe('An ISO 3166-1 alpha-2 code, or empty when unknown.'),
     isLocal: z.boolean(),
@@ -18,23 +19,24 @@ export const storeSchema = z
   })
   .meta({ id: 'Store' });
 export type Store = z.infer<typeof storeSchema>;
-export type StoreFields = Omit<Store, 'id' | 'followerCount'>;
+export type StoreFields = Omit<Store, 'id' | 'followerCount' | 'description'> & { description?: string };
 
 export const storeNameSchema = createTextSchema(1, 120);
-
-const leadTimeDaysSchema = z.int().min(0).max(365).nullable().default(null);
+export const storeDescriptionSchema = createTextSchema(0, 300);
+export const leadTimeDaysSchema = z.int().min(0).max(365).nullable();
 
 const storeFieldsSchema = z
   .object({
     name: storeNameSchema,
+    description: storeDescriptionSchema.optional(),
     logoUrl: mediaUrlSchema.nullable().default(null),
     country: z
       .string()
       .regex(/^([A-Z]{2})?$/, 'must be an ISO 3166-1 alpha-2 code, such as TR')
       .default(''),
     isLocal: z.boolean().default(false),
-    minLeadTimeDays: leadTimeDaysSchema,
-    maxLeadTimeDays: leadTimeDaysSchema,
+    minLeadTimeDays: leadTimeDaysSchema.default(null),
+    maxLeadTimeDays: leadTimeDaysSchema.default(null),
   })
   .refine((store) => (store.minLeadTimeDays === null) === (store.maxLeadTimeDays === null), {
     path: ['maxLeadTimeDays'],

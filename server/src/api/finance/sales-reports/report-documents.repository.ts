@@ -39,6 +39,7 @@ export interface PaymentRow extends Payment {
   returnId: number | null;
   reversesId: number | null;
   courierName: string | null;
+  sellerName: string | null;
 }
 
 export interface AdjustmentRow {
@@ -56,7 +57,7 @@ const ORDER_IDS_SQL = `
   UNION SELECT id FROM orders WHERE delivered_at >= @startAt AND delivered_at < @endAt`;
 const CREDIT_NOTE_CONDITION_SQL = 'credit_notes.issued_at >= @startAt AND credit_notes.issued_at < @endAt';
 // Naming every kind lets SQLite use the index on (kind, created_at).
-const PAYMENT_CONDITION_SQL = `kind IN ('collection', 'handover', 'courier_fee', 'refund')
+const PAYMENT_CONDITION_SQL = `kind IN ('collection', 'handover', 'courier_fee', 'refund', 'payout')
   AND created_at >= @startAt AND created_at < @endAt`;
 
 export function countDocumentRows(database: Database, period: Period): number {
@@ -100,7 +101,8 @@ export function listPaymentRows(database: Database, period: Period): PaymentRow[
   return database.listRows(
     `SELECT id, kind, method, cents, lbp, value_cents AS valueCents, order_id AS orderId, settlement_id AS settlementId,
        return_id AS returnId, reverses_id AS reversesId, reference, created_at AS createdAt,
-       (SELECT name FROM couriers WHERE couriers.id = courier_id) AS courierName
+       (SELECT name FROM couriers WHERE couriers.id = courier_id) AS courierName,
+       (SELECT name FROM stores WHERE stores.id = store_id) AS sellerName
      FROM payments WHERE ${PAYMENT_CONDITION_SQL} ORDER BY +id`,
     getPeriodBounds(period),
   );

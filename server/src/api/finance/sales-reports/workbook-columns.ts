@@ -21,12 +21,13 @@ const INVOICE_STATES: Partial<Record<OrderStatus, string>> = {
 };
 const CAUSE_NAMES = { cancellation: 'Units cancelled', split: 'Order split', return: 'Return' };
 const METHOD_NAMES = { cash: 'Cash', whish: 'Whish', omt: 'OMT' };
-const ADJUSTMENT_NAMES = { restock: 'Return restocked', write_off: 'Failed delivery written off' };
+const ADJUSTMENT_NAMES = { restock: 'Returned to stock or seller', write_off: 'Failed delivery written off' };
 const PAYMENT_NAMES = {
   collection: 'Collected at the door',
   handover: 'Handed over by courier',
   courier_fee: 'Courier fee',
   refund: 'Refund',
+  payout: 'Payout to a seller',
 };
 
 export const FIGURE_COLUMNS: SheetColumn<SalesFiguresResponse>[] = [
@@ -98,6 +99,7 @@ export const PAYMENT_COLUMNS: SheetColumn<PaymentRow>[] = [
   { header: 'Courier', getCell: (row) => row.courierName, width: 24 },
   { header: 'Reference', getCell: (row) => row.reference, width: 24 },
   { header: 'Reverses payment', getCell: (row) => row.reversesId },
+  { header: 'Seller', getCell: (row) => row.sellerName, width: 24 },
 ];
 
 export const ADJUSTMENT_COLUMNS: SheetColumn<AdjustmentRow>[] = [

@@ -14,6 +14,9 @@ const MATCHES_TEXT_SQL = `(
   contains_words(concat_ws(' ', subject, summary, users.email), @q)
   OR EXISTS (SELECT 1 FROM json_each(changes) WHERE contains_words(value ->> 'part', @q)))`;
 
+const MATCHES_RESOURCE_SQL = `1 IN (
+  instr(path || '/', '/operator/' || @resource || '/'), instr(path || '/', '/seller/' || @resource || '/'))`;
+
 export function insertAuditEntry(
   database: Database,
   entry: Omit<AuditEntry, 'id' | 'operatorEmail' | 'subject' | 'changes'> & { operatorId: string },
@@ -43,13 +46,13 @@ export function listAuditEntries(database: Database, query: AuditListQuery): Pag
   const { q, resource, fromDate, toDate } = query;
   const conditions = joinConditions([
     'audit_entries.id < @beforeId',
-    resource !== undefined && `instr(path || '/', '/operator/' || @resource || '/') = 1`,
+    resource !== undefined && MATCHES_RESOURCE_SQL,
     fromDate !== undefined && 'audit_entries.created_at >= @startAt',
     toDate !== undefined && 'audit_entries.created_at < @endAt',
     q !== '' && MATCHES_TEXT_SQL,
   ]);
   const rows = database.listRows<AuditEntryRow>(
-    `SELECT audit_entries.id, users.email AS operatorEmail, operation_id AS operationId, summary, path, details,
+    `SELECT audit_entries.id, coalesce(users.email, users.phone) AS operatorEmail, operation_id AS operationId, summary, path, details,
        subject, changes, audit_entries.created_at AS createdAt
      FROM audit_entries LEFT JOIN users ON users.id = operator_id
      WHERE ${conditions} ORDER BY audit_entries.id DESC LIMIT @limit + 1`,

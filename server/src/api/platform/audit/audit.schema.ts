@@ -15,7 +15,7 @@ export type AuditChange = z.infer<typeof auditChangeSchema>;
 export const auditEntrySchema = z
   .object({
     id: idSchema,
-    operatorEmail: z.string().nullable(),
+    operatorEmail: z.string().nullable().describe('Who wrote. A seller without an email is named by phone.'),
     operationId: z.string(),
     summary: z.string(),
     path: z.string(),

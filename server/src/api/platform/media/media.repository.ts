@@ -43,6 +43,10 @@ export function markMediaAttached(database: Database, url: string): void {
   database.runStatement('UPDATE media SET is_attached = 1 WHERE url = @url', { url });
 }
 
+export function clearMediaOwner(database: Database, url: string): void {
+  database.runStatement('UPDATE media SET owner_id = NULL WHERE url = @url', { url });
+}
+
 export function findUnattachedMediaUrl(database: Database, createdBefore: string): string | undefined {
   return database.findRow<{ url: string }>(
     'SELECT url FROM media WHERE is_attached = 0 AND created_at <= @createdBefore LIMIT 1',

@@ -4,6 +4,7 @@ import { ApiError, assertFound, createValidationError, requireFound } from '#htt
 import type { AuthenticatedUser } from '#roles.js';
 import type { StorageContext } from '#storage.js';
 import {
+  clearMediaOwner,
   countOwnedMediaSince,
   deleteMediaIfUnused,
   findMedia,
@@ -35,14 +36,19 @@ export async function storeImage(
   return url;
 }
 
+/** Operators share their product images. */
+function getUploadOwnerId({ id, role }: AuthenticatedUser, purpose: MediaPurpose): string | null {
+  return purpose === 'product' && role === 'operator' ? null : id;
+}
+
 export function uploadImage(
   context: StorageContext,
   user: AuthenticatedUser,
   purpose: MediaPurpose,
   content: Buffer,
 ): Promise<string> {
-  if (purpose === 'product' && user.role !== 'operator') {
-    throw new ApiError('forbidden', 'purpose "product" requires the operator role');
+  if (purpose === 'product' && user.role !== 'operator' && user.storeId === null) {
+    throw new ApiError('forbidden', 'purpose "product" requires the operator role or membership of a store');
   }
   const recentCount = countOwnedMediaSince(context.database, user.id, getTimestamp(context.clock, -DAY_MS));
   if (user.role === 'shopper' && recentCount >= MAX_DAILY_UPLOAD_COUNT) {
@@ -51,8 +57,7 @@ export function uploadImage(
       `a shopper can upload at most ${MAX_DAILY_UPLOAD_COUNT} images a day`,
     );
   }
-  // A product image has no owner, so erasing its uploader does not delete it.
-  return storeImage(context, { ownerId: purpose === 'product' ? null : user.id, purpose }, content);
+  return storeImage(context, { ownerId: getUploadOwnerId(user, purpose), purpose }, content);
 }
 
 /** Checks that a record may use media.url: it has that owner and purpose. fieldPath names the field in the error. */
@@ -66,6 +71,17 @@ export function attachMedia(database: Database, media: MediaRecord, fieldPath: s
     );
   }
   markMediaAttached(database, media.url);
+}
+
+/** Gives the user's upload to the catalogue, whose images have no owner, so that erasing the user keeps it. */
+export function adoptProductImage(
+  database: Database,
+  user: AuthenticatedUser,
+  url: string,
+  fieldPath: string,
+): void {
+  attachMedia(database, { url, ownerId: getUploadOwnerId(user, 'product'), purpose: 'product' }, fieldPath);
+  clearMediaOwner(database, url);
 }
 
 /** For the private photos of a ticket or a return. */

@@ -3,6 +3,7 @@ import { getTimestamp } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { convertCentsToUsd } from '#money.js';
 import { findCourier } from '../couriers/couriers.repository.js';
+import { calculateEarnings, isSellerLine } from '../orders/line-earnings.js';
 import { listAllowedActions, listNextStatuses } from '../orders/order-actions.js';
 import { findPreviousStatus } from '../orders/order-events.js';
 import type { Order, OrderLine } from '../orders/order.js';
@@ -27,6 +28,7 @@ function mapOperatorOrderLine(
       supplierReference: purchase.supplierReference,
     },
     estimatedUnitCostUsd: convertCentsToUsd(estimatedCents),
+    sellerEarningsUsd: isSellerLine(line) ? convertCentsToUsd(calculateEarnings(line).earningsCents) : null,
     disposition: line.disposition,
   };
 }

@@ -31,6 +31,7 @@ const operatorOrderLineSchema = z
       })
       .nullable(),
     estimatedUnitCostUsd: estimatedCostSchema,
+    sellerEarningsUsd: z.number().nullable().describe("The line's cost, if a seller supplies it."),
     disposition: lineDispositionSchema.nullable().describe('null unless the delivery failed.'),
   })
   .meta({ id: 'OperatorOrderLine' });

@@ -4,6 +4,7 @@ import { recordOrderEvent } from '../order-status/order-events.service.js';
 import { assertTransitionAllowed } from '../order-status/order-status.service.js';
 import { updateCancelledStock } from '../order-status/order-stock.service.js';
 import { advancePurchasedOrder, transitionOrder } from '../order-status/order-transition.service.js';
+import { notifySellers } from '../order-status/seller-notices.service.js';
 import { subtractLineUnits } from '../orders/order-lines.repository.js';
 import { parseReason, type Reason, REASON_CODES } from '../orders/order-reasons.js';
 import type { Order } from '../orders/order.js';
@@ -77,6 +78,7 @@ function cancelSomeUnits(
   }
   applyReduction(context, order, reduction, 'cancellation');
   updateCancelledStock(context, order.id, reduction.removedLines, reason.reasonCode);
+  notifySellers(context, 'cancelled', order, reduction.removedLines);
   recordOrderEvent(context, getOrder(database, order.id), {
     kind: 'lines_cancelled',
     ...reason,

@@ -2,6 +2,7 @@ import type { StorageContext } from '#storage.js';
 import { undoDelivery } from '../order-status/deliveries.service.js';
 import { recordOrderEvent } from '../order-status/order-events.service.js';
 import { assertExpectedStatus } from '../order-status/order-status.service.js';
+import { notifySellers } from '../order-status/seller-notices.service.js';
 import { findPreviousStatus, listEffectiveEvents } from '../orders/order-events.js';
 import { updateLinePurchase } from '../orders/order-lines.repository.js';
 import { parseReason, REASON_CODES } from '../orders/order-reasons.js';
@@ -23,6 +24,9 @@ function undoLastStatusEffects(context: StorageContext, order: Order): void {
   }
   if (previousArrivalWindow !== undefined) {
     updateArrivalWindow(database, order.id, previousArrivalWindow);
+  }
+  if (order.status === 'confirmed') {
+    notifySellers(context, 'unconfirmed', order);
   }
   if (order.status === 'out_for_delivery') {
     updateOrderCourier(database, order.id, null);

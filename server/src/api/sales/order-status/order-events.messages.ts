@@ -42,7 +42,7 @@ function describeArrival(window: ArrivalWindow | null): LocalizedText {
     : { en: describeArrivalIn(window, 'en'), ar: describeArrivalIn(window, 'ar') };
 }
 
-function describeLines(lines: EventLine[], locale: Locale): string {
+export function describeLines(lines: EventLine[], locale: Locale): string {
   const names = lines.map(({ title, quantity }) => {
     const name = isolateText(title[locale] || title.en || title.ar);
     return quantity === 1 ? name : `${name} (${quantity})`;

@@ -14,6 +14,8 @@ import { recordDelivery } from './deliveries.service.js';
 import { sendDeliverySmsJob } from './delivery-sms.jobs.js';
 import { recordOrderEvent } from './order-events.service.js';
 import { getOrderedUnits, updateCancelledStock } from './order-stock.service.js';
+import type { SellerNotice } from './seller-notices.messages.js';
+import { notifySellers } from './seller-notices.service.js';
 
 function listUnpurchasedLines(order: Order): OrderLine[] {
   return order.lines.filter((line) => line.purchase === null);
@@ -60,6 +62,12 @@ const STATUS_EFFECTS: Partial<
   delivery_failed: requestDispositions,
 };
 
+const SELLER_NOTICES: Partial<Record<OrderStatus, SellerNotice>> = {
+  confirmed: 'confirmed',
+  cancelled: 'cancelled',
+  delivery_failed: 'undelivered',
+};
+
 /** Every status, placed included, is reached through this function. The caller checks that the transition is allowed. */
 export function transitionOrder(
   context: StorageContext,
@@ -73,6 +81,10 @@ export function transitionOrder(
       : {};
   recordOrderEvent(context, order, { kind: 'status_changed', status, ...reason, details });
   STATUS_EFFECTS[status]?.(context, order, reason);
+  const sellerNotice = SELLER_NOTICES[status];
+  if (sellerNotice !== undefined) {
+    notifySellers(context, sellerNotice, order);
+  }
   if (VOID_STATUSES.includes(status)) {
     refundVoidedExchange(context, order);
   }

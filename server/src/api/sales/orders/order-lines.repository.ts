@@ -1,4 +1,5 @@
 import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
+import { COMMISSION_PERCENT_SQL } from '#api/catalog/stores/store-members.repository.js';
 import type { Database } from '#database/database.js';
 import type { LineItem } from '../cart/cart.js';
 import type { LinePurchase, OrderLine } from './order.js';
@@ -18,16 +19,29 @@ interface OrderLineRow extends VariantSummaryRow {
   unitCostCents: number | null;
   supplierReference: string;
   disposition: LineDisposition | null;
+  commissionPercent: number | null;
 }
 
-export function insertOrderLine(database: Database, orderId: string, position: number, line: LineItem): void {
+/** The columns of a VariantSummaryRow. */
+export const LINE_VARIANT_COLUMNS_SQL = `
+  variant_id AS variantId, product_id AS productId, title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr,
+  options, sku, image_url AS imageUrl`;
+
+/** A replacement brings the commission of the line that it replaces. Any other line takes its store's. */
+export function insertOrderLine(
+  database: Database,
+  orderId: string,
+  position: number,
+  line: LineItem | OrderLine,
+): void {
+  const commissionSql = 'commissionPercent' in line ? '@commissionPercent' : COMMISSION_PERCENT_SQL;
   database.insertRow(
     `INSERT INTO order_lines (order_id, position, variant_id, product_id, store_id, quantity, unit_price_cents,
        discount_cents, weight_grams, is_local, returns_only_if_faulty,
-       store_name, title_en, title_ar, label_ar, options, sku, image_url)
+       store_name, title_en, title_ar, label_ar, options, sku, image_url, commission_percent)
      VALUES (@orderId, @position, @variantId, @productId, @storeId, @quantity, @unitPriceCents,
        @discountCents, @weightGrams, @isLocal, @returnsOnlyIfFaulty,
-       @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl)`,
+       @storeName, @titleEn, @titleAr, @labelAr, @options, @sku, @imageUrl, ${commissionSql})`,
     {
       ...line,
       orderId,
@@ -43,12 +57,11 @@ export function insertOrderLine(database: Database, orderId: string, position: n
 
 export function listOrderLines(database: Database, orderId: string): OrderLine[] {
   const rows = database.listRows<OrderLineRow>(
-    `SELECT id, variant_id AS variantId, product_id AS productId, store_id AS storeId, store_name AS storeName,
-       title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
-       image_url AS imageUrl, is_local AS isLocal, quantity, unit_price_cents AS unitPriceCents,
+    `SELECT id, ${LINE_VARIANT_COLUMNS_SQL}, store_id AS storeId, store_name AS storeName,
+       is_local AS isLocal, quantity, unit_price_cents AS unitPriceCents,
        discount_cents AS discountCents, weight_grams AS weightGrams, purchased_at AS purchasedAt,
        unit_cost_cents AS unitCostCents, supplier_reference AS supplierReference, disposition,
-       returns_only_if_faulty AS returnsOnlyIfFaulty
+       returns_only_if_faulty AS returnsOnlyIfFaulty, commission_percent AS commissionPercent
      FROM order_lines WHERE order_id = @orderId AND quantity > 0 ORDER BY position`,
     { orderId },
   );
@@ -65,6 +78,7 @@ export function listOrderLines(database: Database, orderId: string): OrderLine[]
     weightGrams: row.weightGrams,
     purchase: purchasedAt === null ? null : { purchasedAt, unitCostCents, supplierReference },
     disposition: row.disposition,
+    commissionPercent: row.commissionPercent,
   }));
 }
 

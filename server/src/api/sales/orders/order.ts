@@ -19,7 +19,10 @@ export interface LinePurchase {
 
 export interface OrderLine extends LineItem {
   id: string;
+  /** For a seller's line, the purchase is its pickup. */
   purchase: LinePurchase | null;
+  /** null unless a seller supplies the line. */
+  commissionPercent: number | null;
   /** null unless the delivery failed. */
   disposition: LineDisposition | null;
 }

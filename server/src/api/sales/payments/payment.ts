@@ -10,8 +10,11 @@ export interface Money {
 }
 
 export interface Payment extends Money {
-  /** collection: shopper to courier. handover: courier to shop. courier_fee: kept by the courier. refund: shop to shopper. */
-  kind: 'collection' | 'handover' | 'courier_fee' | 'refund';
+  /**
+   * collection: shopper to courier. handover: courier to shop. courier_fee: kept by the courier.
+   * refund: shop to shopper. payout: shop to seller.
+   */
+  kind: 'collection' | 'handover' | 'courier_fee' | 'refund' | 'payout';
   method: PaymentMethod;
   /** The amount that the money pays, which exceeds it when pounds were rounded down. null for a handover. */
   valueCents: number | null;

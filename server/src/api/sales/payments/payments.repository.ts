@@ -3,7 +3,9 @@ import type { Payment } from './payment.js';
 
 export type StoredPayment = Payment & { id: string };
 
-type PaymentLinks = Partial<Record<'orderId' | 'courierId' | 'settlementId' | 'returnId', string>>;
+type PaymentLinks = Partial<
+  Record<'orderId' | 'courierId' | 'settlementId' | 'returnId' | 'storeId', string>
+>;
 
 const SELECT_EFFECTIVE_PAYMENT_SQL = `
   SELECT CAST(id AS TEXT) AS id, kind, method, cents, lbp, value_cents AS valueCents, reference, created_at AS createdAt
@@ -13,20 +15,28 @@ const SELECT_EFFECTIVE_PAYMENT_SQL = `
 export function insertPayment(database: Database, payment: Payment, links: PaymentLinks): string {
   database.assertInTransaction();
   return database.insertRow(
-    `INSERT INTO payments (kind, method, cents, lbp, value_cents, order_id, courier_id, settlement_id, return_id,
+    `INSERT INTO payments (kind, method, cents, lbp, value_cents, order_id, courier_id, settlement_id, return_id, store_id,
        created_at, reference)
-     VALUES (@kind, @method, @cents, @lbp, @valueCents, @orderId, @courierId, @settlementId, @returnId,
+     VALUES (@kind, @method, @cents, @lbp, @valueCents, @orderId, @courierId, @settlementId, @returnId, @storeId,
        @createdAt, @reference)`,
-    { orderId: null, courierId: null, settlementId: null, returnId: null, ...links, ...payment },
+    {
+      orderId: null,
+      courierId: null,
+      settlementId: null,
+      returnId: null,
+      storeId: null,
+      ...links,
+      ...payment,
+    },
   );
 }
 
 export function reversePayment(database: Database, paymentId: string, createdAt: string): void {
   database.assertInTransaction();
   database.runStatement(
-    `INSERT INTO payments (kind, method, cents, lbp, value_cents, order_id, courier_id, settlement_id, return_id,
+    `INSERT INTO payments (kind, method, cents, lbp, value_cents, order_id, courier_id, settlement_id, return_id, store_id,
        reverses_id, created_at, reference)
-     SELECT kind, method, -cents, -lbp, -value_cents, order_id, courier_id, settlement_id, return_id,
+     SELECT kind, method, -cents, -lbp, -value_cents, order_id, courier_id, settlement_id, return_id, store_id,
        id, @createdAt, reference
      FROM payments WHERE id = @paymentId`,
     { paymentId, createdAt },

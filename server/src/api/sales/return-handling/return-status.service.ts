@@ -4,6 +4,7 @@ import { ApiError, assertFound, createValidationError } from '#http/api-error.js
 import type { StorageContext } from '#storage.js';
 import { getOrderedUnits } from '../order-status/order-stock.service.js';
 import { transitionOrder } from '../order-status/order-transition.service.js';
+import { notifySellers } from '../order-status/seller-notices.service.js';
 import { listNextStatuses } from '../orders/order-actions.js';
 import { parseReason } from '../orders/order-reasons.js';
 import { joinReturnLines } from '../orders/order-returns.js';
@@ -49,6 +50,19 @@ function restockUnits({ database, clock }: StorageContext, order: Order, orderRe
   markReturnRestocked(database, orderReturn.id);
 }
 
+function completeReturn(
+  context: StorageContext,
+  order: Order,
+  orderReturn: OrderReturn,
+  update: ReturnUpdate,
+): void {
+  payRefund(context, order, orderReturn, update);
+  // A return whose exchange failed is completed twice.
+  if (!orderReturn.events.some(({ status }) => status === 'completed')) {
+    notifySellers(context, 'returned', order, joinReturnLines(order, orderReturn.lines));
+  }
+}
+
 export function changeReturnStatus(
   context: StorageContext,
   returnId: string,
@@ -70,7 +84,7 @@ export function changeReturnStatus(
     } else if (status === 'received' && (update.restock ?? !isFaultReason(orderReturn.reason))) {
       restockUnits(context, order, orderReturn);
     } else if (status === 'completed') {
-      payRefund(context, order, orderReturn, update);
+      completeReturn(context, order, orderReturn, update);
     }
     const changedReturn = recordReturnEvent(context, returnId, {
       status,

@@ -1,11 +1,18 @@
 import { formatBeirutDate } from '#clock.js';
 import type { Database } from '#database/database.js';
+import {
+  calculateEarnings,
+  type EarningEntry,
+  isSellerLine,
+  listEarningEntries,
+} from '../orders/line-earnings.js';
 import { joinReturnLines } from '../orders/order-returns.js';
 import type { Order, OrderLine } from '../orders/order.js';
 import { getOrder } from '../orders/orders.service.js';
 import { calculatePaidCents } from '../returns/return.js';
 import { prorateCents } from '../totals/prorate.js';
 import { calculateIncludedVatCents } from '../totals/vat.js';
+import { deleteEarningEntries, upsertEarningEntry } from './earning-entries.repository.js';
 import {
   addSalesEntry,
   DELIVERY_STORE_ID,
@@ -42,10 +49,12 @@ function divideAmount(
   return parts.map((part, index) => ({ ...part, vatCents: vatShares[index] ?? 0 }));
 }
 
-function getLineCost({
-  purchase,
-  quantity,
-}: OrderLine): Required<Pick<SalesEntry, 'costCents' | 'uncostedLineCount'>> {
+/** A seller's line costs the shop what the seller earns. */
+function getLineCost(line: OrderLine): Required<Pick<SalesEntry, 'costCents' | 'uncostedLineCount'>> {
+  if (isSellerLine(line)) {
+    return { costCents: calculateEarnings(line).earningsCents, uncostedLineCount: 0 };
+  }
+  const { purchase, quantity } = line;
   const unitCostCents = purchase?.unitCostCents ?? null;
   return { costCents: quantity * (unitCostCents ?? 0), uncostedLineCount: unitCostCents === null ? 1 : 0 };
 }
@@ -82,23 +91,37 @@ function listRestockEntries(order: Order): SalesEntry[] {
     if (!isRestocked || receipt === undefined) {
       return [];
     }
-    return joinReturnLines(order, lines).map((line) => ({
-      date: formatBeirutDate(receipt.at),
-      storeId: line.storeId,
-      kind: 'restock',
-      costCents: -getLineCost(line).costCents,
-    }));
+    return joinReturnLines(order, lines)
+      .filter((line) => !isSellerLine(line))
+      .map((line) => ({
+        date: formatBeirutDate(receipt.at),
+        storeId: line.storeId,
+        kind: 'restock',
+        costCents: -getLineCost(line).costCents,
+      }));
   });
 }
 
-/** The written-off lines of a failed delivery are a cost on the day of the failure. */
+/** A return takes a seller's earnings back, whether or not the units are restocked. */
+function listSellerReturnEntries(earningEntries: EarningEntry[]): SalesEntry[] {
+  return earningEntries
+    .filter(({ returnId }) => returnId !== null)
+    .map(({ createdAt, storeId, earningsCents }) => ({
+      date: formatBeirutDate(createdAt),
+      storeId,
+      kind: 'restock',
+      costCents: earningsCents,
+    }));
+}
+
+/** The written-off lines of a failed delivery are a cost on the day of the failure, if the shop had bought them. */
 function listWriteOffEntries({ events, lines }: Order): SalesEntry[] {
   const failure = events.find(({ status }) => status === 'delivery_failed');
   if (failure === undefined) {
     return [];
   }
   return lines
-    .filter(({ disposition }) => disposition === 'written_off')
+    .filter((line) => line.disposition === 'written_off' && !isSellerLine(line))
     .map((line) => ({
       date: formatBeirutDate(failure.at),
       storeId: line.storeId,
@@ -107,14 +130,21 @@ function listWriteOffEntries({ events, lines }: Order): SalesEntry[] {
     }));
 }
 
-/** Rewrites the order's entries from its stored state. Call it after a change to its delivery, costs or stock. */
+/** Derives the order's sales and earning entries again. Call it after a change to its delivery, costs or returns. */
 export function refreshSalesEntries(database: Database, orderId: string): void {
   database.assertInTransaction();
   const order = getOrder(database, orderId);
+  const earningEntries = listEarningEntries(order);
+  if (order.deliveredAt === null) {
+    deleteEarningEntries(database, orderId);
+  }
+  earningEntries.forEach((entry) => upsertEarningEntry(database, entry));
+
   deleteDerivedEntries(database, orderId);
   for (const entry of [
     ...listSaleEntries(order),
     ...listRestockEntries(order),
+    ...listSellerReturnEntries(earningEntries),
     ...listWriteOffEntries(order),
   ]) {
     addSalesEntry(database, orderId, entry);

@@ -4,8 +4,8 @@ export const DECISION_MESSAGES: Record<'approved' | 'rejected', NotificationCont
   approved: {
     title: { en: 'Your store is approved', ar: 'تمت الموافقة على متجرك' },
     body: {
-      en: "Welcome to Wislet. We'll call you to add your products.",
-      ar: 'أهلاً بك في وصلت. سنتصل بك لإضافة منتجاتك.',
+      en: 'Welcome to Wislet. Add your first product in Profile, under My store.',
+      ar: 'أهلاً بك في وصلت. أضف أول منتج من حسابك، تحت «متجري».',
     },
   },
   rejected: {

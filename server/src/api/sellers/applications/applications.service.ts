@@ -2,11 +2,13 @@ import { getUser } from '#api/accounts/users/users.repository.js';
 import { findCategoryById } from '#api/catalog/categories/categories.repository.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
+import { addStoreMember } from '#api/catalog/stores/store-members.service.js';
 import { findStoreIdByName, insertStore } from '#api/catalog/stores/stores.repository.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import { ApiError, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { updateSellerTerms } from '../seller-accounts/seller-accounts.repository.js';
 import { DECISION_MESSAGES } from './applications.messages.js';
 import {
   findApplication,
@@ -116,6 +118,8 @@ export function approveApplication(
       minLeadTimeDays: null,
       maxLeadTimeDays: null,
     });
+    addStoreMember(database, storeId, application.userId);
+    updateSellerTerms(database, storeId, { pickupPhone: application.phone });
     return recordDecision(context, application, {
       status: 'approved',
       reviewerNote: approval.reviewerNote || null,

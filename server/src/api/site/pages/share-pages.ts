@@ -155,6 +155,7 @@ export function buildStorePage(database: Database, { id, locale, origin }: Share
           <h1><bdi>${store.name}</bdi></h1>
           ${store.logoUrl && html`<img class="logo" src="${store.logoUrl}?size=small" alt="" />`}
         </div>
+        ${store.description && html`<p dir="auto">${store.description}</p>`}
         <p class="muted">${texts.payment}</p>
         ${renderAppButtons(database, locale, texts.openApp, `stores/${id}`)}
       </section>
