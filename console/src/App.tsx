@@ -20,7 +20,10 @@ import { FailedJobListPage } from './pages/jobs/FailedJobListPage';
 import { ModerationPage } from './pages/moderation/ModerationPage';
 import { OrderListPage } from './pages/orders/OrderListPage';
 import { OrderPage } from './pages/orders/OrderPage';
+import { PickupListPage } from './pages/orders/PickupListPage';
 import { PurchaseListPage } from './pages/orders/PurchaseListPage';
+import { BalanceListPage } from './pages/payouts/BalanceListPage';
+import { BalancePage } from './pages/payouts/BalancePage';
 import { PoliciesPage } from './pages/policies/PoliciesPage';
 import { NewProductPage } from './pages/products/NewProductPage';
 import { ProductListPage } from './pages/products/ProductListPage';
@@ -37,6 +40,7 @@ import { ShopperListPage } from './pages/shoppers/ShopperListPage';
 import { ShopperPage } from './pages/shoppers/ShopperPage';
 import { StoreListPage } from './pages/stores/StoreListPage';
 import { StorePage } from './pages/stores/StorePage';
+import { SubmissionListPage } from './pages/submissions/SubmissionListPage';
 import { TicketListPage } from './pages/tickets/TicketListPage';
 import { TicketPage } from './pages/tickets/TicketPage';
 import { theme } from './theme';
@@ -72,6 +76,9 @@ export function App(): ReactElement {
       <Resource name="shoppers" list={ShopperListPage} edit={ShopperPage} />
       <Resource name="tickets" list={TicketListPage} edit={TicketPage} />
       <Resource name="seller-applications" list={ApplicationListPage} edit={ApplicationPage} />
+      <Resource name="product-submissions" list={SubmissionListPage} />
+      <Resource name="pickup-list" list={PickupListPage} />
+      <Resource name="payouts" list={BalanceListPage} edit={BalancePage} />
       <Resource name="moderation" list={ModerationPage} />
       <Resource name="broadcasts" list={BroadcastListPage} create={NewBroadcastPage} />
       <Resource name="pending-deletions" list={DeletionListPage} />

@@ -23,6 +23,10 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   exchange_unavailable: 'The replacement is no longer available. Approve a refund instead.',
   cash_changed: "This courier's cash has just changed. Check the orders and the amounts, then try again.",
   case_changed: 'Someone else has just reviewed this, or its author has changed it. Nothing was done.',
+  submission_changed: 'Someone else has just reviewed this, or its seller has changed it. Nothing was done.',
+  balance_changed:
+    "This seller's balance has just changed. Check the payouts below before you record another.",
+  already_member: 'This person already runs another store. Remove them from that one first.',
   price_changed: "The store's prices were changed after this preview. Upload the file again.",
   ticket_closed: 'This ticket is already closed.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
@@ -43,6 +47,8 @@ const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
   'return_changed',
   'cash_changed',
   'case_changed',
+  'submission_changed',
+  'balance_changed',
   'invalid_state',
   'not_found',
 ];

@@ -3,7 +3,7 @@ import * as api from 'wislet-client/api';
 
 interface ResourceApi {
   listItems: (request: {
-    query: { cursor?: string; limit: number };
+    query: { cursor?: string; limit: number; storeId?: string };
   }) => Promise<{ data: { items: RaRecord[]; nextCursor: string | null } }>;
   getItem?: (request: { path: { id: string } }) => Promise<{ data: RaRecord }>;
 }
@@ -21,6 +21,17 @@ const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
   'seller-applications': {
     listItems: api.listOperatorSellerApplications,
     getItem: api.getOperatorSellerApplication,
+  },
+  'product-submissions': { listItems: api.listProductSubmissions },
+  'pickup-list': { listItems: api.getPickupList },
+  payouts: { listItems: api.listSellerBalances, getItem: api.getSellerAccount },
+  'store-payouts': {
+    listItems: ({ query: { storeId = '', ...query } }) =>
+      api.listStorePayouts({ path: { id: storeId }, query }),
+  },
+  'earning-entries': {
+    listItems: ({ query: { storeId = '', ...query } }) =>
+      api.listStoreEarningEntries({ path: { id: storeId }, query }),
   },
   moderation: { listItems: api.listModerationCases },
   broadcasts: { listItems: api.listBroadcasts },

@@ -19,6 +19,7 @@ export const RETURN_REASON_NAMES: Record<ReturnReason, string> = {
 };
 
 export const REFUND_METHOD_NAMES: Record<RefundMethod, string> = { cash: 'Cash', whish: 'Whish', omt: 'OMT' };
+export const PAYMENT_METHOD_CHOICES = Object.entries(REFUND_METHOD_NAMES).map(([id, name]) => ({ id, name }));
 
 export function describeRemedy({ status, refundUsd }: ReturnSummary): string {
   if (status === 'rejected' || status === 'cancelled') {

@@ -1,13 +1,16 @@
 import {
+  AccountBalanceWalletOutlined,
   AssignmentReturnOutlined,
   BarChartOutlined,
   CampaignOutlined,
   CategoryOutlined,
   ChecklistOutlined,
+  FactCheckOutlined,
   FlagOutlined,
   GroupOutlined,
   HandshakeOutlined,
   HistoryOutlined,
+  Inventory2Outlined,
   LocalShippingOutlined,
   PaymentsOutlined,
   PersonRemoveOutlined,
@@ -84,18 +87,32 @@ export function ConsoleMenu(): ReactElement {
       <MenuEntry to="/stores" label="Stores" icon={<StorefrontOutlined />} />
       <MenuEntry to="/categories" label="Categories" icon={<CategoryOutlined />} />
       <Divider />
+      <MenuEntry
+        to="/seller-applications"
+        label="Seller applications"
+        icon={<HandshakeOutlined />}
+        waitingCount={dashboard?.activeApplicationCount}
+      />
+      <MenuEntry
+        to="/product-submissions"
+        label="Seller products"
+        icon={<FactCheckOutlined />}
+        waitingCount={dashboard?.productSubmissionCount}
+      />
+      <MenuEntry
+        to="/pickup-list"
+        label="Pickup list"
+        icon={<Inventory2Outlined />}
+        waitingCount={dashboard?.readyPickupCount}
+      />
+      <MenuEntry to="/payouts" label="Payouts" icon={<AccountBalanceWalletOutlined />} />
+      <Divider />
       <MenuEntry to="/shoppers" label="Shoppers" icon={<GroupOutlined />} />
       <MenuEntry
         to="/tickets"
         label="Support"
         icon={<SupportOutlined />}
         waitingCount={dashboard?.openTicketCount}
-      />
-      <MenuEntry
-        to="/seller-applications"
-        label="Seller applications"
-        icon={<HandshakeOutlined />}
-        waitingCount={dashboard?.activeApplicationCount}
       />
       <MenuEntry
         to="/moderation"

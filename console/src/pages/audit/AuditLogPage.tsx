@@ -68,7 +68,7 @@ function renderRecordLink({ path }: AuditEntry): ReactNode {
 
 const COLUMNS: Column<AuditEntry>[] = [
   { label: 'When', render: ({ createdAt }) => formatDateTime(createdAt) },
-  { label: 'Operator', render: ({ operatorEmail }) => operatorEmail ?? 'Deleted account' },
+  { label: 'By', render: ({ operatorEmail }) => operatorEmail ?? 'Deleted account' },
   {
     label: 'Action',
     render: (entry) => (

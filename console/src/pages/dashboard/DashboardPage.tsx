@@ -15,7 +15,7 @@ const SalesCharts = lazy(() => import('./SalesCharts'));
 
 const TASK_LABELS: Partial<Record<OrderStatus, string>> = {
   placed: 'To confirm by phone',
-  confirmed: 'To purchase',
+  confirmed: 'To purchase or pick up',
   purchased_from_supplier: 'To ship',
   arrived_lebanon: 'To give the courier',
 };
@@ -76,6 +76,11 @@ export function DashboardPage(): ReactElement {
                 to={getListPath('orders', { attention: 'restock' })}
               />
               <CountTile
+                label="Items ready for pickup"
+                count={dashboard.readyPickupCount}
+                to="/pickup-list"
+              />
+              <CountTile
                 label="Returns to review"
                 count={dashboard.requestedReturnCount}
                 to={getListPath('returns', { status: 'requested' })}
@@ -102,6 +107,11 @@ export function DashboardPage(): ReactElement {
                 label="Applications to review"
                 count={dashboard.activeApplicationCount}
                 to={getListPath('seller-applications', {})}
+              />
+              <CountTile
+                label="Seller products to approve"
+                count={dashboard.productSubmissionCount}
+                to="/product-submissions"
               />
               <CountTile label="Content to moderate" count={dashboard.moderationCaseCount} to="/moderation" />
               <CountTile

@@ -8,6 +8,14 @@ import { StatusChip } from '../../components/StatusChip';
 import { LINE_DISPOSITIONS } from '../../domain/statuses';
 import { SupplierReferenceInput, UnitCostInput } from './PurchaseInputs';
 
+function describeCost({ purchase, sellerEarningsUsd }: OperatorOrderLine): string {
+  const unitCostUsd = purchase?.unitCostUsd ?? null;
+  if (sellerEarningsUsd !== null) {
+    return `Picked up. The seller's share on delivery is ${formatUsd(sellerEarningsUsd)}`;
+  }
+  return unitCostUsd === null ? 'Purchased, cost unknown' : `Purchased at ${formatUsd(unitCostUsd)} each`;
+}
+
 /** What was paid for a line, and what became of it after a failed delivery. */
 export function LinePurchase({
   order,
@@ -21,39 +29,43 @@ export function LinePurchase({
   }
   const { unitCostUsd, supplierReference } = line.purchase;
   const path = { id: line.id };
+  const isSellerLine = line.sellerEarningsUsd !== null;
+  const listName = isSellerLine ? 'pickup list' : 'purchase list';
 
   return (
     <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1, paddingLeft: 7 }}>
       {line.disposition && <StatusChip {...LINE_DISPOSITIONS[line.disposition]} />}
       <Typography variant="body2" color="textSecondary">
-        {unitCostUsd === null ? 'Purchased, cost unknown' : `Purchased at ${formatUsd(unitCostUsd)} each`}
+        {describeCost(line)}
         {supplierReference && ' · '}
         <bdi>{supplierReference}</bdi>
       </Typography>
-      <DialogButton
-        label="Edit cost"
-        variant="text"
-        size="small"
-        title="Correct the purchase"
-        submitLabel="Save"
-        initialValues={{ unitCostUsd, supplierReference }}
-        onSubmit={(values, base) =>
-          editLinePurchase({ path, body: { ...values, base } }).then(() => 'Purchase corrected.')
-        }
-      >
-        <UnitCostInput source="unitCostUsd" />
-        <SupplierReferenceInput />
-      </DialogButton>
-      {order.actions.includes('purchase_lines') && (
+      {!isSellerLine && (
         <DialogButton
-          label="Not purchased"
+          label="Edit cost"
           variant="text"
           size="small"
-          title="Put this item back on the purchase list?"
-          message="Its cost and the supplier's order number are removed."
+          title="Correct the purchase"
+          submitLabel="Save"
+          initialValues={{ unitCostUsd, supplierReference }}
+          onSubmit={(values, base) =>
+            editLinePurchase({ path, body: { ...values, base } }).then(() => 'Purchase corrected.')
+          }
+        >
+          <UnitCostInput source="unitCostUsd" />
+          <SupplierReferenceInput />
+        </DialogButton>
+      )}
+      {order.actions.includes('purchase_lines') && (
+        <DialogButton
+          label={isSellerLine ? 'Not picked up' : 'Not purchased'}
+          variant="text"
+          size="small"
+          title={`Put this item back on the ${listName}?`}
+          message={isSellerLine ? undefined : "Its cost and the supplier's order number are removed."}
           submitLabel="Put it back"
           initialValues={{}}
-          onSubmit={() => undoLinePurchase({ path }).then(() => 'Back on the purchase list.')}
+          onSubmit={() => undoLinePurchase({ path }).then(() => `Back on the ${listName}.`)}
         />
       )}
     </Stack>

@@ -3,6 +3,7 @@ import type { OperatorOrder, OperatorOrderLine, PurchaseLine } from 'wislet-clie
 import { Section } from '../../components/Section';
 import { LinePurchase } from './LinePurchase';
 import { OrderItems } from './OrderItems';
+import { PickupButton } from './PickupButton';
 import { PurchaseButton } from './PurchaseButton';
 
 function createPurchaseLine({ id, number }: OperatorOrder, line: OperatorOrderLine): PurchaseLine {
@@ -11,11 +12,27 @@ function createPurchaseLine({ id, number }: OperatorOrder, line: OperatorOrderLi
 
 export function OrderItemsSection({ order }: { order: OperatorOrder }): ReactElement {
   function renderPurchaseButton(storeName: string, storeLines: OperatorOrderLine[]): ReactNode {
-    const lines = storeLines
-      .filter(({ purchase }) => purchase === null)
-      .map((line) => createPurchaseLine(order, line));
-    const canPurchase = order.actions.includes('purchase_lines') && lines.length > 0;
-    return canPurchase && <PurchaseButton variant="text" storeName={storeName} lines={lines} />;
+    const lines = storeLines.filter(({ purchase }) => purchase === null);
+    if (!order.actions.includes('purchase_lines') || lines.length === 0) {
+      return null;
+    }
+    if (lines.some(({ sellerEarningsUsd }) => sellerEarningsUsd !== null)) {
+      const pickupFields = { orderNumber: order.number, status: 'ready' } as const;
+      return (
+        <PickupButton
+          variant="text"
+          storeName={storeName}
+          lines={lines.map((line) => ({ ...line, ...pickupFields, quantity: line.qty }))}
+        />
+      );
+    }
+    return (
+      <PurchaseButton
+        variant="text"
+        storeName={storeName}
+        lines={lines.map((line) => createPurchaseLine(order, line))}
+      />
+    );
   }
 
   return (

@@ -55,6 +55,9 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
         <>
           {order.previousStatus === 'placed' && <NextRecordButton label="Next to confirm" status="placed" />}
           <StatusButtons
+            uncollectedStoreNames={order.lines
+              .filter((line) => line.sellerEarningsUsd !== null && line.purchase === null)
+              .map((line) => line.storeName)}
             subject={order.number}
             nextStatuses={order.nextStatuses}
             isLocal={order.isLocal}

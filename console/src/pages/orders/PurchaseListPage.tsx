@@ -26,22 +26,27 @@ const COLUMNS: Column<PurchaseLine>[] = [
 
 function PurchaseActions({ stores }: { stores: StorePurchases[] }): ReactElement {
   const orders = stores.flatMap(({ lines }) => lines.flatMap((line) => line.orders));
-  const orderIds = [...new Set(orders.map(({ id }) => id))];
+  const orderIds = [...new Set(orders.filter(({ awaitsPickup }) => !awaitsPickup).map(({ id }) => id))];
+  const pickupNote = orders.some(({ awaitsPickup }) => awaitsPickup)
+    ? ' Orders that also wait for a pickup from a seller stay: use “Record purchase” for them.'
+    : '';
 
   return (
     <>
       <Button variant="outlined" startIcon={<PrintOutlined />} onClick={() => window.print()}>
         Print
       </Button>
-      <DialogButton
-        label={`Mark ${formatCount(orderIds.length, 'order')} as purchased`}
-        title="Have you bought everything on this list?"
-        message="Each shopper is notified, and their order leaves the list. Costs are taken from the suppliers' prices, where known."
-        initialValues={{}}
-        onSubmit={() =>
-          changeManyStatuses({ orderIds, expectedStatus: 'confirmed', status: 'purchased_from_supplier' })
-        }
-      />
+      {orderIds.length > 0 && (
+        <DialogButton
+          label={`Mark ${formatCount(orderIds.length, 'order')} as purchased`}
+          title="Have you bought everything on this list?"
+          message={`Each shopper is notified, and their order leaves the list. Costs are taken from the suppliers' prices, where known.${pickupNote}`}
+          initialValues={{}}
+          onSubmit={() =>
+            changeManyStatuses({ orderIds, expectedStatus: 'confirmed', status: 'purchased_from_supplier' })
+          }
+        />
+      )}
     </>
   );
 }

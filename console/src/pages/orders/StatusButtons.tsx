@@ -39,6 +39,8 @@ interface StatusButtonsProps {
   /** The usual one comes first. */
   nextStatuses: OrderStatus[];
   isLocal: boolean;
+  /** The sellers who still have items of the order. */
+  uncollectedStoreNames?: string[];
   onChange: (change: StatusChange) => Promise<string | undefined>;
 }
 
@@ -47,6 +49,7 @@ export function StatusButtons({
   subject,
   nextStatuses,
   isLocal,
+  uncollectedStoreNames = [],
   onChange,
 }: StatusButtonsProps): ReactElement[] {
   return nextStatuses.toReversed().map((status) => {
@@ -56,6 +59,19 @@ export function StatusButtons({
           key={status}
           subject={subject}
           onDispatch={(courierId) => onChange({ status, courierId })}
+        />
+      );
+    }
+    if (status === 'purchased_from_supplier' && uncollectedStoreNames.length > 0) {
+      return (
+        <DialogButton
+          key={status}
+          label="Mark as purchased"
+          variant="contained"
+          title={`Have you picked up from ${[...new Set(uncollectedStoreNames)].join(' and ')}?`}
+          message="This records their items as picked up, and takes them off the seller's list of orders to prepare."
+          initialValues={{}}
+          onSubmit={() => onChange({ status })}
         />
       );
     }

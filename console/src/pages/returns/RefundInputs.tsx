@@ -4,14 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { ReturnUpdateSchema } from 'wislet-client/schemas';
 import type { RefundMethod } from 'wislet-client/types';
 import { ContentInput } from '../../components/inputs/ContentInput';
-import { REFUND_METHOD_NAMES } from '../../domain/returns';
+import { PAYMENT_METHOD_CHOICES } from '../../domain/returns';
 
 export interface RefundValues {
   refundMethod: RefundMethod;
   reference: string;
 }
-
-const METHOD_CHOICES = Object.entries(REFUND_METHOD_NAMES).map(([id, name]) => ({ id, name }));
 
 export function useIsCashRefund(): boolean {
   return useWatch<RefundValues, 'refundMethod'>({ name: 'refundMethod' }) === 'cash';
@@ -25,7 +23,7 @@ export function RefundInputs(): ReactElement {
       <RadioButtonGroupInput
         source="refundMethod"
         label="Paid by"
-        choices={METHOD_CHOICES}
+        choices={PAYMENT_METHOD_CHOICES}
         validate={required()}
         helperText={false}
       />

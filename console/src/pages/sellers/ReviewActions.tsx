@@ -42,7 +42,7 @@ export function ReviewActions({ application }: { application: SellerApplication 
         label="Approve"
         variant="contained"
         title="Approve this application?"
-        message="This creates a local store and notifies the applicant."
+        message="This creates a local store, which the applicant runs from the app. They are notified."
         initialValues={{ storeName: application.businessName, reviewerNote: '' }}
         onSubmit={(body) => approveSellerApplication({ path, body }).then(() => 'Store created.')}
       >

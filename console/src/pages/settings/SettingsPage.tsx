@@ -48,6 +48,19 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
         </Columns>
       </Section>
       <OrderLimitsSection />
+      <Section title="Sellers" hint="An order keeps the commission of the day it was placed">
+        <Columns weights={[1, 1, 1]}>
+          <DecimalInput
+            source="commissionPercent"
+            label="Commission"
+            unit="%"
+            max={FIELD_SCHEMAS.commissionPercent.maximum}
+            decimalCount={2}
+            isRequired
+            helperText="A store's page can set another."
+          />
+        </Columns>
+      </Section>
       <Section title="Returns and VAT" hint="An order keeps those of the day it was placed">
         <Columns weights={[1, 1, 1]}>
           <DecimalInput

@@ -21,6 +21,7 @@ interface StoreValues extends Omit<StoreFields, 'country'> {
 
 const NEW_STORE: StoreValues = {
   name: '',
+  description: '',
   logoUrl: null,
   country: null,
   isLocal: false,
@@ -75,6 +76,12 @@ export function StoreDialogButton({ store }: { store?: Store }): ReactElement {
           helperText="Leave both empty to promise no date."
         />
       </Columns>
+      <ContentInput
+        source="description"
+        label="Description"
+        maxLength={FIELD_SCHEMAS.description.maxLength}
+        multiline
+      />
       <BooleanInput source="isLocal" label="Local Lebanese business" helperText={false} />
       <ImagesInput purpose="logo" />
     </EditDialogButton>

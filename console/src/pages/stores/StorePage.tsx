@@ -1,6 +1,7 @@
 import { FileDownloadOutlined } from '@mui/icons-material';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { exportStoreProducts, setStorePaused } from 'wislet-client/api';
+import { exportStoreProducts, getSellerAccount, setStorePaused } from 'wislet-client/api';
 import type { OperatorStore } from 'wislet-client/types';
 import { useRecordQuery } from '../../api/queries';
 import { saveAttachment } from '../../api/saveAttachment';
@@ -13,6 +14,8 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { getCountryName } from '../../domain/countries';
 import { getListPath } from '../../domain/paths';
 import { getStoreStatus } from '../../domain/statuses';
+import { MembersSection } from './MembersSection';
+import { SellerSection } from './SellerSection';
 import { SizeGuidesSection } from './SizeGuidesSection';
 import { StoreDialogButton } from './StoreDialogButton';
 import { StorePricingSection } from './StorePricingSection';
@@ -42,6 +45,10 @@ function PauseButton({ id, name, isPaused }: OperatorStore): ReactElement {
 
 function StoreDetails(store: OperatorStore): ReactElement {
   const { id, name, country, isPaused } = store;
+  const accountQuery = useQuery({
+    queryKey: ['seller-account', id],
+    queryFn: async () => (await getSellerAccount({ path: { id } })).data,
+  });
 
   async function exportProducts(): Promise<string> {
     saveAttachment(await exportStoreProducts({ path: { id }, responseType: 'blob' }));
@@ -68,6 +75,14 @@ function StoreDetails(store: OperatorStore): ReactElement {
         <StorePricingSection {...store} />
         <SizeGuidesSection storeId={id} />
       </Columns>
+      <QueryBoundary query={accountQuery}>
+        {(account) => (
+          <Columns>
+            <MembersSection {...account} />
+            {account.members.length > 0 && <SellerSection {...account} />}
+          </Columns>
+        )}
+      </QueryBoundary>
     </Page>
   );
 }

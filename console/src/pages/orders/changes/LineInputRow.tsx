@@ -1,6 +1,6 @@
 import { Box, Stack } from '@mui/material';
 import type { PropsWithChildren, ReactElement } from 'react';
-import type { OrderLine, PurchaseLine } from 'wislet-client/types';
+import type { OrderLine } from 'wislet-client/types';
 import { ItemLabel } from '../../../components/ItemLabel';
 import { getPreferredText } from '../../../domain/formats';
 
@@ -10,7 +10,7 @@ export function getFieldName(recordId: string): string {
 }
 
 interface LineInputRowProps extends PropsWithChildren {
-  line: OrderLine | PurchaseLine;
+  line: Pick<OrderLine, 'title' | 'options' | 'imageUrl'>;
   detail: string;
   inputWidth?: number | 'auto';
 }
