@@ -15,6 +15,7 @@ import { orderScenarios } from './order-scenarios.js';
 import { photoSearchScenarios } from './photo-search-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
+import { sellerScenarios } from './seller-scenarios.js';
 import { trustScenarios } from './trust-scenarios.js';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -37,6 +38,7 @@ const scenarios = Object.entries({
   ...orderScenarios,
   ...catalogScenarios,
   ...trustScenarios,
+  ...sellerScenarios,
   ...stateScenarios,
 }).filter(([name]) => namePattern.test(name));
 

@@ -11,6 +11,11 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return findProblem(error)?.code === code;
 }
 
+/** The record is gone, or the user has lost access to it. */
+export function isInaccessible(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
+}
+
 /** A 4xx response: repeating the same request cannot succeed. */
 export function isClientError(error: unknown): boolean {
   const problem = findProblem(error);

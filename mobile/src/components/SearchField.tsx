@@ -5,20 +5,27 @@ import { IconButton } from './ui/IconButton';
 import { InputBox, type InputBoxProps } from './ui/InputBox';
 
 interface SearchFieldProps extends Pick<InputBoxProps, 'ref'> {
+  label?: string;
   text: string;
   onChangeText: (text: string) => void;
   onSubmit: (text: string) => void;
 }
 
-export function SearchField({ text, onChangeText, onSubmit, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  text,
+  onChangeText,
+  onSubmit,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <InputBox
       {...inputProps}
       role="searchbox"
-      label={t('search.fieldLabel')}
-      placeholder={t('search.fieldLabel')}
+      label={label ?? t('search.fieldLabel')}
+      placeholder={label ?? t('search.fieldLabel')}
       value={text}
       onChangeText={onChangeText}
       onSubmitEditing={() => onSubmit(text.trim())}

@@ -9,13 +9,14 @@ const FIELD_NAMES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   email_taken: 'email',
   wrong_current_password: 'currentPassword',
   name_reserved: 'displayName',
+  text_not_allowed: 'description',
   name_taken: 'name',
   invalid_image: 'photoUris',
   payload_too_large: 'photoUris',
 };
 
 // A request holds uploaded photos under these paths; its form holds them in photoUris.
-const PHOTO_PATH_PATTERN = /^(photos\.\d+|photoUrl|logoUrl)$/;
+const PHOTO_PATH_PATTERN = /^((photos|images)\.\d+|photoUrl|logoUrl)$/;
 
 interface FieldError {
   name: string;

@@ -8,7 +8,13 @@ import { ensureInstallationId } from '../storage/deviceSettings';
 
 const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   order: [queryKeys.orders],
-  update: [queryKeys.tickets, queryKeys.sellerApplication, queryKeys.social, queryKeys.currentUser],
+  update: [
+    queryKeys.tickets,
+    queryKeys.sellerApplication,
+    queryKeys.seller,
+    queryKeys.social,
+    queryKeys.currentUser,
+  ],
   offer: [],
   social: [],
 };

@@ -19,6 +19,12 @@ import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { PhotoCropScreen } from '../screens/search/PhotoCropScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
+import { SellerEarningsScreen } from '../screens/seller/earnings/SellerEarningsScreen';
+import { MyStoreScreen } from '../screens/seller/MyStoreScreen';
+import { SellerOrdersScreen } from '../screens/seller/orders/SellerOrdersScreen';
+import { ProductFormScreen } from '../screens/seller/products/ProductFormScreen';
+import { SellerProductsScreen } from '../screens/seller/products/SellerProductsScreen';
+import { StoreDetailsScreen } from '../screens/seller/StoreDetailsScreen';
 import { SignInDetailsScreen } from '../screens/signInDetails/SignInDetailsScreen';
 import { BlockedShoppersScreen } from '../screens/social/BlockedShoppersScreen';
 import { ChooseProductScreen } from '../screens/social/ChooseProductScreen';
@@ -83,6 +89,12 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="CreatePost" component={CreatePostScreen} />
         <Stack.Screen name="BlockedShoppers" component={BlockedShoppersScreen} />
         <Stack.Screen name="SellWithUs" component={SellWithUsScreen} />
+        <Stack.Screen name="MyStore" component={MyStoreScreen} />
+        <Stack.Screen name="StoreDetails" component={StoreDetailsScreen} />
+        <Stack.Screen name="SellerProducts" component={SellerProductsScreen} />
+        <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+        <Stack.Screen name="SellerOrders" component={SellerOrdersScreen} />
+        <Stack.Screen name="SellerEarnings" component={SellerEarningsScreen} />
         <Stack.Screen name="Tickets" component={TicketsScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
         <Stack.Screen name="Ticket" component={TicketScreen} getId={({ params }) => params.ticketId} />

@@ -44,6 +44,12 @@ export type RootStackParamList = {
   Shopper: { shopperId: string };
   BlockedShoppers: undefined;
   SellWithUs: { photoUri?: string } | undefined;
+  MyStore: undefined;
+  StoreDetails: { photoUri?: string } | undefined;
+  SellerProducts: undefined;
+  ProductForm: { productId?: string; photoUri?: string } | undefined;
+  SellerOrders: undefined;
+  SellerEarnings: undefined;
   Tickets: undefined;
   NewTicket: {
     orderId?: string;
@@ -66,7 +72,15 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 
 /** A screen that accepts a photoUri parameter. */
 export interface PhotoDestination {
-  name: 'PhotoCrop' | 'CreatePost' | 'SellWithUs' | 'NewTicket' | 'Ticket' | 'NewReturn';
+  name:
+    | 'PhotoCrop'
+    | 'CreatePost'
+    | 'SellWithUs'
+    | 'NewTicket'
+    | 'Ticket'
+    | 'NewReturn'
+    | 'ProductForm'
+    | 'StoreDetails';
   options?: PhotoOptions;
   params?: object;
 }

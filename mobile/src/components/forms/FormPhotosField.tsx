@@ -15,12 +15,13 @@ import { Touchable } from '../ui/Touchable';
 
 interface FormPhotosFieldProps<Values extends FieldValues> {
   control: Control<Values>;
-  /** The field holds the photos' local URIs. */
+  /** The field holds the local URIs of picked photos, and the media paths of stored ones. */
   name: FieldPathByValue<Values, string[]>;
   label: string;
   maxCount: number;
   rejectedUri: string | undefined;
   destination: PhotoDestination;
+  isRequired?: boolean;
 }
 
 export function FormPhotosField<Values extends FieldValues>({
@@ -30,9 +31,14 @@ export function FormPhotosField<Values extends FieldValues>({
   maxCount,
   rejectedUri,
   destination,
+  isRequired = false,
 }: FormPhotosFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { required: isRequired && t('validation.photo') },
+  });
   const { value, onChange } = field;
   const uris: string[] = value;
   const selection = usePhotoSelection(destination, (uri) => onChange([...uris, uri]));

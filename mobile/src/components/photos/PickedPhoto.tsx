@@ -2,9 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isMediaPath } from '../../domain/media';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { IconCircle } from '../ui/IconCircle';
+import { RemoteImage } from '../ui/RemoteImage';
 
 export const PHOTO_TILE_SIZE = 88;
 
@@ -14,13 +16,17 @@ interface PickedPhotoProps {
   onRemove: () => void;
 }
 
-/** A local photo that has not been sent yet. */
+/** A photo in a form: one just picked, or one that the record already has. */
 export function PickedPhoto({ uri, isRejected, onRemove }: PickedPhotoProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View style={styles.tile}>
-      <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      {isMediaPath(uri) ? (
+        <RemoteImage url={uri} size="small" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      )}
       {isRejected && (
         <View
           accessible

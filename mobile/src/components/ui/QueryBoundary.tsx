@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasErrorCode } from '../../api/problem';
+import { isInaccessible } from '../../api/problem';
 import { describeError } from '../../i18n/describeError';
 import { recheckConnectivity } from '../../queries/core/connectivity';
 import type { QueryState } from '../../queries/core/usePagedQuery';
@@ -42,7 +42,7 @@ export function QueryFallback({
       </View>
     );
   }
-  if (hasErrorCode(query.error, 'not_found')) {
+  if (isInaccessible(query.error)) {
     const action = { label: t('common.goBack'), onPress: () => navigation.goBack() };
     return (
       <EmptyState
@@ -70,9 +70,9 @@ interface QueryBoundaryProps<Data> extends QueryFallbackProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders cached data after a failed refetch, unless the error is not_found. */
+/** Renders cached data after a failed refetch, unless the data is no longer accessible. */
 export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>): ReactNode {
-  if (query.data === undefined || hasErrorCode(query.error, 'not_found')) {
+  if (query.data === undefined || isInaccessible(query.error)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return children(query.data);

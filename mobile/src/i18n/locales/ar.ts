@@ -3,6 +3,7 @@ import common from './ar/common.json';
 import community from './ar/community.json';
 import errors from './ar/errors.json';
 import orders from './ar/orders.json';
+import seller from './ar/seller.json';
 import shopping from './ar/shopping.json';
 
-export const ar = { ...account, ...common, ...community, ...errors, ...orders, ...shopping };
+export const ar = { ...account, ...common, ...community, ...errors, ...orders, ...seller, ...shopping };

@@ -3,6 +3,7 @@ import common from './en/common.json';
 import community from './en/community.json';
 import errors from './en/errors.json';
 import orders from './en/orders.json';
+import seller from './en/seller.json';
 import shopping from './en/shopping.json';
 
-export const en = { ...account, ...common, ...community, ...errors, ...orders, ...shopping };
+export const en = { ...account, ...common, ...community, ...errors, ...orders, ...seller, ...shopping };

@@ -84,11 +84,26 @@ function addSignInDetails(query: StoredQuery): StoredQuery {
   );
 }
 
+/** The user gains storeId, and a store its description. */
+function addSellerFields(query: StoredQuery): StoredQuery {
+  return mapObjects(query, (value) => {
+    if ('authId' in value) {
+      return { storeId: null, ...value };
+    }
+    return 'maxLeadTimeDays' in value ? { description: '', ...value } : value;
+  });
+}
+
 /**
  * The migration at index n upgrades format version n + 1. Append one when a query that is kept offline
  * changes its key or gains a required field, and never edit a released one.
  */
-const CACHE_MIGRATIONS: CacheMigration[] = [addArabicLabels, addOrderChanges, addSignInDetails];
+const CACHE_MIGRATIONS: CacheMigration[] = [
+  addArabicLabels,
+  addOrderChanges,
+  addSignInDetails,
+  addSellerFields,
+];
 
 export const CACHE_FORMAT_VERSION = CACHE_MIGRATIONS.length + 1;
 

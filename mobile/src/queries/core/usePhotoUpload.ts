@@ -5,6 +5,7 @@ import { MINUTE_MS } from 'wislet-client/time';
 import type { MediaPurpose } from 'wislet-client/types';
 import { hasErrorCode } from '../../api/problem';
 import { useServices } from '../../context/ServicesContext';
+import { isMediaPath } from '../../domain/media';
 import type { FormFilePart } from '../../services/PhotoPicker';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -74,7 +75,8 @@ export function usePhotoUpload(purpose: MediaPurpose): PhotoUpload {
       for (const [index, uri] of uris.entries()) {
         const reportProgress = (event: AxiosProgressEvent): void =>
           setUploadProgress((index + (event.progress ?? 0)) / uris.length);
-        mediaUrls.push(mediaUrlsByUri.get(uri) ?? (await uploadPhoto(uri, reportProgress)));
+        const mediaUrl = isMediaPath(uri) ? uri : mediaUrlsByUri.get(uri);
+        mediaUrls.push(mediaUrl ?? (await uploadPhoto(uri, reportProgress)));
       }
       return mediaUrls;
     } finally {

@@ -7,7 +7,10 @@ import type { Mutation } from './useOptimisticMutation';
 const MAX_RESEND_COUNT = 1;
 
 interface WriteMutationOptions<Variables, Result> {
-  /** Runs again after a lost response. The API client then repeats the Idempotency-Key. */
+  /**
+   * Runs again after a lost response, and the API client repeats the Idempotency-Key for an equal body.
+   * The body must therefore come from variables alone, never from data that a refetch can change.
+   */
   sendRequest: (variables: Variables) => Promise<{ data: Result }>;
   /** The queries that the write makes stale. */
   staleQueryKeys: QueryKey[];

@@ -31,10 +31,9 @@ const SERVICE_LINKS = [
   { screen: 'BlockedShoppers', icon: 'account-cancel-outline', titleKey: 'social.blockedTitle' },
 ] as const;
 
-function LinkCard({
-  links,
-  children,
-}: PropsWithChildren<{ links: typeof SHOPPING_LINKS | typeof SERVICE_LINKS }>): ReactElement {
+type ProfileLink = (typeof SHOPPING_LINKS | typeof SERVICE_LINKS)[number];
+
+function LinkCard({ links, children }: PropsWithChildren<{ links: readonly ProfileLink[] }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runSignedIn } = useSignInPrompt();
@@ -59,6 +58,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
   const { userId } = useSession();
   const isSignedIn = userId !== null;
   const user = useCurrentUserQuery().data;
+  const isSeller = typeof user?.storeId === 'string';
 
   return (
     <Screen
@@ -70,6 +70,16 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
     >
       <ScrollContent>
         <AccountCard />
+        {isSeller && (
+          <Card>
+            <LinkRow
+              title={t('seller.title')}
+              subtitle={t('seller.profileHint')}
+              start={<IconCircle icon="storefront-outline" tone="solidPrimary" />}
+              onPress={() => navigation.navigate('MyStore')}
+            />
+          </Card>
+        )}
         <LinkCard links={SHOPPING_LINKS}>
           {isSignedIn && (
             <LinkRow
@@ -85,7 +95,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           </TitleRow>
         </Card>
         {user && <NotificationToggles settings={user.notificationSettings} />}
-        <LinkCard links={SERVICE_LINKS} />
+        <LinkCard links={SERVICE_LINKS.filter(({ screen }) => !isSeller || screen !== 'SellWithUs')} />
         {isSignedIn && <AccountActions />}
         <PolicyLinks />
       </ScrollContent>

@@ -75,7 +75,7 @@ export function ApplicationStatus({ application, canReapply }: ApplicationStatus
           variant="secondary"
           icon="storefront-outline"
           label={t('sell.viewStore')}
-          onPress={() => navigation.navigate('Store', { storeId })}
+          onPress={() => navigation.navigate('MyStore')}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseLineBreaks } from 'wislet-client/text';
 import type { Store } from 'wislet-client/types';
 import { FollowButton } from '../../components/FollowButton';
 import { AppText } from '../../components/ui/AppText';
@@ -31,6 +32,7 @@ export function StoreSummary({ store }: { store: Store }): ReactElement {
           </AppText>
         </Column>
       </Row>
+      {store.description !== '' && <AppText>{collapseLineBreaks(store.description)}</AppText>}
       {(store.isLocal || store.maxLeadTimeDays !== null) && (
         <Row gap="sm" isWrapping>
           {store.isLocal && <Badge icon="map-marker-outline" label={t('stores.local')} />}

@@ -1,0 +1,40 @@
+import * as api from 'wislet-client/api';
+import { TEST_SELLER } from '../../server/dev/test-logins.js';
+import { chainSteps, type Scenario } from './scenario.js';
+
+function openSellerScreen(path: string, ...buttonKeys: string[]): Scenario {
+  return async (app) => {
+    await app.openPath(path, (await api.signInWithPassword({ body: TEST_SELLER })).data);
+    await app.pressButtons(...buttonKeys);
+  };
+}
+
+const fillNewProduct = chainSteps(
+  openSellerScreen('/seller/products', 'seller.products.add'),
+  async (app, { photo }) => {
+    await app.pressButtons('photos.addPhoto');
+    await app.pickPhoto(photo);
+    await app.fillField(`seller.form.title.${app.locale}`, { en: 'Linen overshirt', ar: 'قميص كتان واسع' });
+    await app.pickOption('search.category', 'tops');
+    await app.fillField('seller.form.price', '34');
+    await app.pressButtons('seller.form.size.choose', 'S', 'M', 'common.done');
+    await app.pressButtons('seller.form.colour.choose', 'colours.olive', 'colours.cream');
+  },
+);
+const completeNewProduct = chainSteps(fillNewProduct, (app) => app.pressButtons('common.done'));
+
+export const sellerScenarios: Record<string, Scenario> = {
+  'seller-profile': openSellerScreen('/profile'),
+  'seller-home': openSellerScreen('/seller'),
+  'seller-products': openSellerScreen('/seller/products'),
+  'seller-stock': openSellerScreen('/seller/products', 'seller.products.priceAndStock'),
+  'seller-product-edit': openSellerScreen('/seller/products', 'common.edit'),
+  'seller-product-new': openSellerScreen('/seller/products', 'seller.products.add'),
+  'seller-product-colours': fillNewProduct,
+  'seller-product-variants': completeNewProduct,
+  'seller-orders': openSellerScreen('/seller/orders'),
+  'seller-shortage': openSellerScreen('/seller/orders', 'seller.orders.shortage'),
+  'seller-earnings': openSellerScreen('/seller/earnings'),
+  'seller-payouts': openSellerScreen('/seller/earnings', 'seller.earnings.payouts.title'),
+  'seller-details': openSellerScreen('/seller', 'seller.details.title'),
+};
