@@ -7,7 +7,7 @@ const PENDING_KEY_LIFETIME_MS = 30 * MINUTE_MS;
 // A form that creates one of these records keeps its key through an edit. If the first version was
 // committed, the edited one gets idempotency_key_reused instead of creating a second record.
 // Comments and replies are absent: in a conversation, another text is another message.
-const FORM_PATH_PATTERN = /\/(broadcasts|categories|posts|products|stores|tickets)$/;
+const FORM_PATH_PATTERN = /\/(broadcasts|categories|coupons|posts|product-requests|products|stores|tickets)$/;
 
 /** Two requests with the same result are attempts at one action. */
 function identifyAction({ method, url = '', data }: InternalAxiosRequestConfig<unknown>): string {

@@ -5,7 +5,9 @@ import { createCourier } from '#api/sales/couriers/couriers.service.js';
 import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
 import type { AppContext } from '#context.js';
 import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
+import { createDemoOffers } from './demo-offers.js';
 import { createDemoOperations } from './demo-operations.js';
+import { createDemoReviews } from './demo-reviews.js';
 import { createDemoSeller, createDemoSellerActivity } from './demo-seller.js';
 import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';
 import { createDemoModerationCases, createDemoPosts, createTestShopperInterests } from './demo-social.js';
@@ -57,6 +59,8 @@ export async function loadDemoData(context: AppContext): Promise<void> {
     const seller = createDemoSeller(demoContext, testSellerId);
     createDemoOperations(demoContext);
     createDemoSellerActivity(demoContext, seller);
+    createDemoReviews(demoContext);
+    createDemoOffers(demoContext);
     createDemoPosts(demoContext);
     createDemoModerationCases(demoContext);
     createTestShopperInterests(demoContext);

@@ -72,7 +72,7 @@ const ORDERS: DemoOrder[] = [
   },
   {
     shopper: 'runner',
-    productHandles: ['knit-running-shoes'],
+    productHandles: ['knit-running-shoes', 'linen-shirt'],
     status: 'delivered',
     ageHours: 620,
     runFollowUp: settleDemoOrder,
@@ -108,7 +108,7 @@ const ORDERS: DemoOrder[] = [
   },
   {
     shopper: 'film',
-    productHandles: ['flared-summer-dress'],
+    productHandles: ['flared-summer-dress', 'linen-shirt'],
     status: 'delivered',
     ageHours: 120,
     durationHours: 70,

@@ -15,6 +15,7 @@ import { indexProductImageJob } from './discovery/image-search/image-search.jobs
 import { reconcileImageIndexJob } from './discovery/image-search/index-reconciliation.jobs.js';
 import { deleteExpiredKeysJob } from './platform/idempotency/idempotency.jobs.js';
 import { deleteImageFilesJob, deleteUnusedMediaJob } from './platform/media/media.jobs.js';
+import { checkWishlistAlertsJob, sendWishlistAlertsJob } from './discovery/wishlist/wishlist-alerts.jobs.js';
 import { cancelExpiredOrdersJob } from './sales/order-limits/order-expiry.jobs.js';
 import { sendDeliverySmsJob } from './sales/order-status/delivery-sms.jobs.js';
 
@@ -31,6 +32,8 @@ export const jobDefinitions: JobDefinition[] = [
   indexProductImageJob,
   reconcileImageIndexJob,
   sendBroadcastJob,
+  checkWishlistAlertsJob,
+  sendWishlistAlertsJob,
   runCatalogImportJob,
   cleanUpCatalogImportJob,
   downloadProductImageJob,

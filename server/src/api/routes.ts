@@ -29,6 +29,8 @@ import { reportRoutes } from './community/moderation/reports.routes.js';
 import { postRoutes } from './community/posts/posts.routes.js';
 import { profileRoutes } from './community/profiles/profiles.routes.js';
 import { operatorTicketRoutes } from './community/tickets/operator-tickets.routes.js';
+import { productRequestRoutes } from './community/product-requests/product-requests.routes.js';
+import { reviewRoutes } from './community/reviews/reviews.routes.js';
 import { ticketRoutes } from './community/tickets/tickets.routes.js';
 import { assistantRoutes } from './discovery/assistant/assistant.routes.js';
 import { feedRoutes } from './discovery/feed/feed.routes.js';
@@ -46,6 +48,7 @@ import { notificationRoutes } from './platform/notifications/notifications.route
 import { addressRoutes } from './sales/addresses/addresses.routes.js';
 import { cartRoutes } from './sales/cart/cart.routes.js';
 import { checkoutRoutes } from './sales/checkout/checkout.routes.js';
+import { couponRoutes } from './sales/coupons/coupons.routes.js';
 import { deliveryRoutes } from './sales/delivery/delivery.routes.js';
 import { operatorOrderRoutes } from './sales/fulfilment/operator-orders.routes.js';
 import { invoicePdfRoutes } from './sales/invoice-pdfs/invoice-pdfs.routes.js';
@@ -86,9 +89,12 @@ export const apiRoutes: Route[] = [
   ...storeFollowRoutes,
   ...postRoutes,
   ...commentRoutes,
+  ...reviewRoutes,
   ...profileRoutes,
   ...bodyProfileRoutes,
   ...ticketRoutes,
+  ...productRequestRoutes,
+  ...couponRoutes,
   ...sellerApplicationRoutes,
   ...reportRoutes,
   ...accountDeletionRoutes,

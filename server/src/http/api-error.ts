@@ -17,6 +17,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   forbidden: 403,
   account_suspended: 403,
+  review_not_allowed: 403,
 
   not_found: 404,
 
@@ -32,6 +33,7 @@ export const STATUS_BY_ERROR_CODE = {
   stock_changed: 409,
   price_changed: 409,
   total_changed: 409,
+  coupon_not_applicable: 409,
   address_changed: 409,
   exchange_rate_changed: 409,
   edit_conflict: 409,

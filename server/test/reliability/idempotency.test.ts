@@ -14,6 +14,7 @@ const REPEATABLE_OPERATION_IDS = [
   'markAllNotificationsRead',
   'markNotificationRead',
   'moveProductsToCategory',
+  'previewCoupon',
   'previewDescriptionReplacement',
   'previewLineCancellation',
   'previewOrderSplit',

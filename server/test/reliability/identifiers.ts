@@ -15,6 +15,10 @@ const EMPTY_PAGE = { status: 200, text: '{"items":[],"nextCursor":null}' };
 const RETURN_OF_OWNED_ORDER: OwnedIdentifier = { buildInput: ({ returnInput }) => returnInput };
 const NEW_PRODUCT = { categoryId: 'tops', title: { en: 'Scarf' }, variants: [{ priceUsd: 5 }] };
 
+function buildReviewInput({ deliveredOrder, photoUrl }: PopulatedShop) {
+  return { path: { id: deliveredOrder.lines[0].productId }, body: { rating: 5, photos: [photoUrl] } };
+}
+
 export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
   'getPrivateImage path.key': {
     buildInput: ({ supportPhotoUrl }) => ({ path: { key: supportPhotoUrl.split('/').at(-1) } }),
@@ -99,6 +103,17 @@ export const OWNED_IDENTIFIERS: Record<string, OwnedIdentifier> = {
     buildInput: ({ sellerImageUrl }) => ({ body: { ...NEW_PRODUCT, images: [sellerImageUrl] } }),
     expectedResponse: INVALID_FIELD,
   },
+  'getOfferedCoupon path.id': {},
+  'previewCoupon body.addressId': { buildInput: () => ({ body: { couponCode: 'TEN', addressId: '1' } }) },
+  'listOrderReviews path.id': {},
+  'saveReview path.id': { buildInput: buildReviewInput, expectedResponse: { status: 403 } },
+  'saveReview body.photos': { buildInput: buildReviewInput, expectedResponse: { status: 403 } },
+  'deleteReview path.id': { buildInput: buildReviewInput },
+  'createProductRequest body.photoUrl': {
+    buildInput: ({ supportPhotoUrl }) => ({ body: { photoUrl: supportPhotoUrl } }),
+    expectedResponse: INVALID_FIELD,
+  },
+  'deleteProductRequest path.id': {},
   'getSellerProduct path.id': {},
   'updateSellerProduct path.id': {},
   'updateSellerProduct body.images': {
@@ -129,6 +144,7 @@ export const UNOWNED_IDENTIFIERS = [
   'getProductSharePage path.id',
   'getPublicImage path.key',
   'listSimilarProducts path.id',
+  'listReviews path.id',
   'recordProductView path.id',
   'askProductQuestion path.id',
   'getProductChat path.id',
@@ -159,6 +175,7 @@ export const UNOWNED_IDENTIFIERS = [
   'unlikePost path.id',
   'reportPost path.id',
   'reportComment path.id',
+  'reportReview path.id',
   'reportShopper path.id',
   'listComments path.id',
   'createComment path.id',

@@ -44,6 +44,12 @@ const VIOLATION_SQL_BY_INVARIANT = {
   "a seller's earnings are the store's cost in the books": `
     SELECT store_id FROM earning_entries GROUP BY store_id
     HAVING sum(earnings_cents) <> (SELECT total(cost_cents) FROM sales_entries WHERE store_id = earning_entries.store_id)`,
+  'a coupon is in use exactly while it has an order that is not cancelled': `
+    SELECT id FROM coupons WHERE use_count
+      <> (SELECT count(DISTINCT coalesce(link_id, id)) FROM orders WHERE coupon_code = code AND status <> 'cancelled')`,
+  "the books' discounts are those of the delivered orders": `
+    SELECT 1 WHERE (SELECT total(discounts_cents) FROM sales_entries)
+      <> (SELECT total(discount_cents) FROM orders WHERE status = 'delivered' AND exchanged_return_id IS NULL)`,
   'invoice numbers have no gaps': 'SELECT id FROM invoices WHERE id > (SELECT count(*) FROM invoices)',
   'credit note numbers have no gaps':
     'SELECT id FROM credit_notes WHERE id > (SELECT count(*) FROM credit_notes)',

@@ -98,7 +98,7 @@ function expectReportMatchesModel({ server, orders, returns }: Shop) {
 
   expect(report.salesUsd).toBe(sumBy(deliveredOrders, getTotalCents) / 100);
   expect(report.refundsUsd - refundedDeliveryUsd).toBeCloseTo(
-    sumBy(refundedReturns, ({ line }) => line.priceCents) / 100,
+    sumBy(refundedReturns, ({ line, discountCents }) => line.priceCents - discountCents) / 100,
     3,
   );
   for (const name of [

@@ -1,6 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { getProduct } from '#api/catalog/products/products.service.js';
 import { insertStoreMember } from '#api/catalog/stores/store-members.repository.js';
+import { sendNotification } from '#api/platform/notifications/notifications.service.js';
 import type { OrderResponse, OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { getTimestamp } from '#clock.js';
 import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
@@ -119,6 +120,26 @@ async function createSellerRecords(server: TestServer, operator: TestUser, owner
   };
 }
 
+/** Gives owner a review, a product request and an offer with a coupon. */
+async function createReviewAndOffer(
+  server: TestServer,
+  operator: TestUser,
+  owner: TestUser,
+  order: OrderResponse,
+) {
+  const text = { en: '10% off', ar: 'حسم 10%' };
+  await owner.put(`/products/${order.lines[0].productId}/review`).send({ rating: 4 }).expect(200);
+  await owner.post('/product-requests').send({ link: 'example.com/shoes' }).expect(200);
+  await operator.post('/operator/coupons').send({ code: 'TEN', kind: 'percent', value: 10 }).expect(200);
+  sendNotification(server.context, {
+    userId: owner.id,
+    kind: 'offer',
+    target: 'coupons/1',
+    title: text,
+    body: text,
+  });
+}
+
 async function addCartLine(shopper: TestUser) {
   const { body: cart } = await shopper.post('/cart/lines').send({ variantId: '1', quantity: 1 }).expect(200);
   return cart.lines[0].id;
@@ -149,6 +170,7 @@ export async function createPopulatedShop(registerCleanup = onTestFinished) {
   const returns = await createReturns(operator, owner, orders.deliveredOrder);
   const sellerRecords = await createSellerRecords(server, operator, owner);
   insertStoreMember(server.context.database, '2', otherShopper.id);
+  await createReviewAndOffer(server, operator, owner, orders.deliveredOrder);
   const cartLineId = await addCartLine(owner);
   await addCartLine(otherShopper);
   await fillOperatorQueues(server, operator);

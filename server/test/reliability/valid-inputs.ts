@@ -45,6 +45,16 @@ export async function buildValidInputs(shop: PopulatedShop): Promise<Record<stri
     addStoreMember: { body: { email: getUser(shop.server.context.database, shop.owner.id).email } },
     recordPayout: { body: { amountUsd: 1, method: 'omt' } },
     reversePayout: { path: { id: shop.payoutId } },
+    createCoupon: { body: { code: 'FIVE', kind: 'amount', value: 5 } },
+    deleteReview: { path: { id: shop.deliveredOrder.lines[0].productId } },
+    createProductRequest: { body: { link: 'example.com/bag' } },
+    deleteProductRequest: {},
+    answerProductRequest: {
+      body: {
+        newProduct: { storeId: '1', categoryId: 'tops', title: text, variants: [{ priceUsd: 5, stock: 1 }] },
+      },
+    },
+    declineProductRequest: { body: { reason: 'Discontinued' } },
     answerTicket: { body: { text: 'Tomorrow' } },
     closeTicket: {},
     reopenTicket: {},

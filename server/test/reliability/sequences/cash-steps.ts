@@ -1,5 +1,12 @@
 import { advanceToStatus, enterStatus, restockUnits } from './order-steps.js';
-import { getStatus, type ModelReturn, type OrderStep, sendTwice } from './shop-model.js';
+import {
+  getStatus,
+  getTakenDiscountCents,
+  type ModelReturn,
+  type OrderStep,
+  sendTwice,
+  sumBy,
+} from './shop-model.js';
 
 const NEXT_RETURN_STATUSES: Record<string, string[]> = {
   requested: ['approved', 'approved', 'rejected'],
@@ -44,7 +51,10 @@ export async function requestReturn(step: OrderStep) {
   );
 
   if (isAllowed) {
-    returns.push({ id, order, line, isExchange, status: 'requested' });
+    const remainingCents =
+      (order.exchangedReturn ?? line).discountCents! - sumBy(lineReturns, (other) => other.discountCents);
+    const discountCents = getTakenDiscountCents(remainingCents, line.quantity - lineReturns.length, 1);
+    returns.push({ id, order, line, isExchange, discountCents, status: 'requested' });
   }
 }
 

@@ -3,6 +3,7 @@ import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import {
   getDeliveryCents,
   getStatus,
+  getTakenDiscountCents,
   getWeightGrams,
   type ModelLine,
   type ModelOrder,
@@ -135,6 +136,8 @@ export async function cancelUnits(step: OrderStep) {
   if (isAllowed && cancelsOrder) {
     enterStatus(step, 'cancelled', reason);
   } else if (isAllowed) {
+    const { discountCents = 0 } = line;
+    line.discountCents = discountCents - getTakenDiscountCents(discountCents, line.quantity, quantity);
     line.quantity -= quantity;
     order.lines = order.lines.filter((orderLine) => orderLine.quantity > 0);
     order.deliveryCents = Math.min(order.deliveryCents, getDeliveryCents(order.lines));

@@ -28,6 +28,7 @@ export interface ModelLine {
   variant: ModelVariant;
   quantity: number;
   priceCents: number;
+  discountCents?: number;
   isPurchased?: boolean;
   isDisposed?: boolean;
 }
@@ -51,6 +52,8 @@ export interface ModelReturn {
   order: ModelOrder;
   line: ModelLine;
   isExchange: boolean;
+  /** The unit's share of the coupon that paid for it. */
+  discountCents: number;
   status: string;
   /** Stays set if a failed exchange reopens the return. */
   wasCompleted?: boolean;
@@ -128,7 +131,14 @@ export function getTotalCents({
   deliveryCents,
   exchangedReturn,
 }: Pick<ModelOrder, 'lines' | 'deliveryCents' | 'exchangedReturn'>) {
-  return exchangedReturn ? 0 : sumBy(lines, (line) => line.quantity * line.priceCents) + deliveryCents;
+  return exchangedReturn
+    ? 0
+    : sumBy(lines, (line) => line.quantity * line.priceCents - (line.discountCents ?? 0)) + deliveryCents;
+}
+
+/** Returns the share of discountCents that leaves with takenCount of unitCount units. */
+export function getTakenDiscountCents(discountCents: number, unitCount: number, takenCount: number) {
+  return discountCents - Math.round((discountCents * (unitCount - takenCount)) / unitCount);
 }
 
 export function getStatus(order: ModelOrder) {

@@ -1,6 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { CartResponse } from '#api/sales/cart/cart.schema.js';
-import { getDeliveryCents, getTotalCents, sendTwice, type Step, sumBy } from './shop-model.js';
+import { prorateCents } from '#api/sales/totals/prorate.js';
+import {
+  getDeliveryCents,
+  getTotalCents,
+  type ModelLine,
+  sendTwice,
+  type Step,
+  sumBy,
+} from './shop-model.js';
 
 export async function addToCart({ shopper, variant, amount }: Step) {
   const { status } = await shopper.client
@@ -41,6 +50,18 @@ export async function changeStock(step: Step) {
   }
 }
 
+/** Creates a coupon for 17% of lines, and gives each its share. Returns its code. */
+async function applyNewCoupon({ operator }: Step, lines: ModelLine[]) {
+  const { body: coupon } = await operator
+    .post('/operator/coupons')
+    .send({ code: randomUUID(), kind: 'percent', value: 17 })
+    .expect(200);
+  const prices = lines.map((line) => line.quantity * line.priceCents);
+  const shares = prorateCents(Math.round((17 * sumBy(prices, Number)) / 100), prices);
+  lines.forEach((line, index) => (line.discountCents = shares[index]));
+  return coupon.code;
+}
+
 export async function checkOut(step: Step) {
   const { shopper, variants, orders, amount } = step;
   const cart: CartResponse = (await shopper.client.get('/cart')).body;
@@ -49,7 +70,9 @@ export async function checkOut(step: Step) {
     variant: variants.find((variant) => variant.id === variantId)!,
     quantity,
     priceCents: Math.round(addedPriceUsd * 100),
+    discountCents: 0,
   }));
+  const couponCode = lines.length > 0 && amount % 5 < 3 ? await applyNewCoupon(step, lines) : undefined;
   const deliverLocalItemsFirst = amount % 4 === 0;
   const lineGroups = deliverLocalItemsFirst
     ? [true, false].map((isLocal) => lines.filter(({ variant }) => variant.isLocal === isLocal))
@@ -67,6 +90,7 @@ export async function checkOut(step: Step) {
   const request = {
     addressId: shopper.addressId,
     deliverLocalItemsFirst,
+    couponCode,
     expectedTotalUsd: agreement.totalCents / 100,
   };
   const firstOrder = await sendTwice(step, shopper.client, '/orders', request, isAllowed);

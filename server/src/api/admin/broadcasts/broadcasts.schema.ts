@@ -13,7 +13,10 @@ export const broadcastInputSchema = z
     body: z.object({ ar: createTextSchema(1, 500), en: createTextSchema(1, 500) }),
     target: z
       .string()
-      .regex(/^((products|stores)\/[1-9]\d{0,14}|sell)?$/, 'must be products/ID, stores/ID, sell or empty')
+      .regex(
+        /^((products|stores|coupons)\/[1-9]\d{0,14}|categories\/[a-z0-9-]{1,60}|deals|sell)?$/,
+        'must be products/ID, stores/ID, coupons/ID, categories/ID, deals, sell or empty',
+      )
       .default(''),
   })
   .meta({ id: 'BroadcastInput' });

@@ -43,6 +43,7 @@ export function getQueueCounts(database: Database): QueueCounts {
   return database.getRow(
     `SELECT
        (SELECT count(*) FROM support_tickets WHERE status = 'open') AS openTicketCount,
+       (SELECT count(*) FROM product_requests WHERE status = 'open') AS openProductRequestCount,
        (SELECT count(*) FROM seller_applications WHERE status IN ('submitted', 'under_review')) AS activeApplicationCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL) AS pendingDeletionCount`,
   );

@@ -4,6 +4,7 @@ import { cashAmountSchema } from '#api/sales/totals/totals.schema.js';
 
 const queueCountsSchema = z.object({
   openTicketCount: z.int(),
+  openProductRequestCount: z.int(),
   activeApplicationCount: z.int(),
   pendingDeletionCount: z.int(),
 });

@@ -2,6 +2,7 @@ import type { Database } from '#database/database.js';
 import { refreshProductLabel } from '../labels/labels.service.js';
 import { indexProduct } from '../search-index/search-indexing.service.js';
 import { refreshProductListing } from './products.repository.js';
+import { queueWishlistAlerts } from './saved-products.service.js';
 
 /** Updates everything derived from a product. Call it last in a transaction that changes the product, its variants or images. */
 export function publishProductChange(database: Database, productId: string): void {
@@ -9,4 +10,5 @@ export function publishProductChange(database: Database, productId: string): voi
   refreshProductListing(database, productId);
   refreshProductLabel(database, productId);
   indexProduct(database, productId);
+  queueWishlistAlerts(database, productId);
 }

@@ -5,6 +5,7 @@ import { convertCentsToUsd, convertUsdToCents, MAX_PRICE_USD } from '#money.js';
 import { isRootCategory } from '../categories/categories.repository.js';
 import { listRequiredFacets } from './facets.js';
 import type { ProductListQuery, ProductSummary, SizeListQuery } from './products.schema.js';
+import { decodeRatingRank } from './ratings.js';
 
 interface ProductSummaryRow {
   id: number;
@@ -16,6 +17,7 @@ interface ProductSummaryRow {
   imageUrl: string | null;
   isListed: number;
   inStock: number;
+  ratingRank: number;
   storeId: number;
   storeName: string;
   storeCountry: string;
@@ -25,7 +27,7 @@ const SELECT_SUMMARY_SQL = `
   SELECT products.id, title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, price_cents AS priceCents,
     compare_at_price_cents AS compareAtPriceCents, image_url AS imageUrl, is_listed AS isListed,
     EXISTS (SELECT 1 FROM variants WHERE product_id = products.id AND active = 1 AND stock > 0) AS inStock,
-    store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry`;
+    store_id AS storeId, stores.name AS storeName, stores.country AS storeCountry, rating_rank AS ratingRank`;
 
 // CROSS JOIN fixes the join order, so the query always starts from an index of products.
 const JOIN_STORE_SQL = 'CROSS JOIN stores ON stores.id = store_id';
@@ -38,14 +40,19 @@ const RANGE_SQL_BY_SORT: Record<ProductListQuery['sort'], string> = {
   relevance: NEWEST_FIRST_SQL,
   newest: NEWEST_FIRST_SQL,
   price_asc: `
-    price_cents BETWEEN max(@minPriceCents, coalesce(@cursorPriceCents, 0)) AND @maxPriceCents
-    AND (price_cents IS NOT @cursorPriceCents OR products.id > @beforeId) ORDER BY price_cents, products.id`,
+    price_cents BETWEEN max(@minPriceCents, coalesce(@cursorValue, 0)) AND @maxPriceCents
+    AND (price_cents IS NOT @cursorValue OR products.id > @beforeId) ORDER BY price_cents, products.id`,
   price_desc: `
-    price_cents BETWEEN @minPriceCents AND min(@maxPriceCents, coalesce(@cursorPriceCents, @maxPriceCents))
-    AND (price_cents IS NOT @cursorPriceCents OR products.id < @beforeId) ORDER BY price_cents DESC, products.id DESC`,
+    price_cents BETWEEN @minPriceCents AND min(@maxPriceCents, coalesce(@cursorValue, @maxPriceCents))
+    AND (price_cents IS NOT @cursorValue OR products.id < @beforeId) ORDER BY price_cents DESC, products.id DESC`,
+  rating: `
+    +price_cents BETWEEN @minPriceCents AND @maxPriceCents
+    AND (rating_rank, products.id) < (coalesce(@cursorValue, ${Number.MAX_SAFE_INTEGER}), @beforeId)
+    ORDER BY rating_rank DESC, products.id DESC`,
 };
 
 function mapSummaryRow(row: ProductSummaryRow): ProductSummary {
+  const { ratingAverage, reviewCount } = decodeRatingRank(row.ratingRank);
   return {
     id: String(row.id),
     title: { ar: row.titleAr, en: row.titleEn },
@@ -55,6 +62,8 @@ function mapSummaryRow(row: ProductSummaryRow): ProductSummary {
     imageUrl: row.imageUrl,
     active: row.isListed === 1,
     inStock: row.inStock === 1,
+    ratingAverage,
+    reviewCount,
     store: { id: String(row.storeId), name: row.storeName, country: row.storeCountry },
   };
 }
@@ -68,6 +77,9 @@ export function getPriceBounds(query: ProductListQuery): { minPriceCents: number
 
 /** Names the index that covers every filter, so that a filter with few matches scans no table rows. */
 function getIndexName(filterColumn: string | undefined, sort: ProductListQuery['sort']): string {
+  if (sort === 'rating') {
+    return 'products_rating_rank_index';
+  }
   const sortColumn = sort === 'price_asc' || sort === 'price_desc' ? 'price_cents' : undefined;
   const columns = [filterColumn, sortColumn].filter((column) => column !== undefined);
   return `products_${columns.join('_') || 'listed'}_index`;
@@ -114,10 +126,13 @@ export function listProductSummaries(database: Database, query: ProductListQuery
       ...Object.fromEntries(listRequiredFacets(query).map((facet, index) => [`facet${index}`, facet])),
       categoryId,
       storeId,
-      cursorPriceCents: query.cursor?.[1],
+      cursorValue: query.cursor?.[1],
     },
   );
-  return createPage(rows, query.limit, mapSummaryRow, (row) => [row.id, row.priceCents]);
+  return createPage(rows, query.limit, mapSummaryRow, (row) => [
+    row.id,
+    query.sort === 'rating' ? row.ratingRank : row.priceCents,
+  ]);
 }
 
 /** Returns the summaries in the order of productIds, unlisted products included. */

@@ -16,6 +16,7 @@ export interface ProductRow {
   attributes: string;
   priceCents: number;
   compareAtPriceCents: number | null;
+  ratingRank: number;
   sizeSupported: number;
   returnsOnlyIfFaulty: number;
   returnWindowDays: number;
@@ -34,7 +35,7 @@ export interface ProductFields {
 export function findListedProductRow(database: Database, productId: string): ProductRow | undefined {
   return database.findRow<ProductRow>(
     `SELECT store_id AS storeId, category_id AS categoryId, title_ar AS titleAr, title_en AS titleEn,
-       label_ar AS labelAr,
+       label_ar AS labelAr, rating_rank AS ratingRank,
        description_ar AS descriptionAr, description_en AS descriptionEn, attributes, price_cents AS priceCents,
        compare_at_price_cents AS compareAtPriceCents, size_supported AS sizeSupported, audience,
        created_at AS createdAt, ${RETURNS_ONLY_IF_FAULTY_SQL} AS returnsOnlyIfFaulty,

@@ -48,6 +48,11 @@ export const arabicLabelSchema = z
     'A generated Arabic label to show with a title that has no Arabic. null otherwise, or when unsure.',
   );
 
+export const ratingShape = {
+  ratingAverage: z.number().nullable().describe('From 1 to 5, to one decimal place. null without reviews.'),
+  reviewCount: z.int(),
+};
+
 export const productSummarySchema = z
   .object({
     id: idSchema,
@@ -58,6 +63,7 @@ export const productSummarySchema = z
     imageUrl: z.string().nullable(),
     active: z.boolean().describe('false only where a wishlist item or a post refers to a withdrawn product.'),
     inStock: z.boolean(),
+    ...ratingShape,
     store: z.object({ id: idSchema, name: z.string(), country: z.string() }),
   })
   .meta({ id: 'ProductSummary' });
@@ -79,6 +85,7 @@ export const productSchema = z
     sizeChart: z.array(sizeChartRowSchema).nullable(),
     attributes: z.array(attributeSchema),
     variants: z.array(variantSchema),
+    ...ratingShape,
     store: storeSchema,
     returnWindowDays: z.int().describe('Counted from delivery. 0 means no returns.'),
     returnsOnlyIfFaulty: z.boolean().describe('It is returnable only when damaged or wrong.'),
@@ -115,7 +122,7 @@ export const productListQuerySchema = pageQuerySchema.extend({
   isLocal: flagSchema.describe('If true, only stores in Lebanon.'),
   isOnSale: flagSchema.describe('If true, only products with a compareAtPriceUsd.'),
   sort: z
-    .enum(['relevance', 'price_asc', 'price_desc', 'newest'])
+    .enum(['relevance', 'price_asc', 'price_desc', 'newest', 'rating'])
     .meta({ id: 'ProductSort' })
     .default('relevance'),
 });

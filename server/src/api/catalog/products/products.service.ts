@@ -5,6 +5,7 @@ import { findStoreById } from '../stores/stores.repository.js';
 import { findGuideChart } from './guide-charts.js';
 import { findListedProductRow, listProductImageUrls } from './products.repository.js';
 import type { Product, ProductAttribute, Variant, VariantOptions } from './products.schema.js';
+import { decodeRatingRank } from './ratings.js';
 import { buildSizeChart } from './size-chart.js';
 import { listActiveVariantRows, type VariantRow } from './variants.repository.js';
 
@@ -44,6 +45,7 @@ export function getProduct(database: Database, productId: string): Product {
       (row.sizeSupported === 1 ? findGuideChart(database, { ...row, id: productId }, variants) : null),
     attributes: JSON.parse(row.attributes) as ProductAttribute[],
     variants,
+    ...decodeRatingRank(row.ratingRank),
     store: requireFound(findStoreById(database, storeId), `store ${storeId}`),
     returnWindowDays: row.returnWindowDays,
     returnsOnlyIfFaulty: row.returnsOnlyIfFaulty === 1,

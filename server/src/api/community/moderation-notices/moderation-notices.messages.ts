@@ -7,6 +7,7 @@ export type ModerationOutcome = 'held' | 'hidden' | 'published' | 'restored' | '
 const CONTENT_NAMES: Record<Exclude<ContentKind, 'answer'>, LocalizedText> = {
   post: { en: 'Your post', ar: 'منشورك' },
   comment: { en: 'Your comment', ar: 'تعليقك' },
+  review: { en: 'Your review', ar: 'تقييمك' },
   profile: { en: 'Your name', ar: 'اسمك' },
 };
 
@@ -42,7 +43,10 @@ export function createModerationNotice(kind: ContentKind, outcome: ModerationOut
   }
   const { en, ar } = CONTENT_NAMES[kind];
   const titles: Record<ModerationOutcome, LocalizedText> = {
-    held: { en: `${en} is waiting for review`, ar: `${ar} بانتظار المراجعة` },
+    held: {
+      en: `${en} is waiting for ${kind === 'review' ? 'approval' : 'review'}`,
+      ar: `${ar} بانتظار المراجعة`,
+    },
     hidden: { en: `${en} is hidden for now`, ar: `أخفينا ${ar} مؤقتاً` },
     published: { en: `${en} is approved`, ar: `وافقنا على ${ar}` },
     restored: { en: `${en} is back`, ar: `عاد ${ar} للظهور` },

@@ -19,16 +19,16 @@ export function notifyAuthor(
   });
 }
 
-/** Screens a shopper's new post or comment. Returns whether it is held for review, of which its author is told. */
+/** Screens a shopper's post, comment or review. Returns whether it is held for review, of which its author is told. */
 export function holdIfFlagged(
   context: StorageContext,
   subject: CaseSubject,
-  { text, postId }: { text: string; postId: string },
+  { text, target }: { text: string; target: string },
 ): boolean {
   const isHeld =
     getUser(context.database, subject.authorId).role === 'shopper' && screenContent(context, subject, text);
   if (isHeld) {
-    notifyAuthor(context, subject, 'held', `posts/${postId}`);
+    notifyAuthor(context, subject, 'held', target);
   }
   return isHeld;
 }

@@ -9,6 +9,8 @@ import { changeCommentHidden, getComment, removeComment } from '../comments/comm
 import { setPostHidden } from '../posts/posts.repository.js';
 import { getPost, removePost } from '../posts/posts.service.js';
 import { getShopperProfile } from '../profiles/profiles.service.js';
+import { setReviewHidden } from '../reviews/reviews.repository.js';
+import { getReview, removeReview } from '../reviews/reviews.service.js';
 
 interface ContentHandler {
   /** Throws a 404 unless the viewer can see the content. */
@@ -28,6 +30,11 @@ export const HANDLERS_BY_KIND: Record<ContentKind, ContentHandler> = {
     getAuthorId: (database, viewerId, commentId) => getComment(database, viewerId, commentId).authorId,
     setHidden: changeCommentHidden,
     removeContent: ({ database }, commentId) => removeComment(database, commentId),
+  },
+  review: {
+    getAuthorId: (database, viewerId, reviewId) => getReview(database, viewerId, reviewId).author.id,
+    setHidden: ({ database }, reviewId, isHidden) => setReviewHidden(database, reviewId, isHidden),
+    removeContent: removeReview,
   },
   profile: {
     getAuthorId: (database, viewerId, userId) => getShopperProfile(database, viewerId, userId).id,

@@ -21,6 +21,10 @@ const SELECT_SQL_BY_KIND: Record<ContentKind, string> = {
     SELECT comments.author_id AS authorId, text, caption AS contextText, photo_url AS photoUrl, product_id AS productId,
       comments.hidden AS isHidden, 'posts/' || post_id AS target
     FROM comments JOIN posts ON posts.id = post_id WHERE comments.id = @contentId`,
+  review: `
+    SELECT author_id AS authorId, text, rating || ' of 5 stars' AS contextText, NULL AS photoUrl, product_id AS productId,
+      hidden AS isHidden, 'products/' || product_id || '/reviews' AS target
+    FROM reviews WHERE id = @contentId`,
   profile: `
     SELECT id AS authorId, display_name AS text, '' AS contextText, NULL AS photoUrl, NULL AS productId,
       is_name_hidden AS isHidden, 'profile' AS target

@@ -28,6 +28,7 @@ export const moderationCaseSchema = z
     text: z.string().describe('The caption, comment, display name or AI answer.'),
     contextText: z.string().describe("The caption of a comment's post, or the question before an answer."),
     photoUrl: z.string().nullable().describe("The photo of the post, or of a comment's post."),
+    reviewPhotoUrls: z.array(z.string()),
     product: z.union([productSummarySchema, z.null()]),
     isHidden: z.boolean(),
     hold: z.union([holdSchema, z.null()]),

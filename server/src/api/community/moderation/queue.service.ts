@@ -5,6 +5,7 @@ import type { OpenCase } from '#api/trust/cases/moderation-case.js';
 import type { Database } from '#database/database.js';
 import { mapPage, type Page, type PageQuery } from '#database/pages.js';
 import { getPost } from '../posts/posts.service.js';
+import { listReviewPhotos } from '../reviews/reviews.repository.js';
 import type { ModerationCase, ReportedPost } from './moderation.schema.js';
 import { getModeratedContent } from './moderation.service.js';
 import { listCaseReports } from './reports.repository.js';
@@ -18,6 +19,7 @@ function loadCaseDetails(database: Database, { authorId, ...openCase }: OpenCase
     text,
     contextText,
     photoUrl,
+    reviewPhotoUrls: openCase.kind === 'review' ? listReviewPhotos(database, openCase.contentId) : [],
     product,
     isHidden,
     reports: listCaseReports(database, openCase.id),

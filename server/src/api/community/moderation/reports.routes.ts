@@ -29,6 +29,11 @@ export const reportRoutes = [
     operationId: 'reportComment',
     summary: 'Report a comment',
   }),
+  defineReportRoute('review', {
+    path: '/reviews/:id/reports',
+    operationId: 'reportReview',
+    summary: 'Report a review',
+  }),
   defineReportRoute('profile', {
     path: '/shoppers/:id/reports',
     operationId: 'reportShopper',

@@ -41,7 +41,11 @@ export function createPost(context: StorageContext, authorId: string, input: Pos
     }
     const postId = insertPost(database, { ...input, authorId, createdAt: getTimestamp(clock) });
     if (
-      holdIfFlagged(context, { kind: 'post', contentId: postId, authorId }, { text: input.caption, postId })
+      holdIfFlagged(
+        context,
+        { kind: 'post', contentId: postId, authorId },
+        { text: input.caption, target: `posts/${postId}` },
+      )
     ) {
       setPostHidden(database, postId, true);
     }

@@ -57,3 +57,14 @@ export function upsertProductView(
     view,
   );
 }
+
+/** Lists the products that are still for sale, the latest first. */
+export function listViewedProductIds(database: Database, userId: string, limit: number): number[] {
+  return database
+    .listRows<{ id: number }>(
+      `SELECT id FROM product_views CROSS JOIN products ON id = product_id
+       WHERE user_id = @userId AND is_listed = 1 ORDER BY viewed_at DESC LIMIT @limit`,
+      { userId, limit },
+    )
+    .map(({ id }) => id);
+}

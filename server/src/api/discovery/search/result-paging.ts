@@ -32,6 +32,8 @@ function createRankGetter(
       return () => 0;
     case 'price_asc':
       return (id) => RANK_OFFSET - (documents[id]?.priceCents ?? 0);
+    case 'rating':
+      return (id) => documents[id]?.ratingRank ?? 0;
     case 'price_desc':
       return (id) => documents[id]?.priceCents ?? 0;
   }

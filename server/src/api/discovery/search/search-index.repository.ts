@@ -16,6 +16,7 @@ export interface SearchDocument extends TitleStatistics {
   categoryId: string;
   rootCategoryId: string;
   priceCents: number;
+  ratingRank: number;
   facets: string;
 }
 
@@ -35,7 +36,8 @@ export function listSearchDocuments(
     `SELECT json_group_array(json_object(
        'productId', product_id, 'storeId', store_id, 'categoryId', category_id,
        'rootCategoryId', root_category_id, 'priceCents', price_cents, 'headPosition', head_position,
-       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count, 'facets', facets
+       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count, 'facets', facets,
+       'ratingRank', rating_rank
      )) AS documents
      FROM product_search_documents CROSS JOIN products ON products.id = product_id
      WHERE revision > @afterRevision AND revision <= @afterRevision + @revisionCount`,

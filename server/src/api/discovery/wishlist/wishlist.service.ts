@@ -5,6 +5,7 @@ import type { Page, PageQuery } from '#database/pages.js';
 import { ApiError, assertFound, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { recordPopularitySignal } from '../feed/popularity.service.js';
+import { resetAlertBaseline } from './wishlist-alerts.repository.js';
 import {
   countCollections,
   deleteCollectionRow,
@@ -148,6 +149,9 @@ export function saveWishlistItem(
       variantId,
       addedAt: getTimestamp(clock),
     });
+    if (variantId !== savedItem?.variantId) {
+      resetAlertBaseline(database, { userId, productId });
+    }
     if (savedItem === undefined) {
       recordPopularitySignal(context, 'save', productId);
     }

@@ -3,9 +3,7 @@ import { getTimestamp } from '#clock.js';
 import type { StorageContext } from '#storage.js';
 import { insertNotification, type NewNotification } from './notifications.repository.js';
 
-interface PersonalNotification extends Omit<NewNotification, 'isSilent' | 'sentAt'> {
-  kind: 'order' | 'update' | 'social';
-}
+type PersonalNotification = Omit<NewNotification, 'isSilent' | 'sentAt'>;
 
 /** Adds a notification to one user's inbox; it is silent if the user's toggle for its kind is off. */
 export function sendNotification(
@@ -18,6 +16,7 @@ export function sendNotification(
   }
   const isAlertEnabled = {
     order: notificationSettings.orders,
+    offer: notificationSettings.offers,
     social: notificationSettings.social,
     update: true,
   };

@@ -6,9 +6,9 @@ import type { AppContext } from '#context.js';
 import { ApiError } from '#http/api-error.js';
 import type { AddressFields } from '../addresses/addresses.schema.js';
 import { getAddress } from '../addresses/addresses.service.js';
-import type { Cart, Shipment } from '../cart/cart.js';
 import { clearCart } from '../cart/cart.repository.js';
 import { getCart } from '../cart/cart.service.js';
+import { redeemCoupon } from '../coupons/coupon-checks.service.js';
 import { getDeliveryRate } from '../delivery/delivery.repository.js';
 import { getShopperOrderUsage } from '../order-limits/order-limits.repository.js';
 import { assertOrdersAllowed } from '../order-limits/order-limits.service.js';
@@ -18,12 +18,6 @@ import type { Order } from '../orders/order.js';
 import { findIdempotentRequest } from '../orders/orders.repository.js';
 import { getOrder } from '../orders/orders.service.js';
 import {
-  calculateDeliveryCents,
-  calculateOrderTotals,
-  type DeliveryPricing,
-  type OrderTotals,
-} from '../totals/order-totals.js';
-import {
   assertCartIsOrderable,
   assertDeliveryAvailable,
   assertExpectedAddress,
@@ -31,10 +25,12 @@ import {
   assertExpectedTotal,
 } from './checkout-checks.js';
 import { assertKeyIsNotVoided, type OrderAttempt } from './order-attempts.service.js';
+import { planShipments } from './shipments.js';
 
 interface Checkout extends OrderAttempt {
   addressId: string;
   deliverLocalItemsFirst?: boolean;
+  couponCode?: string;
   /** The address that the shopper saw. */
   expectedAddress?: AddressFields;
   /** The total that the shopper saw, of both orders if there are two. */
@@ -43,46 +39,34 @@ interface Checkout extends OrderAttempt {
   expectedLbpPerUsd?: number | null;
 }
 
-type PricedShipment = Shipment & OrderTotals;
-
-function getRequestFingerprint({ addressId, expectedTotalCents, deliverLocalItemsFirst }: Checkout): string {
-  return `${addressId}:${expectedTotalCents}${deliverLocalItemsFirst ? ':local-first' : ''}`;
-}
-
-function priceShipment(shipment: Shipment, pricing: DeliveryPricing): PricedShipment {
-  return {
-    ...shipment,
-    ...calculateOrderTotals(shipment.lines, calculateDeliveryCents(shipment.lines, pricing)),
-  };
-}
-
-/** Each shipment becomes one order. */
-function planShipments(
-  cart: Cart,
-  { deliverLocalItemsFirst }: Checkout,
-  pricing: DeliveryPricing,
-): [PricedShipment, ...PricedShipment[]] {
-  const { separateShipments } = cart;
-  return deliverLocalItemsFirst && separateShipments !== null
-    ? [priceShipment(separateShipments.local, pricing), priceShipment(separateShipments.foreign, pricing)]
-    : [priceShipment(cart, pricing)];
+function getRequestFingerprint({
+  addressId,
+  expectedTotalCents,
+  deliverLocalItemsFirst,
+  couponCode,
+}: Checkout): string {
+  const options = [deliverLocalItemsFirst && 'local-first', couponCode].filter(Boolean);
+  return [addressId, expectedTotalCents, ...options].join(':');
 }
 
 /** Returns the id of the first order. */
 function orderCart(context: AppContext, checkout: Checkout): string {
   const { database, clock } = context;
-  const { userId, idempotencyKey } = checkout;
+  const { userId, idempotencyKey, deliverLocalItemsFirst, couponCode } = checkout;
   const settings = getSettings(database);
   const address = getAddress(database, userId, checkout.addressId);
   const deliveryPricing = getDeliveryRate(database, address.governorate);
   const usage = getShopperOrderUsage(database, userId);
   const cart = getCart(context, userId);
-  const shipments = planShipments(cart, checkout, deliveryPricing);
-  const totalCents = shipments.reduce((sum, shipment) => sum + shipment.totalCents, 0);
-
   assertCartIsOrderable(cart);
   assertExpectedAddress(address, checkout.expectedAddress);
   assertDeliveryAvailable(deliveryPricing);
+
+  const coupon = couponCode
+    ? redeemCoupon(context, { code: couponCode, userId, deliveryPhone: address.phone, lines: cart.lines })
+    : undefined;
+  const shipments = planShipments(cart, { deliveryPricing, deliverLocalItemsFirst, coupon });
+  const totalCents = shipments.reduce((sum, shipment) => sum + shipment.totalCents, 0);
   assertExpectedTotal(totalCents, checkout.expectedTotalCents);
   for (const shipment of shipments) {
     assertExpectedCash(shipment.totalCents, settings.lbpPerUsd, checkout.expectedLbpPerUsd);
@@ -98,6 +82,8 @@ function orderCart(context: AppContext, checkout: Checkout): string {
     userId,
     address,
     deliveryPricing,
+    couponCode: coupon?.code ?? null,
+    couponUseId: coupon?.useId ?? null,
     lbpPerUsd: settings.lbpPerUsd,
     returnWindowDays: settings.returnWindowDays,
     exchangedReturnId: null,
@@ -131,7 +117,7 @@ export function placeOrder(context: AppContext, checkout: Checkout): Order {
     if (earlierRequest.requestFingerprint !== getRequestFingerprint(checkout)) {
       throw new ApiError(
         'idempotency_key_reused',
-        'Idempotency-Key was used with another addressId, expectedTotalUsd or deliverLocalItemsFirst',
+        'Idempotency-Key was used with another addressId, expectedTotalUsd, couponCode or deliverLocalItemsFirst',
       );
     }
     return getOrder(database, earlierRequest.orderId);

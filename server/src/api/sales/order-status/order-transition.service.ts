@@ -3,6 +3,7 @@ import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-cos
 import { getTimestamp } from '#clock.js';
 import { enqueueJob } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
+import { releaseCouponUse } from '../coupons/coupon-uses.repository.js';
 import { updateLineDisposition, updateLinePurchase } from '../orders/order-lines.repository.js';
 import { NO_REASON, type Reason } from '../orders/order-reasons.js';
 import { VOID_STATUSES } from '../orders/order-transitions.js';
@@ -40,8 +41,9 @@ function queueDeliverySms(context: StorageContext, order: Order): void {
   enqueueJob(context, sendDeliverySmsJob, { orderId: order.id });
 }
 
-function releaseStock(context: StorageContext, order: Order, { reasonCode }: Reason): void {
+function releaseStockAndCoupon(context: StorageContext, order: Order, { reasonCode }: Reason): void {
   updateCancelledStock(context, order.id, order.lines, reasonCode);
+  releaseCouponUse(context.database, order.couponUseId);
 }
 
 function requestDispositions({ database }: StorageContext, order: Order): void {
@@ -58,7 +60,7 @@ const STATUS_EFFECTS: Partial<
   purchased_from_supplier: purchaseRemainingLines,
   out_for_delivery: queueDeliverySms,
   delivered: recordDelivery,
-  cancelled: releaseStock,
+  cancelled: releaseStockAndCoupon,
   delivery_failed: requestDispositions,
 };
 

@@ -1,7 +1,6 @@
+import { calculatePercentCents } from '../totals/prorate.js';
 import { findReturnDeadline } from './order-returns.js';
 import type { Order, OrderLine } from './order.js';
-
-const BASIS_POINTS_PER_PERCENT = 100;
 
 export interface Earnings {
   commissionCents: number;
@@ -29,8 +28,7 @@ export function calculateEarnings({
   commissionPercent,
 }: Pick<OrderLine, 'quantity' | 'unitPriceCents' | 'commissionPercent'>): Earnings {
   const priceCents = quantity * unitPriceCents;
-  const basisPoints = Math.round((commissionPercent ?? 0) * BASIS_POINTS_PER_PERCENT);
-  const commissionCents = Math.round((priceCents * basisPoints) / (100 * BASIS_POINTS_PER_PERCENT));
+  const commissionCents = calculatePercentCents(priceCents, commissionPercent ?? 0);
   return { commissionCents, earningsCents: priceCents - commissionCents };
 }
 

@@ -14,6 +14,8 @@ export interface NewOrder
       | 'status'
       | 'address'
       | 'deliveryPricing'
+      | 'couponCode'
+      | 'couponUseId'
       | 'lbpPerUsd'
       | 'arrivalWindow'
       | 'isUnverified'
@@ -34,11 +36,11 @@ export function insertOrder(
     `INSERT INTO orders (user_id, idempotency_key, request_fingerprint, status, subtotal_cents, discount_cents,
        delivery_cents, total_cents, delivery_base_cents, delivery_per_kg_cents, lbp_per_usd, earliest_arrival_at,
        latest_arrival_at, is_unverified, expires_at, return_window_days, exchanged_return_id, created_at,
-       recipient_name, governorate, city, street, building, floor, landmark, phone)
+       coupon_code, coupon_use_id, recipient_name, governorate, city, street, building, floor, landmark, phone)
      VALUES (@userId, @idempotencyKey, @requestFingerprint, @status, @subtotalCents, @discountCents,
        @deliveryCents, @totalCents, @baseCents, @perKgCents, @lbpPerUsd, @earliestAt,
        @latestAt, @isUnverified, @expiresAt, @returnWindowDays, @exchangedReturnId, @createdAt,
-       @recipientName, @governorate, @city, @street, @building, @floor, @landmark, @phone)`,
+       @couponCode, @couponUseId, @recipientName, @governorate, @city, @street, @building, @floor, @landmark, @phone)`,
     {
       ...address,
       ...order,

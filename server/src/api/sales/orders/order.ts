@@ -39,6 +39,9 @@ export interface Order extends OrderTotals {
   lines: OrderLine[];
   /** The governorate's rate at checkout. null for an order that was placed before rates were stored. */
   deliveryPricing: DeliveryPricing | null;
+  couponCode: string | null;
+  /** The orders of one checkout share it. null once they are all cancelled. */
+  couponUseId: string | null;
   lbpPerUsd: number | null;
   arrivalWindow: ArrivalWindow | null;
   invoice: Invoice;

@@ -82,6 +82,7 @@ export function mapOrder(order: Order, clock: Clock): OrderResponse {
     addressSnapshot: order.address,
     lines,
     ...mapTotals(order),
+    couponCode: order.couponCode,
     paymentMethod: 'cod',
     lbpPerUsd: order.lbpPerUsd,
     cashDue: calculateCashDue(order),

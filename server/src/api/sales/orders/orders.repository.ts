@@ -22,6 +22,8 @@ export interface OrderRow extends AddressFields, OrderTotals {
   lbpPerUsd: number | null;
   earliestAt: string | null;
   latestAt: string | null;
+  couponCode: string | null;
+  couponUseId: number | null;
   linkId: number | null;
   isUnverified: number;
   expiresAt: string | null;
@@ -39,6 +41,7 @@ export const SELECT_ORDER_SQL = `
     earliest_arrival_at AS earliestAt, latest_arrival_at AS latestAt, link_id AS linkId,
     is_unverified AS isUnverified, expires_at AS expiresAt, courier_id AS courierId, delivered_at AS deliveredAt,
     return_window_days AS returnWindowDays, exchanged_return_id AS exchangedReturnId, created_at AS createdAt,
+    coupon_code AS couponCode, coupon_use_id AS couponUseId,
     recipient_name AS recipientName, governorate, city, street, building, floor, landmark, phone
   FROM orders`;
 
@@ -86,6 +89,8 @@ export function loadOrder(database: Database, row: OrderRow): Order {
     deliveryCents: row.deliveryCents,
     totalCents: row.totalCents,
     deliveryPricing: baseCents === null || perKgCents === null ? null : { baseCents, perKgCents },
+    couponCode: row.couponCode,
+    couponUseId: formatNullableId(row.couponUseId),
     lbpPerUsd: row.lbpPerUsd,
     arrivalWindow: earliestAt === null || latestAt === null ? null : { earliestAt, latestAt },
     invoice: getOrderInvoice(database, id),

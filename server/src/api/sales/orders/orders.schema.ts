@@ -134,6 +134,7 @@ export const orderSchema = z
     deliveryAttemptCount: z.int().describe('The attempts that ended in absent or postponed.'),
     invoice: invoiceSchema,
     creditNotes: z.array(creditNoteSchema),
+    couponCode: z.string().nullable(),
     linkedOrderIds: z.array(idSchema),
     linkedOrders: z.array(linkedOrderSchema),
     returnWindowDays: z.int(),

@@ -75,6 +75,8 @@ export function placeExchangeOrder(context: StorageContext, order: Order, orderR
       clock,
       lines.map(({ storeId }) => getStore(database, storeId)),
     ),
+    couponCode: null,
+    couponUseId: null,
     isUnverified: false,
     expiresAt: null,
     createdAt: getTimestamp(clock),

@@ -1,3 +1,11 @@
+const BASIS_POINTS_PER_PERCENT = 100;
+
+/** Rounds half up. percent has at most two decimal places. */
+export function calculatePercentCents(amountCents: number, percent: number): number {
+  const basisPoints = Math.round(percent * BASIS_POINTS_PER_PERCENT);
+  return Math.round((amountCents * basisPoints) / (100 * BASIS_POINTS_PER_PERCENT));
+}
+
 /**
  * Divides amountCents in proportion to weights, by the largest remainder method, so the shares sum to
  * amountCents. A tie goes to the earlier weight. All the numbers are non-negative integers.

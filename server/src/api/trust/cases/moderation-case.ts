@@ -2,7 +2,7 @@ import type { Hold } from '../screening/screening.schema.js';
 
 const HIDING_REPORT_COUNT = 3;
 
-export const CONTENT_KINDS = ['post', 'comment', 'profile', 'answer'] as const;
+export const CONTENT_KINDS = ['post', 'comment', 'review', 'profile', 'answer'] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 export interface ContentKey {
