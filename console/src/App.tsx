@@ -10,6 +10,7 @@ import { AuditLogPage } from './pages/audit/AuditLogPage';
 import { BroadcastListPage } from './pages/broadcasts/BroadcastListPage';
 import { NewBroadcastPage } from './pages/broadcasts/NewBroadcastPage';
 import { CategoryListPage } from './pages/categories/CategoryListPage';
+import { CouponListPage } from './pages/coupons/CouponListPage';
 import { CourierListPage } from './pages/couriers/CourierListPage';
 import { CourierPage } from './pages/couriers/CourierPage';
 import { DashboardPage } from './pages/dashboard/DashboardPage';
@@ -29,6 +30,8 @@ import { NewProductPage } from './pages/products/NewProductPage';
 import { ProductListPage } from './pages/products/ProductListPage';
 import { ProductPage } from './pages/products/ProductPage';
 import { SalesReportPage } from './pages/reports/SalesReportPage';
+import { RequestListPage } from './pages/requests/RequestListPage';
+import { RequestPage } from './pages/requests/RequestPage';
 import { ReturnListPage } from './pages/returns/ReturnListPage';
 import { ReturnPage } from './pages/returns/ReturnPage';
 import { ApplicationListPage } from './pages/sellers/ApplicationListPage';
@@ -80,6 +83,8 @@ export function App(): ReactElement {
       <Resource name="pickup-list" list={PickupListPage} />
       <Resource name="payouts" list={BalanceListPage} edit={BalancePage} />
       <Resource name="moderation" list={ModerationPage} />
+      <Resource name="product-requests" list={RequestListPage} edit={RequestPage} />
+      <Resource name="coupons" list={CouponListPage} />
       <Resource name="broadcasts" list={BroadcastListPage} create={NewBroadcastPage} />
       <Resource name="pending-deletions" list={DeletionListPage} />
       <Resource name="delivery-rates" list={DeliveryRatesPage} />

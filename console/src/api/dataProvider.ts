@@ -34,6 +34,8 @@ const API_BY_RESOURCE: Partial<Record<string, ResourceApi>> = {
       api.listStoreEarningEntries({ path: { id: storeId }, query }),
   },
   moderation: { listItems: api.listModerationCases },
+  'product-requests': { listItems: api.listOperatorProductRequests, getItem: api.getOperatorProductRequest },
+  coupons: { listItems: api.listCoupons, getItem: api.getCoupon },
   broadcasts: { listItems: api.listBroadcasts },
   'pending-deletions': { listItems: api.listPendingDeletions },
   'failed-jobs': { listItems: api.listFailedJobs },

@@ -3,6 +3,7 @@ import type {
   OperatorOrderLine,
   OperatorShopper,
   OrderStatus,
+  ProductRequestStatus,
   SellerApplicationStatus,
   TicketStatus,
 } from 'wislet-client/types';
@@ -74,3 +75,9 @@ export function getShopperStatus({ suspendedAt, deletionRequestedAt }: OperatorS
 export function getStoreStatus(isPaused: boolean): StatusAppearance {
   return isPaused ? { label: 'Paused', tone: 'warning' } : { label: 'Open', tone: 'primary' };
 }
+
+export const REQUEST_STATUSES: Record<ProductRequestStatus, StatusAppearance> = {
+  open: { label: 'Open', tone: 'warning' },
+  answered: { label: 'Answered', tone: 'primary' },
+  declined: { label: 'Declined', tone: 'info' },
+};

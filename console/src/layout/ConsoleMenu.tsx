@@ -5,6 +5,7 @@ import {
   CampaignOutlined,
   CategoryOutlined,
   ChecklistOutlined,
+  ConfirmationNumberOutlined,
   FactCheckOutlined,
   FlagOutlined,
   GroupOutlined,
@@ -22,6 +23,7 @@ import {
   StorefrontOutlined,
   SupportOutlined,
   SyncProblemOutlined,
+  TravelExploreOutlined,
   UploadFileOutlined,
 } from '@mui/icons-material';
 import { Divider, Stack } from '@mui/material';
@@ -83,6 +85,12 @@ export function ConsoleMenu(): ReactElement {
       <MenuEntry to="/sales-report" label="Sales report" icon={<BarChartOutlined />} />
       <Divider />
       <MenuEntry to="/products" label="Products" icon={<SellOutlined />} />
+      <MenuEntry
+        to="/product-requests"
+        label="Product requests"
+        icon={<TravelExploreOutlined />}
+        waitingCount={dashboard?.openProductRequestCount}
+      />
       <MenuEntry to="/catalog-imports" label="Imports" icon={<UploadFileOutlined />} />
       <MenuEntry to="/stores" label="Stores" icon={<StorefrontOutlined />} />
       <MenuEntry to="/categories" label="Categories" icon={<CategoryOutlined />} />
@@ -121,6 +129,7 @@ export function ConsoleMenu(): ReactElement {
         waitingCount={dashboard?.moderationCaseCount}
       />
       <MenuEntry to="/broadcasts" label="Offers and updates" icon={<CampaignOutlined />} />
+      <MenuEntry to="/coupons" label="Coupons" icon={<ConfirmationNumberOutlined />} />
       <MenuEntry to="/pending-deletions" label="Account deletions" icon={<PersonRemoveOutlined />} />
       <Divider />
       <MenuEntry to="/delivery-rates" label="Delivery rates" icon={<LocalShippingOutlined />} />

@@ -25,6 +25,8 @@ const INITIAL_VALUES: BroadcastValues = {
   title: { ar: '', en: '' },
   body: { ar: '', en: '' },
   targetKind: 'none',
+  targetCouponId: '',
+  categoryId: '',
   targetProductId: '',
   targetStoreId: '',
 };

@@ -113,6 +113,11 @@ export function DashboardPage(): ReactElement {
                 count={dashboard.productSubmissionCount}
                 to="/product-submissions"
               />
+              <CountTile
+                label="Product requests to answer"
+                count={dashboard.openProductRequestCount}
+                to="/product-requests"
+              />
               <CountTile label="Content to moderate" count={dashboard.moderationCaseCount} to="/moderation" />
               <CountTile
                 label="Accounts being deleted"

@@ -10,16 +10,19 @@ import { formatShopperName, getPreferredText } from '../../domain/formats';
 const KIND_NAMES: Record<ContentKind, string> = {
   post: 'Post',
   comment: 'Comment',
+  review: 'Review',
   profile: 'Profile name',
   answer: 'AI answer to this shopper',
 };
 const CONTEXT_LABELS: Partial<Record<ContentKind, string>> = {
   comment: 'Under the post',
+  review: 'Rating',
   answer: 'To the question',
 };
 
 export function CaseContent({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
   const { kind, author, text, contextText, photoUrl, product, openedAt } = moderationCase;
+  const photoUrls = photoUrl === null ? moderationCase.reviewPhotoUrls : [photoUrl];
 
   return (
     <Stack direction="row" spacing={2} sx={{ justifyContent: 'space-between' }}>
@@ -46,16 +49,18 @@ export function CaseContent({ moderationCase }: { moderationCase: ModerationCase
           </Stack>
         )}
       </Stack>
-      {photoUrl && (
-        <Link href={photoUrl} target="_blank">
-          <Avatar
-            variant="rounded"
-            src={`${photoUrl}?size=medium`}
-            alt="The post's photo"
-            sx={{ width: 160, height: 160 }}
-          />
-        </Link>
-      )}
+      <Stack spacing={1}>
+        {photoUrls.map((url) => (
+          <Link key={url} href={url} target="_blank">
+            <Avatar
+              variant="rounded"
+              src={`${url}?size=medium`}
+              alt="The shopper's photo"
+              sx={{ width: 160, height: 160 }}
+            />
+          </Link>
+        ))}
+      </Stack>
     </Stack>
   );
 }

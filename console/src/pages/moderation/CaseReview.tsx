@@ -21,6 +21,7 @@ const HOLD_NAMES: Record<Hold['reason'], string> = {
 const REMOVALS: Record<ContentKind, { noun: string; effect: string }> = {
   post: { noun: 'post', effect: 'Its photo, likes and comments are deleted, and its author is told.' },
   comment: { noun: 'comment', effect: 'Its author is told.' },
+  review: { noun: 'review', effect: "It leaves the product's rating, and its author is told." },
   profile: { noun: 'name', effect: 'The shopper is told, and has no name until they choose another.' },
   answer: {
     noun: 'answer',

@@ -50,7 +50,7 @@ export function OrderItems<Line extends OrderLine>(props: OrderItemsProps<Line>)
         align="right"
         facts={{
           Subtotal: formatUsd(order.subtotalUsd),
-          [order.exchangedReturnId === null ? 'Discount' : 'Exchange, already paid']:
+          [order.exchangedReturnId === null ? `Coupon ${order.couponCode ?? ''}` : 'Exchange, already paid']:
             order.discountUsd > 0 ? formatUsd(-order.discountUsd) : null,
           Delivery: formatUsd(order.deliveryUsd),
           Total: <strong>{formatUsd(order.totalUsd)}</strong>,

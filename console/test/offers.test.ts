@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createProduct, operator, registerShopper } from './support/api';
+import { chooseOption, clickButton, openConsole, waitForText } from './support/browser';
+
+it('creates a coupon', async () => {
+  const code = randomUUID().slice(0, 8);
+  const page = await openConsole('/coupons');
+  await clickButton(page, 'New coupon');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Discount' }).fill('12,5');
+
+  await clickButton(page, 'Save');
+
+  await waitForText(page, 'Coupon created.');
+  expect((await operator.get(`/operator/coupons?q=${code}`)).data.items).toMatchObject([
+    { kind: 'percent', value: 12.5, status: 'running' },
+  ]);
+});
+
+it('makes a product from a request in one form', async () => {
+  const [shopper, { storeName }] = await Promise.all([registerShopper(), createProduct()]);
+  const { data: request } = await shopper.post('/product-requests', { link: 'example.com/boots' });
+  const page = await openConsole(`/product-requests/${request.id}`);
+  await page.getByRole('textbox', { name: /Title.*English/ }).fill('Requested boots');
+  await chooseOption(page, 'Store', storeName);
+  await chooseOption(page, 'Category', 'Fashion › Shoes');
+  await page.getByRole('textbox', { name: 'Price' }).fill('80');
+
+  await clickButton(page, 'Create and send');
+
+  await waitForText(page, 'the shopper has been told');
+  expect((await shopper.get('/product-requests')).data.items).toMatchObject([
+    { product: { priceUsd: 80, inStock: true } },
+  ]);
+});
