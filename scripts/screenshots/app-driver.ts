@@ -75,6 +75,13 @@ export class AppDriver {
     await this.page.mouse.wheel(0, 5000);
   }
 
+  async scrollToText(key: string): Promise<void> {
+    await this.page
+      .getByText(this.i18n.t(key))
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   async waitForText(key: string): Promise<void> {
     await this.page.getByText(this.i18n.t(key)).last().waitFor();
   }

@@ -15,6 +15,7 @@ import { orderScenarios } from './order-scenarios.js';
 import { photoSearchScenarios } from './photo-search-scenarios.js';
 import { screenScenarios } from './screen-scenarios.js';
 import { stateScenarios } from './state-scenarios.js';
+import { reviewScenarios } from './review-scenarios.js';
 import { sellerScenarios } from './seller-scenarios.js';
 import { trustScenarios } from './trust-scenarios.js';
 
@@ -39,6 +40,7 @@ const scenarios = Object.entries({
   ...catalogScenarios,
   ...trustScenarios,
   ...sellerScenarios,
+  ...reviewScenarios,
   ...stateScenarios,
 }).filter(([name]) => namePattern.test(name));
 

@@ -76,6 +76,14 @@ export const orderScenarios: Record<string, Scenario> = {
     await api.recordDeliveryAttempt({ ...fixture.request, body: { outcome: 'absent' } });
     await openOrder(app, fixture);
   },
+  'review-prompt': async (app, fixtures) => {
+    await openOrder(app, await createOrder(fixtures, ['Cotton T-shirt'], 'delivered'));
+    await app.waitForText('reviews.prompt');
+  },
+  'review-form': async (app, fixtures) => {
+    await openOrder(app, await createOrder(fixtures, ['Cotton T-shirt'], 'delivered'));
+    await app.pressButtons('reviews.write', 'reviews.fits.true_to_size');
+  },
   'return-new': async (app, fixtures) => {
     await openOrder(app, await createOrder(fixtures, ['Cotton T-shirt', 'Rose soap bar'], 'delivered'));
     await app.pressButtons('returns.start', 'returnReason.wrong_size');

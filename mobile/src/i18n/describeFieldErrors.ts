@@ -33,6 +33,7 @@ function describeInvalidField(path: string): FieldError {
     phone: i18n.t('validation.phone'),
     code: i18n.t('validation.code'),
     displayName: i18n.t('validation.name'),
+    link: i18n.t('requests.invalidLink'),
     socialLink: i18n.t('validation.link'),
   };
   return { name: path, message: messagesByPath[path] ?? i18n.t('validation.invalid') };

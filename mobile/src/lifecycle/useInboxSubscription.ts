@@ -7,9 +7,10 @@ import { queryKeys } from '../queries/queryKeys';
 import { ensureInstallationId } from '../storage/deviceSettings';
 
 const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
-  order: [queryKeys.orders],
+  order: [queryKeys.orders, queryKeys.reviews],
   update: [
     queryKeys.tickets,
+    queryKeys.productRequests,
     queryKeys.sellerApplication,
     queryKeys.seller,
     queryKeys.social,

@@ -8,14 +8,20 @@ import { CartScreen } from '../screens/cart/CartScreen';
 import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
 import { OrderConfirmationScreen } from '../screens/checkout/OrderConfirmationScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { CouponScreen } from '../screens/offers/CouponScreen';
+import { CategoryScreen, DealsScreen } from '../screens/offers/productListScreens';
 import { InvoiceScreen } from '../screens/orders/InvoiceScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProductDetailScreen } from '../screens/product/ProductDetailScreen';
 import { ProductPhotosScreen } from '../screens/product/ProductPhotosScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { NewRequestScreen } from '../screens/requests/NewRequestScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { NewReturnScreen } from '../screens/returns/NewReturnScreen';
 import { ReturnScreen } from '../screens/returns/ReturnScreen';
+import { ReviewFormScreen } from '../screens/reviews/ReviewFormScreen';
+import { ReviewsScreen } from '../screens/reviews/ReviewsScreen';
 import { PhotoCropScreen } from '../screens/search/PhotoCropScreen';
 import { PhotoSearchScreen } from '../screens/search/PhotoSearchScreen';
 import { SellWithUsScreen } from '../screens/sell/SellWithUsScreen';
@@ -65,6 +71,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PhotoSearch" component={PhotoSearchScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Stores" component={StoresScreen} />
+      <Stack.Screen name="Deals" component={DealsScreen} />
+      <Stack.Screen name="Category" component={CategoryScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Group screenLayout={({ children }) => <SignInGate>{children}</SignInGate>}>
         <Stack.Screen name="Collection" component={CollectionScreen} />
         <Stack.Screen name="Cart" component={CartScreen} />
@@ -79,6 +88,10 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Invoice" component={InvoiceScreen} />
         <Stack.Screen name="NewReturn" component={NewReturnScreen} />
         <Stack.Screen name="Return" component={ReturnScreen} getId={({ params }) => params.returnId} />
+        <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
+        <Stack.Screen name="Coupon" component={CouponScreen} />
+        <Stack.Screen name="Requests" component={RequestsScreen} />
+        <Stack.Screen name="NewRequest" component={NewRequestScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="AddressForm" component={AddressFormScreen} />

@@ -24,6 +24,13 @@ export type RootStackParamList = {
   PhotoSearch: { photoUri: string };
   Store: { storeId: string };
   Stores: undefined;
+  Deals: undefined;
+  Category: { categoryId: string };
+  Reviews: { productId: string };
+  ReviewForm: { productId: string; photoUri?: string };
+  Coupon: { couponId: string };
+  Requests: undefined;
+  NewRequest: { note?: string; photoUri?: string };
   Collection: { collectionId: string };
   Cart: undefined;
   Checkout: undefined;
@@ -80,7 +87,9 @@ export interface PhotoDestination {
     | 'Ticket'
     | 'NewReturn'
     | 'ProductForm'
-    | 'StoreDetails';
+    | 'StoreDetails'
+    | 'ReviewForm'
+    | 'NewRequest';
   options?: PhotoOptions;
   params?: object;
 }

@@ -29,6 +29,7 @@ const CHECKOUT_QUERY_KEYS = [
   queryKeys.addresses,
   queryKeys.deliveryRates,
   queryKeys.exchangeRate,
+  queryKeys.couponPreviews,
 ];
 
 /** A POST /orders whose outcome is unknown. */
@@ -70,6 +71,7 @@ export function useIsOrderOutcomeUnknown(): boolean {
 async function completeCheckout(queryClient: QueryClient, order: Order): Promise<void> {
   await Promise.all([cacheNewOrder(queryClient, order), cacheCart(queryClient, EMPTY_CART)]);
   queryClient.setQueryData(queryKeys.chosenAddressId, null);
+  queryClient.setQueryData(queryKeys.couponCode, '');
   void invalidateAfterWrite(queryClient, [queryKeys.cart, queryKeys.orders, queryKeys.notifications]);
 }
 

@@ -1,4 +1,4 @@
-import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   getProduct,
@@ -123,10 +123,13 @@ export function useSimilarProductsQuery(productId: string): UseQueryResult<Produ
 /** Records a view for the feed ranking. A failed request shows no error. */
 export function useRecordProductView(productId: string): void {
   const isSignedIn = useIsSignedIn();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
     if (isSignedIn) {
-      void recordProductView({ path: { id: productId }, throwOnError: false });
+      void recordProductView({ path: { id: productId }, throwOnError: false }).then(() =>
+        queryClient.invalidateQueries({ queryKey: queryKeys.recentlyViewed, refetchType: 'none' }),
+      );
     }
-  }, [isSignedIn, productId]);
+  }, [isSignedIn, productId, queryClient]);
 }

@@ -1,4 +1,4 @@
-import { reportAnswer, reportComment, reportPost, reportShopper } from 'wislet-client/api';
+import { reportAnswer, reportComment, reportPost, reportReview, reportShopper } from 'wislet-client/api';
 import type { ContentKind } from 'wislet-client/types';
 import type { Mutation } from './core/useOptimisticMutation';
 import { useWriteMutation } from './core/useWriteMutation';
@@ -6,6 +6,7 @@ import { useWriteMutation } from './core/useWriteMutation';
 const REQUESTS_BY_KIND = {
   post: reportPost,
   comment: reportComment,
+  review: reportReview,
   profile: reportShopper,
   answer: reportAnswer,
 };

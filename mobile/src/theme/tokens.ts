@@ -6,6 +6,7 @@ export const colors = {
   accentTint: '#FBE9E4',
   warning: '#8A5A0B',
   warningTint: '#FCF1DA',
+  star: '#B9770E',
   text: '#17201C',
   textMuted: '#59665F',
   background: '#FAF7F0',

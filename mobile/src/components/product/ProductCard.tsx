@@ -13,6 +13,7 @@ import { RemoteImage } from '../ui/RemoteImage';
 import { Touchable } from '../ui/Touchable';
 import { PriceLabel } from './PriceLabel';
 import { ProductTitle, useProductNames } from './ProductTitle';
+import { RatingLabel } from './ratings';
 import { WishlistToggle } from './WishlistToggle';
 
 interface ProductCardProps extends PropsWithChildren {
@@ -56,6 +57,11 @@ export const ProductCard = memo(function ProductCard({
     <View style={[styles.card, { width }]}>
       <Touchable
         label={joinFacts([getProductNames(product).fullName, formatPrice(product.priceUsd), ...stockFacts])}
+        accessibilityHint={
+          product.ratingAverage === null
+            ? undefined
+            : t('reviews.outOfFive', { rating: product.ratingAverage })
+        }
         onPress={() => openProduct(product)}
         style={styles.body}
       >
@@ -72,6 +78,7 @@ export const ProductCard = memo(function ProductCard({
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
             {joinFacts([product.store.name, formatCountry(product.store.country)])}
           </AppText>
+          <RatingLabel ratingAverage={product.ratingAverage} reviewCount={product.reviewCount} />
           <PriceLabel priceUsd={product.priceUsd} compareAtPriceUsd={product.compareAtPriceUsd} />
         </Column>
       </Touchable>

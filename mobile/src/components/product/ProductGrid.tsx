@@ -30,7 +30,10 @@ export function GridSkeleton(): ReactElement {
   );
 }
 
-type ProductGridProps = Pick<PagedListProps<ProductSummary>, 'query' | 'header' | 'emptyState' | 'onRefresh'>;
+type ProductGridProps = Pick<
+  PagedListProps<ProductSummary>,
+  'query' | 'header' | 'emptyState' | 'onRefresh' | 'RowComponent'
+>;
 
 export function ProductGrid(props: ProductGridProps): ReactElement {
   const width = useGridItemWidth();

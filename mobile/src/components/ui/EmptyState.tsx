@@ -18,9 +18,17 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action: Action;
+  secondaryAction?: Action;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" align="center" style={styles.container}>
       <IconCircle icon={icon} tone={tone} size={80} />
@@ -34,6 +42,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
       </Column>
       <Column style={styles.action}>
         <Button {...action} />
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
       </Column>
     </Column>
   );

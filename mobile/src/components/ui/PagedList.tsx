@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import type { PagedQuery } from '../../queries/core/usePagedQuery';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from './Button';
@@ -17,6 +17,8 @@ export interface PagedListProps<Item> {
   header?: ReactElement;
   skeleton?: ReactElement;
   columnCount?: number;
+  /** Wraps each row, and can add content after it. */
+  RowComponent?: ComponentType<CellRendererProps<Item>>;
   /** Lower it for rows with large images: every rendered row costs mobile data. */
   initialRowCount?: number;
   /** Runs on a pull or a retry, beside the list's own refetch. */
@@ -47,6 +49,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     columnCount = 1,
     initialRowCount,
     onRefresh,
+    RowComponent,
   } = props;
   const listRef = useRef<FlatList<Item>>(null);
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), onRefresh?.()]);
@@ -62,6 +65,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       renderItem={({ item }) =>
         columnCount > 1 ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
       }
+      CellRendererComponent={RowComponent}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? [styles.row, styles.columns] : undefined}
       ListHeaderComponent={header}

@@ -94,6 +94,18 @@ function addSellerFields(query: StoredQuery): StoredQuery {
   });
 }
 
+/** A product and its summary, the objects that have a store and a price, gain a rating. An order gains its coupon. */
+function addRatings(query: StoredQuery): StoredQuery {
+  return mapObjects(query, (value) => {
+    if ('statusHistory' in value) {
+      return { couponCode: null, ...value };
+    }
+    return 'store' in value && 'priceUsd' in value
+      ? { ratingAverage: null, reviewCount: 0, ...value }
+      : value;
+  });
+}
+
 /**
  * The migration at index n upgrades format version n + 1. Append one when a query that is kept offline
  * changes its key or gains a required field, and never edit a released one.
@@ -103,6 +115,7 @@ const CACHE_MIGRATIONS: CacheMigration[] = [
   addOrderChanges,
   addSignInDetails,
   addSellerFields,
+  addRatings,
 ];
 
 export const CACHE_FORMAT_VERSION = CACHE_MIGRATIONS.length + 1;

@@ -25,13 +25,23 @@ function OrderErrorNotice({ error }: { error: Error | null }): ReactElement {
 export function CheckoutFooter(props: PlaceOrderButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { address, delivery, exchangeRateQuery } = props.quote;
+  const { address, coupon, delivery, exchangeRateQuery } = props.quote;
 
   if (address === undefined) {
     return (
       <Button
         label={t('address.add')}
         onPress={() => navigation.navigate('AddressForm', { isForCheckout: true })}
+      />
+    );
+  }
+  if (coupon.needsCheck) {
+    return (
+      <Button
+        label={t('coupons.apply')}
+        isLoading={coupon.isChecking}
+        requiresConnection
+        onPress={coupon.checkText}
       />
     );
   }

@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { CouponField } from './CouponField';
 import type { CheckoutQuote } from './useCheckoutQuote';
 
 export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQuote }): ReactElement {
@@ -49,8 +50,10 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
         </Card>
       ))}
       <Card>
+        <CouponField coupon={quote.coupon} />
         <OrderTotals
           subtotalUsd={cart.subtotalUsd}
+          discountUsd={quote.discountUsd}
           delivery={delivery}
           totalUsd={totalUsd}
           weightGrams={cart.totalWeightGrams}

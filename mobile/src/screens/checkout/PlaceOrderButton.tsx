@@ -22,12 +22,14 @@ export function PlaceOrderButton(props: PlaceOrderButtonProps & { address: Addre
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const lbpPerUsd = quote.exchangeRateQuery.data?.lbpPerUsd;
+  const couponPreview = quote.coupon.preview;
   const isAvailable = quote.delivery.status === 'available';
 
   function placeOrder(): void {
     const request = {
       addressId: address.id,
       deliverLocalItemsFirst: quote.isLocalFirst,
+      couponCode: couponPreview?.refusal === null ? couponPreview.coupon?.code : undefined,
       expectedAddress: address,
       expectedTotalUsd: quote.totalUsd,
       expectedLbpPerUsd: lbpPerUsd,

@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useRefreshHome } from '../../queries/home';
 import { useFeedQuery, useProductListQuery, type ProductFilters } from '../../queries/products';
 import { RootCategoryChips, SubcategoryChips } from './CategoryChips';
+import { FeedRow } from './FeedRow';
 import { HomeHeader } from './HomeHeader';
 import { HomeHero } from './HomeHero';
 import { SearchShortcut } from './SearchShortcut';
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactElement {
       <ProductGrid
         query={query}
         header={hasFeedFailed ? undefined : header}
+        RowComponent={category === undefined ? FeedRow : undefined}
         onRefresh={refreshHome}
         emptyState={
           <FilteredEmptyState {...filterProps}>

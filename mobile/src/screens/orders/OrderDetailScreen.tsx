@@ -17,6 +17,7 @@ import { useOrderQuery } from '../../queries/orders';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ExchangedReturn } from './ExchangedReturn';
 import { OrderReturns } from './OrderReturns';
+import { OrderReviews } from './OrderReviews';
 import { OrderTimeline } from './OrderTimeline';
 import { VoidOrderCard } from './VoidOrderCard';
 
@@ -40,6 +41,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
               <ExchangedReturn returnId={order.exchangedReturnId} isOrderOpen={isOrderOpen(order)} />
             )}
             <OrderReturns order={order} />
+            {order.status === 'delivered' && <OrderReviews order={order} />}
             <OrderTimeline order={order} />
             <LinkedOrders title={t('orders.linkedOrders')} orders={order.linkedOrders} />
             <OrderItems order={order} />

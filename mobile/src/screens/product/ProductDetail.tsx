@@ -5,13 +5,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from 'wislet-client/types';
 import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
+import { RatingLabel } from '../../components/product/ratings';
 import { StoreRow } from '../../components/store/StoreRow';
 import { Button } from '../../components/ui/Button';
 import { Card, Column, Divider } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/Screen';
 import { HEADER_HEIGHT } from '../../components/ui/ScreenHeader';
+import { Touchable } from '../../components/ui/Touchable';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
 import { spacing } from '../../theme/tokens';
+import { ProductReviews } from '../reviews/ProductReviews';
 import { DeliveryEstimate } from './DeliveryEstimate';
 import { ProductActions } from './ProductActions';
 import { ProductFacts } from './ProductFacts';
@@ -55,7 +58,17 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
       >
         <ProductGallery imageUrls={product.images} />
         <Column gap="lg" style={styles.content}>
-          <ProductHeading product={product} offer={variant ?? product} stock={stock} />
+          <ProductHeading product={product} offer={variant ?? product} stock={stock}>
+            {product.reviewCount > 0 && (
+              <Touchable
+                label={t('reviews.count', { count: product.reviewCount })}
+                hitSlop={spacing.md}
+                onPress={() => navigation.navigate('Reviews', { productId: product.id })}
+              >
+                <RatingLabel ratingAverage={product.ratingAverage} reviewCount={product.reviewCount} />
+              </Touchable>
+            )}
+          </ProductHeading>
           <VariantSelectors
             product={product}
             selection={selection}
@@ -72,6 +85,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
             <StoreRow store={product.store} />
           </Card>
           <ProductFacts product={product} />
+          <ProductReviews productId={product.id} />
           <Button
             variant="secondary"
             icon="account-group-outline"

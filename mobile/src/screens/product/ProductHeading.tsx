@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Variant } from 'wislet-client/types';
 import { PriceLabel } from '../../components/product/PriceLabel';
@@ -8,7 +8,7 @@ import { Column, Row, Spacer } from '../../components/ui/layout';
 
 const LOW_STOCK_THRESHOLD = 5;
 
-interface ProductHeadingProps {
+interface ProductHeadingProps extends PropsWithChildren {
   product: TitledProduct;
   offer: Pick<Variant, 'priceUsd' | 'compareAtPriceUsd'>;
   stock?: number;
@@ -27,7 +27,7 @@ function StockBadge({ stock }: { stock: number }): ReactElement {
   );
 }
 
-export function ProductHeading({ product, offer, stock }: ProductHeadingProps): ReactElement {
+export function ProductHeading({ product, offer, stock, children }: ProductHeadingProps): ReactElement {
   return (
     <Column gap="none">
       <ProductTitle product={product} variant="heading" role="heading" selectable />
@@ -40,6 +40,7 @@ export function ProductHeading({ product, offer, stock }: ProductHeadingProps): 
         <Spacer />
         {stock !== undefined && <StockBadge stock={stock} />}
       </Row>
+      {children}
     </Column>
   );
 }

@@ -26,6 +26,7 @@ const SHOPPING_LINKS = [
 ] as const;
 
 const SERVICE_LINKS = [
+  { screen: 'Requests', icon: 'earth', titleKey: 'requests.title' },
   { screen: 'SellWithUs', icon: 'storefront-outline', titleKey: 'sell.title' },
   { screen: 'Tickets', icon: 'lifebuoy', titleKey: 'support.title' },
   { screen: 'BlockedShoppers', icon: 'account-cancel-outline', titleKey: 'social.blockedTitle' },

@@ -13,14 +13,17 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { TextLink } from '../../components/ui/TextLink';
 import type { ScreenProps } from '../../navigation/types';
 import { usePhotoSearchQuery } from '../../queries/search';
 import { colors, radii } from '../../theme/tokens';
+import { useRequestAction } from '../requests/useRequestAction';
 
 export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearch'>): ReactElement {
   const { t } = useTranslation();
   const { photoUri } = route.params;
   const query = usePhotoSearchQuery(photoUri);
+  const requestAction = useRequestAction({ photoUri });
   const hasResults = query.data !== undefined && query.data.length > 0;
   const photoSelection = usePhotoSelection(
     { name: 'PhotoCrop', options: { keepsFullSize: true } },
@@ -61,7 +64,11 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
       </Card>
       <PhotoSourcePrompt title={t('search.byPhoto')} selection={photoSelection} />
       {hasResults && !query.firstPage?.isRecognized && <Notice message={t('search.photoNotRecognized')} />}
-      {query.data?.length !== 0 && <SectionHeader title={t('product.similar')} />}
+      {query.data?.length !== 0 && (
+        <SectionHeader title={t('product.similar')}>
+          {hasResults && <TextLink {...requestAction} />}
+        </SectionHeader>
+      )}
     </Column>
   );
 
@@ -79,6 +86,7 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
               label: t('search.browseCategories'),
               onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
             }}
+            secondaryAction={requestAction}
           />
         }
       />

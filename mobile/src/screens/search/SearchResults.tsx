@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Card, Column } from '../../components/ui/layout';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useProductListQuery, type ProductFilters } from '../../queries/products';
+import { useRequestAction } from '../requests/useRequestAction';
 import { CategoryFilter, SortFilter, StoreFilter } from './choiceFilters';
 import { PriceFilter } from './PriceFilter';
 
@@ -28,6 +29,7 @@ export function SearchResults({
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
   const query = useProductListQuery(filters);
+  const requestAction = useRequestAction({ note: filters.q });
   const interpretation = query.firstPage?.interpretation;
   const filterProps = {
     filters,
@@ -69,6 +71,7 @@ export function SearchResults({
             title={t('search.noMatches')}
             message={t('search.noMatchesMessage')}
             action={{ label: t('search.browseCategories'), onPress: onBrowseCategories }}
+            secondaryAction={requestAction}
           />
         </FilteredEmptyState>
       }

@@ -8,7 +8,7 @@ import { useCategoriesQuery } from '../../queries/products';
 import { useStoreListQuery } from '../../queries/stores';
 import { FilterChip } from './FilterChip';
 
-const EXPLICIT_SORTS: ProductSort[] = ['price_asc', 'price_desc', 'newest'];
+const EXPLICIT_SORTS: ProductSort[] = ['price_asc', 'price_desc', 'newest', 'rating'];
 
 export function SortFilter({ filters, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();

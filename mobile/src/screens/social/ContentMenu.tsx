@@ -13,7 +13,7 @@ import { useBlockPrompt } from './useBlockPrompt';
 const REPORT_REASONS = ['spam', 'offensive', 'misleading', 'impersonation', 'other'] as const;
 
 interface ContentMenuProps {
-  kind: 'post' | 'comment' | 'profile';
+  kind: 'post' | 'comment' | 'review' | 'profile';
   contentId: string;
   author: ShopperSummary;
   onBlocked?: () => void;
@@ -45,7 +45,7 @@ export function ContentMenu({
     <>
       <IconButton
         icon="dots-horizontal"
-        shape={kind === 'comment' ? 'small' : undefined}
+        shape={kind === 'comment' || kind === 'review' ? 'small' : undefined}
         label={title}
         requiresConnection
         onPress={menuSheet.openSheet}

@@ -9,6 +9,8 @@ import { listChartSizes, recommendSize } from '../../../domain/sizeRecommendatio
 import { LENGTH_UNITS } from '../../../domain/units';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useBodyProfileQuery } from '../../../queries/bodyProfile';
+import { useReviewsQuery } from '../../../queries/reviews';
+import { FitVotes } from '../../reviews/RatingSummary';
 import { RecommendedSize } from './RecommendedSize';
 import { SizeChartComparison } from './SizeChartComparison';
 
@@ -23,6 +25,7 @@ interface SizeAdviceProps {
 export function SizeAdvice({ product, colour, onSelect, onEditProfile }: SizeAdviceProps): ReactElement {
   const { t } = useTranslation();
   const { localizeText } = useFormatters();
+  const fitCounts = useReviewsQuery(product.id).firstPage?.fitCounts;
   const profileQuery = useBodyProfileQuery();
   const chartSizes = listChartSizes(product, colour);
   const recommendation = profileQuery.data ? recommendSize(profileQuery.data, chartSizes) : undefined;
@@ -46,6 +49,7 @@ export function SizeAdvice({ product, colour, onSelect, onEditProfile }: SizeAdv
           )
         }
       </QueryBoundary>
+      {fitCounts && <FitVotes fitCounts={fitCounts} />}
       {recommendation?.size.isInStock && (
         <Button
           label={t('size.choose', { size: recommendation.size.label })}
