@@ -88,9 +88,9 @@ export class RequestError extends Error {
   }
 }
 
-/** After an attempt with an unknown outcome, stale data is most likely that attempt's own change. */
+/** After an attempt with an unknown outcome, a stale-data response is most likely that attempt's own change. */
 export function explainRetryError(error: RequestError): RequestError {
-  return error.isStaleData ? new RequestError(SUPERSEDED_MESSAGE, error.code) : error;
+  return error.isStaleData && error.isClientError ? new RequestError(SUPERSEDED_MESSAGE, error.code) : error;
 }
 
 /** An operator's write that got no response, or only a proxy's error page, may have been committed. */
