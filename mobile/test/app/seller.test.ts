@@ -170,7 +170,7 @@ it('shows a delivered line with its commission', async () => {
 
   await renderApp({ shopper: seller, path: 'seller/earnings' });
 
-  expect(await screen.findByText('$1.50')).toBeOnTheScreen();
+  expect(await screen.findByText('−$1.50')).toBeOnTheScreen();
   expect(screen.getAllByText('$8.50')).toHaveLength(2);
 });
 
