@@ -18,6 +18,20 @@ it('creates a coupon', async () => {
   ]);
 });
 
+it('asks before it creates a coupon for 100% off', async () => {
+  const page = await openConsole('/coupons');
+  await clickButton(page, 'New coupon');
+  await page.getByRole('textbox', { name: 'Code' }).fill(randomUUID().slice(0, 8));
+  await page.getByRole('textbox', { name: 'Discount' }).fill('100');
+  await clickButton(page, 'Save');
+  await waitForText(page, 'Confirm this large discount');
+
+  await page.getByLabel('I mean 100% off, not $100').check();
+  await clickButton(page, 'Save');
+
+  await waitForText(page, 'Coupon created.');
+});
+
 it('makes a product from a request in one form', async () => {
   const [shopper, { storeName }] = await Promise.all([registerShopper(), createProduct()]);
   const { data: request } = await shopper.post('/product-requests', { link: 'example.com/boots' });

@@ -16,7 +16,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   idempotency_key_reused:
     'Your first attempt was saved, without the changes that you made after it. Check it before you send this one too.',
   edit_conflict: 'The marked values changed while you were editing. Choose which to keep, then save again.',
-  name_taken: 'That name is already in use. Choose another.',
+  name_taken: 'That name or code is already in use. Choose another.',
   order_status_changed: 'Someone else has just changed this order. Check its new status.',
   order_changed: 'Someone else has just changed this order. Check it, then try again.',
   return_changed: 'This return has just changed. Check it, then try again.',

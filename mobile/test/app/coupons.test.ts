@@ -46,3 +46,23 @@ it('places no order if the coupon ends after it was applied', async () => {
   await screen.findByText('This coupon has ended.');
   expect(await listOrders()).toEqual([]);
 });
+
+it('says beside the total that a refused code is not applied', async () => {
+  await enterCoupon({ minSubtotalUsd: 25 });
+
+  expect(await screen.findByText("Your coupon isn't applied to this total.")).toBeOnTheScreen();
+});
+
+it("clears the order's coupon error when the code is removed", async () => {
+  const { coupon } = await enterCoupon();
+  await screen.findByLabelText('Total: $13.00');
+  await operator.patch(`/operator/coupons/${coupon.id}`, { active: false });
+  await pressButtons(/^Place order/);
+  await screen.findByText('This coupon has ended.');
+  await screen.findByText(/^Your coupon no longer applies/);
+
+  await pressButtons('Remove coupon');
+
+  await screen.findByLabelText('Total: $14.00');
+  expect(screen.queryByText(/^Your coupon no longer applies/)).not.toBeOnTheScreen();
+});

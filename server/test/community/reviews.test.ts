@@ -153,6 +153,36 @@ it('lets an operator remove a reported review', async () => {
   expect(await readReviews()).toMatchObject({ items: [], reviewCount: 0 });
 });
 
+describe('a review written again', () => {
+  async function createReportedReview() {
+    const { server, operator, addReview } = await createFixture();
+    const author = await addReview({ rating: 1, text: 'Rude' });
+    await createShopper(server).post('/reviews/1/reports').send({ reason: 'Abuse' }).expect(204);
+    return { operator, author };
+  }
+
+  it('is held after an operator removed it', async () => {
+    const { operator, author } = await createReportedReview();
+    await decideCase(operator, 'remove').expect(204);
+
+    expect((await author.saveReview({ rating: 1, text: 'Rude' })).body.hidden).toBe(true);
+  });
+
+  it('is held after its author deleted it with an open report', async () => {
+    const { author } = await createReportedReview();
+    await author.delete('/products/1/review').expect(204);
+
+    expect((await author.saveReview({ rating: 1, text: 'Rude' })).body.hidden).toBe(true);
+  });
+
+  it('is published if nobody had reported it', async () => {
+    const author = await (await createFixture()).addReview({ rating: 1 });
+    await author.delete('/products/1/review').expect(204);
+
+    expect((await author.saveReview({ rating: 4 })).body.hidden).toBe(false);
+  });
+});
+
 it('erases a review and its photo with the account', async () => {
   const { server, createBuyer, readReviews } = await createFixture();
   const buyer = await createBuyer();

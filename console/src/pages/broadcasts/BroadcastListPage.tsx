@@ -27,10 +27,13 @@ const COLUMNS: Column<Broadcast>[] = [
   },
   {
     label: 'Kind',
-    render: ({ kind, storeName }) => (
+    render: ({ kind, storeName, target }) => (
       <ItemLabel
         title={kind === 'offer' ? 'Offer' : 'Update'}
-        details={[storeName === null ? 'To everyone' : `To followers of ${storeName}`]}
+        details={[
+          storeName === null ? 'To everyone' : `To followers of ${storeName}`,
+          target && `Opens ${target}`,
+        ]}
       />
     ),
   },

@@ -15,6 +15,7 @@ import { getDateAfter } from '../../domain/dates';
 
 const FIELD_SCHEMAS = CouponInputSchema.properties;
 const DEFAULT_DURATION_DAYS = 14;
+const MIN_CONFIRMED_PERCENT = 50;
 const KIND_CHOICES = [
   { id: 'percent', name: 'A percentage' },
   { id: 'amount', name: 'An amount' },
@@ -41,6 +42,18 @@ function ValueInput(): ReactElement | null {
   return kind === 'free_delivery' ? null : (
     <DecimalInput source="value" label="Discount" min={0.01} decimalCount={2} isRequired {...limits} />
   );
+}
+
+function LargeDiscountInput(): ReactElement | null {
+  const [kind, value] = useWatch<CouponInput, ['kind', 'value']>({ name: ['kind', 'value'] });
+
+  return kind === 'percent' && Number(value) >= MIN_CONFIRMED_PERCENT ? (
+    <BooleanInput
+      source="isConfirmed"
+      label={`I mean ${value}% off, not $${value}`}
+      validate={(isConfirmed: boolean) => (isConfirmed ? undefined : 'Confirm this large discount')}
+    />
+  ) : null;
 }
 
 export function NewCouponButton(): ReactElement {
@@ -80,6 +93,7 @@ export function NewCouponButton(): ReactElement {
         />
         <ValueInput />
       </Columns>
+      <LargeDiscountInput />
       <Columns>
         <FutureDateInput source="startsAt" label="First day" isRequired />
         <FutureDateInput source="endsAt" label="Last day" />

@@ -15,7 +15,7 @@ const HOLD_NAMES: Record<Hold['reason'], string> = {
   listed_word: 'Has a listed word',
   link: 'Has a link',
   phone_number: 'Has a phone number',
-  earlier_removal: 'Their previous name was removed',
+  earlier_removal: 'Their previous one was removed',
 };
 
 const REMOVALS: Record<ContentKind, { noun: string; effect: string }> = {

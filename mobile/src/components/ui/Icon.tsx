@@ -11,6 +11,7 @@ const DIRECTIONAL_ICON_NAMES: IconName[] = [
   'chevron-right',
   'keyboard-return',
   'logout',
+  'star-half-full',
   'truck-outline',
   'undo',
 ];

@@ -7,12 +7,19 @@ import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { TextLink } from '../../components/ui/TextLink';
 import { PlaceOrderButton, type PlaceOrderButtonProps } from './PlaceOrderButton';
 
-function OrderErrorNotice({ error }: { error: Error | null }): ReactElement {
+function OrderNotice({ quote, orderMutation }: PlaceOrderButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { error, variables: sentOrder } = orderMutation;
+  const { preview } = quote.coupon;
+  const isErrorOutdated =
+    hasErrorCode(error, 'coupon_not_applicable') && sentOrder?.couponCode !== preview?.coupon?.code;
   const needsOperator =
     hasErrorCode(error, 'open_order_limit_reached') || hasErrorCode(error, 'phone_blocked');
 
+  if (error === null || isErrorOutdated) {
+    return preview?.refusal ? <Notice message={t('coupons.notApplied')} /> : null;
+  }
   return (
     <ErrorNotice error={error}>
       {needsOperator && (
@@ -62,7 +69,7 @@ export function CheckoutFooter(props: PlaceOrderButtonProps): ReactElement {
       {delivery.status === 'unavailable_area' ? (
         <Notice tone="accent" icon="alert-circle-outline" message={t('errors.delivery_unavailable')} />
       ) : (
-        <OrderErrorNotice error={props.orderMutation.error} />
+        <OrderNotice {...props} />
       )}
       <PlaceOrderButton {...props} address={address} />
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { OfferedCoupon } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -37,7 +38,7 @@ function CouponDetails({ coupon }: { coupon: OfferedCoupon }): ReactElement {
         <AppText variant="heading" role="heading" isCentered>
           {describeBenefit(coupon)}
         </AppText>
-        <AppText variant="display" color="primary" isCentered selectable>
+        <AppText variant="display" color="primary" isCentered selectable style={styles.code}>
           {coupon.code}
         </AppText>
         <AppText color="textMuted" isCentered>
@@ -80,3 +81,7 @@ export function CouponScreen({ navigation, route }: ScreenProps<'Coupon'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { maxWidth: '100%' },
+});

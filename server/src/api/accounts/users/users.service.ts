@@ -3,13 +3,11 @@ import { screenContent } from '#api/trust/cases/cases.service.js';
 import type { CaseSubject } from '#api/trust/cases/moderation-case.js';
 import { isReservedName, STAFF_LIKE_TERMS } from '#api/trust/screening/reserved-names.js';
 import { findHold } from '#api/trust/screening/screening.js';
-import type { Hold } from '#api/trust/screening/screening.schema.js';
+import { REMOVAL_HOLD } from '#api/trust/screening/screening.schema.js';
 import { ApiError } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { getUser, setNameHidden, updateUser } from './users.repository.js';
 import type { User, UserUpdate } from './users.schema.js';
-
-const REMOVAL_HOLD: Hold = { reason: 'earlier_removal', match: '' };
 
 /** Call it in the transaction that stores a shopper's new name, which it refuses or holds for review. */
 export function screenDisplayName(

@@ -2,6 +2,7 @@ import { getUser } from '#api/accounts/users/users.repository.js';
 import { sendNotification } from '#api/platform/notifications/notifications.service.js';
 import { screenContent } from '#api/trust/cases/cases.service.js';
 import type { CaseSubject } from '#api/trust/cases/moderation-case.js';
+import type { Hold } from '#api/trust/screening/screening.schema.js';
 import type { StorageContext } from '#storage.js';
 import { createModerationNotice, type ModerationOutcome } from './moderation-notices.messages.js';
 
@@ -23,10 +24,11 @@ export function notifyAuthor(
 export function holdIfFlagged(
   context: StorageContext,
   subject: CaseSubject,
-  { text, target }: { text: string; target: string },
+  { text, target, otherHold }: { text: string; target: string; otherHold?: Hold | null },
 ): boolean {
   const isHeld =
-    getUser(context.database, subject.authorId).role === 'shopper' && screenContent(context, subject, text);
+    getUser(context.database, subject.authorId).role === 'shopper' &&
+    screenContent(context, subject, text, otherHold);
   if (isHeld) {
     notifyAuthor(context, subject, 'held', target);
   }

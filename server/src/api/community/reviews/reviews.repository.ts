@@ -111,3 +111,22 @@ export function setReviewHidden(database: Database, reviewId: string, isHidden: 
 export function deleteReviewRow(database: Database, reviewId: string): void {
   database.runStatement('DELETE FROM reviews WHERE id = @reviewId', { reviewId });
 }
+
+export function insertReviewRemoval(database: Database, reviewId: string): void {
+  database.runStatement(
+    'INSERT OR IGNORE INTO review_removals SELECT author_id, product_id FROM reviews WHERE id = @reviewId',
+    { reviewId },
+  );
+}
+
+export function hasReviewRemoval(database: Database, authorId: string, productId: string): boolean {
+  return (
+    database.findRow(
+      'SELECT 1 FROM review_removals WHERE author_id = @authorId AND product_id = @productId',
+      {
+        authorId,
+        productId,
+      },
+    ) !== undefined
+  );
+}

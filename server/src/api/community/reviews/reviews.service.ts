@@ -3,7 +3,8 @@ import { listProductSummariesByIds } from '#api/catalog/products/product-summari
 import { discardMedia } from '#api/platform/media/media.jobs.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import { getUserOrder } from '#api/sales/orders/orders.service.js';
-import { deleteClosedCases } from '#api/trust/cases/cases.repository.js';
+import { deleteClosedCases, findOpenCase } from '#api/trust/cases/cases.repository.js';
+import { REMOVAL_HOLD } from '#api/trust/screening/screening.schema.js';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import type { PageQuery } from '#database/pages.js';
@@ -21,6 +22,8 @@ import {
   deleteReviewRow,
   findOwnReview,
   findVisibleReview,
+  hasReviewRemoval,
+  insertReviewRemoval,
   listReviewPhotos,
   listVisibleReviews,
   replaceReviewPhotos,
@@ -128,24 +131,40 @@ export function saveReview(
       const subject = { kind: 'review', contentId: reviewId, authorId } as const;
       // Those decisions were about other content, so their reporters can report this.
       deleteClosedCases(database, subject);
+      const otherHold = hasReviewRemoval(database, authorId, productId) ? REMOVAL_HOLD : null;
       setReviewHidden(
         database,
         reviewId,
-        holdIfFlagged(context, subject, { text, target: `products/${productId}/reviews` }),
+        holdIfFlagged(context, subject, { text, otherHold, target: `products/${productId}/reviews` }),
       );
     }
     return getReview(database, authorId, reviewId);
   });
 }
 
+function deleteReview(context: StorageContext, reviewId: string): void {
+  context.database.assertInTransaction();
+  writePhotos(context, reviewId, []);
+  deleteReviewRow(context.database, reviewId);
+}
+
+/** Deletes a review, and holds its author's later reviews of the product for an operator. */
 export function removeReview(context: StorageContext, reviewId: string): void {
-  context.database.runTransaction(() => {
-    writePhotos(context, reviewId, []);
-    deleteReviewRow(context.database, reviewId);
-  });
+  insertReviewRemoval(context.database, reviewId);
+  deleteReview(context, reviewId);
 }
 
 export function deleteOwnReview(context: StorageContext, authorId: string, productId: string): void {
-  const review = findOwnReview(context.database, authorId, productId);
-  removeReview(context, requireFound(review, `your review of product ${productId}`).id);
+  const { database } = context;
+  database.runTransaction(() => {
+    const { id } = requireFound(
+      findOwnReview(database, authorId, productId),
+      `your review of product ${productId}`,
+    );
+    if (findOpenCase(database, { kind: 'review', contentId: id })?.reportCount) {
+      removeReview(context, id);
+    } else {
+      deleteReview(context, id);
+    }
+  });
 }

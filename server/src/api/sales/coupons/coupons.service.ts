@@ -50,7 +50,9 @@ export function createCoupon(context: StorageContext, input: CouponInput): Coupo
   }
   return database.runTransaction(() => {
     if (findCouponByCode(database, input.code, now) !== undefined) {
-      throw new ApiError('name_taken', `another coupon has the code ${input.code}`);
+      throw new ApiError('name_taken', `another coupon has the code ${input.code}`, {
+        errors: [{ path: 'code', message: 'another coupon has this code' }],
+      });
     }
     const storeId = input.storeId && getStore(database, input.storeId).id;
     const value = input.kind === 'free_delivery' ? null : input.value;

@@ -9,6 +9,8 @@ export const holdSchema = z
   .meta({ id: 'Hold', description: 'Why a text waits for review.' });
 export type Hold = z.infer<typeof holdSchema>;
 
+export const REMOVAL_HOLD: Hold = { reason: 'earlier_removal', match: '' };
+
 const listedWordSchema = createTextSchema(1, 60)
   .toLowerCase()
   .refine((text) => splitWords(text).length > 0, 'must have a letter or a digit');
