@@ -32,7 +32,7 @@ export function useSendRequestMutation(): Mutation<RequestDraft, ProductRequest>
   return { ...mutation, ...uploadState };
 }
 
-export function useDeleteRequestMutation(requestId: string): Mutation<void> {
+export function useDeleteRequestMutation(requestId: string): Mutation {
   return useWriteMutation({
     sendRequest: () => deleteProductRequest({ path: { id: requestId } }),
     staleQueryKeys: [queryKeys.productRequests],

@@ -41,7 +41,7 @@ export function useSaveReviewMutation(productId: string): Mutation<ReviewDraft, 
   return { ...mutation, ...uploadState };
 }
 
-export function useDeleteReviewMutation(productId: string): Mutation<void> {
+export function useDeleteReviewMutation(productId: string): Mutation {
   return useWriteMutation({
     sendRequest: () => deleteReview({ path: { id: productId } }),
     staleQueryKeys: [queryKeys.reviews, queryKeys.product(productId)],

@@ -87,7 +87,7 @@ export function useSaveProductMutation(
   return { ...mutation, ...uploadState };
 }
 
-export function useWithdrawChangesMutation(productId: string): Mutation<void> {
+export function useWithdrawChangesMutation(productId: string): Mutation {
   return useWriteMutation({
     sendRequest: () => withdrawProductChanges({ path: { id: productId } }),
     staleQueryKeys: [queryKeys.seller],

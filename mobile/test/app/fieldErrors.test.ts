@@ -46,12 +46,12 @@ describe('a field that the server refuses', () => {
   it('shows the error', async () => {
     await submitRegistration({ 'Your name': 'Test\0Shopper' });
 
-    await expectErrorUnderField('Your name', /^This isn't right/);
+    await expectErrorUnderField('Your name', /^Write your name in letters/);
   });
 
   it('can be corrected and sent', async () => {
     await submitRegistration({ 'Your name': 'Test\0Shopper' });
-    await screen.findByText(/^This isn't right/);
+    await screen.findByText('Write your name in letters');
 
     await fillFields({ 'Your name': 'Corrected Name' });
     await pressButtons('Create account');

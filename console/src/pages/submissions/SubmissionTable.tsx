@@ -86,7 +86,9 @@ export function SubmissionTable({
   const fields = FIELDS.filter(
     ({ listLines }) => listLines(proposed).join('\n') !== (published ? listLines(published).join('\n') : ''),
   );
-  const productsByLabel = published ? { Now: published, Proposed: proposed } : { Proposed: proposed };
+  const productsByLabel: Record<string, OperatorProduct> = published
+    ? { Now: published, Proposed: proposed }
+    : { Proposed: proposed };
   const columns: Column<ReviewedField>[] = [
     { label: 'Field', render: ({ label }) => label },
     ...Object.entries(productsByLabel).map(([label, product]) => ({

@@ -5,6 +5,8 @@ import { formatNumber, parseDecimal, roundToDecimals } from 'wislet-client/numbe
 import { AppText } from '../ui/AppText';
 import { FormTextField, type FormFieldProps } from './FormTextField';
 
+const CURRENCY_SYMBOL = '$';
+
 interface FormNumberFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
   label: string;
   hint?: string;
@@ -35,7 +37,7 @@ export function FormNumberField<Values extends FieldValues>(
     <FormTextField
       {...fieldProps}
       validateText={validateNumber}
-      start={isPrice && <AppText variant="bodyStrong">$</AppText>}
+      start={isPrice && <AppText variant="bodyStrong">{CURRENCY_SYMBOL}</AppText>}
       keyboardType={isPrice ? 'decimal-pad' : 'number-pad'}
       maxLength={12}
       selectTextOnFocus

@@ -2,7 +2,7 @@ import { notifyStoreMembers } from '#api/catalog/stores/store-members.service.js
 import { groupItems } from '#group-items.js';
 import type { StorageContext } from '#storage.js';
 import { isSellerLine } from '../orders/line-earnings.js';
-import type { Order, OrderLine } from '../orders/order.js';
+import type { Order } from '../orders/order.js';
 import { createSellerMessage, type SellerNotice } from './seller-notices.messages.js';
 
 /** Tells each seller of their own part of lines. A seller does not know of an order until it is confirmed. */
@@ -10,7 +10,7 @@ export function notifySellers(
   context: StorageContext,
   notice: SellerNotice,
   order: Order,
-  lines: OrderLine[] = order.lines,
+  lines = order.lines,
 ): void {
   if (order.status === 'placed' && notice !== 'confirmed') {
     return;
