@@ -28,6 +28,7 @@ it('shows free delivery', async () => {
   await enterCoupon({ kind: 'free_delivery' });
 
   expect(await screen.findByLabelText('Total: $10.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Delivery.*: Free$/)).toBeOnTheScreen();
 });
 
 it('says why a code does not apply', async () => {

@@ -49,6 +49,8 @@ export function OrderTotals({
 }: OrderTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const formatCharge = (chargeUsd: number): string =>
+    chargeUsd === 0 ? t('totals.free') : formatPrice(chargeUsd);
 
   return (
     <Column gap="sm">
@@ -67,7 +69,7 @@ export function OrderTotals({
         }
         value={
           delivery.status === 'available'
-            ? formatPrice(delivery.deliveryUsd)
+            ? formatCharge(delivery.deliveryUsd)
             : (deliveryHint ?? t(`totals.deliveryStatus.${delivery.status}`))
         }
       />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ProductSummary } from 'wislet-client/types';
+import { ProductBadge } from '../../components/product/ProductCard';
 import { useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { AppText } from '../../components/ui/AppText';
@@ -26,7 +27,10 @@ function ProductTile({ product }: { product: ProductSummary }): ReactElement {
       onPress={() => openProduct(product)}
       style={styles.tile}
     >
-      <Thumbnail url={product.imageUrl} size={TILE_SIZE} />
+      <View>
+        <Thumbnail url={product.imageUrl} size={TILE_SIZE} />
+        <ProductBadge product={product} />
+      </View>
       <Column gap="none">
         <AppText variant="caption" numberOfLines={1}>
           {label ?? title}

@@ -10,6 +10,7 @@ import { ReviewCard } from './ReviewCard';
 import { WriteReviewButton } from './WriteReviewButton';
 
 const SHOWN_REVIEW_COUNT = 2;
+const MAX_LINE_COUNT = 5;
 
 /** Product detail's section. Without reviews it shows only the button, to a shopper who can write one. */
 export function ProductReviews({ productId }: { productId: string }): ReactElement | null {
@@ -32,7 +33,7 @@ export function ProductReviews({ productId }: { productId: string }): ReactEleme
       </SectionHeader>
       <RatingSummary summary={summary} />
       {reviews.slice(0, SHOWN_REVIEW_COUNT).map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <ReviewCard key={review.id} review={review} maxLineCount={MAX_LINE_COUNT} />
       ))}
       {writeButton}
     </Column>

@@ -13,7 +13,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme/tokens';
 import { ContentMenu } from '../social/ContentMenu';
 
-export function ReviewCard({ review }: { review: Review }): ReactElement {
+export function ReviewCard({
+  review,
+  maxLineCount,
+}: {
+  review: Review;
+  maxLineCount?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatShopperName, joinFacts } = useFormatters();
   const { formatDate } = useDateFormatters();
@@ -35,7 +41,11 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
         </Column>
         {!isOwn && <ContentMenu kind="review" contentId={review.id} author={author} />}
       </Row>
-      {text !== '' && <AppText selectable>{collapseLineBreaks(text)}</AppText>}
+      {text !== '' && (
+        <AppText selectable={maxLineCount === undefined} numberOfLines={maxLineCount}>
+          {collapseLineBreaks(text)}
+        </AppText>
+      )}
       {photos.length > 0 && (
         <Row gap="sm">
           {photos.map((url) => (
