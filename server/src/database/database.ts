@@ -87,6 +87,11 @@ export class Database {
     }
   }
 
+  /** The reads of operation see one snapshot, and lock the file once instead of once each. */
+  runReadTransaction<Result>(operation: () => Result): Result {
+    return this.transaction.deferred(operation) as Result;
+  }
+
   /**
    * Runs the statement last in the transaction. FTS5 writes a new index segment whenever another statement follows
    * one of its own, so a batch of its writes is much faster when they are consecutive.

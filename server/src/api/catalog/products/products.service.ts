@@ -22,8 +22,7 @@ function mapVariantRow(productId: string, row: VariantRow): Variant {
   };
 }
 
-/** Returns the public form of a product, or throws a 404 if it is not listed. */
-export function getProduct(database: Database, productId: string): Product {
+function readProduct(database: Database, productId: string): Product {
   const row = requireFound(findListedProductRow(database, productId), `product ${productId}`);
   const storeId = String(row.storeId);
   const variantRows = listActiveVariantRows(database, productId);
@@ -51,4 +50,9 @@ export function getProduct(database: Database, productId: string): Product {
     returnsOnlyIfFaulty: row.returnsOnlyIfFaulty === 1,
     createdAt: row.createdAt,
   };
+}
+
+/** Returns the public form of a product, or throws a 404 if it is not listed. */
+export function getProduct(database: Database, productId: string): Product {
+  return database.runReadTransaction(() => readProduct(database, productId));
 }
