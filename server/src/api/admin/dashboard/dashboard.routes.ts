@@ -9,6 +9,7 @@ export const dashboardRoutes = [
     operationId: 'getDashboard',
     summary: 'Get what waits for an operator, and sales by day',
     access: 'operator',
+    queue: { concurrency: 2, clientConcurrency: 1, maxClientWaitingCount: 16 },
     response: dashboardSchema,
     handler: ({ context }) => getDashboard(context),
   }),

@@ -55,6 +55,6 @@ function readSheets(database: Database, period: Period): Sheet[] {
 
 export function buildSalesWorkbook(database: Database, period: Period): Promise<Uint8Array> {
   // One read transaction, so that the sheets agree although orders are delivered meanwhile.
-  const sheets = database.connection.transaction(() => readSheets(database, period))();
+  const sheets = database.runReadTransaction(() => readSheets(database, period));
   return writeExcelFile(sheets, { worker: false }).toBuffer();
 }
