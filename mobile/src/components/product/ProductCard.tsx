@@ -21,7 +21,7 @@ interface ProductCardProps extends PropsWithChildren {
   width: number;
 }
 
-export function ProductBadge({ product }: { product: ProductSummary }): ReactElement | null {
+function ProductBadge({ product }: { product: ProductSummary }): ReactElement | null {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
   const discountPercent = calculateDiscountPercent(product.priceUsd, product.compareAtPriceUsd);

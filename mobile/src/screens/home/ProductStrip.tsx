@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { ProductSummary } from 'wislet-client/types';
-import { ProductBadge } from '../../components/product/ProductCard';
 import { useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
 import { AppText } from '../../components/ui/AppText';
@@ -27,10 +26,7 @@ function ProductTile({ product }: { product: ProductSummary }): ReactElement {
       onPress={() => openProduct(product)}
       style={styles.tile}
     >
-      <View>
-        <Thumbnail url={product.imageUrl} size={TILE_SIZE} />
-        <ProductBadge product={product} />
-      </View>
+      <Thumbnail url={product.imageUrl} size={TILE_SIZE} />
       <Column gap="none">
         <AppText variant="caption" numberOfLines={1}>
           {label ?? title}
