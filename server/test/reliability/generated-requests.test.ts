@@ -43,7 +43,10 @@ async function buildFieldExamples(shop: PopulatedShop): Promise<FieldExamples> {
 
 /** A write that needs several matching values is rarely generated, so knownInput is varied too. */
 function generateInputs(operation: Operation, examples: FieldExamples, knownInput?: RequestInput) {
-  const inputs = [buildValidInputArbitrary(operation, examples), ...(knownInput ? [fc.constant(knownInput)] : [])]
+  const inputs = [
+    buildValidInputArbitrary(operation, examples),
+    ...(knownInput ? [fc.constant(knownInput)] : []),
+  ]
     .flatMap((arbitrary) => [arbitrary, buildInvalidInputArbitrary(arbitrary)])
     .flatMap((arbitrary) => fc.sample(arbitrary, { seed: SEED, numRuns: REQUEST_COUNT }));
   const inputsByJson = new Map(inputs.map((input) => [JSON.stringify(input), input]));

@@ -18,7 +18,10 @@ interface PurchaseRow extends VariantSummaryRow {
 }
 
 function mapPurchaseRow(database: Database, row: PurchaseRow, now: string): PurchaseLine {
-  const orderLines = JSON.parse(row.orderLines) as Record<'orderId' | 'lineId' | 'quantity' | 'awaitsPickup', number>[];
+  const orderLines = JSON.parse(row.orderLines) as Record<
+    'orderId' | 'lineId' | 'quantity' | 'awaitsPickup',
+    number
+  >[];
   return {
     ...mapVariantSummaryRow(row),
     quantity: row.quantity,

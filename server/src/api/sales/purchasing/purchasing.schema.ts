@@ -18,8 +18,15 @@ const purchaseLineSchema = z
     ...variantSummarySchema.shape,
     quantity: z.int(),
     estimatedUnitCostUsd: estimatedCostSchema,
-    orders: z.array(z.object({ id: idSchema, number: z.string(), lineId: idSchema, quantity: z.int(),
- awaitsPickup: z.boolean().optional().describe("The order also has a seller's line to collect.") })),
+    orders: z.array(
+      z.object({
+        id: idSchema,
+        number: z.string(),
+        lineId: idSchema,
+        quantity: z.int(),
+        awaitsPickup: z.boolean().optional().describe("The order also has a seller's line to collect."),
+      }),
+    ),
   })
   .meta({ id: 'PurchaseLine' });
 export type PurchaseLine = z.infer<typeof purchaseLineSchema>;
