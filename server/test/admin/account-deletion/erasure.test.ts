@@ -155,7 +155,7 @@ it("keeps the invoice's total without the marker", async () => {
   expect(invoiceText).not.toMatch(markerPattern);
 });
 
-it('cascades from users in every table but orders, media, the audit log and the authors of notes', async () => {
+it('cascades from users in every table but orders, coupon uses, media, the audit log and the authors of notes', async () => {
   const { context } = await createTestServer();
 
   const tables = context.database.listRows(
@@ -165,6 +165,7 @@ it('cascades from users in every table but orders, media, the audit log and the 
 
   expect(tables).toEqual([
     { name: 'audit_entries' },
+    { name: 'coupon_uses' },
     { name: 'media' },
     { name: 'operator_notes' },
     { name: 'orders' },
