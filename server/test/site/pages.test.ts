@@ -74,3 +74,12 @@ it.each(['/support', '/share/products/24.', '/terms?version=abc'])(
       .expect(404);
   },
 );
+
+it('says in the privacy draft that a coupon use outlives the account', async () => {
+  const { body } = await createOperator(await createTestServer()).get('/operator/policies/privacy');
+
+  expect(body.text).toEqual({
+    en: expect.stringContaining('even after you delete your account'),
+    ar: expect.stringContaining('حتى بعد حذف حسابك'),
+  });
+});
