@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Locale, Session } from 'wislet-client/types';
 import { ar } from '../../mobile/src/i18n/locales/ar.js';
 import { en } from '../../mobile/src/i18n/locales/en.js';
+import { capturePage } from './capture-page.js';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const ANIMATION_DURATION_MS = 700;
@@ -18,7 +19,6 @@ export class AppDriver {
   ) {
     void this.i18n.init({ lng: locale, resources: { ar: { translation: ar }, en: { translation: en } } });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    page.on('pageerror', (error) => console.error(`page error at ${page.url()}: ${error.message}`));
   }
 
   async openPath(path: string, session?: Session): Promise<void> {
@@ -91,9 +91,14 @@ export class AppDriver {
     await this.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   }
 
-  async saveScreenshot(path: string): Promise<void> {
-    await this.waitForAnimations();
-    await this.page.screenshot({ path });
+  /** Runs enterState and saves a screenshot. Returns one message for each failure. */
+  captureScreen(outputPath: string, enterState: () => Promise<unknown>): Promise<string[]> {
+    return capturePage({
+      page: this.page,
+      outputPath,
+      crashText: this.i18n.t('crash.message'),
+      enterState: () => enterState().then(() => this.waitForAnimations()),
+    });
   }
 
   private waitForAnimations(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import { TEST_OPERATOR } from '../../server/dev/test-logins.js';
+import { capturePage, CONSOLE_CRASH_TEXT } from './capture-page.js';
 import { consoleCatalogueScenarios } from './console-catalogues.js';
 import { consoleOrderScenarios } from './console-orders.js';
 import { type ConsoleScenario, consoleStateScenarios } from './console-states.js';
@@ -56,31 +57,41 @@ export function listConsolePages(namePattern: RegExp): [name: string, scenario: 
   ].filter(([name]) => namePattern.test(name));
 }
 
+/** Returns one message for each failure. */
 export async function captureConsolePages(
   browser: Browser,
   apiUrl: string,
   scenarios: [name: string, scenario: ConsoleScenario][],
   outputDirectory: string,
-): Promise<void> {
+): Promise<string[]> {
   const context = await browser.newContext({ viewport: { width: 1360, height: 860 } });
 
-  async function openPage(path: string): Promise<Page> {
-    const page = await context.newPage();
+  async function openPath(page: Page, path: string): Promise<Page> {
     await page.goto(`${apiUrl}/console/#/${path}`);
     return page;
   }
 
-  const signInPage = await openPage('');
+  const signInPage = await openPath(await context.newPage(), '');
   await signInPage.getByLabel(/^Email/).fill(TEST_OPERATOR.email);
   await signInPage.getByLabel(/^Password/).fill(TEST_OPERATOR.password);
   await signInPage.keyboard.press('Enter');
   await signInPage.getByRole('menuitem').first().waitFor();
+  const failures: string[] = [];
   for (const [name, { path, enterState }] of scenarios) {
-    const page = await openPage(path);
-    await enterState?.(page, () => openPage(path));
-    await page.waitForLoadState('networkidle');
-    await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+    const page = await context.newPage();
+    const pageFailures = await capturePage({
+      page,
+      outputPath: `${outputDirectory}/${name}`,
+      crashText: CONSOLE_CRASH_TEXT,
+      async enterState() {
+        await openPath(page, path);
+        await enterState?.(page, async () => openPath(await context.newPage(), path));
+        await page.waitForLoadState('networkidle');
+        await page.waitForTimeout(RENDER_DELAY_MS);
+      },
+    });
+    failures.push(...pageFailures);
     await Promise.all(context.pages().map((openedPage) => openedPage.close()));
   }
+  return failures;
 }

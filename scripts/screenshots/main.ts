@@ -60,6 +60,7 @@ const previewServer = await preview({
 });
 const browser = await launchChromium();
 
+const failures: string[] = [];
 try {
   const fixtures = await createFixtures(server.url);
   const baseURL = previewServer.resolvedUrls?.local[0];
@@ -67,13 +68,8 @@ try {
     const captures = (['en', 'ar'] as const).map(async (locale) => {
       const context = await browser.newContext({ baseURL, viewport, deviceScaleFactor: 2 });
       const app = new AppDriver(await context.newPage(), locale, server.url);
-      try {
-        await runScenario(app, fixtures);
-      } catch (error) {
-        console.error(`${name} (${locale}) failed:`, (error as Error).message);
-        process.exitCode = 1;
-      }
-      await app.saveScreenshot(`${OUTPUT_DIRECTORY}/${viewport.width}/${name}.${locale}.png`);
+      const outputPath = `${OUTPUT_DIRECTORY}/${viewport.width}/${name}.${locale}`;
+      failures.push(...(await app.captureScreen(outputPath, () => runScenario(app, fixtures))));
       await context.close();
     });
     await Promise.all(captures);
@@ -81,9 +77,15 @@ try {
   const consolePages = listConsolePages(namePattern);
   if (consolePages.length > 0) {
     execSync('npm run build --workspace wislet-console');
-    await captureConsolePages(browser, server.url, consolePages, `${OUTPUT_DIRECTORY}/console`);
+    failures.push(
+      ...(await captureConsolePages(browser, server.url, consolePages, `${OUTPUT_DIRECTORY}/console`)),
+    );
   }
   console.log(`Wrote ${2 * scenarios.length + consolePages.length} screenshots to ${OUTPUT_DIRECTORY}/`);
 } finally {
   await Promise.all([browser.close(), previewServer.close(), server.stopServer()]);
+}
+if (failures.length > 0) {
+  console.error(`These failed, and are saved as *.failed.png:\n${failures.join('\n')}`);
+  process.exitCode = 1;
 }
