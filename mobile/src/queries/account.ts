@@ -5,7 +5,7 @@ import { hasErrorCode, isOutcomeUnknown } from '../api/problem';
 import { useIsSignedIn, useServices } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type Mutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -20,7 +20,7 @@ export function useCurrentUserQuery(): UseQueryResult<User> {
   });
 }
 
-export function useNotificationSettingsMutation(): Mutation<Partial<NotificationSettings>> {
+export function useNotificationSettingsMutation(): OptimisticMutation<Partial<NotificationSettings>> {
   return useOptimisticMutation({
     queryKey: queryKeys.currentUser,
     sendRequest: (notificationSettings) => updateCurrentUser({ body: { notificationSettings } }),

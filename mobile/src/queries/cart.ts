@@ -7,7 +7,12 @@ import { invalidateAfterWrite } from './core/invalidation';
 import { keepOffline } from './core/persistence';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import { useListQuery } from './core/useListQuery';
-import { getMutationScope, useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import {
+  getMutationScope,
+  useOptimisticMutation,
+  type Mutation,
+  type OptimisticMutation,
+} from './core/useOptimisticMutation';
 import type { QueryState } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -69,7 +74,7 @@ export function useAddToCartMutation(productId: string): Mutation<Variant, CartL
 }
 
 /** Quantity 0 removes the line. */
-export function useSetQuantityMutation(lineId: string): Mutation<number> {
+export function useSetQuantityMutation(lineId: string): OptimisticMutation<number> {
   const queryClient = useQueryClient();
   const path = { id: lineId };
 

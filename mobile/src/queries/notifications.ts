@@ -8,7 +8,7 @@ import {
 import type { Notification } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { keepOffline } from './core/persistence';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { updateCachedItems, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
@@ -30,7 +30,7 @@ export function useUnreadCountQuery(): UseQueryResult<number> {
 }
 
 /** Without notificationId it marks the whole inbox. */
-export function useMarkReadMutation(): Mutation<{ notificationId?: string }> {
+export function useMarkReadMutation(): OptimisticMutation<{ notificationId?: string }> {
   return useOptimisticMutation({
     queryKey: queryKeys.notifications,
     sendRequest: ({ notificationId }) =>

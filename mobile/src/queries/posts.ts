@@ -5,7 +5,7 @@ import { createPost, deletePost, getPost, likePost, listPosts, unlikePost } from
 import { SECOND_MS } from 'wislet-client/time';
 import type { ListPostsData, Post } from 'wislet-client/types';
 import { hasErrorCode } from '../api/problem';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type Mutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { updateCachedItems, useCachedListItem, usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { usePhotoUpload, type UploadState } from './core/usePhotoUpload';
 import { useScreenQuery } from './core/useScreenQuery';
@@ -88,7 +88,7 @@ export function useCreatePostMutation(productId: string): Mutation<PostDraft, Po
   return { ...mutation, ...uploadState };
 }
 
-export function useLikePostMutation(postId: string): Mutation<boolean> {
+export function useLikePostMutation(postId: string): OptimisticMutation<boolean> {
   const path = { id: postId };
 
   return useOptimisticMutation({

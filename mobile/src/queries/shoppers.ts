@@ -10,7 +10,7 @@ import {
 } from 'wislet-client/api';
 import type { ShopperProfile, ShopperSummary } from 'wislet-client/types';
 import { staleTimesMs } from './core/createQueryClient';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type Mutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useScreenQuery } from './core/useScreenQuery';
 import { useWriteMutation } from './core/useWriteMutation';
@@ -39,7 +39,7 @@ export function useBlockedShoppersQuery(): PagedQuery<ShopperSummary> {
   });
 }
 
-export function useFollowShopperMutation(shopperId: string): Mutation<boolean> {
+export function useFollowShopperMutation(shopperId: string): OptimisticMutation<boolean> {
   const path = { id: shopperId };
 
   return useOptimisticMutation({

@@ -11,7 +11,7 @@ import type { Store } from 'wislet-client/types';
 import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery } from './core/usePagedQuery';
 import { useScreenQuery } from './core/useScreenQuery';
 import { queryKeys } from './queryKeys';
@@ -50,7 +50,7 @@ export function useSuggestedStoresQuery(): UseQueryResult<Store[]> {
   });
 }
 
-export function useFollowStoreMutation(store: Store): Mutation<boolean> {
+export function useFollowStoreMutation(store: Store): OptimisticMutation<boolean> {
   const path = { id: store.id };
 
   return useOptimisticMutation({

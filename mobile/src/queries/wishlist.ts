@@ -12,7 +12,7 @@ import { useIsSignedIn } from '../context/ServicesContext';
 import { staleTimesMs } from './core/createQueryClient';
 import { keepOffline } from './core/persistence';
 import { useListQuery } from './core/useListQuery';
-import { useOptimisticMutation, type Mutation } from './core/useOptimisticMutation';
+import { useOptimisticMutation, type Mutation, type OptimisticMutation } from './core/useOptimisticMutation';
 import { usePagedQuery, type PagedQuery, type QueryState } from './core/usePagedQuery';
 import { useWriteMutation } from './core/useWriteMutation';
 import { queryKeys } from './queryKeys';
@@ -51,7 +51,7 @@ export function useWishlistItemsQuery(collectionId: string): PagedQuery<Wishlist
   return usePagedQuery(createItemsQueryOptions(collectionId));
 }
 
-export function useToggleSavedMutation(): Mutation<{
+export function useToggleSavedMutation(): OptimisticMutation<{
   productId: string;
   variantId?: string;
   isSaved: boolean;

@@ -12,6 +12,7 @@ type Connectivity = { isConnected: boolean; isInternetReachable: boolean | null 
 const ONLINE = { isConnected: true, isInternetReachable: true };
 const sendHttpRequest = axios.getAdapter('http');
 const interceptorsByRoute = new Map<string, Interceptor>();
+const pendingResponses = new Set<Promise<AxiosResponse>>();
 let sentRoutes: string[] = [];
 let isOutage = false;
 let connectivity: Connectivity = ONLINE;
@@ -30,11 +31,14 @@ axios.defaults.adapter = (request) => {
   sentRoutes.push(route);
   const sendRequest = () =>
     connectivity.isConnected && !isOutage ? sendHttpRequest(request) : rejectWithNetworkError();
-  return interceptorsByRoute.get(route)?.(sendRequest, request) ?? sendRequest();
+  const response = interceptorsByRoute.get(route)?.(sendRequest, request) ?? sendRequest();
+  pendingResponses.add(response);
+  return response.finally(() => pendingResponses.delete(response));
 };
 
 export function resetNetwork() {
   interceptorsByRoute.clear();
+  pendingResponses.clear();
   sentRoutes = [];
   isOutage = false;
   connectivity = ONLINE;
@@ -81,6 +85,19 @@ export function startOutageAfter(route: string, { isResponseLost = false } = {})
     setOutage(true);
     return isResponseLost ? rejectWithNetworkError() : response;
   });
+}
+
+export function setPageSize(route: string, pageSize: number) {
+  interceptRequests(route, (sendRequest, request) => {
+    const url = new URL(request.url);
+    url.searchParams.set('limit', String(pageSize));
+    request.url = url.href;
+    return sendRequest();
+  });
+}
+
+export function hasPendingRequests() {
+  return pendingResponses.size > 0;
 }
 
 export function countRequests(route: string) {

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../queries/core/connectivity';
+import type { DraftText } from '../forms/useDraftText';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { Column, Row } from '../ui/layout';
 
 interface MessageComposerProps {
   placeholder: string;
-  text: string;
+  draft: DraftText;
   maxLength: number;
   isSending: boolean;
   disabled?: boolean;
@@ -16,13 +18,12 @@ interface MessageComposerProps {
   /** A message with attachments needs no text. */
   hasAttachments?: boolean;
   attachButton?: ReactNode;
-  onChangeText: (text: string) => void;
   onSend: (trimmedText: string) => void;
 }
 
 export function MessageComposer({
   placeholder,
-  text,
+  draft,
   isSending,
   disabled,
   isMultiline,
@@ -32,6 +33,7 @@ export function MessageComposer({
   ...inputProps
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
+  const { value: text, onChange } = useController({ control: draft.control, name: 'text' }).field;
   const isEditable = useIsOnline() && !disabled;
   const canSend = isEditable && !isSending && (hasAttachments || text.trim() !== '');
 
@@ -50,6 +52,7 @@ export function MessageComposer({
           label={placeholder}
           placeholder={placeholder}
           value={text}
+          onChangeText={onChange}
           editable={isEditable}
           multiline={isMultiline}
           isCompact

@@ -1,8 +1,6 @@
-import { useState } from 'react';
+import { useDraftText, type DraftText } from '../forms/useDraftText';
 
-interface MessageDraft {
-  text: string;
-  setText: (text: string) => void;
+interface MessageDraft extends DraftText {
   /** Keeps what was typed after sentText. A draft that was edited in any other way stays whole. */
   removeSentText: (sentText: string) => void;
   /** Puts a message that failed back, before what was typed since. */
@@ -11,19 +9,19 @@ interface MessageDraft {
 
 /** A composer's text. The shopper can keep typing while a message is being sent. */
 export function useMessageDraft(): MessageDraft {
-  const [text, setText] = useState('');
+  const draft = useDraftText();
+  const { getText, setText } = draft;
 
-  return {
-    text,
-    setText,
-    removeSentText: (sentText) =>
-      setText((currentText) => {
-        const trimmedText = currentText.trimStart();
-        return trimmedText.startsWith(sentText)
-          ? trimmedText.slice(sentText.length).trimStart()
-          : currentText;
-      }),
-    restoreText: (failedText) =>
-      setText((currentText) => (currentText === '' ? failedText : `${failedText} ${currentText}`)),
-  };
+  function removeSentText(sentText: string): void {
+    const text = getText().trimStart();
+    if (text.startsWith(sentText)) {
+      setText(text.slice(sentText.length).trimStart());
+    }
+  }
+
+  function restoreText(failedText: string): void {
+    setText(getText() === '' ? failedText : `${failedText} ${getText()}`);
+  }
+
+  return { ...draft, removeSentText, restoreText };
 }

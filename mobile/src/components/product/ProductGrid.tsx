@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ProductSummary } from 'wislet-client/types';
 import { radii, spacing } from '../../theme/tokens';
@@ -37,6 +37,10 @@ type ProductGridProps = Pick<
 
 export function ProductGrid(props: ProductGridProps): ReactElement {
   const width = useGridItemWidth();
+  const renderProduct = useCallback(
+    (product: ProductSummary) => <ProductCard product={product} width={width} />,
+    [width],
+  );
 
   return (
     <PagedList
@@ -44,7 +48,7 @@ export function ProductGrid(props: ProductGridProps): ReactElement {
       columnCount={GRID_COLUMN_COUNT}
       initialRowCount={3}
       skeleton={<GridSkeleton />}
-      renderItem={(product) => <ProductCard product={product} width={width} />}
+      renderItem={renderProduct}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ComponentType, type ReactElement } from 'react';
+import { memo, useRef, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import type { PagedQuery } from '../../queries/core/usePagedQuery';
@@ -12,6 +12,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 export interface PagedListProps<Item> {
   query: PagedQuery<Item>;
+  /** An item is rendered again only when it or this function changes, so keep the function's identity. */
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement;
@@ -24,6 +25,16 @@ export interface PagedListProps<Item> {
   /** Runs on a pull or a retry, beside the list's own refetch. */
   onRefresh?: () => Promise<unknown>;
 }
+
+interface ListItemProps<Item> {
+  item: Item;
+  renderItem: (item: Item) => ReactElement;
+}
+
+// memo drops the type parameter.
+const ListItem = memo(function ListItem({ item, renderItem }: ListItemProps<unknown>): ReactElement {
+  return renderItem(item);
+}) as <Item>(props: ListItemProps<Item>) => ReactElement;
 
 function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
@@ -62,9 +73,10 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ref={listRef}
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) =>
-        columnCount > 1 ? renderItem(item) : <View style={styles.row}>{renderItem(item)}</View>
-      }
+      renderItem={({ item }) => {
+        const listItem = <ListItem item={item} renderItem={renderItem} />;
+        return columnCount > 1 ? listItem : <View style={styles.row}>{listItem}</View>;
+      }}
       CellRendererComponent={RowComponent}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? [styles.row, styles.columns] : undefined}

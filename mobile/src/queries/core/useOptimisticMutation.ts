@@ -1,14 +1,20 @@
 import {
-  useMutation,
+  MutationObserver,
+  noop,
   useQueryClient,
   type MutationScope,
   type QueryClient,
   type QueryKey,
+  type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { invalidateAfterWrite } from './invalidation';
 
 export type Mutation<Variables = void, Result = unknown> = UseMutationResult<Result, Error, Variables>;
+
+export interface OptimisticMutation<Variables> {
+  mutate: (variables: Variables) => void;
+}
 
 interface OptimisticMutationOptions<Variables> {
   /** The prefix of every query that updateCache changes. */
@@ -54,14 +60,17 @@ export function getMutationScope(queryKey: QueryKey): MutationScope {
   return { id: JSON.stringify(queryKey) };
 }
 
-/** Shows a change at once, and rolls it back if the request fails. */
+/**
+ * Shows a change at once, and rolls it back if the request fails. The caller shows only the cache, so unlike
+ * useMutation this does not re-render it as the request progresses.
+ */
 export function useOptimisticMutation<Variables>(
   options: OptimisticMutationOptions<Variables>,
-): Mutation<Variables> {
+): OptimisticMutation<Variables> {
   const { queryKey, sendRequest, updateCache, staleQueryKeys } = options;
   const queryClient = useQueryClient();
 
-  return useMutation({
+  const mutationOptions: UseMutationOptions<unknown, Error, Variables, OptimisticUpdate> = {
     mutationKey: queryKey,
     scope: getMutationScope(queryKey),
     mutationFn: sendRequest,
@@ -84,5 +93,16 @@ export function useOptimisticMutation<Variables>(
         void invalidateAfterWrite(queryClient, error ? [queryKey] : staleQueryKeys);
       }
     },
-  });
+  };
+
+  function mutate(variables: Variables): void {
+    const observer = new MutationObserver(queryClient, mutationOptions);
+    // The mutation cache reports a failure. reset lets it drop the mutation.
+    void observer
+      .mutate(variables)
+      .catch(noop)
+      .finally(() => observer.reset());
+  }
+
+  return { mutate };
 }

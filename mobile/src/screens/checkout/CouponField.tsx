@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/IconButton';
 import { IconCircle } from '../../components/ui/IconCircle';
@@ -14,7 +15,8 @@ const MAX_CODE_LENGTH = 60;
 export function CouponField({ coupon }: { coupon: CheckoutCoupon }): ReactElement {
   const { t } = useTranslation();
   const { describeBenefit, describeRefusal } = useCouponTexts();
-  const { text, preview, error } = coupon;
+  const { draft, preview, error } = coupon;
+  const { value: text, onChange } = useController({ control: draft.control, name: 'text' }).field;
   const removeButton = (
     <IconButton icon="close" shape="small" label={t('coupons.remove')} onPress={coupon.removeCoupon} />
   );
@@ -34,7 +36,7 @@ export function CouponField({ coupon }: { coupon: CheckoutCoupon }): ReactElemen
     <TextField
       label={t('coupons.field')}
       value={text}
-      onChangeText={coupon.setText}
+      onChangeText={onChange}
       onSubmitEditing={coupon.checkText}
       errorMessage={error === null ? refusalMessage : describeError(error)}
       autoCapitalize="characters"

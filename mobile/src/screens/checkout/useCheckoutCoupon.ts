@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import type { Address, CartLine, CouponPreview } from 'wislet-client/types';
+import { useDraftText, type DraftText } from '../../components/forms/useDraftText';
 import { useCouponCode, useCouponPreviewQuery } from '../../queries/coupons';
 
 export interface CheckoutCoupon {
-  text: string;
-  setText: (text: string) => void;
-  /** The server's answer for text, or undefined while there is none. */
+  draft: DraftText;
+  /** The server's answer for the typed code, or undefined while there is none. */
   preview: CouponPreview | undefined;
   error: Error | null;
   isChecking: boolean;
-  /** The total is not known until text is checked or cleared. */
+  /** The total is not known until the typed code is checked or cleared. */
   needsCheck: boolean;
   checkText: () => void;
   removeCoupon: () => void;
@@ -17,22 +16,26 @@ export interface CheckoutCoupon {
 
 export function useCheckoutCoupon(address: Address | undefined, lines: CartLine[]): CheckoutCoupon {
   const [code, setCode] = useCouponCode();
-  const [text, setText] = useState(code);
+  const draft = useDraftText(code);
   const { data, error, isFetching, refetch } = useCouponPreviewQuery(code, address, lines);
-  const typedCode = text.trim();
-  const preview = typedCode === code ? data : undefined;
+  const preview = draft.isEdited ? undefined : data;
+
+  function applyCode(newCode: string): void {
+    draft.setText(newCode);
+    if (newCode === code && code !== '') {
+      void refetch();
+    } else {
+      setCode(newCode);
+    }
+  }
 
   return {
-    text,
-    setText,
+    draft,
     preview,
-    error: typedCode === code ? error : null,
+    error: draft.isEdited ? null : error,
     isChecking: isFetching,
-    needsCheck: typedCode !== '' && preview === undefined,
-    checkText: () => (typedCode === code && code !== '' ? void refetch() : setCode(typedCode)),
-    removeCoupon: () => {
-      setText('');
-      setCode('');
-    },
+    needsCheck: draft.hasText && preview === undefined,
+    checkText: () => applyCode(draft.getText().trim()),
+    removeCoupon: () => applyCode(''),
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type CellRendererProps } from 'react-native';
 import { TextLink } from '../../components/ui/TextLink';
@@ -10,7 +10,7 @@ import { ProductStrip } from './ProductStrip';
 const DEALS_ROW_INDEX = 1;
 const RECENTLY_VIEWED_ROW_INDEX = 2;
 
-function DealsStrip(): ReactElement {
+const DealsStrip = memo(function DealsStrip(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -19,12 +19,12 @@ function DealsStrip(): ReactElement {
       <TextLink label={t('offers.allDeals')} onPress={() => navigation.navigate('Deals')} />
     </ProductStrip>
   );
-}
+});
 
-function RecentlyViewedStrip(): ReactElement {
+const RecentlyViewedStrip = memo(function RecentlyViewedStrip(): ReactElement {
   const { t } = useTranslation();
   return <ProductStrip title={t('home.recentlyViewed')} products={useRecentlyViewedQuery().data} />;
-}
+});
 
 export function FeedRow({ index, onLayout, style, children }: CellRendererProps<unknown>): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,8 @@ import { Card, Column, Row } from '../../components/ui/layout';
 import { Touchable } from '../../components/ui/Touchable';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsOnline } from '../../queries/core/connectivity';
+import { useMarkReadMutation } from '../../queries/notifications';
 import { colors, radii, type Tone } from '../../theme/tokens';
 
 const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
@@ -24,13 +27,10 @@ function joinOrderNumbers(text: string): string {
   return text.replace(/-(?=\d)/g, '-\u2060');
 }
 
-export function NotificationCard({
-  notification,
-  onPress,
-}: {
-  notification: Notification;
-  onPress: () => void;
-}): ReactElement {
+export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+  const linkTo = useLinkTo();
+  const isOnline = useIsOnline();
+  const { mutate: markRead } = useMarkReadMutation();
   const { t } = useTranslation();
   const { localizeText, markDirection } = useFormatters();
   const { formatAge } = useDateFormatters();
@@ -41,12 +41,21 @@ export function NotificationCard({
     notification.kind === 'social' ? markDirection(collapseLineBreaks(body, 1)) : joinOrderNumbers(body);
   const isUnread = notification.readAt === null;
 
+  function openNotification(): void {
+    if (notification.readAt === null && isOnline) {
+      markRead({ notificationId: notification.id });
+    }
+    if (notification.target !== '') {
+      linkTo(`/${notification.target}`);
+    }
+  }
+
   return (
     <Touchable
       label={title}
       accessibilityHint={body}
       aria-valuetext={isUnread ? t('notifications.unread') : undefined}
-      onPress={onPress}
+      onPress={openNotification}
     >
       <Card>
         <Row align="flex-start">

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Notification } from 'wislet-client/types';
@@ -8,27 +7,20 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useStartShoppingAction } from '../../navigation/actions';
-import { useIsOnline } from '../../queries/core/connectivity';
 import { useMarkReadMutation, useNotificationListQuery } from '../../queries/notifications';
 import { NotificationCard } from './NotificationCard';
 
+function renderNotification(notification: Notification): ReactElement {
+  return <NotificationCard notification={notification} />;
+}
+
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
-  const isOnline = useIsOnline();
+
   const notificationsQuery = useNotificationListQuery();
   const { mutate: markRead } = useMarkReadMutation();
   const startShoppingAction = useStartShoppingAction();
   const hasUnread = notificationsQuery.data?.some((notification) => notification.readAt === null);
-
-  function openNotification({ id, readAt, target }: Notification): void {
-    if (readAt === null && isOnline) {
-      markRead({ notificationId: id });
-    }
-    if (target !== '') {
-      linkTo(`/${target}`);
-    }
-  }
 
   return (
     <Screen
@@ -48,9 +40,7 @@ export function NotificationsScreen(): ReactElement {
     >
       <PagedList
         query={notificationsQuery}
-        renderItem={(notification) => (
-          <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
-        )}
+        renderItem={renderNotification}
         emptyState={
           <EmptyState
             icon="bell-outline"

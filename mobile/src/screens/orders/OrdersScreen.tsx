@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Order } from 'wislet-client/types';
 import { OrderOutcomeCard } from '../../components/order/OrderOutcomeCard';
 import { OrderOutcomeCheck } from '../../components/order/OrderOutcomeCheck';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -10,6 +11,10 @@ import { useStartShoppingAction } from '../../navigation/actions';
 import { useIsOrderOutcomeUnknown } from '../../queries/checkout';
 import { useOrderListQuery } from '../../queries/orders';
 import { OrderCard } from './OrderCard';
+
+function renderOrder(order: Order): ReactElement {
+  return <OrderCard order={order} />;
+}
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +30,7 @@ export function OrdersScreen(): ReactElement {
         <PagedList
           query={ordersQuery}
           header={isOrderOutcomeUnknown ? <OrderOutcomeCard /> : undefined}
-          renderItem={(order) => <OrderCard order={order} />}
+          renderItem={renderOrder}
           emptyState={
             <EmptyState
               icon="package-variant-closed"

@@ -8,8 +8,8 @@ import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
 import { RatingLabel } from '../../components/product/ratings';
 import { StoreRow } from '../../components/store/StoreRow';
 import { Button } from '../../components/ui/Button';
+import { FloatingHeaderScreen } from '../../components/ui/FloatingHeaderScreen';
 import { Card, Column, Divider } from '../../components/ui/layout';
-import { Screen } from '../../components/ui/Screen';
 import { HEADER_HEIGHT } from '../../components/ui/ScreenHeader';
 import { Touchable } from '../../components/ui/Touchable';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
@@ -32,7 +32,6 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const { selection, selectOptions } = useVariantSelection(product.variants);
   const [isSelectionRequired, setIsSelectionRequired] = useState(false);
-  const [isScrolled, setIsScrolled] = useState(false);
   const { variant, stock } = selection;
   // At this scroll offset the title is just below the floating header.
   const titleOffset = useGalleryHeight(product.images) - useSafeAreaInsets().top - HEADER_HEIGHT;
@@ -43,59 +42,53 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
   }
 
   return (
-    <Screen
-      isEdgeToEdge
-      isHeaderOpaque={isScrolled}
+    <FloatingHeaderScreen
+      scrollRef={scrollRef}
+      opaqueOffset={titleOffset}
       header={<ProductHeader product={product} />}
       footer={
         <ProductActions product={product} selection={selection} onSelectionMissing={requireSelection} />
       }
     >
-      <ScrollView
-        ref={scrollRef}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > titleOffset)}
-      >
-        <ProductGallery imageUrls={product.images} />
-        <Column gap="lg" style={styles.content}>
-          <ProductHeading product={product} offer={variant ?? product} stock={stock}>
-            {product.reviewCount > 0 && (
-              <Touchable
-                label={t('reviews.count', { count: product.reviewCount })}
-                hitSlop={spacing.md}
-                onPress={() => navigation.navigate('Reviews', { productId: product.id })}
-              >
-                <RatingLabel ratingAverage={product.ratingAverage} reviewCount={product.reviewCount} />
-              </Touchable>
-            )}
-          </ProductHeading>
-          <VariantSelectors
-            product={product}
-            selection={selection}
-            isSelectionRequired={isSelectionRequired}
-            onSelect={selectOptions}
+      <ProductGallery imageUrls={product.images} />
+      <Column gap="lg" style={styles.content}>
+        <ProductHeading product={product} offer={variant ?? product} stock={stock}>
+          {product.reviewCount > 0 && (
+            <Touchable
+              label={t('reviews.count', { count: product.reviewCount })}
+              hitSlop={spacing.md}
+              onPress={() => navigation.navigate('Reviews', { productId: product.id })}
+            >
+              <RatingLabel ratingAverage={product.ratingAverage} reviewCount={product.reviewCount} />
+            </Touchable>
+          )}
+        </ProductHeading>
+        <VariantSelectors
+          product={product}
+          selection={selection}
+          isSelectionRequired={isSelectionRequired}
+          onSelect={selectOptions}
+        />
+        <Card>
+          <DeliveryEstimate
+            store={product.store}
+            weightGrams={(variant ?? product.variants[0])?.weightGrams}
           />
-          <Card>
-            <DeliveryEstimate
-              store={product.store}
-              weightGrams={(variant ?? product.variants[0])?.weightGrams}
-            />
-            <ReturnPolicyRow windowDays={product.returnWindowDays} items={[product]} />
-            <Divider />
-            <StoreRow store={product.store} />
-          </Card>
-          <ProductFacts product={product} />
-          <ProductReviews productId={product.id} />
-          <Button
-            variant="secondary"
-            icon="account-group-outline"
-            label={t('product.postAbout')}
-            onPress={() => runSignedIn(() => navigation.navigate('CreatePost', { productId: product.id }))}
-          />
-          <SimilarProducts productId={product.id} />
-        </Column>
-      </ScrollView>
-    </Screen>
+          <ReturnPolicyRow windowDays={product.returnWindowDays} items={[product]} />
+          <Divider />
+          <StoreRow store={product.store} />
+        </Card>
+        <ProductFacts product={product} />
+        <ProductReviews productId={product.id} />
+        <Button
+          variant="secondary"
+          icon="account-group-outline"
+          label={t('product.postAbout')}
+          onPress={() => runSignedIn(() => navigation.navigate('CreatePost', { productId: product.id }))}
+        />
+        <SimilarProducts productId={product.id} />
+      </Column>
+    </FloatingHeaderScreen>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ProductRequest } from 'wislet-client/types';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
@@ -9,6 +10,10 @@ import { useNotificationPermissionPrompt } from '../../queries/notificationPermi
 import { useProductRequestsQuery } from '../../queries/productRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestAction } from './useRequestAction';
+
+function renderRequest(request: ProductRequest): ReactElement {
+  return <RequestCard request={request} />;
+}
 
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +29,7 @@ export function RequestsScreen(): ReactElement {
     >
       <PagedList
         query={requestsQuery}
-        renderItem={(request) => <RequestCard request={request} />}
+        renderItem={renderRequest}
         emptyState={
           <EmptyState
             icon="earth"

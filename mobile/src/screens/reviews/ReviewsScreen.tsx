@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Review } from 'wislet-client/types';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/layout';
@@ -11,6 +12,10 @@ import { useReviewsQuery } from '../../queries/reviews';
 import { RatingSummary } from './RatingSummary';
 import { ReviewCard } from './ReviewCard';
 import { WriteReviewButton } from './WriteReviewButton';
+
+function renderReview(review: Review): ReactElement {
+  return <ReviewCard review={review} />;
+}
 
 export function ReviewsScreen({ navigation, route }: ScreenProps<'Reviews'>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +40,7 @@ export function ReviewsScreen({ navigation, route }: ScreenProps<'Reviews'>): Re
             </Column>
           )
         }
-        renderItem={(review) => <ReviewCard review={review} />}
+        renderItem={renderReview}
         emptyState={
           <EmptyState
             icon="comment-text-outline"

@@ -38,6 +38,10 @@ function BlockedShopperCard({ shopper }: { shopper: ShopperSummary }): ReactElem
   );
 }
 
+function renderShopper(shopper: ShopperSummary): ReactElement {
+  return <BlockedShopperCard shopper={shopper} />;
+}
+
 export function BlockedShoppersScreen({ navigation }: ScreenProps<'BlockedShoppers'>): ReactElement {
   const { t } = useTranslation();
   const blockedQuery = useBlockedShoppersQuery();
@@ -46,7 +50,7 @@ export function BlockedShoppersScreen({ navigation }: ScreenProps<'BlockedShoppe
     <Screen header={<ScreenHeader title={t('social.blockedTitle')} />}>
       <PagedList
         query={blockedQuery}
-        renderItem={(shopper) => <BlockedShopperCard shopper={shopper} />}
+        renderItem={renderShopper}
         emptyState={
           <EmptyState
             icon="account-check-outline"

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ProductSummary } from 'wislet-client/types';
+import { ListSearchField } from '../../components/ListSearchField';
 import { useProductNames } from '../../components/product/ProductTitle';
 import { Thumbnail } from '../../components/product/Thumbnail';
-import { SearchField } from '../../components/SearchField';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Card } from '../../components/ui/layout';
 import { LinkRow } from '../../components/ui/ListRow';
@@ -12,40 +14,44 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { ScreenProps } from '../../navigation/types';
 import { useFeedQuery, useProductListQuery } from '../../queries/products';
 
-export function ChooseProductScreen({ navigation }: ScreenProps<'ChooseProduct'>): ReactElement {
-  const { t } = useTranslation();
+function ProductChoice({ product }: { product: ProductSummary }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'ChooseProduct'>['navigation']>();
   const getProductNames = useProductNames();
-  const [text, setText] = useState('');
+
+  return (
+    <Card>
+      <LinkRow
+        start={<Thumbnail url={product.imageUrl} />}
+        title={getProductNames(product).fullName}
+        subtitle={product.store.name}
+        onPress={() => navigation.replace('CreatePost', { productId: product.id })}
+      />
+    </Card>
+  );
+}
+
+function renderProduct(product: ProductSummary): ReactElement {
+  return <ProductChoice product={product} />;
+}
+
+export function ChooseProductScreen(): ReactElement {
+  const { t } = useTranslation();
   const [submittedText, setSubmittedText] = useState('');
   const feedQuery = useFeedQuery();
   const searchQuery = useProductListQuery({ q: submittedText }, submittedText !== '');
-
-  function submitSearch(query: string): void {
-    setText(query);
-    setSubmittedText(query);
-  }
 
   return (
     <Screen header={<ScreenHeader title={t('social.chooseProduct')} />}>
       <PagedList
         query={submittedText === '' ? feedQuery : searchQuery}
-        header={<SearchField text={text} onChangeText={setText} onSubmit={submitSearch} />}
-        renderItem={(product) => (
-          <Card>
-            <LinkRow
-              start={<Thumbnail url={product.imageUrl} />}
-              title={getProductNames(product).fullName}
-              subtitle={product.store.name}
-              onPress={() => navigation.replace('CreatePost', { productId: product.id })}
-            />
-          </Card>
-        )}
+        header={<ListSearchField submittedText={submittedText} onSubmit={setSubmittedText} />}
+        renderItem={renderProduct}
         emptyState={
           <EmptyState
             icon="magnify-close"
             title={t('search.noMatches')}
             message={t('social.noProductMessage')}
-            action={{ label: t('search.clearText'), onPress: () => submitSearch('') }}
+            action={{ label: t('search.clearText'), onPress: () => setSubmittedText('') }}
           />
         }
       />

@@ -19,15 +19,12 @@ function PostSkeleton(): ReactElement {
   );
 }
 
+function renderPost(post: Post): ReactElement {
+  return <PostCard post={post} />;
+}
+
 export function PostList(
   props: Pick<PagedListProps<Post>, 'query' | 'header' | 'emptyState' | 'onRefresh'>,
 ): ReactElement {
-  return (
-    <PagedList
-      {...props}
-      initialRowCount={2}
-      skeleton={<PostSkeleton />}
-      renderItem={(post) => <PostCard post={post} />}
-    />
-  );
+  return <PagedList {...props} initialRowCount={2} skeleton={<PostSkeleton />} renderItem={renderPost} />;
 }

@@ -25,15 +25,14 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactEle
   const postQuery = usePostQuery(postId);
   const commentsQuery = useCommentsQuery(postId, postQuery.data?.commentCount);
   const commentMutation = useCreateCommentMutation(postId);
-  const { text, setText, removeSentText } = useMessageDraft();
+  const draft = useMessageDraft();
   const [isPinnedToEnd, setIsPinnedToEnd] = useState(false);
   const canComment = postQuery.data !== undefined && !hasErrorCode(postQuery.error, 'not_found');
-  const hasDraft = text.trim() !== '';
-  const { allowLeaving } = useDiscardGuard(canComment && hasDraft);
+  const { allowLeaving } = useDiscardGuard(canComment && draft.hasText);
   useAnnouncement(commentMutation.isSuccess ? t('social.commentAdded') : undefined);
 
   function showComment(sentText: string): void {
-    removeSentText(sentText);
+    draft.removeSentText(sentText);
     setIsPinnedToEnd(true);
   }
 
@@ -52,11 +51,11 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactEle
       <ErrorNotice error={canComment ? commentMutation.error : null} />
       <MessageComposer
         placeholder={t('social.commentPlaceholder')}
-        text={text}
+        draft={draft}
         maxLength={CommentInputSchema.properties.text.maxLength}
         isSending={commentMutation.isPending}
         disabled={!canComment}
-        onChangeText={setText}
+
         onSend={(sentText) => commentMutation.mutate(sentText, { onSuccess: () => showComment(sentText) })}
       />
     </>
@@ -66,7 +65,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactEle
     <Screen
       resizesForKeyboard
       header={<ScreenHeader title={t('social.post')} />}
-      footer={(canComment || hasDraft) && composer}
+      footer={(canComment || draft.hasText) && composer}
     >
       <QueryBoundary query={postQuery}>
         {(post) => (

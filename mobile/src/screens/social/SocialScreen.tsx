@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PostFeed } from 'wislet-client/types';
 import { SignInRequired } from '../../components/SignInRequired';
@@ -21,20 +21,23 @@ function SocialFeed({ onCreatePost }: { onCreatePost: () => void }): ReactElemen
   const [feed, setFeed] = useState<PostFeed>('discover');
   const postsQuery = usePostListQuery({ feed });
 
-  const header = (
-    <Column>
-      <Row gap="sm">
-        {FEEDS.map((name) => (
-          <Chip
-            key={name}
-            label={t(`social.feeds.${name}`)}
-            isSelected={name === feed}
-            onPress={() => setFeed(name)}
-          />
-        ))}
-      </Row>
-      {feed === 'following' && <SuggestedShoppers />}
-    </Column>
+  const header = useMemo(
+    () => (
+      <Column>
+        <Row gap="sm">
+          {FEEDS.map((name) => (
+            <Chip
+              key={name}
+              label={t(`social.feeds.${name}`)}
+              isSelected={name === feed}
+              onPress={() => setFeed(name)}
+            />
+          ))}
+        </Row>
+        {feed === 'following' && <SuggestedShoppers />}
+      </Column>
+    ),
+    [feed, t],
   );
   const emptyAction =
     feed === 'discover'

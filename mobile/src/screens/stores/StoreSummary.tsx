@@ -10,7 +10,7 @@ import { Card, Column, Row } from '../../components/ui/layout';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useFollowedStoresQuery, useFollowStoreMutation } from '../../queries/stores';
 
-export function StoreSummary({ store }: { store: Store }): ReactElement {
+export function StoreSummary({ store, isSelling }: { store: Store; isSelling: boolean }): ReactElement {
   const { t } = useTranslation();
   const { joinFacts, formatCountry } = useFormatters();
   const isFollowed = useFollowedStoresQuery().data?.some(({ id }) => id === store.id) ?? false;
@@ -33,7 +33,7 @@ export function StoreSummary({ store }: { store: Store }): ReactElement {
         </Column>
       </Row>
       {store.description !== '' && <AppText>{collapseLineBreaks(store.description)}</AppText>}
-      {(store.isLocal || store.maxLeadTimeDays !== null) && (
+      {isSelling && (store.isLocal || store.maxLeadTimeDays !== null) && (
         <Row gap="sm" isWrapping>
           {store.isLocal && <Badge icon="map-marker-outline" label={t('stores.local')} />}
           {store.maxLeadTimeDays !== null && (

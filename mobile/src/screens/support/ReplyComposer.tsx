@@ -29,12 +29,12 @@ export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mutate, error, isPending, uploadProgress, rejectedPhotoUri } = useReplyToTicketMutation(ticket.id);
-  const { text, setText, removeSentText } = useMessageDraft();
+  const draft = useMessageDraft();
   const [photoUris, setPhotoUris] = useState(recoveredPhotoUri ? [recoveredPhotoUri] : []);
   const photoSelection = usePhotoSelection({ name: 'Ticket', params: { ticketId: ticket.id } }, (uri) =>
     setPhotoUris((uris) => [...uris, uri]),
   );
-  const hasDraft = text.trim() !== '' || photoUris.length > 0;
+  const hasDraft = draft.hasText || photoUris.length > 0;
   const { allowLeaving } = useDiscardGuard(hasDraft);
   const isClosed = ticket.status === 'closed';
   const canReply = !isClosed && !hasErrorCode(error, 'reply_limit_reached');
@@ -45,20 +45,20 @@ export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps)
 
   function sendReply(message: string): void {
     const removeSentDraft = (): void => {
-      removeSentText(message);
+      draft.removeSentText(message);
       removePhotos(photoUris);
     };
     mutate({ message, photoUris }, { onSuccess: removeSentDraft });
   }
 
   function startNewTicket(): void {
-    const draft = hasDraft ? { message: text, photoUris } : undefined;
+    const unsentReply = hasDraft ? { message: draft.getText(), photoUris } : undefined;
     allowLeaving();
     navigation.dispatch(
       StackActions.replace('NewTicket', {
         orderId: ticket.orderId ?? undefined,
         productId: ticket.product?.id,
-        draft,
+        draft: unsentReply,
       }),
     );
   }
@@ -103,14 +103,14 @@ export function ReplyComposer({ ticket, recoveredPhotoUri }: ReplyComposerProps)
       {(canReply || hasDraft) && (
         <MessageComposer
           placeholder={t('support.replyPlaceholder')}
-          text={text}
+          draft={draft}
           maxLength={FIELD_SCHEMAS.text.maxLength}
           isSending={isPending}
           disabled={!canReply}
           isMultiline
           hasAttachments={photoUris.length > 0}
           attachButton={attachButton}
-          onChangeText={setText}
+
           onSend={sendReply}
         />
       )}

@@ -42,6 +42,10 @@ function TicketCard({ ticket }: { ticket: SupportTicket }): ReactElement {
   );
 }
 
+function renderTicket(ticket: SupportTicket): ReactElement {
+  return <TicketCard ticket={ticket} />;
+}
+
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactElement {
   const { t } = useTranslation();
   const ticketsQuery = useTicketListQuery();
@@ -57,7 +61,7 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactElem
     >
       <PagedList
         query={ticketsQuery}
-        renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        renderItem={renderTicket}
         emptyState={
           <EmptyState
             icon="lifebuoy"

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WishlistItem } from 'wislet-client/types';
@@ -29,9 +29,10 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
   const width = useGridItemWidth();
   const moveSheet = useSheet();
   const [movingProductId, setMovingProductId] = useState('');
+  const { openSheet } = moveSheet;
 
-  function renderItem({ product }: WishlistItem): ReactElement {
-    return (
+  const renderItem = useCallback(
+    ({ product }: WishlistItem) => (
       <ProductCard product={product} width={width}>
         <View style={styles.action}>
           <Button
@@ -41,13 +42,14 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
             requiresConnection
             onPress={() => {
               setMovingProductId(product.id);
-              moveSheet.openSheet();
+              openSheet();
             }}
           />
         </View>
       </ProductCard>
-    );
-  }
+    ),
+    [width, t, openSheet],
+  );
 
   return (
     <Screen

@@ -28,7 +28,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
   const { localizeText } = useFormatters();
   const chat = useProductChatQuery(product.id).data;
   const askMutation = useAskQuestionMutation(product.id);
-  const { text, setText, restoreText } = useMessageDraft();
+  const draft = useMessageDraft();
   const [reportedAnswerId, setReportedAnswerId] = useState<string>();
   useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
@@ -39,9 +39,9 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
     .filter((question) => !messages.some((message) => message.text === question));
 
   function askQuestion(question: string): void {
-    setText('');
+    draft.setText('');
     setReportedAnswerId(undefined);
-    askMutation.mutate(question, { onError: () => restoreText(question) });
+    askMutation.mutate(question, { onError: () => draft.restoreText(question) });
   }
 
   return (
@@ -76,7 +76,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
       {!isLimitReached && askMutation.isError && (
         <Notice tone="accent" icon="alert-circle-outline" message={t('errors.assistant_unavailable')} />
       )}
-      {!isLimitReached && text === '' && suggestions.length > 0 && (
+      {!isLimitReached && !draft.hasText && suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map((question) => (
             <Chip
@@ -92,11 +92,11 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
       <OfflineBanner isRounded />
       <MessageComposer
         placeholder={t('assistant.placeholder')}
-        text={text}
+        draft={draft}
         maxLength={QuestionInputSchema.properties.text.maxLength}
         isSending={askMutation.isPending}
         disabled={isLimitReached}
-        onChangeText={setText}
+
         onSend={askQuestion}
       />
     </>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EarningEntry, Payout } from 'wislet-client/types';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Column } from '../../../components/ui/layout';
 import { PagedList } from '../../../components/ui/PagedList';
@@ -16,6 +17,14 @@ import {
 import { BalanceCard, EarningEntryCard, PayoutCard } from './earningCards';
 
 const LIST_NAMES = ['sales', 'payouts'] as const;
+
+function renderEntry(entry: EarningEntry): ReactElement {
+  return <EarningEntryCard entry={entry} />;
+}
+
+function renderPayout(payout: Payout): ReactElement {
+  return <PayoutCard payout={payout} />;
+}
 
 export function SellerEarningsScreen({ navigation }: ScreenProps<'SellerEarnings'>): ReactElement {
   const { t } = useTranslation();
@@ -48,17 +57,9 @@ export function SellerEarningsScreen({ navigation }: ScreenProps<'SellerEarnings
       <QueryBoundary query={earningsQuery}>
         {() =>
           listName === 'sales' ? (
-            <PagedList
-              {...listProps}
-              query={entriesQuery}
-              renderItem={(entry) => <EarningEntryCard entry={entry} />}
-            />
+            <PagedList {...listProps} query={entriesQuery} renderItem={renderEntry} />
           ) : (
-            <PagedList
-              {...listProps}
-              query={payoutsQuery}
-              renderItem={(payout) => <PayoutCard payout={payout} />}
-            />
+            <PagedList {...listProps} query={payoutsQuery} renderItem={renderPayout} />
           )
         }
       </QueryBoundary>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SellerLine } from 'wislet-client/types';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
@@ -9,6 +10,10 @@ import { useSellerLinesQuery, type LineStage } from '../../../queries/sellerStor
 import { SellerLineCard } from './SellerLineCard';
 
 const STAGES: LineStage[] = ['before_pickup', 'after_pickup'];
+
+function renderLine(line: SellerLine): ReactElement {
+  return <SellerLineCard line={line} />;
+}
 
 export function SellerOrdersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +26,7 @@ export function SellerOrdersScreen(): ReactElement {
       <PagedList
         query={linesQuery}
         header={<SegmentedControl options={stageOptions} value={stage} onChange={setStage} />}
-        renderItem={(line) => <SellerLineCard line={line} />}
+        renderItem={renderLine}
         emptyState={
           <EmptyState
             icon="package-variant"

@@ -15,13 +15,21 @@ const COLOURS = Object.keys(swatches).map((name) => name.charAt(0).toUpperCase()
 
 export function OptionFields({ form }: { form: UseFormReturn<ProductDraft> }): ReactElement {
   const { control, getValues, setValue, clearErrors } = form;
-  const [variants, categoryId] = useWatch({ control, name: ['variants', 'categoryId'] });
+  const categoryId = useWatch({ control, name: 'categoryId' });
+  const valuesByName = useWatch({
+    control,
+    name: 'variants',
+    compute: (variants) => ({
+      size: listDraftOptionValues(variants, 'size'),
+      colour: listDraftOptionValues(variants, 'colour'),
+    }),
+  });
 
   function renderField(name: DraftOptionName, suggestions: string[]): ReactElement {
     return (
       <OptionField
         name={name}
-        values={listDraftOptionValues(variants, name)}
+        values={valuesByName[name]}
         suggestions={suggestions}
         onToggle={(value) => {
           clearErrors('variants');

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../../components/SearchField';
+import type { SellerProductSummary } from 'wislet-client/types';
+import { ListSearchField } from '../../../components/ListSearchField';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PagedList } from '../../../components/ui/PagedList';
@@ -10,18 +11,16 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useSellerProductsQuery } from '../../../queries/sellerProducts';
 import { SellerProductCard } from './SellerProductCard';
 
+function renderProduct(product: SellerProductSummary): ReactElement {
+  return <SellerProductCard product={product} />;
+}
+
 export function SellerProductsScreen({ navigation }: ScreenProps<'SellerProducts'>): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const [submittedText, setSubmittedText] = useState('');
   const productsQuery = useSellerProductsQuery(submittedText);
   const isStoreEmpty = submittedText === '' && productsQuery.data?.length === 0;
   const addAction = { label: t('seller.products.add'), onPress: () => navigation.navigate('ProductForm') };
-
-  function submitSearch(query: string): void {
-    setText(query);
-    setSubmittedText(query);
-  }
 
   return (
     <Screen
@@ -32,15 +31,14 @@ export function SellerProductsScreen({ navigation }: ScreenProps<'SellerProducts
         query={productsQuery}
         header={
           isStoreEmpty ? undefined : (
-            <SearchField
+            <ListSearchField
               label={t('seller.products.search')}
-              text={text}
-              onChangeText={setText}
-              onSubmit={submitSearch}
+              submittedText={submittedText}
+              onSubmit={setSubmittedText}
             />
           )
         }
-        renderItem={(product) => <SellerProductCard product={product} />}
+        renderItem={renderProduct}
         emptyState={
           isStoreEmpty ? (
             <EmptyState
@@ -54,7 +52,7 @@ export function SellerProductsScreen({ navigation }: ScreenProps<'SellerProducts
               icon="magnify-close"
               title={t('search.noMatches')}
               message={t('seller.products.noMatchMessage')}
-              action={{ label: t('search.clearText'), onPress: () => submitSearch('') }}
+              action={{ label: t('search.clearText'), onPress: () => setSubmittedText('') }}
             />
           )
         }

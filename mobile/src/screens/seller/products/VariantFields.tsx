@@ -46,7 +46,11 @@ export function VariantFields({
 }: VariantFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { joinFacts, listOptionValues } = useFormatters();
-  const variants = useWatch({ control, name: 'variants' });
+  const optionSets = useWatch({
+    control,
+    name: 'variants',
+    compute: (variants) => variants.map(({ options }) => options),
+  });
 
   /** A sale can change the stock while the form is open. */
   function describeStockChange(options: VariantOptions): string | undefined {
@@ -58,7 +62,7 @@ export function VariantFields({
 
   return (
     <Row align="flex-start" isWrapping>
-      {variants.map(({ options }, index) => (
+      {optionSets.map((options, index) => (
         // A field's name holds its index, so the field is mounted again when that changes.
         <Row
           key={`${index} ${getOptionsKey(options)}`}

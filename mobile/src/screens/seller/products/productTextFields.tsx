@@ -23,7 +23,11 @@ function useLanguages(): [Locale, Locale] {
 export function TitleFields({ control }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const [language, otherLanguage] = useLanguages();
-  const otherTitle = useWatch({ control, name: `title.${otherLanguage}` });
+  const hasOtherTitle = useWatch({
+    control,
+    name: `title.${otherLanguage}`,
+    compute: (title) => title.trim() !== '',
+  });
   const { maxLength } = FIELD_SCHEMAS.title.properties.en;
 
   return (
@@ -33,7 +37,7 @@ export function TitleFields({ control }: FieldProps): ReactElement {
         name={`title.${language}`}
         label={t(`seller.form.title.${language}`)}
         maxLength={maxLength}
-        isOptional={otherTitle.trim() !== ''}
+        isOptional={hasOtherTitle}
       />
       <FormTextField
         control={control}
