@@ -9,10 +9,12 @@ import { QueryProvider } from './context/QueryProvider';
 import { ServicesContext, useServices, useSession } from './context/ServicesContext';
 import { useDirection } from './i18n/useLocale';
 import { prepareApp } from './lifecycle/prepareApp';
+import { useSignOutCleanup } from './lifecycle/useSignOutCleanup';
 import { AppNavigation } from './navigation/AppNavigation';
 import { createLinking } from './navigation/linking';
 import { CrashScreen } from './screens/crash/CrashScreen';
 import { UpdateGate } from './screens/update/UpdateGate';
+import { ExpiredSessionGate } from './screens/welcome/ExpiredSessionGate';
 import type { Services } from './services/Services';
 
 function AppContent(): ReactElement {
@@ -21,6 +23,7 @@ function AppContent(): ReactElement {
   const { signOutCount } = useSession();
   // Expo Go ignores I18nManager.forceRTL, so the root view carries the direction too.
   const direction = useDirection();
+  useSignOutCleanup();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, direction }}>
@@ -34,7 +37,9 @@ function AppContent(): ReactElement {
             >
               <FeedbackProvider>
                 <QueryProvider key={signOutCount}>
-                  <AppNavigation linking={linking} />
+                  <ExpiredSessionGate>
+                    <AppNavigation linking={linking} />
+                  </ExpiredSessionGate>
                 </QueryProvider>
               </FeedbackProvider>
             </ErrorBoundary>

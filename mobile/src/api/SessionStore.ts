@@ -1,16 +1,19 @@
 import type { Session } from 'wislet-client/types';
 import type { StoredTokens, TokenStorage } from '../services/TokenStorage';
-import { UserStorage } from '../storage/UserStorage';
+import { OFFLINE_CACHE_KEY, UserStorage } from '../storage/UserStorage';
 
 // The session can end during a background poll, in a process that never shows a screen.
-const UNEXPLAINED_EXPIRY_KEY = 'hasUnexplainedExpiry';
+const EXPIRED_USER_ID_KEY = 'expiredUserId';
 
 export interface SessionState {
   userId: string | null;
   userStorage: UserStorage;
   /** The app remounts when it changes, which drops every screen and cached response of the previous user. */
   signOutCount: number;
-  /** The server ended the last session, so the app asks for sign-in. */
+  /**
+   * The server ended the session. userId stays, and with it that user's screens and drafts, until they sign in
+   * again, someone else does, or they go on as a guest.
+   */
   isExpired: boolean;
 }
 
@@ -42,28 +45,28 @@ export class SessionStore {
 
   /** A read can fail while the keychain is locked. The app then starts signed out, and deletes nothing. */
   async restoreSession(): Promise<void> {
-    const [tokens, unexplainedExpiry] = await Promise.all([
+    const [tokens, expiredUserId] = await Promise.all([
       this.tokenStorage.readTokens().catch(() => null),
-      this.guestStorage.getItem(UNEXPLAINED_EXPIRY_KEY).catch(() => null),
+      this.guestStorage.getItem(EXPIRED_USER_ID_KEY).catch(() => null),
     ]);
     if (this.tokens !== null) {
       return;
     }
     if (tokens !== null) {
       this.applyTokens(tokens);
-    } else if (unexplainedExpiry !== null) {
-      this.setState({ ...this.state, isExpired: true });
+    } else if (expiredUserId !== null) {
+      this.setUser(expiredUserId, true);
     }
-  }
-
-  /** Stops later launches from reporting the expiry again. */
-  markExpiryExplained(): Promise<void> {
-    return this.guestStorage.removeItem(UNEXPLAINED_EXPIRY_KEY);
   }
 
   /** Stores the tokens before their first use, which revokes the previous pair on the server. */
   async saveSession({ accessToken, refreshToken, user }: Session): Promise<void> {
     const tokens = { accessToken, refreshToken, userId: user.id };
+    if (this.state.isExpired) {
+      await (user.id === this.state.userId
+        ? this.guestStorage.removeItem(EXPIRED_USER_ID_KEY)
+        : this.clearSession());
+    }
     await this.tokenStorage.writeTokens(tokens);
     this.applyTokens(tokens);
   }
@@ -74,10 +77,10 @@ export class SessionStore {
   }
 
   endRefusedSession(): Promise<void> {
-    return this.revocationHandler?.() ?? this.clearSession('expired');
+    return this.revocationHandler?.() ?? this.expireSession();
   }
 
-  async clearSession(reason: 'signed_out' | 'expired'): Promise<void> {
+  async clearSession(): Promise<void> {
     const { userStorage, signOutCount } = this.state;
     this.tokens = null;
     this.revocationHandler = undefined;
@@ -85,24 +88,40 @@ export class SessionStore {
       userId: null,
       userStorage: new UserStorage(null),
       signOutCount: signOutCount + 1,
-      isExpired: reason === 'expired',
+      isExpired: false,
     });
     await Promise.all([
       this.tokenStorage.deleteTokens(),
       userStorage.eraseItems(),
-      reason === 'expired' && this.guestStorage.setItem(UNEXPLAINED_EXPIRY_KEY, 'true'),
+      this.guestStorage.removeItem(EXPIRED_USER_ID_KEY),
+    ]);
+  }
+
+  /** The offline cache is erased at once, because the account may have been deleted or its phone stolen. */
+  private async expireSession(): Promise<void> {
+    const { userId, userStorage } = this.state;
+    if (userId === null) {
+      return;
+    }
+    this.tokens = null;
+    this.setUser(userId, true);
+    await Promise.all([
+      this.tokenStorage.deleteTokens(),
+      userStorage.removeItem(OFFLINE_CACHE_KEY),
+      this.guestStorage.setItem(EXPIRED_USER_ID_KEY, userId),
     ]);
   }
 
   private applyTokens(tokens: StoredTokens): void {
     this.tokens = tokens;
-    if (tokens.userId !== this.state.userId) {
-      this.setState({
-        ...this.state,
-        userId: tokens.userId,
-        userStorage: new UserStorage(tokens.userId),
-        isExpired: false,
-      });
+    this.setUser(tokens.userId, false);
+  }
+
+  private setUser(userId: string, isExpired: boolean): void {
+    if (userId !== this.state.userId) {
+      this.setState({ ...this.state, userId, userStorage: new UserStorage(userId), isExpired });
+    } else if (isExpired !== this.state.isExpired) {
+      this.setState({ ...this.state, isExpired });
     }
   }
 

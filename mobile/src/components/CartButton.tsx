@@ -17,7 +17,7 @@ export function CartButton(): ReactElement {
       tone="surface"
       label={t('cart.title')}
       badgeCount={itemCount}
-      onPress={() => runSignedIn(() => navigation.navigate('Cart'))}
+      onPress={() => runSignedIn('cart', () => navigation.navigate('Cart'))}
     />
   );
 }

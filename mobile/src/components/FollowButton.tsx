@@ -19,7 +19,7 @@ export function FollowButton({ isFollowed, isCompact, onChange }: FollowButtonPr
       variant={isFollowed || isCompact ? 'secondary' : 'primary'}
       isCompact={isCompact}
       requiresConnection
-      onPress={() => runSignedIn(() => onChange(!isFollowed))}
+      onPress={() => runSignedIn('follow', () => onChange(!isFollowed))}
     />
   );
 }

@@ -20,7 +20,10 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     let isMounted = true;
     // Writes are throttled, so one can come due after a sign-in, when the cache is no longer the guest's.
-    const canWrite = (): boolean => isMounted && sessionStore.getState().userStorage === userStorage;
+    const canWrite = (): boolean => {
+      const session = sessionStore.getState();
+      return isMounted && session.userStorage === userStorage && !session.isExpired;
+    };
     const options = createPersistOptions(queryClient, userStorage, canWrite);
     const subscription = persistQueryClientRestore(options)
       .catch((error: unknown) => crashReporter.reportError(error))

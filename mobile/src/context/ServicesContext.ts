@@ -14,6 +14,7 @@ export function useSession(): SessionState {
   return useSyncExternalStore(sessionStore.subscribe, sessionStore.getState);
 }
 
+/** It stays true while the session is expired, so that the user's screens stay mounted. */
 export function useIsSignedIn(): boolean {
   return useSession().userId !== null;
 }

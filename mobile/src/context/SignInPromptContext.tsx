@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { SignInReason } from '../navigation/types';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 interface SignInPrompt {
   /** Runs action now if the shopper is signed in; otherwise opens Welcome and runs it after sign-in. */
-  runSignedIn: (action: () => void) => void;
+  runSignedIn: (reason: SignInReason, action: () => void) => void;
   runPendingAction: () => void;
   cancelPendingAction: () => void;
 }
@@ -19,10 +20,10 @@ export function SignInPromptProvider({ children }: PropsWithChildren): ReactElem
 
   const prompt = useMemo<SignInPrompt>(
     () => ({
-      runSignedIn(action) {
+      runSignedIn(reason, action) {
         if (sessionStore.getTokens() === null) {
           pendingActionRef.current = action;
-          navigation.navigate('Welcome');
+          navigation.navigate('Welcome', { reason });
         } else {
           action();
         }

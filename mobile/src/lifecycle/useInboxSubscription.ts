@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { NotificationKind } from 'wislet-client/types';
-import { useIsSignedIn, useServices } from '../context/ServicesContext';
+import { useServices, useSession } from '../context/ServicesContext';
 import { refreshPost } from '../queries/posts';
 import { queryKeys } from '../queries/queryKeys';
 import { ensureInstallationId } from '../storage/deviceSettings';
@@ -25,7 +25,8 @@ const POST_TARGET_PATTERN = /^posts\/(\d+)$/;
 /** While a shopper is signed in, raises each new notification and refreshes the data that it is about. */
 export function useInboxSubscription(): void {
   const { pushGateway, localNotifier } = useServices();
-  const isSignedIn = useIsSignedIn();
+  const { userId, isExpired } = useSession();
+  const isSignedIn = userId !== null && !isExpired;
   const queryClient = useQueryClient();
 
   useEffect(() => {

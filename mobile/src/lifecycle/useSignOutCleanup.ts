@@ -1,17 +1,26 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices, useSession } from '../context/ServicesContext';
 
-/** After a sign-out or expiry, stops polling, dismisses notifications and deletes the user's files. */
+/** Stops polling and dismisses notifications when a session ends. A sign-out also deletes the user's files. */
 export function useSignOutCleanup(): void {
   const { pushGateway, localNotifier, deviceSystem } = useServices();
-  const { userId, signOutCount } = useSession();
-  const hasSignedOut = signOutCount > 0 && userId === null;
+  const { signOutCount, isExpired } = useSession();
+
+  const stopNotifications = useEffectEvent(() => {
+    void pushGateway.unregister();
+    void localNotifier.dismissNotifications();
+  });
 
   useEffect(() => {
-    if (hasSignedOut) {
-      void pushGateway.unregister();
-      void localNotifier.dismissNotifications();
+    if (isExpired) {
+      stopNotifications();
+    }
+  }, [isExpired]);
+
+  useEffect(() => {
+    if (signOutCount > 0) {
+      stopNotifications();
       deviceSystem.deleteUserFiles();
     }
-  }, [hasSignedOut, pushGateway, localNotifier, deviceSystem]);
+  }, [signOutCount, deviceSystem]);
 }

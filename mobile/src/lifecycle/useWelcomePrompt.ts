@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { readDeviceSetting } from '../storage/deviceSettings';
 
-/** Opens Welcome on first launch and after the session has expired, then hides the splash screen. */
+/** Opens Welcome on first launch, then hides the splash screen. */
 export function useWelcomePrompt(): void {
   const navigation = useNavigation();
   const { sessionStore } = useServices();
@@ -12,10 +12,8 @@ export function useWelcomePrompt(): void {
   useEffect(() => {
     void readDeviceSetting('hasSeenWelcome')
       .then((hasSeenWelcome) => {
-        const { userId, isExpired } = sessionStore.getState();
-        if (userId === null && (hasSeenWelcome === null || isExpired)) {
+        if (sessionStore.getState().userId === null && hasSeenWelcome === null) {
           navigation.navigate('Welcome');
-          void sessionStore.markExpiryExplained();
         }
       })
       .finally(() => void hideAsync());

@@ -5,6 +5,21 @@ import type { Address, ProductSummary } from 'wislet-client/types';
 import type { CropRegion } from '../domain/cropRegion';
 import type { PhotoOptions } from '../services/PhotoPicker';
 
+/** What a guest was trying to do. Welcome says it. */
+export type SignInReason =
+  | 'cart'
+  | 'wishlist'
+  | 'follow'
+  | 'notifications'
+  | 'assistant'
+  | 'size'
+  | 'post'
+  | 'request'
+  | 'orders'
+  | 'addresses'
+  | 'sell'
+  | 'support';
+
 export type TabParamList = {
   Home: undefined;
   /** Home's search bar sets intent. */
@@ -16,7 +31,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Welcome: undefined;
+  Welcome: { reason: SignInReason } | undefined;
   /** preview is the card's data, shown while the product loads. Body profile sets opensSizeSheet on its way back. */
   ProductDetail: { productId: string; preview?: ProductSummary; opensSizeSheet?: boolean };
   ProductPhotos: { imageUrls: string[]; initialIndex: number };

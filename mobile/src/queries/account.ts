@@ -61,7 +61,7 @@ export function useSignOut(): () => Promise<void> {
       const refreshToken = sessionStore.getTokens()?.refreshToken;
       if (refreshToken !== undefined) {
         void endSession({ body: { refreshToken }, throwOnError: false });
-        await sessionStore.clearSession('signed_out');
+        await sessionStore.clearSession();
       }
     }
   };
@@ -72,7 +72,7 @@ export function useDeleteAccountMutation(onDeleted: () => void): Mutation {
   const { sessionStore } = useServices();
 
   async function completeDeletion(): Promise<void> {
-    await sessionStore.clearSession('signed_out');
+    await sessionStore.clearSession();
     onDeleted();
   }
 

@@ -28,8 +28,13 @@ function useSessionMutation<Fields>(
   return useExclusiveMutation({
     mutationFn: async (fields: Fields) => {
       const { data: session } = await requestSession(fields);
+      const { isExpired, userId } = sessionStore.getState();
       await sessionStore.saveSession(session);
       queryClient.setQueryData<User>(queryKeys.currentUser, session.user);
+      if (isExpired && userId === session.user.id) {
+        // The screens stayed open, and their requests failed meanwhile.
+        void queryClient.invalidateQueries();
+      }
     },
     meta: { isErrorShownInline: true },
   });

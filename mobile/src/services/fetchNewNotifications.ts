@@ -6,8 +6,8 @@ const LATEST_ID_KEY = 'latestNotificationId';
 
 /** Returns the unread notifications that arrived since the previous call for this user. */
 export async function fetchNewNotifications(sessionStore: SessionStore): Promise<Notification[]> {
-  const { userId, userStorage } = sessionStore.getState();
-  if (userId === null) {
+  const { userId, userStorage, isExpired } = sessionStore.getState();
+  if (userId === null || isExpired) {
     return [];
   }
   const afterId = (await userStorage.getItem(LATEST_ID_KEY)) ?? undefined;

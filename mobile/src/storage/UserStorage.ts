@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+export const OFFLINE_CACHE_KEY = 'queryCache';
+
 /** One user's part of AsyncStorage. */
 export class UserStorage {
   private readonly keyPrefix: string;

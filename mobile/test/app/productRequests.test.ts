@@ -32,3 +32,12 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
+
+it('tells a guest why to sign in', async () => {
+  await renderApp({ path: 'search' });
+  await submitField('Search products', createUniqueWord());
+
+  await pressButtons('Request a product');
+
+  expect(await screen.findByText('Sign in so that we can answer your request')).toBeOnTheScreen();
+});

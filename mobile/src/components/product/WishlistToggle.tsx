@@ -37,7 +37,7 @@ export function WishlistToggle({
       iconColor={isSaved ? 'accent' : undefined}
       label={t(isSaved ? 'wishlist.remove' : 'wishlist.save')}
       requiresConnection
-      onPress={() => runSignedIn(toggleProduct)}
+      onPress={() => runSignedIn('wishlist', toggleProduct)}
     />
   );
 }

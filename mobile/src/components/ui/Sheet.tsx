@@ -1,4 +1,4 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
   useEffect,
@@ -9,14 +9,14 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/tokens';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { useSheetRegistration } from './SheetProvider';
 import type { SheetController } from './useSheet';
 
@@ -26,16 +26,38 @@ interface SheetProps extends PropsWithChildren {
   controller: SheetController;
   title: string;
   headerEnd?: ReactNode;
-  /** A tall sheet has a fixed height and brings its own scroll view; any other fits its content. */
+  /** The main action. It stays in view while children scroll. */
+  footer?: ReactNode;
+  /** children bring their own scroll view, such as a SheetBody whose footer needs a form's state. */
+  hasOwnScrollView?: boolean;
+  /** A tall sheet has a fixed height; any other fits its content. */
   isTall?: boolean;
 }
 
-function OpenSheet({ controller, title, headerEnd, isTall = false, children }: SheetProps): ReactElement {
+export function SheetBody({ footer, children }: Pick<SheetProps, 'footer' | 'children'>): ReactElement {
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={styles.bodyContent}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
+}
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const { controller, title, headerEnd, footer, hasOwnScrollView, isTall = false, children } = props;
   const { t } = useTranslation();
   const { state, closeSheet, handleClosed } = controller;
   const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + spacing.sm;
+  const maxHeight = useSafeAreaFrame().height - topInset - SHEET_HANDLE_HEIGHT;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isPresented, setIsPresented] = useState(false);
 
@@ -68,7 +90,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
       testID="sheet"
       style={[
         styles.content,
-        isTall && styles.tall,
+        isTall ? styles.tall : { maxHeight },
         { paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md },
       ]}
     >
@@ -79,7 +101,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
         {headerEnd}
         <IconButton icon="close" shape="small" label={t('common.close')} onPress={() => closeSheet()} />
       </Row>
-      {children}
+      {hasOwnScrollView ? children : <SheetBody footer={footer}>{children}</SheetBody>}
     </View>
   );
 
@@ -90,7 +112,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       // The pan gesture would take drags from chip rows and picker wheels.
@@ -101,11 +123,7 @@ function OpenSheet({ controller, title, headerEnd, isTall = false, children }: S
       onAnimate={() => setIsPresented(true)}
       onDismiss={handleClosed}
     >
-      {isTall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      {isTall ? content : <BottomSheetView>{content}</BottomSheetView>}
     </BottomSheetModal>
   );
 }
@@ -116,6 +134,18 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // The padding leaves room for the shadows of cards, which the scroll view would clip.
+  body: { flexGrow: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.sm },
+  bodyContent: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginHorizontal: -spacing.screen,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screen,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   tall: { flex: 1 },
   title: { flexGrow: 1 },

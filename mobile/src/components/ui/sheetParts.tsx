@@ -1,3 +1,5 @@
+export const SHEET_HANDLE_HEIGHT = 24;
+
 // The library's own parts have English accessibility labels, and roles that offer no action.
 import {
   BottomSheetBackdrop,
@@ -31,6 +33,6 @@ export function SheetHandle(): ReactElement {
 const styles = StyleSheet.create({
   backdrop: { pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.background },
-  handle: { alignItems: 'center', padding: 10 },
+  handle: { alignItems: 'center', justifyContent: 'center', height: SHEET_HANDLE_HEIGHT },
   indicator: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.borderStrong },
 });

@@ -6,7 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from 'wislet-client/time';
-import type { UserStorage } from '../../storage/UserStorage';
+import { OFFLINE_CACHE_KEY, type UserStorage } from '../../storage/UserStorage';
 import { CACHE_FORMAT_VERSION, deserializeCache, type StoredQuery } from './cacheFormat';
 
 // A character takes at most 3 bytes in UTF-8, which keeps the value under Android's 2 MB row limit.
@@ -66,7 +66,7 @@ export function createPersistOptions(
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
-      key: 'queryCache',
+      key: OFFLINE_CACHE_KEY,
       serialize: serializeCache,
       deserialize: deserializeCache,
     }),

@@ -24,7 +24,7 @@ export function HomeHeader(): ReactElement {
         tone="surface"
         label={t('notifications.title')}
         badgeCount={unreadCount}
-        onPress={() => runSignedIn(() => navigation.navigate('Notifications'))}
+        onPress={() => runSignedIn('notifications', () => navigation.navigate('Notifications'))}
       />
       <CartButton />
     </HeaderBar>

@@ -51,7 +51,7 @@ export function AddToCartButton({
     if (variant === undefined) {
       onSelectionMissing();
     } else {
-      runSignedIn(() => addMutation.mutate(variant, { onSuccess: confirmAdded }));
+      runSignedIn('cart', () => addMutation.mutate(variant, { onSuccess: confirmAdded }));
     }
   }
 

@@ -58,7 +58,7 @@ export function ProductActions({
           variant="secondary"
           icon="creation-outline"
           label={t('assistant.button')}
-          onPress={() => runSignedIn(assistantSheet.openSheet)}
+          onPress={() => runSignedIn('assistant', assistantSheet.openSheet)}
         />
         <AddToCartButton
           productId={product.id}
@@ -68,6 +68,7 @@ export function ProductActions({
       </Row>
       <Sheet
         isTall
+        hasOwnScrollView
         controller={assistantSheet}
         title={t('assistant.title')}
         headerEnd={<RemainingQuestions productId={product.id} />}

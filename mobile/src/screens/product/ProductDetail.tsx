@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from 'wislet-client/types';
 import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
@@ -84,7 +84,9 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
           variant="secondary"
           icon="account-group-outline"
           label={t('product.postAbout')}
-          onPress={() => runSignedIn(() => navigation.navigate('CreatePost', { productId: product.id }))}
+          onPress={() =>
+            runSignedIn('post', () => navigation.navigate('CreatePost', { productId: product.id }))
+          }
         />
         <SimilarProducts productId={product.id} />
       </Column>

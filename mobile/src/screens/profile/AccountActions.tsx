@@ -29,6 +29,11 @@ export function AccountActions(): ReactElement {
         onPress={() => navigation.navigate('SignInDetails')}
       />
       <LinkRow
+        title={t('social.blockedTitle')}
+        start={<IconCircle icon="account-cancel-outline" />}
+        onPress={() => navigation.navigate('BlockedShoppers')}
+      />
+      <LinkRow
         title={t('profile.signOut')}
         start={<IconCircle icon="logout" tone="neutral" />}
         onPress={confirmSignOut}

@@ -20,16 +20,15 @@ import { AccountCard } from './AccountCard';
 import { NotificationToggles } from './NotificationToggles';
 
 const SHOPPING_LINKS = [
-  { screen: 'Orders', icon: 'package-variant-closed', titleKey: 'orders.title' },
-  { screen: 'Addresses', icon: 'map-marker-outline', titleKey: 'address.title' },
-  { screen: 'BodyProfile', icon: 'tape-measure', titleKey: 'bodyProfile.title' },
+  { screen: 'Orders', icon: 'package-variant-closed', titleKey: 'orders.title', reason: 'orders' },
+  { screen: 'Addresses', icon: 'map-marker-outline', titleKey: 'address.title', reason: 'addresses' },
+  { screen: 'BodyProfile', icon: 'tape-measure', titleKey: 'bodyProfile.title', reason: 'size' },
 ] as const;
 
 const SERVICE_LINKS = [
-  { screen: 'Requests', icon: 'earth', titleKey: 'requests.title' },
-  { screen: 'SellWithUs', icon: 'storefront-outline', titleKey: 'sell.title' },
-  { screen: 'Tickets', icon: 'lifebuoy', titleKey: 'support.title' },
-  { screen: 'BlockedShoppers', icon: 'account-cancel-outline', titleKey: 'social.blockedTitle' },
+  { screen: 'Tickets', icon: 'lifebuoy', titleKey: 'support.title', reason: 'support' },
+  { screen: 'Requests', icon: 'earth', titleKey: 'requests.title', reason: 'request' },
+  { screen: 'SellWithUs', icon: 'storefront-outline', titleKey: 'sell.title', reason: 'sell' },
 ] as const;
 
 type ProfileLink = (typeof SHOPPING_LINKS | typeof SERVICE_LINKS)[number];
@@ -41,12 +40,12 @@ function LinkCard({ links, children }: PropsWithChildren<{ links: readonly Profi
 
   return (
     <Card>
-      {links.map(({ screen, icon, titleKey }) => (
+      {links.map(({ screen, icon, titleKey, reason }) => (
         <LinkRow
           key={screen}
           title={t(titleKey)}
           start={<IconCircle icon={icon} />}
-          onPress={() => runSignedIn(() => navigation.navigate(screen))}
+          onPress={() => runSignedIn(reason, () => navigation.navigate(screen))}
         />
       ))}
       {children}
@@ -90,13 +89,13 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
             />
           )}
         </LinkCard>
+        <LinkCard links={SERVICE_LINKS.filter(({ screen }) => !isSeller || screen !== 'SellWithUs')} />
         <Card>
           <TitleRow title={t('profile.language')}>
             <LanguageSwitch />
           </TitleRow>
         </Card>
         {user && <NotificationToggles settings={user.notificationSettings} />}
-        <LinkCard links={SERVICE_LINKS.filter(({ screen }) => !isSeller || screen !== 'SellWithUs')} />
         {isSignedIn && <AccountActions />}
         <PolicyLinks />
       </ScrollContent>

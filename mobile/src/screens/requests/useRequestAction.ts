@@ -12,6 +12,6 @@ export function useRequestAction(params: RootStackParamList['NewRequest']): Acti
 
   return {
     label: t('requests.title'),
-    onPress: () => runSignedIn(() => navigation.navigate('NewRequest', params)),
+    onPress: () => runSignedIn('request', () => navigation.navigate('NewRequest', params)),
   };
 }

@@ -8,11 +8,14 @@ import { radii } from '../../theme/tokens';
 const MIN_WINDOW_HEIGHT = 700;
 const TILE_HEIGHTS = [160, 200, 160];
 
-/** Shows the first images of the feed query, which Home shares. A short screen omits it. */
+/** Shows the first images of the feed query, which Home shares. A short screen omits it, as does an empty shop. */
 export function ProductCollage(): ReactElement | null {
   const products = useFeedQuery().data;
 
-  return useWindowDimensions().height < MIN_WINDOW_HEIGHT ? null : (
+  const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
+  const hasTooFewProducts = products !== undefined && products.length < TILE_HEIGHTS.length;
+
+  return isShort || hasTooFewProducts ? null : (
     <Row gap="sm" aria-hidden>
       {TILE_HEIGHTS.map((height, index) => (
         <RemoteImage

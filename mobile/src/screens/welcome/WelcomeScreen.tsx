@@ -1,42 +1,38 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BrandMark } from '../../components/BrandMark';
 import { DisplayNameForm } from '../../components/forms/DisplayNameForm';
-import { LanguageSwitch } from '../../components/LanguageSwitch';
-import { IconButton } from '../../components/ui/IconButton';
-import { Spacer } from '../../components/ui/layout';
+import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/ui/Screen';
-import { HeaderBar } from '../../components/ui/ScreenHeader';
-import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useIsSignedIn } from '../../context/ServicesContext';
 import { useSignInPrompt } from '../../context/SignInPromptContext';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUserQuery } from '../../queries/account';
 import { writeDeviceSetting } from '../../storage/deviceSettings';
-import { PasswordResetStep } from './PasswordResetStep';
-import { PhoneCodeStep } from './PhoneCodeStep';
-import { RegistrationStep } from './RegistrationStep';
-import { SignInStep } from './SignInStep';
+import { ProductCollage } from './ProductCollage';
+import { SignInSteps } from './SignInSteps';
 import { StepHeading } from './StepHeading';
-import type { WelcomeStep } from './WelcomeStep';
+import { WelcomeLayout } from './WelcomeLayout';
+import { FIRST_STEP, getPreviousStep } from './WelcomeStep';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { runPendingAction, cancelPendingAction } = useSignInPrompt();
   const isSignedIn = useIsSignedIn();
-  const [step, setStep] = useState<WelcomeStep>({ name: 'phone', recipient: '' });
+  const [step, setStep] = useState(FIRST_STEP);
   const user = useCurrentUserQuery().data;
   const displayName = user?.displayName;
   const isComplete = Boolean(displayName);
-  const canStepBack = displayName === undefined && step.name !== 'phone' && step.name !== 'email';
+  const reason = route.params?.reason;
 
   // Android's back button returns to the first step before it closes the screen.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (canStepBack) {
+        const previousStep = getPreviousStep(step);
+        if (previousStep !== undefined && !isSignedIn) {
           event.preventDefault();
-          setStep({ ...step, name: step.name === 'phoneCode' ? 'phone' : 'email' });
+          setStep(previousStep);
           return;
         }
         void writeDeviceSetting('hasSeenWelcome', 'true');
@@ -44,7 +40,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           cancelPendingAction();
         }
       }),
-    [navigation, canStepBack, step, isSignedIn, cancelPendingAction],
+    [navigation, step, isSignedIn, cancelPendingAction],
   );
 
   useEffect(() => {
@@ -64,49 +60,25 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     [navigation, isSignedIn, runPendingAction],
   );
 
-  function renderStep(): ReactElement {
-    if (displayName === '') {
-      return (
-        <>
-          <StepHeading
-            icon="account-outline"
-            title={t('signIn.nameTitle')}
-            message={t('signIn.nameMessage')}
-          />
-          <DisplayNameForm displayName="" />
-          {user?.email === null && <Notice tone="neutral" message={t('signIn.newPhoneAccount')} />}
-        </>
-      );
-    }
-    switch (step.name) {
-      case 'phone':
-      case 'email':
-        return <SignInStep method={step.name} recipient={step.recipient} onStepChange={setStep} />;
-      case 'phoneCode':
-        return <PhoneCodeStep phone={step.recipient} earlierCode={step.earlierCode} />;
-      case 'registration':
-        return <RegistrationStep email={step.recipient} />;
-      case 'passwordReset':
-        return <PasswordResetStep email={step.recipient} earlierCode={step.earlierCode} />;
-    }
+  if (displayName === '') {
+    return (
+      <WelcomeLayout hasPreviousStep={false} onBack={() => navigation.goBack()}>
+        <StepHeading icon="account-outline" title={t('signIn.nameTitle')} message={t('signIn.nameMessage')} />
+        <DisplayNameForm displayName="" />
+        {user?.email === null && <Notice tone="neutral" message={t('signIn.newPhoneAccount')} />}
+      </WelcomeLayout>
+    );
   }
 
-  const header = (
-    <HeaderBar>
-      <IconButton
-        icon={canStepBack ? 'arrow-left' : 'close'}
-        tone="surface"
-        label={t(canStepBack ? 'common.back' : 'common.close')}
-        onPress={() => navigation.goBack()}
-      />
-      <Spacer />
-      <LanguageSwitch />
-    </HeaderBar>
+  const intro = (
+    <>
+      <ProductCollage />
+      <BrandMark />
+      <AppText variant={reason ? 'title' : 'display'} role="heading">
+        {t(reason ? `signIn.reasons.${reason}` : 'signIn.headline')}
+      </AppText>
+    </>
   );
 
-  return (
-    <Screen header={header}>
-      <ScrollContent>{renderStep()}</ScrollContent>
-    </Screen>
-  );
+  return <SignInSteps intro={intro} step={step} onStepChange={setStep} onBack={() => navigation.goBack()} />;
 }

@@ -12,3 +12,13 @@ export interface SignInFormProps {
   recipient: string;
   onStepChange: (step: WelcomeStep) => void;
 }
+
+export const FIRST_STEP: WelcomeStep = { name: 'phone', recipient: '' };
+
+/** Returns undefined for a first step. */
+export function getPreviousStep({ name, recipient }: WelcomeStep): WelcomeStep | undefined {
+  if (name === 'phone' || name === 'email') {
+    return undefined;
+  }
+  return { name: name === 'phoneCode' ? 'phone' : 'email', recipient };
+}

@@ -52,9 +52,9 @@ export function FindMySize({
         icon="tape-measure"
         color="primary"
         label={t('size.title')}
-        onPress={() => runSignedIn(findSize)}
+        onPress={() => runSignedIn('size', findSize)}
       />
-      <Sheet controller={sheet} title={t('size.title')}>
+      <Sheet hasOwnScrollView controller={sheet} title={t('size.title')}>
         <SizeAdvice
           product={product}
           colour={colour}

@@ -4,6 +4,7 @@ import type { Product, VariantOptions } from 'wislet-client/types';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
+import { SheetBody } from '../../../components/ui/Sheet';
 import { CardListSkeleton } from '../../../components/ui/Skeleton';
 import { listChartSizes, recommendSize } from '../../../domain/sizeRecommendation';
 import { LENGTH_UNITS } from '../../../domain/units';
@@ -32,7 +33,16 @@ export function SizeAdvice({ product, colour, onSelect, onEditProfile }: SizeAdv
   const unit = LENGTH_UNITS[profileQuery.data?.unitPref ?? 'metric'];
 
   return (
-    <>
+    <SheetBody
+      footer={
+        recommendation?.size.isInStock && (
+          <Button
+            label={t('size.choose', { size: recommendation.size.label })}
+            onPress={() => onSelect(recommendation.size.options)}
+          />
+        )
+      }
+    >
       <Notice message={t('size.disclaimer')} />
       <QueryBoundary query={profileQuery} skeleton={<CardListSkeleton cardCount={2} />}>
         {(profile) =>
@@ -50,13 +60,8 @@ export function SizeAdvice({ product, colour, onSelect, onEditProfile }: SizeAdv
         }
       </QueryBoundary>
       {fitCounts && <FitVotes fitCounts={fitCounts} />}
-      {recommendation?.size.isInStock && (
-        <Button
-          label={t('size.choose', { size: recommendation.size.label })}
-          onPress={() => onSelect(recommendation.size.options)}
-        />
-      )}
+
       <Button variant="text" label={t('size.editMeasurements')} onPress={onEditProfile} />
-    </>
+    </SheetBody>
   );
 }

@@ -7,7 +7,7 @@ import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { LineItemRow } from '../../../components/order/LineItemRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet, SheetBody } from '../../../components/ui/Sheet';
 import { useSheet } from '../../../components/ui/useSheet';
 
 interface ShortageProps {
@@ -21,7 +21,16 @@ function ShortageForm({ line, onSubmit }: ShortageProps): ReactElement {
   const submitForm = handleSubmit(({ quantity }) => onSubmit(parseDecimal(quantity) ?? line.quantity));
 
   return (
-    <>
+    <SheetBody
+      footer={
+        <Button
+          variant="destructive"
+          label={t('seller.orders.confirmShortage')}
+          requiresConnection
+          onPress={() => void submitForm()}
+        />
+      }
+    >
       <LineItemRow line={line} quantity={line.quantity} />
       {line.quantity > 1 && (
         <FormNumberField
@@ -32,13 +41,7 @@ function ShortageForm({ line, onSubmit }: ShortageProps): ReactElement {
         />
       )}
       <AppText color="textMuted">{t('seller.orders.shortageMessage')}</AppText>
-      <Button
-        variant="destructive"
-        label={t('seller.orders.confirmShortage')}
-        requiresConnection
-        onPress={() => void submitForm()}
-      />
-    </>
+    </SheetBody>
   );
 }
 
@@ -60,7 +63,7 @@ export function ShortageButton({
         requiresConnection
         onPress={sheet.openSheet}
       />
-      <Sheet controller={sheet} title={t('seller.orders.shortage')}>
+      <Sheet hasOwnScrollView controller={sheet} title={t('seller.orders.shortage')}>
         <ShortageForm line={line} onSubmit={(quantity) => sheet.closeSheet(() => onSubmit(quantity))} />
       </Sheet>
     </>

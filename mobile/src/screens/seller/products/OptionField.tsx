@@ -43,6 +43,11 @@ export function OptionField({ name, values, suggestions, onToggle }: OptionField
     setText('');
   }
 
+  function finishChoosing(): void {
+    addTypedValue();
+    sheet.closeSheet();
+  }
+
   function renderChip(value: string): ReactElement {
     const swatchName = name === 'colour' ? findSwatchName(value) : undefined;
     const isSelected = values.includes(value);
@@ -64,7 +69,11 @@ export function OptionField({ name, values, suggestions, onToggle }: OptionField
         {values.map(renderChip)}
         <Chip icon="plus" label={t(`seller.form.${name}.choose`)} onPress={sheet.openSheet} />
       </Row>
-      <Sheet controller={sheet} title={t(`seller.form.${name}.choose`)}>
+      <Sheet
+        controller={sheet}
+        title={t(`seller.form.${name}.choose`)}
+        footer={<Button label={t('common.done')} onPress={finishChoosing} />}
+      >
         <Row gap="sm" isWrapping>
           {choices.map(renderChip)}
         </Row>
@@ -85,13 +94,6 @@ export function OptionField({ name, values, suggestions, onToggle }: OptionField
             }
           />
         )}
-        <Button
-          label={t('common.done')}
-          onPress={() => {
-            addTypedValue();
-            sheet.closeSheet();
-          }}
-        />
       </Sheet>
     </FieldFrame>
   );

@@ -6,6 +6,7 @@ import { SubmitFooter } from '../../../components/forms/SubmitFooter';
 import { AppText } from '../../../components/ui/AppText';
 import { SwitchRow } from '../../../components/ui/ListRow';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
+import { SheetBody } from '../../../components/ui/Sheet';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { startProductEdit } from '../../../queries/productDrafts';
@@ -33,7 +34,7 @@ function PriceAndStockForm({ product, onSaved }: EditorProps & { product: Seller
   }
 
   return (
-    <>
+    <SheetBody footer={<SubmitFooter label={t('common.save')} mutation={mutation} onSubmit={submitForm} />}>
       <AppText color="textMuted" numberOfLines={2}>
         {localizeText(product.title)}
       </AppText>
@@ -59,8 +60,7 @@ function PriceAndStockForm({ product, onSaved }: EditorProps & { product: Seller
           />
         )}
       />
-      <SubmitFooter label={t('common.save')} mutation={mutation} onSubmit={submitForm} />
-    </>
+    </SheetBody>
   );
 }
 

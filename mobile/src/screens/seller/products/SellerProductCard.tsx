@@ -83,7 +83,7 @@ export function SellerProductCard({ product }: { product: SellerProductSummary }
           onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
         />
       </Row>
-      <Sheet controller={sheet} title={t('seller.products.priceAndStock')}>
+      <Sheet hasOwnScrollView controller={sheet} title={t('seller.products.priceAndStock')}>
         <PriceAndStockEditor productId={product.id} onSaved={() => sheet.closeSheet()} />
       </Sheet>
     </Card>
