@@ -8,15 +8,18 @@ export async function invalidateAfterWrite(queryClient: QueryClient, queryKeys: 
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-/** True from a write, a notification, a restart or a failed refetch until the query's next successful fetch. */
-export function useIsInvalidated(queryKey: QueryKey): boolean {
+/**
+ * True from a write, a notification, a restart or a failed refetch until the query's next successful fetch.
+ * It is false while that fetch waits for a connection: the offline banner then marks everything as a saved copy.
+ */
+export function useIsAwaitingRefetch(queryKey: QueryKey): boolean {
   const queryClient = useQueryClient();
   const subscribeToCache = useCallback(
     (listener: () => void) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
     [queryClient],
   );
-  return useSyncExternalStore(
-    subscribeToCache,
-    () => queryClient.getQueryState(queryKey)?.isInvalidated === true,
-  );
+  return useSyncExternalStore(subscribeToCache, () => {
+    const state = queryClient.getQueryState(queryKey);
+    return state?.isInvalidated === true && state.fetchStatus !== 'paused';
+  });
 }

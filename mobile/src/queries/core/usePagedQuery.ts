@@ -9,7 +9,7 @@ import {
   type QueryMeta,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useIsInvalidated } from './invalidation';
+import { useIsAwaitingRefetch } from './invalidation';
 import { shouldRefetchWhenStale, useRefetchOnFocus } from './useScreenQuery';
 
 export interface Page<Item> {
@@ -70,7 +70,7 @@ export function usePagedQuery<ItemPage extends Page<unknown>>(
   useRefetchOnFocus(options.queryKey, options.staleTime);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   // An empty state asserts that nothing exists, which an invalidated result cannot support.
-  const isUnknown = useIsInvalidated(options.queryKey) && items?.length === 0;
+  const isUnknown = useIsAwaitingRefetch(options.queryKey) && items?.length === 0;
 
   return {
     data: isUnknown ? undefined : items,
