@@ -12,7 +12,7 @@ export function BrandMark(): ReactElement {
   return (
     <Row gap="sm">
       <Image source={logo} style={styles.logo} />
-      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.2}>
+      <AppText variant="title" color="primary">
         {t('brand.name')}
       </AppText>
     </Row>

@@ -26,6 +26,8 @@ interface Formatters {
   formatPrice: (usd: number) => string;
   formatCash: (amount: CashAmount) => string;
   formatPhone: (phone: string) => string;
+  /** Keeps the groups of a phone number in order and on one line, as they were typed. */
+  isolateDigitGroups: (text: string) => string;
   formatCountry: (countryCode: string) => string;
   /** A shopper who signed up by phone may not have chosen a name. */
   formatShopperName: (shopper: { displayName: string }) => string;
@@ -40,6 +42,10 @@ export function useFormatters(): Formatters {
 
   function isolateText(text: string): string {
     return locale === 'ar' ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text;
+  }
+
+  function isolateDigitGroups(text: string): string {
+    return isolateText(text.replace(/ /g, NO_BREAK_SPACE));
   }
 
   function joinFacts(facts: string[]): string {
@@ -65,8 +71,9 @@ export function useFormatters(): Formatters {
     markDirection: (sentence) =>
       locale === 'en' && startsWithArabicLetter(sentence) ? DIRECTION_MARKS.en + sentence : sentence,
     formatPrice: (usd) => isolateText(formatUsd(usd)),
-    formatCash: (amount) => isolateText(formatCashAmount(amount)),
-    formatPhone: (phone) => isolateText(formatInternationalPhone(phone).replace(/ /g, NO_BREAK_SPACE)),
+    formatCash: (amount) => isolateText(formatCashAmount(amount).replace(' LBP', `${NO_BREAK_SPACE}LBP`)),
+    formatPhone: (phone) => isolateDigitGroups(formatInternationalPhone(phone)),
+    isolateDigitGroups,
     formatCountry: (countryCode) => getCountryName(countryCode, locale),
     formatShopperName: (shopper) => collapseLineBreaks(shopper.displayName, 1) || t('social.shopper'),
     formatMeasurement: (metricValue, unit) => `${convertFromMetric(metricValue, unit)} ${t(`units.${unit}`)}`,

@@ -37,6 +37,14 @@ const englishStyles = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof englishStyles;
 
+/** Large type grows less than body text, as the platforms' own styles do, so that its words still fit a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  title: 1.2,
+  priceLarge: 1.3,
+  heading: 1.35,
+};
+
 export const textStyles: Record<Locale, Record<TextVariant, TextStyle>> = {
   en: englishStyles,
   // Space Grotesk has no Arabic glyphs, and Arabic ascenders and descenders need taller lines.

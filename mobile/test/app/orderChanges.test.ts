@@ -54,6 +54,20 @@ describe('a changed order', () => {
     expect(screen.getByText('Have $14 ready')).toBeOnTheScreen();
   });
 
+  it("does not call a split order's zero share of delivery free", async () => {
+    const products = await Promise.all(
+      [749, 750, 1].map((weightGrams) => createProduct({ variants: [{ weightGrams }] })),
+    );
+    const { shopper, order } = await orderProducts(products);
+    await advanceOrder(order, 'confirmed');
+    const lightLine = order.lines.find(({ productId }) => productId === products[2].id);
+    const newOrder = await operator.post(`/operator/orders/${order.id}/split`, { lineIds: [lightLine.id] });
+
+    await renderApp({ shopper, path: `orders/${newOrder.id}` });
+
+    expect(await screen.findByLabelText('Delivery: $0.00')).toBeOnTheScreen();
+  });
+
   it('keeps its invoice as issued, beside the credit note', async () => {
     const { shopper, path } = await cancelDress();
     await renderApp({ shopper, path });

@@ -39,13 +39,13 @@ export function FormPhotosField<Values extends FieldValues>({
     name,
     rules: { required: isRequired && t('validation.photo') },
   });
-  const { value, onChange } = field;
+  const { ref, value, onChange } = field;
   const uris: string[] = value;
   const selection = usePhotoSelection(destination, (uri) => onChange([...uris, uri]));
 
   return (
     <>
-      <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      <FieldFrame ref={ref} label={label} errorMessage={fieldState.error?.message}>
         <Row gap="sm" isWrapping>
           {uris.map((uri) => (
             <PickedPhoto

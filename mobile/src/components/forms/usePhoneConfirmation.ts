@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 export function usePhoneConfirmation(): (phone: string, onConfirmed: () => void) => void {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
-  const { isolateText } = useFormatters();
+  const { isolateDigitGroups } = useFormatters();
 
   return (phone, onConfirmed) => {
     if (matchesNumberingPlan(phone)) {
@@ -17,7 +17,7 @@ export function usePhoneConfirmation(): (phone: string, onConfirmed: () => void)
     }
     showDialog({
       title: t('phoneCheck.title'),
-      message: t('phoneCheck.message', { phone: isolateText(convertToLatinDigits(phone.trim())) }),
+      message: t('phoneCheck.message', { phone: isolateDigitGroups(convertToLatinDigits(phone.trim())) }),
       actions: [{ label: t('phoneCheck.confirm'), isDestructive: true, onPress: onConfirmed }],
       dismissLabel: t('phoneCheck.edit'),
     });

@@ -6,6 +6,7 @@ import { ProductTitle } from '../product/ProductTitle';
 import { Thumbnail } from '../product/Thumbnail';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/layout';
+import { useIsCramped } from '../ui/useIsCramped';
 
 interface LineItemRowProps {
   line: Pick<OrderLine, 'title' | 'labelAr' | 'options' | 'unitPriceUsd'> &
@@ -16,6 +17,8 @@ interface LineItemRowProps {
 export function LineItemRow({ line, quantity }: LineItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { joinFacts, listOptionValues, formatPrice } = useFormatters();
+  const isCramped = useIsCramped();
+  const price = <AppText variant="priceSmall">{formatPrice(line.unitPriceUsd * quantity)}</AppText>;
 
   return (
     <Row>
@@ -25,8 +28,9 @@ export function LineItemRow({ line, quantity }: LineItemRowProps): ReactElement 
         <AppText variant="caption" color="textMuted">
           {joinFacts([...listOptionValues(line.options), t('cart.shortQuantity', { quantity })])}
         </AppText>
+        {isCramped && price}
       </Column>
-      <AppText variant="priceSmall">{formatPrice(line.unitPriceUsd * quantity)}</AppText>
+      {!isCramped && price}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Order } from 'wislet-client/types';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useProductNames } from '../product/ProductTitle';
 import { Card, Divider } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
@@ -9,6 +10,7 @@ import { OrderTotals } from './OrderTotals';
 
 export function OrderItems({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
+  const { formatPrice } = useFormatters();
   const getProductNames = useProductNames();
 
   return (
@@ -27,7 +29,7 @@ export function OrderItems({ order }: { order: Order }): ReactElement {
         subtotalUsd={order.subtotalUsd}
         discountUsd={order.discountUsd}
         isExchange={order.exchangedReturnId !== null}
-        delivery={{ status: 'available', deliveryUsd: order.deliveryUsd }}
+        deliveryText={formatPrice(order.deliveryUsd)}
         totalUsd={order.totalUsd}
       />
     </Card>

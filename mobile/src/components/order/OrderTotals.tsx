@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { convertGramsToKg } from 'wislet-client/money';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { DeliveryQuote } from '../../queries/delivery';
 import { AppText } from '../ui/AppText';
 import { Column, Divider, Row } from '../ui/layout';
 
@@ -12,11 +11,10 @@ interface OrderTotalsProps {
   discountUsd?: number;
   /** The discount is what an earlier order paid. */
   isExchange?: boolean;
-  delivery: DeliveryQuote;
+  /** A charge, or the reason that there is none. */
+  deliveryText: string;
   totalUsd: number;
   weightGrams?: number;
-  /** Replaces the text of a delivery that has no charge yet. */
-  deliveryHint?: string;
 }
 
 function TotalsRow({
@@ -42,15 +40,12 @@ export function OrderTotals({
   subtotalUsd,
   discountUsd = 0,
   isExchange,
-  delivery,
+  deliveryText,
   totalUsd,
   weightGrams,
-  deliveryHint,
 }: OrderTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const formatCharge = (chargeUsd: number): string =>
-    chargeUsd === 0 ? t('totals.free') : formatPrice(chargeUsd);
 
   return (
     <Column gap="sm">
@@ -67,11 +62,7 @@ export function OrderTotals({
             ? t('totals.deliveryWithWeight', { weightKg: convertGramsToKg(weightGrams) })
             : t('totals.delivery')
         }
-        value={
-          delivery.status === 'available'
-            ? formatCharge(delivery.deliveryUsd)
-            : (deliveryHint ?? t(`totals.deliveryStatus.${delivery.status}`))
-        }
+        value={deliveryText}
       />
       <TotalsRow label={t('totals.customs')} value={t('totals.included')} />
       <Divider />

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CropRegion, Size } from '../../domain/cropRegion';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { CropFrame } from './CropFrame';
 
 // Leaves room for the handles, and keeps them out of Android's back gesture at the screen's edges.
-const PHOTO_MARGIN = spacing.xxl;
+const HORIZONTAL_MARGIN = spacing.xxl;
+const VERTICAL_MARGIN = sizes.touchTarget / 2;
 
 interface PhotoCropperProps {
   uri: string;
@@ -17,8 +18,8 @@ interface PhotoCropperProps {
 
 function calculateDisplayedSize({ width, height }: Size, container: Size): Size {
   const scale = Math.min(
-    (container.width - 2 * PHOTO_MARGIN) / width,
-    (container.height - 2 * PHOTO_MARGIN) / height,
+    (container.width - 2 * HORIZONTAL_MARGIN) / width,
+    (container.height - 2 * VERTICAL_MARGIN) / height,
   );
   return { width: width * scale, height: height * scale };
 }
@@ -52,5 +53,5 @@ export function PhotoCropper({ uri, region, onChange }: PhotoCropperProps): Reac
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  photo: { flex: 1, margin: PHOTO_MARGIN },
+  photo: { flex: 1, marginHorizontal: HORIZONTAL_MARGIN, marginVertical: VERTICAL_MARGIN },
 });

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isMediaPath } from '../../domain/media';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { IconButton } from '../ui/IconButton';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { IconCircle } from '../ui/IconCircle';
 import { RemoteImage } from '../ui/RemoteImage';
+import { Touchable } from '../ui/Touchable';
 
 export const PHOTO_TILE_SIZE = 88;
 
@@ -37,13 +37,9 @@ export function PickedPhoto({ uri, isRejected, onRemove }: PickedPhotoProps): Re
           <IconCircle icon="alert-circle-outline" tone="solidAccent" size={28} />
         </View>
       )}
-      <IconButton
-        icon="close"
-        tone="surface"
-        shape="small"
-        label={t('photos.removePhoto')}
-        onPress={onRemove}
-      />
+      <Touchable label={t('photos.removePhoto')} onPress={onRemove} style={styles.removeButton}>
+        <IconCircle icon="close" tone="surface" size={24} />
+      </Touchable>
     </View>
   );
 }
@@ -53,10 +49,15 @@ const styles = StyleSheet.create({
     width: PHOTO_TILE_SIZE,
     height: PHOTO_TILE_SIZE,
     alignItems: 'flex-end',
-    padding: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.placeholder,
+  },
+  removeButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
   },
   rejection: {
     justifyContent: 'flex-end',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { colors, type ColorName } from '../../theme/tokens';
-import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE, maxFontScales, textStyles, type TextVariant } from '../../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -27,7 +27,7 @@ export function AppText(props: AppTextProps): ReactElement {
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

@@ -4,6 +4,7 @@ import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 const COMPACT_HEIGHT = 36;
 
@@ -38,6 +39,7 @@ export function Button(props: ButtonProps): ReactElement {
     ...touchableProps
   } = props;
   const { foreground, background } = PALETTES[variant];
+  const isCramped = useIsCramped();
 
   return (
     <Touchable
@@ -55,7 +57,7 @@ export function Button(props: ButtonProps): ReactElement {
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && !isCramped && <Icon name={icon} size={20} color={foreground} />
       )}
       <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={foreground} isCentered>
         {props.label}

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './layout';
+import { useIsCramped } from './useIsCramped';
 
 interface HeroCardProps {
   icon: IconName;
@@ -14,9 +15,11 @@ interface HeroCardProps {
 }
 
 export function HeroCard({ icon, title, subtitle, end }: HeroCardProps): ReactElement {
+  const isCramped = useIsCramped();
+
   return (
     <Row style={styles.card}>
-      <IconCircle icon={icon} tone="onPrimary" size={48} />
+      {!isCramped && <IconCircle icon={icon} tone="onPrimary" size={48} />}
       <Column gap="none" isFlexible>
         <AppText variant="heading" color="surface">
           {title}

@@ -8,15 +8,21 @@ import { AppText } from './AppText';
 interface ParagraphProps {
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
   style?: TextProps['style'];
 }
 
 /** Running text that may be in the other language. It aligns to the side where its own lines begin. */
-export function Paragraph({ text, color, style }: ParagraphProps): ReactElement {
+export function Paragraph({ text, color, numberOfLines, style }: ParagraphProps): ReactElement {
   const isInOtherScript = startsWithArabicLetter(text) !== (useLocale() === 'ar');
 
   return (
-    <AppText selectable color={color} style={[isInOtherScript && styles.endAligned, style]}>
+    <AppText
+      selectable={numberOfLines === undefined}
+      numberOfLines={numberOfLines}
+      color={color}
+      style={[isInOtherScript && styles.endAligned, style]}
+    >
       {text}
     </AppText>
   );

@@ -46,7 +46,7 @@ export function ScreenHeader({ title, children }: PropsWithChildren<{ title?: st
       {title === undefined ? (
         <Spacer />
       ) : (
-        <AppText variant="heading" role="heading" isFlexible numberOfLines={1} style={styles.title}>
+        <AppText variant="heading" role="heading" isFlexible numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
       )}

@@ -8,7 +8,7 @@ const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
   isPill?: boolean;
 }
@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               isSelected && { backgroundColor: colors[background] },
             ]}
           >
-            <AppText variant="label" color={isSelected ? foreground : 'text'}>
+            <AppText variant="label" color={isSelected ? foreground : 'text'} isCentered>
               {option.label}
             </AppText>
           </Touchable>
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control - TRACK_PADDING,
   },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: spacing.xs },
   pill: { borderRadius: radii.pill },
 });

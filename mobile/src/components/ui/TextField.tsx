@@ -1,7 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useImperativeHandle, useRef, type PropsWithChildren, type ReactElement, type Ref } from 'react';
+import type { View } from 'react-native';
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Column } from './layout';
+import { useScrollToView } from './ScrollContent';
 import { useAnnouncement } from './useAnnouncement';
 
 interface FieldFrameProps {
@@ -12,18 +14,21 @@ interface FieldFrameProps {
 
 export type TextFieldProps = InputBoxProps & FieldFrameProps;
 
+interface FocusableFrameProps extends PropsWithChildren<FieldFrameProps> {
+  /** For a control that takes no focus. A form focuses its first invalid field, which then scrolls into view. */
+  ref?: Ref<{ focus: () => void }>;
+}
+
 /** Puts the label above a control, and its error or hint below. */
-export function FieldFrame({
-  label,
-  hint,
-  errorMessage,
-  children,
-}: PropsWithChildren<FieldFrameProps>): ReactElement {
+export function FieldFrame({ ref, label, hint, errorMessage, children }: FocusableFrameProps): ReactElement {
+  const frameRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
   const note = errorMessage ?? hint;
   useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
+  useImperativeHandle(ref, () => ({ focus: () => frameRef.current && scrollToView(frameRef.current) }));
 
   return (
-    <Column gap="xs">
+    <Column ref={frameRef} collapsable={false} gap="xs">
       <AppText variant="captionStrong" color="textMuted" aria-hidden>
         {label}
       </AppText>

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, radii, shadows, spacing, type SpacingName } from '../../theme/tokens';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: SpacingName;
   align?: ViewStyle['alignItems'];
   /** Takes the remaining space of its parent. */

@@ -34,8 +34,12 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>): React
               />
             )}
             {addresses.map((address) => (
-              <AddressCard key={address.id} title={address.city} address={address}>
-                {address.isDefault && <Badge label={t('address.default')} />}
+              <AddressCard
+                key={address.id}
+                title={address.city}
+                address={address}
+                badge={address.isDefault && <Badge label={t('address.default')} />}
+              >
                 <TextLink
                   label={t('common.edit')}
                   onPress={() => navigation.navigate('AddressForm', { address })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { addUsd } from 'wislet-client/money';
 import type { Cart } from 'wislet-client/types';
 import { OrderTotals } from '../../components/order/OrderTotals';
+import { useDeliveryText } from '../../components/order/useDeliveryText';
 import { Card } from '../../components/ui/layout';
 import { Notice } from '../../components/ui/Notice';
 import { calculateCartTotals } from '../../domain/cart';
@@ -15,12 +16,13 @@ export function CartTotals({ cart }: { cart: Cart }): ReactElement {
   const [couponCode] = useCouponCode();
   const { subtotalUsd, totalWeightGrams } = calculateCartTotals(cart.lines);
   const delivery = useDeliveryQuote(useDeliveryAddress()?.governorate, totalWeightGrams);
+  const deliveryText = useDeliveryText(delivery);
 
   return (
     <Card>
       <OrderTotals
         subtotalUsd={subtotalUsd}
-        delivery={delivery}
+        deliveryText={deliveryText}
         totalUsd={addUsd(subtotalUsd, delivery.deliveryUsd)}
       />
       {couponCode !== '' && (

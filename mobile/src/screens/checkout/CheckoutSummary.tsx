@@ -5,6 +5,7 @@ import type { Cart, ExchangeRate } from 'wislet-client/types';
 import { LineItemRow } from '../../components/order/LineItemRow';
 import { OrderTotals } from '../../components/order/OrderTotals';
 import { ReturnPolicyRow } from '../../components/order/ReturnPolicyRow';
+import { useDeliveryText } from '../../components/order/useDeliveryText';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
@@ -21,6 +22,7 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
   const { formatCash } = useFormatters();
   const { formatArrivalWindow } = useDateFormatters();
   const { shipments, delivery, totalUsd } = quote;
+  const deliveryText = useDeliveryText(delivery);
   const exchangeRate = quote.exchangeRateQuery.data;
 
   function describeCash({ lbpPerUsd }: ExchangeRate): string {
@@ -54,10 +56,9 @@ export function CheckoutSummary({ cart, quote }: { cart: Cart; quote: CheckoutQu
         <OrderTotals
           subtotalUsd={cart.subtotalUsd}
           discountUsd={quote.discountUsd}
-          delivery={delivery}
+          deliveryText={delivery.status === 'no_address' ? t('totals.addressRequired') : deliveryText}
           totalUsd={totalUsd}
           weightGrams={cart.totalWeightGrams}
-          deliveryHint={delivery.status === 'no_address' ? t('totals.addressRequired') : undefined}
         />
         {delivery.status === 'available' && exchangeRate !== undefined && (
           <Notice tone="primary" icon="cash-multiple" message={describeCash(exchangeRate)} />

@@ -20,7 +20,7 @@ export function InvoiceItems({ order: { invoice, exchangedReturnId } }: { order:
       <Divider />
       <OrderTotals
         {...invoice}
-        delivery={{ status: 'available', deliveryUsd: invoice.deliveryUsd }}
+        deliveryText={formatPrice(invoice.deliveryUsd)}
         isExchange={exchangedReturnId !== null}
       />
       {invoice.vat && (

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Variant } from 'wislet-client/types';
 import { PriceLabel } from '../../components/product/PriceLabel';
 import { ProductTitle, type TitledProduct } from '../../components/product/ProductTitle';
 import { Badge } from '../../components/ui/Badge';
-import { Column, Row, Spacer } from '../../components/ui/layout';
+import { Column, Row } from '../../components/ui/layout';
 
 const LOW_STOCK_THRESHOLD = 5;
 
@@ -31,16 +32,20 @@ export function ProductHeading({ product, offer, stock, children }: ProductHeadi
   return (
     <Column gap="none">
       <ProductTitle product={product} variant="heading" role="heading" selectable />
-      <Row gap="xs">
+      <Row gap="xs" isWrapping style={styles.priceRow}>
         <PriceLabel
           variant="priceLarge"
           priceUsd={offer.priceUsd}
           compareAtPriceUsd={offer.compareAtPriceUsd}
         />
-        <Spacer />
+
         {stock !== undefined && <StockBadge stock={stock} />}
       </Row>
       {children}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  priceRow: { justifyContent: 'space-between' },
+});

@@ -12,6 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Sheet } from '../../components/ui/Sheet';
 import { CardListSkeleton } from '../../components/ui/Skeleton';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useSheet } from '../../components/ui/useSheet';
 import { useIsSignedIn } from '../../context/ServicesContext';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -23,6 +24,7 @@ export function AccountCard(): ReactElement {
   const { formatPhone, formatShopperName } = useFormatters();
   const isSignedIn = useIsSignedIn();
   const userQuery = useCurrentUserQuery();
+  const isCramped = useIsCramped();
   const nameSheet = useSheet();
 
   if (!isSignedIn) {
@@ -42,7 +44,7 @@ export function AccountCard(): ReactElement {
       {(user) => (
         <Card>
           <ListRow
-            start={<Avatar name={formatShopperName(user)} size={56} />}
+            start={!isCramped && <Avatar name={formatShopperName(user)} size={56} />}
             title={formatShopperName(user)}
             subtitle={user.email ?? formatPhone(user.phone ?? '')}
             end={

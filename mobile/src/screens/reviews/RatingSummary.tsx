@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { formatNumber } from 'wislet-client/numbers';
 import type { FitCounts, ReviewList } from 'wislet-client/types';
 import { FITS, Stars } from '../../components/product/ratings';
@@ -13,7 +13,8 @@ interface CountBarProps {
   spokenLabel?: string;
   count: number;
   totalCount: number;
-  labelWidth: number;
+  /** It is fixed, so that the bars of one chart have the same length. */
+  labelWidth: DimensionValue;
 }
 
 function CountBar({
@@ -25,7 +26,7 @@ function CountBar({
 }: CountBarProps): ReactElement {
   return (
     <Row gap="sm" accessible aria-label={`${spokenLabel}: ${count}`}>
-      <AppText variant="caption" style={{ minWidth: labelWidth }}>
+      <AppText variant="caption" style={{ width: labelWidth }}>
         {label}
       </AppText>
       <View style={styles.track}>
@@ -52,7 +53,7 @@ export function FitVotes({ fitCounts }: { fitCounts: FitCounts }): ReactElement 
           label={t(`reviews.fits.${fit}`)}
           count={fitCounts[fit]}
           totalCount={totalCount}
-          labelWidth={104}
+          labelWidth="45%"
         />
       ))}
     </Card>
@@ -69,7 +70,7 @@ export function RatingSummary({ summary }: { summary: ReviewList }): ReactElemen
       spokenLabel={t('reviews.outOfFive', { rating: index + 1 })}
       count={count}
       totalCount={reviewCount}
-      labelWidth={10}
+      labelWidth={14}
     />
   ));
 

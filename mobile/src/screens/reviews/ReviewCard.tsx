@@ -7,6 +7,7 @@ import { EnlargeablePhoto } from '../../components/photos/EnlargeablePhoto';
 import { Stars } from '../../components/product/ratings';
 import { AppText } from '../../components/ui/AppText';
 import { Card, Column, Row } from '../../components/ui/layout';
+import { Paragraph } from '../../components/ui/Paragraph';
 import { useSession } from '../../context/ServicesContext';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -41,11 +42,7 @@ export function ReviewCard({
         </Column>
         {!isOwn && <ContentMenu kind="review" contentId={review.id} author={author} />}
       </Row>
-      {text !== '' && (
-        <AppText selectable={maxLineCount === undefined} numberOfLines={maxLineCount}>
-          {collapseLineBreaks(text)}
-        </AppText>
-      )}
+      {text !== '' && <Paragraph text={collapseLineBreaks(text)} numberOfLines={maxLineCount} />}
       {photos.length > 0 && (
         <Row gap="sm">
           {photos.map((url) => (

@@ -13,7 +13,6 @@ import { Thumbnail } from '../../components/product/Thumbnail';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -74,13 +73,7 @@ function ReviewForm({
   return (
     <Screen
       header={<ScreenHeader title={t('reviews.formTitle')} />}
-      footer={
-        <>
-          {/* The stars may be scrolled out of view. */}
-          {formState.errors.rating && <Notice message={t('reviews.ratingRequired')} />}
-          <SubmitFooter label={t('reviews.publish')} mutation={mutation} onSubmit={submitForm} />
-        </>
-      }
+      footer={<SubmitFooter label={t('reviews.publish')} mutation={mutation} onSubmit={submitForm} />}
     >
       <ScrollContent>
         <Card>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FITS, RATINGS } from '../../components/product/ratings';
-import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/layout';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FieldFrame } from '../../components/ui/TextField';
 import { Touchable } from '../../components/ui/Touchable';
 import type { ReviewDraft } from '../../queries/reviews';
@@ -14,10 +14,10 @@ export function RatingField({ control }: { control: Control<ReviewDraft> }): Rea
   const { t } = useTranslation();
   const rules = { min: { value: 1, message: t('reviews.ratingRequired') } };
   const { field, fieldState } = useController({ control, name: 'rating', rules });
-  const { value, onChange } = field;
+  const { ref, value, onChange } = field;
 
   return (
-    <FieldFrame label={t('reviews.rating')} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={t('reviews.rating')} errorMessage={fieldState.error?.message}>
       <Row gap="xs" role="radiogroup">
         {RATINGS.map((rating) => (
           <Touchable
@@ -41,16 +41,11 @@ export function FitField({ control }: { control: Control<ReviewDraft> }): ReactE
 
   return (
     <FieldFrame label={t('reviews.fit')}>
-      <Row gap="sm" isWrapping>
-        {FITS.map((fit) => (
-          <Chip
-            key={fit}
-            label={t(`reviews.fits.${fit}`)}
-            isSelected={fit === value}
-            onPress={() => onChange(fit === value ? null : fit)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        options={FITS.map((fit) => ({ value: fit, label: t(`reviews.fits.${fit}`) }))}
+        value={value}
+        onChange={(fit) => onChange(fit === value ? null : fit)}
+      />
     </FieldFrame>
   );
 }

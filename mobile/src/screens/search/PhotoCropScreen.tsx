@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PhotoCropper } from '../../components/photos/PhotoCropper';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/layout';
+import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { FULL_REGION, isFullRegion } from '../../domain/cropRegion';
 import type { ScreenProps } from '../../navigation/types';
 import { usePhotoCropMutation } from '../../queries/photoCrop';
+import { spacing } from '../../theme/tokens';
 
 /** The preview before a photo search. Nothing is uploaded until the shopper confirms it. */
 export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>): ReactElement {
@@ -29,32 +31,31 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   }
 
   const footer = (
-    <>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {t('crop.hint')}
-      </AppText>
-      <Row>
-        <Button
-          variant="secondary"
-          isFlexible
-          label={t('crop.reset')}
-          disabled={isFullRegion(region) || cropMutation.isPending}
-          onPress={() => navigation.setParams({ region: FULL_REGION })}
-        />
-        <Button
-          isFlexible
-          icon="magnify"
-          label={t('crop.search')}
-          isLoading={cropMutation.isPending}
-          requiresConnection
-          onPress={submitPhoto}
-        />
-      </Row>
-    </>
+    <Button
+      icon="magnify"
+      label={t('crop.search')}
+      isLoading={cropMutation.isPending}
+      requiresConnection
+      onPress={submitPhoto}
+    />
+  );
+  const header = (
+    <ScreenHeader title={t('search.byPhoto')}>
+      <IconButton
+        icon="undo"
+        tone="surface"
+        label={t('crop.reset')}
+        disabled={isFullRegion(region) || cropMutation.isPending}
+        onPress={() => navigation.setParams({ region: FULL_REGION })}
+      />
+    </ScreenHeader>
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('search.byPhoto')} />} footer={footer}>
+    <Screen header={header} footer={footer}>
+      <AppText variant="caption" color="textMuted" isCentered style={styles.hint}>
+        {t('crop.hint')}
+      </AppText>
       <PhotoCropper
         uri={photoUri}
         region={region}
@@ -63,3 +64,7 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { flexShrink: 0, paddingHorizontal: spacing.screen },
+});

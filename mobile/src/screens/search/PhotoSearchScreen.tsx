@@ -41,25 +41,18 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
             contentFit="contain"
             style={styles.preview}
           />
-          <Column gap="sm" align="flex-start" isFlexible>
-            <AppText variant="caption" color="textMuted">
-              {t('search.photoTip')}
-            </AppText>
-            <Row gap="sm" isWrapping>
-              <Button
-                variant="secondary"
-                isCompact
-                label={t('crop.open')}
-                onPress={() => navigation.goBack()}
-              />
-              <Button
-                variant="secondary"
-                isCompact
-                label={t('search.changePhoto')}
-                onPress={photoSelection.sourceSheet.openSheet}
-              />
-            </Row>
-          </Column>
+          <AppText variant="caption" color="textMuted" isFlexible>
+            {t('search.photoTip')}
+          </AppText>
+        </Row>
+        <Row gap="sm" isWrapping>
+          <Button variant="secondary" isCompact label={t('crop.open')} onPress={() => navigation.goBack()} />
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('search.changePhoto')}
+            onPress={photoSelection.sourceSheet.openSheet}
+          />
         </Row>
       </Card>
       <PhotoSourcePrompt title={t('search.byPhoto')} selection={photoSelection} />
@@ -95,5 +88,5 @@ export function PhotoSearchScreen({ navigation, route }: ScreenProps<'PhotoSearc
 }
 
 const styles = StyleSheet.create({
-  preview: { width: 104, height: 104, borderRadius: radii.image, backgroundColor: colors.placeholder },
+  preview: { width: 72, height: 72, borderRadius: radii.image, backgroundColor: colors.placeholder },
 });

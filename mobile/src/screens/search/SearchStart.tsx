@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getCategoryIcon } from '../../components/product/categoryIcons';
 import { GridSkeleton, useGridItemWidth } from '../../components/product/ProductGrid';
 import { AppText } from '../../components/ui/AppText';
@@ -12,10 +13,12 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TextLink } from '../../components/ui/TextLink';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useBrowsableCategories, useCategoriesQuery } from '../../queries/products';
 import { useRecentSearches } from '../../queries/search';
-import type { Tone } from '../../theme/tokens';
+import { spacing, type Tone } from '../../theme/tokens';
+import { EmptyShop } from '../home/EmptyShop';
 
 const TILE_TONES: Tone[] = ['primary', 'accent', 'warning'];
 
@@ -30,7 +33,17 @@ export function SearchStart({ onSearch, onSelectCategory }: SearchStartProps): R
   const { recentSearches, clearRecentSearches } = useRecentSearches();
   const categoriesQuery = useCategoriesQuery();
   const categories = useBrowsableCategories(null);
-  const width = useGridItemWidth();
+  const gridItemWidth = useGridItemWidth();
+  const isCramped = useIsCramped();
+  const width = isCramped ? '100%' : gridItemWidth;
+
+  if (categoriesQuery.data !== undefined && categories.length === 0) {
+    return (
+      <ScrollContent onRefresh={categoriesQuery.refetch}>
+        <EmptyShop />
+      </ScrollContent>
+    );
+  }
 
   return (
     <ScrollContent>
@@ -59,7 +72,7 @@ export function SearchStart({ onSearch, onSelectCategory }: SearchStartProps): R
                 onPress={() => onSelectCategory(id)}
                 style={{ width }}
               >
-                <Card gap="sm">
+                <Card gap="sm" style={isCramped && styles.wideTile}>
                   <IconCircle
                     icon={getCategoryIcon(id)}
                     tone={TILE_TONES[index % TILE_TONES.length]}
@@ -75,3 +88,7 @@ export function SearchStart({ onSearch, onSelectCategory }: SearchStartProps): R
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  wideTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

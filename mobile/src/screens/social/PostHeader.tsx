@@ -8,6 +8,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Row } from '../../components/ui/layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useSession } from '../../context/ServicesContext';
 import { useDateFormatters } from '../../i18n/useDateFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -22,6 +23,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => 
   const { formatShopperName } = useFormatters();
   const { formatAge } = useDateFormatters();
   const { mutate: setFollowed } = useFollowShopperMutation(post.authorId);
+  const isCramped = useIsCramped();
   const isOwn = useSession().userId === post.authorId;
   const name = formatShopperName(post.author);
 
@@ -33,7 +35,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?: () => 
         style={styles.author}
       >
         <ListRow
-          start={<Avatar name={name} />}
+          start={!isCramped && <Avatar name={name} />}
           title={name}
           subtitle={post.hidden ? t('social.underReview') : formatAge(post.createdAt)}
         />

@@ -47,7 +47,7 @@ function ShopperCard({ shopper }: { shopper: ShopperProfile }): ReactElement {
         {COUNT_NAMES.map((countName) => (
           <Column key={countName} gap="none" align="center" isFlexible accessible>
             <AppText variant="price">{shopper[countName]}</AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
               {t(`social.counts.${countName}`)}
             </AppText>
           </Column>

@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { Card, Column, Row } from '../../components/ui/layout';
+import { Paragraph } from '../../components/ui/Paragraph';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useFollowedStoresQuery, useFollowStoreMutation } from '../../queries/stores';
 
@@ -32,7 +33,7 @@ export function StoreSummary({ store, isSelling }: { store: Store; isSelling: bo
           </AppText>
         </Column>
       </Row>
-      {store.description !== '' && <AppText>{collapseLineBreaks(store.description)}</AppText>}
+      {store.description !== '' && <Paragraph text={collapseLineBreaks(store.description)} />}
       {isSelling && (store.isLocal || store.maxLeadTimeDays !== null) && (
         <Row gap="sm" isWrapping>
           {store.isLocal && <Badge icon="map-marker-outline" label={t('stores.local')} />}

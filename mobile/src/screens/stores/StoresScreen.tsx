@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Store } from 'wislet-client/types';
 import { StoreRow } from '../../components/store/StoreRow';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Card, Column } from '../../components/ui/layout';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useStartShoppingAction } from '../../navigation/actions';
 import { useFollowedStoresQuery, useStoreListQuery } from '../../queries/stores';
+import { EmptyShop } from '../home/EmptyShop';
 
 function renderStore(store: Store): ReactElement {
   return (
@@ -23,7 +22,6 @@ export function StoresScreen(): ReactElement {
   const { t } = useTranslation();
   const storesQuery = useStoreListQuery();
   const followedStores = useFollowedStoresQuery().data ?? [];
-  const startShoppingAction = useStartShoppingAction();
 
   const followedSection = (
     <Column>
@@ -39,14 +37,7 @@ export function StoresScreen(): ReactElement {
         query={storesQuery}
         header={followedStores.length > 0 ? followedSection : undefined}
         renderItem={renderStore}
-        emptyState={
-          <EmptyState
-            icon="storefront-outline"
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-            action={startShoppingAction}
-          />
-        }
+        emptyState={<EmptyShop />}
       />
     </Screen>
   );

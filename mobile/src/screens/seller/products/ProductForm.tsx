@@ -45,10 +45,8 @@ export function ProductForm(props: ProductFormProps & { categories: Category[] }
     navigation.dispatch(StackActions.popTo('SellerProducts'));
   }
 
-  const submitForm = form.handleSubmit(
-    (draft) => mutation.mutate({ ...edit, draft, product }, { onSuccess: closeForm }),
-    // The photos take no focus, so their error may be scrolled out of view.
-    ({ photoUris }) => photoUris && showToast({ message: t('validation.photo') }),
+  const submitForm = form.handleSubmit((draft) =>
+    mutation.mutate({ ...edit, draft, product }, { onSuccess: closeForm }),
   );
 
   return (
