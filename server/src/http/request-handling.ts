@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import type { AppContext } from '#context.js';
+import { SerializedJson } from '#serialized-json.js';
 import type { Locale } from '#text/localized-text.js';
 import { authorizeRequest, getClientAddress, getClientKey } from './access.js';
 import type { QueueLimits } from './limits/fair-queue.js';
@@ -44,6 +45,8 @@ function sendResult(route: Route, response: Response, result: unknown): void {
     response.status(204).end();
   } else if (typeof route.response === 'string') {
     sendFile(response, route.response, result as FileResponse);
+  } else if (result instanceof SerializedJson) {
+    response.type('json').send(result.bytes);
   } else {
     response.json(result);
   }

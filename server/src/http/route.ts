@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { AppContext } from '#context.js';
 import type { AuthenticatedUser, Seller } from '#roles.js';
+import type { SerializedJson } from '#serialized-json.js';
 import type { Locale } from '#text/localized-text.js';
 import type { QueueLimits } from './limits/fair-queue.js';
 
@@ -144,7 +145,7 @@ export interface Route<
   needsQueue?(query: Output<Query>): boolean;
   handler(
     input: HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>,
-  ): Awaitable<HandlerResult<Response>>;
+  ): Awaitable<HandlerResult<Response>> | Promise<SerializedJson<HandlerResult<Response>>>;
   /** Makes the route accept an Idempotency-Key. Every write that is not safe to repeat declares it. */
   idempotency?: Idempotency<
     HandlerInput<RouteAccess, Params, Query, Headers, Body, Upload>,

@@ -14,11 +14,16 @@ export type WorkerReply =
   | { result: unknown }
   | { errorFields: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code'> & { extensions?: object } };
 
-export async function executeWorkerCall(database: Database, call: WorkerCall): Promise<unknown> {
-  const workerModule = (await import(call.moduleUrl)) as Record<string, WorkerFunction>;
-  const workerFunction = workerModule[call.functionName];
+export async function importWorkerFunction({ moduleUrl, functionName }: WorkerCall): Promise<WorkerFunction> {
+  const workerModule = (await import(moduleUrl)) as Record<string, WorkerFunction>;
+  const workerFunction = workerModule[functionName];
   if (workerFunction === undefined) {
-    throw new Error(`${call.moduleUrl} does not export ${call.functionName}`);
+    throw new Error(`${moduleUrl} does not export ${functionName}`);
   }
+  return workerFunction;
+}
+
+export async function executeWorkerCall(database: Database, call: WorkerCall): Promise<unknown> {
+  const workerFunction = await importWorkerFunction(call);
   return workerFunction(database, call.input as never);
 }

@@ -13,6 +13,13 @@ export const OPERATOR_SEARCH_QUEUE: QueueLimits = {
   maxClientWaitingCount: 16,
 };
 
+/** For the routes that call a function made by defineConsoleRead. */
+export const CONSOLE_READ_QUEUE: QueueLimits = {
+  concurrency: 2,
+  clientConcurrency: 1,
+  maxClientWaitingCount: 16,
+};
+
 // The whole queue holds as many operations as this many clients can add.
 const FULL_CLIENT_COUNT = 8;
 
