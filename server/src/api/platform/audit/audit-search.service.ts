@@ -11,10 +11,14 @@ const searchWorker: WorkerModule<typeof searchExports> = {
 };
 const runSearchTask = defineWorkerTask(searchWorker, 'listAuditEntries');
 
-/** A search by text can read the whole log, so it runs in a worker thread. */
+export function isAuditSearch({ q, resource, fromDate, toDate }: AuditListQuery): boolean {
+  return [q, resource, fromDate, toDate].some(Boolean);
+}
+
+/** No filter has an index, so a search can read the whole log. It has its own thread, where it delays no other list. */
 export async function searchAuditEntries(
   { database, workerPools }: StorageContext,
   query: AuditListQuery,
 ): Promise<Page<AuditEntry>> {
-  return query.q === '' ? listAuditEntries(database, query) : runSearchTask(workerPools, query);
+  return isAuditSearch(query) ? runSearchTask(workerPools, query) : listAuditEntries(database, query);
 }

@@ -1,7 +1,7 @@
 import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
-import { searchAuditEntries } from './audit-search.service.js';
+import { isAuditSearch, searchAuditEntries } from './audit-search.service.js';
 import { auditEntrySchema, auditListQuerySchema } from './audit.schema.js';
 
 export const auditRoutes = [
@@ -13,7 +13,7 @@ export const auditRoutes = [
     access: 'operator',
     queue: OPERATOR_SEARCH_QUEUE,
     query: auditListQuerySchema,
-    needsQueue: ({ q }) => q !== '',
+    needsQueue: isAuditSearch,
     response: createPageSchema(auditEntrySchema),
     handler: ({ context, query }) => searchAuditEntries(context, query),
   }),
