@@ -1,10 +1,17 @@
 import { z } from 'zod';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { getBroadcast, listBroadcasts } from './broadcasts.repository.js';
 import { audienceQuerySchema, broadcastInputSchema, broadcastSchema } from './broadcasts.schema.js';
 import { createBroadcast } from './broadcasts.service.js';
 import { countRecipients } from './recipients.repository.js';
+
+const readRecipientCount = defineConsoleRead(
+  new URL('./recipients.repository.js', import.meta.url),
+  countRecipients,
+);
 
 export const broadcastRoutes = [
   defineRoute({
@@ -23,11 +30,11 @@ export const broadcastRoutes = [
     operationId: 'countBroadcastRecipients',
     summary: 'Count the shoppers whom an offer or update would reach',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     query: audienceQuerySchema,
     response: z.object({ recipientCount: z.int() }),
-    handler: ({ context, query }) => ({
-      recipientCount: countRecipients(context.database, { kind: query.kind, storeId: query.storeId ?? null }),
-    }),
+    handler: ({ context, query }) =>
+      readRecipientCount(context.workerPools, { kind: query.kind, storeId: query.storeId ?? null }),
   }),
   defineRoute({
     method: 'post',

@@ -3,19 +3,19 @@ import type { Audience, Broadcast } from './broadcasts.schema.js';
 
 /** Selects the audience's user ids above @afterId, in ascending order. */
 function buildRecipientsSql({ storeId }: Audience): string {
-  const candidatesSql =
+  const [userIdSql, candidatesSql] =
     storeId === null
-      ? 'SELECT id AS user_id FROM users'
-      : 'SELECT user_id FROM store_follows WHERE store_id = @storeId';
+      ? ['users.id', 'users']
+      : ['user_id', 'store_follows CROSS JOIN users ON users.id = user_id AND store_id = @storeId'];
   return `
-    SELECT user_id FROM (${candidatesSql}) CROSS JOIN users ON users.id = user_id
+    SELECT ${userIdSql} AS user_id FROM ${candidatesSql}
     WHERE user_id > @afterId AND role = 'shopper' AND suspended_at IS NULL AND deletion_requested_at IS NULL
       AND (@kind = 'update' OR notify_offers = 1)
     ORDER BY user_id`;
 }
 
-export function countRecipients(database: Database, audience: Audience): number {
-  return database.countRows(`SELECT count(*) AS rowCount FROM (${buildRecipientsSql(audience)})`, {
+export function countRecipients(database: Database, audience: Audience): { recipientCount: number } {
+  return database.getRow(`SELECT count(*) AS recipientCount FROM (${buildRecipientsSql(audience)})`, {
     ...audience,
     afterId: 0,
   });

@@ -1,6 +1,11 @@
+import { getBeirutDate } from '#clock.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { defineRoute } from '#http/route.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { dashboardSchema } from './dashboard.schema.js';
-import { getDashboard } from './dashboard.service.js';
+import { buildDashboard } from './dashboard.service.js';
+
+const readDashboard = defineConsoleRead(new URL('./dashboard.service.js', import.meta.url), buildDashboard);
 
 export const dashboardRoutes = [
   defineRoute({
@@ -9,8 +14,8 @@ export const dashboardRoutes = [
     operationId: 'getDashboard',
     summary: 'Get what waits for an operator, and sales by day',
     access: 'operator',
-    queue: { concurrency: 2, clientConcurrency: 1, maxClientWaitingCount: 16 },
+    queue: CONSOLE_READ_QUEUE,
     response: dashboardSchema,
-    handler: ({ context }) => getDashboard(context),
+    handler: ({ context }) => readDashboard(context.workerPools, getBeirutDate(context.clock)),
   }),
 ];

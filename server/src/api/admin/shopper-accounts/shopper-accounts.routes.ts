@@ -1,7 +1,9 @@
-import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
+import { listOperatorShoppers } from './shopper-accounts.repository.js';
 import {
   operatorShopperSchema,
   orderLimitEditSchema,
@@ -14,7 +16,11 @@ import {
   reinstateShopper,
   suspendShopper,
 } from './shopper-accounts.service.js';
-import { searchShoppers } from './shopper-search.service.js';
+
+const readShoppers = defineConsoleRead(
+  new URL('./shopper-accounts.repository.js', import.meta.url),
+  listOperatorShoppers,
+);
 
 export const shopperAccountRoutes = [
   defineRoute({
@@ -23,11 +29,10 @@ export const shopperAccountRoutes = [
     operationId: 'listOperatorShoppers',
     summary: 'List or search shoppers, newest first',
     access: 'operator',
-    queue: OPERATOR_SEARCH_QUEUE,
+    queue: CONSOLE_READ_QUEUE,
     query: shopperListQuerySchema,
-    needsQueue: ({ q }) => q !== '',
     response: createPageSchema(operatorShopperSchema),
-    handler: ({ context, query }) => searchShoppers(context, query),
+    handler: ({ context, query }) => readShoppers(context.workerPools, query),
   }),
   defineRoute({
     method: 'get',

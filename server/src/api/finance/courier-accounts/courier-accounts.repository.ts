@@ -1,10 +1,10 @@
-import { UNNAMED_COURIER_ID } from '#api/sales/couriers/couriers.repository.js';
+import { listCouriers, UNNAMED_COURIER_ID } from '#api/sales/couriers/couriers.repository.js';
 import type { Courier } from '#api/sales/couriers/couriers.schema.js';
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import type { Money } from '#api/sales/payments/payment.js';
 import { mapMoney } from '#api/sales/payments/payments.mapper.js';
 import type { Database } from '#database/database.js';
-import { createPage, type Page, type PageQuery } from '#database/pages.js';
+import { createPage, createSinglePage, type Page, type PageQuery } from '#database/pages.js';
 import { countSettlements, sumShortfall } from '../settlements/settlements.repository.js';
 import type { CourierAccount, HeldOrder } from './courier-accounts.schema.js';
 
@@ -30,6 +30,10 @@ export function loadCourierAccount(database: Database, courier: Courier): Courie
     shortfall: mapMoney(sumShortfall(database, courier.id)),
     settlementCount: countSettlements(database, courier.id),
   };
+}
+
+export function listCourierAccounts(database: Database): Page<CourierAccount> {
+  return createSinglePage(listCouriers(database).map((courier) => loadCourierAccount(database, courier)));
 }
 
 /** Lists the delivered orders whose cash the courier holds, oldest first. */

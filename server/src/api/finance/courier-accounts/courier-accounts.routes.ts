@@ -1,15 +1,21 @@
-import { findCourier, listCouriers } from '#api/sales/couriers/couriers.repository.js';
+import { findCourier } from '#api/sales/couriers/couriers.repository.js';
 import { courierEditSchema, courierInputSchema, courierSchema } from '#api/sales/couriers/couriers.schema.js';
 import { createCourier, editCourier, getCourier } from '#api/sales/couriers/couriers.service.js';
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import { getOrder } from '#api/sales/orders/orders.service.js';
-import { createSinglePage } from '#database/pages.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
-import { listHeldOrders, loadCourierAccount } from './courier-accounts.repository.js';
+import { defineConsoleRead } from '#workers/console-read.js';
+import { listCourierAccounts, listHeldOrders, loadCourierAccount } from './courier-accounts.repository.js';
 import { courierAccountSchema, courierAssignmentSchema, heldOrderSchema } from './courier-accounts.schema.js';
 import { changeOrderCourier } from './courier-assignments.service.js';
+
+const readCourierAccounts = defineConsoleRead(
+  new URL('./courier-accounts.repository.js', import.meta.url),
+  listCourierAccounts,
+);
 
 export const courierAccountRoutes = [
   defineRoute({
@@ -18,9 +24,9 @@ export const courierAccountRoutes = [
     operationId: 'listCouriers',
     summary: 'List the couriers, with the cash that each holds',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     response: createPageSchema(courierAccountSchema),
-    handler: ({ context: { database } }) =>
-      createSinglePage(listCouriers(database).map((courier) => loadCourierAccount(database, courier))),
+    handler: ({ context }) => readCourierAccounts(context.workerPools, undefined),
   }),
   defineRoute({
     method: 'post',

@@ -1,6 +1,5 @@
 import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-costs.repository.js';
-import { getTimestamp } from '#clock.js';
-import type { AppContext } from '#context.js';
+import { type Clock, getTimestamp } from '#clock.js';
 import { convertCentsToUsd } from '#money.js';
 import { findCourier } from '../couriers/couriers.repository.js';
 import { calculateEarnings, isSellerLine } from '../orders/line-earnings.js';
@@ -8,12 +7,14 @@ import { listAllowedActions, listNextStatuses } from '../orders/order-actions.js
 import { findPreviousStatus } from '../orders/order-events.js';
 import type { Order, OrderLine } from '../orders/order.js';
 import { mapOrder, mapOrderLine } from '../orders/orders.mapper.js';
-import { getPhoneHistory } from '../phone-history/phone-history.service.js';
+import { getPhoneHistory, type PhoneHistoryContext } from '../phone-history/phone-history.service.js';
 import { isDeletionRequested } from './operator-orders.repository.js';
 import type { OperatorOrderLine, OperatorOrderResponse } from './operator-orders.schema.js';
 
+type MappingContext = PhoneHistoryContext & { clock: Clock };
+
 function mapOperatorOrderLine(
-  { database, clock }: AppContext,
+  { database, clock }: MappingContext,
   order: Order,
   line: OrderLine,
 ): OperatorOrderLine {
@@ -33,7 +34,7 @@ function mapOperatorOrderLine(
   };
 }
 
-export function mapOperatorOrder(context: AppContext, order: Order): OperatorOrderResponse {
+export function mapOperatorOrder(context: MappingContext, order: Order): OperatorOrderResponse {
   return {
     ...mapOrder(order, context.clock),
     lines: order.lines.map((line) => mapOperatorOrderLine(context, order, line)),

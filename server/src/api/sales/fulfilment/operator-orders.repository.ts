@@ -27,7 +27,7 @@ const MATCHES_NAME_SQL = `(
     SELECT name FROM names WHERE contains_words(name, @q))
   OR user_id IN (SELECT id FROM users WHERE contains_words(display_name, @q)))`;
 
-export function isNameSearch({ q }: OrderFilter): boolean {
+function isNameSearch({ q }: OrderFilter): boolean {
   return /\p{L}/u.test(q) && parseOrderNumber(q) === undefined;
 }
 

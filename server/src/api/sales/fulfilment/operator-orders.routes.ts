@@ -1,14 +1,13 @@
-import { mapPage } from '#database/pages.js';
-import { OPERATOR_SEARCH_QUEUE } from '#http/limits/fair-queue.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { changeOrderStatus } from '../order-status/order-status.service.js';
 import { mapOrder } from '../orders/orders.mapper.js';
 import { orderSchema, statusUpdateSchema } from '../orders/orders.schema.js';
 import { getOrder } from '../orders/orders.service.js';
 import { mapOperatorOrder } from './operator-orders.mapper.js';
-import { isNameSearch } from './operator-orders.repository.js';
 import {
   addressCorrectionSchema,
   type BulkStatusResult,
@@ -24,7 +23,9 @@ import {
   exportCourierSheet,
   listChangedOrderNumbers,
 } from './operator-orders.service.js';
-import { searchOrders } from './order-search.service.js';
+import { buildOrderPage } from './order-list.service.js';
+
+const readOrderPage = defineConsoleRead(new URL('./order-list.service.js', import.meta.url), buildOrderPage);
 
 export const operatorOrderRoutes = [
   defineRoute({
@@ -33,12 +34,11 @@ export const operatorOrderRoutes = [
     operationId: 'listOperatorOrders',
     summary: "List every shopper's orders, newest first",
     access: 'operator',
-    queue: OPERATOR_SEARCH_QUEUE,
+    queue: CONSOLE_READ_QUEUE,
     query: operatorOrderListQuerySchema,
-    needsQueue: isNameSearch,
     response: createPageSchema(operatorOrderSchema),
-    handler: async ({ context, query }) =>
-      mapPage(await searchOrders(context, query), (order) => mapOperatorOrder(context, order)),
+    handler: ({ context: { workerPools, clock, config }, query }) =>
+      readOrderPage(workerPools, { query, timeMs: clock.getTimeMs(), secretKey: config.secretKey }),
   }),
   defineRoute({
     method: 'get',

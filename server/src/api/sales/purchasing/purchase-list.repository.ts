@@ -1,6 +1,7 @@
 import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/products/variant-summary.js';
 import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-costs.repository.js';
 import type { Database } from '#database/database.js';
+import { createSinglePage, type Page } from '#database/pages.js';
 import { convertCentsToUsd } from '#money.js';
 import { LINE_VARIANT_COLUMNS_SQL } from '../orders/order-lines.repository.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
@@ -37,7 +38,7 @@ function mapPurchaseRow(database: Database, row: PurchaseRow, now: string): Purc
 }
 
 /** Sums the unpurchased lines of every confirmed order, by store and variant. Sellers' lines are on the pickup list. */
-export function listStorePurchases(database: Database, now: string): StorePurchases[] {
+export function listStorePurchases(database: Database, now: string): Page<StorePurchases> {
   const rows = database.listRows<PurchaseRow>(
     `SELECT store_id AS storeId, stores.name AS storeName, ${LINE_VARIANT_COLUMNS_SQL}, sum(quantity) AS quantity,
        json_group_array(
@@ -58,5 +59,5 @@ export function listStorePurchases(database: Database, now: string): StorePurcha
     purchasesByStoreId.set(row.storeId, purchases);
     purchases.lines.push(mapPurchaseRow(database, row, now));
   }
-  return [...purchasesByStoreId.values()];
+  return createSinglePage([...purchasesByStoreId.values()]);
 }

@@ -1,9 +1,10 @@
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
-import { createSinglePage } from '#database/pages.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
 import { listStorePurchases } from './purchase-list.repository.js';
 import { purchaseEditSchema, purchaseSchema, storePurchasesSchema } from './purchasing.schema.js';
@@ -14,6 +15,11 @@ import {
   recordPurchase,
   undoLinePurchase,
 } from './purchasing.service.js';
+
+const readPurchaseList = defineConsoleRead(
+  new URL('./purchase-list.repository.js', import.meta.url),
+  listStorePurchases,
+);
 
 function formatOrderNumbers(database: Database, lineIds: string[]): string {
   const orderIds = new Set(lineIds.map((lineId) => Number(getLineOrderId(database, lineId))));
@@ -27,9 +33,9 @@ export const purchasingRoutes = [
     operationId: 'getPurchaseList',
     summary: 'List what is still to buy from each store for the confirmed orders',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     response: createPageSchema(storePurchasesSchema),
-    handler: ({ context }) =>
-      createSinglePage(listStorePurchases(context.database, getTimestamp(context.clock))),
+    handler: ({ context }) => readPurchaseList(context.workerPools, getTimestamp(context.clock)),
   }),
   defineRoute({
     method: 'post',

@@ -1,11 +1,12 @@
 import type { AppContext } from '#context.js';
-import { mapPage } from '#database/pages.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { getReturn } from '../return-events/return-events.service.js';
-import { listReturns } from '../returns/returns.repository.js';
 import { correctRefund } from './refunds.service.js';
+import { buildReturnPage } from './return-list.service.js';
 import { changeReturnStatus } from './return-status.service.js';
 import { mapOperatorReturn } from './returns.mapper.js';
 import {
@@ -15,6 +16,11 @@ import {
   returnListQuerySchema,
   returnUpdateSchema,
 } from './returns.schema.js';
+
+const readReturnPage = defineConsoleRead(
+  new URL('./return-list.service.js', import.meta.url),
+  buildReturnPage,
+);
 
 function readReturn({
   context,
@@ -33,10 +39,10 @@ export const operatorReturnRoutes = [
     operationId: 'listOperatorReturns',
     summary: 'List returns: oldest first in a status that waits for an operator, and otherwise newest first',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     query: returnListQuerySchema,
     response: createPageSchema(operatorReturnSchema),
-    handler: ({ context: { database }, query }) =>
-      mapPage(listReturns(database, query), (orderReturn) => mapOperatorReturn(database, orderReturn)),
+    handler: ({ context, query }) => readReturnPage(context.workerPools, query),
   }),
   defineRoute({
     method: 'get',

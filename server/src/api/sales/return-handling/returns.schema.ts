@@ -135,6 +135,7 @@ export const operatorReturnSchema = z
 export type OperatorReturnResponse = z.infer<typeof operatorReturnSchema>;
 
 export const returnListQuerySchema = pageQuerySchema.extend({ status: returnStatusSchema.optional() });
+export type ReturnListQuery = z.infer<typeof returnListQuerySchema>;
 
 export const returnUpdateSchema = z
   .object({

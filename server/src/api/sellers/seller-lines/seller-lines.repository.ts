@@ -83,8 +83,12 @@ export function countLinesToPrepare(database: Database, storeId: string): number
   );
 }
 
+/** Only a confirmed order has lines to collect, and there are far fewer of those than of uncollected lines. */
 export function countReadyLines(database: Database): number {
-  return database.countRows(`SELECT count(*) AS rowCount FROM ${UNCOLLECTED_LINES_SQL} AND is_ready`);
+  return database.countRows(
+    `SELECT count(*) AS rowCount FROM orders CROSS JOIN order_lines ON order_id = orders.id
+     WHERE status = 'confirmed' AND ${IS_SHOWN_TO_SELLER_SQL} AND ${CONDITION_SQL_BY_STAGE.before_pickup} AND is_ready`,
+  );
 }
 
 export function updateLineReadiness(database: Database, lineId: string, isReady: boolean): void {

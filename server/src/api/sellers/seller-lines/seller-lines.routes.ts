@@ -1,8 +1,10 @@
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import { getLineOrderId } from '#api/sales/purchasing/purchasing.service.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema, pageQuerySchema } from '#http/pagination.js';
 import { defineRoute, NO_CONTENT_IDEMPOTENCY } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
 import { listSellerLines, listStorePickups } from './seller-lines.repository.js';
 import {
   readinessSchema,
@@ -12,6 +14,11 @@ import {
   storePickupSchema,
 } from './seller-lines.schema.js';
 import { getSellerLine, reportShortage, setLineReadiness } from './seller-lines.service.js';
+
+const readPickupList = defineConsoleRead(
+  new URL('./seller-lines.repository.js', import.meta.url),
+  listStorePickups,
+);
 
 export const sellerLineRoutes = [
   defineRoute({
@@ -65,8 +72,9 @@ export const sellerLineRoutes = [
     operationId: 'getPickupList',
     summary: 'List what is still to collect from each seller',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     query: pageQuerySchema,
     response: createPageSchema(storePickupSchema),
-    handler: ({ context, query }) => listStorePickups(context.database, query),
+    handler: ({ context, query }) => readPickupList(context.workerPools, query),
   }),
 ];

@@ -1,1 +1,0 @@
-export { listOperatorShoppers } from './shopper-accounts.repository.js';
