@@ -11,33 +11,49 @@ import { planSizeLabelRows } from '../size-guides/size-charts.service.js';
 import { getOperatorScope } from './operator-products.service.js';
 import type { BulkSale, BulkSizeChart } from './product-input.schema.js';
 
-const BATCH_SIZE = 25;
+// Indexing and committing a batch take about as long again.
+const BATCH_DURATION_MS = 5;
 const MAX_SALE_DAY_COUNT = 730;
 
-/** planChange returns undefined to skip a product. Requests are served between batches. Returns the changed count. */
+/** Returns undefined to skip the product. */
+type ChangePlanner = (product: StoredProduct) => ProductChange | undefined;
+
+/** Returns whether the product was changed. */
+function editProduct(context: StorageContext, productId: string, planChange: ChangePlanner): boolean {
+  const product = findStoredProduct(context.database, productId);
+  const change = product && planChange(product);
+  if (product === undefined || change === undefined) {
+    return false;
+  }
+  updateProduct(context, getOperatorScope(product), productId, change);
+  return true;
+}
+
+/** Each batch has its own transaction, and requests are served between batches. Returns the changed count. */
 export async function editProducts(
   context: StorageContext,
   productIds: string[],
-  planChange: (product: StoredProduct) => ProductChange | undefined,
+  planChange: ChangePlanner,
 ): Promise<number> {
   const { database } = context;
+  const remainingIds = new Set(productIds);
   let changedCount = 0;
-  for (let index = 0; index < productIds.length; index += BATCH_SIZE) {
+  while (remainingIds.size > 0) {
+    await yieldToEventLoop();
+    await database.waitUntilWritable();
+    const deadlineMs = performance.now() + BATCH_DURATION_MS;
     database.runTransaction(() => {
-      const products = productIds
-        .slice(index, index + BATCH_SIZE)
-        .flatMap((productId) => findStoredProduct(database, productId) ?? []);
-      for (const product of products) {
-        const change = planChange(product);
-        if (change !== undefined) {
-          updateProduct(context, getOperatorScope(product), product.id, change);
-          changedCount += 1;
+      for (const productId of remainingIds) {
+        remainingIds.delete(productId);
+        changedCount += Number(editProduct(context, productId, planChange));
+        if (performance.now() >= deadlineMs) {
+          break;
         }
       }
     });
-    await yieldToEventLoop();
-    await context.database.waitUntilWritable();
   }
+  // Otherwise the audit entry would be written in the same turn as the last batch.
+  await yieldToEventLoop();
   return changedCount;
 }
 

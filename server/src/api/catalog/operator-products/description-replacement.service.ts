@@ -42,7 +42,7 @@ function planDescription(
 }
 
 export function replaceInDescriptions(context: StorageContext, request: BulkReplacement): Promise<number> {
-  return editProducts(context, [...new Set(request.productIds)], (product) => {
+  return editProducts(context, request.productIds, (product) => {
     const description = planDescription(product, request);
     return description && { fields: { description } };
   });

@@ -89,6 +89,17 @@ export function listOperatorProducts(
   return createPage(rows, query.limit, mapSummaryRow);
 }
 
+export function listProductCategories(
+  database: Database,
+  productIds: string[],
+): { title: string; categoryId: string }[] {
+  return database.listRows(
+    `SELECT iif(title_en = '', title_ar, title_en) AS title, category_id AS categoryId
+     FROM products WHERE id IN (SELECT value FROM json_each(@productIds)) ORDER BY id`,
+    { productIds: JSON.stringify(productIds.map(Number)) },
+  );
+}
+
 export function countProductIssues(database: Database): {
   missingTranslationCount: number;
   missingImageCount: number;

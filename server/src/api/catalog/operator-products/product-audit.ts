@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import type { AuditedPart } from '#http/route.js';
 import type { LocalizedText } from '#text/localized-text.js';
-import { findStoredProduct } from '../product-writer/stored-products.repository.js';
+import { listProductCategories } from './operator-products.repository.js';
 import type { OperatorProduct } from './operator-products.schema.js';
 import { getOperatorProduct } from './operator-products.service.js';
 
@@ -34,7 +34,8 @@ export function readProductParts(database: Database, productId: string): Audited
 }
 
 export function readProductCategories(database: Database, productIds: string[]): AuditedPart[] {
-  return productIds
-    .flatMap((productId) => findStoredProduct(database, productId) ?? [])
-    .map(({ fields }) => ({ name: getProductSubject(fields), values: { categoryId: fields.categoryId } }));
+  return listProductCategories(database, productIds).map(({ title, categoryId }) => ({
+    name: title,
+    values: { categoryId },
+  }));
 }

@@ -9,7 +9,8 @@ import { mapToVariantChange } from '../supplier-values/supplier-values.mapper.js
 import { upsertSupplierVariant } from '../supplier-values/supplier-values.repository.js';
 import { planRepricing } from './repricing.js';
 
-const BATCH_SIZE = 20;
+// A batch holds the request thread for about 2 ms a product.
+const BATCH_SIZE = 5;
 
 export interface StoreCursor {
   storeId: string;
