@@ -4,6 +4,7 @@ import type { Express } from 'express';
 import { jobDefinitions } from './api/jobs.js';
 import { SECOND_MS } from './clock.js';
 import type { AppContext } from './context.js';
+import { Checkpointer } from './database/checkpointer.js';
 import { createHttpServer } from './http/create-http-server.js';
 import { JobRunner } from './jobs/job-runner.js';
 import { closeStorage } from './storage.js';
@@ -33,11 +34,17 @@ export async function startServer(
   await once(httpServer, 'listening');
   const jobRunner = new JobRunner(context, jobDefinitions);
   jobRunner.startPolling();
+  const checkpointer = new Checkpointer(context);
+  checkpointer.startPolling();
 
   async function stopServer(): Promise<void> {
     // close() ends only the connections that are idle at that moment.
     const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
-    await Promise.all([once(httpServer.close(), 'close'), jobRunner.stopPolling()]);
+    await Promise.all([
+      once(httpServer.close(), 'close'),
+      jobRunner.stopPolling(),
+      checkpointer.stopPolling(),
+    ]);
     clearInterval(timer);
     await closeStorage(context);
   }

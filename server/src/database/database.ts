@@ -20,6 +20,7 @@ export class Database {
   /** undefined outside runTransaction. */
   private deferredWrites: { sql: string; parameters: object }[] | undefined;
   private lockRelease: Promise<void> | undefined;
+  private isWritingPaused = false;
 
   constructor(databasePath: string, options?: Sqlite.Options) {
     this.connection = new Sqlite(databasePath, { timeout: BUSY_TIMEOUT_MS, ...options });
@@ -109,6 +110,9 @@ export class Database {
     if (this.connection.inTransaction) {
       return true;
     }
+    if (this.isWritingPaused) {
+      return false;
+    }
     try {
       this.connection.exec('PRAGMA busy_timeout = 0; BEGIN IMMEDIATE; ROLLBACK');
       return true;
@@ -126,6 +130,16 @@ export class Database {
       this.lockRelease = this.pollWriteLock().finally(() => (this.lockRelease = undefined));
     }
     await this.lockRelease;
+  }
+
+  /** waitUntilWritable waits until operation ends, as it would for another connection's write lock. */
+  async pauseWrites(operation: () => Promise<void>): Promise<void> {
+    this.isWritingPaused = true;
+    try {
+      await operation();
+    } finally {
+      this.isWritingPaused = false;
+    }
   }
 
   /** For a function whose writes are consistent only together with its caller's. */
