@@ -7,6 +7,7 @@ import {
   type StockMovement,
 } from '../inventory/stock.repository.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
+import { findSearchableText } from '../search-index/search-indexing.repository.js';
 
 /** Units of one variant in one order. */
 export interface OrderedUnits extends Pick<StockMovement, 'variantId' | 'createdAt'> {
@@ -17,9 +18,9 @@ export interface OrderedUnits extends Pick<StockMovement, 'variantId' | 'created
 function moveStock(database: Database, movement: StockMovement): void {
   const { stock, productId } = getStockLevels(database, movement.variantId);
   adjustStock(database, movement);
-  // A product's price depends on which of its variants are in stock.
+  // A product's price depends on which of its variants are in stock. Its searchable text does not.
   if (stock === 0 || stock + movement.quantityChange === 0) {
-    publishProductChange(database, productId);
+    publishProductChange(database, productId, findSearchableText(database, productId));
   }
 }
 

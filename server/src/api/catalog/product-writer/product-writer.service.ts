@@ -6,7 +6,7 @@ import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
 import type { ProductFields } from '../products/products.repository.js';
-import { replaceIndexedTitle } from '../search-index/search-indexing.repository.js';
+import { findSearchableText, replaceIndexedTitle } from '../search-index/search-indexing.repository.js';
 import { getStore } from '../stores/stores.service.js';
 import { replaceImportedImages, replaceProductImages } from './gallery-writer.service.js';
 import {
@@ -70,7 +70,6 @@ function writeProductParts(
   if (imageSources !== undefined) {
     replaceImportedImages(context, productId, imageSources);
   }
-  publishProductChange(context.database, productId);
 }
 
 /** Returns the new product's id. */
@@ -85,6 +84,7 @@ export function createProduct(context: StorageContext, scope: WriteScope, produc
   );
   replaceIndexedTitle(database, productId, product.title);
   writeProductParts(context, scope, productId, product);
+  publishProductChange(database, productId);
   return productId;
 }
 
@@ -99,6 +99,7 @@ export function updateProduct(
   database.assertInTransaction();
   const stored = findStoredProduct(database, productId);
   assertFound(stored?.storeId === scope.storeId, `product ${productId}`);
+  const previousText = findSearchableText(database, productId);
   if (change.fields !== undefined) {
     const fields = { ...stored.fields, ...change.fields };
     assertValidFields(database, fields);
@@ -111,4 +112,5 @@ export function updateProduct(
     }
   }
   writeProductParts(context, scope, productId, change);
+  publishProductChange(database, productId, previousText);
 }

@@ -6,7 +6,7 @@ import { separateWords } from '#text/words.js';
 export const MATCHES_SKU_SQL = `lower(replace(replace(sku, '-', ''), ' ', ''))
   = nullif(lower(replace(replace(@sku, '-', ''), ' ', '')), '')`;
 
-interface SearchableText {
+export interface SearchableText {
   titleEn: string;
   titleAr: string;
   details: string;

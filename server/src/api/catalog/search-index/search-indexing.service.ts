@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '#database/database.js';
 import { ApiError } from '#http/api-error.js';
 import { splitWords } from '#text/words.js';
@@ -6,6 +7,7 @@ import {
   findSearchableText,
   replaceIndexedText,
   replaceSearchDocument,
+  type SearchableText,
 } from './search-indexing.repository.js';
 
 // Text search packs a product id into 22 bits.
@@ -19,8 +21,11 @@ function findHeadPosition(englishTitle: string): number {
   return splitWords(nounPhrase).findLastIndex((word) => !TRAILING_WORD_PATTERN.test(word));
 }
 
-/** The index holds words as they are written. Stems and synonyms apply to the query, so they need no reindexing. */
-export function indexProduct(database: Database, productId: string): void {
+/**
+ * The index holds words as they are written. Stems and synonyms apply to the query, so they need no reindexing.
+ * If the text still equals previousText it is not written again, because every write adds to FTS5's merging.
+ */
+export function indexProduct(database: Database, productId: string, previousText?: SearchableText): void {
   database.assertInTransaction();
   if (Number(productId) > MAX_PRODUCT_ID) {
     throw new ApiError(
@@ -38,6 +43,9 @@ export function indexProduct(database: Database, productId: string): void {
   });
   if (text === undefined) {
     deleteIndexedText(database, productId);
+    return;
+  }
+  if (isDeepStrictEqual(text, previousText)) {
     return;
   }
   replaceIndexedText(database, productId, {
