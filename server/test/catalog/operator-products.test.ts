@@ -146,4 +146,14 @@ describe('a bulk edit', () => {
 
     expect(await listAllItems(server.guest, '/products', { categoryId: 'home' })).toHaveLength(1);
   });
+
+  it('counts a product that is named twice once', async () => {
+    const { operator, product } = await createProductFixture();
+
+    const { body } = await operator
+      .post('/operator/products/category')
+      .send({ productIds: [product.id, product.id], categoryId: 'kitchen' });
+
+    expect(body).toEqual({ changedCount: 1 });
+  });
 });
