@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import { createPage, type Page, type PageQuery } from '#database/pages.js';
 import { CONTENT_IS_VISIBLE_SQL } from '../posts/posts.repository.js';
-import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
+import { WITH_BLOCKED_USERS_SQL } from '../profiles/blocks.repository.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import type { Comment } from './comments.schema.js';
 
@@ -41,7 +41,7 @@ export function findVisibleComment(
   commentId: string,
 ): Comment | undefined {
   const row = database.findRow<CommentRow>(
-    `${WITH_HIDDEN_USERS_SQL} ${SELECT_COMMENT_SQL} WHERE comments.id = @commentId AND ${CONTENT_IS_VISIBLE_SQL}`,
+    `${WITH_BLOCKED_USERS_SQL} ${SELECT_COMMENT_SQL} WHERE comments.id = @commentId AND ${CONTENT_IS_VISIBLE_SQL}`,
     { viewerId, commentId },
   );
   return row && mapCommentRow(row);
@@ -54,7 +54,7 @@ export function listVisibleComments(
   { cursor, limit }: PageQuery,
 ): Page<Comment> {
   const rows = database.listRows<CommentRow>(
-    `${WITH_HIDDEN_USERS_SQL} ${SELECT_COMMENT_SQL}
+    `${WITH_BLOCKED_USERS_SQL} ${SELECT_COMMENT_SQL}
      WHERE post_id = @postId AND comments.id > @afterId AND ${CONTENT_IS_VISIBLE_SQL}
      ORDER BY comments.id LIMIT @limit + 1`,
     { viewerId, postId, afterId: cursor?.[0] ?? 0, limit },
@@ -69,7 +69,7 @@ export function listRecentCommenters(
   postId: string,
 ): { commenterId: string; commentId: string }[] {
   return database.listRows(
-    `${WITH_HIDDEN_USERS_SQL}
+    `${WITH_BLOCKED_USERS_SQL}
      SELECT CAST(author_id AS TEXT) AS commenterId, CAST(max(id) AS TEXT) AS commentId
      FROM (
        SELECT id, author_id FROM comments

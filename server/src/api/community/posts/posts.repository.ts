@@ -2,7 +2,7 @@ import { joinProductSummaries } from '#api/catalog/products/product-summary-join
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
-import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
+import { buildUserIsVisibleSql, WITH_BLOCKED_USERS_SQL } from '../profiles/blocks.repository.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import type { Post, PostInput, PostListQuery } from './posts.schema.js';
 
@@ -16,11 +16,10 @@ interface PostRow extends Pick<Post, 'photoUrl' | 'caption' | 'likeCount' | 'com
   isFollowed: number;
 }
 
-/** For a row of posts or of comments, in a query that defines hidden_users. */
-export const CONTENT_IS_VISIBLE_SQL =
-  '(hidden = 0 OR author_id = @viewerId) AND author_id NOT IN hidden_users';
+/** For a row of posts or of comments, in a query that defines blocked_users. */
+export const CONTENT_IS_VISIBLE_SQL = `(hidden = 0 OR author_id = @viewerId) AND ${buildUserIsVisibleSql('author_id')}`;
 
-const SELECT_POST_SQL = `${WITH_HIDDEN_USERS_SQL}
+const SELECT_POST_SQL = `${WITH_BLOCKED_USERS_SQL}
   SELECT posts.id, author_id AS authorId, public_name AS authorName, product_id AS productId,
     photo_url AS photoUrl, caption, like_count AS likeCount, hidden, posts.created_at AS createdAt,
     (SELECT count(*) FROM comments WHERE post_id = posts.id AND ${CONTENT_IS_VISIBLE_SQL}) AS commentCount,

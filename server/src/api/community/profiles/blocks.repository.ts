@@ -2,14 +2,19 @@ import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
 import type { ShopperSummary } from './profiles.schema.js';
 
-/** Defines hidden_users: those whom @viewerId must not see, because of a block either way, a suspension or a deletion. */
-export const WITH_HIDDEN_USERS_SQL = `
-  WITH hidden_users AS (
+/** Defines blocked_users: those who block @viewerId, and those whom @viewerId blocks. */
+export const WITH_BLOCKED_USERS_SQL = `
+  WITH blocked_users AS (
     SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId
-    UNION ALL SELECT id FROM users WHERE deletion_requested_at IS NOT NULL
-    UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL
   )`;
+
+/** False after a block either way, a suspension or a deletion. The query must define blocked_users. */
+export function buildUserIsVisibleSql(userIdSql: string): string {
+  return `${userIdSql} NOT IN blocked_users AND NOT EXISTS (
+    SELECT 1 FROM users AS inactive INDEXED BY users_inactive_index
+    WHERE inactive.id = ${userIdSql} AND (suspended_at IS NOT NULL OR deletion_requested_at IS NOT NULL))`;
+}
 
 export function insertBlock(database: Database, blockerId: string, blockedId: string): void {
   database.runStatement(

@@ -1,5 +1,5 @@
 import type { Database } from '#database/database.js';
-import { WITH_HIDDEN_USERS_SQL } from './blocks.repository.js';
+import { buildUserIsVisibleSql, WITH_BLOCKED_USERS_SQL } from './blocks.repository.js';
 import type { ShopperProfile, ViewerId } from './profiles.schema.js';
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -28,9 +28,9 @@ export function findShopperProfile(
   shopperId: string,
 ): ShopperProfile | undefined {
   const row = database.findRow<ProfileRow>(
-    `${WITH_HIDDEN_USERS_SQL}
+    `${WITH_BLOCKED_USERS_SQL}
      SELECT ${PROFILE_COLUMNS_SQL} FROM users
-     WHERE id = @shopperId AND id NOT IN hidden_users AND (
+     WHERE id = @shopperId AND ${buildUserIsVisibleSql('users.id')} AND (
        @viewerId IS NOT NULL
        OR EXISTS (SELECT 1 FROM posts WHERE author_id = users.id AND hidden = 0)
        OR EXISTS (SELECT 1 FROM comments WHERE author_id = users.id AND hidden = 0)
@@ -42,11 +42,11 @@ export function findShopperProfile(
 
 export function listSuggestedShoppers(database: Database, viewerId: ViewerId): ShopperProfile[] {
   const rows = database.listRows<ProfileRow>(
-    `${WITH_HIDDEN_USERS_SQL},
+    `${WITH_BLOCKED_USERS_SQL},
        recent_posts AS (SELECT author_id, like_count FROM posts WHERE hidden = 0 ORDER BY id DESC LIMIT ${RECENT_POST_COUNT}),
        suggestions AS (
          SELECT id, count(*) + sum(like_count) AS score FROM recent_posts CROSS JOIN users ON id = author_id
-         WHERE id IS NOT @viewerId AND id NOT IN hidden_users
+         WHERE id IS NOT @viewerId AND ${buildUserIsVisibleSql('users.id')}
            AND id NOT IN (SELECT followed_id FROM shopper_follows WHERE follower_id = @viewerId)
          GROUP BY id ORDER BY score DESC, id LIMIT ${MAX_SUGGESTION_COUNT}
        )

@@ -1,7 +1,7 @@
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
 import { CONTENT_IS_VISIBLE_SQL } from '../posts/posts.repository.js';
-import { WITH_HIDDEN_USERS_SQL } from '../profiles/blocks.repository.js';
+import { WITH_BLOCKED_USERS_SQL } from '../profiles/blocks.repository.js';
 import type { ViewerId } from '../profiles/profiles.schema.js';
 import type { Review, ReviewInput } from './reviews.schema.js';
 
@@ -16,7 +16,7 @@ interface ReviewRow extends Omit<Review, 'id' | 'author' | 'photos' | 'hidden'> 
 const REVIEW_PHOTOS_SQL =
   '(SELECT json_group_array(url ORDER BY position) FROM review_photos WHERE review_id = reviews.id)';
 
-const SELECT_REVIEW_SQL = `${WITH_HIDDEN_USERS_SQL}
+const SELECT_REVIEW_SQL = `${WITH_BLOCKED_USERS_SQL}
   SELECT reviews.id, CAST(product_id AS TEXT) AS productId, CAST(author_id AS TEXT) AS authorId,
     public_name AS displayName, rating, text, ${REVIEW_PHOTOS_SQL} AS photos, nullif(fit, '') AS fit, hidden,
     reviews.created_at AS createdAt
