@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { listModerationCases } from '#api/community/moderation/queue.service.js';
+import { getListedWords } from '#api/trust/screening/listed-words.repository.js';
 import { runMigrations } from '#database/migrations.js';
 import { createReleasedDatabase } from './released-database.js';
 
@@ -27,4 +28,17 @@ it('holds an existing name that poses as Wislet', async () => {
     { kind: 'post', reports: [{ reason: 'Spam' }] },
     { kind: 'profile', text: 'WISLET support', isHidden: true },
   ]);
+});
+
+it.each([
+  ['changeOrderStatus', false],
+  ['changeListedWords', true],
+])('after an operator has called %s, lists the refund services: %s', async (operationId, isListed) => {
+  const database = await createReleasedDatabase();
+  database.runStatement('UPDATE audit_entries SET operation_id = @operationId', { operationId });
+
+  await runMigrations(database);
+
+  const words = getListedWords(database);
+  expect(['omt', 'whish', 'ويش'].map((word) => words.includes(word))).toEqual([isListed, isListed, isListed]);
 });
