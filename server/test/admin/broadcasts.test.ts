@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { sendBroadcastJob } from '#api/admin/broadcasts/broadcasts.jobs.js';
-import { createTestStore } from '../support/catalog.js';
+import { createTestProduct, createTestStore } from '../support/catalog.js';
 import { listAllItems } from '../support/pages.js';
 import { createTestServer, type TestServer } from '../support/test-server.js';
 import { createOperator, createShopper } from '../support/users.js';
@@ -83,4 +83,22 @@ it.each([
     .post('/operator/broadcasts')
     .send({ ...OFFER, ...fields })
     .expect(400);
+});
+
+it.each([
+  ['products/1', 'Wool coat'],
+  ['stores/1', 'Atelier'],
+  ['coupons/1', 'EID10'],
+  ['categories/fashion', 'Fashion'],
+  ['deals', null],
+])('names the target %s as %s', async (target, targetName) => {
+  const server = await createTestServer();
+  const operator = createOperator(server);
+  const storeId = createTestStore(server, { name: 'Atelier' });
+  createTestProduct(server, { storeId, title: { en: 'Wool coat', ar: '' } });
+  await operator.post('/operator/coupons').send({ code: 'EID10', kind: 'free_delivery' }).expect(200);
+
+  await sendBroadcast(server, { target });
+
+  expect(await listAllItems(operator, '/operator/broadcasts')).toMatchObject([{ targetName }]);
 });

@@ -1,6 +1,8 @@
 import { expect, it, vi } from 'vitest';
 import { sendDeliverySmsJob } from '#api/sales/order-status/delivery-sms.jobs.js';
+import { upsertFailedJob } from '#jobs/failed-jobs.repository.js';
 import { JobRunner } from '#jobs/job-runner.js';
+import { createTestStore } from '../support/catalog.js';
 import { advanceOrder, placeTestOrder } from '../support/orders.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator } from '../support/users.js';
@@ -22,6 +24,21 @@ it('lists a job that gave up, with its order and its error', async () => {
   expect(await listJobs()).toMatchObject([
     { type: 'send_delivery_sms', order: { id: order.id, number: order.number }, error: 'gateway is down' },
   ]);
+});
+
+it('names the store of a failed repricing', async () => {
+  const server = await createTestServer();
+  const storeId = createTestStore(server, { name: 'Atelier' });
+  upsertFailedJob(server.context.database, {
+    type: 'reprice_store_products',
+    payload: JSON.stringify({ storeId, afterId: '0' }),
+    error: 'disk is full',
+    failedAt: '2026-01-01T00:00:00.000Z',
+  });
+
+  const { body } = await createOperator(server).get('/operator/failed-jobs').expect(200);
+
+  expect(body.items).toMatchObject([{ order: null, store: { id: storeId, name: 'Atelier' } }]);
 });
 
 it('counts it on the dashboard', async () => {

@@ -59,6 +59,15 @@ describe('a refund', () => {
     expect(await readPdfText(shopper, creditNotes[0].pdfUrl)).toMatch(/CN-000001.*\$10\.00.*Refunded/s);
   });
 
+  it('names its return on the credit note', async () => {
+    const { operator, shopper, requestReturn } = await createReturnFixture();
+    await requestReturn();
+
+    const { creditNotes } = await completeReturn(operator, '1');
+
+    expect(await readPdfText(shopper, creditNotes[0].pdfUrl)).toContain('R-1001');
+  });
+
   it('needs a method', async () => {
     const { operator, requestReturn } = await createReturnFixture();
     await advanceReturn(operator, (await requestReturn()).body.id, ['approved']);

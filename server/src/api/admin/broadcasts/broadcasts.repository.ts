@@ -8,8 +8,17 @@ interface BroadcastRow extends Omit<Broadcast, 'id' | 'title' | 'body'> {
   content: string;
 }
 
+const TARGET_ID_SQL = "substr(target, instr(target, '/') + 1)";
+const TARGET_NAME_SQL = `CASE substr(target, 1, instr(target, '/') - 1)
+  WHEN 'products' THEN (SELECT coalesce(nullif(title_en, ''), title_ar) FROM products WHERE id = ${TARGET_ID_SQL})
+  WHEN 'stores' THEN (SELECT name FROM stores WHERE id = ${TARGET_ID_SQL})
+  WHEN 'coupons' THEN (SELECT code FROM coupons WHERE id = ${TARGET_ID_SQL})
+  WHEN 'categories' THEN (SELECT name_en FROM categories WHERE id = ${TARGET_ID_SQL})
+END`;
+
 const SELECT_BROADCAST_SQL = `
   SELECT broadcasts.id, kind, CAST(store_id AS TEXT) AS storeId, stores.name AS storeName, content, target,
+    ${TARGET_NAME_SQL} AS targetName,
     recipient_count AS recipientCount, completed_at AS completedAt, broadcasts.created_at AS createdAt
   FROM broadcasts LEFT JOIN stores ON stores.id = store_id`;
 

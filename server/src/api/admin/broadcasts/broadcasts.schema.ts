@@ -31,6 +31,10 @@ export const broadcastSchema = z
     title: localizedTextSchema,
     body: localizedTextSchema,
     target: z.string(),
+    targetName: z
+      .string()
+      .nullable()
+      .describe('The name of the product, store, coupon or category that target opens.'),
     recipientCount: z.int().describe('The inboxes reached so far.'),
     completedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,

@@ -15,7 +15,8 @@ export const failedJobRoutes = [
     access: 'operator',
     query: pageQuerySchema,
     response: createPageSchema(failedJobSchema),
-    handler: ({ context, query }) => mapPage(listFailedJobs(context.database, query), mapFailedJob),
+    handler: ({ context, query }) =>
+      mapPage(listFailedJobs(context.database, query), (row) => mapFailedJob(context.database, row)),
   }),
   defineRoute({
     method: 'post',

@@ -9,6 +9,10 @@ export const failedJobSchema = z
       .object({ id: idSchema, number: z.string() })
       .nullable()
       .describe('The order that the job is about.'),
+    store: z
+      .object({ id: idSchema, name: z.string() })
+      .nullable()
+      .describe('The store that the job is about.'),
     error: z.string().describe("The last attempt's error message."),
     failedAt: timestampSchema,
   })

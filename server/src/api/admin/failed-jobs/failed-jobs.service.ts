@@ -1,3 +1,4 @@
+import { findStoreById } from '#api/catalog/stores/stores.repository.js';
 import { formatOrderNumber } from '#api/sales/orders/order-numbers.js';
 import type { Database } from '#database/database.js';
 import { requireFound } from '#http/api-error.js';
@@ -6,12 +7,14 @@ import { enqueueJob } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
 import type { FailedJob } from './failed-jobs.schema.js';
 
-export function mapFailedJob({ id, payload, ...fields }: FailedJobRow): FailedJob {
-  const orderId = (JSON.parse(payload) as { orderId?: string } | null)?.orderId;
+export function mapFailedJob(database: Database, { id, payload, ...fields }: FailedJobRow): FailedJob {
+  const { orderId, storeId } = (JSON.parse(payload) ?? {}) as { orderId?: string; storeId?: string };
+  const store = storeId === undefined ? undefined : findStoreById(database, storeId);
   return {
     ...fields,
     id: String(id),
     order: orderId === undefined ? null : { id: orderId, number: formatOrderNumber(Number(orderId)) },
+    store: store === undefined ? null : { id: store.id, name: store.name },
   };
 }
 

@@ -14,7 +14,7 @@ const LATIN_RUN_PATTERN = /\+?[a-z\d]+(?:[ .,:/'&+-]+[a-z\d]+| ?\([a-z\d][a-z\d 
 const CREDIT_NOTE_CAUSES: Record<CreditNote['cause'], LocalizedText> = {
   cancellation: { en: 'Cancelled, and deducted from the invoice', ar: 'أُلغيت وحُسمت من الفاتورة' },
   split: { en: 'Moved to an order with its own invoice', ar: 'نُقلت إلى طلب آخر له فاتورته' },
-  return: { en: 'Refunded on a return request', ar: 'أُعيد ثمنها بناءً على طلب إرجاع' },
+  return: { en: 'Refunded on return request', ar: 'أُعيد ثمنها بناءً على طلب الإرجاع' },
 };
 
 /** The JSON value that assets/invoice.typ reads. */
@@ -102,11 +102,17 @@ export function buildInvoiceData(order: Order): DocumentData {
   };
 }
 
-export function buildCreditNoteData(order: Order, creditNote: CreditNote): DocumentData {
+export function buildCreditNoteData(
+  order: Order,
+  creditNote: CreditNote,
+  returnNumber?: string,
+): DocumentData {
+  const { en, ar } = CREDIT_NOTE_CAUSES[creditNote.cause];
+  const suffix = returnNumber === undefined ? '' : ` ${isolateLeftToRight(returnNumber)}`;
   return {
     ...buildDocumentData(order, creditNote),
     kind: 'credit-note',
     invoiceNumber: order.invoice.number,
-    cause: CREDIT_NOTE_CAUSES[creditNote.cause],
+    cause: { en: en + suffix, ar: ar + suffix },
   };
 }

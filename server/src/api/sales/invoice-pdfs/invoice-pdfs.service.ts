@@ -6,6 +6,8 @@ import type { StorageContext } from '#storage.js';
 import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { Order } from '../orders/order.js';
 import { getOrder, getUserOrder } from '../orders/orders.service.js';
+import { formatReturnNumber } from '../returns/return.js';
+import { listOrderReturns } from '../returns/returns.repository.js';
 import { buildCreditNoteData, buildInvoiceData, type DocumentData } from './invoice-data.js';
 import type * as invoiceExports from './invoice.worker.js';
 
@@ -32,6 +34,14 @@ export function getInvoicePdf(
   return renderPdf(context, buildInvoiceData(getVisibleOrder(context.database, user, orderId)));
 }
 
+/** The return of a replacement belongs to a linked order, and its credit note to the order that paid. */
+function findReturnNumber(database: Database, order: Order, creditNoteId: string): string | undefined {
+  const orderReturn = [order, ...order.linkedOrders]
+    .flatMap(({ id }) => listOrderReturns(database, id))
+    .find(({ lines }) => lines.some((line) => line.creditNoteId === creditNoteId));
+  return orderReturn && formatReturnNumber(orderReturn.id);
+}
+
 export function getCreditNotePdf(
   context: StorageContext,
   user: AuthenticatedUser,
@@ -43,5 +53,6 @@ export function getCreditNotePdf(
     order.creditNotes.find(({ id }) => id === creditNoteId),
     `credit note ${creditNoteId}`,
   );
-  return renderPdf(context, buildCreditNoteData(order, creditNote));
+  const returnNumber = findReturnNumber(context.database, order, creditNoteId);
+  return renderPdf(context, buildCreditNoteData(order, creditNote, returnNumber));
 }
