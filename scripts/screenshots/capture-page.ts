@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 
-/** What react-admin shows in place of a page that throws while it renders. */
-export const CONSOLE_CRASH_TEXT = 'A client error occurred';
+/** From console/src/layout/CrashPage.tsx. */
+export const CONSOLE_CRASH_TEXT = 'This page could not be shown';
 
 interface Capture {
   page: Page;

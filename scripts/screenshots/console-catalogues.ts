@@ -68,7 +68,7 @@ export const consoleCatalogueScenarios: Record<string, ConsoleScenario> = {
     },
   },
   'console-catalogue-standard-guides': {
-    path: 'stores/1',
+    path: 'stores/3',
     enterState: (page) => clickButton(page, 'Add the standard guides'),
   },
   'console-catalogue-prices': createDialogScenario('stores/1', 'Change prices', {

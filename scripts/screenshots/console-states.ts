@@ -1,7 +1,9 @@
 import type { Page } from 'playwright-core';
+import { findOrderPath } from './find-order-path.js';
 
 export interface ConsoleScenario {
-  path: string;
+  /** A function looks the path up, with the operator's access token. */
+  path: string | ((operatorToken: string) => Promise<string>);
   /** openOtherPage opens the same path again, as another operator would. */
   enterState?: (page: Page, openOtherPage: () => Promise<Page>) => Promise<void>;
 }
@@ -21,7 +23,7 @@ export async function fillInputs(page: Page, valuesByLabel: Record<string, strin
 
 /** Makes ownEdit, saves otherEdit from another page, and then presses buttonName. */
 function createConcurrentEdit(
-  path: string,
+  path: ConsoleScenario['path'],
   ownEdit: FormEdit,
   otherEdit: FormEdit,
   buttonName = /^Save/,
@@ -61,7 +63,7 @@ function createCoverEdit(selector: string): FormEdit {
 
 export const consoleStateScenarios: Record<string, ConsoleScenario> = {
   'console-conflict-text': createConcurrentEdit(
-    'products/1',
+    'products/5',
     createEdit({
       'Title in English': 'Summer dress',
       'Description in Arabic': 'قماش خفيف يناسب أيام الصيف.',
@@ -69,22 +71,22 @@ export const consoleStateScenarios: Record<string, ConsoleScenario> = {
     createEdit({ 'Title in English': 'Evening dress', 'Description in Arabic': 'قصّة أنيقة للسهرات.' }),
   ),
   'console-conflict-variant': createConcurrentEdit(
-    'products/90',
+    'products/22',
     createEdit({ Price: '15', Stock: '20', Chest: '84' }),
     createEdit({ Price: '12', Stock: '7', Chest: '82' }),
   ),
   'console-conflict-images': createConcurrentEdit(
-    'products/3',
+    'products/7',
     createCoverEdit('header img'),
     createCoverEdit('h1'),
   ),
   'console-conflict-attributes': createConcurrentEdit(
-    'products/5',
+    'products/9',
     createEdit({ 'Value in English': 'Organic cotton' }),
     (page) => clickButton(page, 'Remove the attribute'),
   ),
   'console-conflict-address': createConcurrentEdit(
-    'orders/6',
+    findOrderPath({ status: 'in_transit' }),
     createEdit({ Phone: '71 333 444' }, 'Edit address'),
     createEdit({ Phone: '70 111 222' }, 'Edit address'),
   ),
@@ -99,7 +101,7 @@ export const consoleStateScenarios: Record<string, ConsoleScenario> = {
     createEdit({ 'Base charge': '8.5' }),
   ),
   'console-newer-version': createConcurrentEdit(
-    'products/4',
+    'products/8',
     createEdit({ 'Title in English': 'Summer dress' }),
     createEdit({ SKU: 'A1' }),
     /^Refresh$/,
@@ -141,6 +143,10 @@ export const consoleStateScenarios: Record<string, ConsoleScenario> = {
       await page.getByRole('checkbox', { name: 'Select all' }).click();
       await clickButton(page, 'Apply size chart');
     },
+  },
+  'console-new-coupon': {
+    path: 'coupons',
+    enterState: createEdit({ Code: 'EID50', Discount: '50' }, 'New coupon'),
   },
   'console-courier-sheet': { path: 'orders', enterState: (page) => clickButton(page, 'Courier sheet') },
   'console-audit-changes': {

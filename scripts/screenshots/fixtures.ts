@@ -8,7 +8,7 @@ import { TEST_OPERATOR, TEST_SHOPPER } from '../../server/dev/test-logins.js';
 const JOB_POLL_INTERVAL_MS = 500;
 
 export interface Fixtures {
-  /** Has an address, a cart, a body profile, two orders and a ticket. */
+  /** Has the demo's history, and also a cart, a body profile, two new orders and a ticket. */
   shopper: Session;
   operatorToken: string;
   shirtId: string;
@@ -98,7 +98,7 @@ export async function createFixtures(apiUrl: string): Promise<Fixtures> {
     findProduct('Knit running shoes'),
     findProduct('Cactus'),
   ]);
-  const addressId = await createAddress(shopper);
+  const addressId = (await api.listAddresses({ auth: shopper.accessToken })).data.items[0]?.id ?? '';
 
   const placedOrder = await placeOrder(shopper, addressId, [shirt]);
   const shippedOrder = await placeOrder(shopper, addressId, [shoes, cactus]);

@@ -78,7 +78,12 @@ try {
   if (consolePages.length > 0) {
     execSync('npm run build --workspace wislet-console');
     failures.push(
-      ...(await captureConsolePages(browser, server.url, consolePages, `${OUTPUT_DIRECTORY}/console`)),
+      ...(await captureConsolePages(
+        browser,
+        { apiUrl: server.url, operatorToken: fixtures.operatorToken },
+        consolePages,
+        `${OUTPUT_DIRECTORY}/console`,
+      )),
     );
   }
   console.log(`Wrote ${2 * scenarios.length + consolePages.length} screenshots to ${OUTPUT_DIRECTORY}/`);

@@ -1,3 +1,4 @@
+import * as api from 'wislet-client/api';
 import { chainSteps, openScreen, printTraffic, type Scenario } from './scenario.js';
 
 const scrollToEnd: Scenario = (app) => app.scrollToEnd();
@@ -27,7 +28,7 @@ export const screenScenarios: Record<string, Scenario> = {
     app.pressButtons({ en: 'Fashion', ar: 'أزياء' }[app.locale]),
   ),
   stores: openScreen('shopper', '/', 'common.seeAll'),
-  store: openScreen('shopper', '/stores/6'),
+  store: openScreen('shopper', '/stores/7'),
   search: openScreen('guest', '/search'),
   'search-suggestions': chainSteps(openScreen('guest', '/search'), (app) =>
     app.fillField('search.fieldLabel', { en: 'ca', ar: 'كا' }),
@@ -83,7 +84,10 @@ export const screenScenarios: Record<string, Scenario> = {
   'social-new-post': openScreen('shopper', '/products/:shoesId', 'product.postAbout'),
   'social-post': openScreen('shopper', '/posts/1'),
   'social-report': openScreen('shopper', '/posts/1', 'social.options.post', 'social.report.post'),
-  'social-shopper': openScreen('shopper', '/shoppers/3'),
+  'social-shopper': async (app, { shopper }) => {
+    const { data: post } = await api.getPost({ path: { id: '1' } });
+    await app.openPath(`/shoppers/${post.authorId}`, shopper);
+  },
   'social-blocked': openScreen('shopper', '/profile', 'social.blockedTitle'),
   profile: openScreen('shopper', '/profile'),
   'profile-account': chainSteps(openScreen('shopper', '/profile'), scrollToEnd),

@@ -3,7 +3,7 @@ import { chainSteps, openScreen, type Scenario } from './scenario.js';
 const PATHS_BY_SCREEN = {
   home: '/',
   product: '/products/:shoesId',
-  store: '/stores/6',
+  store: '/stores/7',
   cart: '/cart',
   orders: '/orders',
   order: '/orders/:shippedOrderId',

@@ -8,7 +8,7 @@ const SITE_PATHS = {
   'site-returns': '/returns-policy',
   'site-contact': '/contact',
   'site-delete-account': '/delete-account',
-  'site-store': '/share/stores/1',
+  'site-store': '/share/stores/7',
 };
 
 function openSitePage(path: string): Scenario {

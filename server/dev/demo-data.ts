@@ -1,68 +1,68 @@
 import { createEmailUser } from '#api/accounts/auth/passwords.service.js';
-import { updateSettings } from '#api/accounts/settings/settings.repository.js';
-import { findCredentialsByEmail, updateUserPhone } from '#api/accounts/users/users.repository.js';
-import { createCourier } from '#api/sales/couriers/couriers.service.js';
-import { type DeliveryRate, updateDeliveryRate } from '#api/sales/delivery/delivery.repository.js';
+import { findCredentialsByEmail } from '#api/accounts/users/users.repository.js';
+import { storeImage } from '#api/platform/media/media.service.js';
 import type { AppContext } from '#context.js';
-import { createDemoCatalog, prepareDemoProducts } from './demo-catalog.js';
-import { createDemoOffers } from './demo-offers.js';
-import { createDemoOperations } from './demo-operations.js';
-import { createDemoReviews } from './demo-reviews.js';
-import { createDemoSeller, createDemoSellerActivity } from './demo-seller.js';
-import { createDemoShoppers, type DemoContext } from './demo-shoppers.js';
-import { createDemoModerationCases, createDemoPosts, createTestShopperInterests } from './demo-social.js';
+import { createDemoCatalog, prepareDemoProducts, readCatalogImage } from './demo/catalog.js';
+import type { DemoContext } from './demo/context.js';
+import { scheduleModerationCases } from './demo/moderation.js';
+import { scheduleOffers } from './demo/offers.js';
+import { scheduleRoutineOrders } from './demo/routine-orders.js';
+import { scheduleScriptedOrders } from './demo/scripted-orders.js';
+import { type DemoSeller, scheduleSellers } from './demo/sellers.js';
+import { scheduleSettlements } from './demo/settlements.js';
+import { addTestShopperContacts, createCouriers, saveShopSettings } from './demo/shop-setup.js';
+import { createTestShopperInterests, schedulePosts } from './demo/social.js';
+import { importSupplierFile, setUpSupplierStore } from './demo/supplier-import.js';
+import { scheduleSupport } from './demo/support.js';
+import { Timeline } from './demo/timeline.js';
 import { TEST_OPERATOR, TEST_SELLER, TEST_SHOPPER } from './test-logins.js';
 
-// Baalbek-Hermel stays unavailable, to show that state.
-const DELIVERY_RATES: Omit<DeliveryRate, 'available'>[] = [
-  { governorate: 'beirut', baseCents: 300, perKgCents: 200 },
-  { governorate: 'mount_lebanon', baseCents: 350, perKgCents: 200 },
-  { governorate: 'north', baseCents: 400, perKgCents: 200 },
-  { governorate: 'south', baseCents: 400, perKgCents: 200 },
-  { governorate: 'beqaa', baseCents: 450, perKgCents: 200 },
-  { governorate: 'nabatieh', baseCents: 450, perKgCents: 200 },
-  { governorate: 'akkar', baseCents: 500, perKgCents: 250 },
-];
-
-export async function createTestOperator(context: AppContext): Promise<void> {
-  await createEmailUser(context, 'operator', { ...TEST_OPERATOR, locale: 'en' });
+export function createTestOperator(context: AppContext): Promise<string> {
+  return createEmailUser(context, 'operator', { ...TEST_OPERATOR, locale: 'en' });
 }
 
-/** Loads the test logins and the demo shop, on the first start only. */
-export async function loadDemoData(context: AppContext): Promise<void> {
-  const { database, logger } = context;
+async function createTestSeller(context: AppContext): Promise<DemoSeller> {
+  const userId = await createEmailUser(context, 'shopper', { ...TEST_SELLER, locale: 'en' });
+  const photo = await readCatalogImage('drawing:clutch-bag');
+  return { userId, photoUrl: await storeImage(context, { ownerId: userId, purpose: 'product' }, photo) };
+}
+
+function runHistory(context: DemoContext, seller: DemoSeller): void {
+  saveShopSettings(context);
+  setUpSupplierStore(context);
+  createTestShopperInterests(context);
+  scheduleSellers(context, seller);
+  scheduleOffers(context);
+  scheduleScriptedOrders(context);
+  scheduleRoutineOrders(context);
+  scheduleSettlements(context);
+  scheduleSupport(context);
+  schedulePosts(context);
+  scheduleModerationCases(context);
+  context.clock.runActions();
+}
+
+/** Loads the test logins and the demo shop, on the first start only. Its history ends at the time of that start. */
+export async function loadDemoData(realContext: AppContext): Promise<void> {
+  const { database, logger } = realContext;
   if (findCredentialsByEmail(database, TEST_OPERATOR.email) !== undefined) {
     return;
   }
-  logger.info('Loading the demo catalogue');
-  const products = await prepareDemoProducts(context);
-  await createTestOperator(context);
+  logger.info('Loading the demo shop');
+  const context = { ...realContext, clock: new Timeline(realContext.clock) };
+  const [, products] = await Promise.all([importSupplierFile(context), prepareDemoProducts(context)]);
+  const operatorContext = { ...context, operatorId: await createTestOperator(context) };
   const testShopperId = await createEmailUser(context, 'shopper', { ...TEST_SHOPPER, locale: 'en' });
-  const testSellerId = await createEmailUser(context, 'shopper', { ...TEST_SELLER, locale: 'en' });
+  const seller = await createTestSeller(context);
   database.runTransaction(() => {
-    for (const rate of DELIVERY_RATES) {
-      updateDeliveryRate(database, { ...rate, available: true });
-    }
-    updateUserPhone(database, testShopperId, TEST_SHOPPER.phone);
-    updateSettings(database, {
-      lbpPerUsd: 89_500,
-      businessAddress: 'Beirut, Lebanon',
-      businessEmail: 'hello@wislet.test',
-    });
+    addTestShopperContacts(database, testShopperId);
     const demoContext: DemoContext = {
-      ...context,
+      ...operatorContext,
       productIdsByHandle: createDemoCatalog(context, products),
-      shopperIds: createDemoShoppers(context),
-      testShopperId,
-      courierId: createCourier(database, { name: 'Coastal route', phone: '+9613000009', active: true }).id,
+      shopperIdsByKey: new Map([['test', testShopperId]]),
+      sellerIdsByStoreId: new Map(),
+      courierIds: createCouriers(operatorContext),
     };
-    const seller = createDemoSeller(demoContext, testSellerId);
-    createDemoOperations(demoContext);
-    createDemoSellerActivity(demoContext, seller);
-    createDemoReviews(demoContext);
-    createDemoOffers(demoContext);
-    createDemoPosts(demoContext);
-    createDemoModerationCases(demoContext);
-    createTestShopperInterests(demoContext);
+    runHistory(demoContext, seller);
   });
 }

@@ -14,17 +14,19 @@ interface IconSet {
   icons: Record<string, { body: string }>;
 }
 
-async function renderDrawing(name: string): Promise<Buffer> {
+async function renderDrawing(name: string, sidePixels: number): Promise<Buffer> {
   const icon = (require('@iconify-json/fluent-emoji/icons.json') as IconSet).icons[name];
   if (icon === undefined) {
     throw new Error(`drawing ${name} is not in the icon set`);
   }
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900" viewBox="-10 -10 52 52">${icon.body}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sidePixels}" height="${sidePixels}" viewBox="-10 -10 52 52">${icon.body}</svg>`;
   return renderSvg(svg, DRAWING_BACKGROUNDS[name.length % DRAWING_BACKGROUNDS.length]);
 }
 
 /** reference is `photo:FILE` or `drawing:ICON`. */
-export function readDemoImage(reference: string): Promise<Buffer> {
+export function readDemoImage(reference: string, drawingSidePixels = 900): Promise<Buffer> {
   const [kind, name = ''] = reference.split(':');
-  return kind === 'photo' ? readFile(path.join(PHOTO_DIRECTORY, name)) : renderDrawing(name);
+  return kind === 'photo'
+    ? readFile(path.join(PHOTO_DIRECTORY, name))
+    : renderDrawing(name, drawingSidePixels);
 }

@@ -1,12 +1,18 @@
 import { restrictedSharp as sharp } from '#api/platform/media/restricted-sharp.js';
 
-/** Returns a JPEG. Await one call before the next: the first to finish blocks the SVG loader again. */
+let activeRenderCount = 0;
+
+/** Returns a JPEG. */
 export async function renderSvg(svg: string, background = 'white'): Promise<Buffer> {
-  // restricted-sharp.ts blocks the SVG loader for the whole process.
+  // restricted-sharp.ts blocks the SVG loader for the whole process, so the last render to end blocks it again.
   sharp.unblock({ operation: ['VipsForeignLoadSvg'] });
+  activeRenderCount++;
   try {
     return await sharp(Buffer.from(svg)).flatten({ background }).jpeg({ quality: 95 }).toBuffer();
   } finally {
-    sharp.block({ operation: ['VipsForeignLoadSvg'] });
+    activeRenderCount--;
+    if (activeRenderCount === 0) {
+      sharp.block({ operation: ['VipsForeignLoadSvg'] });
+    }
   }
 }

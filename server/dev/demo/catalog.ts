@@ -6,12 +6,18 @@ import type { Measurements } from '#api/catalog/products/variants.repository.js'
 import { insertStore } from '#api/catalog/stores/stores.repository.js';
 import type { StoreFields } from '#api/catalog/stores/stores.schema.js';
 import { storeImage } from '#api/platform/media/media.service.js';
+import { restrictedSharp as sharp } from '#api/platform/media/restricted-sharp.js';
 import { convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import type { LocalizedText } from '#text/localized-text.js';
-import { readDemoImage } from './demo-images.js';
+import { readDemoImage } from '../demo-images.js';
 
 const PRODUCT_FILE_NAMES = ['beauty', 'accessories', 'fashion', 'lifestyle', 'home', 'electronics'];
+// Storing the images is most of the first start, and takes time in proportion to their area.
+const DRAWING_SIDE_PIXELS = 560;
+const PHOTO_SIDE_PIXELS = 720;
+// One of libuv's four threads stays free for the supplier import, which runs at the same time.
+const IMAGE_CONCURRENCY = 3;
 
 interface DemoStore extends Omit<StoreFields, 'logoUrl'> {
   key: string;
@@ -35,7 +41,7 @@ interface DemoProduct {
 }
 
 function readDemoFile<Item>(name: string): Item[] {
-  return JSON.parse(readFileSync(new URL(`demo-catalog/${name}.json`, import.meta.url), 'utf8')) as Item[];
+  return JSON.parse(readFileSync(new URL(`../demo-catalog/${name}.json`, import.meta.url), 'utf8')) as Item[];
 }
 
 function createVariants(product: DemoProduct): VariantChange[] {
@@ -55,19 +61,33 @@ function createVariants(product: DemoProduct): VariantChange[] {
   }));
 }
 
+export async function readCatalogImage(reference: string): Promise<Buffer> {
+  const content = await readDemoImage(reference, DRAWING_SIDE_PIXELS);
+  return reference.startsWith('photo:')
+    ? sharp(content)
+        .resize(PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS, { fit: 'inside' })
+        .jpeg({ quality: 92 })
+        .toBuffer()
+    : content;
+}
+
 /** Stores the demo images, and returns the demo products with media URLs in place of image references. */
 export async function prepareDemoProducts(context: StorageContext): Promise<DemoProduct[]> {
-  const pendingProducts: Promise<DemoProduct>[] = [];
-  for (const product of PRODUCT_FILE_NAMES.flatMap((name) => readDemoFile<DemoProduct>(name))) {
-    const pendingUrls: Promise<string>[] = [];
-    for (const reference of product.images) {
-      pendingUrls.push(
-        storeImage(context, { ownerId: null, purpose: 'product' }, await readDemoImage(reference)),
-      );
-    }
-    pendingProducts.push(Promise.all(pendingUrls).then((images) => ({ ...product, images })));
+  const products = PRODUCT_FILE_NAMES.flatMap((name) => readDemoFile<DemoProduct>(name));
+  const remainingProducts = products.values();
+
+  async function storeReference(reference: string): Promise<string> {
+    return storeImage(context, { ownerId: null, purpose: 'product' }, await readCatalogImage(reference));
   }
-  return Promise.all(pendingProducts);
+
+  async function storeRemainingImages(): Promise<void> {
+    for (const product of remainingProducts) {
+      product.images = await Promise.all(product.images.map(storeReference));
+    }
+  }
+
+  await Promise.all(Array.from({ length: IMAGE_CONCURRENCY }, storeRemainingImages));
+  return products;
 }
 
 /** Returns the product ids by handle. */

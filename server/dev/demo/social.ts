@@ -1,18 +1,21 @@
 import { createComment } from '#api/community/comments/comments.service.js';
-import { reportContent } from '#api/community/moderation/reports.service.js';
 import { createPost, likePost } from '#api/community/posts/posts.service.js';
 import { followShopper } from '#api/community/profiles/profiles.service.js';
 import { followStore } from '#api/discovery/store-follows/store-follows.service.js';
 import { createCollection, saveWishlistItem } from '#api/discovery/wishlist/wishlist.service.js';
-import { type DemoContext, type DemoShopperKey, getDemoProduct, createPastContext } from './demo-shoppers.js';
+import { markAllNotificationsRead } from '#api/platform/notifications/notifications.repository.js';
+import { getTimestamp } from '#clock.js';
+import { type DemoContext, getDemoProduct } from './context.js';
+import { getShopperId, type ShopperKey } from './shoppers.js';
+import type { TimelineTime } from './timeline.js';
 
 interface DemoPost {
-  author: DemoShopperKey;
+  author: ShopperKey;
   productHandle: string;
-  ageHours: number;
+  time: TimelineTime;
   caption: string;
-  likers: DemoShopperKey[];
-  comments: [author: DemoShopperKey, text: string][];
+  likers: ShopperKey[];
+  comments: [author: ShopperKey, text: string][];
 }
 
 // Oldest first.
@@ -20,7 +23,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'film',
     productHandle: 'instant-camera',
-    ageHours: 140,
+    time: [-12, 20],
     caption: 'Took it to a wedding in Zahle and ran out of film before the cake.',
     likers: ['closet', 'home'],
     comments: [],
@@ -28,7 +31,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'balcony',
     productHandle: 'pink-orchid',
-    ageHours: 110,
+    time: [-8, 18],
     caption: 'صار لها شهر مزهّرة، وما بتطلب غير شوية مي بالأسبوع.',
     likers: ['home'],
     comments: [
@@ -39,7 +42,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'closet',
     productHandle: 'linen-shirt',
-    ageHours: 76,
+    time: [-5, 19],
     caption: 'Find my size said M, and M it is. Softer after every wash.',
     likers: ['runner', 'film', 'home'],
     comments: [
@@ -50,7 +53,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'home',
     productHandle: 'white-pendant-lamp',
-    ageHours: 50,
+    time: [-3, 21],
     caption: 'علّقناها فوق طاولة السفرة وتغيّر جو البيت كلّه.',
     likers: ['balcony', 'closet'],
     comments: [],
@@ -58,7 +61,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'film',
     productHandle: '35-mm-slr-camera',
-    ageHours: 28,
+    time: [-2, 17],
     caption: 'First roll is back from the lab. Gemmayze has never looked better.',
     likers: ['closet', 'runner', 'balcony'],
     comments: [['closet', 'Saving this one for my birthday.']],
@@ -66,7 +69,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'balcony',
     productHandle: 'succulent-set',
-    ageHours: 20,
+    time: [-1, 16],
     caption: 'وصلوا موضّبين منيح، ولا ورقة مكسورة. أحلى زيادة عالبلكون!',
     likers: ['home', 'film'],
     comments: [['film', 'Ktir 7elwin!']],
@@ -74,7 +77,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'home',
     productHandle: 'blue-fabric-armchair',
-    ageHours: 7,
+    time: [0, 8],
     caption: 'زاوية القهوة صارت جاهزة. اللون متل الصورة بالضبط.',
     likers: ['balcony', 'closet', 'film'],
     comments: [['balcony', 'مبروكة! ناقصها زريعة حدّها.']],
@@ -82,7 +85,7 @@ const POSTS: DemoPost[] = [
   {
     author: 'runner',
     productHandle: 'knit-running-shoes',
-    ageHours: 2,
+    time: [0, 11],
     caption: '40 km on the Corniche so far and not one blister. True to size.',
     likers: ['closet', 'film', 'home', 'balcony'],
     comments: [
@@ -102,47 +105,36 @@ const SAVED_HANDLES = ['moulded-armchair', '35-mm-slr-camera', 'cactus-in-a-clay
 const WEEKEND_HANDLES = ['mesh-walking-shoes', 'three-person-tent', 'road-bike'];
 
 /** Those who like a post also follow its author and its product's store. */
-export function createDemoPosts(context: DemoContext): void {
-  const { database, shopperIds } = context;
-  for (const { author, productHandle, ageHours, caption, likers, comments } of POSTS) {
-    const product = getDemoProduct(context, productHandle);
-    const post = createPost(createPastContext(context, ageHours), shopperIds[author], {
-      productId: product.id,
-      caption,
-      photoUrl: null,
-    });
-    const reactionContext = createPastContext(context, ageHours - 1);
-    for (const liker of likers) {
-      likePost(reactionContext, shopperIds[liker], post.id);
-      followShopper(reactionContext, shopperIds[liker], post.authorId);
-      followStore(database, shopperIds[liker], product.storeId);
+function publishPost(
+  context: DemoContext,
+  { author, productHandle, caption, likers, comments, time }: DemoPost,
+): void {
+  const product = getDemoProduct(context, productHandle);
+  const input = { productId: product.id, caption, photoUrl: null };
+  const post = createPost(context, getShopperId(context, author), input);
+  const [day, hour] = time;
+  context.clock.scheduleAction([day, hour + 1], () => {
+    for (const likerId of likers.map((liker) => getShopperId(context, liker))) {
+      likePost(context, likerId, post.id);
+      followShopper(context, likerId, post.authorId);
+      followStore(context.database, likerId, product.storeId);
     }
     for (const [commenter, text] of comments) {
-      createComment(reactionContext, shopperIds[commenter], post.id, text);
+      createComment(context, getShopperId(context, commenter), post.id, text);
     }
+  });
+}
+
+export function schedulePosts(context: DemoContext): void {
+  for (const post of POSTS) {
+    context.clock.scheduleAction(post.time, () => publishPost(context, post));
   }
 }
 
-/** Puts a held comment and a reported one in the moderation queue. */
-export function createDemoModerationCases(context: DemoContext): void {
-  const { home, runner, closet } = context.shopperIds;
-  createComment(createPastContext(context, 5), home, '1', 'Selling mine, worn twice. WhatsApp 03 000 005');
-  const { id } = createComment(
-    createPastContext(context, 3),
-    runner,
-    '1',
-    'Overpriced. Follow me for better finds.',
-  );
-  reportContent(
-    createPastContext(context, 2),
-    closet,
-    { kind: 'comment', contentId: id },
-    'Spam or advertising',
-  );
-}
-
+/** The test shopper follows stores, saves products, and has read all but the last two days' notifications. */
 export function createTestShopperInterests(context: DemoContext): void {
-  const { database, testShopperId } = context;
+  const { database } = context;
+  const testShopperId = getShopperId(context, 'test');
   for (const handle of FOLLOWED_STORE_PRODUCT_HANDLES) {
     followStore(database, testShopperId, getDemoProduct(context, handle).storeId);
   }
@@ -153,4 +145,7 @@ export function createTestShopperInterests(context: DemoContext): void {
   for (const handle of WEEKEND_HANDLES) {
     saveWishlistItem(context, testShopperId, getDemoProduct(context, handle).id, { collectionId });
   }
+  context.clock.scheduleAction([-2, 21], () =>
+    markAllNotificationsRead(database, testShopperId, getTimestamp(context.clock)),
+  );
 }

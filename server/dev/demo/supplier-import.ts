@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+import { runCatalogImportJob } from '#api/catalog/imports/catalog-import.jobs.js';
+import { previewCatalogImport, startCatalogImport } from '#api/catalog/imports/catalog-import.service.js';
+import { downloadProductImageJob } from '#api/catalog/product-images/product-images.jobs.js';
+import { findOrCreateStore } from '#api/catalog/stores/stores.service.js';
+import type { AppContext } from '#context.js';
+import { JobRunner } from '#jobs/job-runner.js';
+import { readCatalogImage } from './catalog.js';
+import type { DemoContext } from './context.js';
+import { callAsOperator } from './route-calls.js';
+
+const FILE_NAME = 'supplier-products.csv';
+const STORE_NAME = 'Bursa Basics';
+// The file's prices are in Turkish lira.
+const PRICING = { priceMultiplier: 0.04, priceRounding: 'ninety_nine' } as const;
+
+/** Each image URL of the file ends in the name of a drawing, which is rendered in place of a download. */
+export async function importSupplierFile(context: AppContext): Promise<void> {
+  const file = { name: FILE_NAME, content: await readFile(new URL(FILE_NAME, import.meta.url)) };
+  const options = { ...PRICING, storeName: STORE_NAME, categoryId: 'fashion', defaultStock: 100 };
+  startCatalogImport(context, (await previewCatalogImport(context, file, options)).id, false);
+  const jobContext: AppContext = {
+    ...context,
+    config: { ...context.config, imageDownloadConcurrency: 1 },
+    imageDownloader: {
+      downloadImage: (url) => readCatalogImage(`drawing:${new URL(url).pathname.slice(1)}`),
+    },
+  };
+  await new JobRunner(jobContext, [runCatalogImportJob, downloadProductImageJob]).runDueJobs();
+}
+
+/** What an operator does after a store's first import. */
+export function setUpSupplierStore(context: DemoContext): void {
+  const id = findOrCreateStore(context.database, STORE_NAME);
+  const store = { name: STORE_NAME, country: 'TR', minLeadTimeDays: 7, maxLeadTimeDays: 12 };
+  callAsOperator(context, 'updateStore', { id, body: store });
+  callAsOperator(context, 'changeStorePricing', { id, body: { ...PRICING, costMultiplier: 0.025 } });
+  callAsOperator(context, 'addStandardSizeGuides', { id });
+}
