@@ -5,6 +5,7 @@ import { createQueryClient } from './api/createQueryClient';
 import { dataProvider } from './api/dataProvider';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { ConsoleNotification } from './layout/ConsoleNotification';
+import { NotFoundPage } from './layout/NotFoundPage';
 import { SignInPage } from './layout/signIn/SignInPage';
 import { AuditLogPage } from './pages/audit/AuditLogPage';
 import { BroadcastListPage } from './pages/broadcasts/BroadcastListPage';
@@ -64,6 +65,7 @@ export function App(): ReactElement {
       loginPage={SignInPage}
       notification={ConsoleNotification}
       dashboard={DashboardPage}
+      catchAll={NotFoundPage}
       requireAuth
       disableTelemetry
     >

@@ -49,7 +49,7 @@ export const theme = createTheme({
     MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: '#FFFFFF' } } },
     MuiStack: { defaultProps: { useFlexGap: true } },
     MuiLink: { defaultProps: { underline: 'hover' } },
-    MuiTab: { styleOverrides: { root: { minWidth: 0, paddingInline: 12 } } },
+    MuiTab: { styleOverrides: { root: { minWidth: 0, paddingInline: 9 } } },
     MuiTableCell: {
       styleOverrides: {
         root: { borderColor: BORDER_COLOR },

@@ -40,3 +40,17 @@ it('keeps an unsaved edit when the warning ends', async () => {
 
   expect(await page.getByLabel('Floor').inputValue()).toBe('4');
 });
+
+it('keeps the sales report when the charts fail to download', async () => {
+  const page = await openConsole('/settings');
+  await page.route('**/assets/ReportCharts-*', (route) => route.abort('connectionreset'));
+  await page.route('**/operator/sales-report?*', async (route) => {
+    const report = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...report, days: [{ ...report, date: '2027-01-01' }] } });
+  });
+
+  await page.getByRole('menuitem', { name: 'Sales report' }).click();
+
+  await waitForText(page, 'The charts could not be loaded.');
+  expect(await page.getByText('Courier fees').first().isVisible()).toBe(true);
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createProduct, operator, registerShopper } from './support/api';
-import { chooseOption, clickButton, openConsole, waitForText } from './support/browser';
+import { chooseOption, clickButton, openConsole, submitDialog, waitForText } from './support/browser';
 
 it('creates a coupon', async () => {
   const code = randomUUID().slice(0, 8);
@@ -47,4 +47,32 @@ it('makes a product from a request in one form', async () => {
   expect((await shopper.get('/product-requests')).data.items).toMatchObject([
     { product: { priceUsd: 80, inStock: true } },
   ]);
+});
+
+it('says that a request was answered meanwhile when it is declined', async () => {
+  const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
+  const { data: request } = await shopper.post('/product-requests', { link: 'example.com/boots' });
+  const page = await openConsole(`/product-requests/${request.id}`);
+
+  await submitDialog(page, 'Decline', async (dialog) => {
+    await dialog.getByRole('textbox', { name: 'Reason' }).fill('Not sold here');
+    await operator.post(`/operator/product-requests/${request.id}/answer`, { productId: product.id });
+  });
+
+  expect(await page.getByRole('alert').textContent()).toContain('has just answered or declined this request');
+});
+
+it('keeps the confirmation switch out of the request', async () => {
+  const page = await openConsole('/coupons');
+  await clickButton(page, 'New coupon');
+  await page.getByRole('textbox', { name: 'Code' }).fill(randomUUID().slice(0, 8));
+  await page.getByRole('textbox', { name: 'Discount' }).fill('60');
+  await page.getByLabel('I mean 60% off').check();
+
+  const [request] = await Promise.all([
+    page.waitForRequest((sentRequest) => sentRequest.method() === 'POST'),
+    clickButton(page, 'Save'),
+  ]);
+
+  expect(request.postDataJSON()).not.toHaveProperty('isConfirmed');
 });

@@ -2,6 +2,20 @@ import { isAxiosError, type AxiosError } from 'axios';
 import type { EditConflict, ErrorCode, FileColumn, Problem } from 'wislet-client/types';
 import { capitalizeText } from '../domain/formats';
 
+/**
+ * The API's codes, and two of the console's. outcome_unknown: a write got no response, and may be committed.
+ * superseded: a retry was refused, most likely because its first attempt was committed.
+ */
+export type RequestErrorCode = ErrorCode | 'outcome_unknown' | 'superseded';
+
+interface ResponseDetails {
+  conflicts?: EditConflict[];
+  /** The columns of an import file whose headers are unknown. */
+  fileColumns?: FileColumn[];
+  /** The HTTP status, if the API itself responded. */
+  status?: number;
+}
+
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   validation_failed: 'Some values are not valid. Check the form and try again.',
   invalid_image: 'That file is not a JPEG, PNG, WebP, GIF or AVIF image.',
@@ -12,7 +26,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   code_requested_too_soon: 'A code was sent less than a minute ago. Wait, then try again.',
   code_limit_reached: 'Too many codes were requested. Try again tomorrow.',
   not_found: 'This no longer exists.',
-  invalid_state: 'That is not possible right now: something has changed or is still running.',
+  invalid_state: 'This has just changed, so nothing was done. Check the page, then try again.',
   idempotency_key_reused:
     'Your first attempt was saved, without the changes that you made after it. Check it before you send this one too.',
   edit_conflict: 'The marked values changed while you were editing. Choose which to keep, then save again.',
@@ -41,7 +55,8 @@ const UNKNOWN_OUTCOME_MESSAGE =
 const SUPERSEDED_MESSAGE =
   'This has changed, probably because your first attempt went through. Check the page before you do it again.';
 
-const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
+const STALE_DATA_CODES: (RequestErrorCode | undefined)[] = [
+  'superseded',
   'order_status_changed',
   'order_changed',
   'return_changed',
@@ -55,17 +70,20 @@ const STALE_DATA_CODES: (ErrorCode | undefined)[] = [
 
 /** message is shown to the operator. fieldErrors is keyed by an input's source. */
 export class RequestError extends Error {
+  readonly conflicts: EditConflict[];
+  readonly fileColumns: FileColumn[];
+  readonly status: number | undefined;
+
   constructor(
     message: string,
-    readonly code?: ErrorCode,
+    readonly code?: RequestErrorCode,
     readonly fieldErrors: Record<string, string> = {},
-    readonly conflicts: EditConflict[] = [],
-    /** The columns of an import file whose headers are unknown. */
-    readonly fileColumns: FileColumn[] = [],
-    /** The HTTP status, if the API itself responded. */
-    readonly status?: number,
+    { conflicts = [], fileColumns = [], status }: ResponseDetails = {},
   ) {
     super(message);
+    this.conflicts = conflicts;
+    this.fileColumns = fileColumns;
+    this.status = status;
   }
 
   /** The request was refused because the page shows records as they no longer are. */
@@ -77,20 +95,13 @@ export class RequestError extends Error {
   get isClientError(): boolean {
     return this.status !== undefined && this.status < 500;
   }
-
-  get isOutcomeUnknown(): boolean {
-    return this.message === UNKNOWN_OUTCOME_MESSAGE;
-  }
-
-  /** An earlier attempt of the same action has, or may have, been committed. */
-  get isSuperseded(): boolean {
-    return this.message === SUPERSEDED_MESSAGE;
-  }
 }
 
 /** After an attempt with an unknown outcome, a stale-data response is most likely that attempt's own change. */
 export function explainRetryError(error: RequestError): RequestError {
-  return error.isStaleData && error.isClientError ? new RequestError(SUPERSEDED_MESSAGE, error.code) : error;
+  return error.isStaleData && error.isClientError
+    ? new RequestError(SUPERSEDED_MESSAGE, 'superseded')
+    : error;
 }
 
 /** An operator's write that got no response, or only a proxy's error page, may have been committed. */
@@ -104,7 +115,7 @@ export function convertToRequestError(error: unknown): RequestError {
     return error;
   }
   if (isAxiosError<Partial<Problem>>(error) && hasUnknownOutcome(error)) {
-    return new RequestError(UNKNOWN_OUTCOME_MESSAGE);
+    return new RequestError(UNKNOWN_OUTCOME_MESSAGE, 'outcome_unknown');
   }
   if (isAxiosError(error) && error.response === undefined) {
     return new RequestError('The server cannot be reached. Check your connection and try again.');
@@ -117,19 +128,21 @@ export function convertToRequestError(error: unknown): RequestError {
       'The file cannot be imported. Nothing was changed.',
       code,
       { file: detail },
-      [],
-      columns,
-      status,
+      { fileColumns: columns, status },
     );
   }
   const message = code && MESSAGES_BY_CODE[code];
   const fieldErrors = Object.fromEntries(errors.map((field) => [field.path, capitalizeText(field.message)]));
-  return new RequestError(
-    message ?? 'Something went wrong. Try again.',
-    code,
-    fieldErrors,
+  return new RequestError(message ?? 'Something went wrong. Try again.', code, fieldErrors, {
     conflicts,
-    [],
     status,
-  );
+  });
+}
+
+/** Returns a rejection handler that says what `invalid_state` means for one action. */
+export function explainInvalidState(message: string): (error: unknown) => never {
+  return (error) => {
+    const { code, status } = convertToRequestError(error);
+    throw code === 'invalid_state' ? new RequestError(message, code, {}, { status }) : error;
+  };
 }

@@ -39,7 +39,7 @@ export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Va
     const requestError = await runAction(() => onSubmit(values as Values, baseValues as Values));
     const error =
       requestError && unconfirmedSubmits.length > 0 ? explainRetryError(requestError) : requestError;
-    if (error?.isOutcomeUnknown) {
+    if (error?.code === 'outcome_unknown') {
       setUnconfirmedSubmits([...unconfirmedSubmits, values]);
     }
     formConflicts.setConflicts(error?.conflicts ?? []);

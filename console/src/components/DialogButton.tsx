@@ -62,7 +62,7 @@ export function DialogButton<Values extends FieldValues>(props: DialogButtonProp
             if (error?.isStaleData) {
               const changedValues = pickChangedFields(openedProps.initialValues, values);
               // Restored quantities would invite repeating an action that is already done.
-              closeDialog(error.isSuperseded ? pickTextFields(changedValues) : changedValues);
+              closeDialog(error.code === 'superseded' ? pickTextFields(changedValues) : changedValues);
               notify(error.message, { type: 'error' });
             }
           }}

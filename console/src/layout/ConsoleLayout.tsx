@@ -4,6 +4,7 @@ import { AppBar, Layout } from 'react-admin';
 import { getSecondFactorStatus } from 'wislet-client/api';
 import { Brand } from './Brand';
 import { ConsoleMenu } from './ConsoleMenu';
+import { CrashPage } from './CrashPage';
 import { SecondFactorSetup } from './signIn/SecondFactorSetup';
 
 const LAYOUT_STYLES = {
@@ -33,7 +34,7 @@ export function ConsoleLayout({ children }: PropsWithChildren): ReactElement {
     return <SecondFactorSetup />;
   }
   return (
-    <Layout appBar={ConsoleAppBar} menu={ConsoleMenu} appBarAlwaysOn sx={LAYOUT_STYLES}>
+    <Layout appBar={ConsoleAppBar} menu={ConsoleMenu} error={CrashPage} appBarAlwaysOn sx={LAYOUT_STYLES}>
       {children}
     </Layout>
   );

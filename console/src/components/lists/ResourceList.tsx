@@ -80,8 +80,10 @@ export function ResourceList({
               direction={{ xs: 'column', md: 'row' }}
               sx={{
                 padding: 2,
-                gap: 1.5,
+                columnGap: 1.5,
+                rowGap: 2,
                 flexWrap: 'wrap',
+                alignItems: { md: 'center' },
                 '& > *': { flex: { md: '1 1 220px' }, maxWidth: { md: 360 } },
               }}
             >

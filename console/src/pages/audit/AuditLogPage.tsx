@@ -17,6 +17,8 @@ const NOUNS_BY_RESOURCE: Partial<Record<string, string>> = {
   couriers: 'courier',
   products: 'product',
   'catalog-imports': 'import',
+  stores: 'store',
+  'product-requests': 'request',
   shoppers: 'shopper',
   tickets: 'ticket',
   'seller-applications': 'application',
@@ -31,16 +33,19 @@ const RESOURCE_CHOICES = [
   { id: 'settlements', name: 'Settlements' },
   { id: 'products', name: 'Products' },
   { id: 'catalog-imports', name: 'Imports' },
-  { id: 'stores', name: 'Stores' },
+  { id: 'stores', name: 'Stores and payouts' },
   { id: 'size-guides', name: 'Size guides' },
   { id: 'categories', name: 'Categories' },
   { id: 'shoppers', name: 'Shoppers' },
   { id: 'phone-blocks', name: 'Phone blocks' },
   { id: 'tickets', name: 'Tickets' },
   { id: 'seller-applications', name: 'Seller applications' },
-  { id: 'posts', name: 'Posts' },
+  { id: 'product-requests', name: 'Product requests' },
+  { id: 'moderation-cases', name: 'Moderation' },
+  { id: 'coupons', name: 'Coupons' },
   { id: 'broadcasts', name: 'Offers and updates' },
   { id: 'delivery-rates', name: 'Delivery rates' },
+  { id: 'policies', name: 'Public pages' },
   { id: 'settings', name: 'Settings' },
   { id: 'failed-jobs', name: 'Failed jobs' },
 ];
@@ -83,7 +88,7 @@ const COLUMNS: Column<AuditEntry>[] = [
 
 export function AuditLogPage(): ReactElement {
   return (
-    <Page title="Audit log" subtitle="Every change that an operator made">
+    <Page title="Audit log" subtitle="Every change that an operator or a seller made">
       <ResourceList filterInputs={FILTER_INPUTS} emptyMessage="No operator has changed anything yet.">
         <RecordTable columns={COLUMNS} />
       </ResourceList>

@@ -11,6 +11,17 @@ import { formatCount, truncateText } from '../../domain/formats';
 // A background job delivers each message, so its row changes after it is sent.
 const QUERY_OPTIONS = { refetchInterval: 2000 };
 
+const TARGET_LABELS: Partial<Record<string, string>> = {
+  coupons: 'coupon',
+  deals: 'the deals list',
+  sell: 'Sell With Us',
+};
+
+function describeTarget({ target, targetName }: Broadcast): string {
+  const [resource = ''] = target.split('/');
+  return target && ['Opens', TARGET_LABELS[resource], targetName].filter(Boolean).join(' ');
+}
+
 const COLUMNS: Column<Broadcast>[] = [
   {
     label: 'English',
@@ -27,12 +38,12 @@ const COLUMNS: Column<Broadcast>[] = [
   },
   {
     label: 'Kind',
-    render: ({ kind, storeName, target }) => (
+    render: (broadcast) => (
       <ItemLabel
-        title={kind === 'offer' ? 'Offer' : 'Update'}
+        title={broadcast.kind === 'offer' ? 'Offer' : 'Update'}
         details={[
-          storeName === null ? 'To everyone' : `To followers of ${storeName}`,
-          target && `Opens ${target}`,
+          broadcast.storeName === null ? 'To everyone' : `To followers of ${broadcast.storeName}`,
+          describeTarget(broadcast),
         ]}
       />
     ),

@@ -22,6 +22,8 @@ const KIND_CHOICES = [
   { id: 'free_delivery', name: 'The delivery charge' },
 ];
 
+type CouponValues = CouponInput & { isConfirmed: boolean };
+
 function UseCountInput(): ReactElement {
   return (
     <DecimalInput
@@ -56,8 +58,13 @@ function LargeDiscountInput(): ReactElement | null {
   ) : null;
 }
 
+async function submitCoupon({ isConfirmed, ...body }: CouponValues): Promise<string> {
+  await createCoupon({ body });
+  return 'Coupon created.';
+}
+
 export function NewCouponButton(): ReactElement {
-  const initialValues: CouponInput = {
+  const initialValues: CouponValues = {
     code: '',
     kind: 'percent',
     value: null,
@@ -66,15 +73,11 @@ export function NewCouponButton(): ReactElement {
     maxUseCount: null,
     startsAt: getDateAfter(0),
     endsAt: getDateAfter(DEFAULT_DURATION_DAYS),
+    isConfirmed: false,
   };
 
   return (
-    <EditDialogButton
-      noun="coupon"
-      isNew
-      initialValues={initialValues}
-      onSubmit={(body) => createCoupon({ body }).then(() => 'Coupon created.')}
-    >
+    <EditDialogButton noun="coupon" isNew initialValues={initialValues} onSubmit={submitCoupon}>
       <ContentInput
         source="code"
         label="Code"

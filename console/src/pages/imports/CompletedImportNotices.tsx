@@ -3,7 +3,7 @@ import { useStoreByName } from '../../api/queries';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { getListPath } from '../../domain/paths';
-import { StoreDialogButton } from '../stores/StoreDialogButton';
+import { LeadTimeNotice } from '../stores/LeadTimeNotice';
 
 export function CompletedImportNotices({ storeName }: { storeName: string }): ReactElement {
   const store = useStoreByName(storeName);
@@ -18,11 +18,7 @@ export function CompletedImportNotices({ storeName }: { storeName: string }): Re
       >
         The import is complete. Images appear as they are downloaded.
       </Notice>
-      {store?.maxLeadTimeDays === null && (
-        <Notice action={<StoreDialogButton store={store} />}>
-          This store has no lead time, so shoppers see no arrival date.
-        </Notice>
-      )}
+      {store && <LeadTimeNotice store={store} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { formatDateTime } from 'wislet-client/time';
 import type { CatalogImport } from 'wislet-client/types';
 import { getRefetchInterval } from '../../api/createQueryClient';
 import { useRecordQuery } from '../../api/queries';
+import { explainInvalidState } from '../../api/RequestError';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
 import { DialogButton } from '../../components/DialogButton';
@@ -24,7 +25,11 @@ const PROGRESS_POLL_INTERVAL_MS = 500;
 
 function StartButton({ id, report: { missingProductCount } }: CatalogImport): ReactElement {
   async function startImport(body?: { deactivateMissingProducts: boolean }): Promise<undefined> {
-    await startCatalogImport({ path: { id }, body });
+    await startCatalogImport({ path: { id }, body }).catch(
+      explainInvalidState(
+        'This import has already started, or another one into this store is still running.',
+      ),
+    );
   }
 
   return missingProductCount === 0 ? (
@@ -82,6 +87,8 @@ function ImportState(catalogImport: CatalogImport): ReactElement {
 
 function ImportDetails(catalogImport: CatalogImport): ReactElement {
   const { fileName, status, options, createdAt, changes, report } = catalogImport;
+  // Once the store exists, LeadTimeNotice shows its current state instead.
+  const warnings = report.warnings.filter(({ kind }) => status !== 'completed' || kind !== 'no_lead_time');
 
   return (
     <Page
@@ -105,7 +112,7 @@ function ImportDetails(catalogImport: CatalogImport): ReactElement {
         <CountTile label="Withdrawn variants" count={changes.deactivatedVariantCount} />
         <CountTile label="Skipped rows" count={report.skippedRowCount} />
       </CountTileGrid>
-      <ImportReportSections report={report} options={options} />
+      <ImportReportSections report={{ ...report, warnings }} options={options} />
     </Page>
   );
 }

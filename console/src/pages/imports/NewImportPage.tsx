@@ -45,6 +45,8 @@ const FILE_INPUT_STYLES = {
   },
 };
 
+const MULTIPLIER_MESSAGE =
+  'This store needs one: exchange rate, customs and margin in one number. Enter 1 for final prices in US dollars.';
 const MAPPING_MESSAGE = 'Say which column is which, then preview again.';
 
 /** Puts the columns that the server has asked about into the form. */
@@ -116,6 +118,11 @@ export function NewImportPage(): ReactElement {
     };
     const { data: preview } = await previewCatalogImport({ body }).catch((error: unknown) => {
       const requestError = convertToRequestError(error);
+      if (priceMultiplier === null && 'priceMultiplier' in requestError.fieldErrors) {
+        throw new RequestError(requestError.message, requestError.code, {
+          priceMultiplier: MULTIPLIER_MESSAGE,
+        });
+      }
       return requestError.fileColumns.length > 0
         ? askForMapping(requestError.fileColumns)
         : Promise.reject(requestError);

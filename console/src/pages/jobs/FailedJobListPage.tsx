@@ -1,5 +1,5 @@
 import { Stack } from '@mui/material';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-admin';
 import { dismissFailedJob, retryFailedJob } from 'wislet-client/api';
 import { formatDateTime } from 'wislet-client/time';
@@ -22,6 +22,13 @@ const JOB_NAMES: Partial<Record<string, string>> = {
   reprice_store_products: 'Repricing a store',
   republish_store_products: "Updating a store's products",
 };
+
+function JobSubject({ order, store }: FailedJob): ReactNode {
+  if (order !== null) {
+    return <Link to={`/orders/${order.id}`}>{order.number}</Link>;
+  }
+  return store === null ? '–' : <Link to={`/stores/${store.id}`}>{store.name}</Link>;
+}
 
 function JobActions({ id }: FailedJob): ReactElement {
   return (
@@ -57,8 +64,8 @@ const COLUMNS: Column<FailedJob>[] = [
     ),
   },
   {
-    label: 'Order',
-    render: ({ order }) => (order === null ? '–' : <Link to={`/orders/${order.id}`}>{order.number}</Link>),
+    label: 'About',
+    render: (job) => <JobSubject {...job} />,
   },
   { label: 'Last error', render: ({ error }) => capitalizeText(truncateText(error)) },
   { label: '', align: 'right', render: (job) => <JobActions {...job} /> },

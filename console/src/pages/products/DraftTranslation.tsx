@@ -19,7 +19,7 @@ interface ReplacedText {
 
 function describeFailure(error: unknown): string {
   const { code, message } = convertToRequestError(error);
-  return code === undefined || code === 'assistant_unavailable'
+  return code === undefined || code === 'outcome_unknown' || code === 'assistant_unavailable'
     ? 'The translation could not be drafted. Your text is unchanged. Try again.'
     : message;
 }

@@ -27,7 +27,7 @@ export function mapProductError(
   baseValues: ProductValues,
   variantIndexes: number[],
 ): RequestError {
-  const { message, code, fieldErrors, conflicts } = convertToRequestError(error);
+  const { message, code, fieldErrors, conflicts, status } = convertToRequestError(error);
   const nameLists = [baseValues.optionNames, values.optionNames];
 
   function mapErrorPath(path: string): string {
@@ -50,5 +50,8 @@ export function mapProductError(
     ([path, text]) =>
       [mapErrorPath(path), path.endsWith('.options') ? DUPLICATE_OPTIONS_MESSAGE : text] as const,
   );
-  return new RequestError(message, code, Object.fromEntries(errorEntries), conflicts.map(mapConflict));
+  return new RequestError(message, code, Object.fromEntries(errorEntries), {
+    conflicts: conflicts.map(mapConflict),
+    status,
+  });
 }

@@ -1,10 +1,10 @@
-import { Skeleton } from '@mui/material';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatUsd } from 'wislet-client/money';
 import { formatNumber } from 'wislet-client/numbers';
 import { formatDate } from 'wislet-client/time';
 import type { DaySales, SalesReport } from 'wislet-client/types';
 import { CountTileGrid, FigureTile } from '../../components/CountTile';
+import { createLazyCharts } from '../../components/createLazyCharts';
 import { PlainTable } from '../../components/lists/PlainTable';
 import type { Column } from '../../components/lists/RecordTable';
 import { Notice } from '../../components/Notice';
@@ -12,7 +12,7 @@ import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
 import { OrderLinks } from '../orders/OrderLinks';
 
-const ReportCharts = lazy(() => import('./ReportCharts'));
+const ReportCharts = createLazyCharts(() => import('./ReportCharts'));
 
 type FigureRow = Omit<DaySales, 'date'> & { name: string };
 
@@ -96,9 +96,7 @@ export function ReportFigures({ report }: { report: SalesReport }): ReactElement
           cost. Enter a cost on the order&apos;s page.
         </Notice>
       )}
-      <Suspense fallback={<Skeleton variant="rounded" height={340} />}>
-        <ReportCharts report={report} />
-      </Suspense>
+      <ReportCharts report={report} />
       <FigureTable
         subject="Store"
         report={report}

@@ -18,6 +18,7 @@ import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
 import { formatShopperName, getPreferredText, truncateText } from '../../domain/formats';
 import { REQUEST_STATUSES } from '../../domain/statuses';
+import { explainDecidedRequest } from './explainDecidedRequest';
 import { RequestedProductForm } from './RequestedProductForm';
 
 function RequestActions({ id }: ProductRequest): ReactElement {
@@ -29,7 +30,10 @@ function RequestActions({ id }: ProductRequest): ReactElement {
         title="Decline this request?"
         initialValues={{ reason: '' }}
         onSubmit={(body) =>
-          declineProductRequest({ path: { id }, body }).then(() => 'Declined. The shopper has been told.')
+          declineProductRequest({ path: { id }, body }).then(
+            () => 'Declined. The shopper has been told.',
+            explainDecidedRequest,
+          )
         }
       >
         <ContentInput
@@ -48,7 +52,10 @@ function RequestActions({ id }: ProductRequest): ReactElement {
         submitLabel="Send"
         initialValues={{ productId: '' }}
         onSubmit={(body) =>
-          answerProductRequest({ path: { id }, body }).then(() => 'The shopper has been told.')
+          answerProductRequest({ path: { id }, body }).then(
+            () => 'The shopper has been told.',
+            explainDecidedRequest,
+          )
         }
       >
         <ProductInput source="productId" />

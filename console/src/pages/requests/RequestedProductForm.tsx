@@ -15,6 +15,7 @@ import { StoreInput } from '../../components/inputs/StoreInput';
 import { Section } from '../../components/Section';
 
 const { priceUsd, weightGrams, stock, options } = VariantInputSchema.properties;
+import { explainDecidedRequest } from './explainDecidedRequest';
 
 interface ProductValues extends Pick<ProductInput, 'storeId' | 'categoryId' | 'title' | 'images'> {
   priceUsd: number | null;
@@ -45,7 +46,10 @@ function buildProduct({ storeId, categoryId, title, images, ...variant }: Produc
 export function RequestedProductForm({ requestId }: { requestId: string }): ReactElement {
   async function answerRequest(values: ProductValues): Promise<string> {
     try {
-      await answerProductRequest({ path: { id: requestId }, body: { newProduct: buildProduct(values) } });
+      await answerProductRequest({
+        path: { id: requestId },
+        body: { newProduct: buildProduct(values) },
+      }).catch(explainDecidedRequest);
     } catch (error) {
       const { message, code, fieldErrors } = convertToRequestError(error);
       throw 'newProduct.storeId' in fieldErrors

@@ -6,9 +6,14 @@ import {
 } from 'wislet-client/api';
 import { ApprovalSchema } from 'wislet-client/schemas';
 import type { SellerApplication } from 'wislet-client/types';
+import { explainInvalidState } from '../../api/RequestError';
 import { ActionButton } from '../../components/ActionButton';
 import { DialogButton } from '../../components/DialogButton';
 import { ContentInput } from '../../components/inputs/ContentInput';
+
+const explainClosedApplication = explainInvalidState(
+  'Someone else has just decided this application, or its account was deleted. Nothing was done.',
+);
 
 const NOTE_INPUT = {
   source: 'reviewerNote',
@@ -25,7 +30,7 @@ export function ReviewActions({ application }: { application: SellerApplication 
       {application.status === 'submitted' && (
         <ActionButton
           label="Start review"
-          onClick={() => reviewSellerApplication({ path }).then(() => undefined)}
+          onClick={() => reviewSellerApplication({ path }).then(() => undefined, explainClosedApplication)}
         />
       )}
       <DialogButton
@@ -34,7 +39,12 @@ export function ReviewActions({ application }: { application: SellerApplication 
         title="Reject this application?"
         message="The applicant is notified and may apply again in 30 days."
         initialValues={{ reviewerNote: '' }}
-        onSubmit={(body) => rejectSellerApplication({ path, body }).then(() => 'Application rejected.')}
+        onSubmit={(body) =>
+          rejectSellerApplication({ path, body }).then(
+            () => 'Application rejected.',
+            explainClosedApplication,
+          )
+        }
       >
         <ContentInput {...NOTE_INPUT} isRequired autoFocus />
       </DialogButton>
@@ -44,7 +54,9 @@ export function ReviewActions({ application }: { application: SellerApplication 
         title="Approve this application?"
         message="This creates a local store, which the applicant runs from the app. They are notified."
         initialValues={{ storeName: application.businessName, reviewerNote: '' }}
-        onSubmit={(body) => approveSellerApplication({ path, body }).then(() => 'Store created.')}
+        onSubmit={(body) =>
+          approveSellerApplication({ path, body }).then(() => 'Store created.', explainClosedApplication)
+        }
       >
         <ContentInput
           source="storeName"

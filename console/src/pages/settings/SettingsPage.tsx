@@ -47,7 +47,37 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           />
         </Columns>
       </Section>
-      <OrderLimitsSection />
+      <Section title="Business details" hint="Shown on the public pages. Invoices have all but the email.">
+        <Columns>
+          <ContentInput
+            source="businessName"
+            label="Legal name"
+            maxLength={FIELD_SCHEMAS.businessName.maxLength}
+            isRequired
+          />
+          <ContentInput
+            source="businessPhone"
+            label="Phone"
+            maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
+          />
+          <ContentInput
+            source="businessEmail"
+            label="Email"
+            maxLength={FIELD_SCHEMAS.businessEmail.maxLength}
+          />
+          <ContentInput
+            source="businessRegistrationNumber"
+            label="Registration number"
+            maxLength={FIELD_SCHEMAS.businessRegistrationNumber.maxLength}
+          />
+        </Columns>
+        <ContentInput
+          source="businessAddress"
+          label="Address"
+          maxLength={FIELD_SCHEMAS.businessAddress.maxLength}
+          multiline
+        />
+      </Section>
       <Section title="Sellers" hint="An order keeps the commission of the day it was placed">
         <Columns weights={[1, 1, 1]}>
           <DecimalInput
@@ -83,37 +113,7 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           <ContentInput source="vatNumber" label="VAT number" maxLength={FIELD_SCHEMAS.vatNumber.maxLength} />
         </Columns>
       </Section>
-      <Section title="Business details" hint="Shown on the public pages. Invoices have all but the email.">
-        <Columns>
-          <ContentInput
-            source="businessName"
-            label="Legal name"
-            maxLength={FIELD_SCHEMAS.businessName.maxLength}
-            isRequired
-          />
-          <ContentInput
-            source="businessPhone"
-            label="Phone"
-            maxLength={FIELD_SCHEMAS.businessPhone.maxLength}
-          />
-          <ContentInput
-            source="businessEmail"
-            label="Email"
-            maxLength={FIELD_SCHEMAS.businessEmail.maxLength}
-          />
-          <ContentInput
-            source="businessRegistrationNumber"
-            label="Registration number"
-            maxLength={FIELD_SCHEMAS.businessRegistrationNumber.maxLength}
-          />
-        </Columns>
-        <ContentInput
-          source="businessAddress"
-          label="Address"
-          maxLength={FIELD_SCHEMAS.businessAddress.maxLength}
-          multiline
-        />
-      </Section>
+      <OrderLimitsSection />
       <AppSection />
     </RecordForm>
   );

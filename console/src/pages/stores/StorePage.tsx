@@ -1,4 +1,5 @@
 import { FileDownloadOutlined } from '@mui/icons-material';
+import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { exportStoreProducts, getSellerAccount, setStorePaused } from 'wislet-client/api';
@@ -14,6 +15,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { getCountryName } from '../../domain/countries';
 import { getListPath } from '../../domain/paths';
 import { getStoreStatus } from '../../domain/statuses';
+import { LeadTimeNotice } from './LeadTimeNotice';
 import { MembersSection } from './MembersSection';
 import { SellerSection } from './SellerSection';
 import { SizeGuidesSection } from './SizeGuidesSection';
@@ -43,8 +45,13 @@ function PauseButton({ id, name, isPaused }: OperatorStore): ReactElement {
   );
 }
 
+function describeStore({ country, minLeadTimeDays, maxLeadTimeDays }: OperatorStore): string {
+  const leadTime = maxLeadTimeDays === null ? '' : `Arrives in ${minLeadTimeDays}–${maxLeadTimeDays} days`;
+  return [getCountryName(country), leadTime].filter(Boolean).join(' · ');
+}
+
 function StoreDetails(store: OperatorStore): ReactElement {
-  const { id, name, country, isPaused } = store;
+  const { id, name, isPaused } = store;
   const accountQuery = useQuery({
     queryKey: ['seller-account', id],
     queryFn: async () => (await getSellerAccount({ path: { id } })).data,
@@ -66,23 +73,26 @@ function StoreDetails(store: OperatorStore): ReactElement {
   return (
     <Page
       title={name}
-      subtitle={getCountryName(country)}
+      subtitle={describeStore(store)}
       status={getStoreStatus(isPaused)}
       actions={actions}
       hasBackLink
     >
+      <LeadTimeNotice store={store} />
       <Columns>
-        <StorePricingSection {...store} />
+        <Stack spacing={2}>
+          <StorePricingSection {...store} />
+          <QueryBoundary query={accountQuery}>
+            {(account) => (
+              <>
+                <MembersSection {...account} />
+                {account.members.length > 0 && <SellerSection {...account} />}
+              </>
+            )}
+          </QueryBoundary>
+        </Stack>
         <SizeGuidesSection storeId={id} />
       </Columns>
-      <QueryBoundary query={accountQuery}>
-        {(account) => (
-          <Columns>
-            <MembersSection {...account} />
-            {account.members.length > 0 && <SellerSection {...account} />}
-          </Columns>
-        )}
-      </QueryBoundary>
     </Page>
   );
 }

@@ -1,9 +1,8 @@
 import { useNotify } from 'react-admin';
-import type { ErrorCode } from 'wislet-client/types';
-import { convertToRequestError } from '../../api/RequestError';
+import { convertToRequestError, type RequestErrorCode } from '../../api/RequestError';
 import type { Action } from '../../api/useActionRunner';
 
-const WARNINGS_BY_CODE: Partial<Record<ErrorCode, string>> = {
+const WARNINGS_BY_CODE: Partial<Record<RequestErrorCode, string>> = {
   ticket_changed: 'A new message has just arrived, so nothing was done. Read it, then try again.',
   ticket_closed: 'Someone else has just closed this ticket. Reopen it to send your reply.',
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { revertOrderStatus } from 'wislet-client/api';
 import type { OperatorOrder } from 'wislet-client/types';
-import { convertToRequestError, RequestError } from '../../../api/RequestError';
+import { explainInvalidState } from '../../../api/RequestError';
 import { DialogButton } from '../../../components/DialogButton';
 import { getOrderStatus } from '../../../domain/statuses';
 import { ReasonInputs, type ReasonValues } from './ReasonInputs';
@@ -16,10 +16,7 @@ export function RevertButton({ order }: { order: OperatorOrder }): ReactElement 
     await revertOrderStatus({
       path: { id: order.id },
       body: { ...values, expectedStatus: status, expectedRevision: order.revision },
-    }).catch((error: unknown) => {
-      const { code } = convertToRequestError(error);
-      throw code === 'invalid_state' ? new RequestError(FINAL_DELIVERY_MESSAGE, code) : error;
-    });
+    }).catch(explainInvalidState(FINAL_DELIVERY_MESSAGE));
     return 'Undone. The shopper has been told.';
   }
 
