@@ -16,8 +16,8 @@ const PRODUCT_FILE_NAMES = ['beauty', 'accessories', 'fashion', 'lifestyle', 'ho
 // Storing the images is most of the first start, and takes time in proportion to their area.
 const DRAWING_SIDE_PIXELS = 560;
 const PHOTO_SIDE_PIXELS = 720;
-// One of libuv's four threads stays free for the supplier import, which runs at the same time.
-const IMAGE_CONCURRENCY = 3;
+// The size of libuv's thread pool. A longer queue would delay the supplier import, which runs at the same time.
+const IMAGE_CONCURRENCY = 4;
 
 interface DemoStore extends Omit<StoreFields, 'logoUrl'> {
   key: string;

@@ -4,7 +4,10 @@ import { previewCatalogImport, startCatalogImport } from '#api/catalog/imports/c
 import { downloadProductImageJob } from '#api/catalog/product-images/product-images.jobs.js';
 import { findOrCreateStore } from '#api/catalog/stores/stores.service.js';
 import type { AppContext } from '#context.js';
+import type { Database } from '#database/database.js';
 import { JobRunner } from '#jobs/job-runner.js';
+import { executeWorkerCall, type WorkerCall } from '#workers/worker-call.js';
+import { WorkerPools } from '#workers/worker-pools.js';
 import { readCatalogImage } from './catalog.js';
 import type { DemoContext } from './context.js';
 import { callAsOperator } from './route-calls.js';
@@ -14,19 +17,31 @@ const STORE_NAME = 'Bursa Basics';
 // The file's prices are in Turkish lira.
 const PRICING = { priceMultiplier: 0.04, priceRounding: 'ninety_nine' } as const;
 
+/** Starting the import's two threads would take longer than importing this file. */
+class InlineWorkerPools extends WorkerPools {
+  constructor(private readonly callerDatabase: Database) {
+    super(callerDatabase);
+  }
+
+  override runCall(call: WorkerCall): Promise<unknown> {
+    return executeWorkerCall(this.callerDatabase, call);
+  }
+}
+
 /** Each image URL of the file ends in the name of a drawing, which is rendered in place of a download. */
-export async function importSupplierFile(context: AppContext): Promise<void> {
-  const file = { name: FILE_NAME, content: await readFile(new URL(FILE_NAME, import.meta.url)) };
-  const options = { ...PRICING, storeName: STORE_NAME, categoryId: 'fashion', defaultStock: 100 };
-  startCatalogImport(context, (await previewCatalogImport(context, file, options)).id, false);
-  const jobContext: AppContext = {
-    ...context,
-    config: { ...context.config, imageDownloadConcurrency: 1 },
+export async function importSupplierFile(appContext: AppContext): Promise<void> {
+  const context: AppContext = {
+    ...appContext,
+    config: { ...appContext.config, imageDownloadConcurrency: 1 },
     imageDownloader: {
       downloadImage: (url) => readCatalogImage(`drawing:${new URL(url).pathname.slice(1)}`),
     },
+    workerPools: new InlineWorkerPools(appContext.database),
   };
-  await new JobRunner(jobContext, [runCatalogImportJob, downloadProductImageJob]).runDueJobs();
+  const file = { name: FILE_NAME, content: await readFile(new URL(FILE_NAME, import.meta.url)) };
+  const options = { ...PRICING, storeName: STORE_NAME, categoryId: 'fashion', defaultStock: 100 };
+  startCatalogImport(context, (await previewCatalogImport(context, file, options)).id, false);
+  await new JobRunner(context, [runCatalogImportJob, downloadProductImageJob]).runDueJobs();
 }
 
 /** What an operator does after a store's first import. */
