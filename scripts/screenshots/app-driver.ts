@@ -46,6 +46,14 @@ export class AppDriver {
     }
   }
 
+  /** Checkout ignores a tap that follows its appearance too closely. */
+  async pressPlaceOrder(): Promise<void> {
+    const button = this.page.getByRole('button', { name: '$' });
+    await button.waitFor();
+    await this.waitForAnimations();
+    await button.click();
+  }
+
   async fillField(key: string, text: string | Record<Locale, string>): Promise<void> {
     const field = this.page.getByLabel(this.i18n.t(key), { exact: true }).last();
     await field.fill(typeof text === 'string' ? text : text[this.locale]);

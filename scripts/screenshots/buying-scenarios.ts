@@ -8,7 +8,7 @@ const openCheckout: Scenario = async (app, fixtures) => {
   await app.waitForText('checkout.cashOnDelivery');
 };
 
-const placeOrder: Scenario = (app) => app.page.getByRole('button', { name: '$' }).click();
+const placeOrder: Scenario = (app) => app.pressPlaceOrder();
 
 const loseOrderResponse: Scenario = (app) =>
   app.page.route(`${app.apiUrl}/orders`, (route) => route.fetch().then(() => route.abort()), { times: 1 });

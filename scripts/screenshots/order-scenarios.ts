@@ -39,7 +39,7 @@ async function openOrder(app: AppDriver, { order, session }: OrderFixture): Prom
 }
 
 const chooseLocalFirst: Scenario = (app) => app.page.getByRole('radio').last().click();
-const pressPlaceOrder: Scenario = (app) => app.page.getByRole('button', { name: '$' }).click();
+const pressPlaceOrder: Scenario = (app) => app.pressPlaceOrder();
 
 const openChangedOrder: Scenario = async (app, fixtures) => {
   const fixture = await createOrder(

@@ -66,7 +66,7 @@ export const screenScenarios: Record<string, Scenario> = {
   'order-confirmation': async (app, fixtures) => {
     await app.openPath('/cart', await fixtures.prepareCheckout());
     await app.pressButtons('cart.checkout');
-    await app.page.getByRole('button', { name: '$' }).click();
+    await app.pressPlaceOrder();
     await app.waitForText('checkout.trackOrder');
   },
   orders: openScreen('shopper', '/orders'),
