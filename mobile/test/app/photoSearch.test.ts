@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { Locale } from 'wislet-client/types';
 import { i18n } from '../../src/i18n/i18n';
-import { pressButtons, pressButtonTwice } from '../support/actions';
-import { createProduct } from '../support/api';
+import { pressButtons, pressButtonTwice, submitField } from '../support/actions';
+import { createProduct, createUniqueWord } from '../support/api';
 import { CROPPED_PHOTO_URI, FULL_SIZE_PHOTO_URI, TEST_PHOTO_URI } from '../support/device';
-import { countRequests, interceptRequests } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { countRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
+import { renderApp, restartApp } from '../support/renderApp';
 
 /** Displays the photo at 200 × 400 points. The test renderer runs no layout and loads no image itself. */
 async function openPreview(locale: Locale = 'en') {
@@ -23,6 +23,8 @@ async function openPreview(locale: Locale = 'en') {
 function dragHandle(name: string, translationX: number, translationY: number) {
   return act(async () => fireGestureHandler(getByGestureTestId(name), [{ translationX, translationY }]));
 }
+
+const SEARCH_FIELD = 'Search products';
 
 it('uploads nothing while the preview is open', async () => {
   await openPreview();
@@ -129,5 +131,46 @@ describe('the results', () => {
 
     await screen.findByRole('button', { name: product.title.en });
     expect(screen.queryAllByText(/may not have this exact item/)).toHaveLength(expectedCount);
+  });
+});
+
+describe('photo search', () => {
+  it('explains a denied camera with a Settings link, and text search still works', async () => {
+    const product = await createProduct({ title: { en: `${createUniqueWord()} lamp` } });
+    const { device } = await renderApp({ path: 'search' });
+    device.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
+
+    await pressButtons('Search by photo', 'Take a photo', 'Open Settings');
+    await submitField(SEARCH_FIELD, product.title.en);
+
+    expect(screen.getByText(/isn't allowed to use your camera/)).toBeOnTheScreen();
+    expect(device.deviceSystem.openSettings).toHaveBeenCalled();
+    expect(await screen.findByRole('button', { name: product.title.en })).toBeOnTheScreen();
+  });
+
+  it('keeps the photo after a failed upload and retries it', async () => {
+    const restoreConnection = interceptRequests('POST /search/image', rejectWithNetworkError);
+    await renderApp({ path: 'search' });
+    await pressButtons('Search by photo', 'Choose from gallery', 'Find it');
+    await screen.findByText("That didn't load");
+    const failedRequestCount = countRequests('POST /search/image');
+
+    restoreConnection();
+    await pressButtons('Try again');
+
+    await waitFor(() => expect(countRequests('POST /search/image')).toBe(failedRequestCount + 1));
+    expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+  });
+
+  it('recovers the photo after Android destroyed the app', async () => {
+    const { device } = await renderApp({ path: 'search' });
+    device.photoPicker.pickPhoto.mockReturnValue(new Promise(() => undefined));
+    await pressButtons('Search by photo', 'Take a photo');
+    await waitFor(() => expect(device.photoPicker.pickPhoto).toHaveBeenCalled());
+    device.photoPicker.recoverPendingPhoto.mockResolvedValueOnce({ status: 'picked', uri: TEST_PHOTO_URI });
+
+    await restartApp(device);
+
+    expect(await screen.findByLabelText('Photo to search with')).toBeOnTheScreen();
   });
 });

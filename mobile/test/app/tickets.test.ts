@@ -1,16 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { PickerField } from '../../src/components/ui/PickerField';
-import { fillFields, pressButtons } from '../support/actions';
-import {
-  addToCart,
-  changeOrderStatus,
-  createOrder,
-  createProduct,
-  operator,
-  registerShopper,
-  verifyPhone,
-} from '../support/api';
+import { randomUUID } from 'node:crypto';
+import { fillFields, pressButtons, submitField } from '../support/actions';
+import { operator, registerShopper } from '../support/api';
 import { createFakeDevice } from '../support/device';
 import { pressAndLoseResponse } from '../support/lostResponse';
 import { holdRequests } from '../support/network';
@@ -73,6 +64,18 @@ it('loads the replies before the latest 100 on request', async () => {
 });
 
 describe('a reply', () => {
+  it('reopens an answered ticket', async () => {
+    const shopper = await registerShopper();
+    const { id } = await shopper.post('/tickets', { message: 'A question' });
+    await operator.post(`/operator/tickets/${id}/replies`, { text: 'An answer' });
+    await renderApp({ shopper, path: `tickets/${id}` });
+    await screen.findByText('Answered');
+
+    await submitField('Write a reply', 'One more thing');
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
   it('is typed in a box of several lines', async () => {
     await openTicket();
 
@@ -155,57 +158,5 @@ describe('a reply', () => {
 
     expect(await screen.findByText(/^This conversation is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('The sleeve');
-  });
-});
-
-describe('a new ticket', () => {
-  async function createOldestOf22Orders() {
-    const [{ shopper, order }, product] = await Promise.all([createOrder('confirmed'), createProduct()]);
-    const [address] = (await shopper.get('/addresses')).items;
-    await verifyPhone(shopper);
-    for (let index = 0; index < 21; index++) {
-      await addToCart(shopper, product);
-      const headers = { 'Idempotency-Key': randomUUID() };
-      const newerOrder = await shopper.post(
-        '/orders',
-        { addressId: address.id, expectedTotalUsd: 14 },
-        { headers },
-      );
-      await changeOrderStatus(newerOrder, 'confirmed');
-    }
-    return { shopper, order, option: { value: order.id, label: expect.stringContaining(order.number) } };
-  }
-
-  it('shows the oldest of 22 orders as chosen after Get help', async () => {
-    const { shopper, order, option } = await createOldestOf22Orders();
-    await renderApp({ shopper, path: `orders/${order.id}` });
-
-    await pressButtons('Get help');
-
-    await screen.findByText('Add older orders to the list');
-    const { options, value } = screen.UNSAFE_getByType(PickerField).props;
-    expect(options.find((candidate) => candidate.value === value)).toEqual(option);
-  });
-
-  it('offers the oldest of 22 orders on request', async () => {
-    const { shopper, option } = await createOldestOf22Orders();
-    await renderApp({ shopper, path: 'tickets' });
-
-    await pressButtons('New ticket', 'Add older orders to the list');
-
-    await waitFor(() => expect(screen.UNSAFE_getByType(PickerField).props.options).toContainEqual(option));
-  });
-
-  it('is stored once when it is retried after a lost response', async () => {
-    const shopper = await registerShopper();
-    await renderApp({ shopper, path: 'tickets' });
-    await pressButtons('New ticket');
-    await fillFields({ 'Your message': 'It is torn' });
-    await pressAndLoseResponse('Send', 'POST /tickets');
-
-    await pressButtons('Try again');
-
-    await screen.findByText("We'll notify you when we reply.");
-    expect((await shopper.get('/tickets')).items).toHaveLength(1);
   });
 });

@@ -1,0 +1,61 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { fillFields, openTab, pressButtons, submitField, waitUntilTextIsGone } from '../support/actions';
+import { createProduct, createUniqueWord, operator, registerShopper } from '../support/api';
+import { countRequests, interceptRequests } from '../support/network';
+import { renderApp } from '../support/renderApp';
+
+const SEARCH_FIELD = 'Search products';
+
+/** Searches for a word that only a $10 lamp and a $90 chair contain. */
+async function searchTwoProducts(shopper?) {
+  const word = createUniqueWord();
+  const lamp = await createProduct({ title: { en: `${word} lamp` }, variants: [{ priceUsd: 10 }] });
+  await createProduct({ title: { en: `${word} chair` }, variants: [{ priceUsd: 90 }] });
+  await renderApp({ shopper, path: 'search' });
+  await submitField(SEARCH_FIELD, word);
+  await screen.findByText(`${word} lamp`);
+  return { word, lamp };
+}
+
+describe('Wishlist', () => {
+  it('moves the items of a deleted collection to Saved', async () => {
+    const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
+    await renderApp({ shopper, path: `products/${product.id}` });
+    await pressButtons('Save to wishlist', 'Choose collection', 'New collection');
+    await fillFields({ 'Collection name': 'Summer' });
+    await pressButtons('Create');
+    await screen.findByText('Now in Summer');
+    await pressButtons('Back');
+    await openTab('Wishlist');
+    expect(await screen.findByRole('button', { name: 'Saved' })).toHaveTextContent(/0 items/);
+
+    await pressButtons('Summer', 'Delete collection', 'Delete, but keep the items');
+    await waitUntilTextIsGone('Summer');
+    await pressButtons('Saved');
+
+    expect(await screen.findByRole('button', { name: 'Linen shirt' })).toBeOnTheScreen();
+  });
+
+  it('marks a product that is no longer sold', async () => {
+    const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
+    await shopper.put(`/wishlist/items/${product.id}`, {});
+    await operator.patch(`/operator/products/${product.id}`, { active: false });
+    await renderApp({ shopper, path: 'wishlist' });
+
+    await pressButtons('Saved');
+
+    const card = await screen.findByRole('button', { name: 'Linen shirt' });
+    expect(within(card).getByText('Unavailable')).toBeOnTheScreen();
+  });
+
+  it('shows a product that was saved while the wishlist was loading', async () => {
+    const restoreConnection = interceptRequests('GET /wishlist', () => new Promise(() => undefined));
+    await searchTwoProducts(await registerShopper());
+    await waitFor(() => expect(countRequests('GET /wishlist')).toBe(1));
+    restoreConnection();
+
+    await pressButtons('Save to wishlist');
+
+    expect(await screen.findByLabelText('Remove from wishlist')).toBeOnTheScreen();
+  });
+});
