@@ -5,6 +5,7 @@ import { useIsSignedIn } from '../context/ServicesContext';
 import { setLineQuantity } from '../domain/cart';
 import { invalidateAfterWrite } from './core/invalidation';
 import { keepOffline } from './core/persistence';
+import { shouldResend } from './core/shouldResend';
 import { useExclusiveMutation } from './core/useExclusiveMutation';
 import { useListQuery } from './core/useListQuery';
 import {
@@ -64,6 +65,7 @@ export function useAddToCartMutation(productId: string): Mutation<Variant, CartL
       }
       return line;
     },
+    retry: shouldResend,
     onSuccess: (line, variant) => {
       if (line.unitPriceUsd !== variant.priceUsd || line.stock !== variant.stock) {
         void invalidateAfterWrite(queryClient, [productKey]);

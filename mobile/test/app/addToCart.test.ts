@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 import { pressButtons } from '../support/actions';
 import { createProduct, registerShopper } from '../support/api';
+import { loseWriteResponses } from '../support/lostResponse';
 import { loseNextResponse } from '../support/network';
 import { renderApp } from '../support/renderApp';
 import { sellOutVariant, setVariantPrice } from '../support/variants';
@@ -23,13 +24,23 @@ async function openProduct(variants: object[] = [{}]) {
 
 async function addWithLostResponse() {
   const { shopper } = await openProduct();
-  loseNextResponse('POST /cart/lines');
+  loseWriteResponses('POST /cart/lines');
   await pressButtons('Add to cart');
   await screen.findByText(/We can't reach Wislet/);
   return shopper;
 }
 
 describe('Add to cart', () => {
+  it('is resent after a lost response, and adds once', async () => {
+    const { shopper } = await openProduct();
+    loseNextResponse('POST /cart/lines');
+
+    await pressButtons('Add to cart');
+
+    await screen.findByText('Added to your cart');
+    expect((await shopper.get('/cart')).lines).toMatchObject([{ quantity: 1 }]);
+  });
+
   it('adds once when it is retried after a lost response', async () => {
     const shopper = await addWithLostResponse();
 

@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { fillFields, openTab, pressButtons, submitField, waitUntilTextIsGone } from '../support/actions';
 import { createProduct, createUniqueWord, operator, registerShopper } from '../support/api';
-import { countRequests, interceptRequests } from '../support/network';
+import { countRequests, interceptRequests, loseNextResponse } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 const SEARCH_FIELD = 'Search products';
@@ -34,6 +34,18 @@ describe('Wishlist', () => {
     await pressButtons('Saved');
 
     expect(await screen.findByRole('button', { name: 'Linen shirt' })).toBeOnTheScreen();
+  });
+
+  it('reports no failure for a heart whose resend is answered', async () => {
+    const [shopper, product] = await Promise.all([registerShopper(), createProduct()]);
+    await renderApp({ shopper, path: `stores/${product.storeId}` });
+    const route = `PUT /wishlist/items/${product.id}`;
+    loseNextResponse(route);
+
+    await pressButtons('Save to wishlist');
+
+    await waitFor(() => expect(countRequests(route)).toBe(2));
+    expect(screen.queryByText(/We can't reach Wislet/)).not.toBeOnTheScreen();
   });
 
   it('marks a product that is no longer sold', async () => {

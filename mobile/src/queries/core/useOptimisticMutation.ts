@@ -9,6 +9,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { invalidateAfterWrite } from './invalidation';
+import { shouldResend } from './shouldResend';
 
 export type Mutation<Variables = void, Result = unknown> = UseMutationResult<Result, Error, Variables>;
 
@@ -74,6 +75,7 @@ export function useOptimisticMutation<Variables>(
     mutationKey: queryKey,
     scope: getMutationScope(queryKey),
     mutationFn: sendRequest,
+    retry: shouldResend,
     onMutate: async (variables) => {
       await queryClient.cancelQueries({ queryKey, predicate: (query) => query.state.data !== undefined });
       const update = createOptimisticUpdate(queryClient, queryKey, () => updateCache(queryClient, variables));

@@ -1,10 +1,8 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { isOutcomeUnknown } from '../../api/problem';
 import { invalidateAfterWrite } from './invalidation';
+import { shouldResend } from './shouldResend';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { Mutation } from './useOptimisticMutation';
-
-const MAX_RESEND_COUNT = 1;
 
 interface WriteMutationOptions<Variables, Result> {
   /**
@@ -29,7 +27,7 @@ export function useWriteMutation<Result, Variables = void>({
 
   return useExclusiveMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
-    retry: (failureCount, error) => isOutcomeUnknown(error) && failureCount < MAX_RESEND_COUNT,
+    retry: shouldResend,
     meta: { isErrorShownInline },
     onSuccess: refetchStaleQueries,
     // A conflict means that the screen showed an outdated state.
