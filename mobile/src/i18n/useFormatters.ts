@@ -26,7 +26,7 @@ interface Formatters {
   formatPrice: (usd: number) => string;
   formatCash: (amount: CashAmount) => string;
   formatPhone: (phone: string) => string;
-  /** Keeps the groups of a phone number in order and on one line, as they were typed. */
+  /** Keeps the groups of a phone number or a cash amount in order and on one line. */
   isolateDigitGroups: (text: string) => string;
   formatCountry: (countryCode: string) => string;
   /** A shopper who signed up by phone may not have chosen a name. */
@@ -71,7 +71,7 @@ export function useFormatters(): Formatters {
     markDirection: (sentence) =>
       locale === 'en' && startsWithArabicLetter(sentence) ? DIRECTION_MARKS.en + sentence : sentence,
     formatPrice: (usd) => isolateText(formatUsd(usd)),
-    formatCash: (amount) => isolateText(formatCashAmount(amount).replace(' LBP', `${NO_BREAK_SPACE}LBP`)),
+    formatCash: (amount) => isolateDigitGroups(formatCashAmount(amount)),
     formatPhone: (phone) => isolateDigitGroups(formatInternationalPhone(phone)),
     isolateDigitGroups,
     formatCountry: (countryCode) => getCountryName(countryCode, locale),

@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'primary', icon, style }: BadgeProps): Rea
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={15} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground} numberOfLines={1}>
+      <AppText variant="captionStrong" color={foreground} numberOfLines={2}>
         {label}
       </AppText>
     </Row>

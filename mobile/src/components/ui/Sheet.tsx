@@ -9,13 +9,14 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { SheetBody } from './SheetBody';
 import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { useSheetRegistration } from './SheetProvider';
 import type { SheetController } from './useSheet';
@@ -32,21 +33,6 @@ interface SheetProps extends PropsWithChildren {
   hasOwnScrollView?: boolean;
   /** A tall sheet has a fixed height; any other fits its content. */
   isTall?: boolean;
-}
-
-export function SheetBody({ footer, children }: Pick<SheetProps, 'footer' | 'children'>): ReactElement {
-  return (
-    <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={styles.bodyContent}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </>
-  );
 }
 
 function OpenSheet(props: SheetProps): ReactElement {
@@ -95,7 +81,11 @@ function OpenSheet(props: SheetProps): ReactElement {
       ]}
     >
       <Row gap="sm">
-        <AppText variant="title" role="heading" style={styles.title}>
+        <AppText
+          variant="title"
+          role="heading"
+          style={[styles.title, Boolean(headerEnd) && styles.unwrapped]}
+        >
           {title}
         </AppText>
         {headerEnd}
@@ -134,19 +124,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // The padding leaves room for the shadows of cards, which the scroll view would clip.
-  body: { flexGrow: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.sm },
-  bodyContent: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    marginTop: -spacing.xs,
-    marginHorizontal: -spacing.screen,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.screen,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   tall: { flex: 1 },
   title: { flexGrow: 1 },
+  unwrapped: { flexShrink: 0 },
 });

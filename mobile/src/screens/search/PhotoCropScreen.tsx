@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PhotoCropper } from '../../components/photos/PhotoCropper';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { FULL_REGION, isFullRegion } from '../../domain/cropRegion';
@@ -31,28 +31,27 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   }
 
   const footer = (
-    <Button
-      icon="magnify"
-      label={t('crop.search')}
-      isLoading={cropMutation.isPending}
-      requiresConnection
-      onPress={submitPhoto}
-    />
-  );
-  const header = (
-    <ScreenHeader title={t('search.byPhoto')}>
-      <IconButton
-        icon="undo"
-        tone="surface"
+    <Row>
+      <Button
+        variant="secondary"
+        isFlexible
         label={t('crop.reset')}
         disabled={isFullRegion(region) || cropMutation.isPending}
         onPress={() => navigation.setParams({ region: FULL_REGION })}
       />
-    </ScreenHeader>
+      <Button
+        isFlexible
+        icon="magnify"
+        label={t('crop.search')}
+        isLoading={cropMutation.isPending}
+        requiresConnection
+        onPress={submitPhoto}
+      />
+    </Row>
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<ScreenHeader title={t('search.byPhoto')} />} footer={footer}>
       <AppText variant="caption" color="textMuted" isCentered style={styles.hint}>
         {t('crop.hint')}
       </AppText>

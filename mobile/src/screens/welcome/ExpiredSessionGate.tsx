@@ -46,7 +46,7 @@ function ExpiredSessionScreen(): ReactElement {
   const intro = (
     <StepHeading
       icon="lock-outline"
-      title={t('signIn.sessionEndedTitle')}
+      title={t('signIn.sessionEnded')}
       message={t('signIn.sessionEndedMessage')}
     />
   );

@@ -8,7 +8,7 @@ export function RemainingQuestions({ productId }: { productId: string }): ReactE
   const chat = useProductChatQuery(productId).data;
 
   return chat === undefined ? null : (
-    <AppText variant="caption" color="textMuted">
+    <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.1}>
       {t('assistant.remainingCount', { count: chat.remainingQuestionCount })}
     </AppText>
   );

@@ -4,7 +4,7 @@ import type { Product, VariantOptions } from 'wislet-client/types';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
-import { SheetBody } from '../../../components/ui/Sheet';
+import { SheetBody } from '../../../components/ui/SheetBody';
 import { CardListSkeleton } from '../../../components/ui/Skeleton';
 import { listChartSizes, recommendSize } from '../../../domain/sizeRecommendation';
 import { LENGTH_UNITS } from '../../../domain/units';

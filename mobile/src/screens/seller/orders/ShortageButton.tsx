@@ -7,7 +7,8 @@ import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { LineItemRow } from '../../../components/order/LineItemRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Sheet, SheetBody } from '../../../components/ui/Sheet';
+import { Sheet } from '../../../components/ui/Sheet';
+import { SheetBody } from '../../../components/ui/SheetBody';
 import { useSheet } from '../../../components/ui/useSheet';
 
 interface ShortageProps {

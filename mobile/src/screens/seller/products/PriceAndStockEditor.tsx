@@ -6,7 +6,7 @@ import { SubmitFooter } from '../../../components/forms/SubmitFooter';
 import { AppText } from '../../../components/ui/AppText';
 import { SwitchRow } from '../../../components/ui/ListRow';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
-import { SheetBody } from '../../../components/ui/Sheet';
+import { SheetBody } from '../../../components/ui/SheetBody';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { startProductEdit } from '../../../queries/productDrafts';
