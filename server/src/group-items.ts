@@ -14,3 +14,9 @@ export function groupItems<Item, Key>(items: Item[], getKey: (item: Item) => Key
   }
   return groups;
 }
+
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_value, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

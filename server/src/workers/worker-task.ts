@@ -1,10 +1,9 @@
 import type { WorkerFunction } from './worker-call.js';
-import type { ThreadLifetime, WorkerPools } from './worker-pools.js';
+import type { PoolOptions, WorkerPools } from './worker-pools.js';
 
 /** Names a `*.worker.ts` module. Take Exports from `import type * as`, so that it loads only in its thread. */
-export interface WorkerModule<Exports> {
+export interface WorkerModule<Exports> extends PoolOptions {
   url: URL;
-  threadLifetime: ThreadLifetime;
   /** Never set: it carries the module's type to defineWorkerTask. */
   exports?: Exports;
 }
@@ -18,9 +17,9 @@ type WorkerTask<TaskFunction extends WorkerFunction> = (
 export function defineWorkerTask<
   Exports extends Record<Name, WorkerFunction>,
   Name extends keyof Exports & string,
->({ url, threadLifetime }: WorkerModule<Exports>, functionName: Name): WorkerTask<Exports[Name]> {
+>({ url, ...options }: WorkerModule<Exports>, functionName: Name): WorkerTask<Exports[Name]> {
   return (workerPools, input) =>
-    workerPools.runCall({ moduleUrl: url.href, functionName, input }, threadLifetime) as Promise<
+    workerPools.runCall({ moduleUrl: url.href, functionName, input }, options) as Promise<
       Awaited<ReturnType<Exports[Name]>>
     >;
 }

@@ -1,5 +1,6 @@
 import { findSearchableText } from '#api/catalog/search-index/search-indexing.repository.js';
 import type { Database } from '#database/database.js';
+import { splitIntoBatches } from '#group-items.js';
 import { Dictionary } from '#text/dictionary.js';
 import { Multimap } from '#text/multimap.js';
 import { hasDigit, splitWords } from '#text/words.js';
@@ -7,7 +8,7 @@ import { OccurrenceCache } from './occurrence-cache.js';
 import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
 import { ScratchArrays } from './scratch-arrays.js';
 import {
-  getLatestRevision,
+  listChangedProducts,
   listIndexedWords,
   listSearchDocuments,
   type SearchDocument,
@@ -15,11 +16,11 @@ import {
 import { StoreNames } from './store-names.js';
 
 // Reading a rarer word from SQLite takes well under a millisecond.
-const MIN_PRELOADED_FIELD_COUNT = 700;
+const MIN_FREQUENT_FIELD_COUNT = 700;
 // These two bound the heap that a catalogue takes, whatever its text. Any other word matches only as it is typed.
 const MAX_DICTIONARY_WORD_COUNT = 250_000;
 const MAX_DICTIONARY_WORD_LENGTH = 24;
-const REVISION_BATCH_SIZE = 50;
+const PRODUCT_BATCH_SIZE = 50;
 // Above this share of changed products, reading the whole index is faster than splitting the products' text.
 const MAX_INCREMENTAL_SHARE = 0.1;
 
@@ -36,6 +37,8 @@ export class CatalogIndex {
   readonly titleWordsByFirstLetter = new Multimap<string, string>();
   readonly storeNames: StoreNames;
   readonly scratchArrays = new ScratchArrays(() => this.documents.length);
+  /** The words whose occurrences are slow to read, as of the last full load. */
+  frequentWords: string[] = [];
   revision = 0;
   private readonly titleCountsByWord = new Map<string, number>();
   private readonly occurrenceCache: OccurrenceCache;
@@ -47,27 +50,17 @@ export class CatalogIndex {
 
   /** Reads the changes that any connection has committed since the last call. */
   applyChanges(): void {
-    const latestRevision = getLatestRevision(this.database);
-    const batches: { productIds: number[]; revision: number }[] = [];
-    for (let revision = this.revision; revision < latestRevision; revision += REVISION_BATCH_SIZE) {
-      const revisionCount = Math.min(REVISION_BATCH_SIZE, latestRevision - revision);
-      const documents = listSearchDocuments(this.database, revision, revisionCount);
-      documents.forEach((document) => this.setDocument(document));
-      if (documents.length > 0) {
-        batches.push({
-          productIds: documents.map(({ productId }) => productId),
-          revision: revision + revisionCount,
-        });
-      }
+    const { productIds, revision } = listChangedProducts(this.database, this.revision);
+    const batches = splitIntoBatches(productIds, PRODUCT_BATCH_SIZE);
+    for (const batch of batches) {
+      listSearchDocuments(this.database, batch).forEach((document) => this.setDocument(document));
     }
-
-    const changedCount = batches.reduce((count, { productIds }) => count + productIds.length, 0);
-    if (changedCount > this.documents.length * MAX_INCREMENTAL_SHARE) {
+    if (productIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
       this.reloadWords();
     } else {
-      batches.forEach(({ productIds, revision }) => this.updateWords(productIds, revision));
+      batches.forEach((batch) => this.updateWords(batch));
     }
-    this.revision = latestRevision;
+    this.revision = revision;
     this.storeNames.applyChanges();
   }
 
@@ -115,19 +108,14 @@ export class CatalogIndex {
 
   private reloadWords(): void {
     this.occurrenceCache.clearEntries();
-    for (const { word, titleCount, fieldCount } of listIndexedWords(
-      this.database,
-      MAX_DICTIONARY_WORD_COUNT,
-      MAX_DICTIONARY_WORD_LENGTH,
-    )) {
-      this.addWord(word, titleCount);
-      if (fieldCount >= MIN_PRELOADED_FIELD_COUNT) {
-        this.getOccurrences(word);
-      }
-    }
+    const words = listIndexedWords(this.database, MAX_DICTIONARY_WORD_COUNT, MAX_DICTIONARY_WORD_LENGTH);
+    words.forEach(({ word, titleCount }) => this.addWord(word, titleCount));
+    this.frequentWords = words
+      .filter(({ fieldCount }) => fieldCount >= MIN_FREQUENT_FIELD_COUNT)
+      .map(({ word }) => word);
   }
 
-  private updateWords(productIds: number[], revision: number): void {
+  private updateWords(productIds: number[]): void {
     const newOccurrences: [string, number][] = [];
     for (const productId of productIds) {
       const text = findSearchableText(this.database, String(productId));
@@ -141,6 +129,6 @@ export class CatalogIndex {
         }
       }
     }
-    this.occurrenceCache.replaceProducts(productIds, newOccurrences, revision);
+    this.occurrenceCache.replaceProducts(productIds, newOccurrences);
   }
 }

@@ -9,7 +9,7 @@ const ENTRY_OVERHEAD_BYTES = 2048;
 const MAX_ADDITION_SHARE = 0.03;
 
 interface Entry {
-  /** The index revision that occurrences reflects. */
+  /** The cache's revision that occurrences reflects. */
   revision: number;
   occurrences: Occurrences;
   /** The word's occurrences in the products that changed after revision. */
@@ -39,9 +39,9 @@ export class OccurrenceCache {
     this.entriesByWord.clear();
   }
 
-  /** newOccurrences holds every occurrence that productIds have at revision. */
-  replaceProducts(productIds: number[], newOccurrences: [string, number][], revision: number): void {
-    this.revision = revision;
+  /** newOccurrences holds every occurrence that productIds have now. Each call is one revision. */
+  replaceProducts(productIds: number[], newOccurrences: [string, number][]): void {
+    const revision = ++this.revision;
     const minProductId = productIds.reduce((min, productId) => Math.min(min, productId));
     this.changes = this.changes.filter((change) => change.minProductId < minProductId);
     this.changes.push({ revision, minProductId });

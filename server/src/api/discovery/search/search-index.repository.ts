@@ -20,17 +20,21 @@ export interface SearchDocument extends TitleStatistics {
   facets: string;
 }
 
-export function getLatestRevision(database: Database): number {
-  return database.getRow<{ revision: number }>(
-    'SELECT coalesce(max(revision), 0) AS revision FROM product_search_documents',
-  ).revision;
-}
-
-export function listSearchDocuments(
+/** The ids ascend, so that reading their rows is sequential. revision is the latest one. */
+export function listChangedProducts(
   database: Database,
   afterRevision: number,
-  revisionCount: number,
-): SearchDocument[] {
+): { productIds: number[]; revision: number } {
+  const { productIds, revision } = database.getRow<{ productIds: string; revision: number }>(
+    `SELECT json_group_array(product_id ORDER BY product_id) AS productIds,
+       coalesce(max(revision), @afterRevision) AS revision
+     FROM product_search_documents WHERE revision > @afterRevision`,
+    { afterRevision },
+  );
+  return { productIds: JSON.parse(productIds) as number[], revision };
+}
+
+export function listSearchDocuments(database: Database, productIds: number[]): SearchDocument[] {
   // Objects from JSON.parse share their layout and short strings, so they need less memory than rows.
   const { documents } = database.getRow<{ documents: string }>(
     `SELECT json_group_array(json_object(
@@ -39,9 +43,9 @@ export function listSearchDocuments(
        'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count, 'facets', facets,
        'ratingRank', rating_rank
      )) AS documents
-     FROM product_search_documents CROSS JOIN products ON products.id = product_id
-     WHERE revision > @afterRevision AND revision <= @afterRevision + @revisionCount`,
-    { afterRevision, revisionCount },
+     FROM json_each(@productIds) CROSS JOIN product_search_documents ON product_id = value
+     CROSS JOIN products ON products.id = product_id`,
+    { productIds: JSON.stringify(productIds) },
   );
   return JSON.parse(documents) as SearchDocument[];
 }

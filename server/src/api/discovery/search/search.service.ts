@@ -9,17 +9,8 @@ import type { ProductList, ProductListQuery, SizeListQuery } from '#api/catalog/
 import { findStoreById } from '#api/catalog/stores/stores.repository.js';
 import { createPage } from '#database/pages.js';
 import type { StorageContext } from '#storage.js';
-import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
 import type { SearchSuggestion } from './search.schema.js';
-import type * as searchExports from './search.worker.js';
-
-const searchWorker: WorkerModule<typeof searchExports> = {
-  url: new URL('./search.worker.js', import.meta.url),
-  threadLifetime: 'permanent',
-};
-const runSearchTask = defineWorkerTask(searchWorker, 'searchProducts');
-const runSizesTask = defineWorkerTask(searchWorker, 'listResultSizes');
-const runSuggestionTask = defineWorkerTask(searchWorker, 'suggestQueries');
+import { runSearchTask, runSizesTask, runSuggestionTask } from './search.tasks.js';
 
 export async function listProducts(
   { database, workerPools }: StorageContext,
@@ -60,9 +51,4 @@ export async function listSearchSuggestions(
 ): Promise<SearchSuggestion[]> {
   const texts = await runSuggestionTask(workerPools, queryText);
   return texts.map((text) => ({ text }));
-}
-
-/** Starts the worker thread and loads the index, so that the first query does not wait for it. */
-export async function preloadSearchIndex(context: StorageContext): Promise<void> {
-  await listSearchSuggestions(context, '');
 }

@@ -1,6 +1,7 @@
 import { listFacetSizes } from '#api/catalog/products/facets.js';
 import type { Database } from '#database/database.js';
 import type { LocalizedText } from '#text/localized-text.js';
+import { createDatabaseSingleton } from '#workers/database-singleton.js';
 import { CatalogIndex } from './catalog-index.js';
 import { ProductScores } from './product-scoring.js';
 import { buildClauses } from './query-clauses.js';
@@ -12,14 +13,10 @@ import { buildSuggestions } from './suggestions.js';
 // With fewer good matches than this, the next best ones are listed too.
 const MIN_RESULT_COUNT = 20;
 
-const indexesByDatabase = new WeakMap<Database, CatalogIndex>();
+const getCatalogIndex = createDatabaseSingleton((database) => new CatalogIndex(database));
 
 function getCurrentIndex(database: Database): CatalogIndex {
-  let index = indexesByDatabase.get(database);
-  if (index === undefined) {
-    index = new CatalogIndex(database);
-    indexesByDatabase.set(database, index);
-  }
+  const index = getCatalogIndex(database);
   index.applyChanges();
   return index;
 }
@@ -60,4 +57,12 @@ export function listResultSizes(database: Database, query: SearchQuery): string[
   const scores = new ProductScores(index, buildClauses(index, parseQueryTerms(index, query.q)));
   const results = selectResults(index, scores, query, 1);
   return listFacetSizes(results.map(({ id }) => index.documents[id]?.facets ?? ''));
+}
+
+export function listFrequentWords(database: Database): string[] {
+  return getCurrentIndex(database).frequentWords;
+}
+
+export function cacheOccurrences(database: Database, word: string): void {
+  getCurrentIndex(database).getOccurrences(word);
 }
