@@ -13,7 +13,7 @@ const SCHEMA_SQL = `
     patches BLOB NOT NULL
   ) STRICT;
 
-  -- HashIndex reads all the hashes, so they have a narrow table of their own. It relies on ids never being reused.
+  -- ImageIndex reads all the hashes, so they have a narrow table of their own. It relies on ids never being reused.
   CREATE TABLE IF NOT EXISTS derived.image_hashes (
     image_id INTEGER PRIMARY KEY REFERENCES image_features ON DELETE CASCADE,
     hash BLOB NOT NULL

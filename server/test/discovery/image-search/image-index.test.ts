@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { HashIndex } from '#api/discovery/image-search/hash-index.js';
+import { ImageIndex } from '#api/discovery/image-search/image-index.js';
 import { insertImageFeatures } from '#api/discovery/image-search/image-features.repository.js';
 import { deleteMediaIfUnused, insertMedia } from '#api/platform/media/media.repository.js';
 import { createTestServer } from '../../support/test-server.js';
@@ -21,7 +21,7 @@ async function createIndexFixture() {
     insertImageFeatures(database, url, features);
     return url;
   }
-  return { database, index: new HashIndex(database), addImage };
+  return { database, index: new ImageIndex(database), addImage };
 }
 
 it('returns the nearest hashes of all batches, nearest first', async () => {

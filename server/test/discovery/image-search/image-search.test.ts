@@ -5,34 +5,19 @@ import {
   findProductImage,
   insertProductImage,
 } from '#api/catalog/product-images/product-images.repository.js';
-import { copyProductImage } from '#api/catalog/product-images/product-images.service.js';
-import { HOUR_MS } from '#clock.js';
-import { readDemoImage } from '../../../dev/demo-images.js';
+import {
+  copyProductImage,
+  enqueueImageIndexing,
+  imageIndexingJobType,
+} from '#api/catalog/product-images/product-images.service.js';
+import { getTimestamp, HOUR_MS } from '#clock.js';
+import { hasJob, listDueJobs } from '#jobs/jobs.repository.js';
 import { createTestProduct } from '../../support/catalog.js';
 import { createTestImage, uploadTestImage } from '../../support/images.js';
-import { deactivateProduct, listAllIds } from '../../support/listings.js';
+import { deactivateProduct } from '../../support/listings.js';
 import { createTestServer, type TestServer } from '../../support/test-server.js';
 import { createOperator } from '../../support/users.js';
-
-const handbag = await readDemoImage('drawing:handbag');
-const briefcase = await readDemoImage('drawing:briefcase');
-const dress = await readDemoImage('drawing:dress');
-
-async function createPicturedProduct(server: TestServer, content: Buffer, categoryId = 'bags') {
-  const url = await uploadTestImage(createOperator(server), 'product', content);
-  return createTestProduct(server, { images: [url], categoryId }).id;
-}
-
-/** A catalogue of three indexed products, of which the tests look for the handbag. */
-async function createCatalog() {
-  const server = await createTestServer();
-  server.runWorkerTasksInline();
-  await createPicturedProduct(server, briefcase);
-  const handbagId = await createPicturedProduct(server, handbag);
-  await createPicturedProduct(server, dress);
-  await server.runDueJobs();
-  return { server, handbagId };
-}
+import { briefcase, createCatalog, createPicturedProduct, dress, handbag } from './pictured-catalog.js';
 
 function searchByImage(server: TestServer, content: Buffer) {
   return server.guest.post('/search/image').attach('file', content, 'photo.jpg');
@@ -149,29 +134,37 @@ it.each<[string, () => Buffer | Promise<Buffer>, string]>([
   expect(body.code).toBe(expectedCode);
 });
 
-it('lists the most similar products first, without the product itself', async () => {
-  const { server, handbagId } = await createCatalog();
-  const mirroredId = await createPicturedProduct(server, await sharp(handbag).flop().toBuffer());
-  await server.runDueJobs();
-
-  const productIds = await listAllIds(server.guest, `/products/${handbagId}/similar`);
-
-  expect(productIds[0]).toBe(mirroredId);
-  expect(productIds).not.toContain(handbagId);
-});
-
-it('lists nothing similar for a product without an image', async () => {
+it("indexes every product's cover before any second image", async () => {
   const server = await createTestServer();
+  const operator = createOperator(server);
+  const urls = await Promise.all(
+    [handbag, dress, briefcase].map((content) => uploadTestImage(operator, 'product', content)),
+  );
+  createTestProduct(server, { images: urls.slice(0, 2) });
+  createTestProduct(server, { images: urls.slice(2) });
 
-  expect(await listAllIds(server.guest, `/products/${createTestProduct(server).id}/similar`)).toEqual([]);
+  const now = getTimestamp(server.clock);
+  const jobs = listDueJobs(server.context.database, {
+    type: imageIndexingJobType.type,
+    now,
+    latestRunAt: now,
+    limit: 3,
+  });
+
+  expect(jobs.map(({ payload }) => JSON.parse(payload).url)).toEqual([urls[0], urls[2], urls[1]]);
 });
 
-it('does not list a look-alike from an unrelated category as similar', async () => {
-  const { server, handbagId } = await createCatalog();
-  const furnitureId = await createPicturedProduct(server, handbag, 'furniture');
+it('stores one set of features for an image that is queued twice', async () => {
+  const server = await createTestServer();
+  server.runWorkerTasksInline();
+  const url = await uploadTestImage(createOperator(server), 'product', handbag);
+  enqueueImageIndexing(server.context, url, 0);
+  enqueueImageIndexing(server.context, url, 0);
+
   await server.runDueJobs();
 
-  expect(await listAllIds(server.guest, `/products/${handbagId}/similar`)).not.toContain(furnitureId);
+  expect(server.context.database.countRows('SELECT count(*) AS rowCount FROM image_hashes')).toBe(1);
+  expect(hasJob(server.context.database, imageIndexingJobType.type)).toBe(false);
 });
 
 it('indexes the images again when their features are lost, as in a restore', async () => {

@@ -1,16 +1,49 @@
 import { expect, it } from 'vitest';
-import { PATCH_DIMENSION_COUNT } from '#api/discovery/image-search/mobilenet.js';
-import { decodePatchSet, encodePatchSet } from '#api/discovery/image-search/patches.js';
+import { PATCH_DIMENSION_COUNT, PATCH_SIDE_PIXELS } from '#api/discovery/image-search/mobilenet.js';
+import { findMutualMatches } from '#api/discovery/image-search/patch-matching.js';
+import { createPatchSet, decodePatchSet, encodePatchSet } from '#api/discovery/image-search/patches.js';
 
-it('stores the position of each patch and the sign of each value', () => {
-  const positions = [
-    { x: 0, y: 19 },
-    { x: 7, y: 3 },
-  ];
-  const vectors = Float32Array.from({ length: 2 * PATCH_DIMENSION_COUNT }, (_, index) => Math.cos(index));
+/** Returns a 2 × 2 grid, whose patches each have the values that their seed determines. */
+function createPatches(seeds: number[]) {
+  const side = 2 * PATCH_SIDE_PIXELS;
+  const values = seeds.flatMap((seed) =>
+    Array.from({ length: PATCH_DIMENSION_COUNT }, (_, index) => Math.cos(seed * (index + 1))),
+  );
+  return createPatchSet(
+    { pixels: new Uint8Array(side * side * 3), width: side, height: side },
+    Float32Array.from(values),
+  );
+}
 
-  const patches = decodePatchSet(encodePatchSet({ positions, vectors }));
+it('decodes the patches that it encoded', () => {
+  const patches = createPatches([1, 2, 3, 4]);
 
-  expect(patches.positions).toEqual(positions);
-  expect(patches.vectors.map(Math.sign)).toEqual(vectors.map(Math.sign));
+  expect(decodePatchSet(encodePatchSet(patches))).toEqual(patches);
+});
+
+it('stores a position, and then the signs from the lowest bit up', () => {
+  const side = 2 * PATCH_SIDE_PIXELS;
+  const patchMap = new Float32Array(4 * PATCH_DIMENSION_COUNT);
+  patchMap[PATCH_DIMENSION_COUNT + 9] = 1;
+
+  const bytes = encodePatchSet(
+    createPatchSet({ pixels: new Uint8Array(side * side * 3), width: side, height: side }, patchMap),
+  );
+
+  expect([...bytes.subarray(25, 30)]).toEqual([1, 0, 0b0, 0b10, 0b0]);
+});
+
+it('matches each patch to its copy in another position', () => {
+  const matches = findMutualMatches(createPatches([1, 2, 3, 4]), createPatches([4, 3, 2, 1]));
+
+  expect(matches.map(({ query, catalog }) => [query.x, query.y, catalog.x, catalog.y])).toEqual([
+    [0, 0, 1, 1],
+    [1, 0, 0, 1],
+    [0, 1, 1, 0],
+    [1, 1, 0, 0],
+  ]);
+});
+
+it('matches nothing in an image without patches', () => {
+  expect(findMutualMatches(createPatches([1, 2, 3, 4]), decodePatchSet(new Uint8Array()))).toEqual([]);
 });

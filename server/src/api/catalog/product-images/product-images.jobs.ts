@@ -9,7 +9,7 @@ import {
   type ProductImage,
   updateProductImageDownload,
 } from './product-images.repository.js';
-import { copyProductImage, recordImageFailure } from './product-images.service.js';
+import { copyProductImage, getImageJobPriority, recordImageFailure } from './product-images.service.js';
 
 export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
   type: 'download_product_image',
@@ -37,7 +37,6 @@ export const downloadProductImageJob: JobDefinition<{ imageId: string }> = {
   },
 };
 
-/** Every product's cover, at position 0, downloads before any product's second image. */
 export function enqueueImageDownload(
   context: StorageContext,
   { id, position }: Pick<ProductImage, 'id' | 'position'>,
@@ -47,7 +46,7 @@ export function enqueueImageDownload(
     context,
     downloadProductImageJob,
     { imageId: id },
-    { delayMs, priority: position === 0 ? 'high' : 'normal' },
+    { delayMs, priority: getImageJobPriority(position) },
   );
 }
 

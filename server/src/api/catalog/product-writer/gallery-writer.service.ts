@@ -1,7 +1,6 @@
 import { releaseMedia } from '#api/platform/media/media.repository.js';
 import { attachMedia } from '#api/platform/media/media.service.js';
 import type { Database } from '#database/database.js';
-import { enqueueJob } from '#jobs/job.js';
 import type { StorageContext } from '#storage.js';
 import { isHttpUrl } from '../product-images/image-sources.js';
 import { enqueueImageDownload } from '../product-images/product-images.jobs.js';
@@ -12,7 +11,7 @@ import {
   type ProductImage,
   updateProductImagePosition,
 } from '../product-images/product-images.repository.js';
-import { imageIndexingJobType } from '../product-images/product-images.service.js';
+import { enqueueImageIndexing } from '../product-images/product-images.service.js';
 
 type GalleryEntry = Pick<ProductImage, 'mediaUrl' | 'sourceUrl'> & { id?: string };
 
@@ -25,7 +24,7 @@ function addImage(
   const { database } = context;
   if (mediaUrl !== null) {
     attachMedia(database, { url: mediaUrl, ownerId: null, purpose: 'product' }, `images.${position}`);
-    enqueueJob(context, imageIndexingJobType, { url: mediaUrl });
+    enqueueImageIndexing(context, mediaUrl, position);
   }
   const imageId = insertProductImage(database, { productId, position, mediaUrl, sourceUrl });
   if (sourceUrl !== null && isHttpUrl(sourceUrl)) {

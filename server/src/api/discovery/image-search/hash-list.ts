@@ -1,86 +1,72 @@
-import type { Database } from '#database/database.js';
-import { listImageHashes } from './image-features.repository.js';
+import { calculateHammingDistance } from './hamming-distance.js';
 
-const BATCH_SIZE = 500;
+export const HASH_BYTE_COUNT = 128;
+
+const HASH_WORD_COUNT = HASH_BYTE_COUNT / Int32Array.BYTES_PER_ELEMENT;
 // The first quarter of a hash estimates the whole distance, with a standard error of at most 28 bits.
 const PREFIX_FRACTION = 1 / 4;
 const MAX_ESTIMATE_ERROR_BITS = 100;
-
-interface HashBatch {
-  imageIds: number[];
-  /** The hashes of imageIds, one after another. */
-  words: Int32Array;
-}
 
 function convertToWords(bytes: Uint8Array): Int32Array {
   return new Int32Array(new Uint8Array(bytes).buffer);
 }
 
-/** The parallel bit count: it sums pairs of bits, then nibbles, then bytes. */
-function countSetBits(word: number): number {
-  // `| 0` keeps the difference a 32-bit integer.
-  const pairSums = (word - ((word >>> 1) & 0x55555555)) | 0;
-  const nibbleSums = (pairSums & 0x33333333) + ((pairSums >>> 2) & 0x33333333);
-  return Math.imul((nibbleSums + (nibbleSums >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
-}
+/** SimHashes in memory, each under an id. */
+export class HashList {
+  private readonly ids: number[] = [];
+  /** The hashes of ids, one after another, and then spare capacity. */
+  private words = new Int32Array(HASH_WORD_COUNT);
 
-function calculateHammingDistance(hash: Int32Array, words: Int32Array, offset: number): number {
-  let distance = 0;
-  for (let index = 0; index < hash.length; index++) {
-    distance += countSetBits((hash[index] ?? 0) ^ (words[offset + index] ?? 0));
+  addHash(id: number, hash: Uint8Array): void {
+    const offset = this.ids.length * HASH_WORD_COUNT;
+    if (offset === this.words.length) {
+      const grownWords = new Int32Array(2 * offset);
+      grownWords.set(this.words);
+      this.words = grownWords;
+    }
+    this.words.set(convertToWords(hash), offset);
+    this.ids.push(id);
   }
-  return distance;
-}
 
-/** Keeps every image's hash in memory. A deleted image's hash stays until the server restarts. */
-export class HashIndex {
-  private readonly batches: HashBatch[] = [];
+  /** id must be in the list. The last hash fills the gap. */
+  removeHash(id: number): void {
+    const index = this.ids.indexOf(id);
+    const lastIndex = this.ids.length - 1;
+    this.words.copyWithin(
+      index * HASH_WORD_COUNT,
+      lastIndex * HASH_WORD_COUNT,
+      (lastIndex + 1) * HASH_WORD_COUNT,
+    );
+    this.ids.copyWithin(index, lastIndex).pop();
+  }
 
-  constructor(private readonly database: Database) {}
-
-  /** Returns the ids of the limit images nearest to hash by Hamming distance. The prefix filter makes it approximate. */
-  findNearestImageIds(hash: Uint8Array, limit: number): number[] {
-    this.loadNewHashes();
+  /** Returns the limit ids nearest to hash by Hamming distance. The prefix filter makes it approximate. */
+  findNearestIds(hash: Uint8Array, limit: number): number[] {
+    const { ids, words } = this;
     const hashWords = convertToWords(hash);
-    const prefixWords = hashWords.subarray(0, hashWords.length * PREFIX_FRACTION);
-    const nearestImages: { imageId: number; distance: number }[] = [];
-    let maxDistance = Infinity;
-    const dropFarthestImages = (): void => {
-      nearestImages.sort((first, second) => first.distance - second.distance).splice(limit);
-      maxDistance = nearestImages[limit - 1]?.distance ?? Infinity;
+    const prefixWords = hashWords.subarray(0, HASH_WORD_COUNT * PREFIX_FRACTION);
+    const candidates: { id: number; distance: number }[] = [];
+    const dropFarthestCandidates = (): void => {
+      candidates.sort((first, second) => first.distance - second.distance).splice(limit);
     };
 
-    for (const { imageIds, words } of this.batches) {
-      for (let index = 0; index < imageIds.length; index++) {
-        const offset = index * hashWords.length;
-        const estimatedDistance = calculateHammingDistance(prefixWords, words, offset) / PREFIX_FRACTION;
-        if (estimatedDistance > maxDistance + MAX_ESTIMATE_ERROR_BITS) {
-          continue;
-        }
-        const distance = calculateHammingDistance(hashWords, words, offset);
-        if (distance < maxDistance) {
-          nearestImages.push({ imageId: imageIds[index] ?? 0, distance });
-        }
+    let maxDistance = HASH_BYTE_COUNT * 8 + 1;
+    for (let index = 0; index < ids.length; index++) {
+      const offset = index * HASH_WORD_COUNT;
+      const estimatedDistance = calculateHammingDistance(prefixWords, words, offset) / PREFIX_FRACTION;
+      if (estimatedDistance > maxDistance + MAX_ESTIMATE_ERROR_BITS) {
+        continue;
       }
-      if (nearestImages.length > 2 * limit) {
-        dropFarthestImages();
+      const distance = calculateHammingDistance(hashWords, words, offset);
+      if (distance < maxDistance) {
+        candidates.push({ id: ids[index] ?? 0, distance });
+      }
+      if (candidates.length === 2 * limit) {
+        dropFarthestCandidates();
+        maxDistance = candidates.at(-1)?.distance ?? maxDistance;
       }
     }
-    dropFarthestImages();
-    return nearestImages.map(({ imageId }) => imageId);
-  }
-
-  private loadNewHashes(): void {
-    for (;;) {
-      const lastImageId = this.batches.at(-1)?.imageIds.at(-1) ?? 0;
-      const rows = listImageHashes(this.database, lastImageId, BATCH_SIZE);
-      if (rows.length === 0) {
-        return;
-      }
-      this.batches.push({
-        imageIds: rows.map((row) => row.imageId),
-        words: convertToWords(Buffer.concat(rows.map((row) => row.hash))),
-      });
-    }
+    dropFarthestCandidates();
+    return candidates.map(({ id }) => id);
   }
 }

@@ -16,16 +16,17 @@ export function isImageIndexed(database: Database, url: string): boolean {
   return database.findRow('SELECT 1 FROM image_features WHERE media_url = @url', { url }) !== undefined;
 }
 
-/** Inserts nothing if the image was deleted while its features were computed. */
+/** Inserts nothing if the image was deleted, or indexed by another job, while its features were computed. */
 export function insertImageFeatures(database: Database, url: string, features: ImageFeatures): void {
   database.runTransaction(() => {
     database.runStatement(
-      `INSERT INTO image_features (media_url, descriptor, patches)
+      `INSERT OR IGNORE INTO image_features (media_url, descriptor, patches)
        SELECT url, @descriptor, @patches FROM media WHERE url = @url`,
       { url, ...features },
     );
     database.runStatement(
-      'INSERT INTO image_hashes (image_id, hash) SELECT id, @hash FROM image_features WHERE media_url = @url',
+      `INSERT OR IGNORE INTO image_hashes (image_id, hash)
+       SELECT id, @hash FROM image_features WHERE media_url = @url`,
       { url, ...features },
     );
   });
@@ -39,16 +40,6 @@ export function findImagePatches(database: Database, url: string): Uint8Array | 
   return row?.patches;
 }
 
-/** Returns undefined if the product has no image, or its first image is not indexed yet. */
-export function findProductSignature(database: Database, productId: string): ImageSignature | undefined {
-  return database.findRow<ImageSignature>(
-    `SELECT descriptor, hash FROM products
-     JOIN image_features ON media_url = image_url JOIN image_hashes ON image_id = image_features.id
-     WHERE products.id = @productId`,
-    { productId },
-  );
-}
-
 export function listImageHashes(
   database: Database,
   afterId: number,
@@ -60,17 +51,22 @@ export function listImageHashes(
   );
 }
 
-interface ImageBatchRow {
+export interface ImageBatchRow {
   url: string;
   /** 1 if the other table has no row for url. */
   isUnmatched: number;
 }
 
 /** Lists the product images after afterUrl; an unmatched one has no features. */
-export function listProductImageBatch(database: Database, afterUrl: string, limit: number): ImageBatchRow[] {
+export function listProductImageBatch(
+  database: Database,
+  afterUrl: string,
+  limit: number,
+): (ImageBatchRow & { position: number })[] {
   return database.listRows(
-    `SELECT DISTINCT media_url AS url, media_url NOT IN (SELECT media_url FROM image_features) AS isUnmatched
-     FROM product_images WHERE media_url > @afterUrl ORDER BY media_url LIMIT @limit`,
+    `SELECT media_url AS url, media_url NOT IN (SELECT media_url FROM image_features) AS isUnmatched,
+       min(position) AS position
+     FROM product_images WHERE media_url > @afterUrl GROUP BY media_url ORDER BY media_url LIMIT @limit`,
     { afterUrl, limit },
   );
 }

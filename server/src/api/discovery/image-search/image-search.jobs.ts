@@ -1,12 +1,13 @@
 import { imageIndexingJobType } from '#api/catalog/product-images/product-images.service.js';
 import type { JobDefinition } from '#jobs/job.js';
 import { insertImageFeatures, isImageIndexed } from './image-features.repository.js';
-import { runFeatureExtractionTask } from './image-search.tasks.js';
+import { INDEXING_THREAD_COUNT, runFeatureExtractionTask } from './image-search.tasks.js';
 import { decodeRgbImage } from './rgb-image.js';
 
-/** One runs at a time, so a search waits for at most one image. */
 export const indexProductImageJob: JobDefinition<{ url: string }> = {
   ...imageIndexingJobType,
+  // One more image is decoded meanwhile, so that a thread that finishes does not wait for it.
+  getConcurrency: () => INDEXING_THREAD_COUNT + 1,
   async runJob({ database, mediaStore, workerPools }, { url }) {
     if (isImageIndexed(database, url)) {
       return;

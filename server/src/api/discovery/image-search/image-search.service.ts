@@ -22,6 +22,6 @@ export async function listSimilarProducts(
   productId: string,
 ): Promise<ProductSummary[]> {
   assertFound(isProductListed(database, productId), `product ${productId}`);
-  const productIds = await runSimilarProductsTask(workerPools, productId);
+  const productIds = await runSimilarProductsTask(workerPools, Number(productId));
   return listProductSummariesByIds(database, productIds);
 }

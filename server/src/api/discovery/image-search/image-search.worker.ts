@@ -1,8 +1,14 @@
 import type { Database } from '#database/database.js';
-import { extractImageFeatures, extractQueryFeatures, type ViewFeatures } from './image-features.js';
-import { findImagePatches, type ImageFeatures } from './image-features.repository.js';
-import { listNearestImages, type ScoredImage } from './nearest-images.js';
-import { listImageProductIds, listRelatedProductIds } from './nearest-images.repository.js';
+import { createDatabaseSingleton } from '#workers/database-singleton.js';
+import { rankBySimilarity } from './centered-similarity.js';
+import { extractQueryFeatures, type ViewFeatures } from './image-features.js';
+import { findImagePatches } from './image-features.repository.js';
+import { ImageIndex } from './image-index.js';
+import {
+  listImageDescriptors,
+  listImageProductIds,
+  listRelatedProductIds,
+} from './nearest-images.repository.js';
 import { isNonProductImage } from './non-product-classifier.js';
 import { findMutualMatches } from './patch-matching.js';
 import { decodePatchSet } from './patches.js';
@@ -25,7 +31,14 @@ interface ImageMatches {
   isRecognized: boolean;
 }
 
+interface ScoredImage {
+  url: string;
+  score: number;
+}
+
 const NO_MATCHES: ImageMatches = { productIds: [], isRecognized: false };
+
+const getImageIndex = createDatabaseSingleton((database) => new ImageIndex(database));
 
 function addSpatialScore(database: Database, image: ScoredImage, views: ViewFeatures[]): ScoredImage {
   const patches = decodePatchSet(findImagePatches(database, image.url) ?? new Uint8Array());
@@ -37,16 +50,13 @@ function addSpatialScore(database: Database, image: ScoredImage, views: ViewFeat
   return { ...image, score: image.score + SPATIAL_SCORE_WEIGHT * spatialScore };
 }
 
-export function describeCatalogImage(_database: Database, image: RgbImage): Promise<ImageFeatures> {
-  return extractImageFeatures(image);
-}
-
 export async function findImageMatches(database: Database, image: RgbImage): Promise<ImageMatches> {
   const features = await extractQueryFeatures(image);
   if (isNonProductImage(features.embedding)) {
     return NO_MATCHES;
   }
-  const shortlist = listNearestImages(database, features, SHORTLIST_IMAGE_COUNT);
+  const imageIds = getImageIndex(database).findNearestImageIds(features.hash, SHORTLIST_IMAGE_COUNT);
+  const shortlist = rankBySimilarity(features.descriptor, listImageDescriptors(database, imageIds));
   const verifiedImages = shortlist
     .slice(0, VERIFIED_IMAGE_COUNT)
     .map((candidate) => addSpatialScore(database, candidate, features.views))

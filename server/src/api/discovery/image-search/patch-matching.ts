@@ -1,60 +1,58 @@
-import * as tf from '@tensorflow/tfjs-core';
-import { consumeTensor, PATCH_DIMENSION_COUNT } from './mobilenet.js';
-import type { PatchSet } from './patches.js';
+import { countSetBits } from './hamming-distance.js';
+import { PATCH_DIMENSION_COUNT } from './mobilenet.js';
+import { PATCH_WORD_COUNT, type PatchSet } from './patches.js';
 import type { PatchMatch } from './spatial-verification.js';
 
-function createPatchTensor({ positions, vectors }: PatchSet): tf.Tensor2D {
-  return tf.tensor2d(vectors, [positions.length, PATCH_DIMENSION_COUNT]);
+// It sets the scale that the thresholds of a photo's score assume.
+const IDENTICAL_PATCH_WEIGHT = 0.64;
+
+/** The share of differing signs estimates the angle between two patches. */
+function calculateMatchWeight(distance: number): number {
+  return IDENTICAL_PATCH_WEIGHT * Math.max(0, Math.cos((Math.PI * distance) / PATCH_DIMENSION_COUNT)) ** 2;
 }
 
-/** Returns a row per catalogue patch and a column per query patch. */
-function calculateSimilarities(query: PatchSet, catalog: PatchSet): Float32Array {
-  const similarities = tf.tidy(() =>
-    // The WebAssembly backend uses its SIMD kernel only when matMul's own transpose flags are off.
-    tf.matMul(createPatchTensor(catalog), tf.transpose(createPatchTensor(query))),
-  );
-  return consumeTensor(similarities);
-}
-
-/** Returns the index of the largest of patchCount values, which begin at offset and lie stride apart. */
-function findBestPatch(
-  similarities: Float32Array,
-  offset: number,
-  stride: number,
-  patchCount: number,
-): number {
-  let bestIndex = 0;
-  let bestValue = 0;
-  for (let index = 0; index < patchCount; index++) {
-    const value = similarities[offset + index * stride] ?? 0;
-    if (value > bestValue) {
-      bestIndex = index;
-      bestValue = value;
-    }
-  }
-  return bestIndex;
-}
-
-/** Returns the pairs of patches that are each other's nearest neighbour. */
+/** Returns the pairs of patches that are each other's nearest neighbour by Hamming distance. */
 export function findMutualMatches(query: PatchSet, catalog: PatchSet): PatchMatch[] {
-  const columnCount = query.positions.length;
-  const rowCount = catalog.positions.length;
-  if (columnCount === 0 || rowCount === 0) {
-    return [];
-  }
-  const similarities = calculateSimilarities(query, catalog);
-  const matches: PatchMatch[] = [];
-  for (const [row, catalogPosition] of catalog.positions.entries()) {
-    const column = findBestPatch(similarities, row * columnCount, 1, columnCount);
-    const similarity = similarities[row * columnCount + column] ?? 0;
-    const queryPosition = query.positions[column];
-    if (
-      queryPosition &&
-      similarity > 0 &&
-      findBestPatch(similarities, column, columnCount, rowCount) === row
-    ) {
-      matches.push({ query: queryPosition, catalog: catalogPosition, weight: similarity ** 2 });
+  const { signs } = query;
+  const queryCount = query.positions.length;
+  const minDistances = new Int32Array(queryCount).fill(PATCH_DIMENSION_COUNT + 1);
+  const nearestCatalogIndexes = new Int32Array(queryCount);
+  const nearestQueryIndexes = new Int32Array(catalog.positions.length);
+
+  // This runs two million times a search, so the six words of a patch are read without a loop.
+  for (let catalogIndex = 0; catalogIndex < nearestQueryIndexes.length; catalogIndex++) {
+    const [word0 = 0, word1 = 0, word2 = 0, word3 = 0, word4 = 0, word5 = 0] = catalog.signs.subarray(
+      catalogIndex * PATCH_WORD_COUNT,
+    );
+    let minDistance = PATCH_DIMENSION_COUNT + 1;
+    for (let queryIndex = 0; queryIndex < queryCount; queryIndex++) {
+      const offset = queryIndex * PATCH_WORD_COUNT;
+      const distance =
+        countSetBits(word0 ^ (signs[offset] ?? 0), word1 ^ (signs[offset + 1] ?? 0)) +
+        countSetBits(word2 ^ (signs[offset + 2] ?? 0), word3 ^ (signs[offset + 3] ?? 0)) +
+        countSetBits(word4 ^ (signs[offset + 4] ?? 0), word5 ^ (signs[offset + 5] ?? 0));
+      if (distance < minDistance) {
+        minDistance = distance;
+        nearestQueryIndexes[catalogIndex] = queryIndex;
+      }
+      if (distance < (minDistances[queryIndex] ?? 0)) {
+        minDistances[queryIndex] = distance;
+        nearestCatalogIndexes[queryIndex] = catalogIndex;
+      }
     }
   }
-  return matches;
+
+  return query.positions.flatMap((position, queryIndex) => {
+    const catalogIndex = nearestCatalogIndexes[queryIndex] ?? 0;
+    const catalogPosition = catalog.positions[catalogIndex];
+    return catalogPosition && nearestQueryIndexes[catalogIndex] === queryIndex
+      ? [
+          {
+            query: position,
+            catalog: catalogPosition,
+            weight: calculateMatchWeight(minDistances[queryIndex] ?? 0),
+          },
+        ]
+      : [];
+  });
 }

@@ -1,31 +1,34 @@
 import { createHash } from 'node:crypto';
+import * as tf from '@tensorflow/tfjs-core';
+import { HASH_BYTE_COUNT } from './hash-list.js';
+import { consumeTensor } from './mobilenet.js';
 
-const HASH_BYTE_COUNT = 128;
+const HASH_BIT_COUNT = HASH_BYTE_COUNT * 8;
 // Changing the seed invalidates every stored hash.
 const HYPERPLANE_SEED = 'wislet-image-search';
+const MEAN_BYTE_VALUE = 127.5;
 
-let hyperplanes: Buffer | undefined;
+let hyperplanes: tf.Tensor2D | undefined;
 
-function calculateProjection(vector: Int8Array, hyperplane: Uint8Array): number {
-  let projection = 0;
-  for (let index = 0; index < vector.length; index++) {
-    // Centres the byte on zero without leaving integer arithmetic.
-    projection += (vector[index] ?? 0) * (2 * (hyperplane[index] ?? 0) - 255);
-  }
-  return projection;
+/** Returns a row per bit of the hash. */
+function createHyperplanes(dimensionCount: number): tf.Tensor2D {
+  const bytes = createHash('shake128', { outputLength: HASH_BIT_COUNT * dimensionCount })
+    .update(HYPERPLANE_SEED)
+    .digest();
+  return tf.tidy(() =>
+    tf.sub(tf.tensor2d(new Float32Array(bytes), [HASH_BIT_COUNT, dimensionCount]), MEAN_BYTE_VALUE),
+  );
 }
 
 /** Each bit is descriptor's side of one pseudorandom hyperplane, so Hamming distance estimates the angle. */
 export function calculateSimHash(descriptor: Int8Array): Uint8Array {
-  const { length } = descriptor;
-  hyperplanes ??= createHash('shake128', { outputLength: HASH_BYTE_COUNT * 8 * length })
-    .update(HYPERPLANE_SEED)
-    .digest();
-  const hash = new Uint8Array(HASH_BYTE_COUNT);
-  for (let bitIndex = 0; bitIndex < HASH_BYTE_COUNT * 8; bitIndex++) {
-    const byteIndex = Math.floor(bitIndex / 8);
-    const bit = Number(calculateProjection(descriptor, hyperplanes.subarray(bitIndex * length)) > 0);
-    hash[byteIndex] = (hash[byteIndex] ?? 0) * 2 + bit;
-  }
-  return hash;
+  const matrix = (hyperplanes ??= createHyperplanes(descriptor.length));
+  const projections = consumeTensor(
+    tf.tidy(() => tf.matMul(matrix, tf.tensor2d(new Float32Array(descriptor), [descriptor.length, 1]))),
+  );
+  return Uint8Array.from({ length: HASH_BYTE_COUNT }, (_value, byteIndex) =>
+    projections
+      .subarray(byteIndex * 8, (byteIndex + 1) * 8)
+      .reduce((byte, projection) => byte * 2 + Number(projection > 0), 0),
+  );
 }

@@ -1,18 +1,30 @@
 import type { Database } from '#database/database.js';
-import { findProductSignature } from './image-features.repository.js';
-import { listNearestImages } from './nearest-images.js';
-import { listImageProductIds, listRelatedProductIds } from './nearest-images.repository.js';
+import { createDatabaseSingleton } from '#workers/database-singleton.js';
+import { rankBySimilarity } from './centered-similarity.js';
+import { CoverIndex } from './cover-index.js';
+import { listCoverDescriptors, listCovers } from './covers.repository.js';
 
-const SHORTLIST_IMAGE_COUNT = 200;
+const SHORTLIST_PRODUCT_COUNT = 64;
 const RESULT_COUNT = 12;
 
-/** Reads only stored features, so this thread never loads the model. */
-export function findSimilarProductIds(database: Database, productId: string): number[] {
-  const signature = findProductSignature(database, productId);
-  if (signature === undefined) {
+const getCoverIndex = createDatabaseSingleton((database) => new CoverIndex(database));
+
+/** Lists productId's own category first. It reads only stored features, so this thread never loads the model. */
+export function findSimilarProductIds(database: Database, productId: number): number[] {
+  const [cover] = listCovers(database, [productId]);
+  const [product] = listCoverDescriptors(database, [productId]);
+  if (!cover?.hash || product === undefined) {
     return [];
   }
-  const images = listNearestImages(database, signature, SHORTLIST_IMAGE_COUNT);
-  const candidateIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
-  return listRelatedProductIds(database, productId, candidateIds).slice(0, RESULT_COUNT);
+  const nearestIds = getCoverIndex(database).findNearestProductIds(
+    cover.rootCategoryId,
+    cover.hash,
+    SHORTLIST_PRODUCT_COUNT,
+  );
+  const isOwnCategory = ({ categoryId }: typeof product): number => Number(categoryId === product.categoryId);
+  return rankBySimilarity(product.descriptor, listCoverDescriptors(database, nearestIds))
+    .filter((candidate) => candidate.productId !== productId)
+    .sort((first, second) => isOwnCategory(second) - isOwnCategory(first))
+    .slice(0, RESULT_COUNT)
+    .map((candidate) => candidate.productId);
 }

@@ -2,12 +2,16 @@ const MAX_INT8 = 127;
 
 /** Returns vector scaled to the given Euclidean length. A zero vector stays zero. */
 export function normalizeVector(vector: Float32Array, length = 1): Float32Array {
-  const norm = Math.sqrt(vector.reduce((sum, value) => sum + value * value, 0));
+  const norm = Math.sqrt(calculateDotProduct(vector, vector));
   return norm === 0 ? vector : vector.map((value) => (value * length) / norm);
 }
 
-export function calculateDotProduct(first: Float32Array, second: Float32Array): number {
-  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
+export function calculateDotProduct(first: ArrayLike<number>, second: ArrayLike<number>): number {
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) {
+    sum += (first[index] ?? 0) * (second[index] ?? 0);
+  }
+  return sum;
 }
 
 export function averageVectors(vectors: Float32Array[]): Float32Array {
