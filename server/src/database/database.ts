@@ -88,6 +88,19 @@ export class Database {
     }
   }
 
+  /**
+   * Commits without waiting for the disk, for a write that a power failure may undo. The next ordinary commit makes it
+   * durable. SQLite refuses this inside a transaction.
+   */
+  runUnsyncedTransaction(operation: () => void): void {
+    this.connection.exec('PRAGMA synchronous = NORMAL');
+    try {
+      this.runTransaction(operation);
+    } finally {
+      this.connection.exec('PRAGMA synchronous = FULL');
+    }
+  }
+
   /** The reads of operation see one snapshot, and lock the file once instead of once each. */
   runReadTransaction<Result>(operation: () => Result): Result {
     return this.transaction.deferred(operation) as Result;

@@ -41,7 +41,7 @@ export function listFeed(
   const { database } = context;
   const { limit } = query;
   const cursor = query.cursor ?? {
-    rankedIds: rankFeedProducts(context, userId),
+    rankedIds: database.runReadTransaction(() => rankFeedProducts(context, userId)),
     rankedOffset: 0,
     afterShuffleKey: 0,
   };
@@ -58,7 +58,7 @@ export function listFeed(
 /** A repeated view adds nothing to the product's popularity. */
 export function recordProductView(context: StorageContext, userId: string, productId: string): void {
   const { database, clock } = context;
-  database.runTransaction(() => {
+  database.runUnsyncedTransaction(() => {
     assertFound(isProductListed(database, productId), `product ${productId}`);
     if (!hasViewedProduct(database, userId, productId)) {
       recordPopularitySignal(context, 'view', productId);

@@ -14,10 +14,10 @@ const PIXEL_WEIGHTS = createCenterWeights(HISTOGRAM_INPUT_SIDE_PIXELS, 0.2);
 
 /** Returns one channel from 0 to 1, with its brightest values as white. This undoes dim light and colour casts. */
 function extractBalancedChannel({ pixels }: RgbImage, channel: number): Float32Array {
-  const values = Float32Array.from(pixels.filter((_value, index) => index % 3 === channel));
+  const values = new Uint8Array(pixels.length / 3).map((_value, index) => pixels[index * 3 + channel] ?? 0);
   const brightValue = values.toSorted()[Math.floor(values.length * WHITE_POINT_QUANTILE)] ?? 0;
   const whitePoint = Math.max(brightValue, MIN_WHITE_POINT);
-  return values.map((value) => Math.min(1, value / whitePoint));
+  return new Float32Array(values).map((value) => Math.min(1, value / whitePoint));
 }
 
 /** Shares value, from 0 to 1, between its two nearest bins. */

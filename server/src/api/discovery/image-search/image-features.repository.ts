@@ -32,10 +32,29 @@ export function insertImageFeatures(database: Database, url: string, features: I
   });
 }
 
-export function findImagePatches(database: Database, url: string): Uint8Array | undefined {
+export interface ListedImage {
+  imageId: number;
+  productId: number;
+  categoryId: string;
+  rootCategoryId: string;
+  descriptor: Buffer;
+}
+
+/** Returns a row for each listed product that has one of the images. */
+export function listImagesOfListedProducts(database: Database, imageIds: number[]): ListedImage[] {
+  return database.listRows(
+    `SELECT image_features.id AS imageId, product_id AS productId, category_id AS categoryId,
+       root_category_id AS rootCategoryId, descriptor
+     FROM image_features CROSS JOIN product_images USING (media_url) CROSS JOIN products ON products.id = product_id
+     WHERE image_features.id IN (SELECT value FROM json_each(@imageIds)) AND is_listed = 1`,
+    { imageIds: JSON.stringify(imageIds) },
+  );
+}
+
+export function findImagePatches(database: Database, imageId: number): Uint8Array | undefined {
   const row = database.findRow<{ patches: Buffer }>(
-    'SELECT patches FROM image_features WHERE media_url = @url',
-    { url },
+    'SELECT patches FROM image_features WHERE id = @imageId',
+    { imageId },
   );
   return row?.patches;
 }

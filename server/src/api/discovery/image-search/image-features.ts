@@ -61,7 +61,10 @@ async function createSignature(
 ): Promise<ImageSignature> {
   const thumbnail = await extractSquare(image, region, HISTOGRAM_INPUT_SIDE_PIXELS, 'fill');
   const histogram = normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT));
-  const descriptor = quantizeVector(Float32Array.of(...embedding, ...histogram));
+  const vector = new Float32Array(embedding.length + histogram.length);
+  vector.set(embedding);
+  vector.set(histogram, embedding.length);
+  const descriptor = quantizeVector(vector);
   return { descriptor, hash: calculateSimHash(descriptor) };
 }
 

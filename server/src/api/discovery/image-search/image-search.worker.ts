@@ -2,13 +2,12 @@ import type { Database } from '#database/database.js';
 import { createDatabaseSingleton } from '#workers/database-singleton.js';
 import { rankBySimilarity } from './centered-similarity.js';
 import { extractQueryFeatures, type ViewFeatures } from './image-features.js';
-import { findImagePatches } from './image-features.repository.js';
-import { ImageIndex } from './image-index.js';
 import {
-  listImageDescriptors,
-  listImageProductIds,
-  listRelatedProductIds,
-} from './nearest-images.repository.js';
+  findImagePatches,
+  type ListedImage,
+  listImagesOfListedProducts,
+} from './image-features.repository.js';
+import { ImageIndex } from './image-index.js';
 import { isNonProductImage } from './non-product-classifier.js';
 import { findMutualMatches } from './patch-matching.js';
 import { decodePatchSet } from './patches.js';
@@ -31,17 +30,14 @@ interface ImageMatches {
   isRecognized: boolean;
 }
 
-interface ScoredImage {
-  url: string;
-  score: number;
-}
+type ScoredImage = ListedImage & { score: number };
 
 const NO_MATCHES: ImageMatches = { productIds: [], isRecognized: false };
 
 const getImageIndex = createDatabaseSingleton((database) => new ImageIndex(database));
 
 function addSpatialScore(database: Database, image: ScoredImage, views: ViewFeatures[]): ScoredImage {
-  const patches = decodePatchSet(findImagePatches(database, image.url) ?? new Uint8Array());
+  const patches = decodePatchSet(findImagePatches(database, image.imageId) ?? new Uint8Array());
   // Dividing by sidePixels keeps the view with more patches from dominating.
   const spatialScore = views.reduce(
     (sum, view) => sum + scoreSpatialConsistency(findMutualMatches(view.patches, patches)) / view.sidePixels,
@@ -50,13 +46,21 @@ function addSpatialScore(database: Database, image: ScoredImage, views: ViewFeat
   return { ...image, score: image.score + SPATIAL_SCORE_WEIGHT * spatialScore };
 }
 
+/** Keeps the images of match's root category, in order, with those of its own category first. */
+function listRelatedImages(match: ListedImage, images: ListedImage[]): ListedImage[] {
+  return [
+    ...images.filter(({ categoryId }) => categoryId === match.categoryId),
+    ...images.filter(({ rootCategoryId }) => rootCategoryId === match.rootCategoryId),
+  ];
+}
+
 export async function findImageMatches(database: Database, image: RgbImage): Promise<ImageMatches> {
   const features = await extractQueryFeatures(image);
   if (isNonProductImage(features.embedding)) {
     return NO_MATCHES;
   }
   const imageIds = getImageIndex(database).findNearestImageIds(features.hash, SHORTLIST_IMAGE_COUNT);
-  const shortlist = rankBySimilarity(features.descriptor, listImageDescriptors(database, imageIds));
+  const shortlist = rankBySimilarity(features.descriptor, listImagesOfListedProducts(database, imageIds));
   const verifiedImages = shortlist
     .slice(0, VERIFIED_IMAGE_COUNT)
     .map((candidate) => addSpatialScore(database, candidate, features.views))
@@ -67,15 +71,13 @@ export async function findImageMatches(database: Database, image: RgbImage): Pro
   }
 
   const images = [...verifiedImages, ...shortlist.slice(VERIFIED_IMAGE_COUNT)];
-  const nearestIds = listImageProductIds(database, images, SHORTLIST_IMAGE_COUNT);
   const minScore = Math.max(MIN_RECOGNITION_SCORE, MIN_SHARE_OF_BEST_SCORE * bestScore);
   const recognizedImages = verifiedImages.filter((candidate) => candidate.score >= minScore);
-  const recognizedIds = listImageProductIds(database, recognizedImages, RESULT_COUNT);
-  const isRecognized = recognizedIds.length > 0;
+  const [match] = recognizedImages;
   // Products in the recognised product's category rank above other visually similar products.
-  const relatedIds = isRecognized
-    ? listRelatedProductIds(database, String(recognizedIds[0]), nearestIds)
-    : [];
-  const productIds = [...new Set([...recognizedIds, ...relatedIds, ...nearestIds])];
-  return { productIds: productIds.slice(0, RESULT_COUNT), isRecognized };
+  const relatedImages = match === undefined ? [] : listRelatedImages(match, images);
+  const productIds = new Set(
+    [...recognizedImages, ...relatedImages, ...images].map(({ productId }) => productId),
+  );
+  return { productIds: [...productIds].slice(0, RESULT_COUNT), isRecognized: match !== undefined };
 }

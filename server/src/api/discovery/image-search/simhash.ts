@@ -15,9 +15,10 @@ function createHyperplanes(dimensionCount: number): tf.Tensor2D {
   const bytes = createHash('shake128', { outputLength: HASH_BIT_COUNT * dimensionCount })
     .update(HYPERPLANE_SEED)
     .digest();
-  return tf.tidy(() =>
-    tf.sub(tf.tensor2d(new Float32Array(bytes), [HASH_BIT_COUNT, dimensionCount]), MEAN_BYTE_VALUE),
-  );
+  const values = new Float32Array(bytes);
+  // In place, because each copy takes 13 MB.
+  values.forEach((value, index) => (values[index] = value - MEAN_BYTE_VALUE));
+  return tf.tensor2d(values, [HASH_BIT_COUNT, dimensionCount]);
 }
 
 /** Each bit is descriptor's side of one pseudorandom hyperplane, so Hamming distance estimates the angle. */

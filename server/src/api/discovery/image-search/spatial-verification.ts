@@ -45,11 +45,12 @@ function isPlausible({ cos, sin }: SimilarityTransform): boolean {
 
 function sumInlierWeights(matches: PatchMatch[], { origin, cos, sin }: SimilarityTransform): number {
   let sum = 0;
-  for (const match of matches) {
-    const { x, y } = subtractPoints(match.catalog, origin.catalog);
-    const expectedOffset = { x: cos * x - sin * y, y: sin * x + cos * y };
-    const error = subtractPoints(subtractPoints(match.query, origin.query), expectedOffset);
-    sum += match.weight * Math.max(0, 1 - (error.x ** 2 + error.y ** 2) / MAX_ERROR_PATCHES ** 2);
+  for (const { query, catalog, weight } of matches) {
+    const x = catalog.x - origin.catalog.x;
+    const y = catalog.y - origin.catalog.y;
+    const errorX = query.x - origin.query.x - (cos * x - sin * y);
+    const errorY = query.y - origin.query.y - (sin * x + cos * y);
+    sum += weight * Math.max(0, 1 - (errorX * errorX + errorY * errorY) / MAX_ERROR_PATCHES ** 2);
   }
   return sum;
 }
