@@ -16,9 +16,9 @@ function createPatches(seeds: number[]) {
 }
 
 it('decodes the patches that it encoded', () => {
-  const patches = createPatches([1, 2, 3, 4]);
+  const { positions, signs } = createPatches([1, 2, 3, 4]);
 
-  expect(decodePatchSet(encodePatchSet(patches))).toEqual(patches);
+  expect(decodePatchSet(encodePatchSet({ positions, signs }))).toEqual({ positions, signs });
 });
 
 it('stores a position, and then the signs from the lowest bit up', () => {

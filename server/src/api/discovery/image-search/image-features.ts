@@ -2,7 +2,7 @@ import type { Region } from 'sharp';
 import { calculateColourHistogram, HISTOGRAM_INPUT_SIDE_PIXELS } from './colour-histogram.js';
 import type { ImageFeatures, ImageSignature } from './image-features.repository.js';
 import { calculateActivations } from './mobilenet.js';
-import { createPatchSet, encodePatchSet, type PatchSet } from './patches.js';
+import { createPatchSet, encodePatchSet, type DescribedPatchSet } from './patches.js';
 import { extractSquare, type RgbImage } from './rgb-image.js';
 import { calculateSimHash } from './simhash.js';
 import { findSubjectRegion } from './subject-region.js';
@@ -20,7 +20,7 @@ const COLOUR_WEIGHT = 0.6;
 export interface ViewFeatures {
   sidePixels: number;
   embedding: Float32Array;
-  patches: PatchSet;
+  patches: DescribedPatchSet;
 }
 
 export interface QueryFeatures extends ImageSignature {

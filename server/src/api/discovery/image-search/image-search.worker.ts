@@ -17,7 +17,7 @@ import { scoreSpatialConsistency } from './spatial-verification.js';
 const SHORTLIST_IMAGE_COUNT = 500;
 const VERIFIED_IMAGE_COUNT = 25;
 const RESULT_COUNT = 30;
-const SPATIAL_SCORE_WEIGHT = 20;
+const SPATIAL_SCORE_WEIGHT = 23;
 // Correct matches start at this score. Most photos of an unstocked product reach it too.
 const MIN_MATCH_SCORE = 0.5;
 // Nine in ten photos of an unstocked product stay below this score.

@@ -1,18 +1,20 @@
 import { countSetBits } from './hamming-distance.js';
 import { PATCH_DIMENSION_COUNT } from './mobilenet.js';
-import { PATCH_WORD_COUNT, type PatchSet } from './patches.js';
+import {
+  calculatePatchSimilarity,
+  type DescribedPatchSet,
+  PATCH_WORD_COUNT,
+  type PatchSet,
+} from './patches.js';
 import type { PatchMatch } from './spatial-verification.js';
 
-// It sets the scale that the thresholds of a photo's score assume.
-const IDENTICAL_PATCH_WEIGHT = 0.64;
-
-/** The share of differing signs estimates the angle between two patches. */
-function calculateMatchWeight(distance: number): number {
-  return IDENTICAL_PATCH_WEIGHT * Math.max(0, Math.cos((Math.PI * distance) / PATCH_DIMENSION_COUNT)) ** 2;
+/** For each patch of one set, the index of the other set's patch with the fewest differing signs. */
+interface NearestPatches {
+  nearestCatalogIndexes: Int32Array;
+  nearestQueryIndexes: Int32Array;
 }
 
-/** Returns the pairs of patches that are each other's nearest neighbour by Hamming distance. */
-export function findMutualMatches(query: PatchSet, catalog: PatchSet): PatchMatch[] {
+function findNearestPatches(query: PatchSet, catalog: PatchSet): NearestPatches {
   const { signs } = query;
   const queryCount = query.positions.length;
   const minDistances = new Int32Array(queryCount).fill(PATCH_DIMENSION_COUNT + 1);
@@ -41,18 +43,21 @@ export function findMutualMatches(query: PatchSet, catalog: PatchSet): PatchMatc
       }
     }
   }
+  return { nearestCatalogIndexes, nearestQueryIndexes };
+}
 
-  return query.positions.flatMap((position, queryIndex) => {
+/** Returns the pairs of patches that are each other's nearest neighbour, weighted by their similarity. */
+export function findMutualMatches(query: DescribedPatchSet, catalog: PatchSet): PatchMatch[] {
+  const { nearestCatalogIndexes, nearestQueryIndexes } = findNearestPatches(query, catalog);
+  const matches: PatchMatch[] = [];
+  for (const [queryIndex, vector] of query.vectors.entries()) {
     const catalogIndex = nearestCatalogIndexes[queryIndex] ?? 0;
+    const queryPosition = query.positions[queryIndex];
     const catalogPosition = catalog.positions[catalogIndex];
-    return catalogPosition && nearestQueryIndexes[catalogIndex] === queryIndex
-      ? [
-          {
-            query: position,
-            catalog: catalogPosition,
-            weight: calculateMatchWeight(minDistances[queryIndex] ?? 0),
-          },
-        ]
-      : [];
-  });
+    if (queryPosition && catalogPosition && nearestQueryIndexes[catalogIndex] === queryIndex) {
+      const similarity = Math.max(0, calculatePatchSimilarity(vector, catalog, catalogIndex));
+      matches.push({ query: queryPosition, catalog: catalogPosition, weight: similarity ** 2 });
+    }
+  }
+  return matches;
 }

@@ -1,7 +1,7 @@
 import { PATCH_DIMENSION_COUNT, PATCH_SIDE_PIXELS } from './mobilenet.js';
 import { isWhitePixel, type RgbImage } from './rgb-image.js';
 import type { Point } from './spatial-verification.js';
-import { averageVectors } from './vectors.js';
+import { averageVectors, normalizeVector } from './vectors.js';
 
 export const PATCH_WORD_COUNT = Math.ceil(PATCH_DIMENSION_COUNT / 32);
 
@@ -15,6 +15,12 @@ export interface PatchSet {
   positions: Point[];
   /** PATCH_WORD_COUNT words for each position, with a bit for the sign of each of the patch's values. */
   signs: Int32Array;
+}
+
+/** A stored image keeps only its signs; a view that was just described has the values too. */
+export interface DescribedPatchSet extends PatchSet {
+  /** A unit vector for each position. */
+  vectors: Float32Array[];
 }
 
 function isBackgroundPatch(view: RgbImage, position: Point): boolean {
@@ -42,7 +48,7 @@ function getSignBytes(signs: Int32Array, patchIndex: number): Uint8Array {
 }
 
 /** Subtracts the view's mean patch, which removes what all its patches share, such as the lighting and blur. */
-export function createPatchSet(view: RgbImage, patchMap: Float32Array): PatchSet {
+export function createPatchSet(view: RgbImage, patchMap: Float32Array): DescribedPatchSet {
   const gridSide = view.width / PATCH_SIDE_PIXELS;
   const positions = Array.from({ length: gridSide ** 2 }, (_value, index) => ({
     x: index % gridSide,
@@ -50,15 +56,32 @@ export function createPatchSet(view: RgbImage, patchMap: Float32Array): PatchSet
   })).filter((position) => !isBackgroundPatch(view, position));
   const patches = positions.map(({ x, y }) => getPatchVector(patchMap, y * gridSide + x));
   const mean = averageVectors(patches);
-  const signs = new Int32Array(patches.length * PATCH_WORD_COUNT);
-  for (const [patchIndex, patch] of patches.entries()) {
+  const vectors = patches.map((patch) =>
+    normalizeVector(patch.map((value, index) => value - (mean[index] ?? 0))),
+  );
+  const signs = new Int32Array(vectors.length * PATCH_WORD_COUNT);
+  for (const [patchIndex, vector] of vectors.entries()) {
     const bytes = getSignBytes(signs, patchIndex);
-    for (let index = 0; index < patch.length; index++) {
-      const isAboveMean = (patch[index] ?? 0) > (mean[index] ?? 0);
-      bytes[index >> 3] = (bytes[index >> 3] ?? 0) | (Number(isAboveMean) << (index % 8));
+    for (let index = 0; index < vector.length; index++) {
+      bytes[index >> 3] = (bytes[index >> 3] ?? 0) | (Number((vector[index] ?? 0) > 0) << (index % 8));
     }
   }
-  return { positions, signs };
+  return { positions, signs, vectors };
+}
+
+/** Returns the cosine similarity between a unit vector and the signs of one of a set's patches. */
+export function calculatePatchSimilarity(
+  vector: Float32Array,
+  { signs }: PatchSet,
+  patchIndex: number,
+): number {
+  const bytes = getSignBytes(signs, patchIndex);
+  let sum = 0;
+  for (let index = 0; index < vector.length; index++) {
+    const bit = ((bytes[index >> 3] ?? 0) >> (index % 8)) & 1;
+    sum += (2 * bit - 1) * (vector[index] ?? 0);
+  }
+  return sum / Math.sqrt(PATCH_DIMENSION_COUNT);
 }
 
 /** Stores each patch as its x, its y and its signs. */
