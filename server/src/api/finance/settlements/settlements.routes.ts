@@ -1,10 +1,11 @@
 import type { AppContext } from '#context.js';
-import { mapPage } from '#database/pages.js';
+import { CONSOLE_READ_QUEUE } from '#http/limits/fair-queue.js';
 import { createPageSchema } from '#http/pagination.js';
 import { defineRoute } from '#http/route.js';
 import { idParamsSchema } from '#http/schemas.js';
+import { defineConsoleRead } from '#workers/console-read.js';
+import { buildSettlementPage } from './settlement-list.service.js';
 import { mapSettlement } from './settlements.mapper.js';
-import { listSettlements } from './settlements.repository.js';
 import {
   settlementInputSchema,
   settlementListQuerySchema,
@@ -12,6 +13,11 @@ import {
   settlementSchema,
 } from './settlements.schema.js';
 import { createSettlement, getSettlement, reverseSettlement } from './settlements.service.js';
+
+const readSettlementPage = defineConsoleRead(
+  new URL('./settlement-list.service.js', import.meta.url),
+  buildSettlementPage,
+);
 
 const SETTLEMENT_IDEMPOTENCY = {
   getRecordId: ({ id }: SettlementResponse): string => id,
@@ -26,9 +32,10 @@ export const settlementRoutes = [
     operationId: 'listSettlements',
     summary: 'List settlements, newest first',
     access: 'operator',
+    queue: CONSOLE_READ_QUEUE,
     query: settlementListQuerySchema,
     response: createPageSchema(settlementSchema),
-    handler: ({ context, query }) => mapPage(listSettlements(context.database, query), mapSettlement),
+    handler: ({ context, query }) => readSettlementPage(context.workerPools, query),
   }),
   defineRoute({
     method: 'post',
