@@ -2,6 +2,7 @@ import { ORDER_IS_OPEN_SQL } from '#api/sales/orders/orders.repository.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
+import { buildContainsWordsSql, getWordParameters } from '#database/text-functions.js';
 import { normalizePhoneNumber } from '#phone-number.js';
 import type { OperatorShopper, ShopperListQuery } from './shopper-accounts.schema.js';
 
@@ -32,20 +33,20 @@ export function findOperatorShopper(database: Database, shopperId: string): Oper
 }
 
 export function listOperatorShoppers(database: Database, query: ShopperListQuery): Page<OperatorShopper> {
-  const { q: text, state } = query;
+  const { q, state } = query;
   const conditions = joinConditions([
     'id < @beforeId AND deletion_requested_at IS NULL',
-    text !== '' &&
-      '(contains_words(display_name, @text) OR instr(email, lower(@text)) OR instr(phone, @phone))',
+    q !== '' &&
+      `(${buildContainsWordsSql('display_name', q)} OR instr(email, lower(@q)) OR instr(phone, @phone))`,
     state === 'active' && 'suspended_at IS NULL',
     state === 'suspended' && 'suspended_at IS NOT NULL',
   ]);
   const rows = database.listRows<ShopperRow>(
     `${SELECT_SHOPPER_SQL} AND ${conditions} ORDER BY id DESC LIMIT @limit + 1`,
     {
-      text,
+      ...getWordParameters(q),
       // Without the country code, the last digits of a number match too.
-      phone: normalizePhoneNumber(text).replace(/^\+961(?=\d)/, ''),
+      phone: normalizePhoneNumber(q).replace(/^\+961(?=\d)/, ''),
       ...getPageBounds(query),
     },
   );

@@ -2,6 +2,7 @@ import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page } from '#database/pages.js';
 import { joinConditions } from '#database/sql.js';
+import { buildContainsWordsSql, getWordParameters } from '#database/text-functions.js';
 import { normalizePhoneNumber } from '#phone-number.js';
 import { parseOrderNumber } from '../orders/order-numbers.js';
 import type { Order } from '../orders/order.js';
@@ -20,12 +21,14 @@ const IS_READY_OR_OUT_SQL = `status IN ('purchased_from_supplier', 'arrived_leba
   status <> 'purchased_from_supplier'
   OR NOT EXISTS (SELECT 1 FROM order_lines WHERE order_id = orders.id AND quantity > 0 AND is_local = 0))`;
 
-// MATERIALIZED keeps SQLite from testing a name once for each of its orders.
-const MATCHES_NAME_SQL = `(
-  recipient_name IN (
-    WITH names AS MATERIALIZED (SELECT DISTINCT recipient_name AS name FROM orders)
-    SELECT name FROM names WHERE contains_words(name, @q))
-  OR user_id IN (SELECT id FROM users WHERE contains_words(display_name, @q)))`;
+function buildMatchesNameSql(q: string): string {
+  // MATERIALIZED keeps SQLite from testing a name once for each of its orders.
+  return `(
+    recipient_name IN (
+      WITH names AS MATERIALIZED (SELECT DISTINCT recipient_name AS name FROM orders)
+      SELECT name FROM names WHERE ${buildContainsWordsSql('name', q)})
+    OR user_id IN (SELECT id FROM users WHERE ${buildContainsWordsSql('display_name', q)}))`;
+}
 
 function isNameSearch({ q }: OrderFilter): boolean {
   return /\p{L}/u.test(q) && parseOrderNumber(q) === undefined;
@@ -37,7 +40,7 @@ function buildFilter(filter: OrderFilter, beforeId: number): { conditions: strin
   const numberCondition = orderId === undefined ? 'orders.phone = @phone' : 'orders.id = @orderId';
   return {
     conditions: joinConditions([
-      q !== '' && (isNameSearch(filter) ? MATCHES_NAME_SQL : numberCondition),
+      q !== '' && (isNameSearch(filter) ? buildMatchesNameSql(q) : numberCondition),
       status !== undefined && 'status = @status',
       governorate !== undefined && 'governorate = @governorate',
       userId !== undefined && 'user_id = @userId',
@@ -47,7 +50,7 @@ function buildFilter(filter: OrderFilter, beforeId: number): { conditions: strin
     ]),
     parameters: {
       beforeId,
-      q,
+      ...getWordParameters(q),
       orderId,
       status,
       governorate,
