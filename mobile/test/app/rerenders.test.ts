@@ -4,7 +4,7 @@ import { fillFields, pressButtons, submitField } from '../support/actions';
 import { createProduct, createUniqueWord, registerShopper } from '../support/api';
 import { createCart } from '../support/createCart';
 import { resumeApp } from '../support/device';
-import { countRequests, setPageSize } from '../support/network';
+import { countRequests, setQueryParameters } from '../support/network';
 import { createShirt, openProduct } from '../support/products';
 import { listRerenders } from '../support/profiler';
 import { renderApp, waitForFirstPoll } from '../support/renderApp';
@@ -39,9 +39,10 @@ beforeAll(async () => {
 });
 
 async function openPath(path?: string, shopper?) {
-  for (const route of ['GET /feed', 'GET /products', 'GET /posts']) {
-    setPageSize(route, PAGE_SIZE);
-  }
+  setQueryParameters('GET /feed', { limit: PAGE_SIZE });
+  setQueryParameters('GET /products', { limit: PAGE_SIZE });
+  // Another test's post can have a photo, which re-renders once it is measured.
+  setQueryParameters('GET /posts', { limit: PAGE_SIZE, authorId: post.authorId });
   await renderApp({ shopper: shopper ?? (await registerShopper()), path });
 }
 

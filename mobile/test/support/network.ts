@@ -87,10 +87,10 @@ export function startOutageAfter(route: string, { isResponseLost = false } = {})
   });
 }
 
-export function setPageSize(route: string, pageSize: number) {
+export function setQueryParameters(route: string, parameters: Record<string, string | number>) {
   interceptRequests(route, (sendRequest, request) => {
     const url = new URL(request.url);
-    url.searchParams.set('limit', String(pageSize));
+    Object.entries(parameters).forEach(([name, value]) => url.searchParams.set(name, String(value)));
     request.url = url.href;
     return sendRequest();
   });

@@ -4,7 +4,7 @@ import { hasPendingRequests } from './network';
 
 const IDLE_CHECK_INTERVAL_MS = 300;
 
-let rerenderedIds: string[] = [];
+let renders: { id: string; phase: string }[] = [];
 
 /** Returns a mock of a module of components/ui, in which a Profiler, named by getId, surrounds the component. */
 export function profileComponent(componentName: string, getId: (props) => string) {
@@ -13,7 +13,7 @@ export function profileComponent(componentName: string, getId: (props) => string
   function ProfiledComponent(props) {
     const id = getId(props);
     return (
-      <Profiler id={id} onRender={(_id, phase) => phase !== 'mount' && rerenderedIds.push(id)}>
+      <Profiler id={id} onRender={(_id, phase) => renders.push({ id, phase })}>
         <Component {...props} />
       </Profiler>
     );
@@ -23,20 +23,20 @@ export function profileComponent(componentName: string, getId: (props) => string
 }
 
 async function waitUntilIdle() {
-  let rerenderCount: number;
+  let renderCount: number;
   let wasRequestPending: boolean;
   do {
-    rerenderCount = rerenderedIds.length;
+    renderCount = renders.length;
     wasRequestPending = hasPendingRequests();
     await sleep(IDLE_CHECK_INTERVAL_MS);
-  } while (wasRequestPending || hasPendingRequests() || rerenderedIds.length > rerenderCount);
+  } while (wasRequestPending || hasPendingRequests() || renders.length > renderCount);
 }
 
 /** Lists each re-render of a profiled component that action and its requests cause. Mounts are left out. */
 export async function listRerenders(action: () => unknown) {
   await waitUntilIdle();
-  rerenderedIds = [];
+  renders = [];
   await action();
   await waitUntilIdle();
-  return rerenderedIds;
+  return renders.filter(({ phase }) => phase !== 'mount').map(({ id }) => id);
 }
