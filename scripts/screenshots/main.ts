@@ -9,6 +9,7 @@ import { buyingScenarios } from './buying-scenarios.js';
 import { catalogScenarios } from './catalog-scenarios.js';
 import { communityScenarios } from './community-scenarios.js';
 import { captureConsolePages, listConsolePages } from './console-pages.js';
+import { exportPreview, PREVIEW_DIRECTORY } from './export-preview.js';
 import { createFixtures } from './fixtures.js';
 import { galleryScenarios } from './gallery-scenarios.js';
 import { orderScenarios } from './order-scenarios.js';
@@ -20,7 +21,6 @@ import { sellerScenarios } from './seller-scenarios.js';
 import { trustScenarios } from './trust-scenarios.js';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const PREVIEW_DIRECTORY = 'mobile/dev/dist';
 // The port is fixed because the bundle, and Metro's cache of it, contains the API's URL.
 const API_PORT = '3910';
 
@@ -47,10 +47,7 @@ const scenarios = Object.entries({
 process.env.PORT = API_PORT;
 const pendingServer = spawnInMemoryServer('server', ['--demo']);
 if (scenarios.length > 0) {
-  execSync('npx expo export --platform web', {
-    cwd: 'mobile/dev',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
-  });
+  exportPreview(`http://127.0.0.1:${API_PORT}`);
 }
 const server = await pendingServer;
 const previewServer = await preview({
