@@ -1,16 +1,23 @@
 import { listProductSummariesByIds } from '#api/catalog/products/product-summaries.repository.js';
 import { isProductListed } from '#api/catalog/products/products.repository.js';
 import type { ProductSummary } from '#api/catalog/products/products.schema.js';
-import { getTimestamp } from '#clock.js';
+import { getBeirutDate, getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
 import type { Page } from '#database/pages.js';
 import { assertFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
-import { rankFeedProducts } from './feed-ranking.service.js';
+import { defineWorkerTask, type WorkerModule } from '#workers/worker-task.js';
+import type * as rankingExports from './feed-ranking.worker.js';
 import { listShuffledProducts } from './feed.repository.js';
 import { encodeFeedCursor, type FeedCursor, type FeedQuery } from './feed.schema.js';
 import { hasViewedProduct, upsertProductView } from './interests.repository.js';
 import { recordPopularitySignal } from './popularity.service.js';
+
+const rankingWorker: WorkerModule<typeof rankingExports> = {
+  url: new URL('./feed-ranking.worker.js', import.meta.url),
+  threadLifetime: 'permanent',
+};
+const runRankingTask = defineWorkerTask(rankingWorker, 'rankFeedProducts');
 
 interface FeedEntry {
   productId: number;
@@ -33,15 +40,14 @@ function listFeedEntries(database: Database, cursor: FeedCursor, limit: number):
   return [...rankedEntries, ...shuffledEntries];
 }
 
-export function listFeed(
-  context: StorageContext,
+export async function listFeed(
+  { database, clock, workerPools }: StorageContext,
   userId: string | undefined,
   query: FeedQuery,
-): Page<ProductSummary> {
-  const { database } = context;
+): Promise<Page<ProductSummary>> {
   const { limit } = query;
   const cursor = query.cursor ?? {
-    rankedIds: database.runReadTransaction(() => rankFeedProducts(context, userId)),
+    rankedIds: await runRankingTask(workerPools, { userId, date: getBeirutDate(clock) }),
     rankedOffset: 0,
     afterShuffleKey: 0,
   };

@@ -1,7 +1,5 @@
 import { hash } from 'node:crypto';
-import { formatBeirutDate, getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
-import type { StorageContext } from '#storage.js';
 import { calculateAffinities } from './affinities.js';
 import { selectDiverseIds } from './diversification.js';
 import {
@@ -19,6 +17,12 @@ const CANDIDATE_COUNTS = { popular: 40, newest: 20, sampled: 100, perInterest: 1
 const MAX_INTEREST_COUNT = 5;
 // Stock and an image each outweigh all the other terms and the repetition penalty together.
 const SCORE_WEIGHTS = { inStock: 40, hasImage: 20, category: 2, store: 2, popularity: 1.5, newness: 0.5 };
+
+interface FeedVisit {
+  /** undefined for a guest. */
+  userId: string | undefined;
+  date: string;
+}
 
 interface RankingInputs {
   /** Fixes the random choices for one shopper and day, so that a refresh does not reorder the feed. */
@@ -82,11 +86,10 @@ function scoreCandidate(candidate: FeedCandidate, inputs: RankingInputs): number
   );
 }
 
-/** Returns the ids of the products that open the feed, best first. userId is undefined for a guest. */
-export function rankFeedProducts({ database, clock }: StorageContext, userId: string | undefined): number[] {
+function rankProducts(database: Database, { userId, date }: FeedVisit): number[] {
   const signals = userId === undefined ? [] : listInterestSignals(database, userId);
   const inputs: RankingInputs = {
-    seed: `${formatBeirutDate(getTimestamp(clock))}:${userId ?? ''}`,
+    seed: `${date}:${userId ?? ''}`,
     categoryAffinities: calculateAffinities(signals, (signal) => signal.categoryId),
     storeAffinities: calculateAffinities(signals, (signal) => signal.storeId),
     popularIds: listPopularProductIds(database, CANDIDATE_COUNTS.popular),
@@ -99,4 +102,9 @@ export function rankFeedProducts({ database, clock }: StorageContext, userId: st
     score: scoreCandidate(candidate, inputs),
   }));
   return selectDiverseIds(candidates, MAX_RANKED_COUNT);
+}
+
+/** Returns the ids of the products that open the feed, best first. It reads about a thousand scattered rows. */
+export function rankFeedProducts(database: Database, visit: FeedVisit): number[] {
+  return database.runReadTransaction(() => rankProducts(database, visit));
 }
