@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { updateSettings } from '#api/accounts/settings/settings.repository.js';
 import { readNotifications } from '../support/notifications.js';
-import { advanceOrder, fillCart, setDeliveryRate, TEST_ADDRESS, type TestLine } from '../support/orders.js';
+import {
+  advanceOrder,
+  cancelUnits,
+  fillCart,
+  setDeliveryRate,
+  TEST_ADDRESS,
+  type TestLine,
+} from '../support/orders.js';
 import { createTestServer } from '../support/test-server.js';
 import { createOperator, createShopper } from '../support/users.js';
 
@@ -108,6 +115,28 @@ describe('the discount', () => {
 
     expect(body.refundUsd).toBe(9);
   });
+});
+
+describe("one store's free delivery", () => {
+  it.each([
+    { cancelledQuantity: 1, expectedDeliveryUsd: 4 },
+    { cancelledQuantity: 2, expectedDeliveryUsd: 0 },
+  ])(
+    "stays free when $cancelledQuantity of another store's 2 units are cancelled",
+    async ({ cancelledQuantity, expectedDeliveryUsd }) => {
+      const { operator, prepareCart } = await createFixture();
+      const { placeOrder } = await prepareCart([{ quantity: 2 }, {}]);
+      await operator
+        .post('/operator/coupons')
+        .send({ code: 'FREE', kind: 'free_delivery', storeId: '2' })
+        .expect(200);
+      const { body: order } = await placeOrder(35, { couponCode: 'FREE' }).expect(200);
+
+      const { body } = await cancelUnits(operator, order, { quantity: cancelledQuantity }).expect(200);
+
+      expect(body.deliveryUsd).toBe(expectedDeliveryUsd);
+    },
+  );
 });
 
 describe('a code', () => {

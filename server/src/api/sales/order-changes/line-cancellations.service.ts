@@ -1,5 +1,8 @@
+import { getTimestamp } from '#clock.js';
 import { ApiError } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
+import { calculateChargedDeliveryCents } from '../coupons/coupon-discounts.js';
+import { findCouponByCode } from '../coupons/coupons.repository.js';
 import { recordOrderEvent } from '../order-status/order-events.service.js';
 import { assertTransitionAllowed } from '../order-status/order-status.service.js';
 import { updateCancelledStock } from '../order-status/order-stock.service.js';
@@ -7,14 +10,9 @@ import { advancePurchasedOrder, transitionOrder } from '../order-status/order-tr
 import { notifySellers } from '../order-status/seller-notices.service.js';
 import { subtractLineUnits } from '../orders/order-lines.repository.js';
 import { parseReason, type Reason, REASON_CODES } from '../orders/order-reasons.js';
-import type { Order } from '../orders/order.js';
+import type { Order, OrderLine } from '../orders/order.js';
 import { getOrder, getOrderForAction, getOrderLine } from '../orders/orders.service.js';
-import {
-  calculateDeliveryCents,
-  calculateOrderTotals,
-  divideLine,
-  type PricedLine,
-} from '../totals/order-totals.js';
+import { calculateOrderTotals, divideLine } from '../totals/order-totals.js';
 import type { LineCancellation, LineUnits } from './order-changes.schema.js';
 import {
   applyReduction,
@@ -27,11 +25,22 @@ interface CancellationPlan extends OrderReduction {
   cancelsOrder: boolean;
 }
 
-/** After a split an order pays only a share of the delivery, which can be below what its rate gives. */
-function recalculateDeliveryCents({ deliveryPricing, deliveryCents }: Order, lines: PricedLine[]): number {
-  return deliveryPricing === null
-    ? deliveryCents
-    : Math.min(deliveryCents, calculateDeliveryCents(lines, deliveryPricing));
+/**
+ * Charges keptLines as checkout would, with the order's rate and coupon. The charge never rises: after a split an order
+ * pays only a share of the delivery, which can be below what its rate gives.
+ */
+function recalculateDeliveryCents(
+  { database, clock }: StorageContext,
+  order: Order,
+  keptLines: OrderLine[],
+): number {
+  const { deliveryPricing, deliveryCents, couponCode } = order;
+  if (deliveryPricing === null) {
+    return deliveryCents;
+  }
+  const coupon =
+    couponCode === null ? undefined : findCouponByCode(database, couponCode, getTimestamp(clock));
+  return Math.min(deliveryCents, calculateChargedDeliveryCents(coupon, keptLines, deliveryPricing));
 }
 
 function assertUnitsExist(order: Order, { lineId, quantity }: LineUnits): void {
@@ -62,7 +71,10 @@ export function planLineCancellation(
     cancelsOrder,
     earlierWindow: findEarlierWindow(context, order, keptLines),
     removedLines: dividedLines.map(({ taken }) => taken).filter(({ quantity }) => quantity > 0),
-    totals: calculateOrderTotals(keptLines, cancelsOrder ? 0 : recalculateDeliveryCents(order, keptLines)),
+    totals: calculateOrderTotals(
+      keptLines,
+      cancelsOrder ? 0 : recalculateDeliveryCents(context, order, keptLines),
+    ),
   };
 }
 
