@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import { createTestVariant, getVariantStock } from '../support/catalog.js';
 import { readNotifications } from '../support/notifications.js';
 import { advanceOrder, cancelUnits, changeStatus, placeTestOrder } from '../support/orders.js';
@@ -6,15 +7,16 @@ import { listAllItems } from '../support/pages.js';
 import { createSellerFixture, createSellerOrderFixture } from '../support/sellers.js';
 import { createShopper } from '../support/users.js';
 
-/** A confirmed order of the seller's shirt and another store's product. */
-async function createMixedOrderFixture() {
+/** An order of the seller's shirt and another store's product, moved to status. */
+async function createMixedOrderFixture(status: OrderStatus = 'confirmed') {
   const fixture = await createSellerFixture();
   const { server, operator, variant } = fixture;
   const shopper = createShopper(server);
-  await shopper.post('/cart/lines').send({ variantId: createTestVariant(server).id, quantity: 1 });
+  const otherVariant = createTestVariant(server);
+  await shopper.post('/cart/lines').send({ variantId: otherVariant.id, quantity: 1 });
   const { order } = await placeTestOrder(server, { shopper, variant });
-  await advanceOrder(operator, order.id, 'confirmed');
-  return fixture;
+  await advanceOrder(operator, order.id, status);
+  return { ...fixture, otherVariant, shopper, order };
 }
 
 it('shows the seller nothing of an order that is not confirmed', async () => {
@@ -88,6 +90,39 @@ it('cancels the units that the seller lacks, and takes the variant off sale', as
 
   expect((await shopper.get('/orders/1')).body).toMatchObject({ lines: [{ qty: 2 }], totalUsd: 42.98 });
   expect(getVariantStock(server, variant.id)).toBe(0);
+});
+
+describe('a shortage in an exchange of two lines', () => {
+  async function reportExchangeShortage() {
+    const { server, seller, operator, variant, otherVariant, shopper, order } =
+      await createMixedOrderFixture('delivered');
+    const lines = order.lines.map(({ id, variantId }) => ({
+      lineId: id,
+      quantity: 1,
+      exchangeVariantId: variantId,
+    }));
+    await shopper.post(`/orders/${order.id}/returns`).send({ lines, reason: 'damaged' }).expect(200);
+    const { body } = await operator
+      .post('/operator/returns/1/status')
+      .send({ expectedStatus: 'requested', status: 'approved' })
+      .expect(200);
+    await advanceOrder(operator, body.exchangeOrder.id, 'confirmed');
+    const [line] = await listAllItems(seller, '/seller/order-lines');
+    await seller.post(`/seller/order-lines/${line.id}/unavailable`).expect(204);
+    return { server, variant, otherVariant };
+  }
+
+  it('takes the missing variant off sale', async () => {
+    const { server, variant } = await reportExchangeShortage();
+
+    expect(getVariantStock(server, variant.id)).toBe(0);
+  });
+
+  it("restores the other line's stock", async () => {
+    const { server, otherVariant } = await reportExchangeShortage();
+
+    expect(getVariantStock(server, otherVariant.id)).toBe(99);
+  });
 });
 
 it('refuses a shortage after the pickup', async () => {

@@ -1,11 +1,15 @@
 import { cancelOrderLines } from '#api/sales/order-changes/line-cancellations.service.js';
 import { changeOrderStatus } from '#api/sales/order-status/order-status.service.js';
-import { getOrder } from '#api/sales/orders/orders.service.js';
+import { updateCancelledStock } from '#api/sales/order-status/order-stock.service.js';
+import type { Order } from '#api/sales/orders/order.js';
+import { getOrder, getOrderLine } from '#api/sales/orders/orders.service.js';
 import type { Database } from '#database/database.js';
 import { ApiError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { findSellerLine, updateLineReadiness } from './seller-lines.repository.js';
 import type { LineChange, Readiness, SellerLine, Shortage } from './seller-lines.schema.js';
+
+const SHORTAGE_REASON = 'supplier_unavailable';
 
 export function getSellerLine(database: Database, storeId: string, lineId: string): SellerLine {
   return requireFound(findSellerLine(database, storeId, lineId), `order line ${lineId}`);
@@ -47,6 +51,18 @@ export function setLineReadiness(
   });
 }
 
+/** An exchange is cancelled only as a whole. Only the missing line's variant goes off sale. */
+function cancelExchange(context: StorageContext, order: Order, missingLineId: string): void {
+  const update = { status: 'cancelled', expectedStatus: order.status } as const;
+  if (order.lines.length === 1) {
+    changeOrderStatus(context, 'operator', order.id, { ...update, reason: SHORTAGE_REASON });
+    return;
+  }
+  // As the order's reason, SHORTAGE_REASON would clear the stock of every line.
+  changeOrderStatus(context, 'operator', order.id, update);
+  updateCancelledStock(context, order.id, [getOrderLine(order, missingLineId)], SHORTAGE_REASON);
+}
+
 /** Cancels the missing units as an operator would, which tells the shopper and takes the variant off sale. */
 export function reportShortage(
   context: StorageContext,
@@ -55,24 +71,16 @@ export function reportShortage(
   shortage: Shortage,
 ): void {
   const { database } = context;
-  const reason = 'supplier_unavailable';
   database.runTransaction(() => {
     const line = getUncollectedLine(database, storeId, lineId, shortage);
     const order = getOrder(database, line.orderId);
     if (order.exchangedReturnId === null) {
       cancelOrderLines(context, order.id, {
         lines: [{ lineId, quantity: shortage.quantity ?? line.quantity }],
-        reason,
+        reason: SHORTAGE_REASON,
       });
     } else {
-      // An exchange is cancelled only as a whole. The reason would clear the stock of its other lines too.
-      const update = { status: 'cancelled', expectedStatus: order.status } as const;
-      changeOrderStatus(
-        context,
-        'operator',
-        order.id,
-        order.lines.length === 1 ? { ...update, reason } : update,
-      );
+      cancelExchange(context, order, lineId);
     }
   });
 }
