@@ -138,6 +138,15 @@ describe('a missing product', () => {
     expect(await listProducts()).toMatchObject([{ title: { en: 'Linen shirt' } }]);
   });
 
+  it('is found while the store is paused', async () => {
+    const { operator, previewCsv } = await importIntoNewShop(CSV);
+    await operator.put('/operator/stores/1/pause').send({ isPaused: true }).expect(200);
+
+    const { body } = await previewCsv(buildShopifyCsv({}));
+
+    expect(body.report.missingProductTitles).toEqual(['Mug']);
+  });
+
   it('returns with a later file', async () => {
     const { importCsv, listProducts } = await switchOffMug();
 

@@ -65,14 +65,18 @@ export function findStoredProductByHandle(
   return row && mapProductRow(row);
 }
 
-/** Lists the listed products that came from a file. One that was made by hand has a UUID for a handle. */
+/**
+ * Lists the products that came from a file and are for sale, or will be once their store is resumed. One that was made
+ * by hand has a UUID for a handle.
+ */
 export function listImportedProductTitles(
   database: Database,
   storeId: string,
 ): { id: string; handle: string; title: string }[] {
   return database.listRows(
     `SELECT CAST(id AS TEXT) AS id, handle, iif(title_en = '', title_ar, title_en) AS title
-     FROM products WHERE store_id = @storeId AND is_listed = 1
+     FROM products WHERE store_id = @storeId AND active = 1
+       AND EXISTS (SELECT 1 FROM variants WHERE product_id = products.id AND variants.active = 1)
        AND (id IN (SELECT product_id FROM supplier_products) OR handle NOT LIKE '________-____-____-____-____________')
      ORDER BY id`,
     { storeId },
