@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '#database/database.js';
-import { requireFound } from '#http/api-error.js';
 import { convertCentsToUsd, convertUsdToCents } from '#money.js';
 import type { StorageContext } from '#storage.js';
 import { listProductImages } from '../product-images/product-images.repository.js';
-import { createProduct, updateProduct, type WriteScope } from '../product-writer/product-writer.service.js';
-import { findStoredProduct, type StoredProduct } from '../product-writer/stored-products.repository.js';
+import {
+  createProduct,
+  getStoredProduct,
+  updateProduct,
+  type WriteScope,
+} from '../product-writer/product-writer.service.js';
 import type { VariantChange } from '../product-writer/variant-fields.js';
 import { convertDiscountToSale, type Sale } from '../products/price-schedules.js';
 import { buildSizeChart } from '../products/size-chart.js';
@@ -16,10 +19,6 @@ import { getStore } from '../stores/stores.service.js';
 import type { OperatorProduct } from './operator-products.schema.js';
 import type { ProductInput, ProductUpdate, VariantChangeInput } from './product-input.schema.js';
 import { mergeProductUpdate } from './product-merge.js';
-
-function getStoredProduct(database: Database, productId: string): StoredProduct {
-  return requireFound(findStoredProduct(database, productId), `product ${productId}`);
-}
 
 function mapSale(sale: Sale | null): OperatorProduct['variants'][number]['sale'] {
   return (

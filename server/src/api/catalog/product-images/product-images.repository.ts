@@ -43,7 +43,7 @@ export function updateProductImagePosition(database: Database, imageId: string, 
   });
 }
 
-/** Returns false if the image was removed from its product. */
+/** Returns false if the image was removed from its product, or is already copied. */
 export function updateProductImageDownload(
   database: Database,
   image: Pick<ProductImage, 'id' | 'mediaUrl' | 'downloadError'>,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getTimestamp } from '#clock.js';
 import type { Database } from '#database/database.js';
-import { assertFound, createValidationError } from '#http/api-error.js';
+import { assertFound, createValidationError, requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
 import { publishProductChange } from '../products/product-publishing.service.js';
@@ -13,6 +13,7 @@ import {
   findStoredProduct,
   insertProduct,
   type ProductClassification,
+  type StoredProduct,
   updateProductClassification,
   updateProductFields,
   updateProductTakenDown,
@@ -43,6 +44,10 @@ export interface ProductCreation extends ProductFields, ProductParts {
 /** An absent member stays as it is. */
 export interface ProductChange extends ProductParts {
   fields?: Partial<ProductFields>;
+}
+
+export function getStoredProduct(database: Database, productId: string): StoredProduct {
+  return requireFound(findStoredProduct(database, productId), `product ${productId}`);
 }
 
 export function assertValidFields(database: Database, { title, categoryId }: ProductFields): void {

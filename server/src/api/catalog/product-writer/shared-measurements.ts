@@ -1,3 +1,4 @@
+import { groupItems } from '#group-items.js';
 import type { Measurements, StoredVariant } from '../products/variants.repository.js';
 
 function getSizeKey({ fields }: StoredVariant): string {
@@ -20,12 +21,7 @@ export function planSharedMeasurements(
   const earlierSizesById = new Map(earlierVariants.map((variant) => [variant.id, getSizeKey(variant)]));
   const hasOwnRow = (variant: StoredVariant): boolean =>
     hasMeasurement(variant) && earlierSizesById.get(variant.id) === getSizeKey(variant);
-  const variantsBySize = new Map<string, StoredVariant[]>();
-  for (const variant of variants) {
-    const size = getSizeKey(variant);
-    variantsBySize.set(size, [...(variantsBySize.get(size) ?? []), variant]);
-  }
-  return [...variantsBySize.values()].flatMap((colours) => {
+  return [...groupItems(variants, getSizeKey).values()].flatMap((colours) => {
     const source =
       colours.find(({ id }) => measuredIds.has(id)) ??
       colours.find(hasOwnRow) ??

@@ -33,16 +33,16 @@ function assertNameAvailable(database: Database, name: string, storeId?: string)
   }
 }
 
-function attachLogo(database: Database, operatorId: string, logoUrl: string | null): void {
+function attachLogo(database: Database, editorId: string, logoUrl: string | null): void {
   if (logoUrl !== null) {
-    attachMedia(database, { url: logoUrl, ownerId: operatorId, purpose: 'logo' }, 'logoUrl');
+    attachMedia(database, { url: logoUrl, ownerId: editorId, purpose: 'logo' }, 'logoUrl');
   }
 }
 
-export function createStore(database: Database, operatorId: string, fields: StoreFields): Store {
+export function createStore(database: Database, editorId: string, fields: StoreFields): Store {
   return database.runTransaction(() => {
     assertNameAvailable(database, fields.name);
-    attachLogo(database, operatorId, fields.logoUrl);
+    attachLogo(database, editorId, fields.logoUrl);
     return getStore(database, insertStore(database, fields));
   });
 }
@@ -62,7 +62,7 @@ function applyStoreEdit(store: Store, edit: Edit<StoreFields>): StoreFields {
 
 export function updateStore(
   database: Database,
-  operatorId: string,
+  editorId: string,
   storeId: string,
   edit: Edit<StoreFields>,
 ): Store {
@@ -72,7 +72,7 @@ export function updateStore(
     const fields = applyStoreEdit(store, edit);
     assertNameAvailable(database, fields.name, storeId);
     if (fields.logoUrl !== logoUrl) {
-      attachLogo(database, operatorId, fields.logoUrl);
+      attachLogo(database, editorId, fields.logoUrl);
       if (logoUrl !== null) {
         releaseMedia(database, logoUrl);
       }

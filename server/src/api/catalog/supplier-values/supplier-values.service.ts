@@ -2,8 +2,7 @@ import { getTimestamp } from '#clock.js';
 import { requireFound } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { Multimap } from '#text/multimap.js';
-import { updateProduct } from '../product-writer/product-writer.service.js';
-import { findStoredProduct } from '../product-writer/stored-products.repository.js';
+import { getStoredProduct, updateProduct } from '../product-writer/product-writer.service.js';
 import { listStoredVariants, type StoredVariant } from '../products/variants.repository.js';
 import { pickFields } from './supplier-values.js';
 import {
@@ -34,7 +33,7 @@ export function listSupplierDifferences(
   { database, clock }: StorageContext,
   productId: string,
 ): SupplierDifference[] {
-  const product = requireFound(findStoredProduct(database, productId), `product ${productId}`);
+  const product = getStoredProduct(database, productId);
   const supplierValues = findSupplierProduct(database, productId);
   if (supplierValues === undefined) {
     return [];
@@ -64,7 +63,7 @@ export function restoreSupplierValues(
   selection.fields.forEach(({ variantId, field }) => fieldsByVariantId.add(variantId, field));
 
   database.runTransaction(() => {
-    const product = requireFound(findStoredProduct(database, productId), `product ${productId}`);
+    const product = getStoredProduct(database, productId);
     const supplierValues = requireFound(
       findSupplierProduct(database, productId),
       `the supplier's record of product ${productId}`,

@@ -61,13 +61,8 @@ export function createComment(
   return database.runTransaction(() => {
     const comment = { postId: getPost(database, authorId, postId).id, authorId, text };
     const commentId = insertComment(database, { ...comment, createdAt: getTimestamp(clock) });
-    if (
-      holdIfFlagged(
-        context,
-        { kind: 'comment', contentId: commentId, authorId },
-        { text: comment.text, target: `posts/${comment.postId}` },
-      )
-    ) {
+    const subject = { kind: 'comment', contentId: commentId, authorId } as const;
+    if (holdIfFlagged(context, subject, { text, target: `posts/${comment.postId}` })) {
       setCommentHidden(database, commentId, true);
     } else {
       notifyParticipants(context, commentId);

@@ -40,13 +40,8 @@ export function createPost(context: StorageContext, authorId: string, input: Pos
       attachMedia(database, { url: input.photoUrl, ownerId: authorId, purpose: 'post' }, 'photoUrl');
     }
     const postId = insertPost(database, { ...input, authorId, createdAt: getTimestamp(clock) });
-    if (
-      holdIfFlagged(
-        context,
-        { kind: 'post', contentId: postId, authorId },
-        { text: input.caption, target: `posts/${postId}` },
-      )
-    ) {
+    const subject = { kind: 'post', contentId: postId, authorId } as const;
+    if (holdIfFlagged(context, subject, { text: input.caption, target: `posts/${postId}` })) {
       setPostHidden(database, postId, true);
     }
     return getPost(database, authorId, postId);

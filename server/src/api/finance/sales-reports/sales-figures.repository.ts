@@ -55,7 +55,3 @@ export function listUncostedOrders(database: Database, period: Period): SalesRep
   );
   return rows.map(({ id }) => ({ id: String(id), number: formatOrderNumber(id) }));
 }
-
-export function getStoreName(database: Database, storeId: string): string {
-  return database.getRow<{ name: string }>('SELECT name FROM stores WHERE id = @storeId', { storeId }).name;
-}

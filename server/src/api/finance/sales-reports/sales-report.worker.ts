@@ -1,10 +1,10 @@
+import { getStore } from '#api/catalog/stores/stores.service.js';
 import { DELIVERY_STORE_ID } from '#api/sales/sales-entries/sales-entries.repository.js';
 import type { Database } from '#database/database.js';
 import { groupItems } from '#group-items.js';
 import { convertCentsToUsd } from '#money.js';
 import {
   type FigureRow,
-  getStoreName,
   listFigureRows,
   listUncostedOrders,
   type NO_FIGURES,
@@ -53,7 +53,7 @@ export function buildSalesReport(database: Database, period: Period): SalesRepor
   );
   const stores = [...rowsByStoreId].map(([storeId, storeRows]) => ({
     storeId,
-    storeName: getStoreName(database, storeId),
+    storeName: getStore(database, storeId).name,
     ...sumRows(storeRows),
   }));
   return {

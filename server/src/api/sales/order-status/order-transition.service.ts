@@ -70,7 +70,7 @@ const SELLER_NOTICES: Partial<Record<OrderStatus, SellerNotice>> = {
   delivery_failed: 'undelivered',
 };
 
-/** Every status, placed included, is reached through this function. The caller checks that the transition is allowed. */
+/** Enters status, placed included, with its effects. The caller checks that the transition is allowed. */
 export function transitionOrder(
   context: StorageContext,
   order: Order,

@@ -2,6 +2,7 @@ import { mapVariantSummaryRow, type VariantSummaryRow } from '#api/catalog/produ
 import { estimateUnitCostCents } from '#api/catalog/supplier-values/supplier-costs.repository.js';
 import type { Database } from '#database/database.js';
 import { createSinglePage, type Page } from '#database/pages.js';
+import { groupItems } from '#group-items.js';
 import { convertCentsToUsd } from '#money.js';
 import { LINE_VARIANT_COLUMNS_SQL } from '../orders/order-lines.repository.js';
 import { formatOrderNumber } from '../orders/order-numbers.js';
@@ -49,15 +50,11 @@ export function listStorePurchases(database: Database, now: string): Page<StoreP
      WHERE status = 'confirmed' AND quantity > 0 AND purchased_at IS NULL AND order_lines.commission_percent IS NULL
      GROUP BY variant_id, options ORDER BY stores.name, product_id, variant_id`,
   );
-  const purchasesByStoreId = new Map<number, StorePurchases>();
-  for (const row of rows) {
-    const purchases = purchasesByStoreId.get(row.storeId) ?? {
-      storeId: String(row.storeId),
-      storeName: row.storeName,
-      lines: [],
-    };
-    purchasesByStoreId.set(row.storeId, purchases);
-    purchases.lines.push(mapPurchaseRow(database, row, now));
-  }
-  return createSinglePage([...purchasesByStoreId.values()]);
+  return createSinglePage(
+    [...groupItems(rows, ({ storeId }) => storeId)].map(([storeId, storeRows]) => ({
+      storeId: String(storeId),
+      storeName: storeRows[0].storeName,
+      lines: storeRows.map((row) => mapPurchaseRow(database, row, now)),
+    })),
+  );
 }

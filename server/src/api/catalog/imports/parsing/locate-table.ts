@@ -42,15 +42,17 @@ export interface ColumnMappings {
   remembered: ColumnMapping | undefined;
 }
 
+function createMappedFormat(mapping: ColumnMapping): CatalogFormat {
+  const mappedFields = MAPPED_FIELDS.filter((field) => mapping[field]);
+  return createFlatFormat('sheet', createMappedColumns(mapping), mappedFields);
+}
+
 function listFormats({ chosen, remembered }: ColumnMappings): CatalogFormat[] {
-  const mappedFormats = [chosen ?? remembered ?? []].flat().map((mapping) =>
-    createFlatFormat(
-      'sheet',
-      createMappedColumns(mapping),
-      MAPPED_FIELDS.filter((field) => mapping[field]),
-    ),
-  );
-  return chosen === undefined ? [...SHOP_FORMATS, ...mappedFormats, SHEET_FORMAT] : mappedFormats;
+  if (chosen !== undefined) {
+    return [createMappedFormat(chosen)];
+  }
+  const rememberedFormats = remembered === undefined ? [] : [createMappedFormat(remembered)];
+  return [...SHOP_FORMATS, ...rememberedFormats, SHEET_FORMAT];
 }
 
 function countFilledCells(cells: string[]): number {
