@@ -1,4 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { createTestStore } from '../support/catalog.js';
+import { createTestProducts } from '../support/listings.js';
+import { createTestServer } from '../support/test-server.js';
+import { createOperator, createShopper } from '../support/users.js';
 import { buildShopifyCsv, importIntoNewShop } from './imports/import-helpers.js';
 
 async function createStoreFixture() {
@@ -89,6 +93,24 @@ describe('a paused store', () => {
     await importCsv(buildShopifyCsv({ Handle: 'mug' }));
 
     expect(await listProducts()).toEqual([]);
+  });
+
+  it('cannot be bought from before its last product is unlisted', async () => {
+    const server = await createTestServer();
+    const storeId = createTestStore(server);
+    const [firstVariantId, lastVariantId] = createTestProducts(server, 30, { storeId })
+      .slice(-2)
+      .map(({ variants }) => variants[0].id);
+    const shopper = createShopper(server);
+    await shopper.post('/cart/lines').send({ variantId: firstVariantId, quantity: 1 }).expect(200);
+
+    await createOperator(server)
+      .put(`/operator/stores/${storeId}/pause`)
+      .send({ isPaused: true })
+      .expect(200);
+
+    await shopper.post('/cart/lines').send({ variantId: lastVariantId, quantity: 1 }).expect(404);
+    expect((await shopper.get('/cart')).body.lines).toMatchObject([{ issue: 'unavailable' }]);
   });
 
   it('sells again when it is resumed', async () => {

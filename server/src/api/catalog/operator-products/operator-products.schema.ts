@@ -24,7 +24,9 @@ const commonShape = {
   storeName: z.string(),
   categoryId: categoryIdSchema,
   title: localizedTextSchema,
-  isListed: z.boolean().describe('For sale: it is active and has an active variant.'),
+  isListed: z
+    .boolean()
+    .describe('For sale: it is active and approved, has an active variant, and its store is not paused.'),
 };
 
 export const operatorProductSummarySchema = z

@@ -27,6 +27,9 @@ interface ListedVariant {
   stock: number;
 }
 
+// A paused store's products stay listed until a job reaches them.
+const IS_FOR_SALE_SQL = 'variants.active AND is_listed AND NOT is_paused';
+
 function mapCartLineRow(row: CartLineRow): CartLine {
   return {
     id: String(row.id),
@@ -54,7 +57,7 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
        title_ar AS titleAr, title_en AS titleEn, label_ar AS labelAr, options, sku,
        image_url AS imageUrl, stores.is_local AS isLocal, quantity, stock,
        weight_grams AS weightGrams, variants.price_cents AS priceCents, added_price_cents AS addedPriceCents,
-       variants.active AND is_listed AS isListed, added_at AS addedAt,
+       ${IS_FOR_SALE_SQL} AS isListed, added_at AS addedAt,
        ${RETURNS_ONLY_IF_FAULTY_SQL} AS returnsOnlyIfFaulty
      FROM cart_lines
        JOIN variants ON variants.id = variant_id
@@ -69,7 +72,7 @@ export function listCartLines(database: Database, userId: string): CartLine[] {
 export function findListedVariant(database: Database, variantId: string): ListedVariant | undefined {
   return database.findRow<ListedVariant>(
     `SELECT variants.price_cents AS priceCents, stock FROM variants JOIN products ON products.id = product_id
-     WHERE variants.id = @variantId AND variants.active = 1 AND is_listed = 1`,
+     JOIN stores ON stores.id = store_id WHERE variants.id = @variantId AND ${IS_FOR_SALE_SQL}`,
     { variantId },
   );
 }
