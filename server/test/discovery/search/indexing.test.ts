@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { preloadSearchIndex } from '#api/discovery/search/search.tasks.js';
+import { createOperator } from '../../support/users.js';
 import { createServerWithTitles, createTitledProduct, editProduct, searchTitles } from './search-helpers.js';
 
 // One change reloads the in-memory index of a small catalogue, and patches that of a larger one.
@@ -61,4 +63,18 @@ it.each([
   createTitledProduct(server, 'Pegasus 41', fields);
 
   expect(await searchTitles(server, q)).toEqual(['Pegasus 41']);
+});
+
+it('sorts by a price that changed after the index was preloaded', async () => {
+  const server = await createServerWithTitles([]);
+  const [deskLamp] = ['Desk lamp', 'Floor lamp'].map((title) => createTitledProduct(server, title));
+  await preloadSearchIndex(server.context.workerPools);
+
+  await createOperator(server)
+    .patch(`/operator/products/${deskLamp.id}`)
+    .send({ variants: [{ id: deskLamp.variants[0].id, options: {}, priceUsd: 1 }] })
+    .expect(200);
+
+  const { body } = await server.guest.get('/products?q=lamp&sort=price_asc').expect(200);
+  expect(body.items.map((item) => item.title.en)).toEqual(['Desk lamp', 'Floor lamp']);
 });

@@ -25,7 +25,8 @@ export class CoverIndex {
 
   /** A cover changes with its product, and again when its image is indexed. */
   private applyChanges(): void {
-    const { productIds, revision } = listChangedProducts(this.database, this.revision);
+    const { products, revision } = listChangedProducts(this.database, this.revision);
+    const productIds = products.map(({ productId }) => productId);
     const lastImageId = getLastImageId(this.database);
     const indexedProductIds = listNewlyIndexedProductIds(this.database, this.lastImageId);
     for (const batch of splitIntoBatches(productIds.concat(indexedProductIds), BATCH_SIZE)) {

@@ -8,6 +8,7 @@ import { OccurrenceCache } from './occurrence-cache.js';
 import { encodeOccurrence, isInTitle, type Occurrences } from './occurrences.js';
 import { ScratchArrays } from './scratch-arrays.js';
 import {
+  type ChangedProduct,
   listChangedProducts,
   listIndexedWords,
   listSearchDocuments,
@@ -26,9 +27,7 @@ const MAX_INCREMENTAL_SHARE = 0.1;
 
 /** The part of the search index that is kept in memory: words, frequent occurrences, and filter and sort keys. */
 export class CatalogIndex {
-  /** Indexed by product id. */
-  readonly documents: (SearchDocument | undefined)[] = [];
-  /** Copies of document fields that are read for every match, where an object per product would be slow. */
+  /** Indexed by product id. They are read for every match, where an object per product would be slow. */
   readonly titleEnWordCounts: number[] = [];
   readonly titleArWordCounts: number[] = [];
   readonly headPositions: number[] = [];
@@ -36,10 +35,12 @@ export class CatalogIndex {
   readonly dictionary = new Dictionary();
   readonly titleWordsByFirstLetter = new Multimap<string, string>();
   readonly storeNames: StoreNames;
-  readonly scratchArrays = new ScratchArrays(() => this.documents.length);
+  readonly scratchArrays = new ScratchArrays(() => this.getIdCount());
   /** The words whose occurrences are slow to read, as of the last full load. */
   frequentWords: string[] = [];
   revision = 0;
+  /** Indexed by product id, and read on first use. */
+  private readonly documents: (SearchDocument | undefined)[] = [];
   private readonly titleCountsByWord = new Map<string, number>();
   private readonly occurrenceCache: OccurrenceCache;
 
@@ -50,18 +51,38 @@ export class CatalogIndex {
 
   /** Reads the changes that any connection has committed since the last call. */
   applyChanges(): void {
-    const { productIds, revision } = listChangedProducts(this.database, this.revision);
-    const batches = splitIntoBatches(productIds, PRODUCT_BATCH_SIZE);
-    for (const batch of batches) {
-      listSearchDocuments(this.database, batch).forEach((document) => this.setDocument(document));
-    }
-    if (productIds.length > this.documents.length * MAX_INCREMENTAL_SHARE) {
+    const { products, revision } = listChangedProducts(this.database, this.revision);
+    products.forEach((product) => this.setProduct(product));
+    if (products.length > this.getIdCount() * MAX_INCREMENTAL_SHARE) {
       this.reloadWords();
     } else {
-      batches.forEach((batch) => this.updateWords(batch));
+      const productIds = products.map(({ productId }) => productId);
+      splitIntoBatches(productIds, PRODUCT_BATCH_SIZE).forEach((batch) => this.updateWords(batch));
     }
     this.revision = revision;
     this.storeNames.applyChanges();
+  }
+
+  /** One more than the highest product id. */
+  getIdCount(): number {
+    return this.documents.length;
+  }
+
+  getDocument(productId: number): SearchDocument | undefined {
+    if (this.documents[productId] === undefined) {
+      this.cacheDocuments(productId, productId);
+    }
+    return this.documents[productId];
+  }
+
+  cacheDocuments(firstId: number, lastId: number): void {
+    for (const document of listSearchDocuments(
+      this.database,
+      firstId,
+      Math.min(lastId, this.getIdCount() - 1),
+    )) {
+      this.documents[document.productId] = document;
+    }
   }
 
   getOccurrences(word: string): Occurrences {
@@ -85,12 +106,11 @@ export class CatalogIndex {
     return this.titleCountsByWord.get(word) ?? 0;
   }
 
-  private setDocument(document: SearchDocument): void {
-    const { productId } = document;
-    this.documents[productId] = document;
-    this.titleEnWordCounts[productId] = document.titleEnWordCount;
-    this.titleArWordCounts[productId] = document.titleArWordCount;
-    this.headPositions[productId] = document.headPosition;
+  private setProduct({ productId, titleEnWordCount, titleArWordCount, headPosition }: ChangedProduct): void {
+    this.documents[productId] = undefined;
+    this.titleEnWordCounts[productId] = titleEnWordCount;
+    this.titleArWordCounts[productId] = titleArWordCount;
+    this.headPositions[productId] = headPosition;
   }
 
   private addWord(word: string, titleCount: number): void {

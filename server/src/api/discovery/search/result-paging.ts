@@ -21,7 +21,7 @@ export interface SearchResult {
 }
 
 function createRankGetter(
-  { documents }: CatalogIndex,
+  index: CatalogIndex,
   scores: ProductScores,
   sort: SearchQuery['sort'],
 ): (id: number) => number {
@@ -31,11 +31,11 @@ function createRankGetter(
     case 'newest':
       return () => 0;
     case 'price_asc':
-      return (id) => RANK_OFFSET - (documents[id]?.priceCents ?? 0);
+      return (id) => RANK_OFFSET - (index.getDocument(id)?.priceCents ?? 0);
     case 'rating':
-      return (id) => documents[id]?.ratingRank ?? 0;
+      return (id) => index.getDocument(id)?.ratingRank ?? 0;
     case 'price_desc':
-      return (id) => documents[id]?.priceCents ?? 0;
+      return (id) => index.getDocument(id)?.priceCents ?? 0;
   }
 }
 
@@ -66,7 +66,7 @@ function createFilter(index: CatalogIndex, query: SearchQuery): (id: number) => 
   const matchesDocument = createDocumentFilter(index, query);
   const outcomes = index.scratchArrays.resetBytes('filterOutcomes');
   return (id) => {
-    outcomes[id] ||= matchesDocument(index.documents[id]) ? FILTER_OUTCOME.passed : FILTER_OUTCOME.failed;
+    outcomes[id] ||= matchesDocument(index.getDocument(id)) ? FILTER_OUTCOME.passed : FILTER_OUTCOME.failed;
     return outcomes[id] === FILTER_OUTCOME.passed;
   };
 }

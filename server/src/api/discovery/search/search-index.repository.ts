@@ -10,7 +10,12 @@ import { FIELD, FIELD_SHIFT, MAX_POSITION, type Occurrences, PRODUCT_ID_SHIFT } 
 
 const MAX_SKU_MATCH_COUNT = 100;
 
-export interface SearchDocument extends TitleStatistics {
+export interface ChangedProduct extends TitleStatistics {
+  productId: number;
+}
+
+/** A product's filter and sort keys. */
+export interface SearchDocument {
   productId: number;
   storeId: number;
   categoryId: string;
@@ -20,32 +25,35 @@ export interface SearchDocument extends TitleStatistics {
   facets: string;
 }
 
-/** The ids ascend, so that reading their rows is sequential. revision is the latest one. */
+/** Lists the products that changed after afterRevision, by ascending id. revision is the latest one. */
 export function listChangedProducts(
   database: Database,
   afterRevision: number,
-): { productIds: number[]; revision: number } {
-  const { productIds, revision } = database.getRow<{ productIds: string; revision: number }>(
-    `SELECT json_group_array(product_id ORDER BY product_id) AS productIds,
-       coalesce(max(revision), @afterRevision) AS revision
+): { products: ChangedProduct[]; revision: number } {
+  const row = database.getRow<{ products: string; revision: number }>(
+    `SELECT json_group_array(json_object(
+       'productId', product_id, 'headPosition', head_position,
+       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count
+     )) AS products, coalesce(max(revision), @afterRevision) AS revision
      FROM product_search_documents WHERE revision > @afterRevision`,
     { afterRevision },
   );
-  return { productIds: JSON.parse(productIds) as number[], revision };
+  const products = JSON.parse(row.products) as ChangedProduct[];
+  return {
+    products: products.sort((first, second) => first.productId - second.productId),
+    revision: row.revision,
+  };
 }
 
-export function listSearchDocuments(database: Database, productIds: number[]): SearchDocument[] {
+export function listSearchDocuments(database: Database, firstId: number, lastId: number): SearchDocument[] {
   // Objects from JSON.parse share their layout and short strings, so they need less memory than rows.
   const { documents } = database.getRow<{ documents: string }>(
     `SELECT json_group_array(json_object(
-       'productId', product_id, 'storeId', store_id, 'categoryId', category_id,
-       'rootCategoryId', root_category_id, 'priceCents', price_cents, 'headPosition', head_position,
-       'titleEnWordCount', title_en_word_count, 'titleArWordCount', title_ar_word_count, 'facets', facets,
-       'ratingRank', rating_rank
+       'productId', id, 'storeId', store_id, 'categoryId', category_id, 'rootCategoryId', root_category_id,
+       'priceCents', price_cents, 'facets', facets, 'ratingRank', rating_rank
      )) AS documents
-     FROM json_each(@productIds) CROSS JOIN product_search_documents ON product_id = value
-     CROSS JOIN products ON products.id = product_id`,
-    { productIds: JSON.stringify(productIds) },
+     FROM products WHERE id BETWEEN @firstId AND @lastId`,
+    { firstId, lastId },
   );
   return JSON.parse(documents) as SearchDocument[];
 }

@@ -10,15 +10,12 @@ const searchWorker: WorkerModule<typeof searchExports> = {
 export const runSearchTask = defineWorkerTask(searchWorker, 'searchProducts');
 export const runSizesTask = defineWorkerTask(searchWorker, 'listResultSizes');
 export const runSuggestionTask = defineWorkerTask(searchWorker, 'suggestQueries');
-const runFrequentWordsTask = defineWorkerTask(searchWorker, 'listFrequentWords');
-const runOccurrenceCachingTask = defineWorkerTask(searchWorker, 'cacheOccurrences');
+const runPreloadTask = defineWorkerTask(searchWorker, 'runPreloadStep');
 
-/** Loads the index, and then caches one frequent word at a time, so that searches are served in between. */
+/** Loads the index, and then fills its caches in short steps, so that searches are served in between. */
 export async function preloadSearchIndex(workerPools: WorkerPools): Promise<void> {
-  for (const word of await runFrequentWordsTask(workerPools, undefined)) {
-    if (workerPools.isDestroyed) {
-      return;
-    }
-    await runOccurrenceCachingTask(workerPools, word);
+  let stepIndex = 0;
+  while (!workerPools.isDestroyed && (await runPreloadTask(workerPools, stepIndex))) {
+    stepIndex += 1;
   }
 }

@@ -12,6 +12,7 @@ import { buildSuggestions } from './suggestions.js';
 
 // With fewer good matches than this, the next best ones are listed too.
 const MIN_RESULT_COUNT = 20;
+const PRELOADED_DOCUMENT_COUNT = 500;
 
 const getCatalogIndex = createDatabaseSingleton((database) => new CatalogIndex(database));
 
@@ -56,13 +57,17 @@ export function listResultSizes(database: Database, query: SearchQuery): string[
   const index = getCurrentIndex(database);
   const scores = new ProductScores(index, buildClauses(index, parseQueryTerms(index, query.q)));
   const results = selectResults(index, scores, query, 1);
-  return listFacetSizes(results.map(({ id }) => index.documents[id]?.facets ?? ''));
+  return listFacetSizes(results.map(({ id }) => index.getDocument(id)?.facets ?? ''));
 }
 
-export function listFrequentWords(database: Database): string[] {
-  return getCurrentIndex(database).frequentWords;
-}
-
-export function cacheOccurrences(database: Database, word: string): void {
-  getCurrentIndex(database).getOccurrences(word);
+/** Caches the next part of what searches would otherwise read on first use. Returns false if nothing is left. */
+export function runPreloadStep(database: Database, stepIndex: number): boolean {
+  const index = getCurrentIndex(database);
+  const firstId = stepIndex * PRELOADED_DOCUMENT_COUNT;
+  const word = index.frequentWords[stepIndex];
+  index.cacheDocuments(firstId, firstId + PRELOADED_DOCUMENT_COUNT - 1);
+  if (word !== undefined) {
+    index.getOccurrences(word);
+  }
+  return word !== undefined || firstId < index.getIdCount();
 }
