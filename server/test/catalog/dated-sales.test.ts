@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createSeller } from '../support/sellers.js';
 import { buildShopifyCsv, buildWooCommerceCsv, importIntoNewShop } from './imports/import-helpers.js';
 
 async function listPricesAt(
@@ -83,6 +84,20 @@ describe("an operator's sale", () => {
       .expect(200);
 
     expect((await getProduct()).priceUsd).toBe(8);
+  });
+
+  it("skips a seller's product", async () => {
+    const { server, operator, getProduct } = await importIntoNewShop(
+      buildShopifyCsv({ 'Variant Price': 10 }),
+    );
+    createSeller(server, (await getProduct()).store.id);
+
+    await operator
+      .post('/operator/products/sale')
+      .send({ productIds: ['1'], sale: { percentOff: 50, firstDate: '2027-01-01', lastDate: '2027-03-31' } })
+      .expect(200, { changedCount: 0 });
+
+    expect((await getProduct()).priceUsd).toBe(10);
   });
 
   it('can be removed', async () => {

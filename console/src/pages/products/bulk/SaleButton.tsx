@@ -21,21 +21,29 @@ const DEFAULT_DAY_COUNT = 7;
 export function SaleButton(props: BulkButtonProps): ReactElement {
   async function saveSale({ percentOff, ...dates }: SaleValues): Promise<string> {
     const sale = percentOff ? { percentOff, ...dates } : null;
-    const products = await editInBatches(props, (productIds) =>
-      setProductsSale({ body: { productIds, sale } }),
-    ).catch((error: unknown) => {
+    let skippedCount = 0;
+    const products = await editInBatches(props, async (productIds) => {
+      const response = await setProductsSale({ body: { productIds, sale } });
+      skippedCount += productIds.length - response.data.changedCount;
+      return response;
+    }).catch((error: unknown) => {
       const { message, code, fieldErrors } = convertToRequestError(error);
       const lastDate = fieldErrors['sale.lastDate'];
       throw lastDate === undefined ? error : new RequestError(message, code, { lastDate });
     });
-    return sale === null ? `Sale removed from ${products}.` : `Sale set for ${products}.`;
+    if (sale === null) {
+      return `Sale removed from ${products}.`;
+    }
+    return skippedCount === 0
+      ? `Sale set for ${products}.`
+      : `Sale set for ${products}. Skipped ${formatCount(skippedCount, 'product')}: sellers set their own prices.`;
   }
 
   return (
     <DialogButton<SaleValues>
       label="Sale"
       title={`Sale on ${formatCount(props.productIds.length, 'product')}`}
-      message="It starts and ends by itself, at midnight in Beirut, and replaces a sale that you set before."
+      message="It starts and ends by itself, at midnight in Beirut, and replaces a sale that you set before. Sellers' products are skipped: sellers set their own prices."
       submitLabel="Save"
       initialValues={{
         percentOff: null,

@@ -8,6 +8,7 @@ import { type ProductChange, updateProduct } from '../product-writer/product-wri
 import { findStoredProduct, type StoredProduct } from '../product-writer/stored-products.repository.js';
 import { listStoredVariants } from '../products/variants.repository.js';
 import { planSizeLabelRows } from '../size-guides/size-charts.service.js';
+import { listStoreMembers } from '../stores/store-members.repository.js';
 import { getOperatorScope } from './operator-products.service.js';
 import type { BulkSale, BulkSizeChart } from './product-input.schema.js';
 
@@ -86,7 +87,10 @@ export function setProductsActive(
   );
 }
 
-/** Replaces the operator's earlier sale. A supplier's sale stays, and the lower price applies. */
+/**
+ * Replaces the operator's earlier sale. A supplier's sale stays, and the lower price applies.
+ * A new sale skips sellers' products, because it would reduce the seller's earnings.
+ */
 export function setProductsSale(context: StorageContext, { productIds, sale }: BulkSale): Promise<number> {
   const today = formatBeirutDate(getTimestamp(context.clock));
   if (sale !== null && (sale.lastDate < today || sale.lastDate > addDays(today, MAX_SALE_DAY_COUNT))) {
@@ -98,6 +102,9 @@ export function setProductsSale(context: StorageContext, { productIds, sale }: B
     endsAt: getBeirutDayStart(addDays(sale.lastDate, 1)),
   };
   return editProducts(context, productIds, (product) => {
+    if (discount !== null && listStoreMembers(context.database, product.storeId).length > 0) {
+      return undefined;
+    }
     const variants = listStoredVariants(context.database, product.id)
       .filter(({ fields }) => discount !== null || fields.discount !== null)
       .map(({ id }) => ({ id, discount }));
