@@ -42,7 +42,7 @@ function runHistory(context: DemoContext, seller: DemoSeller): void {
   context.clock.runActions();
 }
 
-/** Loads the test logins and the demo shop, on the first start only. Its history ends at the time of that start. */
+/** Loads the test logins and the demo shop, on the first start only. Its history ends within a day before that start. */
 export async function loadDemoData(realContext: AppContext): Promise<void> {
   const { database, logger } = realContext;
   if (findCredentialsByEmail(database, TEST_OPERATOR.email) !== undefined) {

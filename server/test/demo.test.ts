@@ -11,7 +11,7 @@ const server = await createTestServer({}, afterAll);
 let operator: ReturnType<typeof createOperator>;
 
 beforeAll(async () => {
-  // Five minutes past midnight in Beirut, when today's events have the least time.
+  // Five minutes past midnight in Beirut, when none of today's working hours has passed.
   server.clock.setTime('2027-01-07T22:05:00Z');
   server.runWorkerTasksInline();
   await loadDemoData(server.context);
@@ -32,6 +32,16 @@ it('numbers its orders by date, and dates none in the future', () => {
   const timestamps = [...rows.map(({ at }) => at), '2027-01-07T22:05:00.000Z'];
 
   expect(timestamps).toEqual(timestamps.toSorted());
+});
+
+it('delivers its orders in the daytime', () => {
+  const rows = server.context.database.listRows<{ at: string }>(
+    'SELECT delivered_at AS at FROM orders WHERE delivered_at IS NOT NULL',
+    {},
+  );
+  const beirutHours = rows.map(({ at }) => (new Date(at).getUTCHours() + 2) % 24);
+
+  expect(Math.min(...beirutHours)).toBeGreaterThanOrEqual(8);
 });
 
 it('has sales on most of the last 30 days', async () => {

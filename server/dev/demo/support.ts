@@ -12,8 +12,8 @@ interface DemoTicket {
   time: TimelineTime;
   shopper: ShopperKey;
   message: string;
-  /** It names the shopper's newest order. */
-  isAboutOrder?: boolean;
+  /** The ticket names the shopper's newest order of this product. */
+  productHandle?: string;
   answer?: string;
   isClosed?: boolean;
 }
@@ -45,20 +45,20 @@ const TICKETS: DemoTicket[] = [
   {
     time: [-3, 17],
     shopper: 'test',
-    isAboutOrder: true,
+    productHandle: 'polarised-sunglasses',
     message: 'Do the sunglasses come with a case?',
     answer: 'Yes, a soft one. We asked the store.',
   },
   {
     time: [-1, 19],
     shopper: 'film',
-    isAboutOrder: true,
+    productHandle: 'instant-camera',
     message: "I'm at work until 5 pm on weekdays. Can the courier come after that?",
   },
   {
     time: [0, 12.5],
     shopper: 'balcony',
-    isAboutOrder: true,
+    productHandle: 'potted-red-tulips',
     message: 'ما كنت بالبيت لما إجا المندوب. فيه يرجع بكرا الصبح؟',
   },
 ];
@@ -86,14 +86,24 @@ const REQUESTS: DemoRequest[] = [
   },
 ];
 
+function getOrderId(context: DemoContext, userId: string, productHandle: string): string {
+  const productId = getDemoProduct(context, productHandle).id;
+  const order = listUserOrders(context.database, userId, { limit: 50 }).items.find(({ lines }) =>
+    lines.some((line) => line.productId === productId),
+  );
+  if (order === undefined) {
+    throw new Error(`User ${userId} has no order of product ${productHandle}`);
+  }
+  return order.id;
+}
+
 function openTicket(
   context: DemoContext,
-  { shopper, message, isAboutOrder, answer, isClosed }: DemoTicket,
+  { shopper, message, productHandle, answer, isClosed }: DemoTicket,
 ): void {
   const userId = getShopperId(context, shopper);
-  const [newestOrder] = isAboutOrder ? listUserOrders(context.database, userId, { limit: 1 }).items : [];
   const { id } = createTicket(context, userId, {
-    orderId: newestOrder?.id ?? null,
+    orderId: productHandle === undefined ? null : getOrderId(context, userId, productHandle),
     productId: null,
     message,
     photos: [],
