@@ -28,6 +28,14 @@ export const sellerScenarios: Record<string, Scenario> = {
   'seller-home': openSellerScreen('/seller'),
   'seller-products': openSellerScreen('/seller/products'),
   'seller-stock': openSellerScreen('/seller/products', 'seller.products.priceAndStock'),
+  'seller-stock-discard': async (app, fixtures) => {
+    await openSellerScreen('/seller/products', 'seller.products.priceAndStock')(app, fixtures);
+    await app.page.getByTestId('sheet').getByRole('textbox').first().fill('14');
+    // The backdrop, which shows above the sheet, gets its new handler a few renders after the edit.
+    await app.page.waitForTimeout(500);
+    await app.page.mouse.click(160, 3);
+    await app.waitForText('discard.title');
+  },
   'seller-product-edit': openSellerScreen('/seller/products', 'common.edit'),
   'seller-product-new': openSellerScreen('/seller/products', 'seller.products.add'),
   'seller-product-colours': fillNewProduct,

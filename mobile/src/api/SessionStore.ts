@@ -4,6 +4,9 @@ import { OFFLINE_CACHE_KEY, UserStorage } from '../storage/UserStorage';
 
 // The session can end during a background poll, in a process that never shows a screen.
 const EXPIRED_USER_ID_KEY = 'expiredUserId';
+const SIGN_IN_METHOD_KEY = 'signInMethod';
+
+export type SignInMethod = 'phone' | 'email';
 
 export interface SessionState {
   userId: string | null;
@@ -20,6 +23,7 @@ export interface SessionState {
 /** Holds the tokens outside React, because the API client and the background task need them too. */
 export class SessionStore {
   private tokens: StoredTokens | null = null;
+  private signInMethod: SignInMethod = 'phone';
   private state: SessionState = {
     userId: null,
     userStorage: new UserStorage(null),
@@ -43,6 +47,11 @@ export class SessionStore {
     return this.tokens;
   }
 
+  /** How the current user can sign in. It outlives an expired session, which erases their phone and email. */
+  getSignInMethod(): SignInMethod {
+    return this.signInMethod;
+  }
+
   /** A read can fail while the keychain is locked. The app then starts signed out, and deletes nothing. */
   async restoreSession(): Promise<void> {
     const [tokens, expiredUserId] = await Promise.all([
@@ -57,6 +66,8 @@ export class SessionStore {
     } else if (expiredUserId !== null) {
       this.setUser(expiredUserId, true);
     }
+    const signInMethod = await this.state.userStorage.getItem(SIGN_IN_METHOD_KEY).catch(() => null);
+    this.signInMethod = signInMethod === 'email' ? 'email' : 'phone';
   }
 
   /** Stores the tokens before their first use, which revokes the previous pair on the server. */
@@ -69,6 +80,8 @@ export class SessionStore {
     }
     await this.tokenStorage.writeTokens(tokens);
     this.applyTokens(tokens);
+    this.signInMethod = user.phone === null ? 'email' : 'phone';
+    void this.state.userStorage.setItem(SIGN_IN_METHOD_KEY, this.signInMethod).catch(() => undefined);
   }
 
   /** While handler is set, it ends a session that the server refuses, which is then not reported as expired. */

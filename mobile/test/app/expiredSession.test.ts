@@ -62,7 +62,7 @@ describe('a revoked session', () => {
 
   it('is not explained again once the shopper went on as a guest', async () => {
     const { device } = await renderApp({ device: (await createRevokedDevice()).device });
-    await pressButtons('Browse without signing in');
+    await pressButtons('Browse without signing in', 'Continue as a guest');
     await waitUntilTextIsGone(TITLE);
 
     await restartApp(device, 'profile');
@@ -74,6 +74,25 @@ describe('a revoked session', () => {
     const { shopper } = await sendTicketAfterRevocation();
 
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(shopper.email);
+  });
+
+  it('opens on email after a restart, for a shopper who has no phone', async () => {
+    const { shopper, device } = await createRevokedDevice();
+    await renderApp({ device });
+    await screen.findByText(TITLE);
+    await signInWithEmail(shopper.email);
+    await waitUntilTextIsGone(TITLE);
+    await device.tokenStorage.writeTokens({
+      userId: shopper.id,
+      accessToken: 'expired',
+      refreshToken: 'revoked',
+    });
+    await restartApp(device);
+    await screen.findByText(TITLE);
+
+    await restartApp(device);
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });
 
   it('hides the screens', async () => {
@@ -97,6 +116,15 @@ describe('a draft in a revoked session', () => {
     await pressButtons('Send');
 
     expect(await screen.findByText(DRAFT)).toBeOnTheScreen();
+  });
+
+  it('is kept when the shopper declines to go on as a guest', async () => {
+    const { shopper } = await sendTicketAfterRevocation();
+    await pressButtons('Close', 'Cancel');
+
+    await signInWithEmail(shopper.email);
+
+    expect(await screen.findByDisplayValue(DRAFT)).toBeOnTheScreen();
   });
 
   it('stays in an open sheet', async () => {

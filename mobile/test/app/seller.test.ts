@@ -185,3 +185,37 @@ it("saves the store's pickup address", async () => {
   await screen.findByText('Saved');
   expect(await seller.get('/seller/store')).toMatchObject({ pickupAddress: 'Old Souk', maxLeadTimeDays: 14 });
 });
+
+describe('closing Price and stock', () => {
+  async function openSheet() {
+    await renderApp({ shopper: (await createSeller()).seller, path: 'seller/products' });
+    await pressButtons('Price and stock');
+    await screen.findByLabelText('Price');
+  }
+
+  it('asks nothing without an edit', async () => {
+    await openSheet();
+
+    await pressButtons('Close');
+
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen();
+  });
+
+  it('keeps an edit that the seller does not discard', async () => {
+    await openSheet();
+    await fillFields({ Price: '14' });
+
+    await pressButtons('Close', 'Keep editing');
+
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('14');
+  });
+
+  it('drops an edit that the seller discards', async () => {
+    await openSheet();
+    await fillFields({ Price: '14' });
+
+    await pressButtons('Close', 'Discard');
+
+    expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen();
+  });
+});

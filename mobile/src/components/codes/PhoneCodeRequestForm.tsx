@@ -5,6 +5,7 @@ import type { Mutation } from '../../queries/core/useOptimisticMutation';
 import { PhoneField } from '../forms/PhoneField';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { useFieldErrors } from '../forms/useFieldErrors';
+import { useSheetDiscardGuard } from '../ui/useSheetDiscardGuard';
 import { CodeRequestNotice, type EarlierCode } from './CodeRequestNotice';
 
 interface PhoneCodeRequestFormProps {
@@ -20,6 +21,7 @@ export function PhoneCodeRequestForm({
 }: PhoneCodeRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { phone: initialPhone } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const { control, handleSubmit } = form;
   const mutation = useFieldErrors(form, requestMutation);
   const submitForm = handleSubmit(({ phone }) =>

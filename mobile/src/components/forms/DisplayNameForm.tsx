@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRenameUserMutation } from '../../queries/account';
+import { useSheetDiscardGuard } from '../ui/useSheetDiscardGuard';
 import { DisplayNameField } from './DisplayNameField';
 import { SubmitFooter } from './SubmitFooter';
 import { useFieldErrors } from './useFieldErrors';
@@ -15,6 +16,7 @@ export function DisplayNameForm({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { displayName } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const { control, handleSubmit } = form;
   const mutation = useFieldErrors(form, useRenameUserMutation());
   const submitForm = handleSubmit((values) =>

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../context/FeedbackContext';
+import { useConfirmDiscard } from '../ui/useConfirmDiscard';
 
 /** Asks before the screen closes with unsaved input. Call allowLeaving before navigating after a save. */
 export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving: () => void } {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showDialog } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowedRef = useRef(false);
 
   useEffect(
@@ -17,20 +15,9 @@ export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving: () =>
           return;
         }
         event.preventDefault();
-        showDialog({
-          title: t('discard.title'),
-          message: t('discard.message'),
-          actions: [
-            {
-              label: t('discard.confirm'),
-              isDestructive: true,
-              onPress: () => navigation.dispatch(event.data.action),
-            },
-          ],
-          dismissLabel: t('discard.keepEditing'),
-        });
+        confirmDiscard(() => navigation.dispatch(event.data.action));
       }),
-    [hasUnsavedInput, navigation, showDialog, t],
+    [hasUnsavedInput, navigation, confirmDiscard],
   );
 
   return {

@@ -1,7 +1,9 @@
-import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
+  useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type PropsWithChildren,
@@ -19,7 +21,9 @@ import { Row } from './layout';
 import { SheetBody } from './SheetBody';
 import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { useSheetRegistration } from './SheetProvider';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import type { SheetController } from './useSheet';
+import { SheetInputContext } from './useSheetDiscardGuard';
 
 const TALL_SNAP_POINTS = ['94%'];
 
@@ -46,6 +50,20 @@ function OpenSheet(props: SheetProps): ReactElement {
   const maxHeight = useSafeAreaFrame().height - topInset - SHEET_HANDLE_HEIGHT;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isPresented, setIsPresented] = useState(false);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+
+  const requestClose = useCallback(
+    () => (hasUnsavedInput ? confirmDiscard(() => closeSheet()) : closeSheet()),
+    [hasUnsavedInput, confirmDiscard, closeSheet],
+  );
+  const handleBackPress = useEffectEvent(requestClose);
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...backdropProps} onPress={hasUnsavedInput ? requestClose : undefined} />
+    ),
+    [hasUnsavedInput, requestClose],
+  );
 
   useSheetRegistration();
   useEffect(() => modalRef.current?.present(), []);
@@ -59,11 +77,11 @@ function OpenSheet(props: SheetProps): ReactElement {
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [closeSheet]);
+  }, []);
 
   // A link or a notification can open another screen while the sheet is up.
   useEffect(() => navigation.addListener('blur', () => closeSheet()), [navigation, closeSheet]);
@@ -72,7 +90,7 @@ function OpenSheet(props: SheetProps): ReactElement {
     <View
       role="dialog"
       aria-modal
-      onAccessibilityEscape={() => closeSheet()}
+      onAccessibilityEscape={requestClose}
       testID="sheet"
       style={[
         styles.content,
@@ -89,9 +107,11 @@ function OpenSheet(props: SheetProps): ReactElement {
           {title}
         </AppText>
         {headerEnd}
-        <IconButton icon="close" shape="small" label={t('common.close')} onPress={() => closeSheet()} />
+        <IconButton icon="close" shape="small" label={t('common.close')} onPress={requestClose} />
       </Row>
-      {hasOwnScrollView ? children : <SheetBody footer={footer}>{children}</SheetBody>}
+      <SheetInputContext value={setHasUnsavedInput}>
+        {hasOwnScrollView ? children : <SheetBody footer={footer}>{children}</SheetBody>}
+      </SheetInputContext>
     </View>
   );
 
@@ -107,7 +127,8 @@ function OpenSheet(props: SheetProps): ReactElement {
       enableDynamicSizing={!isTall}
       // The pan gesture would take drags from chip rows and picker wheels.
       enableContentPanningGesture={false}
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onAnimate={() => setIsPresented(true)}

@@ -10,10 +10,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
 
-export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+/** A press closes the sheet. With onPress, it calls that instead and the sheet stays at its snap point. */
+export function SheetBackdrop(props: BottomSheetBackdropProps & { onPress?: () => void }): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={props.onPress ? 0 : 'close'}
+      />
     </View>
   );
 }

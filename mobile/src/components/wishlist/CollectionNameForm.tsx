@@ -7,6 +7,7 @@ import { useSaveCollectionMutation } from '../../queries/wishlist';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { useFieldErrors } from '../forms/useFieldErrors';
+import { useSheetDiscardGuard } from '../ui/useSheetDiscardGuard';
 
 interface CollectionNameFormProps {
   /** The collection to rename; without one, the form creates a collection. */
@@ -17,6 +18,7 @@ interface CollectionNameFormProps {
 export function CollectionNameForm({ collection, onSaved }: CollectionNameFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { name: collection?.name ?? '' } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const { control, handleSubmit } = form;
   const mutation = useFieldErrors(form, useSaveCollectionMutation(collection?.id));
   const submitForm = handleSubmit(({ name }) => mutation.mutate(name, { onSuccess: onSaved }));

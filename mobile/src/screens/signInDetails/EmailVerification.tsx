@@ -6,6 +6,7 @@ import { EmailField } from '../../components/forms/credentialFields';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { AppText } from '../../components/ui/AppText';
+import { useSheetDiscardGuard } from '../../components/ui/useSheetDiscardGuard';
 import { useRequestAccountEmailCodeMutation } from '../../queries/signInDetails';
 import { EmailVerificationCode } from './EmailVerificationCode';
 
@@ -13,6 +14,7 @@ import { EmailVerificationCode } from './EmailVerificationCode';
 export function EmailVerification({ onVerified }: { onVerified: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { email: '' } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const mutation = useFieldErrors(form, useRequestAccountEmailCodeMutation());
   const [codeStep, setCodeStep] = useState<{ email: string; earlierCode?: EarlierCode }>();
   const submitForm = form.handleSubmit(({ email }) =>

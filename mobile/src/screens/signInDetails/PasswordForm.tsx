@@ -5,6 +5,7 @@ import { PasswordField } from '../../components/forms/credentialFields';
 import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { useFieldErrors } from '../../components/forms/useFieldErrors';
 import { AppText } from '../../components/ui/AppText';
+import { useSheetDiscardGuard } from '../../components/ui/useSheetDiscardGuard';
 import { useChangePasswordMutation } from '../../queries/signInDetails';
 
 export function PasswordForm({
@@ -16,6 +17,7 @@ export function PasswordForm({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const { control, handleSubmit } = form;
   const mutation = useFieldErrors(form, useChangePasswordMutation());
   const submitForm = handleSubmit((values) => mutation.mutate(values, { onSuccess: onSaved }));

@@ -3,30 +3,47 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { formatNationalPhone } from 'wislet-client/phoneNumbers';
 import type { User } from 'wislet-client/types';
+import type { SignInMethod } from '../../api/SessionStore';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useServices, useSession } from '../../context/ServicesContext';
 import { useCurrentUserQuery } from '../../queries/account';
 import { SignInSteps } from './SignInSteps';
 import { StepHeading } from './StepHeading';
-import { FIRST_STEP, getPreviousStep, type WelcomeStep } from './WelcomeStep';
+import { getPreviousStep, type WelcomeStep } from './WelcomeStep';
 
 /** Suggests the user's own phone or email, because signing in with an unknown phone would create another account. */
-function getFirstStep(user: User | undefined): WelcomeStep {
+function getFirstStep(user: User | undefined, signInMethod: SignInMethod): WelcomeStep {
   if (user?.phone) {
     return { name: 'phone', recipient: formatNationalPhone(user.phone) };
   }
-  return user?.email ? { name: 'email', recipient: user.email } : FIRST_STEP;
+  return user?.email ? { name: 'email', recipient: user.email } : { name: signInMethod, recipient: '' };
 }
 
 function ExpiredSessionScreen(): ReactElement {
   const { t } = useTranslation();
   const { sessionStore } = useServices();
+  const { showDialog } = useFeedback();
   const user = useCurrentUserQuery().data;
-  const [step, setStep] = useState(() => getFirstStep(user));
+  const [step, setStep] = useState(() => getFirstStep(user, sessionStore.getSignInMethod()));
+
+  function confirmLeaving(): void {
+    showDialog({
+      title: t('signIn.leaveSessionTitle'),
+      message: t('signIn.leaveSessionMessage'),
+      actions: [
+        {
+          label: t('signIn.leaveSession'),
+          isDestructive: true,
+          onPress: () => void sessionStore.clearSession(),
+        },
+      ],
+    });
+  }
 
   function goBack(): void {
     const previousStep = getPreviousStep(step);
     if (previousStep === undefined) {
-      void sessionStore.clearSession();
+      confirmLeaving();
     } else {
       setStep(previousStep);
     }

@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SheetBody } from '../../../components/ui/SheetBody';
 import { useSheet } from '../../../components/ui/useSheet';
+import { useSheetDiscardGuard } from '../../../components/ui/useSheetDiscardGuard';
 
 interface ShortageProps {
   line: SellerLine;
@@ -18,7 +19,8 @@ interface ShortageProps {
 
 function ShortageForm({ line, onSubmit }: ShortageProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ values: { quantity: String(line.quantity) } });
+  const { control, formState, handleSubmit } = useForm({ values: { quantity: String(line.quantity) } });
+  useSheetDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(({ quantity }) => onSubmit(parseDecimal(quantity) ?? line.quantity));
 
   return (

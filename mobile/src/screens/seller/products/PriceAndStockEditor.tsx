@@ -8,6 +8,7 @@ import { SwitchRow } from '../../../components/ui/ListRow';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
 import { SheetBody } from '../../../components/ui/SheetBody';
 import { TextLink } from '../../../components/ui/TextLink';
+import { useSheetDiscardGuard } from '../../../components/ui/useSheetDiscardGuard';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { startProductEdit } from '../../../queries/productDrafts';
 import { useSaveProductMutation, useSellerProductQuery } from '../../../queries/sellerProducts';
@@ -22,7 +23,8 @@ function PriceAndStockForm({ product, onSaved }: EditorProps & { product: Seller
   const { localizeText } = useFormatters();
   const [edit] = useState(() => startProductEdit(product));
   const [hasOwnPrices, setHasOwnPrices] = useState(edit.draft.price === '');
-  const { control, handleSubmit, resetField } = useForm({ defaultValues: edit.draft });
+  const { control, formState, handleSubmit, resetField } = useForm({ defaultValues: edit.draft });
+  useSheetDiscardGuard(formState.isDirty);
   const mutation = useSaveProductMutation();
   const submitForm = handleSubmit((draft) =>
     mutation.mutate({ ...edit, draft, product }, { onSuccess: onSaved }),
