@@ -49,6 +49,7 @@ export const communityScenarios: Record<string, Scenario> = {
     await app.openPath('/', { ...shopper, accessToken: 'expired', refreshToken: 'revoked' });
     await app.waitForText('signIn.sessionEnded');
   },
+  'social-post-guest': openScreen('guest', '/posts/1'),
   'social-own-posts': openScreen('newShopper', '/profile', 'social.myPosts'),
   'social-photo-post': chainSteps(
     openScreen('newShopper', '/products/:shoesId', 'product.postAbout', 'photos.addPhoto'),

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { describeError } from '../i18n/describeError';
+import { describeMutationError } from '../i18n/describeError';
 import { createQueryClient } from '../queries/core/createQueryClient';
 import { createPersistOptions } from '../queries/core/persistence';
 import { useFeedback } from './FeedbackContext';
@@ -13,7 +13,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { crashReporter, sessionStore } = useServices();
   const { userStorage } = useSession();
   const [queryClient] = useState(() =>
-    createQueryClient((error) => showToast({ message: describeError(error) })),
+    createQueryClient((error) => showToast({ message: describeMutationError(error) })),
   );
   const [isRestored, setIsRestored] = useState(false);
 

@@ -36,3 +36,10 @@ export function describeError(error: unknown): string {
   const messages: Partial<Record<ErrorCode, string>> = i18n.t('errors', { returnObjects: true });
   return (problem && messages[problem.code]) ?? i18n.t('errors.internal_error');
 }
+
+/** Returns the toast for a failed mutation. A write with no response may have been committed, so it is not called failed. */
+export function describeMutationError(error: unknown): string {
+  return isOutcomeUnknown(error) && error.config?.method !== 'get'
+    ? i18n.t('errors.unconfirmed')
+    : describeError(error);
+}

@@ -74,7 +74,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Deals" component={DealsScreen} />
       <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
-      <Stack.Group screenLayout={({ children }) => <SignInGate>{children}</SignInGate>}>
+      <Stack.Group
+        screenLayout={({ route, children }) => <SignInGate routeName={route.name}>{children}</SignInGate>}
+      >
         <Stack.Screen name="Collection" component={CollectionScreen} />
         <Stack.Screen name="Cart" component={CartScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />

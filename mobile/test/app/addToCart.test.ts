@@ -26,7 +26,7 @@ async function addWithLostResponse() {
   const { shopper } = await openProduct();
   loseWriteResponses('POST /cart/lines');
   await pressButtons('Add to cart');
-  await screen.findByText(/We can't reach Wislet/);
+  await screen.findByText(/We couldn't confirm that/);
   return shopper;
 }
 

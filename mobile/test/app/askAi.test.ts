@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { fillFields, pressButtons, submitField } from '../support/actions';
@@ -47,7 +48,7 @@ describe('Ask AI', () => {
     expect(screen.queryByText('Ask Support')).toBeNull();
   });
 
-  it('keeps the question when the assistant is unavailable', async () => {
+  it('keeps the question and names the cause when the connection fails', async () => {
     const product = await createProduct();
     interceptRequests(`POST /products/${product.id}/ask`, rejectWithNetworkError);
     await openProduct(product);
@@ -55,8 +56,22 @@ describe('Ask AI', () => {
 
     await submitField(QUESTION_FIELD, 'Is it warm?');
 
-    expect(await screen.findByText('Assistant unavailable, try later')).toBeOnTheScreen();
+    expect(await screen.findByText(/We can't reach Wislet/)).toBeOnTheScreen();
     expect(screen.getByLabelText(QUESTION_FIELD)).toHaveDisplayValue('Is it warm?');
+  });
+
+  it('says so when the assistant is unavailable', async () => {
+    const product = await createProduct();
+    const response = { status: 503, data: { status: 503, code: 'assistant_unavailable' } };
+    interceptRequests(`POST /products/${product.id}/ask`, () =>
+      Promise.reject(Object.assign(new AxiosError('Service Unavailable'), { response })),
+    );
+    await openProduct(product);
+    await pressButtons('Ask AI');
+
+    await submitField(QUESTION_FIELD, 'Is it warm?');
+
+    expect(await screen.findByText('Assistant unavailable, try later')).toBeOnTheScreen();
   });
 
   it('disables the input in airplane mode, with the offline banner', async () => {

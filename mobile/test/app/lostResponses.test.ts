@@ -16,7 +16,7 @@ it('reports no failure for a write whose resend is answered', async () => {
   await pressButtons('Cancel order', 'Yes, cancel it');
 
   await screen.findByText('Cancelled');
-  expect(screen.queryByText(/We can't reach Wislet/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/We can't reach Wislet|We couldn't confirm that/)).not.toBeOnTheScreen();
 });
 
 describe('an account deletion', () => {
@@ -58,7 +58,7 @@ describe('an account deletion', () => {
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, request)),
     );
     await pressButtons('Delete my account', 'Yes, delete it');
-    await screen.findByText(/We can't reach Wislet/);
+    await screen.findByText(/We couldn't confirm that/);
     await getCurrentUser();
     interceptRequests('DELETE /me', (sendRequest) => revokeSession().then(sendRequest));
 

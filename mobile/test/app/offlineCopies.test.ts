@@ -138,7 +138,7 @@ it('does not call the cart empty while an add has no known outcome', async () =>
   await waitUntilStored('"lines":[]');
   startOutageAfter('POST /cart/lines', { isResponseLost: true });
   await pressButtons('Add to cart');
-  await screen.findByText(/We can't reach Wislet/);
+  await screen.findByText(/We couldn't confirm that/);
 
   await pressButtons('Cart');
 

@@ -159,7 +159,7 @@ it('shows an order as cancelled when a cancellation with a lost response is retr
   loseWriteResponses(`POST /orders/${order.id}/cancel`);
   interceptRequests(`GET /orders/${order.id}`, rejectWithNetworkError);
   await pressButtons('Yes, cancel it');
-  await screen.findByText(/We can't reach Wislet/);
+  await screen.findByText(/We couldn't confirm that/);
 
   await pressButtons('Cancel order', 'Yes, cancel it');
 

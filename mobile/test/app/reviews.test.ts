@@ -15,7 +15,7 @@ it('writes a review from a delivered order', async () => {
   const { shopper, order, path } = await createDeliveredProduct();
   await renderApp({ shopper, path: `orders/${order.id}` });
   await pressButtons('Write a review');
-  await pressControl('Runs small', 'radio');
+  await pressButtons('Runs small');
   await pressControl('4 out of 5', 'radio');
   await fillFields({ 'What should others know? (optional)': 'Good linen' });
 

@@ -167,3 +167,14 @@ it('starts signed out and deletes nothing when secure storage throws', async () 
   expect(device.tokenStorage.deleteTokens).not.toHaveBeenCalled();
   expect((await listStoredValues()).join()).toContain(order.number);
 });
+
+it.each([
+  ['posts/1', 'Only signed-in shoppers can see posts and profiles.'],
+  ['shoppers/1', 'Only signed-in shoppers can see posts and profiles.'],
+  ['coupons/1', 'You need an account to see and use this coupon.'],
+  ['sell', 'You need an account to apply to sell on Wislet.'],
+])('tells a guest why %s needs sign-in', async (path, expectedMessage) => {
+  await renderApp({ path });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});

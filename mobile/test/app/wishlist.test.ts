@@ -45,7 +45,7 @@ describe('Wishlist', () => {
     await pressButtons('Save to wishlist');
 
     await waitFor(() => expect(countRequests(route)).toBe(2));
-    expect(screen.queryByText(/We can't reach Wislet/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/We couldn't confirm that/)).not.toBeOnTheScreen();
   });
 
   it('marks a product that is no longer sold', async () => {

@@ -8,7 +8,7 @@ export async function pressAndLoseResponse(buttonName: string, route: string) {
     sendRequest().then(rejectWithNetworkError),
   );
   await pressButtons(buttonName);
-  await screen.findByText(/We can't reach Wislet/);
+  await screen.findByText(/We can't reach Wislet|We couldn't confirm that/);
   restoreConnection();
 }
 

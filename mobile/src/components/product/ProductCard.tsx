@@ -19,6 +19,7 @@ import { WishlistToggle } from './WishlistToggle';
 interface ProductCardProps extends PropsWithChildren {
   product: ProductSummary;
   width: number;
+  isStoreHidden?: boolean;
 }
 
 function ProductBadge({ product }: { product: ProductSummary }): ReactElement | null {
@@ -44,6 +45,7 @@ function ProductBadge({ product }: { product: ProductSummary }): ReactElement | 
 export const ProductCard = memo(function ProductCard({
   product,
   width,
+  isStoreHidden,
   children,
 }: ProductCardProps): ReactElement {
   const { t } = useTranslation();
@@ -75,9 +77,11 @@ export const ProductCard = memo(function ProductCard({
         </View>
         <Column gap="none" style={[styles.details, !isAvailable && styles.greyedOut]}>
           <ProductTitle product={product} variant="label" numberOfLines={2} />
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {joinFacts([product.store.name, formatCountry(product.store.country)])}
-          </AppText>
+          {!isStoreHidden && (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {joinFacts([product.store.name, formatCountry(product.store.country)])}
+            </AppText>
+          )}
           <RatingLabel ratingAverage={product.ratingAverage} reviewCount={product.reviewCount} />
           <PriceLabel priceUsd={product.priceUsd} compareAtPriceUsd={product.compareAtPriceUsd} />
         </Column>

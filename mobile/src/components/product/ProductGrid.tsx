@@ -33,13 +33,15 @@ export function GridSkeleton(): ReactElement {
 type ProductGridProps = Pick<
   PagedListProps<ProductSummary>,
   'query' | 'header' | 'emptyState' | 'onRefresh' | 'RowComponent'
->;
+> & { isStoreHidden?: boolean };
 
-export function ProductGrid(props: ProductGridProps): ReactElement {
+export function ProductGrid({ isStoreHidden, ...props }: ProductGridProps): ReactElement {
   const width = useGridItemWidth();
   const renderProduct = useCallback(
-    (product: ProductSummary) => <ProductCard product={product} width={width} />,
-    [width],
+    (product: ProductSummary) => (
+      <ProductCard product={product} width={width} isStoreHidden={isStoreHidden} />
+    ),
+    [width, isStoreHidden],
   );
 
   return (

@@ -6,6 +6,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { isLineForSale } from '../../domain/cart';
 import { useCartQuery } from '../../queries/cart';
 import { useIsOrderOutcomeUnknown } from '../../queries/checkout';
 import { CartFooter } from './CartFooter';
@@ -41,7 +42,7 @@ export function CartScreen(): ReactElement {
         {storeIds.map((storeId) => (
           <CartStoreGroup key={storeId} lines={lines.filter((line) => line.storeId === storeId)} />
         ))}
-        <CartTotals cart={cart} />
+        {lines.some(isLineForSale) && <CartTotals cart={cart} />}
       </ScrollContent>
     </Screen>
   );

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FITS, RATINGS } from '../../components/product/ratings';
+import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/layout';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FieldFrame } from '../../components/ui/TextField';
 import { Touchable } from '../../components/ui/Touchable';
 import type { ReviewDraft } from '../../queries/reviews';
@@ -41,11 +41,16 @@ export function FitField({ control }: { control: Control<ReviewDraft> }): ReactE
 
   return (
     <FieldFrame label={t('reviews.fit')}>
-      <SegmentedControl
-        options={FITS.map((fit) => ({ value: fit, label: t(`reviews.fits.${fit}`) }))}
-        value={value}
-        onChange={(fit) => onChange(fit === value ? null : fit)}
-      />
+      <Row gap="sm" isWrapping>
+        {FITS.map((fit) => (
+          <Chip
+            key={fit}
+            label={t(`reviews.fits.${fit}`)}
+            isSelected={fit === value}
+            onPress={() => onChange(fit === value ? null : fit)}
+          />
+        ))}
+      </Row>
     </FieldFrame>
   );
 }

@@ -45,6 +45,7 @@ export function StoreProducts({ store, onRefresh }: StoreProductsProps): ReactEl
     <ProductGrid
       query={productsQuery}
       onRefresh={onRefresh}
+      isStoreHidden
       header={header}
       emptyState={
         <FilteredEmptyState filters={filters} onChange={changeFilters}>

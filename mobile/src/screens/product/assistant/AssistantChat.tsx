@@ -9,9 +9,10 @@ import { Conversation } from '../../../components/chat/Conversation';
 import { MessageComposer } from '../../../components/chat/MessageComposer';
 import { useMessageDraft } from '../../../components/chat/useMessageDraft';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
-import { Notice } from '../../../components/ui/Notice';
+import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { useSheetDiscardGuard } from '../../../components/ui/useSheetDiscardGuard';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAskQuestionMutation, useProductChatQuery } from '../../../queries/assistant';
 import { spacing } from '../../../theme/tokens';
@@ -29,6 +30,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
   const chat = useProductChatQuery(product.id).data;
   const askMutation = useAskQuestionMutation(product.id);
   const draft = useMessageDraft();
+  useSheetDiscardGuard(draft.hasText);
   const [reportedAnswerId, setReportedAnswerId] = useState<string>();
   useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
@@ -73,9 +75,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
         )}
       </Conversation>
       {isLimitReached && <Notice message={t('errors.question_limit_reached')} />}
-      {!isLimitReached && askMutation.isError && (
-        <Notice tone="accent" icon="alert-circle-outline" message={t('errors.assistant_unavailable')} />
-      )}
+      {!isLimitReached && <ErrorNotice error={askMutation.error} />}
       {!isLimitReached && !draft.hasText && suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map((question) => (
@@ -96,7 +96,6 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
         maxLength={QuestionInputSchema.properties.text.maxLength}
         isSending={askMutation.isPending}
         disabled={isLimitReached}
-
         onSend={askQuestion}
       />
     </>
