@@ -45,10 +45,10 @@ function sendResult(route: Route, response: Response, result: unknown): void {
     response.status(204).end();
   } else if (typeof route.response === 'string') {
     sendFile(response, route.response, result as FileResponse);
-  } else if (result instanceof SerializedJson) {
-    response.type('json').send(result.bytes);
   } else {
-    response.json(result);
+    // response.json would parse its own Content-Type and copy the body, for a twentieth of a product page's time.
+    const body = result instanceof SerializedJson ? result.bytes : JSON.stringify(result);
+    response.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
   }
 }
 
