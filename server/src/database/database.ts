@@ -90,9 +90,13 @@ export class Database {
 
   /**
    * Commits without waiting for the disk, for a write that a power failure may undo. The next ordinary commit makes it
-   * durable. SQLite refuses this inside a transaction.
+   * durable. Inside another transaction it is a savepoint, and that one's commit waits.
    */
   runUnsyncedTransaction(operation: () => void): void {
+    if (this.connection.inTransaction) {
+      this.runTransaction(operation);
+      return;
+    }
     this.connection.exec('PRAGMA synchronous = NORMAL');
     try {
       this.runTransaction(operation);
