@@ -84,7 +84,8 @@ describe('an order whose response is lost', () => {
 
     await restartApp(device, path);
 
-    expect(await screen.findByText(CHECKING)).toBeOnTheScreen();
+    // A card replaces the full-screen notice once a list has loaded, so the element is found and checked in one step.
+    await waitFor(() => expect(screen.getByText(CHECKING)).toBeOnTheScreen());
   });
 
   it('is confirmed after a restart and an add to the cart', async () => {
