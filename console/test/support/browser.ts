@@ -38,10 +38,15 @@ export async function submitDialog(
   await clickButton(dialog, name);
 }
 
-/** Opens a new browser profile, which ends with the test. */
+/** Opens a new browser profile, which ends with the test. A failed test prints what its page showed. */
 export async function createPage(options?: BrowserContextOptions) {
   const page = await browser.newPage(options);
-  onTestFinished(() => page.close());
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail' && !page.isClosed()) {
+      console.error(`${page.url()} showed:\n${await page.locator('body').ariaSnapshot()}`);
+    }
+    await page.close();
+  });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return page;
 }
