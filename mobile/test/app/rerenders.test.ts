@@ -151,6 +151,8 @@ describe('a keystroke', () => {
   const COMPOSER_IDS = ['input', 'icon arrow-up'];
 
   it('re-renders only the search bar and its suggestions', async () => {
+    // Another test's product can start with the typed letter, and would then be suggested.
+    setQueryParameters('GET /search/suggestions', { q: createUniqueWord() });
     await openPath('search');
 
     const rerenders = await listKeystrokeRerenders('Search products');
