@@ -1,4 +1,5 @@
 import { openAsBlob } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { TEST_OPERATOR } from '../../server/dev/test-logins';
 import { createProduct, guest, registerShopper } from './support/api';
@@ -54,9 +55,10 @@ describe('an operator', () => {
     expect(page.url()).toContain(`/products/${product.id}`);
   });
 
-  it('sends an offer', async () => {
+  it('sends an offer, and leaves its form although the reload is slow', async () => {
     const shopper = await registerShopper();
     const page = await openConsole('/broadcasts/create');
+    await page.route('**/operator/dashboard', (route) => sleep(1000).then(() => route.fallback()));
 
     await page.getByLabel('Title in English').fill('Winter sale');
     await page.getByLabel('Title in Arabic').fill('تنزيلات الشتاء');

@@ -1,6 +1,14 @@
 import { Button, type ButtonProps } from '@mui/material';
-import { use, useState, type MouseEvent, type PropsWithChildren, type ReactElement } from 'react';
-import { Form, RecordContextProvider, useNotify } from 'react-admin';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type MouseEvent,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Form, RecordContextProvider, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { explainRetryError, type RequestError } from '../api/RequestError';
 import { useActionRunner, type Action } from '../api/useActionRunner';
@@ -17,9 +25,24 @@ export interface ActionFormProps<Values> extends PropsWithChildren {
   onSubmit: (values: Values, baseValues: Values) => ReturnType<Action>;
   /** Runs when a submit has failed, or has succeeded and the page's data is reloaded. */
   onSettled?: (error: RequestError | undefined, values: Values) => void;
+  /** The page to open once the submit has succeeded. Leaving any sooner would warn of unsaved changes. */
+  successPath?: string;
   warnWhenUnsavedChanges?: boolean;
   /** Enter in an input does not submit. For a form that publishes or sends something. */
   ignoresEnter?: boolean;
+}
+
+function SuccessRedirect({ path }: { path: string | undefined }): null {
+  const { isSubmitSuccessful } = useFormState();
+  const redirect = useEffectEvent(useRedirect());
+
+  useEffect(() => {
+    if (isSubmitSuccessful && path !== undefined) {
+      redirect(path);
+    }
+  }, [isSubmitSuccessful, path]);
+
+  return null;
 }
 
 /** A failed submit keeps what was typed, and shows each of the server's errors and conflicts under its input. */
@@ -61,6 +84,7 @@ export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Va
             <FormBody ignoresEnter={props.ignoresEnter}>{props.children}</FormBody>
           </PendingUploadsContext>
         </ConflictsContext>
+        <SuccessRedirect path={props.successPath} />
       </Form>
     </RecordContextProvider>
   );

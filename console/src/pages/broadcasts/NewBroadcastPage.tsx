@@ -1,7 +1,7 @@
 import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { required, SelectInput, useRedirect } from 'react-admin';
+import { useState, type ReactElement } from 'react';
+import { required, SelectInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { countBroadcastRecipients, createBroadcast } from 'wislet-client/api';
 import { BroadcastInputSchema } from 'wislet-client/schemas';
@@ -57,7 +57,7 @@ function SendBar(): ReactElement {
 }
 
 export function NewBroadcastPage(): ReactElement {
-  const redirect = useRedirect();
+  const [successPath, setSuccessPath] = useState<string>();
 
   async function sendBroadcast({
     kind,
@@ -67,7 +67,7 @@ export function NewBroadcastPage(): ReactElement {
     ...targetValues
   }: BroadcastValues): Promise<string> {
     await createBroadcast({ body: { kind, storeId, title, body, target: buildTarget(targetValues) } });
-    redirect('list', 'broadcasts');
+    setSuccessPath('/broadcasts');
     return 'The message is on its way.';
   }
 
@@ -77,7 +77,13 @@ export function NewBroadcastPage(): ReactElement {
       subtitle="Each shopper reads it in their own language. It cannot be recalled."
       hasBackLink
     >
-      <ActionForm initialValues={INITIAL_VALUES} onSubmit={sendBroadcast} warnWhenUnsavedChanges ignoresEnter>
+      <ActionForm
+        initialValues={INITIAL_VALUES}
+        onSubmit={sendBroadcast}
+        successPath={successPath}
+        warnWhenUnsavedChanges
+        ignoresEnter
+      >
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <Section title="Audience">
             <Columns>

@@ -1,7 +1,7 @@
 import { FileDownloadOutlined, UploadFileOutlined } from '@mui/icons-material';
 import { Stack, Typography } from '@mui/material';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FileInput, required, TextField, useRedirect } from 'react-admin';
+import { FileInput, required, TextField } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 import { getImportTemplate, previewCatalogImport } from 'wislet-client/api';
 import type { FileColumn } from 'wislet-client/types';
@@ -90,7 +90,7 @@ function FileSection({
 }
 
 export function NewImportPage(): ReactElement {
-  const redirect = useRedirect();
+  const [successPath, setSuccessPath] = useState<string>();
   const [fileColumns, setFileColumns] = useState<FileColumn[]>([]);
 
   function askForMapping(columns: FileColumn[]): never {
@@ -132,7 +132,7 @@ export function NewImportPage(): ReactElement {
     if (hasUnknownHeader || (choosesColumns && columns.length === 0 && report.columns.length > 0)) {
       askForMapping(report.columns);
     }
-    redirect('edit', 'catalog-imports', preview.id);
+    setSuccessPath(`/catalog-imports/${preview.id}`);
   }
 
   const templateButton = (
@@ -149,7 +149,12 @@ export function NewImportPage(): ReactElement {
       actions={templateButton}
       hasBackLink
     >
-      <ActionForm initialValues={INITIAL_VALUES} onSubmit={previewImport} warnWhenUnsavedChanges>
+      <ActionForm
+        initialValues={INITIAL_VALUES}
+        onSubmit={previewImport}
+        successPath={successPath}
+        warnWhenUnsavedChanges
+      >
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <FileSection fileColumns={fileColumns} onChange={() => setFileColumns([])} />
           <ColumnMappingSection />

@@ -1,6 +1,6 @@
 import { Stack } from '@mui/material';
-import type { ReactElement } from 'react';
-import { useLocation, useRedirect } from 'react-admin';
+import { useState, type ReactElement } from 'react';
+import { useLocation } from 'react-admin';
 import { createProduct } from 'wislet-client/api';
 import { ActionForm } from '../../components/ActionForm';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -11,13 +11,13 @@ import { NEW_PRODUCT_VALUES, type ProductValues } from './productValues';
 import { assertValidVariants } from './variantRules';
 
 export function NewProductPage(): ReactElement {
-  const redirect = useRedirect();
+  const [successPath, setSuccessPath] = useState<string>();
   const storeId = new URLSearchParams(useLocation().search).get('storeId') ?? '';
 
   async function saveProduct(values: ProductValues): Promise<string> {
     assertValidVariants(values);
     const { data: product } = await createProduct({ body: buildProductInput(values) });
-    redirect('edit', 'products', product.id);
+    setSuccessPath(`/products/${product.id}`);
     return 'Product created.';
   }
 
@@ -26,6 +26,7 @@ export function NewProductPage(): ReactElement {
       <ActionForm
         initialValues={{ ...NEW_PRODUCT_VALUES, storeId }}
         onSubmit={saveProduct}
+        successPath={successPath}
         warnWhenUnsavedChanges
         ignoresEnter
       >
