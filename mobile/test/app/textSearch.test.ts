@@ -2,20 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressButtons, pressControl, submitField } from '../support/actions';
 import { createProduct, createUniqueWord, operator } from '../support/api';
 import { interceptRequests } from '../support/network';
+import { SEARCH_FIELD, searchTwoProducts } from '../support/products';
 import { renderApp } from '../support/renderApp';
-
-const SEARCH_FIELD = 'Search products';
-
-/** Searches for a word that only a $10 lamp and a $90 chair contain. */
-async function searchTwoProducts(shopper?) {
-  const word = createUniqueWord();
-  const lamp = await createProduct({ title: { en: `${word} lamp` }, variants: [{ priceUsd: 10 }] });
-  await createProduct({ title: { en: `${word} chair` }, variants: [{ priceUsd: 90 }] });
-  await renderApp({ shopper, path: 'search' });
-  await submitField(SEARCH_FIELD, word);
-  await screen.findByText(`${word} lamp`);
-  return { word, lamp };
-}
 
 function listShownPrices() {
   return screen.queryAllByText(/^\$\d+\.\d\d$/).map((text) => text.props.children);

@@ -1,21 +1,9 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { fillFields, openTab, pressButtons, submitField, waitUntilTextIsGone } from '../support/actions';
-import { createProduct, createUniqueWord, operator, registerShopper } from '../support/api';
+import { fillFields, openTab, pressButtons, waitUntilTextIsGone } from '../support/actions';
+import { createProduct, operator, registerShopper } from '../support/api';
 import { countRequests, interceptRequests, loseNextResponse } from '../support/network';
+import { searchTwoProducts } from '../support/products';
 import { renderApp } from '../support/renderApp';
-
-const SEARCH_FIELD = 'Search products';
-
-/** Searches for a word that only a $10 lamp and a $90 chair contain. */
-async function searchTwoProducts(shopper?) {
-  const word = createUniqueWord();
-  const lamp = await createProduct({ title: { en: `${word} lamp` }, variants: [{ priceUsd: 10 }] });
-  await createProduct({ title: { en: `${word} chair` }, variants: [{ priceUsd: 90 }] });
-  await renderApp({ shopper, path: 'search' });
-  await submitField(SEARCH_FIELD, word);
-  await screen.findByText(`${word} lamp`);
-  return { word, lamp };
-}
 
 describe('Wishlist', () => {
   it('moves the items of a deleted collection to Saved', async () => {
