@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SECOND_MS } from '#clock.js';
 import { attachDerivedDatabase } from './derived-database.js';
+import { PreparedStatement } from './prepared-statement.js';
 import { defineTextFunctions } from './text-functions.js';
 
 // The operating system caches the file too, and each commit empties the cache of a read-only connection.
@@ -15,7 +16,7 @@ const LOCK_WAIT_TIMEOUT_MS = 15 * SECOND_MS;
 /** A SQLite connection that prepares each SQL string once. Parameters are named: `@userId`. */
 export class Database {
   readonly connection: Sqlite.Database;
-  private readonly statements = new Map<string, Sqlite.Statement>();
+  private readonly statements = new Map<string, PreparedStatement>();
   private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
   /** undefined outside runTransaction. */
   private deferredWrites: { sql: string; parameters: object }[] | undefined;
@@ -39,7 +40,7 @@ export class Database {
   }
 
   findRow<Row>(sql: string, parameters: object = {}): Row | undefined {
-    return this.prepareStatement(sql).get(parameters) as Row | undefined;
+    return this.prepareStatement(sql).findRow(parameters) as Row | undefined;
   }
 
   /** For SQL that always returns a row, such as an aggregate or INSERT … RETURNING. */
@@ -52,7 +53,7 @@ export class Database {
   }
 
   listRows<Row>(sql: string, parameters: object = {}): Row[] {
-    return this.prepareStatement(sql).all(parameters) as Row[];
+    return this.prepareStatement(sql).listRows(parameters) as Row[];
   }
 
   /** For SQL that selects `count(*) AS rowCount`. */
@@ -62,12 +63,12 @@ export class Database {
 
   /** Returns the new row's id. */
   insertRow(sql: string, parameters: object = {}): string {
-    return String(this.prepareStatement(sql).run(parameters).lastInsertRowid);
+    return String(this.prepareStatement(sql).runStatement(parameters).lastInsertRowid);
   }
 
   /** Returns the number of rows changed. */
   runStatement(sql: string, parameters: object = {}): number {
-    return this.prepareStatement(sql).run(parameters).changes;
+    return this.prepareStatement(sql).runStatement(parameters).changes;
   }
 
   /** BEGIN IMMEDIATE acquires the write lock before operation reads. A nested call is a savepoint. */
@@ -179,10 +180,10 @@ export class Database {
     } while (!this.isWritable());
   }
 
-  private prepareStatement(sql: string): Sqlite.Statement {
+  private prepareStatement(sql: string): PreparedStatement {
     let statement = this.statements.get(sql);
     if (statement === undefined) {
-      statement = this.connection.prepare(sql);
+      statement = new PreparedStatement(this.connection.prepare(sql));
       this.statements.set(sql, statement);
     }
     return statement;

@@ -20,7 +20,7 @@ const SELECT_CATEGORY_SQL = `
 
 /** The flag of a product's category or of its root, in a query on products. */
 export const RETURNS_ONLY_IF_FAULTY_SQL = `(
-  SELECT max(returns_only_if_faulty) FROM categories AS own WHERE own.id IN (category_id, root_category_id))`;
+  SELECT max(returns_only_if_faulty) FROM categories AS own WHERE own.id = category_id OR own.id = root_category_id)`;
 
 function mapCategoryRow(row: CategoryRow): Category {
   return {

@@ -37,6 +37,7 @@ export interface StoredVariant {
   measurements: Required<Measurements>;
 }
 
+type StoredVariantRow = VariantRow & { active: number; priceSchedule: string | null };
 type WrittenVariant = Pick<StoredVariant, 'fields' | 'active'>;
 
 const VARIANT_COLUMNS_SQL = `
@@ -48,18 +49,38 @@ export function getOptionsKey(options: VariantOptions): string {
   return JSON.stringify(Object.entries(options).sort()).toLowerCase();
 }
 
+/** Returns the parameters of the statements that write a variant. */
 function encodeVariant({ fields, active }: WrittenVariant, now: string): object {
-  const { options, sku, weightGrams, ...schedule } = fields;
+  const { priceCents, compareAtPriceCents, sale, discount } = fields;
+  const schedule: PriceSchedule = { priceCents, compareAtPriceCents, sale, discount };
   return {
-    ...calculateCurrentPrice(schedule, now),
-    priceSchedule:
-      (removeEndedSale(schedule.sale, now) ?? removeEndedSale(schedule.discount, now)) &&
-      JSON.stringify(schedule),
-    options: JSON.stringify(options),
-    optionsKey: getOptionsKey(options),
-    sku,
-    weightGrams,
+    priceSchedule: (removeEndedSale(sale, now) ?? removeEndedSale(discount, now)) && JSON.stringify(schedule),
+    options: JSON.stringify(fields.options),
+    optionsKey: getOptionsKey(fields.options),
+    sku: fields.sku,
+    weightGrams: fields.weightGrams,
     active: Number(active),
+    ...calculateCurrentPrice(schedule, now),
+  };
+}
+
+function decodeVariant(row: StoredVariantRow): StoredVariant {
+  const { priceCents, compareAtPriceCents, sku, weightGrams, chestCm, waistCm, hipsCm, footCm } = row;
+  return {
+    id: String(row.id),
+    active: row.active === 1,
+    stock: row.stock,
+    fields: {
+      priceCents,
+      compareAtPriceCents,
+      sku,
+      weightGrams,
+      options: JSON.parse(row.options) as VariantOptions,
+      sale: null,
+      discount: null,
+      ...(row.priceSchedule !== null && (JSON.parse(row.priceSchedule) as PriceSchedule)),
+    },
+    measurements: { chestCm, waistCm, hipsCm, footCm },
   };
 }
 
@@ -82,7 +103,7 @@ export function insertVariant(
        weight_grams, sku, options, options_key)
      VALUES (@productId, @active, @priceCents, @compareAtPriceCents, @priceSchedule, @changesAt, @weightGrams, @sku,
        @options, @optionsKey)`,
-    { ...encodeVariant(variant, now), productId },
+    { productId, ...encodeVariant(variant, now) },
   );
 }
 
@@ -102,24 +123,12 @@ export function updateVariantMeasurements(
 /** Includes the inactive variants. */
 export function listStoredVariants(database: Database, productId: string): StoredVariant[] {
   return database
-    .listRows<VariantRow & { active: number; priceSchedule: string | null }>(
+    .listRows<StoredVariantRow>(
       `SELECT ${VARIANT_COLUMNS_SQL}, active, price_schedule AS priceSchedule
        FROM variants WHERE product_id = @productId ORDER BY id`,
       { productId },
     )
-    .map(({ id, active, stock, options, priceSchedule, chestCm, waistCm, hipsCm, footCm, ...fields }) => ({
-      id: String(id),
-      active: active === 1,
-      stock,
-      fields: {
-        ...fields,
-        options: JSON.parse(options) as VariantOptions,
-        sale: null,
-        discount: null,
-        ...(priceSchedule !== null && (JSON.parse(priceSchedule) as PriceSchedule)),
-      },
-      measurements: { chestCm, waistCm, hipsCm, footCm },
-    }));
+    .map(decodeVariant);
 }
 
 /** SQLite checks a UNIQUE constraint row by row, so a key is released before another variant can take it. */
@@ -138,7 +147,7 @@ export function updateVariant(
        price_schedule = @priceSchedule, price_changes_at = @changesAt, weight_grams = @weightGrams, sku = @sku,
        options = @options, options_key = @optionsKey
      WHERE id = @variantId`,
-    { ...encodeVariant(variant, now), variantId },
+    { variantId, ...encodeVariant(variant, now) },
   );
 }
 

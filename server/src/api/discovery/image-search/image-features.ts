@@ -54,13 +54,12 @@ function combineEmbeddings(views: ViewFeatures[]): Float32Array {
   return normalizeVector(embedding.map((value) => value - mean));
 }
 
-async function createSignature(
-  image: RgbImage,
-  region: Region,
-  embedding: Float32Array,
-): Promise<ImageSignature> {
+async function describeColours(image: RgbImage, region: Region): Promise<Float32Array> {
   const thumbnail = await extractSquare(image, region, HISTOGRAM_INPUT_SIDE_PIXELS, 'fill');
-  const histogram = normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT));
+  return normalizeVector(calculateColourHistogram(thumbnail), Math.sqrt(COLOUR_WEIGHT));
+}
+
+function createSignature(embedding: Float32Array, histogram: Float32Array): ImageSignature {
   const vector = new Float32Array(embedding.length + histogram.length);
   vector.set(embedding);
   vector.set(histogram, embedding.length);
@@ -71,18 +70,22 @@ async function createSignature(
 /** A change to the result needs a migration that deletes the stored features. */
 export async function extractImageFeatures(image: RgbImage): Promise<ImageFeatures> {
   const region = findSubjectRegion(image);
-  const view = await describeView(image, region, CATALOG_VIEW_SIDE_PIXELS);
-  const signature = await createSignature(image, region, combineEmbeddings([view]));
-  return { ...signature, patches: encodePatchSet(view.patches) };
+  const [histogram, view] = await Promise.all([
+    describeColours(image, region),
+    describeView(image, region, CATALOG_VIEW_SIDE_PIXELS),
+  ]);
+  return { ...createSignature(combineEmbeddings([view]), histogram), patches: encodePatchSet(view.patches) };
 }
 
 /** A change to the embedding needs `npm run generate:classifier`. */
 export async function extractQueryFeatures(image: RgbImage): Promise<QueryFeatures> {
   const region = findSubjectRegion(image);
-  const views = [
-    await describeView(image, region, SMALL_VIEW_SIDE_PIXELS),
-    await describeView(image, getCenterRegion(region), CENTER_VIEW_SIDE_PIXELS),
-  ];
+  // sharp scales the later views in its own threads while the model runs on the first.
+  const [histogram, ...views] = await Promise.all([
+    describeColours(image, region),
+    describeView(image, region, SMALL_VIEW_SIDE_PIXELS),
+    describeView(image, getCenterRegion(region), CENTER_VIEW_SIDE_PIXELS),
+  ]);
   const embedding = combineEmbeddings(views);
-  return { ...(await createSignature(image, region, embedding)), embedding, views };
+  return { ...createSignature(embedding, histogram), embedding, views };
 }

@@ -17,6 +17,9 @@ function isRecordable(value: unknown): boolean {
 }
 
 function listPartChanges(earlierValues: object, { name, values, isPersonal }: AuditedPart): AuditChange[] {
+  if (isDeepStrictEqual(earlierValues, values)) {
+    return [];
+  }
   const before = new Map(flattenValues(earlierValues));
   const after = new Map(flattenValues(values));
   return [...new Set([...after.keys(), ...before.keys()])].flatMap((field) => {
