@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SECOND_MS } from '#clock.js';
 import { attachDerivedDatabase } from './derived-database.js';
+import { appendMerges, type FullTextWrite } from './full-text-writes.js';
 import { PreparedStatement } from './prepared-statement.js';
 import { defineTextFunctions } from './text-functions.js';
 
@@ -19,7 +20,7 @@ export class Database {
   private readonly statements = new Map<string, PreparedStatement>();
   private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
   /** undefined outside runTransaction. */
-  private deferredWrites: { sql: string; parameters: object }[] | undefined;
+  private deferredWrites: FullTextWrite[] | undefined;
   private lockRelease: Promise<void> | undefined;
   private isWritingPaused = false;
 
@@ -74,14 +75,17 @@ export class Database {
   /** BEGIN IMMEDIATE acquires the write lock before operation reads. A nested call is a savepoint. */
   runTransaction<Result>(operation: () => Result): Result {
     const outerWrites = this.deferredWrites;
-    const writes: typeof outerWrites = [];
+    const writes: FullTextWrite[] = [];
     this.deferredWrites = writes;
     try {
       return this.transaction.immediate(() => {
         const result = operation();
         // A savepoint passes its writes to the enclosing transaction, and the outermost one runs them.
-        this.deferredWrites = outerWrites;
-        writes.forEach(({ sql, parameters }) => this.deferStatement(sql, parameters));
+        if (outerWrites === undefined) {
+          appendMerges(writes).forEach(({ sql, parameters }) => this.runStatement(sql, parameters));
+        } else {
+          writes.forEach((write) => outerWrites.push(write));
+        }
         return result;
       }) as Result;
     } finally {
@@ -112,15 +116,14 @@ export class Database {
   }
 
   /**
-   * Runs the statement last in the transaction. FTS5 writes a new index segment whenever another statement follows
+   * Runs write last in the transaction. FTS5 writes a new index segment whenever another statement follows
    * one of its own, so a batch of its writes is much faster when they are consecutive.
    */
-  deferStatement(sql: string, parameters: object): void {
+  deferFullTextWrite(write: FullTextWrite): void {
     if (this.deferredWrites === undefined) {
-      this.runStatement(sql, parameters);
-    } else {
-      this.deferredWrites.push({ sql, parameters });
+      throw new Error(`expected a write to ${write.tableName} inside runTransaction`);
     }
+    this.deferredWrites.push(write);
   }
 
   /** Returns at once whether a write could start without waiting for another connection. */

@@ -58,7 +58,10 @@ export const bulkEditRoutes = [
     response: bulkResultSchema,
     auditFields: ['productIds'],
     audit: { getSubject: ({ changedCount }) => getCountSubject(changedCount, 'download') },
-    handler: ({ context, body }) => ({ changedCount: retryFailedImageDownloads(context, body.productIds) }),
+    isMultiStepWrite: true,
+    handler: async ({ context, body }) => ({
+      changedCount: await retryFailedImageDownloads(context, body.productIds),
+    }),
   }),
   defineRoute({
     method: 'post',

@@ -1,6 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import { formatBeirutDate, getTimestamp } from '#clock.js';
+import { writeInBatches } from '#database/write-batches.js';
 import { createValidationError } from '#http/api-error.js';
 import type { StorageContext } from '#storage.js';
 import { assertCategoryExists } from '../categories/categories.service.js';
@@ -12,8 +12,6 @@ import { listStoreMembers } from '../stores/store-members.repository.js';
 import { getOperatorScope } from './operator-products.service.js';
 import type { BulkSale, BulkSizeChart } from './product-input.schema.js';
 
-// Indexing and committing a batch take about as long again.
-const BATCH_DURATION_MS = 5;
 const MAX_SALE_DAY_COUNT = 730;
 
 /** Returns undefined to skip the product. */
@@ -30,32 +28,15 @@ function editProduct(context: StorageContext, productId: string, planChange: Cha
   return true;
 }
 
-/** Each batch has its own transaction, and requests are served between batches. Returns the changed count. */
-export async function editProducts(
+/** Returns the count of changed products. */
+export function editProducts(
   context: StorageContext,
   productIds: string[],
   planChange: ChangePlanner,
 ): Promise<number> {
-  const { database } = context;
-  const remainingIds = new Set(productIds);
-  let changedCount = 0;
-  while (remainingIds.size > 0) {
-    await yieldToEventLoop();
-    await database.waitUntilWritable();
-    const deadlineMs = performance.now() + BATCH_DURATION_MS;
-    database.runTransaction(() => {
-      for (const productId of remainingIds) {
-        remainingIds.delete(productId);
-        changedCount += Number(editProduct(context, productId, planChange));
-        if (performance.now() >= deadlineMs) {
-          break;
-        }
-      }
-    });
-  }
-  // Otherwise the audit entry would be written in the same turn as the last batch.
-  await yieldToEventLoop();
-  return changedCount;
+  return writeInBatches(context.database, productIds, (productId) =>
+    Number(editProduct(context, productId, planChange)),
+  );
 }
 
 export function moveProductsToCategory(

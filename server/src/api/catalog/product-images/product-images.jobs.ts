@@ -1,3 +1,4 @@
+import { writeInBatches } from '#database/write-batches.js';
 import { ApiError } from '#http/api-error.js';
 import { HostPausedError, PermanentDownloadError } from '#integrations/image-downloader.js';
 import { enqueueJob, type JobDefinition } from '#jobs/job.js';
@@ -51,12 +52,12 @@ export function enqueueImageDownload(
 }
 
 /** Returns the number of downloads queued. */
-export function retryFailedImageDownloads(context: StorageContext, productIds: string[]): number {
+export function retryFailedImageDownloads(context: StorageContext, productIds: string[]): Promise<number> {
   const { database } = context;
-  return database.runTransaction(() => {
-    const failedImages = productIds
-      .flatMap((productId) => listProductImages(database, productId))
-      .filter((image) => image.downloadError !== null && isHttpUrl(image.sourceUrl ?? ''));
+  return writeInBatches(database, productIds, (productId) => {
+    const failedImages = listProductImages(database, productId).filter(
+      (image) => image.downloadError !== null && isHttpUrl(image.sourceUrl ?? ''),
+    );
     for (const image of failedImages) {
       updateProductImageDownload(database, { id: image.id, mediaUrl: null, downloadError: null });
       enqueueImageDownload(context, image);

@@ -42,16 +42,19 @@ export function findSearchableText(database: Database, productId: string): Searc
 }
 
 export function replaceIndexedText(database: Database, productId: string, text: SearchableText): void {
-  database.deferStatement(
-    `INSERT OR REPLACE INTO product_search (rowid, title_en, title_ar, details, description)
+  database.deferFullTextWrite({
+    tableName: 'product_search',
+    sql: `INSERT OR REPLACE INTO product_search (rowid, title_en, title_ar, details, description)
      VALUES (CAST(@productId AS INTEGER), @titleEn, @titleAr, @details, @description)`,
-    { productId, ...text },
-  );
+    parameters: { productId, ...text },
+  });
 }
 
 export function deleteIndexedText(database: Database, productId: string): void {
-  database.deferStatement('DELETE FROM product_search WHERE rowid = CAST(@productId AS INTEGER)', {
-    productId,
+  database.deferFullTextWrite({
+    tableName: 'product_search',
+    sql: 'DELETE FROM product_search WHERE rowid = CAST(@productId AS INTEGER)',
+    parameters: { productId },
   });
 }
 
@@ -65,8 +68,9 @@ export function replaceSearchDocument(database: Database, productId: string, tit
 
 /** product_titles serves the console's search, which also lists unlisted products. */
 export function replaceIndexedTitle(database: Database, productId: string, title: LocalizedText): void {
-  database.deferStatement(
-    'INSERT OR REPLACE INTO product_titles (rowid, words) VALUES (CAST(@productId AS INTEGER), @words)',
-    { productId, words: separateWords(`${title.en} ${title.ar}`) },
-  );
+  database.deferFullTextWrite({
+    tableName: 'product_titles',
+    sql: 'INSERT OR REPLACE INTO product_titles (rowid, words) VALUES (CAST(@productId AS INTEGER), @words)',
+    parameters: { productId, words: separateWords(`${title.en} ${title.ar}`) },
+  });
 }
