@@ -29,12 +29,12 @@ export class JobRunner {
     private readonly context: AppContext,
     private readonly definitions: JobDefinition[],
   ) {
-    for (const definition of definitions) {
-      if (definition.intervalMs !== undefined) {
+    context.database.runTransaction(() => {
+      for (const definition of definitions.filter(({ intervalMs }) => intervalMs !== undefined)) {
         deleteJobsOfType(context.database, definition.type);
         enqueueJob(context, definition, null);
       }
-    }
+    });
   }
 
   /** Polling also finds the jobs that a command-line import queued. */
