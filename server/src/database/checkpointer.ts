@@ -10,8 +10,7 @@ const POLL_INTERVAL_MS = 50;
 const RETRY_DELAY_MS = SECOND_MS;
 // SQLite's default for automatic checkpoints.
 const CHECKPOINT_PAGE_COUNT = 1000;
-// If the worker thread fails, a commit still checkpoints at this length.
-const MAX_LOG_PAGE_COUNT = 16_000;
+const SCHEMA_NAMES = ['main', 'derived'];
 
 const checkpointWorker: WorkerModule<typeof checkpointExports> = {
   url: new URL('./checkpoint.worker.js', import.meta.url),
@@ -19,7 +18,7 @@ const checkpointWorker: WorkerModule<typeof checkpointExports> = {
 };
 const runCheckpointTask = defineWorkerTask(checkpointWorker, 'checkpointWriteAheadLog');
 
-/** Copies the write-ahead log to the database file in a worker thread. SQLite would do it in a commit, for tens of milliseconds. */
+/** Copies each write-ahead log to its database file in a worker thread. SQLite would do it in a commit, for tens of milliseconds. */
 export class Checkpointer {
   private isStopped = false;
   private polling: Promise<void> | undefined;
@@ -27,7 +26,7 @@ export class Checkpointer {
   constructor(private readonly context: { database: Database; workerPools: WorkerPools; logger: Logger }) {}
 
   startPolling(): void {
-    this.context.database.connection.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGE_COUNT}`);
+    this.context.database.connection.pragma('wal_autocheckpoint = 0');
     this.polling = this.pollLog();
   }
 
@@ -38,21 +37,33 @@ export class Checkpointer {
 
   /** Resolves to false if a reader, such as Litestream, still needs the pages that the log replaces. */
   async checkpointIfDue(): Promise<boolean> {
-    const { database, workerPools } = this.context;
     if (!this.isDue()) {
       return true;
     }
-    await runCheckpointTask(workerPools, undefined);
+    await this.copyLogs();
     // The log restarts only when a write finds all of it copied, so writes wait while the newest pages are.
-    await database.pauseWrites(() => runCheckpointTask(workerPools, undefined));
+    await this.context.database.pauseWrites(() => this.copyLogs());
     return !this.isDue();
   }
 
+  private async copyLogs(): Promise<void> {
+    const { database, workerPools, logger } = this.context;
+    try {
+      await runCheckpointTask(workerPools, undefined);
+    } catch (error) {
+      // Nothing else would keep the logs from filling the disk.
+      logger.warn({ error }, 'checkpoint worker failed; checkpointing on the request thread');
+      database.connection.pragma('wal_checkpoint(PASSIVE)');
+    }
+  }
+
   private isDue(): boolean {
-    const { log, checkpointed } = this.context.database.getRow<{ log: number; checkpointed: number }>(
-      'PRAGMA main.wal_checkpoint(NOOP)',
-    );
-    return log - checkpointed >= CHECKPOINT_PAGE_COUNT;
+    return SCHEMA_NAMES.some((schemaName) => {
+      const { log, checkpointed } = this.context.database.getRow<{ log: number; checkpointed: number }>(
+        `PRAGMA ${schemaName}.wal_checkpoint(NOOP)`,
+      );
+      return log - checkpointed >= CHECKPOINT_PAGE_COUNT;
+    });
   }
 
   private async pollLog(): Promise<void> {

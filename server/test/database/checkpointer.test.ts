@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { Checkpointer } from '#database/checkpointer.js';
 import { Database } from '#database/database.js';
 import { createTestServer } from '../support/test-server.js';
@@ -38,6 +38,30 @@ it('copies a long log, so that the next write reuses its file', async () => {
 
   expect(getFileSize()).toBeGreaterThan(LARGE_WRITE_BYTES);
   expect(getFileSize('-wal')).toBe(logSize);
+});
+
+it('copies the log of the image features', async () => {
+  const { context, checkpointer } = await createFixture();
+  context.database.runStatement(
+    `INSERT INTO image_features (media_url, descriptor, patches) VALUES ('', x'', zeroblob(${LARGE_WRITE_BYTES}))`,
+  );
+
+  await checkpointer.checkpointIfDue();
+
+  const { file } = context.database.getRow<{ file: string }>(
+    "SELECT file FROM pragma_database_list WHERE name = 'derived'",
+  );
+  expect(statSync(file).size).toBeGreaterThan(LARGE_WRITE_BYTES);
+});
+
+it('copies the log itself if the worker fails', async () => {
+  const { context, checkpointer, writeBytes, getFileSize } = await createFixture();
+  vi.spyOn(context.workerPools, 'runCall').mockRejectedValue(new Error('worker exited'));
+  writeBytes(LARGE_WRITE_BYTES);
+
+  await checkpointer.checkpointIfDue();
+
+  expect(getFileSize()).toBeGreaterThan(LARGE_WRITE_BYTES);
 });
 
 it('gives up, and lets writes continue, while a reader needs the log', async () => {
