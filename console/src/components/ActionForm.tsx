@@ -11,27 +11,33 @@ import {
 import { Form, RecordContextProvider, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { explainRetryError, type RequestError } from '../api/RequestError';
-import { useActionRunner, type Action } from '../api/useActionRunner';
+import { useActionRunner } from '../api/useActionRunner';
 import { rebaseUndoneChanges } from '../domain/changes';
 import { ConflictsContext, useFormConflicts } from './forms/conflicts';
 import { FormBody } from './forms/FormBody';
 import { PendingUploadsContext } from './forms/pendingUploads';
 
-export interface ActionFormProps<Values> extends PropsWithChildren {
+/** The result of a submit that opens another page. */
+export interface SubmitRedirect {
+  path: string;
+  message?: string;
+}
+
+/** A submit resolves to its success message, if any, or to a Redirect. A form that stays on its page has none. */
+export interface ActionFormProps<Values, Redirect = never> extends PropsWithChildren {
   initialValues: Values;
   /** Unsent edits of initialValues, with which the form starts. */
   draftValues?: Partial<Values>;
   /** An edit sends baseValues as its request's `base`, so that the server merges it with other writers' changes. */
-  onSubmit: (values: Values, baseValues: Values) => ReturnType<Action>;
+  onSubmit: (values: Values, baseValues: Values) => Promise<string | undefined | Redirect>;
   /** Runs when a submit has failed, or has succeeded and the page's data is reloaded. */
   onSettled?: (error: RequestError | undefined, values: Values) => void;
-  /** The page to open once the submit has succeeded. Leaving any sooner would warn of unsaved changes. */
-  successPath?: string;
   warnWhenUnsavedChanges?: boolean;
   /** Enter in an input does not submit. For a form that publishes or sends something. */
   ignoresEnter?: boolean;
 }
 
+/** Leaving before the form has recorded its success would warn of unsaved changes. */
 function SuccessRedirect({ path }: { path: string | undefined }): null {
   const { isSubmitSuccessful } = useFormState();
   const redirect = useEffectEvent(useRedirect());
@@ -46,20 +52,30 @@ function SuccessRedirect({ path }: { path: string | undefined }): null {
 }
 
 /** A failed submit keeps what was typed, and shows each of the server's errors and conflicts under its input. */
-export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Values>): ReactElement {
+export function ActionForm<Values extends FieldValues>(
+  props: ActionFormProps<Values, SubmitRedirect>,
+): ReactElement {
   const { initialValues, draftValues, onSubmit, onSettled } = props;
   const runAction = useActionRunner();
   const formConflicts = useFormConflicts(initialValues);
   const [pendingUploads] = useState(new Set<Promise<boolean>>());
   // The values of each submit that got no response, and so may be stored.
   const [unconfirmedSubmits, setUnconfirmedSubmits] = useState<FieldValues[]>([]);
+  const [successPath, setSuccessPath] = useState<string>();
 
   async function submitValues(values: FieldValues): Promise<object | undefined> {
     const baseValues = unconfirmedSubmits.reduce<unknown>(
       (base, sentValues) => rebaseUndoneChanges(base, sentValues, values),
       formConflicts.getBaseValues(),
     );
-    const requestError = await runAction(() => onSubmit(values as Values, baseValues as Values));
+    const requestError = await runAction(async () => {
+      const result = await onSubmit(values as Values, baseValues as Values);
+      if (typeof result !== 'object') {
+        return result;
+      }
+      setSuccessPath(result.path);
+      return result.message;
+    });
     const error =
       requestError && unconfirmedSubmits.length > 0 ? explainRetryError(requestError) : requestError;
     if (error?.code === 'outcome_unknown') {
@@ -84,7 +100,7 @@ export function ActionForm<Values extends FieldValues>(props: ActionFormProps<Va
             <FormBody ignoresEnter={props.ignoresEnter}>{props.children}</FormBody>
           </PendingUploadsContext>
         </ConflictsContext>
-        <SuccessRedirect path={props.successPath} />
+        <SuccessRedirect path={successPath} />
       </Form>
     </RecordContextProvider>
   );

@@ -1,12 +1,12 @@
 import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { required, SelectInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { countBroadcastRecipients, createBroadcast } from 'wislet-client/api';
 import { BroadcastInputSchema } from 'wislet-client/schemas';
 import type { Broadcast } from 'wislet-client/types';
-import { ActionForm } from '../../components/ActionForm';
+import { ActionForm, type SubmitRedirect } from '../../components/ActionForm';
 import { Columns } from '../../components/Columns';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { LocalizedInput } from '../../components/inputs/LocalizedInput';
@@ -56,34 +56,25 @@ function SendBar(): ReactElement {
   );
 }
 
+async function sendBroadcast({
+  kind,
+  storeId,
+  title,
+  body,
+  ...targetValues
+}: BroadcastValues): Promise<SubmitRedirect> {
+  await createBroadcast({ body: { kind, storeId, title, body, target: buildTarget(targetValues) } });
+  return { path: '/broadcasts', message: 'The message is on its way.' };
+}
+
 export function NewBroadcastPage(): ReactElement {
-  const [successPath, setSuccessPath] = useState<string>();
-
-  async function sendBroadcast({
-    kind,
-    storeId,
-    title,
-    body,
-    ...targetValues
-  }: BroadcastValues): Promise<string> {
-    await createBroadcast({ body: { kind, storeId, title, body, target: buildTarget(targetValues) } });
-    setSuccessPath('/broadcasts');
-    return 'The message is on its way.';
-  }
-
   return (
     <Page
       title="New message"
       subtitle="Each shopper reads it in their own language. It cannot be recalled."
       hasBackLink
     >
-      <ActionForm
-        initialValues={INITIAL_VALUES}
-        onSubmit={sendBroadcast}
-        successPath={successPath}
-        warnWhenUnsavedChanges
-        ignoresEnter
-      >
+      <ActionForm initialValues={INITIAL_VALUES} onSubmit={sendBroadcast} warnWhenUnsavedChanges ignoresEnter>
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <Section title="Audience">
             <Columns>

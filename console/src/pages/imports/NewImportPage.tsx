@@ -8,7 +8,7 @@ import type { FileColumn } from 'wislet-client/types';
 import { convertToRequestError, RequestError } from '../../api/RequestError';
 import { saveAttachment } from '../../api/saveAttachment';
 import { ActionButton } from '../../components/ActionButton';
-import { ActionForm } from '../../components/ActionForm';
+import { ActionForm, type SubmitRedirect } from '../../components/ActionForm';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
@@ -90,7 +90,6 @@ function FileSection({
 }
 
 export function NewImportPage(): ReactElement {
-  const [successPath, setSuccessPath] = useState<string>();
   const [fileColumns, setFileColumns] = useState<FileColumn[]>([]);
 
   function askForMapping(columns: FileColumn[]): never {
@@ -105,7 +104,7 @@ export function NewImportPage(): ReactElement {
     columns,
     choosesColumns,
     ...target
-  }: ImportValues): Promise<undefined> {
+  }: ImportValues): Promise<SubmitRedirect> {
     if (file === null) {
       throw new RequestError('Choose a file.');
     }
@@ -132,7 +131,7 @@ export function NewImportPage(): ReactElement {
     if (hasUnknownHeader || (choosesColumns && columns.length === 0 && report.columns.length > 0)) {
       askForMapping(report.columns);
     }
-    setSuccessPath(`/catalog-imports/${preview.id}`);
+    return { path: `/catalog-imports/${preview.id}` };
   }
 
   const templateButton = (
@@ -149,12 +148,7 @@ export function NewImportPage(): ReactElement {
       actions={templateButton}
       hasBackLink
     >
-      <ActionForm
-        initialValues={INITIAL_VALUES}
-        onSubmit={previewImport}
-        successPath={successPath}
-        warnWhenUnsavedChanges
-      >
+      <ActionForm initialValues={INITIAL_VALUES} onSubmit={previewImport} warnWhenUnsavedChanges>
         <Stack spacing={2} sx={{ maxWidth: 880 }}>
           <FileSection fileColumns={fileColumns} onChange={() => setFileColumns([])} />
           <ColumnMappingSection />
