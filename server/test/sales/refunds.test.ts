@@ -46,6 +46,22 @@ describe('a refund', () => {
     expect((await completeReturn(operator, '2')).refundUsd).toBe(30);
   });
 
+  it('keeps a paid delivery, and never pays it again, when the other return is rejected', async () => {
+    const { operator, requestReturn } = await createReturnFixture();
+    await requestReturn([2], { reason: 'damaged' });
+    await requestReturn([0, 1], { reason: 'damaged' });
+    await completeReturn(operator, '2');
+
+    await advanceReturn(operator, '1', ['rejected'], { reason: 'photos_needed' });
+
+    expect((await operator.get('/operator/returns/2')).body).toMatchObject({
+      refundUsd: 36,
+      payments: [{ amount: { usd: 36 } }],
+      creditNotes: [{ amountUsd: 36 }],
+    });
+    expect((await requestReturn([2], { reason: 'damaged' })).body.refundUsd).toBe(20);
+  });
+
   it('is recorded with its method, reference and credit note', async () => {
     const { operator, shopper, requestReturn } = await createReturnFixture();
     await requestReturn();
