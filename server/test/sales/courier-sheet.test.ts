@@ -32,6 +32,18 @@ describe('the courier sheet', () => {
     expect(text).toMatch(/^\ufeffOrder,.*الأشرفية/s);
   });
 
+  it("follows the order list's attention filter", async () => {
+    const { server, operator } = await createArrivedOrder();
+    const { order } = await placeTestOrder(server);
+    await advanceOrder(operator, order.id, 'out_for_delivery');
+    await operator
+      .post(`/operator/orders/${order.id}/delivery-attempts`)
+      .send({ outcome: 'absent' })
+      .expect(200);
+
+    expect(await listSheetRows(operator, { attention: 'rebook' })).toMatchObject([{ Order: order.number }]);
+  });
+
   it('keeps a formula as text', async () => {
     const { operator } = await createArrivedOrder({ recipientName: '=SUM(A1)' });
 

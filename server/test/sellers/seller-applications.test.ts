@@ -67,6 +67,18 @@ it('lists an application only for its applicant and operators', async () => {
   expect(await listAllItems(createShopper(server), '/seller-applications')).toEqual([]);
 });
 
+it('lists an application as undecided until it is decided', async () => {
+  const { operator, path } = await createApplication();
+  const listUndecided = () =>
+    listAllItems(operator, '/operator/seller-applications', { status: 'undecided' });
+
+  expect(await listUndecided()).toMatchObject([{ status: 'submitted' }]);
+  await operator.post(`${path}/review`).expect(200);
+  expect(await listUndecided()).toMatchObject([{ status: 'under_review' }]);
+  await operator.post(`${path}/approve`).expect(200);
+  expect(await listUndecided()).toEqual([]);
+});
+
 it('creates a local store and notifies the applicant on approval', async () => {
   const { shopper, operator, logoUrl, path } = await createApplication();
 

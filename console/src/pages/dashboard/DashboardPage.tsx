@@ -38,7 +38,7 @@ export function DashboardPage(): ReactElement {
                   key={status}
                   label={TASK_LABELS[status] ?? ORDER_STATUSES[status].label}
                   count={orderCount}
-                  to={status === 'confirmed' ? '/purchase-list' : getListPath('orders', { status })}
+                  to={getListPath('orders', { status })}
                   isHighlighted={status === 'placed' && orderCount > 0}
                 />
               ))}

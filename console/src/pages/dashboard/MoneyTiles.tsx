@@ -10,8 +10,6 @@ export function MoneyTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
   const salesUsd = dailySales.reduce((sum, { revenueUsd }) => addUsd(sum, revenueUsd), 0);
   const openUsd = openOrders.reduce((sum, { totalUsd }) => addUsd(sum, totalUsd), 0);
   const unconfirmedUsd = openOrders.find(({ status }) => status === 'placed')?.totalUsd ?? 0;
-  // The list filters by one status. A received return is refunded next, so those come first.
-  const refundStatus = dashboard.receivedReturnCount > 0 ? 'received' : 'approved';
 
   return (
     <CountTileGrid>
@@ -25,7 +23,7 @@ export function MoneyTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
         figure={formatUsd(addUsd(openUsd, -unconfirmedUsd))}
         label="Orders on their way"
         detail={`Plus ${formatUsd(unconfirmedUsd)} unconfirmed`}
-        to={getListPath('orders', {})}
+        to={getListPath('orders', { status: 'on_the_way' })}
       />
       <FigureTile
         figure={formatUsd(courierCash.usd)}
@@ -37,7 +35,7 @@ export function MoneyTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
         figure={formatUsd(refundsOwedUsd)}
         label="Refunds owed"
         detail="For approved returns"
-        to={getListPath('returns', { status: refundStatus })}
+        to={getListPath('returns', { status: 'refund_owed' })}
       />
     </CountTileGrid>
   );

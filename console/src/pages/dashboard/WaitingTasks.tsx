@@ -20,7 +20,11 @@ const TASKS: Task[] = [
   ['failedJobCount', 'Failed jobs to retry', '/failed-jobs'],
   ['moderationCaseCount', 'Content to moderate', '/moderation'],
   ['openProductRequestCount', 'Product requests to answer', '/product-requests'],
-  ['activeApplicationCount', 'Applications to review', getListPath('seller-applications', {})],
+  [
+    'activeApplicationCount',
+    'Applications to review',
+    getListPath('seller-applications', { status: 'undecided' }),
+  ],
   ['productSubmissionCount', 'Seller products to approve', '/product-submissions'],
   ['pendingDeletionCount', 'Accounts being deleted', '/pending-deletions'],
   [

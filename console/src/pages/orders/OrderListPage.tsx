@@ -17,6 +17,8 @@ import { CourierSheetButton } from './CourierSheetButton';
 import { ORDER_COLUMNS } from './orderColumns';
 import { StatusButtons } from './StatusButtons';
 
+const STATUS_TABS = { on_the_way: { label: 'On their way' }, ...ORDER_STATUSES };
+
 const ATTENTION_CHOICES: { id: OrderAttention; name: string }[] = [
   { id: 'late', name: 'Late' },
   { id: 'rebook', name: 'To rebook' },
@@ -99,7 +101,7 @@ export function OrderListPage(): ReactElement {
   return (
     <Page title="Orders">
       <ResourceList
-        tabs={<FilterTabs source="status" choices={ORDER_STATUSES} counts={counts} />}
+        tabs={<FilterTabs source="status" choices={STATUS_TABS} counts={counts} />}
         filterInputs={<OrderFilters />}
         emptyMessage="Orders appear here as shoppers place them."
       >

@@ -11,6 +11,8 @@ import { StatusChip } from '../../components/StatusChip';
 import { getPreferredText, truncateText } from '../../domain/formats';
 import { describeRemedy, RETURN_REASON_NAMES, RETURN_STATUSES } from '../../domain/returns';
 
+const STATUS_TABS = { refund_owed: { label: 'Refund owed' }, ...RETURN_STATUSES };
+
 const COLUMNS: Column<OperatorReturn>[] = [
   {
     label: 'Return',
@@ -51,7 +53,7 @@ export function ReturnListPage(): ReactElement {
   return (
     <Page title="Returns">
       <ResourceList
-        tabs={<FilterTabs source="status" choices={RETURN_STATUSES} counts={counts} />}
+        tabs={<FilterTabs source="status" choices={STATUS_TABS} counts={counts} />}
         filterDefaultValues={{ status: 'requested' }}
         emptyMessage="No return is waiting for a decision."
       >

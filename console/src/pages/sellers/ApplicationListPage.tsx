@@ -12,6 +12,8 @@ import { StatusChip } from '../../components/StatusChip';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
 import { APPLICATION_STATUSES } from '../../domain/statuses';
 
+const STATUS_TABS = { undecided: { label: 'To review' }, ...APPLICATION_STATUSES };
+
 const COLUMNS: Column<SellerApplication>[] = [
   {
     label: 'Business',
@@ -34,7 +36,7 @@ export function ApplicationListPage(): ReactElement {
   return (
     <Page title="Seller applications">
       <ResourceList
-        tabs={<FilterTabs source="status" choices={APPLICATION_STATUSES} />}
+        tabs={<FilterTabs source="status" choices={STATUS_TABS} />}
         emptyMessage="Applications from Sell With Us in the app appear here."
       >
         <RecordTable columns={COLUMNS} hasRecordPage />

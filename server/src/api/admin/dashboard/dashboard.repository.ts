@@ -2,6 +2,8 @@ import { addDays, getBeirutDayStart } from '#beirut-days.js';
 import { OPEN_ORDERS_SQL } from '#api/sales/fulfilment/order-attention.repository.js';
 import type { OrderStatus } from '#api/sales/orders/orders.schema.js';
 import type { Money } from '#api/sales/payments/payment.js';
+import { IS_REFUND_OWED_SQL } from '#api/sales/returns/returns.repository.js';
+import { IS_UNDECIDED_SQL } from '#api/sellers/applications/applications.repository.js';
 import type { Database } from '#database/database.js';
 import { convertCentsToUsd } from '#money.js';
 import type { DailySales, OpenOrders, QueueCounts, ReturnQueues } from './dashboard.schema.js';
@@ -19,7 +21,7 @@ export function getReturnQueues(database: Database): ReturnQueues {
     `SELECT count(*) FILTER (WHERE status = 'requested') AS requestedReturnCount,
        count(*) FILTER (WHERE status = 'approved') AS approvedReturnCount,
        count(*) FILTER (WHERE status = 'received') AS receivedReturnCount,
-       total(owed_cents) FILTER (WHERE status <> 'requested') / 100 AS refundsOwedUsd
+       total(owed_cents) FILTER (WHERE ${IS_REFUND_OWED_SQL}) / 100 AS refundsOwedUsd
      FROM returns WHERE status IN ('requested', 'approved', 'received')`,
   );
 }
@@ -44,7 +46,7 @@ export function getQueueCounts(database: Database): QueueCounts {
     `SELECT
        (SELECT count(*) FROM support_tickets WHERE status = 'open') AS openTicketCount,
        (SELECT count(*) FROM product_requests WHERE status = 'open') AS openProductRequestCount,
-       (SELECT count(*) FROM seller_applications WHERE status IN ('submitted', 'under_review')) AS activeApplicationCount,
+       (SELECT count(*) FROM seller_applications WHERE ${IS_UNDECIDED_SQL}) AS activeApplicationCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL) AS pendingDeletionCount`,
   );
 }

@@ -29,8 +29,11 @@ const COLUMNS: Record<string, (order: Order) => string | number> = {
   'Take back': (order) => order.pickupLines.map(describePickupLine).join('; '),
 };
 
-export function buildCourierSheet(database: Database, query: CourierSheetQuery): string {
-  const rows = listCourierOrders(database, query).map((order) =>
+export function buildCourierSheet(
+  database: Database,
+  { query, today }: { query: CourierSheetQuery; today: string },
+): string {
+  const rows = listCourierOrders(database, query, today).map((order) =>
     Object.values(COLUMNS)
       .map((getCell) => getCell(order))
       .map((cell) => (typeof cell === 'string' ? escapeNumericText(cell) : cell)),

@@ -55,19 +55,6 @@ export const operatorOrderSchema = z
   .meta({ id: 'OperatorOrder' });
 export type OperatorOrderResponse = z.infer<typeof operatorOrderSchema>;
 
-const orderFilterSchema = z.object({
-  q: createTextSchema(0, 60)
-    .default('')
-    .describe("An order number, the recipient's phone, or part of the recipient's or the shopper's name."),
-  status: orderStatusSchema.optional(),
-  governorate: governorateSchema.optional(),
-  userId: idSchema.optional(),
-  courierId: idSchema.optional(),
-  fromDate: z.iso.date().optional().describe('The first day, in Asia/Beirut.'),
-  toDate: z.iso.date().optional().describe('The last day, in Asia/Beirut.'),
-});
-export type OrderFilter = z.infer<typeof orderFilterSchema>;
-
 const orderAttentionSchema = z.enum(['late', 'rebook', 'restock']).meta({
   id: 'OrderAttention',
   description:
@@ -76,10 +63,24 @@ const orderAttentionSchema = z.enum(['late', 'rebook', 'restock']).meta({
 });
 export type OrderAttention = z.infer<typeof orderAttentionSchema>;
 
-export const operatorOrderListQuerySchema = pageQuerySchema.extend({
-  ...orderFilterSchema.shape,
+const orderFilterSchema = z.object({
+  q: createTextSchema(0, 60)
+    .default('')
+    .describe("An order number, the recipient's phone, or part of the recipient's or the shopper's name."),
+  status: z
+    .enum([...orderStatusSchema.options, 'on_the_way'])
+    .optional()
+    .describe('on_the_way: any status from confirmed to out_for_delivery.'),
   attention: orderAttentionSchema.optional(),
+  governorate: governorateSchema.optional(),
+  userId: idSchema.optional(),
+  courierId: idSchema.optional(),
+  fromDate: z.iso.date().optional().describe('The first day, in Asia/Beirut.'),
+  toDate: z.iso.date().optional().describe('The last day, in Asia/Beirut.'),
 });
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
+
+export const operatorOrderListQuerySchema = pageQuerySchema.extend(orderFilterSchema.shape);
 export type OperatorOrderListQuery = z.infer<typeof operatorOrderListQuerySchema>;
 
 export const courierSheetQuerySchema = orderFilterSchema.extend({

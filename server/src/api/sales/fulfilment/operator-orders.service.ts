@@ -72,8 +72,9 @@ export async function exportCourierSheet(
   { workerPools, clock }: StorageContext,
   query: CourierSheetQuery,
 ): Promise<FileResponse> {
+  const today = getBeirutDate(clock);
   return {
-    fileName: `courier-${getBeirutDate(clock)}.csv`,
-    content: await runCourierSheetTask(workerPools, query),
+    fileName: `courier-${today}.csv`,
+    content: await runCourierSheetTask(workerPools, { query, today }),
   };
 }

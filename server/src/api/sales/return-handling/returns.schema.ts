@@ -134,7 +134,12 @@ export const operatorReturnSchema = z
   .meta({ id: 'OperatorReturn' });
 export type OperatorReturnResponse = z.infer<typeof operatorReturnSchema>;
 
-export const returnListQuerySchema = pageQuerySchema.extend({ status: returnStatusSchema.optional() });
+export const returnListQuerySchema = pageQuerySchema.extend({
+  status: z
+    .enum([...returnStatusSchema.options, 'refund_owed'])
+    .optional()
+    .describe('refund_owed: approved or received, with a refund to pay.'),
+});
 export type ReturnListQuery = z.infer<typeof returnListQuerySchema>;
 
 export const returnUpdateSchema = z

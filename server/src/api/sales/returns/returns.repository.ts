@@ -1,7 +1,7 @@
 import type { VariantOptions } from '#api/catalog/products/products.schema.js';
 import type { Database } from '#database/database.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '#database/pages.js';
-import { formatNullableId } from '#database/sql.js';
+import { formatNullableId, joinConditions } from '#database/sql.js';
 import { listReturnPayments } from '../payments/payments.repository.js';
 import { RETURN_TRANSITIONS, type ReturnStatus } from './return-terms.js';
 import type { OrderReturn, ReturnEvent, ReturnLine } from './return.js';
@@ -16,6 +16,8 @@ interface ReturnLineRow extends Omit<ReturnLine, 'exchange' | 'creditNoteId'> {
   options: string;
   creditNoteId: number | null;
 }
+
+export const IS_REFUND_OWED_SQL = `status IN ('approved', 'received') AND owed_cents > 0`;
 
 const SELECT_RETURN_SQL = `
   SELECT id, CAST(order_id AS TEXT) AS orderId, CAST(paid_order_id AS TEXT) AS paidOrderId, status, reason, note,
@@ -76,13 +78,17 @@ export function listOrderReturns(database: Database, orderId: string): OrderRetu
 /** A status that waits for an operator lists the oldest first. Any other list starts with the newest. */
 export function listReturns(
   database: Database,
-  query: PageQuery & { status?: ReturnStatus },
+  query: PageQuery & { status?: ReturnStatus | 'refund_owed' },
 ): Page<OrderReturn> {
   const { status, cursor } = query;
-  const isQueue = status !== undefined && RETURN_TRANSITIONS[status].operator.length > 0;
+  const isQueue =
+    status === 'refund_owed' || (status !== undefined && RETURN_TRANSITIONS[status].operator.length > 0);
+  const conditions = joinConditions([
+    status !== undefined && (status === 'refund_owed' ? IS_REFUND_OWED_SQL : 'status = @status'),
+    isQueue ? 'id > @afterId' : 'id < @beforeId',
+  ]);
   const rows = database.listRows<ReturnRow>(
-    `${SELECT_RETURN_SQL} WHERE ${status === undefined ? 'TRUE' : 'status = @status'}
-       AND ${isQueue ? 'id > @afterId ORDER BY id' : 'id < @beforeId ORDER BY id DESC'} LIMIT @limit + 1`,
+    `${SELECT_RETURN_SQL} WHERE ${conditions} ORDER BY id ${isQueue ? 'ASC' : 'DESC'} LIMIT @limit + 1`,
     { status, afterId: cursor?.[0] ?? 0, ...getPageBounds(query) },
   );
   return createPage(rows, query.limit, (row) => loadReturn(database, row));

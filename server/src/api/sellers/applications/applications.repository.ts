@@ -14,6 +14,8 @@ interface ApplicationRow extends Omit<SellerApplication, 'id' | 'reapplyAt'> {
   id: number;
 }
 
+export const IS_UNDECIDED_SQL = `status IN ('submitted', 'under_review')`;
+
 const SELECT_APPLICATION_SQL = `
   SELECT id, CAST(user_id AS TEXT) AS userId, business_name AS businessName, category_id AS category, governorate,
     phone, social_link AS socialLink, description, logo_url AS logoUrl, status, reviewer_note AS reviewerNote,
@@ -39,7 +41,7 @@ export function listApplications(database: Database, query: ApplicationListQuery
   const { status, userId } = query;
   const conditions = joinConditions([
     'id < @beforeId',
-    status !== undefined && 'status = @status',
+    status !== undefined && (status === 'undecided' ? IS_UNDECIDED_SQL : 'status = @status'),
     userId !== undefined && 'user_id = @userId',
   ]);
   const rows = database.listRows<ApplicationRow>(

@@ -52,7 +52,10 @@ export const applicationSchema = z
 export type SellerApplication = z.infer<typeof applicationSchema>;
 
 export const applicationListQuerySchema = pageQuerySchema.extend({
-  status: applicationStatusSchema.optional(),
+  status: z
+    .enum([...applicationStatusSchema.options, 'undecided'])
+    .optional()
+    .describe('undecided: submitted or under_review.'),
   userId: idSchema.optional(),
 });
 export type ApplicationListQuery = z.infer<typeof applicationListQuerySchema>;
