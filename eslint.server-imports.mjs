@@ -54,7 +54,15 @@ const FEATURES_BY_DOMAIN = {
     'product-requests',
   ],
   finance: ['settlements', 'courier-accounts', 'sales-reports'],
-  sellers: ['submissions', 'seller-products', 'seller-lines', 'earnings', 'seller-accounts', 'applications'],
+  sellers: [
+    'submissions',
+    'takedowns',
+    'seller-products',
+    'seller-lines',
+    'earnings',
+    'seller-accounts',
+    'applications',
+  ],
   admin: [
     'shopper-accounts',
     'account-deletion',

@@ -71,3 +71,15 @@ it('moves an order on when its item is picked up', async () => {
   await waitForText(page, 'Pickup recorded.');
   expect((await operator.get(`/operator/orders/${order.id}`)).data.status).toBe('purchased_from_supplier');
 });
+
+it('takes down a product that its seller paused', async () => {
+  const { seller, product } = await createSeller();
+  await seller.patch(`/seller/products/${product.id}`, { active: false });
+  const page = await openConsole(`/products/${product.id}`);
+
+  await clickButton(page, 'Take down');
+
+  await waitForText(page, 'Its seller needs your approval');
+  await seller.patch(`/seller/products/${product.id}`, { active: true });
+  expect((await operator.get(`/operator/products/${product.id}`)).data.active).toBe(false);
+});

@@ -67,6 +67,7 @@ import { sellerAccountRoutes } from './sellers/seller-accounts/seller-accounts.r
 import { sellerLineRoutes } from './sellers/seller-lines/seller-lines.routes.js';
 import { sellerProductRoutes } from './sellers/seller-products/seller-products.routes.js';
 import { submissionRoutes } from './sellers/submissions/submissions.routes.js';
+import { takedownRoutes } from './sellers/takedowns/takedowns.routes.js';
 import { appLinkRoutes } from './site/app-links/app-links.routes.js';
 import { sitePageRoutes } from './site/pages/pages.routes.js';
 import { policyRoutes } from './trust/policies/policies.routes.js';
@@ -138,6 +139,7 @@ export const apiRoutes: Route[] = [
   ...operatorCategoryRoutes,
   ...catalogImportRoutes,
   ...submissionRoutes,
+  ...takedownRoutes,
   ...payoutRoutes,
   ...moderationRoutes,
   ...listedWordRoutes,

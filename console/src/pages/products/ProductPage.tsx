@@ -14,6 +14,7 @@ import { buildProductEdit } from './productRequests';
 import { convertToValues, type ProductValues } from './productValues';
 import { SaleNotice } from './SaleNotice';
 import { SupplierValuesSection } from './SupplierValuesSection';
+import { TakedownNotice } from './TakedownNotice';
 import { assertValidVariants } from './variantRules';
 
 export function ProductPage(): ReactElement {
@@ -47,6 +48,7 @@ export function ProductPage(): ReactElement {
           status={getSaleStatus(product.isListed)}
           hasBackLink
         >
+          <TakedownNotice productId={product.id} />
           <SaleNotice {...product} />
           <SupplierValuesSection productId={product.id} />
           <RecordForm
