@@ -50,7 +50,27 @@ it('has sales on most of the last 30 days', async () => {
   expect(body.dailySales.filter(({ orderCount }) => orderCount > 0).length).toBeGreaterThanOrEqual(25);
 });
 
+it("has a re-import that changed products and kept an operator's edit", async () => {
+  const { body } = await operator.get('/operator/catalog-imports/2').expect(200);
+
+  expect(body).toMatchObject({
+    status: 'completed',
+    changes: { createdProductCount: 0, updatedProductCount: 3 },
+    report: { keptEditCount: 1 },
+  });
+});
+
 it.each([
+  ['post', 'SELECT photo_url AS url FROM posts WHERE photo_url IS NOT NULL'],
+  ['review', 'SELECT url FROM review_photos'],
+])("serves a shopper's own photo of a %s", async (_kind, sql) => {
+  const { url } = server.context.database.getRow<{ url: string }>(sql);
+
+  await server.guest.get(url).expect(200).expect('Content-Type', 'image/webp');
+});
+
+it.each([
+  'failed-jobs',
   'orders?attention=late',
   'orders?attention=rebook',
   'orders?attention=restock',

@@ -66,7 +66,7 @@ export async function readCatalogImage(reference: string): Promise<Buffer> {
   return reference.startsWith('photo:')
     ? sharp(content)
         .resize(PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS, { fit: 'inside' })
-        .jpeg({ quality: 92 })
+        .jpeg({ quality: 92, optimiseCoding: false })
         .toBuffer()
     : content;
 }

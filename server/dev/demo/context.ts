@@ -4,6 +4,7 @@ import { addDays } from '#beirut-days.js';
 import { getBeirutDate } from '#clock.js';
 import type { AppContext } from '#context.js';
 import { requireFound } from '#http/api-error.js';
+import type { ShopperPhotoName } from './shopper-photos.js';
 import type { Timeline } from './timeline.js';
 
 /** The context of the demo's history, with the ids of the records that it refers to. */
@@ -13,6 +14,8 @@ export interface DemoContext extends AppContext {
   productIdsByHandle: Map<string, string>;
   /** Has the shoppers who have registered so far. */
   shopperIdsByKey: Map<string, string>;
+  /** The shoppers' uploads, each of which one post or review uses. */
+  photoUrlsByName: Map<ShopperPhotoName, string>;
   /** Has the stores that a seller runs. */
   sellerIdsByStoreId: Map<string, string>;
   courierIds: { capital: string; regions: string };

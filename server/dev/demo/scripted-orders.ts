@@ -167,7 +167,7 @@ const REVIEWED_ORDERS: ScriptedOrder[] = [
     shopper: 'balcony',
     productHandles: ['pink-orchid', 'succulent-set'],
     onDelivered: createReviewStep(
-      { rating: 5, text: 'وصلت مزهّرة ومتل الصورة.' },
+      { rating: 5, text: 'وصلت مزهّرة ومتل الصورة.', photoNames: ['orchid'] },
       { rating: 4, text: 'حلوين، بس أصغر شوي مما توقعت.' },
     ),
   },

@@ -45,7 +45,7 @@ export function getShopperPhone(key: keyof typeof PROFILES): string {
   return `+96130001${String(PROFILE_KEYS.indexOf(key)).padStart(2, '0')}`;
 }
 
-function registerShopper({ database, clock }: StorageContext, key: keyof typeof PROFILES): string {
+export function registerShopper({ database, clock }: StorageContext, key: keyof typeof PROFILES): string {
   const [displayName, governorate, city, street] = PROFILES[key];
   const isArabic = /\p{Script=Arabic}/u.test(displayName);
   const phone = getShopperPhone(key);

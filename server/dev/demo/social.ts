@@ -6,6 +6,7 @@ import { createCollection, saveWishlistItem } from '#api/discovery/wishlist/wish
 import { markAllNotificationsRead } from '#api/platform/notifications/notifications.repository.js';
 import { getTimestamp } from '#clock.js';
 import { type DemoContext, getDemoProduct } from './context.js';
+import type { ShopperPhotoName } from './shopper-photos.js';
 import { getShopperId, type ShopperKey } from './shoppers.js';
 import type { TimelineTime } from './timeline.js';
 
@@ -14,6 +15,7 @@ interface DemoPost {
   productHandle: string;
   time: TimelineTime;
   caption: string;
+  photoName?: ShopperPhotoName;
   likers: ShopperKey[];
   comments: [author: ShopperKey, text: string][];
 }
@@ -71,6 +73,7 @@ const POSTS: DemoPost[] = [
     productHandle: 'succulent-set',
     time: [-1, 16],
     caption: 'وصلوا موضّبين منيح، ولا ورقة مكسورة. أحلى زيادة عالبلكون!',
+    photoName: 'succulents',
     likers: ['home', 'film'],
     comments: [['film', 'Ktir 7elwin!']],
   },
@@ -107,10 +110,11 @@ const WEEKEND_HANDLES = ['mesh-walking-shoes', 'three-person-tent', 'road-bike']
 /** Those who like a post also follow its author and its product's store. */
 function publishPost(
   context: DemoContext,
-  { author, productHandle, caption, likers, comments, time }: DemoPost,
+  { author, productHandle, caption, photoName, likers, comments, time }: DemoPost,
 ): void {
   const product = getDemoProduct(context, productHandle);
-  const input = { productId: product.id, caption, photoUrl: null };
+  const photoUrl = photoName && context.photoUrlsByName.get(photoName);
+  const input = { productId: product.id, caption, photoUrl: photoUrl ?? null };
   const post = createPost(context, getShopperId(context, author), input);
   const [day, hour] = time;
   context.clock.scheduleAction([day, hour + 1], () => {

@@ -2,9 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { runCatalogImportJob } from '#api/catalog/imports/catalog-import.jobs.js';
 import { previewCatalogImport, startCatalogImport } from '#api/catalog/imports/catalog-import.service.js';
 import { downloadProductImageJob } from '#api/catalog/product-images/product-images.jobs.js';
+import { findStoredProductByHandle } from '#api/catalog/product-writer/stored-products.repository.js';
 import { findOrCreateStore } from '#api/catalog/stores/stores.service.js';
 import type { AppContext } from '#context.js';
 import type { Database } from '#database/database.js';
+import { requireFound } from '#http/api-error.js';
 import { JobRunner } from '#jobs/job-runner.js';
 import { executeWorkerCall, type WorkerCall } from '#workers/worker-call.js';
 import { WorkerPools } from '#workers/worker-pools.js';
@@ -12,9 +14,10 @@ import { readCatalogImage } from './catalog.js';
 import type { DemoContext } from './context.js';
 import { callAsOperator } from './route-calls.js';
 
-const FILE_NAME = 'supplier-products.csv';
 const STORE_NAME = 'Bursa Basics';
-// The file's prices are in Turkish lira.
+// The second file renames this product too, and its report says that the operator's title stays.
+const RENAMED_PRODUCT_HANDLE = 'BB-310';
+// The files' prices are in Turkish lira.
 const PRICING = { priceMultiplier: 0.04, priceRounding: 'ninety_nine' } as const;
 
 /** Starting the import's two threads would take longer than importing this file. */
@@ -29,7 +32,7 @@ class InlineWorkerPools extends WorkerPools {
 }
 
 /** Each image URL of the file ends in the name of a drawing, which is rendered in place of a download. */
-export async function importSupplierFile(appContext: AppContext): Promise<void> {
+export async function importSupplierFile(appContext: AppContext, fileName: string): Promise<void> {
   const context: AppContext = {
     ...appContext,
     config: { ...appContext.config, imageDownloadConcurrency: 1 },
@@ -38,7 +41,7 @@ export async function importSupplierFile(appContext: AppContext): Promise<void> 
     },
     workerPools: new InlineWorkerPools(appContext.database),
   };
-  const file = { name: FILE_NAME, content: await readFile(new URL(FILE_NAME, import.meta.url)) };
+  const file = { name: fileName, content: await readFile(new URL(fileName, import.meta.url)) };
   const options = { ...PRICING, storeName: STORE_NAME, categoryId: 'fashion', defaultStock: 100 };
   startCatalogImport(context, (await previewCatalogImport(context, file, options)).id, false);
   await new JobRunner(context, [runCatalogImportJob, downloadProductImageJob]).runDueJobs();
@@ -51,4 +54,12 @@ export function setUpSupplierStore(context: DemoContext): void {
   callAsOperator(context, 'updateStore', { id, body: store });
   callAsOperator(context, 'changeStorePricing', { id, body: { ...PRICING, costMultiplier: 0.025 } });
   callAsOperator(context, 'addStandardSizeGuides', { id });
+  const product = requireFound(
+    findStoredProductByHandle(context.database, id, RENAMED_PRODUCT_HANDLE),
+    `product ${RENAMED_PRODUCT_HANDLE}`,
+  );
+  callAsOperator(context, 'updateProduct', {
+    id: product.id,
+    body: { title: { en: 'Knitted wool gloves' } },
+  });
 }
