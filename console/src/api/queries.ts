@@ -1,12 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import {
-  useGetList,
-  useGetOne,
-  useGetRecordId,
-  useResourceContext,
-  type RaRecord,
-  type UseGetOneOptions,
-} from 'react-admin';
+import { useGetList } from 'react-admin';
 import {
   getDashboard,
   getSettings,
@@ -31,14 +24,6 @@ export const SETTINGS_QUERY_KEY = ['settings'];
 
 /** A form starts from current data, and is not reloaded when the operator returns from another window. */
 export const FORM_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false };
-
-/** Reads the record that the page's URL names. */
-export function useRecordQuery<Item extends RaRecord>(
-  options?: UseGetOneOptions<Item>,
-): UseQueryResult<Item> {
-  // react-admin seeds this query with a list's row, which can be only a summary; meta gives it a key of its own.
-  return useGetOne<Item>(useResourceContext() ?? '', { id: useGetRecordId(), meta: 'page' }, options);
-}
 
 export function useDashboardQuery(): UseQueryResult<Dashboard> {
   return useQuery({

@@ -5,12 +5,12 @@ import { listHeldOrders } from 'wislet-client/api';
 import { formatCashAmount } from 'wislet-client/money';
 import { SettlementInputSchema } from 'wislet-client/schemas';
 import type { CourierAccount, HeldOrder } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { LinkButton } from '../../components/LinkButton';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { formatCount } from '../../domain/formats';
 import { getListPath } from '../../domain/paths';
 import { CourierSheetButton } from '../orders/CourierSheetButton';
@@ -75,10 +75,5 @@ function CourierDetails({ courier }: { courier: CourierAccount }): ReactElement 
 }
 
 export function CourierPage(): ReactElement {
-  const courierQuery = useRecordQuery<CourierAccount>();
-  return (
-    <QueryBoundary query={courierQuery}>
-      {(courier) => <CourierDetails key={courier.id} courier={courier} />}
-    </QueryBoundary>
-  );
+  return <RecordBoundary<CourierAccount>>{(courier) => <CourierDetails courier={courier} />}</RecordBoundary>;
 }

@@ -1,12 +1,11 @@
 import { LinearProgress } from '@mui/material';
 import type { ReactElement } from 'react';
-import { BooleanInput } from 'react-admin';
+import { BooleanInput, type UseGetOneOptions } from 'react-admin';
 import { startCatalogImport } from 'wislet-client/api';
 import { formatNumber } from 'wislet-client/numbers';
 import { formatDateTime } from 'wislet-client/time';
 import type { CatalogImport } from 'wislet-client/types';
 import { getRefetchInterval } from '../../api/createQueryClient';
-import { useRecordQuery } from '../../api/queries';
 import { explainInvalidState } from '../../api/RequestError';
 import { ActionButton } from '../../components/ActionButton';
 import { CountTile, CountTileGrid } from '../../components/CountTile';
@@ -14,7 +13,7 @@ import { DialogButton } from '../../components/DialogButton';
 import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../domain/formats';
 import { IMPORT_STATUSES } from '../../domain/statuses';
@@ -22,6 +21,11 @@ import { CompletedImportNotices } from './CompletedImportNotices';
 import { ImportReportSections } from './ImportReportSections';
 
 const PROGRESS_POLL_INTERVAL_MS = 500;
+
+const QUERY_OPTIONS: UseGetOneOptions<CatalogImport> = {
+  refetchInterval: ({ state }) =>
+    state.data?.status === 'running' ? PROGRESS_POLL_INTERVAL_MS : getRefetchInterval({ state }),
+};
 
 function StartButton({ id, report: { missingProductCount } }: CatalogImport): ReactElement {
   async function startImport(body?: { deactivateMissingProducts: boolean }): Promise<undefined> {
@@ -118,13 +122,9 @@ function ImportDetails(catalogImport: CatalogImport): ReactElement {
 }
 
 export function ImportPage(): ReactElement {
-  const importQuery = useRecordQuery<CatalogImport>({
-    refetchInterval: ({ state }) =>
-      state.data?.status === 'running' ? PROGRESS_POLL_INTERVAL_MS : getRefetchInterval({ state }),
-  });
   return (
-    <QueryBoundary query={importQuery}>
+    <RecordBoundary<CatalogImport> queryOptions={QUERY_OPTIONS}>
       {(catalogImport) => <ImportDetails {...catalogImport} />}
-    </QueryBoundary>
+    </RecordBoundary>
   );
 }

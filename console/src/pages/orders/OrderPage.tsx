@@ -2,11 +2,10 @@ import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { changeOrderStatus } from 'wislet-client/api';
 import type { OperatorOrder } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { NextRecordButton } from '../../components/NextRecordButton';
 import { Page } from '../../components/Page';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { formatArrivalWindow } from '../../domain/dates';
 import { getOrderStatus } from '../../domain/statuses';
 import { NotesSection } from '../notes/NotesSection';
@@ -85,11 +84,5 @@ function OrderDetails({ order }: { order: OperatorOrder }): ReactElement {
 }
 
 export function OrderPage(): ReactElement {
-  const orderQuery = useRecordQuery<OperatorOrder>();
-  // The key keeps one order's drafts from appearing on the next.
-  return (
-    <QueryBoundary query={orderQuery}>
-      {(order) => <OrderDetails key={order.id} order={order} />}
-    </QueryBoundary>
-  );
+  return <RecordBoundary<OperatorOrder>>{(order) => <OrderDetails order={order} />}</RecordBoundary>;
 }

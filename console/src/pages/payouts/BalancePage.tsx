@@ -4,7 +4,6 @@ import { reversePayout } from 'wislet-client/api';
 import { formatUsd } from 'wislet-client/money';
 import { formatDateTime } from 'wislet-client/time';
 import type { EarningEntry, Payout, SellerAccount } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { CountTileGrid, FigureTile } from '../../components/CountTile';
 import { DialogButton } from '../../components/DialogButton';
 import { ItemLabel } from '../../components/ItemLabel';
@@ -12,7 +11,7 @@ import { LinkButton } from '../../components/LinkButton';
 import { RecordTable, type Column } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Page } from '../../components/Page';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { StatusChip } from '../../components/StatusChip';
 import { REFUND_METHOD_NAMES } from '../../domain/returns';
 import { OrderLineLabel } from '../orders/OrderLineLabel';
@@ -116,6 +115,5 @@ function BalanceDetails(account: SellerAccount): ReactElement {
 }
 
 export function BalancePage(): ReactElement {
-  const accountQuery = useRecordQuery<SellerAccount>();
-  return <QueryBoundary query={accountQuery}>{(account) => <BalanceDetails {...account} />}</QueryBoundary>;
+  return <RecordBoundary<SellerAccount>>{(account) => <BalanceDetails {...account} />}</RecordBoundary>;
 }

@@ -5,7 +5,6 @@ import { formatUsd } from 'wislet-client/money';
 import { RequestDeclineSchema } from 'wislet-client/schemas';
 import { formatDateTime } from 'wislet-client/time';
 import type { ProductRequest } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { DialogButton } from '../../components/DialogButton';
 import { ContentInput } from '../../components/inputs/ContentInput';
@@ -13,7 +12,7 @@ import { ProductInput } from '../../components/inputs/ProductInput';
 import { ItemLabel } from '../../components/ItemLabel';
 import { Page } from '../../components/Page';
 import { PrivatePhoto } from '../../components/PrivatePhoto';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
 import { formatShopperName, getPreferredText, truncateText } from '../../domain/formats';
@@ -114,6 +113,5 @@ function RequestDetails(request: ProductRequest): ReactElement {
 }
 
 export function RequestPage(): ReactElement {
-  const requestQuery = useRecordQuery<ProductRequest>();
-  return <QueryBoundary query={requestQuery}>{(request) => <RequestDetails {...request} />}</QueryBoundary>;
+  return <RecordBoundary<ProductRequest>>{(request) => <RequestDetails {...request} />}</RecordBoundary>;
 }

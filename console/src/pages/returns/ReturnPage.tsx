@@ -4,13 +4,12 @@ import { Link } from 'react-admin';
 import { formatUsd } from 'wislet-client/money';
 import { formatDateTime } from 'wislet-client/time';
 import type { OperatorReturn, ReturnLine } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { FactList } from '../../components/FactList';
 import { ItemLabel } from '../../components/ItemLabel';
 import { Page } from '../../components/Page';
 import { PrivatePhoto } from '../../components/PrivatePhoto';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
 import { describeRemedy, RETURN_REASON_NAMES, RETURN_STATUSES } from '../../domain/returns';
@@ -109,10 +108,9 @@ function ReturnDetails({ orderReturn }: { orderReturn: OperatorReturn }): ReactE
 }
 
 export function ReturnPage(): ReactElement {
-  const returnQuery = useRecordQuery<OperatorReturn>();
   return (
-    <QueryBoundary query={returnQuery}>
-      {(orderReturn) => <ReturnDetails key={orderReturn.id} orderReturn={orderReturn} />}
-    </QueryBoundary>
+    <RecordBoundary<OperatorReturn>>
+      {(orderReturn) => <ReturnDetails orderReturn={orderReturn} />}
+    </RecordBoundary>
   );
 }

@@ -4,7 +4,6 @@ import { useGetOne } from 'react-admin';
 import { collapseLineBreaks } from 'wislet-client/text';
 import { formatDate, formatDateTime } from 'wislet-client/time';
 import type { OperatorShopper, SellerApplication } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { CategoryName } from '../../components/CategoryName';
 import { Columns } from '../../components/Columns';
 import { FactList } from '../../components/FactList';
@@ -12,7 +11,7 @@ import { LinkButton } from '../../components/LinkButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PhoneLink } from '../../components/PhoneLink';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
 import { GOVERNORATE_NAMES } from '../../domain/governorates';
@@ -87,10 +86,9 @@ function ApplicationDetails({ application }: { application: SellerApplication })
 }
 
 export function ApplicationPage(): ReactElement {
-  const applicationQuery = useRecordQuery<SellerApplication>();
   return (
-    <QueryBoundary query={applicationQuery}>
+    <RecordBoundary<SellerApplication>>
       {(application) => <ApplicationDetails application={application} />}
-    </QueryBoundary>
+    </RecordBoundary>
   );
 }

@@ -2,13 +2,12 @@ import { Link, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { formatDate } from 'wislet-client/time';
 import type { OperatorShopper } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { RecordTable } from '../../components/lists/RecordTable';
 import { ResourceList } from '../../components/lists/ResourceList';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { formatCount, formatShopperName } from '../../domain/formats';
 import { getShopperStatus } from '../../domain/statuses';
@@ -41,10 +40,8 @@ function AccountHistory({
 }
 
 export function ShopperPage(): ReactElement {
-  const shopperQuery = useRecordQuery<OperatorShopper>();
-
   return (
-    <QueryBoundary query={shopperQuery}>
+    <RecordBoundary<OperatorShopper>>
       {(shopper) => (
         <Page
           title={formatShopperName(shopper)}
@@ -77,6 +74,6 @@ export function ShopperPage(): ReactElement {
           </ResourceList>
         </Page>
       )}
-    </QueryBoundary>
+    </RecordBoundary>
   );
 }

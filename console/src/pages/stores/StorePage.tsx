@@ -4,7 +4,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { exportStoreProducts, getSellerAccount, setStorePaused } from 'wislet-client/api';
 import type { OperatorStore } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { saveAttachment } from '../../api/saveAttachment';
 import { ActionButton } from '../../components/ActionButton';
 import { Columns } from '../../components/Columns';
@@ -12,6 +11,7 @@ import { DialogButton } from '../../components/DialogButton';
 import { LinkButton } from '../../components/LinkButton';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { getCountryName } from '../../domain/countries';
 import { getListPath } from '../../domain/paths';
 import { getStoreStatus } from '../../domain/statuses';
@@ -98,6 +98,5 @@ function StoreDetails(store: OperatorStore): ReactElement {
 }
 
 export function StorePage(): ReactElement {
-  const storeQuery = useRecordQuery<OperatorStore>();
-  return <QueryBoundary query={storeQuery}>{(store) => <StoreDetails {...store} />}</QueryBoundary>;
+  return <RecordBoundary<OperatorStore>>{(store) => <StoreDetails {...store} />}</RecordBoundary>;
 }

@@ -4,15 +4,14 @@ import { Link } from 'react-admin';
 import { formatUsd } from 'wislet-client/money';
 import { formatDate, formatDateTime } from 'wislet-client/time';
 import type { OperatorTicket } from 'wislet-client/types';
-import { useRecordQuery } from '../../api/queries';
 import { Columns } from '../../components/Columns';
 import { ItemLabel } from '../../components/ItemLabel';
 import { NextRecordButton } from '../../components/NextRecordButton';
 import { Page } from '../../components/Page';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Section } from '../../components/Section';
 import { formatShopperName, getPreferredText } from '../../domain/formats';
-import { ORDER_STATUSES, TICKET_STATUSES } from '../../domain/statuses';
+import { getOrderStatus, TICKET_STATUSES } from '../../domain/statuses';
 import { OrderItems } from '../orders/OrderItems';
 import { ShopperContact } from '../shoppers/ShopperContact';
 import { TicketConversation } from './TicketConversation';
@@ -52,7 +51,7 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
           {order && (
             <Section
               title={`Order ${order.number}`}
-              hint={`${ORDER_STATUSES[order.status].label} · ordered ${formatDate(order.createdAt)}`}
+              hint={`${getOrderStatus(order.status, order.isLocal).label} · ordered ${formatDate(order.createdAt)}`}
               action={<Link to={`/orders/${order.id}`}>View order</Link>}
             >
               <OrderItems order={order} />
@@ -65,10 +64,5 @@ function TicketDetails({ ticket }: { ticket: OperatorTicket }): ReactElement {
 }
 
 export function TicketPage(): ReactElement {
-  const ticketQuery = useRecordQuery<OperatorTicket>();
-  return (
-    <QueryBoundary query={ticketQuery}>
-      {(ticket) => <TicketDetails key={ticket.id} ticket={ticket} />}
-    </QueryBoundary>
-  );
+  return <RecordBoundary<OperatorTicket>>{(ticket) => <TicketDetails ticket={ticket} />}</RecordBoundary>;
 }
