@@ -108,6 +108,21 @@ describe('a ticket page', async () => {
     ]);
   });
 
+  it('asks before it drops an answer that a new message held back', async () => {
+    const { shopper, path, page, replyInput } = await openTicket();
+    await replyInput.fill('We will replace it');
+    await shopper.post(`${path}/replies`, { text: 'And stained' });
+    await clickButton(page, 'Send reply');
+    await waitForText(page, 'A new message has just arrived');
+    await waitForText(page, 'And stained');
+    const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+    await page.getByRole('link', { name: 'Back to the list' }).click();
+
+    await question;
+    expect(await replyInput.inputValue()).toBe('We will replace it');
+  });
+
   it('shows a new message instead of closing', async () => {
     const { shopper, path, page } = await openTicket();
     await clickButton(page, 'Close ticket');

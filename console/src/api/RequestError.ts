@@ -42,7 +42,8 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
     "This seller's balance has just changed. Check the payouts below before you record another.",
   already_member: 'This person already runs another store. Remove them from that one first.',
   price_changed: "The store's prices were changed after this preview. Upload the file again.",
-  ticket_closed: 'This ticket is already closed.',
+  ticket_changed: 'A new message has just arrived, so nothing was done. Read it, then try again.',
+  ticket_closed: 'Someone else has just closed this ticket. Reopen it to send your reply.',
   payload_too_large: 'The file is too large. For a photo, save it smaller or as a JPEG.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   server_busy: 'The server is busy, and did nothing. Try again in a moment.',
@@ -64,6 +65,8 @@ const STALE_DATA_CODES: (RequestErrorCode | undefined)[] = [
   'case_changed',
   'submission_changed',
   'balance_changed',
+  'ticket_changed',
+  'ticket_closed',
   'invalid_state',
   'not_found',
 ];

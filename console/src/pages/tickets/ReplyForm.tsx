@@ -6,7 +6,6 @@ import { TicketAnswerInputSchema } from 'wislet-client/schemas';
 import type { OperatorTicket } from 'wislet-client/types';
 import { ActionForm, SubmitButton } from '../../components/ActionForm';
 import { ContentInput } from '../../components/inputs/ContentInput';
-import { useTicketWrite } from './useTicketWrite';
 
 /** On a closed ticket it shows only an unsent reply, which can be sent after reopening. */
 function ReplyFields({ isClosed }: { isClosed: boolean }): ReactElement | null {
@@ -37,7 +36,6 @@ function ReplyFields({ isClosed }: { isClosed: boolean }): ReactElement | null {
 }
 
 export function ReplyForm({ ticket }: { ticket: OperatorTicket }): ReactElement {
-  const runWrite = useTicketWrite();
   // As the form's key, it empties the input after each reply.
   const [sentCount, setSentCount] = useState(0);
 
@@ -51,7 +49,7 @@ export function ReplyForm({ ticket }: { ticket: OperatorTicket }): ReactElement 
     <ActionForm
       key={sentCount}
       initialValues={{ text: '' }}
-      onSubmit={({ text }) => runWrite(() => sendReply(text))}
+      onSubmit={({ text }) => sendReply(text)}
       warnWhenUnsavedChanges
     >
       <ReplyFields isClosed={ticket.status === 'closed'} />

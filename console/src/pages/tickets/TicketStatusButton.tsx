@@ -3,7 +3,6 @@ import { closeTicket, reopenTicket } from 'wislet-client/api';
 import type { OperatorTicket } from 'wislet-client/types';
 import { RequestError } from '../../api/RequestError';
 import { DialogButton } from '../../components/DialogButton';
-import { useTicketWrite } from './useTicketWrite';
 
 /** A request that repeats one whose response was lost changes nothing, and returns the ticket's current status. */
 function getConfirmation({ status }: OperatorTicket, change: 'closed' | 'reopened'): string {
@@ -18,7 +17,6 @@ function getConfirmation({ status }: OperatorTicket, change: 'closed' | 'reopene
 }
 
 export function TicketStatusButton({ ticket }: { ticket: OperatorTicket }): ReactElement {
-  const runWrite = useTicketWrite();
   const path = { id: ticket.id };
   const body = { expectedReplyCount: ticket.replyCount };
 
@@ -38,9 +36,7 @@ export function TicketStatusButton({ ticket }: { ticket: OperatorTicket }): Reac
       title="Close this ticket?"
       message="The shopper is told, and cannot reply unless you reopen it."
       initialValues={{}}
-      onSubmit={() =>
-        runWrite(() => closeTicket({ path, body }).then(({ data }) => getConfirmation(data, 'closed')))
-      }
+      onSubmit={() => closeTicket({ path, body }).then(({ data }) => getConfirmation(data, 'closed'))}
     />
   );
 }
