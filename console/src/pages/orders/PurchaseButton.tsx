@@ -4,6 +4,7 @@ import { recordPurchase } from 'wislet-client/api';
 import { PurchaseSchema } from 'wislet-client/schemas';
 import type { PurchaseLine } from 'wislet-client/types';
 import { DialogButton } from '../../components/DialogButton';
+import { splitIntoBatches } from '../../domain/batches';
 import { formatCount } from '../../domain/formats';
 import { getFieldName, LineInputRow } from './changes/LineInputRow';
 import { SupplierReferenceInput, UnitCostInput } from './PurchaseInputs';
@@ -30,10 +31,8 @@ export function PurchaseButton({ storeName, lines, variant }: PurchaseButtonProp
         unitCostUsd: unitCosts[getFieldName(variantId)],
       })),
     );
-    for (let index = 0; index < orderLines.length; index += BATCH_SIZE) {
-      await recordPurchase({
-        body: { lines: orderLines.slice(index, index + BATCH_SIZE), supplierReference },
-      });
+    for (const batch of splitIntoBatches(orderLines, BATCH_SIZE)) {
+      await recordPurchase({ body: { lines: batch, supplierReference } });
     }
     return 'Purchase recorded.';
   }

@@ -4,7 +4,6 @@ import { listOperatorProducts } from 'wislet-client/api';
 import type { ListOperatorProductsData, OperatorProductSummary } from 'wislet-client/types';
 import { ActionButton } from '../../components/ActionButton';
 import { SelectionBar } from '../../components/lists/SelectionBar';
-import { BATCH_SIZE } from './bulk/editInBatches';
 import { ActivationButton, CategoryButton, SizeChartButton } from './bulk/FieldButtons';
 import { ReplacementButton } from './bulk/ReplacementButton';
 import { SaleButton } from './bulk/SaleButton';
@@ -47,9 +46,7 @@ export function ProductSelectionBar(): ReactElement {
             {wideSelection === undefined && (hasNextPage || hasPreviousPage) && (
               <ActionButton label="Select all pages" variant="text" onClick={selectAllPages} />
             )}
-            {filterValues.issue === 'failed_image' && (
-              <RetryDownloadsButton {...props} productIds={props.productIds.slice(0, BATCH_SIZE)} />
-            )}
+            {filterValues.issue === 'failed_image' && <RetryDownloadsButton {...props} />}
             <CategoryButton {...props} />
             <SizeChartButton {...props} />
             <SaleButton {...props} />

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { retryImageDownloads } from 'wislet-client/api';
 import { ActionButton } from '../../components/ActionButton';
-import { formatCount } from '../../domain/formats';
+import { editInBatches, type BulkButtonProps } from './bulk/editInBatches';
 
-interface RetryDownloadsButtonProps {
-  productIds: string[];
-  onSuccess?: () => void;
-}
-
-export function RetryDownloadsButton({ productIds, onSuccess }: RetryDownloadsButtonProps): ReactElement {
+export function RetryDownloadsButton(props: BulkButtonProps): ReactElement {
   async function retryDownloads(): Promise<string> {
-    const { changedCount } = (await retryImageDownloads({ body: { productIds } })).data;
-    onSuccess?.();
-    return `${formatCount(changedCount, 'download')} queued.`;
+    const downloads = await editInBatches(
+      props,
+      (productIds) => retryImageDownloads({ body: { productIds } }),
+      'download',
+    );
+    return `${downloads} queued.`;
   }
 
   return <ActionButton label="Retry downloads" onClick={retryDownloads} />;

@@ -56,7 +56,7 @@ export function convertToValues(product: OperatorProduct): ProductValues {
     images,
     active,
     optionNames: optionNames.map(capitalizeText),
-    variants: product.variants.map(({ id, productId, options, sale, ...fields }) => ({
+    variants: product.variants.map(({ id, productId, options, sale, supplierSale, ...fields }) => ({
       ...fields,
       variantId: id,
       optionValues: optionNames.map((name) => options[name] ?? ''),

@@ -1,4 +1,5 @@
 import type { BulkResult } from 'wislet-client/types';
+import { splitIntoBatches } from '../../../domain/batches';
 import { formatCount } from '../../../domain/formats';
 
 /** The most products that one request takes. */
@@ -6,18 +7,19 @@ export const BATCH_SIZE = 1000;
 
 export interface BulkButtonProps {
   productIds: string[];
-  onSuccess: () => void;
+  onSuccess?: () => void;
 }
 
-/** Returns the changed products as a phrase, such as `3 products`. */
+/** Returns the total changedCount as a phrase, such as `3 products`. noun names what the endpoint counts. */
 export async function editInBatches(
   { productIds, onSuccess }: BulkButtonProps,
   sendBatch: (productIds: string[]) => Promise<{ data: BulkResult }>,
+  noun = 'product',
 ): Promise<string> {
   let changedCount = 0;
-  for (let index = 0; index < productIds.length; index += BATCH_SIZE) {
-    changedCount += (await sendBatch(productIds.slice(index, index + BATCH_SIZE))).data.changedCount;
+  for (const batch of splitIntoBatches(productIds, BATCH_SIZE)) {
+    changedCount += (await sendBatch(batch)).data.changedCount;
   }
-  onSuccess();
-  return formatCount(changedCount, 'product');
+  onSuccess?.();
+  return formatCount(changedCount, noun);
 }
