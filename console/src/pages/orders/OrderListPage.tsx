@@ -17,13 +17,24 @@ import { CourierSheetButton } from './CourierSheetButton';
 import { ORDER_COLUMNS } from './orderColumns';
 import { StatusButtons } from './StatusButtons';
 
-const STATUS_TABS = { on_the_way: { label: 'On their way' }, ...ORDER_STATUSES };
-
 const ATTENTION_CHOICES: { id: OrderAttention; name: string }[] = [
   { id: 'late', name: 'Late' },
   { id: 'rebook', name: 'To rebook' },
   { id: 'restock', name: 'To restock' },
 ];
+
+/** The dashboard opens on_the_way. Its tab shows only then, because with it the tabs overflow a laptop's screen. */
+function OrderTabs(): ReactElement {
+  const filterValues = useListFilterContext().filterValues as { status?: string };
+  const openOrders = useDashboardQuery().data?.openOrders ?? [];
+  const counts = Object.fromEntries(openOrders.map(({ status, orderCount }) => [status, orderCount]));
+  const choices = {
+    ...(filterValues.status === 'on_the_way' && { on_the_way: { label: 'On their way' } }),
+    ...ORDER_STATUSES,
+  };
+
+  return <FilterTabs source="status" choices={choices} counts={counts} />;
+}
 
 function OrderFilters(): ReactElement {
   const filterValues = useListFilterContext().filterValues as object;
@@ -95,13 +106,10 @@ function renderSelectionActions(orders: OperatorOrder[], clearSelection: () => v
 }
 
 export function OrderListPage(): ReactElement {
-  const openOrders = useDashboardQuery().data?.openOrders ?? [];
-  const counts = Object.fromEntries(openOrders.map(({ status, orderCount }) => [status, orderCount]));
-
   return (
     <Page title="Orders">
       <ResourceList
-        tabs={<FilterTabs source="status" choices={STATUS_TABS} counts={counts} />}
+        tabs={<OrderTabs />}
         filterInputs={<OrderFilters />}
         emptyMessage="Orders appear here as shoppers place them."
       >

@@ -5,6 +5,7 @@ import { convertToRequestError, RequestError } from '../../../api/RequestError';
 import { Columns } from '../../../components/Columns';
 import { DialogButton } from '../../../components/DialogButton';
 import { DecimalInput } from '../../../components/inputs/DecimalInput';
+import { FutureDateInput } from '../../../components/inputs/FutureDateInput';
 import { getDateAfter } from '../../../domain/dates';
 import { formatCount } from '../../../domain/formats';
 import { editInBatches, type BulkButtonProps } from './editInBatches';
@@ -43,7 +44,7 @@ export function SaleButton(props: BulkButtonProps): ReactElement {
     <DialogButton<SaleValues>
       label="Sale"
       title={`Sale on ${formatCount(props.productIds.length, 'product')}`}
-      message="It starts and ends by itself, at midnight in Beirut, and replaces a sale that you set before. Sellers' products are skipped: sellers set their own prices."
+      message="It starts and ends by itself, at midnight in Beirut, and replaces your earlier sale. Sellers' products keep their own prices."
       submitLabel="Save"
       initialValues={{
         percentOff: null,
@@ -62,7 +63,7 @@ export function SaleButton(props: BulkButtonProps): ReactElement {
           helperText="0 removes the sale."
         />
         <DateInput source="firstDate" label="First day" validate={required()} helperText={false} />
-        <DateInput source="lastDate" label="Last day" validate={required()} helperText={false} />
+        <FutureDateInput source="lastDate" label="Last day" isRequired />
       </Columns>
     </DialogButton>
   );
