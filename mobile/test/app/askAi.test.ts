@@ -38,6 +38,18 @@ describe('Ask AI', () => {
     ]);
   });
 
+  it('asks before Ask Support drops a half-typed question', async () => {
+    await openProduct(await createShirt());
+    await pressButtons('Ask AI');
+    await submitField(QUESTION_FIELD, 'Is it waterproof?');
+    await screen.findByText('Ask Support');
+    await fillFields({ [QUESTION_FIELD]: 'Does it' });
+
+    await pressButtons('Ask Support', 'Keep editing');
+
+    expect(screen.getByLabelText(QUESTION_FIELD)).toHaveDisplayValue('Does it');
+  });
+
   it('does not offer Support after an answer', async () => {
     await openProduct(await createShirt());
     await pressButtons('Ask AI');

@@ -56,3 +56,9 @@ export function resumeApp() {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
   act(() => listeners.forEach((listener) => listener('active')));
 }
+
+/** target is a link's path, such as `orders/7`. */
+export function tapNotification(device: FakeDevice, target: string) {
+  const [handleTap] = device.localNotifier.onTap.mock.lastCall;
+  act(() => handleTap(target));
+}

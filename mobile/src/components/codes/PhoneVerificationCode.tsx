@@ -10,6 +10,7 @@ import { useFieldErrors } from '../forms/useFieldErrors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { useSheetDiscardGuard } from '../ui/useSheetDiscardGuard';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
   useRequestAccountPhoneCodeMutation,
@@ -35,6 +36,7 @@ export function PhoneVerificationCode({
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
   const form = useForm({ defaultValues: { code: '' } });
+  useSheetDiscardGuard(form.formState.isDirty);
   const { control, handleSubmit } = form;
   const verifyMutation = useFieldErrors(form, useVerifyAccountPhoneMutation());
   const resendMutation = useRequestAccountPhoneCodeMutation();

@@ -50,14 +50,16 @@ function OpenSheet(props: SheetProps): ReactElement {
   const maxHeight = useSafeAreaFrame().height - topInset - SHEET_HANDLE_HEIGHT;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isPresented, setIsPresented] = useState(false);
-  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const [hasEditedInput, setHasEditedInput] = useState(false);
+  // A closing sheet's input has been saved or discarded.
+  const hasUnsavedInput = hasEditedInput && state === 'open';
   const confirmDiscard = useConfirmDiscard();
 
   const requestClose = useCallback(
     () => (hasUnsavedInput ? confirmDiscard(() => closeSheet()) : closeSheet()),
     [hasUnsavedInput, confirmDiscard, closeSheet],
   );
-  const handleBackPress = useEffectEvent(requestClose);
+  const handleCloseEvent = useEffectEvent(requestClose);
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
       <SheetBackdrop {...backdropProps} onPress={hasUnsavedInput ? requestClose : undefined} />
@@ -77,14 +79,26 @@ function OpenSheet(props: SheetProps): ReactElement {
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
+      handleCloseEvent();
       return true;
     });
     return () => subscription.remove();
   }, []);
 
-  // A link or a notification can open another screen while the sheet is up.
-  useEffect(() => navigation.addListener('blur', () => closeSheet()), [navigation, closeSheet]);
+  // A link or a notification can cover the sheet's screen. If the user keeps editing, the sheet stays above the new one.
+  useEffect(() => navigation.addListener('blur', () => handleCloseEvent()), [navigation]);
+
+  // A link to a tab removes the sheet's screen, and the sheet with it.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (hasUnsavedInput) {
+          event.preventDefault();
+          confirmDiscard(() => closeSheet(() => navigation.dispatch(event.data.action)));
+        }
+      }),
+    [hasUnsavedInput, navigation, confirmDiscard, closeSheet],
+  );
 
   const content = (
     <View
@@ -109,7 +123,7 @@ function OpenSheet(props: SheetProps): ReactElement {
         {headerEnd}
         <IconButton icon="close" shape="small" label={t('common.close')} onPress={requestClose} />
       </Row>
-      <SheetInputContext value={setHasUnsavedInput}>
+      <SheetInputContext value={setHasEditedInput}>
         {hasOwnScrollView ? children : <SheetBody footer={footer}>{children}</SheetBody>}
       </SheetInputContext>
     </View>

@@ -9,15 +9,17 @@ import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
+import { useSheetDiscardGuard } from '../../components/ui/useSheetDiscardGuard';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const MAX_PRICE_USD = 1_000_000;
 
 function PriceRangeForm({ filters, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, formState, handleSubmit, getValues } = useForm({
     defaultValues: { min: String(filters.minPriceUsd ?? ''), max: String(filters.maxPriceUsd ?? '') },
   });
+  useSheetDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(({ min, max }) =>
     onChange({ minPriceUsd: parseDecimal(min), maxPriceUsd: parseDecimal(max) }),
   );

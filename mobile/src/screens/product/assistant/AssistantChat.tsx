@@ -12,6 +12,7 @@ import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { OfflineBanner } from '../../../components/ui/OfflineBanner';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { useConfirmDiscard } from '../../../components/ui/useConfirmDiscard';
 import { useSheetDiscardGuard } from '../../../components/ui/useSheetDiscardGuard';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAskQuestionMutation, useProductChatQuery } from '../../../queries/assistant';
@@ -31,6 +32,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
   const askMutation = useAskQuestionMutation(product.id);
   const draft = useMessageDraft();
   useSheetDiscardGuard(draft.hasText);
+  const confirmDiscard = useConfirmDiscard();
   const [reportedAnswerId, setReportedAnswerId] = useState<string>();
   useAnnouncement(askMutation.data);
   const messages = chat?.messages ?? [];
@@ -44,6 +46,14 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
     draft.setText('');
     setReportedAnswerId(undefined);
     askMutation.mutate(question, { onError: () => draft.restoreText(question) });
+  }
+
+  function askSupport(question: string): void {
+    if (draft.hasText) {
+      confirmDiscard(() => onAskSupport(question));
+    } else {
+      onAskSupport(question);
+    }
   }
 
   return (
@@ -63,7 +73,7 @@ export function AssistantChat({ product, onAskSupport }: AssistantChatProps): Re
               onToggleReport={() =>
                 setReportedAnswerId(message.id === reportedAnswerId ? undefined : message.id)
               }
-              onAskSupport={() => onAskSupport(messages[index - 1]?.text ?? '')}
+              onAskSupport={() => askSupport(messages[index - 1]?.text ?? '')}
             />
           ),
         )}
