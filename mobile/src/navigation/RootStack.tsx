@@ -46,13 +46,17 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { CollectionScreen } from '../screens/wishlist/CollectionScreen';
 import { SignInGate } from './SignInGate';
 import { TabNavigator } from './TabNavigator';
+import { targetSourceScreen } from './targetSourceScreen';
 import type { RootStackParamList } from './types';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+    <Stack.Navigator
+      UNSTABLE_router={targetSourceScreen}
+      screenOptions={{ headerShown: false, cardStyle: styles.card }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="Welcome"

@@ -2,13 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { fillFields, pressButtons, pressButtonTwice } from '../support/actions';
 import { registerShopper } from '../support/api';
-import { countRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
+import { tapNotification } from '../support/device';
+import { countRequests, holdRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 async function fillTicketForm() {
-  await renderApp({ shopper: await registerShopper(), path: 'tickets' });
+  const app = await renderApp({ shopper: await registerShopper(), path: 'tickets' });
   await pressButtons('New ticket');
   await fillFields({ 'Your message': 'Where is my parcel?' });
+  return app;
 }
 
 describe('a form', () => {
@@ -19,6 +21,19 @@ describe('a form', () => {
 
     await screen.findByText("We'll notify you when we reply.");
     expect(countRequests('POST /tickets')).toBe(1);
+  });
+
+  it('replaces itself, not the screen that a notification opened while it was being sent', async () => {
+    const releaseRequests = holdRequests('POST /tickets');
+    const { device } = await fillTicketForm();
+    await pressButtons('Send');
+    tapNotification(device, 'cart');
+    await screen.findByText('Your cart is empty');
+
+    releaseRequests();
+
+    await screen.findByText("We'll notify you when we reply.", { includeHiddenElements: true });
+    expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
   });
 
   it('announces a failed submit to a screen reader', async () => {
