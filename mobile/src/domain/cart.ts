@@ -6,6 +6,11 @@ export function isLineForSale(line: CartLine): boolean {
   return line.issue !== 'unavailable' && line.stock > 0;
 }
 
+/** Lines that must be removed come first, so that the shopper sees them without scrolling. */
+export function sortCartLines(lines: CartLine[]): CartLine[] {
+  return [...lines].sort((first, second) => Number(isLineForSale(first)) - Number(isLineForSale(second)));
+}
+
 export function listFlaggedLines(cart: Cart): CartLine[] {
   return cart.lines.filter((line) => line.issue !== null);
 }

@@ -89,6 +89,18 @@ describe('Cart', () => {
     expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
   });
 
+  it('lists a line that is not for sale first', async () => {
+    const { shopper, openCart } = await createCart();
+    const scarf = await createProduct({ title: { en: 'Wool scarf' } });
+    await addToCart(shopper, scarf);
+    await operator.patch(`/operator/products/${scarf.id}`, { active: false });
+
+    await openCart();
+
+    const titles = await screen.findAllByText(/^(Linen shirt|Wool scarf)$/);
+    expect(titles.map((title) => title.props.children)).toEqual(['Wool scarf', 'Linen shirt']);
+  });
+
   it('shows no totals when no line is for sale', async () => {
     const { product, openCart } = await createCart();
     await operator.patch(`/operator/products/${product.id}`, { active: false });

@@ -6,7 +6,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { isLineForSale } from '../../domain/cart';
+import { isLineForSale, sortCartLines } from '../../domain/cart';
 import { useCartQuery } from '../../queries/cart';
 import { useIsOrderOutcomeUnknown } from '../../queries/checkout';
 import { CartFooter } from './CartFooter';
@@ -18,7 +18,7 @@ export function CartScreen(): ReactElement {
   const cartQuery = useCartQuery();
   const isOrderOutcomeUnknown = useIsOrderOutcomeUnknown();
   const cart = cartQuery.data;
-  const lines = cart?.lines ?? [];
+  const lines = sortCartLines(cart?.lines ?? []);
   const storeIds = [...new Set(lines.map((line) => line.storeId))];
   const header = <ScreenHeader title={t('cart.title')} />;
 
