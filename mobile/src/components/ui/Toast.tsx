@@ -7,9 +7,12 @@ import { AppText } from './AppText';
 import type { Action } from './EmptyState';
 import { Row } from './layout';
 import { TextLink } from './TextLink';
+import { useIsCramped } from './useIsCramped';
 
-const VISIBLE_DURATION_MS = 4000;
-const FOOTER_CLEARANCE = 88;
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 90;
+// On a cramped screen, the label of a footer's button wraps to a second line.
+const FOOTER_CLEARANCE = { regular: 88, cramped: 120 };
 
 export interface ToastContent {
   message: string;
@@ -19,18 +22,22 @@ export interface ToastContent {
 export function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const footerClearance = FOOTER_CLEARANCE[useIsCramped() ? 'cramped' : 'regular'];
   const { message, action } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    const timer = setTimeout(
+      onHide,
+      Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS),
+    );
     return () => clearTimeout(timer);
   }, [toast, onHide]);
 
   return (
     <Row
       gap="lg"
-      style={[styles.toast, { bottom: Math.max(insets.bottom, keyboardHeight) + FOOTER_CLEARANCE }]}
+      style={[styles.toast, { bottom: Math.max(insets.bottom, keyboardHeight) + footerClearance }]}
     >
       <AppText variant="label" color="surface" isFlexible>
         {message}
