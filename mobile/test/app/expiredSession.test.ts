@@ -120,7 +120,7 @@ describe('a draft in a revoked session', () => {
 
   it('is kept when the shopper declines to go on as a guest', async () => {
     const { shopper } = await sendTicketAfterRevocation();
-    await pressButtons('Close', 'Cancel');
+    await pressButtons('Close', 'Back to sign-in');
 
     await signInWithEmail(shopper.email);
 

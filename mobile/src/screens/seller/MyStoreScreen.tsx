@@ -14,6 +14,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { TextLink } from '../../components/ui/TextLink';
 import type { ScreenProps } from '../../navigation/types';
 import { useNotificationPermissionPrompt } from '../../queries/notificationPermission';
 import { useSellerStoreQuery } from '../../queries/sellerStore';
@@ -36,7 +37,9 @@ function StoreMenu({ store }: { store: SellerStore }): ReactElement {
         />
       </Card>
       {store.isPaused && (
-        <Notice tone="warning" icon="pause-circle-outline" message={t('seller.storePaused')} />
+        <Notice tone="warning" icon="pause-circle-outline" message={t('seller.storePaused')}>
+          <TextLink label={t('orders.contactSupport')} onPress={() => navigation.navigate('NewTicket', {})} />
+        </Notice>
       )}
       <Card>
         <LinkRow

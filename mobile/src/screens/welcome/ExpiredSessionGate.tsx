@@ -37,6 +37,7 @@ function ExpiredSessionScreen(): ReactElement {
           onPress: () => void sessionStore.clearSession(),
         },
       ],
+      dismissLabel: t('signIn.backToSignIn'),
     });
   }
 
