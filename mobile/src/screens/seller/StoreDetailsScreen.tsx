@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseDecimal } from 'wislet-client/numbers';
+import { formatNationalPhone } from 'wislet-client/phoneNumbers';
 import { SellerStoreEditSchema } from 'wislet-client/schemas';
 import type { SellerStore } from 'wislet-client/types';
 import { FormNumberField } from '../../components/forms/FormNumberField';
@@ -35,7 +36,7 @@ function StoreDetailsForm({ store, logoUri }: { store: SellerStore; logoUri?: st
     photoUris: store.logoUrl === null ? [] : [store.logoUrl],
     description: store.description,
     pickupAddress: store.pickupAddress,
-    pickupPhone: store.pickupPhone.replace('+961', ''),
+    pickupPhone: formatNationalPhone(store.pickupPhone),
     minLeadTimeDays: String(store.minLeadTimeDays ?? ''),
     maxLeadTimeDays: String(store.maxLeadTimeDays ?? ''),
   });
