@@ -37,6 +37,8 @@ export function printTraffic(label: string, scenario: Scenario): Scenario {
     app.page.on('requestfinished', (request) => requests.push(request));
     await scenario(app, fixtures);
     await app.waitForLoading();
+    // A phone loads every mounted image, but the browser never starts a lazy one that is far from the viewport.
+    await app.page.evaluate(() => Array.from(document.images).forEach((image) => (image.loading = 'eager')));
     await app.page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
     const sizes = await Promise.all(
       requests.filter((request) => request.url().startsWith(app.apiUrl)).map((request) => request.sizes()),
