@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import { i18n, parseLocale } from '../src/i18n/i18n';
 import { getDirection, type Direction } from '../src/i18n/useLocale';
 import type { Services } from '../src/services/Services';
+import { simulateFontScale } from './simulateFontScale';
 
 const MIRRORED_ALIGNMENTS: Record<string, string> = { left: 'right', right: 'left' };
 
@@ -24,6 +25,7 @@ function createMirroringCss(): string {
 export function installBrowserShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
+  simulateFontScale(Number(localStorage.getItem('preview:fontScale') ?? 1));
   const style = document.createElement('style');
   style.textContent = [
     'input, textarea, select { outline: none; }',

@@ -1,4 +1,5 @@
-// Writes every screen, in both languages, to screenshots/. Usage: npm run screenshots -- [--small] [NAME_PATTERN]
+// Writes every screen, in both languages, to screenshots/.
+// Usage: npm run screenshots -- [--small] [--large-text] [NAME_PATTERN]
 import { execSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { preview } from 'vite';
@@ -25,10 +26,12 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const API_PORT = '3910';
 
 const { values, positionals } = parseArgs({
-  options: { small: { type: 'boolean' } },
+  options: { small: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
   allowPositionals: true,
 });
 const viewport = values.small ? { width: 320, height: 568 } : { width: 390, height: 844 };
+const fontScale = values['large-text'] ? 1.5 : 1;
+const appDirectory = `${OUTPUT_DIRECTORY}/${viewport.width}${values['large-text'] ? '-large-text' : ''}`;
 const namePattern = new RegExp(positionals[0] ?? '');
 const scenarios = Object.entries({
   ...screenScenarios,
@@ -64,8 +67,12 @@ try {
   for (const [name, runScenario] of scenarios) {
     const captures = (['en', 'ar'] as const).map(async (locale) => {
       const context = await browser.newContext({ baseURL, viewport, deviceScaleFactor: 2 });
+      await context.addInitScript(
+        (scale) => localStorage.setItem('preview:fontScale', String(scale)),
+        fontScale,
+      );
       const app = new AppDriver(await context.newPage(), locale, server.url);
-      const outputPath = `${OUTPUT_DIRECTORY}/${viewport.width}/${name}.${locale}`;
+      const outputPath = `${appDirectory}/${name}.${locale}`;
       failures.push(...(await app.captureScreen(outputPath, () => runScenario(app, fixtures))));
       await context.close();
     });

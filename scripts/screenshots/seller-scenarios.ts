@@ -1,4 +1,5 @@
 import * as api from 'wislet-client/api';
+import type { SellerStore } from 'wislet-client/types';
 import { TEST_SELLER } from '../../server/dev/test-logins.js';
 import { chainSteps, type Scenario } from './scenario.js';
 
@@ -23,9 +24,17 @@ const fillNewProduct = chainSteps(
 );
 const completeNewProduct = chainSteps(fillNewProduct, (app) => app.pressButtons('common.done'));
 
+// The scenarios share one seller, so the store is paused only in this page's responses.
+const pauseStore: Scenario = ({ page, apiUrl }) =>
+  page.route(`${apiUrl}/seller/store`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...((await response.json()) as SellerStore), isPaused: true } });
+  });
+
 export const sellerScenarios: Record<string, Scenario> = {
   'seller-profile': openSellerScreen('/profile'),
   'seller-home': openSellerScreen('/seller'),
+  'seller-paused': chainSteps(pauseStore, openSellerScreen('/seller')),
   'seller-products': openSellerScreen('/seller/products'),
   'seller-stock': openSellerScreen('/seller/products', 'seller.products.priceAndStock'),
   'seller-stock-discard': async (app, fixtures) => {

@@ -1,3 +1,4 @@
+import * as api from 'wislet-client/api';
 import { chainSteps, openScreen, type Scenario } from './scenario.js';
 
 const PATHS_BY_SCREEN = {
@@ -25,6 +26,15 @@ const disconnectNetwork: Scenario = async (app) => {
   await app.waitForText('offline.banner');
 };
 
+const endSession: Scenario = async (app, fixtures) => {
+  const session = await fixtures.registerShopper();
+  await app.openPath('/profile', session);
+  await app.waitForLoading();
+  await api.endSession({ auth: session.accessToken, body: { refreshToken: session.refreshToken } });
+  await app.pressButtons('address.title');
+  await app.waitForText('signIn.sessionEnded');
+};
+
 function createStateScenarios(screen: string, path: string): [string, Scenario][] {
   const openPath = openScreen('shopper', path);
   // The reachability probe must succeed, or the app would show its offline state instead.
@@ -46,6 +56,13 @@ function createStateScenarios(screen: string, path: string): [string, Scenario][
 export const stateScenarios: Record<string, Scenario> = {
   ...Object.fromEntries(
     Object.entries(PATHS_BY_SCREEN).flatMap(([screen, path]) => createStateScenarios(screen, path)),
+  ),
+  'session-ended': endSession,
+  'session-ended-leave': chainSteps(endSession, (app) => app.pressButtons('common.close')),
+  'write-unconfirmed': chainSteps(
+    (app) => app.page.route(`${app.apiUrl}/cart/lines`, (route) => route.abort()),
+    openScreen('newShopper', '/products/:shoesId', 'colours.black', '42', 'product.addToCart'),
+    (app) => app.waitForText('errors.unconfirmed'),
   ),
   'offline-unopened-product': chainSteps(
     openScreen('shopper', '/'),
