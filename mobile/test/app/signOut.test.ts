@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButtons, signInWithEmail } from '../support/actions';
-import { changeOrderStatus, createOrder, registerShopper } from '../support/api';
+import { changeOrderStatus, createOrder, createProduct, registerShopper } from '../support/api';
 import { resumeApp } from '../support/device';
 import { countRequests, setAirplaneMode } from '../support/network';
 import { listStoredValues, renderApp, waitUntilStored } from '../support/renderApp';
@@ -10,6 +10,9 @@ async function signOut() {
   await pressButtons('Sign out', 'Yes, sign out');
   await screen.findByText('For you');
 }
+
+// Home shows "For you" only if a product exists.
+beforeAll(() => createProduct());
 
 describe('sign-out', () => {
   it("shows the next shopper nothing of the previous one's, even offline", async () => {
