@@ -4,7 +4,7 @@ import { fillFields, pressButtons, pressButtonTwice } from '../support/actions';
 import { registerShopper } from '../support/api';
 import { tapNotification } from '../support/device';
 import { countRequests, holdRequests, interceptRequests, rejectWithNetworkError } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 
 async function fillTicketForm() {
   const app = await renderApp({ shopper: await registerShopper(), path: 'tickets' });
@@ -34,6 +34,20 @@ describe('a form', () => {
 
     await screen.findByText("We'll notify you when we reply.", { includeHiddenElements: true });
     expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
+  });
+
+  it('asks before it drops a photo that was recovered after Android destroyed the app', async () => {
+    const { device } = await fillTicketForm();
+    device.photoPicker.pickPhoto.mockReturnValue(new Promise(() => undefined));
+    await pressButtons('Add photo', 'Take a photo');
+    await waitFor(() => expect(device.photoPicker.pickPhoto).toHaveBeenCalled());
+    device.photoPicker.recoverPendingPhoto.mockResolvedValue({ status: 'picked', uri: 'file:///photo.jpg' });
+    await restartApp(device);
+    await screen.findByLabelText('Remove photo');
+
+    await pressButtons('Back');
+
+    expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
   });
 
   it('announces a failed submit to a screen reader', async () => {

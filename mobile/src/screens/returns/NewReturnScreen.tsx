@@ -39,7 +39,9 @@ export function NewReturnScreen({ navigation, route }: ScreenProps<'NewReturn'>)
   const { control, handleSubmit, formState } = form;
   const mutation = useFieldErrors(form, useRequestReturnMutation(orderId));
   const chosenUnits = listChosenUnits(choices);
-  const { allowLeaving } = useDiscardGuard(formState.isDirty || chosenUnits.length > 0);
+  const { allowLeaving } = useDiscardGuard(
+    formState.isDirty || photoUri !== undefined || chosenUnits.length > 0,
+  );
   const header = <ScreenHeader title={t('returns.start')} />;
 
   function showReturn({ id }: OrderReturn): void {

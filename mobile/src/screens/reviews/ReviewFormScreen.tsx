@@ -44,7 +44,7 @@ function ReviewForm({
     defaultValues: { rating, fit: acceptsFit ? fit : null, text, photoUris: photos.concat(photoUri ?? []) },
   });
   const { control, handleSubmit, formState } = form;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || photoUri !== undefined);
   const mutation = useFieldErrors(form, useSaveReviewMutation(productId));
   const deleteMutation = useDeleteReviewMutation(productId);
 

@@ -43,7 +43,7 @@ export function ApplicationForm({ categories, logoUri }: ApplicationFormProps): 
     },
   });
   const { control, handleSubmit, formState } = form;
-  useDiscardGuard(formState.isDirty);
+  useDiscardGuard(formState.isDirty || logoUri !== undefined);
   const mutation = useFieldErrors(form, useSubmitApplicationMutation());
   const confirmPhone = usePhoneConfirmation();
   const submitForm = handleSubmit((draft) => confirmPhone(draft.phone, () => mutation.mutate(draft)));

@@ -42,7 +42,7 @@ function StoreDetailsForm({ store, logoUri }: { store: SellerStore; logoUri?: st
   });
   const form = useForm({ defaultValues: { ...initialValues, ...(logoUri && { photoUris: [logoUri] }) } });
   const { control, handleSubmit, formState, setError } = form;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || logoUri !== undefined);
   const mutation = useFieldErrors(form, useSaveStoreMutation());
 
   function closeForm(): void {

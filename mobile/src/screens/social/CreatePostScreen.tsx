@@ -22,7 +22,7 @@ export function CreatePostScreen({ navigation, route }: ScreenProps<'CreatePost'
     defaultValues: { caption: '', photoUris: photoUri ? [photoUri] : [] },
   });
   const { control, handleSubmit, formState } = form;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || photoUri !== undefined);
   const mutation = useFieldErrors(form, useCreatePostMutation(productId));
   const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showPost }));
 

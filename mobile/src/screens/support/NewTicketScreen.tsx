@@ -24,7 +24,9 @@ export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>)
     defaultValues: { orderId, message: question, photoUris: photoUri ? [photoUri] : [], ...unsentReply },
   });
   const { control, handleSubmit, formState } = form;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty || unsentReply !== undefined);
+  const { allowLeaving } = useDiscardGuard(
+    formState.isDirty || photoUri !== undefined || unsentReply !== undefined,
+  );
   const mutation = useFieldErrors(form, useCreateTicketMutation(productId));
   const submitForm = handleSubmit((draft) => mutation.mutate(draft, { onSuccess: showTicket }));
 
