@@ -83,3 +83,15 @@ it('takes down a product that its seller paused', async () => {
   await seller.patch(`/seller/products/${product.id}`, { active: true });
   expect((await operator.get(`/operator/products/${product.id}`)).data.active).toBe(false);
 });
+
+it('warns that approving a change puts a taken-down product back on sale', async () => {
+  const { seller, product } = await createSeller();
+  const title = `Shirt ${randomUUID()}`;
+  await operator.put(`/operator/products/${product.id}/takedown`);
+  await seller.patch(`/seller/products/${product.id}`, { title: { en: title }, active: true });
+
+  const page = await openConsole('/product-submissions');
+
+  const submission = page.getByRole('article').filter({ hasText: title });
+  expect(await submission.innerText()).toContain('It was taken down. Approving puts it back on sale.');
+});

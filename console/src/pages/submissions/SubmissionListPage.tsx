@@ -20,6 +20,8 @@ function SubmissionReview({ submission }: { submission: ProductSubmission }): Re
   const { id: expectedSubmissionId, published, proposed, submittedAt } = submission;
   const path = { id: proposed.id };
   const title = getPreferredText(proposed.title);
+  // Resuming needs approval only after a takedown.
+  const isResumeRequest = published?.active === false && proposed.active;
 
   return (
     <Stack component="article" spacing={1.5} sx={{ padding: 2.5 }}>
@@ -32,6 +34,7 @@ function SubmissionReview({ submission }: { submission: ProductSubmission }): Re
           `Waiting for ${formatAge(submittedAt)}`,
         ]}
       />
+      {isResumeRequest && <Notice>It was taken down. Approving puts it back on sale.</Notice>}
       {submission.earlierRejectionNote && (
         <Notice>
           It was rejected earlier: <bdi>{submission.earlierRejectionNote}</bdi>
@@ -43,7 +46,7 @@ function SubmissionReview({ submission }: { submission: ProductSubmission }): Re
           label="Reject"
           color="error"
           title={`Reject ${published ? 'the change to ' : ''}${title}?`}
-          message={`The seller is told, and can edit it again.${published ? ' The approved version stays on sale.' : ''}`}
+          message={`The seller is told, and can edit it again.${published?.active ? ' The approved version stays on sale.' : ''}`}
           initialValues={{ note: '' }}
           onSubmit={({ note }) =>
             rejectProduct({ path, body: { note, expectedSubmissionId } }).then(() => 'Rejected.')
