@@ -38,7 +38,7 @@ describe('a retry after a lost response', () => {
 
     await pressButtons('Send me a code');
 
-    expect(await screen.findByText(/We sent it by SMS/)).toBeOnTheScreen();
+    expect(await screen.findByText(/We sent a code by SMS/)).toBeOnTheScreen();
     expect(await readLatestCode(phone)).toBe(code);
   });
 
