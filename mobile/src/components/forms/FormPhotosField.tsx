@@ -77,7 +77,7 @@ export function FormPhotosField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   addTile: {
     width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
+    minHeight: PHOTO_TILE_SIZE,
     padding: spacing.xs,
     borderRadius: radii.control,
     alignItems: 'center',
