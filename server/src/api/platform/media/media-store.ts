@@ -1,18 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import fs from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import type { ResizeOptions } from 'sharp';
 import { openImage, transcodeImage } from './image-decoding.js';
 import { IMAGE_SIZES, type ImageSize, type MediaVisibility } from './media.schema.js';
+import { readSmallFile } from './read-small-file.js';
 
 const MAX_SIDE_PIXELS: Record<ImageSize, number> = { small: 200, medium: 520, large: 1200 };
 const WEBP_QUALITY = 76;
 const MEDIA_URL_PREFIX = '/media/';
-
-// Most requests are image reads, and the callback form takes 40% less of the request thread than node:fs/promises.
-const readFile = promisify(fs.readFile);
 
 /** Stores each image as one WebP file per size. The URL `/media/public/KEY` is the files `public/KEY-SIZE.webp`. */
 export class MediaStore {
@@ -44,7 +40,7 @@ export class MediaStore {
 
   async readImage(url: string, size: ImageSize): Promise<Buffer | undefined> {
     try {
-      return await readFile(this.getFilePath(url, size));
+      return await readSmallFile(this.getFilePath(url, size));
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
         return undefined;
